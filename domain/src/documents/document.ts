@@ -1,0 +1,37 @@
+import * as field from '../records/fields';
+import { defineRegister, type RowOf } from '../records/register';
+import { everyone, personnel } from '../users/roles';
+import { documentsVisibleTo } from './visibility';
+
+export const maxFileBytes = 20 * 1024 * 1024;
+
+export const fileTypes = {
+  'application/pdf': 'PDF',
+  'image/jpeg': 'JPEG',
+  'image/png': 'PNG',
+  'application/vnd.openxmlformats-officedocument.wordprocessingml.document': 'DOCX',
+} as const;
+
+export const documents = defineRegister(
+  {
+    fileName: field.text('File name', { max: 255, search: true, sort: true }),
+    mimeType: field.choice('File type', fileTypes),
+    sizeBytes: field.integer('Size in bytes', { min: 1, max: maxFileBytes }),
+    storageKey: field.id('Storage key', { internal: true }),
+    uploadedBy: field.user('Uploaded by'),
+    /** Null while the file is announced and its bytes are awaited. */
+    uploadedAt: field.optional(field.instant('Uploaded')),
+    sha256: field.optional(field.text('SHA-256')),
+    expiresAt: field.optional(field.date('Expiry date')),
+  },
+  {
+    name: 'documents',
+    noun: { one: 'document', many: 'documents' },
+    permissions: { read: everyone, create: personnel, update: personnel, delete: [] },
+    visibleTo: documentsVisibleTo,
+    defaultSort: '-createdAt',
+    titleOf: (document) => document.fileName,
+  },
+);
+
+export type Document = RowOf<typeof documents>;

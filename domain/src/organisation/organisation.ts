@@ -1,0 +1,65 @@
+import * as field from '../records/fields';
+import { changesInput, type InputOf } from '../records/input';
+import { defineRegister, type RowOf } from '../records/register';
+import { admins, everyone, managers } from '../users/roles';
+import { states, timeZones } from './places';
+
+/** Names that forms offer first, so that counts do not split by spelling. */
+const ownList = (label: string, item: string, usual: string[]) =>
+  field.startingAs(usual, field.list(label, field.text(item)));
+
+/** Holds one record for each organisation, whose id is the organisation's. */
+export const organisations = defineRegister(
+  {
+    name: field.text('Organisation name'),
+    state: field.choice('State or territory', states),
+    timeZone: field.choice('Time zone', timeZones),
+    incidentContactId: field.optional(field.user('Incident contact', { roles: managers })),
+    onCallPhone: field.orEmpty(field.text('On-call number', { max: 30 })),
+
+    sites: ownList('Sites', 'Site', []),
+    incidentTypes: ownList('Incident types', 'Incident type', [
+      'Injury',
+      'Illness',
+      'Medication',
+      'Behaviour',
+      'Abuse or neglect',
+      'Restrictive practice',
+      'Missing person',
+      'Property damage',
+      'Near miss',
+      'Other',
+    ]),
+    riskCategories: ownList('Risk categories', 'Risk category', [
+      'Participant safety',
+      'Work health and safety',
+      'Governance and operations',
+      'Finance',
+      'Human resources',
+      'Information',
+      'Emergencies and disasters',
+      'Infection control',
+    ]),
+    credentialKinds: ownList('Credential kinds', 'Credential kind', [
+      'NDIS Worker Screening Check',
+      'Working with Children Check',
+      'Police check',
+      'First aid',
+      'CPR',
+      'Driver licence',
+      'NDIS Worker Orientation Module',
+    ]),
+  },
+  {
+    name: 'organisation',
+    noun: { one: 'organisation', many: 'organisation settings' },
+    permissions: { read: everyone, create: [], update: admins, delete: [] },
+    defaultSort: 'createdAt',
+    titleOf: (organisation) => organisation.name,
+  },
+);
+
+export type Organisation = RowOf<typeof organisations>;
+
+export const organisationChanges = changesInput(organisations.own);
+export type OrganisationChanges = InputOf<typeof organisationChanges>;

@@ -1,0 +1,165 @@
+import { mixed, type Schema, type StringSchema } from 'yup';
+import type { Day, Instant } from '../time/dates';
+import type { Role } from '../users/roles';
+import {
+  booleanSchema,
+  choiceSchema,
+  daySchema,
+  idSchema,
+  instantSchema,
+  integerSchema,
+  listSchema,
+  objectSchema,
+  textSchema,
+} from './schemas';
+
+export interface FieldTraits {
+  /** Its words are found by `q`. */
+  search?: boolean;
+  /** Lists can be sorted by it. */
+  sort?: boolean;
+  /** Hidden from staff: never sent to them, and never part of their search, filter or sort. */
+  restricted?: boolean;
+  /** Identifies a user: the log says only that it changed, and past versions do not hold it. */
+  personal?: boolean;
+  /** Bookkeeping that means nothing to a reader: left out of history, the conflict view and reports. */
+  internal?: boolean;
+}
+
+export type FieldKind =
+  | { kind: 'text'; long: boolean; max: number }
+  | { kind: 'date' | 'instant' | 'boolean' | 'id' | 'document' | 'json' }
+  | { kind: 'integer' /** A name for each step of a scale. */; names?: Readonly<Record<number, string>> }
+  | { kind: 'choice' /** Each stored value with its name for people. */; choices: Readonly<Record<string, string>> }
+  | {
+      kind: 'user' /** When newly set, it must name an active user with one of these roles. */;
+      roles?: readonly Role[];
+    }
+  | { kind: 'link' /** The name of the register that it points into. */; register: string }
+  | { kind: 'list'; item: Field }
+  | { kind: 'rows'; fields: Fields };
+
+/** One field of a record: what it is called, what it holds, and how input for it is checked. */
+export type Field<T = unknown> = FieldKind & FieldTraits & { label: string; schema: Schema<T>; blank?: T };
+
+export type Fields = Readonly<Record<string, Field>>;
+
+/** A field that a new record may leave out. */
+export type Blankable<T> = Field<T> & { blank: T };
+
+export type ValueOf<F> = F extends { schema: Schema<infer T> } ? T : never;
+export type ValuesOf<F extends Fields> = { -readonly [K in keyof F]: ValueOf<F[K]> };
+
+type BlankableKeys<F extends Fields> = { [K in keyof F]: F[K] extends { blank: unknown } ? K : never }[keyof F];
+
+/** What it takes to make a new record: every field, bar those that have a blank value. */
+export type NewValuesOf<F extends Fields> = Omit<ValuesOf<F>, BlankableKeys<F>> & Partial<ValuesOf<F>>;
+
+export const limits = { text: 200, longText: 20_000, listItems: 200, childRows: 500 } as const;
+
+type Sized = FieldTraits & { max?: number };
+
+const textOf =
+  (long: boolean, usualMax: number) =>
+  (label: string, { max = usualMax, ...traits }: Sized = {}): Field<string> => ({
+    kind: 'text',
+    long,
+    max,
+    label,
+    schema: textSchema(label, max),
+    ...traits,
+  });
+
+const simple =
+  <T>(kind: 'date' | 'instant' | 'boolean' | 'id' | 'document', schemaFor: (label: string) => Schema<T>) =>
+  (label: string, traits: FieldTraits = {}): Field<T> => ({ kind, label, schema: schemaFor(label), ...traits });
+
+export const text = textOf(false, limits.text);
+export const longText = textOf(true, limits.longText);
+export const date = simple<Day>('date', daySchema);
+export const instant = simple<Instant>('instant', instantSchema);
+export const yesNo = simple<boolean>('boolean', booleanSchema);
+
+/** An id that the save path does not follow. */
+export const id = simple<string>('id', idSchema);
+
+/** The id of a document. Whoever sets it must be able to see that document. */
+export const document = simple<string>('document', idSchema);
+
+export function integer(
+  label: string,
+  { min, max, ...traits }: FieldTraits & { min: number; max: number; names?: Readonly<Record<number, string>> },
+): Field<number> {
+  return { kind: 'integer', label, schema: integerSchema(label, min, max), ...traits };
+}
+
+export function choice<V extends string>(
+  label: string,
+  choices: Readonly<Record<V, string>>,
+  traits: FieldTraits = {},
+): Field<V> {
+  const schema = choiceSchema(label, Object.keys(choices) as V[]) as unknown as Schema<V>;
+  return { kind: 'choice', label, choices, schema, ...traits };
+}
+
+export function user(label: string, traits: FieldTraits & { roles?: readonly Role[] } = {}): Field<string> {
+  return { kind: 'user', label, schema: idSchema(label), ...traits };
+}
+
+/** The id of a record in another register. Whoever sets it must be able to see that record. */
+export function link(label: string, register: string, traits: FieldTraits = {}): Field<string> {
+  return { kind: 'link', label, register, schema: idSchema(label), ...traits };
+}
+
+export function list<T>(
+  label: string,
+  item: Field<T>,
+  { max = limits.listItems, ...traits }: Sized = {},
+): Blankable<T[]> {
+  return { kind: 'list', label, item, schema: listSchema(label, item.schema, max), blank: [], ...traits };
+}
+
+/** Child rows, such as notes or credentials. Each has an `id` that it keeps for life. */
+export function rows<F extends Fields>(
+  label: string,
+  ownFields: F,
+  { max = limits.childRows, ...traits }: Sized = {},
+): Blankable<(ValuesOf<F> & { id: string })[]> {
+  const fields: Fields = { id: id('Id', { internal: true }), ...ownFields };
+  const shape = Object.fromEntries(Object.entries(fields).map(([name, field]) => [name, field.schema]));
+  const row = objectSchema(shape, label) as unknown as Schema<ValuesOf<F> & { id: string }>;
+  return { kind: 'rows', label, fields, schema: listSchema(label, row, max), blank: [], ...traits };
+}
+
+/** A value that the server builds itself and stores whole. */
+export function json<T>(label: string, traits: FieldTraits = {}): Field<T> {
+  return { kind: 'json', label, schema: mixed() as unknown as Schema<T>, ...traits };
+}
+
+/** The field may be null, and starts so. */
+export const optional = <T>(field: Field<T>): Blankable<T | null> => ({
+  ...field,
+  schema: field.schema.nullable(),
+  blank: null,
+});
+
+/** The text may be empty, and starts so. */
+export const orEmpty = (field: Field<string>): Blankable<string> => ({
+  ...field,
+  schema: (field.schema as StringSchema)
+    .notRequired()
+    .transform((value: unknown) => value ?? '')
+    .defined()
+    .nonNullable(),
+  blank: '',
+});
+
+export const startingAs = <T>(blank: NoInfer<T>, field: Field<T>): Blankable<T> => ({ ...field, blank });
+
+/** Fills in the blank value of each field that was left out, and drops whatever is not a field. */
+export function withBlanks<F extends Fields>(fields: F, values: NewValuesOf<F>): ValuesOf<F> {
+  const given: Record<string, unknown> = values;
+  const whole: Record<string, unknown> = {};
+  for (const name in fields) whole[name] = given[name] === undefined ? fields[name]?.blank : given[name];
+  return whole as ValuesOf<F>;
+}

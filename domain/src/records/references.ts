@@ -1,0 +1,33 @@
+import type { Field, Fields } from './fields';
+import { valueAt } from './register';
+
+export type PointingField = Field & { kind: 'user' | 'link' | 'document' };
+
+/** An id that a record holds, wherever in the record it sits. */
+export interface Reference {
+  /** The record's own field, even when the id is inside one of its child rows. */
+  name: string;
+  field: PointingField;
+  id: string;
+  restricted: boolean;
+}
+
+function* within(name: string, field: Field, value: unknown, outerRestricted: boolean): Generator<Reference> {
+  const restricted = outerRestricted || field.restricted === true;
+  if (value === null || value === undefined) return;
+  if (field.kind === 'list') {
+    for (const item of value as unknown[]) yield* within(name, field.item, item, restricted);
+  } else if (field.kind === 'rows') {
+    for (const row of value as object[]) {
+      for (const [child, childField] of Object.entries(field.fields)) {
+        yield* within(name, childField, valueAt(row, child), restricted);
+      }
+    }
+  } else if (field.kind === 'user' || field.kind === 'link' || field.kind === 'document') {
+    yield { name, field: field as PointingField, id: value as string, restricted };
+  }
+}
+
+/** Every user, document and linked record that the record names. */
+export const referencesIn = (fields: Fields, record: object): Reference[] =>
+  Object.entries(fields).flatMap(([name, field]) => [...within(name, field, valueAt(record, name), false)]);

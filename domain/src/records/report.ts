@@ -1,0 +1,65 @@
+import { addMilliseconds, type Instant } from '../time/dates';
+import { everyone, managers, personnel, type Viewer } from '../users/roles';
+import * as field from './fields';
+import { everything, type Filter, is } from './filter';
+import { type InputOf, input } from './input';
+import type { BaseRecord } from './register';
+
+// What incidents and complaints share: anyone on the staff can send one, even from a queue on a
+// phone, and it is never deleted.
+
+const documentIds = field.list('Attachments', field.document('Attachment'), { max: 50 });
+const written = { at: field.instant('Written'), userId: field.user('Author') };
+const noteText = field.longText('Note', { search: true });
+const followUpText = field.longText('Follow-up', { search: true });
+
+export const reportFields = {
+  reference: field.text('Reference', { search: true, sort: true }),
+  /** Chosen by the author's device, so that sending a report again makes no second record. */
+  clientId: field.optional(field.text('Client id', { max: 100, internal: true })),
+  reportedAt: field.instant('Reported', { sort: true }),
+  /** Null for a record that was imported, or sent by a member of the public. */
+  reporterId: field.optional(field.user('Reported by')),
+  documentIds,
+  notes: field.rows('Investigation notes', { ...written, text: noteText }, { restricted: true }),
+  followUps: field.rows('Follow-ups', { ...written, text: followUpText, documentIds }),
+  closedAt: field.optional(field.instant('Closed')),
+};
+
+export type Report = BaseRecord & field.ValuesOf<typeof reportFields>;
+
+export const reportPermissions = {
+  read: everyone,
+  create: personnel,
+  update: managers,
+  delete: [],
+  followUp: personnel,
+} as const;
+
+export const reportsVisibleTo = (viewer: Viewer): Filter =>
+  viewer.role === 'staff' ? is('reporterId', viewer.id) : everything;
+
+/** What a device adds to a report as it sends it. Both times are by its own clock. */
+export const sendingFields = {
+  clientId: reportFields.clientId,
+  /** When the author pressed Send. */
+  reportedAt: field.optional(reportFields.reportedAt),
+  /** When this request left the device. */
+  clientNow: field.optional(field.instant('clientNow')),
+};
+
+export type Sending = field.NewValuesOf<typeof sendingFields>;
+
+/**
+ * When Send was pressed, by the server's clock. The device's clock may be wrong by any amount, so only
+ * the time that passed on it is trusted. The answer is never later than the receipt.
+ */
+export function correctedReportedAt({ reportedAt, clientNow }: Sending, receivedAt: Instant): Instant {
+  if (!reportedAt) return receivedAt;
+  const waitedMs = Date.parse(clientNow ?? receivedAt) - Date.parse(reportedAt);
+  return addMilliseconds(receivedAt, -Math.min(Math.max(waitedMs, 0), Date.parse(receivedAt)));
+}
+
+export const noteInput = input({ text: noteText });
+export const followUpInput = input({ text: followUpText, documentIds });
+export type FollowUpInput = InputOf<typeof followUpInput>;

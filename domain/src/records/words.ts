@@ -1,0 +1,53 @@
+import type { Field, Fields } from './fields';
+import { type Filter, nothing } from './filter';
+import { valueAt } from './register';
+
+const longestWord = 40;
+const mostSearchWords = 12;
+
+/** Put before each word of a restricted field, so that a staff member's search cannot meet it. */
+export const restrictedMark = '_';
+
+// Chinese and Japanese have no spaces, so each of their characters counts as a word.
+const ideographs = /[\u3040-\u30ff\u3400-\u9fff]/g;
+const accents = /[\u0300-\u036f]/g;
+const word = /[\p{L}\p{M}]+|\p{N}+/gu;
+
+/** Splits text into words without case, accents or leading zeros: `INC-0042` and `inc42` give the same two. */
+export function wordsIn(text: string): string[] {
+  const plain = text.normalize('NFKD').toLowerCase().replace(accents, '').replaceAll('đ', 'd').replaceAll('ς', 'σ');
+  const words = plain.replace(ideographs, ' $& ').match(word) ?? [];
+  return words.map((found) =>
+    found
+      .replace(/^0+(?=\d)/, '')
+      .slice(0, longestWord)
+      .replace(/[\ud800-\udbff]$/, ''),
+  );
+}
+
+function gather(into: Set<string>, field: Field, value: unknown, outerMark: string): void {
+  const mark = field.restricted ? restrictedMark : outerMark;
+  if (value === null || value === undefined) return;
+  if (field.kind === 'rows') {
+    for (const row of value as object[]) gatherAll(into, field.fields, row, mark);
+  } else if (field.search) {
+    for (const found of wordsIn(Array.isArray(value) ? value.join(' ') : String(value))) into.add(mark + found);
+  }
+}
+
+function gatherAll(into: Set<string>, fields: Fields, row: object, mark: string): void {
+  for (const [name, field] of Object.entries(fields)) gather(into, field, valueAt(row, name), mark);
+}
+
+/** The words by which a row is found. */
+export function wordsOf(fields: Fields, row: object): string[] {
+  const words = new Set<string>();
+  gatherAll(words, fields, row, '');
+  return [...words];
+}
+
+/** Rows in which every word typed begins some word. */
+export function searchFor(typed: string, restrictedToo: boolean): Filter {
+  const words = [...new Set(wordsIn(typed))].slice(0, mostSearchWords);
+  return words.length === 0 ? nothing : { op: 'words', words, restrictedToo };
+}

@@ -1,0 +1,10 @@
+import { documents } from './documents/document';
+import { modules } from './modules';
+import { organisations } from './organisation/organisation';
+import type { Register } from './records/register';
+import { users } from './users/user';
+
+/** Everything that has history: the modules, and the registers that serve them. */
+export const registers: readonly Register[] = [...modules, documents, users, organisations];
+
+export const registerNamed = (name: string) => registers.find((register) => register.name === name);

@@ -1,0 +1,67 @@
+import * as field from '../records/fields';
+import { and, atMost, below, everything, type Filter, is, or } from '../records/filter';
+import { defineRegister, type RowOf } from '../records/register';
+import type { Moment } from '../time/dates';
+import { everyone, managers, personnel } from '../users/roles';
+
+export const taskStatuses = { open: 'Open', done: 'Done' } as const;
+
+export const repeats = {
+  none: 'Does not repeat',
+  weekly: 'Weekly',
+  monthly: 'Monthly',
+  quarterly: 'Quarterly',
+  yearly: 'Yearly',
+} as const;
+
+export type Repeat = keyof typeof repeats;
+
+/** What the regulator is owed, each with the title of its task. */
+export const duties = { notify: 'Notify regulator' } as const;
+
+export type Duty = keyof typeof duties;
+
+export const linkableRegisters = {
+  obligations: 'Obligation',
+  policies: 'Policy',
+  risks: 'Risk',
+  incidents: 'Incident',
+  complaints: 'Complaint',
+  workers: 'Worker',
+} as const;
+
+/** Open, and past its day or, where it has one, its instant. */
+export const overdue = ({ now, today }: Moment): Filter =>
+  and(is('status', 'open'), atMost('dueDate', today), or(below('dueDate', today), atMost('dueAt', now)));
+
+export const tasks = defineRegister(
+  {
+    title: field.text('Title', { search: true, sort: true }),
+    status: field.startingAs('open', field.choice('Status', taskStatuses, { sort: true })),
+    dueDate: field.date('Due date', { sort: true }),
+    /** A deadline to the minute, whose day is `dueDate`. */
+    dueAt: field.optional(field.instant('Deadline')),
+    assigneeId: field.user('Assignee', { roles: personnel }),
+    linkedType: field.optional(field.choice('Linked register', linkableRegisters)),
+    linkedId: field.optional(field.id('Linked record')),
+    repeat: field.startingAs('none', field.choice('Repeat', repeats)),
+    /** The day of the month that a series returns to after a short month. */
+    repeatDay: field.optional(field.integer('Day of the series', { min: 1, max: 31, internal: true })),
+    reminderDays: field.startingAs(0, field.integer('Reminder (days before)', { min: 0, max: 60 })),
+    doneAt: field.optional(field.instant('Done')),
+    doneBy: field.optional(field.user('Done by')),
+    /** Set on a task that the product raised for a regulator's deadline. */
+    duty: field.optional(field.choice('Regulator deadline', duties)),
+  },
+  {
+    name: 'tasks',
+    noun: { one: 'task', many: 'tasks' },
+    permissions: { read: everyone, create: managers, update: managers, delete: managers, complete: personnel },
+    visibleTo: (viewer) => (viewer.role === 'staff' ? is('assigneeId', viewer.id) : everything),
+    views: { overdue, mine: (_, viewer) => is('assigneeId', viewer.id) },
+    defaultSort: 'dueDate',
+    titleOf: (task) => task.title,
+  },
+);
+
+export type Task = RowOf<typeof tasks>;

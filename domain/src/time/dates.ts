@@ -1,0 +1,58 @@
+import { DateTime } from 'luxon';
+
+/** A calendar date with no time or zone: `2027-01-31`. Compares as text. */
+export type Day = string;
+
+/** A moment in UTC, to the millisecond: `2027-01-31T04:15:00.000Z`. Compares as text. */
+export type Instant = string;
+
+const dayMs = 86_400_000;
+const dayShape = /^(19|2\d)\d\d-\d\d-\d\d$/;
+const timeShape = /^T([01]\d|2[0-3]):[0-5]\d(:[0-5]\d(\.\d{1,9})?)?(Z|[+-](0\d|1[0-4]):[0-5]\d)$/;
+
+const dayAt = (ms: number): Day => new Date(ms).toISOString().slice(0, 10);
+
+/** Whether the text is a real date between the years 1900 and 2999. */
+export function isDay(text: string): boolean {
+  if (!dayShape.test(text)) return false;
+  const ms = Date.parse(text);
+  return !Number.isNaN(ms) && dayAt(ms) === text;
+}
+
+/** Reads an ISO 8601 time that states its offset. One without an offset is ambiguous, and gives null. */
+export function parseInstant(text: string): Instant | null {
+  return isDay(text.slice(0, 10)) && timeShape.test(text.slice(10)) ? new Date(text).toISOString() : null;
+}
+
+export const addDays = (day: Day, days: number): Day => dayAt(Date.parse(day) + days * dayMs);
+
+export const daysBetween = (from: Day, to: Day) => (Date.parse(to) - Date.parse(from)) / dayMs;
+
+export const addMilliseconds = (at: Instant, ms: number): Instant => new Date(Date.parse(at) + ms).toISOString();
+
+export const addMinutes = (at: Instant, minutes: number) => addMilliseconds(at, minutes * 60_000);
+
+/** Elapsed hours, whatever daylight saving does to the clocks meanwhile. */
+export const addHours = (at: Instant, hours: number) => addMinutes(at, hours * 60);
+
+export function dayOf(at: Instant, timeZone: string): Day {
+  const ms = Date.parse(at);
+  return dayAt(ms + DateTime.fromMillis(ms, { zone: timeZone }).offset * 60_000);
+}
+
+/** The instant at which the zone's clocks show `time` (`HH:mm`) on that day. */
+export const atTime = (day: Day, time: string, timeZone: string): Instant =>
+  DateTime.fromISO(`${day}T${time}`, { zone: timeZone }).toJSDate().toISOString();
+
+export const startOfDay = (day: Day, timeZone: string) => atTime(day, '00:00', timeZone);
+
+export const endOfDay = (day: Day, timeZone: string) => addMilliseconds(startOfDay(addDays(day, 1), timeZone), -1);
+
+/** The time by which a rule judges, as the organisation sees it. */
+export interface Moment {
+  now: Instant;
+  today: Day;
+  timeZone: string;
+}
+
+export const momentAt = (now: Instant, timeZone: string): Moment => ({ now, today: dayOf(now, timeZone), timeZone });

@@ -1,0 +1,32 @@
+import { DateTime } from 'luxon';
+import { type Day, dayOf, daysBetween, type Instant, type Moment } from './dates';
+
+// The patterns are Australian. The locale only supplies names, and this one is built into luxon,
+// so every device spells them alike.
+const locale = 'en-US';
+const calendar = (day: Day) => DateTime.fromMillis(Date.parse(day), { zone: 'utc', locale });
+const local = (at: Instant, zone: string) => DateTime.fromMillis(Date.parse(at), { zone, locale });
+
+/** `5 Oct 2026` */
+export const formatDay = (day: Day) => calendar(day).toFormat('d LLL yyyy');
+
+/** `Mon 5 Oct` */
+export const formatWeekday = (day: Day) => calendar(day).toFormat('ccc d LLL');
+
+/** `October 2026` */
+export const formatMonth = (day: Day) => calendar(day).toFormat('LLLL yyyy');
+
+/** `3:15 pm` */
+export const formatTime = (at: Instant, timeZone: string) => local(at, timeZone).toFormat('h:mm a').toLowerCase();
+
+/** `5 Oct 2026, 3:15 pm` */
+export const formatInstant = (at: Instant, timeZone: string) =>
+  `${formatDay(dayOf(at, timeZone))}, ${formatTime(at, timeZone)}`;
+
+/** `yesterday`, `today`, `tomorrow`, or else the date. */
+export const formatNearDay = (day: Day, today: Day) =>
+  ['yesterday', 'today', 'tomorrow'][daysBetween(today, day) + 1] ?? formatDay(day);
+
+/** `tomorrow, 3:15 pm` */
+export const formatNearInstant = (at: Instant, { today, timeZone }: Moment) =>
+  `${formatNearDay(dayOf(at, timeZone), today)}, ${formatTime(at, timeZone)}`;

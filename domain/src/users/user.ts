@@ -1,0 +1,37 @@
+import * as field from '../records/fields';
+import { and, atLeast, type Filter, is, or } from '../records/filter';
+import { matches } from '../records/matching';
+import { defineRegister, type RowOf } from '../records/register';
+import type { Day } from '../time/dates';
+import { admins, roleNames } from './roles';
+
+export const users = defineRegister(
+  {
+    name: field.text('Name', { personal: true, search: true, sort: true }),
+    email: field.text('E-mail address', { max: 254, personal: true, search: true, sort: true }),
+    role: field.choice('Role', roleNames, { sort: true }),
+    active: field.startingAs(true, field.yesNo('Active')),
+    /** An auditor's last day of access. */
+    accessEndsOn: field.optional(field.date('Access ends')),
+    /** When they chose their first password. Null while they are only invited. */
+    joinedAt: field.optional(field.instant('Joined')),
+    /** What an access token names, in place of the id that records show. */
+    authSubject: field.id('Subject', { internal: true }),
+  },
+  {
+    name: 'users',
+    noun: { one: 'user', many: 'users' },
+    permissions: { read: admins, create: admins, update: admins, delete: [] },
+    defaultSort: 'name',
+    titleOf: (user) => user.name,
+  },
+);
+
+export type User = RowOf<typeof users>;
+
+/** Users who are not disabled and whose access has not run out. */
+export const withAccess = (today: Day): Filter =>
+  and(is('active', true), or(is('accessEndsOn', null), atLeast('accessEndsOn', today)));
+
+export const hasAccess = (user: Pick<User, 'active' | 'accessEndsOn'>, today: Day) =>
+  matches(users, user, withAccess(today));
