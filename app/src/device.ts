@@ -54,12 +54,22 @@ export interface UploadRequest {
   onProgress?(fraction: number): void;
 }
 
+export interface UploadReply {
+  status: number;
+  body: string;
+}
+
+export interface PickOptions {
+  mimeTypes: readonly string[];
+  multiple: boolean;
+}
+
 export interface Files {
   /** The sources that this device can offer. */
   sources: readonly FileSource[];
-  pick(source: FileSource, options: { mimeTypes: readonly string[]; multiple: boolean }): Promise<PickResult>;
-  /** Sends a kept file's bytes as the request's body. Rejects only when no reply came. */
-  upload(owner: Owner, keptId: string, request: UploadRequest): Promise<{ status: number; body: string }>;
+  pick(source: FileSource, options: PickOptions): Promise<PickResult>;
+  /** Sends a kept file's bytes as the request's body. Rejects when no reply came, or the file is not among `kept`. */
+  upload(owner: Owner, keptId: string, request: UploadRequest): Promise<UploadReply>;
   discard(owner: Owner, keptId: string): Promise<void>;
   /** The ids of all the owner's kept files. */
   kept(owner: Owner): Promise<string[]>;

@@ -1,0 +1,27 @@
+import type { Device } from '../../src/device';
+import { browserConnectivity } from './connectivity';
+import { DatePicker } from './DatePicker';
+import { browserFiles } from './files';
+import { browserReminders } from './reminders';
+import { Sheet } from './Sheet';
+import { browserSharing } from './sharing';
+import { browserStorage } from './storage';
+import { openVault } from './vault';
+
+export function createBrowserDevice(): Device {
+  const vault = openVault();
+  return {
+    serverUrl: location.origin,
+    refreshTokenHome: 'cookie',
+    storage: browserStorage(vault),
+    files: browserFiles(vault),
+    sharing: browserSharing,
+    reminders: browserReminders(),
+    connectivity: browserConnectivity,
+    // Crashlytics has no browser SDK, so an error goes to the browser's console and nowhere else.
+    crashReports: { setScreen() {}, record: (error) => console.error(error) },
+    exclusively: (name, work) => navigator.locks.request(name, work),
+    Sheet,
+    DatePicker,
+  };
+}

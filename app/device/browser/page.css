@@ -1,0 +1,133 @@
+@import "./fonts.css";
+
+:root {
+  color-scheme: light dark;
+  --page: #ffffff;
+  --panel: #f6f5f8;
+  --rule: #e1dfe7;
+  --edge: #6f6b7b;
+  --ink: #17151d;
+  --quiet: #5a5666;
+  --danger: #a81f2b;
+}
+
+@media (prefers-color-scheme: dark) {
+  :root {
+    --page: #141318;
+    --panel: #1c1b22;
+    --rule: #302e39;
+    --edge: #8d899a;
+    --ink: #f1f0f5;
+    --quiet: #aeaaba;
+    --danger: #ffa3a3;
+  }
+}
+
+html,
+body,
+#root {
+  height: 100%;
+}
+
+body {
+  margin: 0;
+  overflow: hidden;
+  background: var(--page);
+  color: var(--ink);
+  font-family: "AtkinsonHyperlegibleNext-Regular", system-ui, sans-serif;
+  text-size-adjust: 100%;
+}
+
+#root {
+  display: flex;
+  flex-direction: column;
+}
+
+.date-picker {
+  box-sizing: border-box;
+  align-self: flex-start;
+  min-width: 8rem;
+  max-width: 100%;
+  min-height: 44px;
+  margin: 0;
+  padding: 9px 12px;
+  border: 1px solid var(--edge);
+  border-radius: 6px;
+  appearance: none;
+  background: var(--page);
+  color: var(--ink);
+  font: inherit;
+  line-height: 1.5;
+}
+
+.date-picker[aria-invalid="true"] {
+  padding: 8px 11px;
+  border: 2px solid var(--danger);
+}
+
+.date-picker:disabled {
+  background: var(--panel);
+  color: var(--quiet);
+}
+
+.sheet {
+  box-sizing: border-box;
+  width: 100%;
+  max-width: none;
+  max-height: 90dvh;
+  margin: auto 0 0;
+  padding: 0;
+  overflow-y: auto;
+  overscroll-behavior: contain;
+  border: 1px solid var(--rule);
+  border-radius: 6px 6px 0 0;
+  background: var(--page);
+  color: inherit;
+  box-shadow: 0 12px 48px rgb(0 0 0 / 30%);
+  outline: none;
+  animation: rise 150ms ease-out;
+}
+
+.sheet > div {
+  display: flex;
+  flex-direction: column;
+  padding-bottom: env(safe-area-inset-bottom);
+}
+
+.sheet::backdrop {
+  background: rgb(0 0 0 / 50%);
+}
+
+@media (min-width: 640px) {
+  .sheet {
+    width: min(35rem, 100% - 64px);
+    margin: auto;
+    border-radius: 6px;
+  }
+}
+
+@keyframes rise {
+  from {
+    translate: 0 16px;
+  }
+}
+
+/* Yellow shows on a dark page and its ink edge on a light one. This outranks react-native-web's resets. */
+:root :focus-visible:not(dialog) {
+  outline: 3px solid #ffd23f;
+  outline-offset: 0;
+  box-shadow: 0 0 0 5px #17151d;
+}
+
+/* A heading takes focus so that a screen reader starts there. It is no control. */
+:root :is(h1, h2, main)[tabindex="-1"]:focus-visible {
+  outline: none;
+  box-shadow: none;
+}
+
+@media (prefers-reduced-motion: reduce) {
+  :root body * {
+    animation: none;
+    transition: none;
+  }
+}

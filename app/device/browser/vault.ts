@@ -1,0 +1,103 @@
+import { type DBSchema, type IDBPDatabase, openDB } from 'idb';
+import type { Owner } from '../../src/device';
+import { oneAtATime } from '../oneAtATime';
+
+export type Shelf = 'texts' | 'files';
+
+/** The stored form. Version 1 is AES-256-GCM under the owner's key, bound to the place where it is stored. */
+interface Sealed {
+  version: number;
+  iv: Uint8Array<ArrayBuffer>;
+  data: ArrayBuffer;
+}
+
+const storedVersion = 1;
+
+interface Schema extends DBSchema {
+  keys: { key: Owner; value: CryptoKey };
+  texts: { key: [Owner, string]; value: Sealed };
+  files: { key: [Owner, string]; value: Sealed };
+}
+
+const durably = { durability: 'strict' } as const;
+
+const cipher = (iv: Sealed['iv'], place: string[]): AesGcmParams => ({
+  name: 'AES-GCM',
+  iv,
+  additionalData: new TextEncoder().encode(JSON.stringify(place)),
+});
+
+async function keyOf(database: IDBPDatabase<Schema>, owner: Owner): Promise<CryptoKey> {
+  const known = await database.get('keys', owner);
+  if (known) return known;
+  const fresh = await crypto.subtle.generateKey({ name: 'AES-GCM', length: 256 }, false, ['encrypt', 'decrypt']);
+  // Another tab may have made one meanwhile, and may already have used it.
+  const transaction = database.transaction('keys', 'readwrite', durably);
+  const rival = await transaction.store.get(owner);
+  await Promise.all([rival ?? transaction.store.add(fresh, owner), transaction.done]);
+  return rival ?? fresh;
+}
+
+/** Bytes in IndexedDB, encrypted under a key for each owner that no script can read out. */
+export function openVault() {
+  let connection: IDBPDatabase<Schema> | undefined;
+  const inTurn = oneAtATime();
+
+  function disconnect() {
+    connection?.close();
+    connection = undefined;
+  }
+
+  // Encrypting takes a varying time, so without turns a later write could land before an earlier one.
+  const onShelf = <T>(shelf: Shelf, work: (database: IDBPDatabase<Schema>) => Promise<T>) =>
+    inTurn(shelf, async () => {
+      connection ??= await openDB<Schema>('provider-compliance', 1, {
+        upgrade(database) {
+          for (const name of ['keys', 'texts', 'files'] as const) database.createObjectStore(name);
+        },
+        blocking: disconnect,
+        terminated: disconnect,
+      });
+      return work(connection);
+    });
+
+  return {
+    read: (shelf: Shelf, owner: Owner, name: string) =>
+      onShelf(shelf, async (database) => {
+        const sealed = await database.get(shelf, [owner, name]);
+        if (!sealed) return null;
+        if (sealed.version !== storedVersion) throw new Error('This was saved by a newer version of the app.');
+        return crypto.subtle.decrypt(
+          cipher(sealed.iv, [shelf, owner, name]),
+          await keyOf(database, owner),
+          sealed.data,
+        );
+      }),
+
+    write: (shelf: Shelf, owner: Owner, name: string, bytes: BufferSource) =>
+      onShelf(shelf, async (database) => {
+        const iv = crypto.getRandomValues(new Uint8Array(12));
+        const data = await crypto.subtle.encrypt(cipher(iv, [shelf, owner, name]), await keyOf(database, owner), bytes);
+        const transaction = database.transaction(shelf, 'readwrite', durably);
+        await Promise.all([
+          transaction.store.put({ version: storedVersion, iv, data }, [owner, name]),
+          transaction.done,
+        ]);
+      }),
+
+    remove: (shelf: Shelf, owner: Owner, name: string) =>
+      onShelf(shelf, async (database) => {
+        const transaction = database.transaction(shelf, 'readwrite', durably);
+        await Promise.all([transaction.store.delete([owner, name]), transaction.done]);
+      }),
+
+    names: (shelf: Shelf, owner: Owner) =>
+      onShelf(shelf, async (database) => {
+        // An array sorts after every string.
+        const places = await database.getAllKeys(shelf, IDBKeyRange.bound([owner], [owner, []]));
+        return places.map(([, name]) => name);
+      }),
+  };
+}
+
+export type Vault = ReturnType<typeof openVault>;
