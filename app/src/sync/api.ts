@@ -1,0 +1,43 @@
+import type { Page } from '@compliance/domain/records/listing';
+import { Problem } from '@compliance/domain/records/problem';
+import { type BaseQueryFn, createApi } from '@reduxjs/toolkit/query/react';
+import { urlOf } from './http';
+import type { Question, Reader } from './reader';
+
+/** A `Problem` as plain data, which is all that the store holds. */
+export type Failure = Pick<Problem, 'status' | 'message' | 'extras'>;
+
+const baseQuery: BaseQueryFn<Question, unknown, Failure> = async (question, { extra }) => {
+  try {
+    return { data: await (extra as Reader)(question) };
+  } catch (error) {
+    if (!(error instanceof Problem)) throw error;
+    return { error: { status: error.status, message: error.message, extras: error.extras } };
+  }
+};
+
+/**
+ * Every read. One write can change any count, list or history, so all reads share one tag, and whatever is on
+ * screen is read again after each write.
+ */
+export const api = createApi({
+  baseQuery,
+  tagTypes: ['shown'],
+  refetchOnMountOrArgChange: true,
+  endpoints: (build) => ({
+    get: build.query<unknown, Question>({ query: (question) => question, providesTags: ['shown'] }),
+    list: build.infiniteQuery<Page<unknown>, Question, string | null>({
+      infiniteQueryOptions: { initialPageParam: null, getNextPageParam: (page) => page.nextCursor },
+      query: ({ queryArg, pageParam: cursor }) => ({
+        ...queryArg,
+        url: cursor ? urlOf(queryArg.url, { cursor }) : firstPageUrl(queryArg.url),
+      }),
+      providesTags: ['shown'],
+    }),
+  }),
+});
+
+/** A list is counted once, with its first page, unless its screen has said otherwise. */
+export const firstPageUrl = (url: string) => (/[?&]count=/.test(url) ? url : urlOf(url, { count: true }));
+
+export const refreshShown = () => api.util.invalidateTags(['shown']);

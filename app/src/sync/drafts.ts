@@ -1,0 +1,3 @@
+export const draftPrefix = 'draft/';
+
+export const draftKey = (name: string) => draftPrefix + name;

@@ -1,0 +1,35 @@
+import type { Context } from './context';
+import { hasStatus } from './http';
+import { backoffMs } from './retrying';
+import type { SavedData } from './saved/savedData';
+import type { Session } from './session';
+
+export interface Question {
+  url: string;
+  /** Who asks, and as what. Part of the cache's key, so that no answer is shown to another user or role. */
+  userId: string | null;
+  role: string | null;
+  /** Whether the answer is kept for offline use. */
+  save: boolean;
+}
+
+export type Reader = (question: Question) => Promise<unknown>;
+
+const mostRetries = 3;
+
+/** Reads from the server, waits out a busy one, and keeps saved data in step with what it says. */
+export function createReader({ surroundings }: Context, session: Session, saved: SavedData): Reader {
+  return async ({ url, userId, save }) => {
+    for (let retries = 0; ; retries++) {
+      try {
+        const body = await session.request(userId, 'GET', url);
+        if (userId && save) saved.remember(userId, url, body);
+        return body;
+      } catch (error) {
+        if (userId && hasStatus(error, 403, 404)) saved.forget(userId, url);
+        if (!hasStatus(error, 503) || retries === mostRetries) throw error;
+        await new Promise<void>((resume) => surroundings.later(backoffMs(retries), resume));
+      }
+    }
+  };
+}
