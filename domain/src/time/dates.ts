@@ -44,6 +44,10 @@ export function dayOf(at: Instant, timeZone: string): Day {
 export const atTime = (day: Day, time: string, timeZone: string): Instant =>
   DateTime.fromISO(`${day}T${time}`, { zone: timeZone }).toJSDate().toISOString();
 
+/** What the zone's clocks show at that instant, as `HH:mm`. */
+export const clockTimeOf = (at: Instant, timeZone: string) =>
+  DateTime.fromMillis(Date.parse(at), { zone: timeZone, locale: 'en-US' }).toFormat('HH:mm');
+
 export const startOfDay = (day: Day, timeZone: string) => atTime(day, '00:00', timeZone);
 
 export const endOfDay = (day: Day, timeZone: string) => addMilliseconds(startOfDay(addDays(day, 1), timeZone), -1);

@@ -1,0 +1,15 @@
+import type Check from 'lucide-react-native/icons/check';
+import { View } from 'react-native';
+import { type Colour, colourOf, useTheme } from './theme';
+
+/** A Lucide icon, imported by its own path: `lucide-react-native/icons/check`. */
+export type IconShape = typeof Check;
+
+/** Decoration only: the word beside it, or its button's label, carries the meaning. */
+export function Icon({ icon: Shape, colour = 'ink', size = 20 }: { icon: IconShape; colour?: Colour; size?: number }) {
+  return (
+    <View aria-hidden>
+      <Shape color={colourOf(useTheme(), colour)} size={size} />
+    </View>
+  );
+}

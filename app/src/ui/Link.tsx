@@ -1,0 +1,87 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { Icon, type IconShape } from './Icon';
+import { Row, Stack } from './layout';
+import { asText, SmallText, Text, type TextProps } from './Text';
+import { Touch, useLinkProps } from './Touch';
+
+type LinkProps = Pick<TextProps, 'size' | 'bold' | 'colour'> & { label: string; to: string };
+
+/** A link inside a sentence or a fact. */
+export function InlineLink({ label, to, ...look }: LinkProps) {
+  return (
+    <Text role="link" colour="accent" {...look} {...useLinkProps(to)} style={styles.underlined}>
+      {label}
+    </Text>
+  );
+}
+
+/** A link that stands alone, with a full-sized target. */
+export function Link({ label, to, ...look }: LinkProps) {
+  return (
+    <Touch label={null} to={to} style={styles.alone} activeStyle={styles.alone}>
+      <Text colour="accent" {...look} style={styles.underlined}>
+        {label}
+      </Text>
+    </Touch>
+  );
+}
+
+export interface ListItemProps {
+  title: string;
+  /** A quieter line under the title. */
+  detail?: ReactNode;
+  /** Badges, under the words. */
+  badges?: ReactNode;
+  icon?: IconShape;
+  /** A short value or badge at the end of the line. */
+  aside?: ReactNode;
+  /** A button of its own, outside the area that opens the item. */
+  action?: ReactNode;
+  to?: string;
+  onPress?(): void;
+}
+
+/** One line of a `RuledList`. */
+export function ListItem({ title, detail, badges, icon, aside, action, to, onPress }: ListItemProps) {
+  const content = (
+    <Row gap={12} style={styles.item}>
+      {icon && <Icon icon={icon} colour="quiet" />}
+      <Stack gap={4} grow>
+        <Stack gap={0}>
+          <Text bold>{title}</Text>
+          <SmallText>{asText(detail, { colour: 'quiet' })}</SmallText>
+        </Stack>
+        {badges ? (
+          <Row wrap gap={4}>
+            {badges}
+          </Row>
+        ) : null}
+      </Stack>
+      {aside ? <Stack style={styles.aside}>{asText(aside, { size: 'small', colour: 'quiet' })}</Stack> : null}
+      {to !== undefined && !action && <Icon icon={ChevronRight} colour="quiet" />}
+    </Row>
+  );
+  return (
+    <Row>
+      <Stack grow>
+        {to !== undefined || onPress ? (
+          <Touch label={null} to={to} onPress={onPress}>
+            {content}
+          </Touch>
+        ) : (
+          content
+        )}
+      </Stack>
+      {action ? <Row gap={4}>{action}</Row> : null}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  underlined: { textDecorationLine: 'underline' },
+  alone: { alignSelf: 'flex-start', maxWidth: '100%' },
+  item: { paddingVertical: 12 },
+  aside: { maxWidth: '45%' },
+});

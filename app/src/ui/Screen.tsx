@@ -1,0 +1,90 @@
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import { type ReactNode, useEffect, useRef } from 'react';
+import { ScrollView, StyleSheet, type TextInstance, View } from 'react-native';
+import { useRouter } from '../navigation/router';
+import { browserProps, moveFocus } from './access';
+import { Button } from './Button';
+import { Row, Stack } from './layout';
+import { asText, Heading } from './Text';
+import { sizes, useDesk, useGutter } from './theme';
+
+export interface ScreenHeaderProps {
+  title: string;
+  subtitle?: ReactNode;
+  /** Statuses, under the title. */
+  badges?: ReactNode;
+  /** Shows Back. It leads to this path when the screen was opened directly. */
+  back?: string;
+  actions?: ReactNode;
+}
+
+/** A screen's title takes the focus when the screen opens, so that screen readers start there. */
+export function ScreenHeader({ title, subtitle, badges, back, actions }: ScreenHeaderProps) {
+  const router = useRouter();
+  const heading = useRef<TextInstance>(null);
+  useEffect(() => moveFocus(heading.current), []);
+  return (
+    <View>
+      {back !== undefined && (
+        <View style={styles.back}>
+          <Button label="Back" kind="plain" icon={ChevronLeft} to={back} onPress={() => router.back(back)} />
+        </View>
+      )}
+      <Row wrap gap={12} align="flex-start" justify="space-between">
+        <Stack gap={4} style={styles.words}>
+          <Heading level={1} ref={heading} {...browserProps({ tabIndex: -1 })} style={styles.title}>
+            {title}
+          </Heading>
+          {asText(subtitle, { colour: 'quiet' })}
+          {badges ? <Row wrap>{badges}</Row> : null}
+        </Stack>
+        {actions ? <Row wrap>{actions}</Row> : null}
+      </Row>
+    </View>
+  );
+}
+
+const widths = { narrow: 420, form: sizes.form, page: sizes.page } as const;
+
+interface ScreenProps extends ScreenHeaderProps {
+  /** `narrow` is centred, for signing in. */
+  width?: keyof typeof widths;
+  /** Turn it off where the content scrolls by itself, as a long list does. */
+  scroll?: boolean;
+  children?: ReactNode;
+}
+
+export function Screen({ width = 'page', scroll = true, children, ...header }: ScreenProps) {
+  const [desk, gutter] = [useDesk(), useGutter()];
+  const padding = { paddingHorizontal: gutter, paddingTop: desk ? 24 : 16 };
+  const content = (
+    <Stack
+      gap={24}
+      grow={!scroll}
+      style={[styles.content, { maxWidth: widths[width] }, width === 'narrow' && styles.centred]}
+    >
+      <ScreenHeader {...header} />
+      {children}
+    </Stack>
+  );
+  if (!scroll) return <View style={[styles.fill, padding]}>{content}</View>;
+  return (
+    <ScrollView
+      automaticallyAdjustKeyboardInsets
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={[padding, styles.end]}
+    >
+      {content}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  back: { marginLeft: -14, marginTop: -8 },
+  words: { flexShrink: 1 },
+  title: { paddingVertical: 5 },
+  fill: { flex: 1 },
+  content: { width: '100%' },
+  centred: { alignSelf: 'center' },
+  end: { paddingBottom: 48 },
+});

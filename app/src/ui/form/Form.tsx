@@ -1,0 +1,167 @@
+import { check } from '@compliance/domain/records/input';
+import { type FieldProblem, Problem } from '@compliance/domain/records/problem';
+import { type ReactNode, useEffect, useRef } from 'react';
+import {
+  type DefaultValues,
+  type FieldErrors,
+  type FieldValues,
+  FormProvider,
+  type Path,
+  set,
+  type UseFormReturn,
+  useForm,
+  useFormContext,
+  useFormState,
+} from 'react-hook-form';
+import { type HostInstance, StyleSheet, View } from 'react-native';
+import type { Schema } from 'yup';
+import { browserProps, moveFocus } from '../access';
+import { Button } from '../Button';
+import { offlineReason, useExplain, useHost } from '../host';
+import { Row, Stack } from '../layout';
+import { Notice } from '../Notice';
+import { Text } from '../Text';
+import { Touch } from '../Touch';
+import { sizes, useDesk } from '../theme';
+import { problemsIn } from './problems';
+import { SubmitContext } from './submit';
+
+/** A form may start with blanks that its rules would refuse. */
+export type StartingValues<T> = { [K in keyof T]?: T[K] | null };
+
+const fieldProblemsOf = (error: unknown): FieldProblem[] =>
+  (error instanceof Problem ? (error.extras.errors ?? []) : []).map(({ field, message }) => ({
+    field: field.replace(/\[(\d+)]/g, '.$1') || 'root',
+    message,
+  }));
+
+/** A form that is checked by the same input, in the same way, as the route that takes it. */
+export function useInputForm<T extends FieldValues>(
+  input: Schema<T>,
+  start: NoInfer<StartingValues<T>>,
+): UseFormReturn<T> {
+  return useForm<T>({
+    defaultValues: start as DefaultValues<T>,
+    shouldFocusError: false,
+    resolver(values) {
+      try {
+        return { values: check(input, values), errors: {} };
+      } catch (error) {
+        if (!(error instanceof Problem)) throw error;
+        const errors: FieldErrors<T> = {};
+        for (const { field, message } of fieldProblemsOf(error)) set(errors, field, { type: 'input', message });
+        return { values: {}, errors };
+      }
+    },
+  });
+}
+
+export interface FormProps<T extends FieldValues> {
+  form: UseFormReturn<T>;
+  submitLabel: string;
+  /** Gets the checked values. A `Problem` that it throws is shown on top, and beside the fields that it names. */
+  onSubmit(values: T): unknown;
+  onCancel?(): void;
+  /** Further buttons or links, beside the main one. */
+  actions?: ReactNode;
+  /** For a form whose result is queued. Any other cannot be sent while offline. */
+  worksOffline?: boolean;
+  children?: ReactNode;
+}
+
+export function Form<T extends FieldValues>({
+  form,
+  submitLabel,
+  onSubmit,
+  onCancel,
+  actions,
+  worksOffline,
+  children,
+}: FormProps<T>) {
+  const [explain, desk] = [useExplain(), useDesk()];
+  const blocked = useHost().offline && !worksOffline;
+  const { isSubmitting } = useFormState({ control: form.control });
+  const sending = useRef(false);
+
+  async function send(values: T) {
+    try {
+      await onSubmit(values);
+    } catch (error) {
+      const named = fieldProblemsOf(error);
+      const problems = named.length > 0 ? named : [{ field: 'root', message: explain(error) }];
+      for (const { field, message } of problems) form.setError(field as Path<T>, { type: 'refused', message });
+    }
+  }
+
+  async function submit() {
+    if (blocked || sending.current) return;
+    sending.current = true;
+    await form
+      .handleSubmit(send)()
+      .finally(() => {
+        sending.current = false;
+      });
+  }
+
+  const Buttons = desk ? Row : Stack;
+  return (
+    <FormProvider {...form}>
+      <SubmitContext value={submit}>
+        <Stack gap={24} style={styles.form}>
+          <ErrorSummary />
+          {children}
+          {blocked && <Notice tone="warning">{offlineReason}</Notice>}
+          <Buttons gap={desk ? 16 : 8} style={desk && styles.buttons}>
+            <Button
+              label={submitLabel}
+              kind="primary"
+              large={!desk}
+              busy={isSubmitting}
+              needsConnection={!worksOffline}
+              onPress={submit}
+            />
+            {actions}
+            {onCancel && <Button label="Cancel" kind="plain" large={!desk} onPress={onCancel} />}
+          </Buttons>
+        </Stack>
+      </SubmitContext>
+    </FormProvider>
+  );
+}
+
+/** Takes the focus after each failed attempt. Each line leads to its field. */
+function ErrorSummary() {
+  const { setFocus } = useFormContext();
+  const { errors, submitCount } = useFormState();
+  const summary = useRef<HostInstance>(null);
+  useEffect(() => {
+    if (submitCount > 0) moveFocus(summary.current);
+  }, [submitCount]);
+  const problems = problemsIn(errors);
+  if (problems.length === 0) return null;
+  return (
+    <View ref={summary} {...browserProps({ tabIndex: -1 })}>
+      <Notice urgent tone="danger" title="There is a problem">
+        <View>
+          {problems.map(({ field, message }) =>
+            field === 'root' ? (
+              <Text key={field}>{message}</Text>
+            ) : (
+              <Touch key={field} label={null} onPress={() => setFocus(field)} activeStyle={false}>
+                <Text colour="danger" style={styles.problem}>
+                  {message}
+                </Text>
+              </Touch>
+            ),
+          )}
+        </View>
+      </Notice>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  form: { width: '100%', maxWidth: sizes.form },
+  buttons: { flexWrap: 'wrap' },
+  problem: { textDecorationLine: 'underline' },
+});

@@ -1,0 +1,131 @@
+import { Children, isValidElement, type ReactNode } from 'react';
+import { useWindowDimensions, View, type ViewProps, type ViewStyle } from 'react-native';
+import { browserProps } from './access';
+import { Heading, Text } from './Text';
+import { makeStyles, type Space } from './theme';
+
+interface StackProps extends ViewProps {
+  gap?: Space;
+  align?: ViewStyle['alignItems'];
+  /** Takes the room that its row has left. */
+  grow?: boolean;
+}
+
+/** One thing under another. */
+export function Stack({ gap = 16, align, grow, style, ...props }: StackProps) {
+  const styles = useStyles();
+  return <View {...props} style={[{ gap, alignItems: align }, grow && styles.grow, style]} />;
+}
+
+/** Things side by side. */
+export function Row({
+  gap = 8,
+  align = 'center',
+  wrap,
+  justify,
+  style,
+  ...props
+}: StackProps & { wrap?: boolean; justify?: ViewStyle['justifyContent'] }) {
+  const styles = useStyles();
+  return (
+    <Stack
+      {...props}
+      gap={gap}
+      align={align}
+      style={[styles.row, wrap && styles.wrap, { justifyContent: justify }, style]}
+    />
+  );
+}
+
+export const Rule = () => <View style={useStyles().rule} />;
+
+interface SectionProps {
+  title: string;
+  hint?: string;
+  /** A button or link beside the title. */
+  action?: ReactNode;
+  level?: 2 | 3;
+  children?: ReactNode;
+}
+
+export function Section({ title, hint, action, level, children }: SectionProps) {
+  const styles = useStyles();
+  return (
+    <Stack gap={12}>
+      <Stack gap={4}>
+        <Row justify="space-between">
+          <Heading level={level}>{title}</Heading>
+          {action ? <View style={styles.action}>{action}</View> : null}
+        </Row>
+        {hint ? (
+          <Text size="small" colour="quiet">
+            {hint}
+          </Text>
+        ) : null}
+      </Stack>
+      {children}
+    </Stack>
+  );
+}
+
+const keyOf = (child: ReactNode) => (isValidElement(child) ? child.key : String(child));
+
+/** A list whose items are parted by hairlines. */
+export function RuledList({ label, children }: { label?: string; children: ReactNode }) {
+  const styles = useStyles();
+  const items = Children.toArray(children);
+  if (items.length === 0) return null;
+  return (
+    <View role="list" aria-label={label} style={styles.list}>
+      {items.map((child) => (
+        <View key={keyOf(child)} {...browserProps({ role: 'listitem' })} style={styles.rule}>
+          {child}
+        </View>
+      ))}
+    </View>
+  );
+}
+
+/** As many equal columns as fit, each at least `min` wide. */
+export function Grid({ min, gap = 16, children }: { min: number; gap?: Space; children: ReactNode }) {
+  return (
+    <Row wrap gap={gap} align="stretch">
+      {Children.toArray(children).map((child) => (
+        <View key={keyOf(child)} style={{ flexBasis: min, flexGrow: 1, flexShrink: 1 }}>
+          {child}
+        </View>
+      ))}
+    </Row>
+  );
+}
+
+const roomForTwoColumns = 1120;
+
+/** Main content with a narrower column beside it, or under it where there is no room. */
+export function Columns({ side, children }: { side: ReactNode; children: ReactNode }) {
+  const styles = useStyles();
+  const beside = useWindowDimensions().width >= roomForTwoColumns;
+  return (
+    <Stack gap={32} style={beside && styles.row}>
+      <Stack gap={32} grow={beside}>
+        {children}
+      </Stack>
+      {side ? (
+        <Stack gap={32} style={beside && styles.side}>
+          {side}
+        </Stack>
+      ) : null}
+    </Stack>
+  );
+}
+
+const useStyles = makeStyles((theme) => ({
+  grow: { flex: 1, minWidth: 0 },
+  row: { flexDirection: 'row' },
+  wrap: { flexWrap: 'wrap', flexShrink: 1 },
+  rule: { borderBottomWidth: 1, borderColor: theme.rule },
+  list: { borderTopWidth: 1, borderColor: theme.rule },
+  // A button is taller than a heading, and must not push its section out of line with the next column's.
+  action: { marginVertical: -9, maxWidth: '60%' },
+  side: { width: 360, paddingLeft: 32, borderLeftWidth: 1, borderColor: theme.rule },
+}));
