@@ -1,5 +1,6 @@
 import type { Dispatch } from '@reduxjs/toolkit';
 import type { Device } from '../device';
+import type { OutboxState } from './outbox/state';
 import type { SavedState } from './saved/state';
 import type { Shelf } from './shelf';
 import type { Connection, SessionState } from './state';
@@ -11,5 +12,5 @@ export interface Context {
   surroundings: Surroundings;
   shelf: Shelf;
   dispatch: Dispatch;
-  getState(): { session: SessionState; connection: Connection; saved: SavedState };
+  getState(): { session: SessionState; connection: Connection; saved: SavedState; outbox: OutboxState };
 }

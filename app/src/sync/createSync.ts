@@ -3,6 +3,8 @@ import type { Device } from '../device';
 import { api, refreshShown } from './api';
 import type { Context } from './context';
 import { createHttp, hasStatus, type Method } from './http';
+import { createOutbox } from './outbox/outbox';
+import { outboxSlice } from './outbox/state';
 import { createReader, type Reader } from './reader';
 import { persistently } from './retrying';
 import { createSavedData } from './saved/savedData';
@@ -10,7 +12,7 @@ import { savedSlice } from './saved/state';
 import { createSession } from './session';
 import { createShelf } from './shelf';
 import { connectionChanged, connectionSlice, isOnline, sessionSlice } from './state';
-import { realSurroundings, type Surroundings } from './surroundings';
+import { realSurroundings, type Surroundings, waitAtMost } from './surroundings';
 
 const createStore = (read: Reader) =>
   configureStore({
@@ -18,6 +20,7 @@ const createStore = (read: Reader) =>
       session: sessionSlice.reducer,
       connection: connectionSlice.reducer,
       saved: savedSlice.reducer,
+      outbox: outboxSlice.reducer,
       api: api.reducer,
     },
     // The two checks walk all saved data on every action, and the developer tools would show it to an extension.
@@ -30,6 +33,9 @@ export type State = ReturnType<ReturnType<typeof createStore>['getState']>;
 
 /** How long a finished write waits for the screen to catch up with it. */
 const longestRefreshMs = 2000;
+
+/** Losing the server again within this time counts as the same trouble. */
+const relapseMs = 120_000;
 
 /** Writes that can change the signed-in user or their organisation. */
 const changesIdentity = /^\/(me|organisation|users|auth|deletion-requests|standards)\b/;
@@ -44,12 +50,22 @@ export function createSync(device: Device, surroundings: Surroundings = realSurr
   const session = createSession(context, createHttp(context), saved);
   const read: Reader = createReader(context, session, saved);
   const contact = persistently(context, session.check);
+  const outbox = createOutbox(context, session);
 
   /** Catches up with the server: on reconnecting, and on coming to the foreground. */
   function wake() {
     if (getState().session.status === 'starting') return;
     dispatch(refreshShown());
     void contact.run();
+    void outbox.sendNow();
+  }
+
+  // A link that answers some requests and swallows others is looked at less and less often.
+  let relapses = { count: 0, lastMs: 0 };
+  function lookForServer() {
+    const lastMs = Date.parse(surroundings.now());
+    relapses = { count: lastMs - relapses.lastMs < relapseMs ? relapses.count + 1 : 0, lastMs };
+    contact.soon(relapses.count);
   }
 
   let before = getState();
@@ -57,9 +73,10 @@ export function createSync(device: Device, surroundings: Surroundings = realSurr
     const was = before;
     before = getState();
     const { connection } = before;
+    if (before.session !== was.session) void outbox.open();
     if (connection.connected && !was.connection.connected) wake();
     else if (isOnline(connection) && !isOnline(was.connection)) wake();
-    else if (!connection.reachable && was.connection.reachable) contact.soon();
+    else if (!connection.reachable && was.connection.reachable) lookForServer();
   }
 
   /** Resolves once the screen shows the write, so that a second step starts from the new `updatedAt`. */
@@ -68,10 +85,7 @@ export function createSync(device: Device, surroundings: Surroundings = realSurr
     dispatch(refreshShown());
     // Reads already under way finish first, and only then start again.
     const shown = Promise.all([reads().then(reads), changesIdentity.test(path) && contact.run()]);
-    return new Promise<void>((resolve) => {
-      const callOff = surroundings.later(longestRefreshMs, resolve);
-      void shown.then(callOff).then(resolve);
-    });
+    return waitAtMost(surroundings, longestRefreshMs, shown);
   }
 
   return {
@@ -80,6 +94,7 @@ export function createSync(device: Device, surroundings: Surroundings = realSurr
     store,
     shelf,
     session,
+    outbox,
     wake,
 
     /** An online-only request. Throws a `Problem`. */
@@ -100,6 +115,7 @@ export function createSync(device: Device, surroundings: Surroundings = realSurr
     start() {
       const stops = [
         contact.start(),
+        outbox.start(),
         store.subscribe(react),
         device.connectivity.watch((connected) => dispatch(connectionChanged({ connected }))),
       ];

@@ -48,7 +48,7 @@ function bodyOf(reply: Reply | null): unknown {
 }
 
 /** The server gives up on its database after 10 s, so a longer silence is the network's. */
-const patienceMs = { read: 15_000, write: 45_000 };
+const patienceMs = { quick: 15_000, slow: 45_000 };
 
 export interface FileRequest extends Pick<UploadRequest, 'method' | 'onProgress'> {
   path: string;
@@ -67,7 +67,10 @@ export function createHttp({ device, surroundings, dispatch, getState }: Context
 
   async function exchange(method: Method, url: string, body: unknown, token?: string): Promise<Reply | null> {
     const abort = new AbortController();
-    const callOff = surroundings.later(patienceMs[method === 'GET' ? 'read' : 'write'], () => abort.abort());
+    const callOff = surroundings.later(
+      patienceMs[method === 'GET' || url.startsWith('/auth/') ? 'quick' : 'slow'],
+      () => abort.abort(),
+    );
     try {
       const response = await surroundings.fetch(device.serverUrl + url, {
         method,

@@ -19,8 +19,9 @@ export function persistently({ surroundings, device }: Context, work: () => Prom
   let failures = 0;
   let callOff = () => {};
 
-  function planRetry(error?: unknown) {
-    if (!stopped) callOff = surroundings.later(backoffMs(failures++, error), run);
+  function plan(ms: number) {
+    callOff();
+    if (!stopped) callOff = surroundings.later(ms, run);
   }
 
   async function loop() {
@@ -32,7 +33,7 @@ export function persistently({ surroundings, device }: Context, work: () => Prom
         failures = 0;
       } catch (error) {
         if (!(error instanceof Problem)) device.crashReports.record(error);
-        planRetry(error);
+        plan(backoffMs(failures++, error));
       }
     }
     running = undefined;
@@ -47,9 +48,11 @@ export function persistently({ surroundings, device }: Context, work: () => Prom
 
   return {
     run,
-    /** Tries after a first wait, unless a try is already under way or planned. */
-    soon() {
-      if (!running && failures === 0) planRetry();
+    /** Resolves when no try is under way. */
+    done: () => running ?? Promise.resolve(),
+    /** Plans a try, as if this many had failed, unless one is already planned. */
+    soon(failed: number) {
+      if (failures === 0) plan(backoffMs(failed));
     },
     /** Nothing runs before this. Answers a function that stops it. */
     start() {

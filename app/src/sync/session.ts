@@ -116,8 +116,15 @@ export function createSession(context: Context, http: Http, saved: SavedData) {
       ? http.request<T>(method, url, body)
       : withToken(userId, (token) => http.request<T>(method, url, body, token));
 
+  async function identify(userId: string): Promise<Identity> {
+    const reply = await request(userId, 'GET', '/me');
+    if (!isIdentity(reply)) throw unreachable();
+    return reply;
+  }
+
   return {
     request,
+    identify,
 
     upload: <T>(userId: string, file: FileRequest) => withToken(userId, (token) => http.upload<T>(userId, file, token)),
 
@@ -162,9 +169,8 @@ export function createSession(context: Context, http: Http, saved: SavedData) {
     /** Learns whether the server is there, and what has become of the user and their organisation. */
     async check() {
       await alone(() => followStorage().then(signOuts.send));
-      const userId = current?.user.id ?? null;
-      const reply = await request(userId, 'GET', userId ? '/me' : '/health');
-      if (!isIdentity(reply)) return;
+      if (!current) return void (await http.request('GET', '/health'));
+      const reply = await identify(current.user.id);
       await alone(async () => {
         await followStorage();
         if (current?.user.id === reply.user.id) await keep({ ...current, ...reply });

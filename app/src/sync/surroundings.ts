@@ -16,3 +16,10 @@ export const realSurroundings: Surroundings = {
     return () => clearTimeout(timer);
   },
 };
+
+/** Resolves when the work is over or the time is up, whichever is first. The work carries on. */
+export const waitAtMost = ({ later }: Surroundings, ms: number, work: Promise<unknown>) =>
+  new Promise<void>((resolve) => {
+    const callOff = later(ms, resolve);
+    void work.then(callOff, callOff).then(resolve);
+  });

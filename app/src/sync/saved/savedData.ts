@@ -8,9 +8,10 @@ import { type Answer, pathOf, savedClosed, savedOpened, sectionChanged, sectionO
 /** For each section, so that a busy register cannot push the others out. */
 export const savedLimits = { answers: 150, characters: 500_000 };
 
-const prefix = 'saved/';
-const sectionPrefix = `${prefix}answers/`;
-const syncedKey = `${prefix}synced-at`;
+/** Whatever is stored under this is cleared when a sign-in ends. */
+export const savedPrefix = 'saved/';
+const sectionPrefix = `${savedPrefix}answers/`;
+const syncedKey = `${savedPrefix}synced-at`;
 
 function withinLimits(answers: Answer[]): Answer[] {
   let characters = 0;
@@ -52,7 +53,7 @@ export function createSavedData({ shelf, surroundings, dispatch, getState }: Con
 
     async erase(owner: string) {
       if (getState().saved.owner === owner) dispatch(savedOpened({ owner, sections: {} }));
-      await succeeds(shelf.removeAll(owner, prefix));
+      await succeeds(shelf.removeAll(owner, savedPrefix));
     },
 
     remember(owner: string, url: string, body: unknown) {
