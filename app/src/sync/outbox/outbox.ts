@@ -1,4 +1,4 @@
-import { invalid, Problem } from '@compliance/domain/records/problem';
+import { Problem } from '@compliance/domain/records/problem';
 import { refreshShown } from '../api';
 import type { Context } from '../context';
 import { dropDraftsOf, takeUpSignedOutDrafts } from '../drafts';
@@ -90,7 +90,7 @@ export function createOutbox(context: Context, session: Session) {
     async add(owner: string, report: NewReport) {
       const kept = await device.files.kept(owner);
       const lost = report.files.find(({ keptId }) => !kept.includes(keptId));
-      if (lost) throw invalid('files', `${lost.fileName} is no longer on this device. Remove it and attach it again.`);
+      if (lost) throw new Problem(410, `${lost.fileName} is no longer on this device. Remove it and attach it again.`);
       await queue.put(owner, report.clientId, (before) => {
         if (before && stageOf(before) !== 'refused') throw new Problem(409, 'This report has already been sent.');
         return {
