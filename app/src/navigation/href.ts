@@ -1,6 +1,8 @@
 /** The web app's place on the server. Screens name paths without it. */
 export const basePath = '/app';
 
+export const paths = { home: '/', signIn: '/sign-in', more: '/more' } as const;
+
 export type Query = Readonly<Record<string, string | undefined>>;
 
 export interface Place {

@@ -1,7 +1,7 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useMemo } from 'react';
 import { useColorScheme, useWindowDimensions } from 'react-native';
 import { Announcer } from './Announcer';
-import { type Host, HostContext } from './host';
+import { type Host, HostContext, useHost } from './host';
 import { DeskContext, darkTheme, lightTheme, sizes, ThemeContext } from './theme';
 
 export function UiProvider({ host, children }: { host: Host; children: ReactNode }) {
@@ -16,4 +16,10 @@ export function UiProvider({ host, children }: { host: Host; children: ReactNode
       </ThemeContext>
     </HostContext>
   );
+}
+
+/** For a form that is filled in for an organisation while nobody is signed in. */
+export function InTimeZone({ timeZone, children }: { timeZone: string; children: ReactNode }) {
+  const host = useHost();
+  return <HostContext value={useMemo(() => ({ ...host, timeZone }), [host, timeZone])}>{children}</HostContext>;
 }

@@ -35,3 +35,7 @@ export function useArrowKeys(count: number, onArrive?: (index: number) => void) 
   const tabIndex = (isStop: boolean): 0 | -1 => (isStop || !inBrowser ? 0 : -1);
   return { item, focus, tabIndex };
 }
+
+/** Marks the link of a menu that leads to the place in view. */
+export const currentPlaceProps = (here: boolean): object =>
+  inBrowser ? { 'aria-current': here ? 'page' : undefined } : { 'aria-selected': here };

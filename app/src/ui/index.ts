@@ -27,3 +27,4 @@ export { Heading, SmallText, Text, Unseen } from './Text';
 export { Timeline, type TimelineItem } from './Timeline';
 export { Touch } from './Touch';
 export { type Colour, makeStyles, scaled, sizes, type Tone, useDesk, useGutter, useTheme } from './theme';
+export { InTimeZone } from './UiProvider';

@@ -1,0 +1,80 @@
+import type { Role } from '@compliance/domain/users/roles';
+import { type ReactNode, useEffect, useMemo } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useDevice, useSession } from '../sync';
+import { useAddressFragment } from './address';
+import { ConnectionBar } from './ConnectionBar';
+import { mayOpen, needsSignIn, screenAt } from './catalogue';
+import { NotForYourRole, NotFound, SignOutFirst } from './deadEnds';
+import { ErrorBoundary } from './ErrorBoundary';
+import { matchPath, paths, placeOf } from './href';
+import { LazyScreen } from './LazyScreen';
+import { Masthead } from './Masthead';
+import { More } from './More';
+import { RouteContext, type Router, RouterContext, useRouter } from './router';
+import type { StackedProps } from './stack';
+
+function GoHome() {
+  const router = useRouter();
+  // The container takes no action until it has finished its own first effects.
+  useEffect(() => queueMicrotask(() => router.replace(paths.home)), [router]);
+  return null;
+}
+
+function contentAt(path: string, role: Role | undefined): { title: string; content: ReactNode } {
+  // Signing in happens at the address that was asked for, so that the link outlasts a reload too.
+  const screen = screenAt(!role && needsSignIn(path) ? paths.signIn : path);
+  if (role && path === paths.more) return { title: 'More', content: <More /> };
+  if (!screen) return { title: 'Page not found', content: <NotFound /> };
+  if (!role || mayOpen(screen, role)) return { title: screen.title, content: <LazyScreen screen={screen} /> };
+  if (screen.access !== 'signed-out') return { title: 'Not for your role', content: <NotForYourRole /> };
+  return { title: screen.title, content: path === paths.signIn ? <GoHome /> : <SignOutFirst /> };
+}
+
+/** Work that ends after its screen was left, such as a slow save, must not move the screen now in view. */
+function whileFocused(router: Router, isFocused: () => boolean): Router {
+  const guard =
+    <T,>(move: (given: T) => void) =>
+    (given: T) =>
+      void (isFocused() && move(given));
+  return {
+    go: guard(router.go),
+    replace: guard(router.replace),
+    back: guard(router.back),
+    setQuery: guard(router.setQuery),
+  };
+}
+
+export function ScreenHost({ route: { key, params }, navigation, focused }: StackedProps & { focused: boolean }) {
+  const { user } = useSession();
+  const { crashReports } = useDevice();
+  const insets = useSafeAreaInsets();
+  const fragment = useAddressFragment();
+  const appRouter = useRouter();
+  const router = useMemo(() => whileFocused(appRouter, navigation.isFocused), [appRouter, navigation]);
+  const route = useMemo(() => {
+    const place = placeOf(params.href + fragment);
+    return { ...place, key, params: matchPath(screenAt(place.path)?.path ?? '', place.path) ?? {} };
+  }, [params.href, fragment, key]);
+  const { title, content } = contentAt(route.path, user?.role);
+
+  useEffect(() => {
+    navigation.setOptions({ title });
+    if (focused) crashReports.setScreen(title);
+  }, [navigation, crashReports, title, focused]);
+
+  return (
+    <RouterContext value={router}>
+      <RouteContext value={route}>
+        {!user && <Masthead />}
+        <View role="main" style={{ flex: 1, paddingBottom: user ? 0 : insets.bottom }}>
+          <ConnectionBar />
+          <ErrorBoundary key={route.path + fragment} crashReports={crashReports}>
+            {content}
+          </ErrorBoundary>
+        </View>
+      </RouteContext>
+    </RouterContext>
+  );
+}

@@ -1,0 +1,75 @@
+import type { Field, Fields } from '../records/fields';
+import { type PointingField, type Reference, referencesIn } from '../records/references';
+import { capitalised, type Wording, wordRow, wordValue } from '../records/wording';
+import { sameValue } from './canonical';
+import type { Diff, FieldChange, RowChange } from './diff';
+import { auditLog, changeActions, eventActions, type LogEntry, sources } from './entry';
+
+const actions = { ...changeActions, ...eventActions };
+
+/** What happened, in a word or two. */
+export function wordAction({ action, diff }: Pick<LogEntry, 'action' | 'diff'>): string {
+  return action !== 'delete' && 'deletedAt' in diff ? 'Restored' : actions[action];
+}
+
+/** Who did it: a person, or else the part of the product that did. */
+export const wordActor = ({ userId, source }: Pick<LogEntry, 'userId' | 'source'>, wording: Wording) =>
+  wordValue(auditLog.fields.userId as PointingField, userId, wording) || sources[source];
+
+/** `Reason: Entered against the wrong day`, one line for each particular. */
+export const wordParticulars = ({ particulars }: Pick<LogEntry, 'particulars'>): string[] =>
+  Object.entries(particulars).flatMap(([name, value]) => {
+    const words = typeof value === 'boolean' ? (value ? 'Yes' : 'No') : [value].flat().join(', ');
+    return words ? `${capitalised(name.replace(/[A-Z]/g, (letter) => ` ${letter.toLowerCase()}`))}: ${words}` : [];
+  });
+
+function wordMove(field: Field, from: unknown, to: unknown, wording: Wording): string[] {
+  if (field.kind === 'list' && Array.isArray(from) && Array.isArray(to)) {
+    const only = (these: unknown[], others: unknown[], verb: string) => {
+      const words = wordValue(
+        field,
+        these.filter((item) => !others.includes(item)),
+        wording,
+      );
+      return words ? [`${field.label}: ${verb} ${words}`] : [];
+    };
+    const lines = [...only(to, from, 'added'), ...only(from, to, 'removed')];
+    return lines.length > 0 ? lines : [`${field.label} changed`];
+  }
+  const [before, after] = [wordValue(field, from, wording), wordValue(field, to, wording)];
+  if (before === after) return from === undefined ? [] : [`${field.label} changed`];
+  return [before ? `${field.label} ${before} → ${after || 'blank'}` : `${field.label}: ${after}`];
+}
+
+function wordRowChange(label: string, fields: Fields, { from, to }: RowChange, wording: Wording): string[] {
+  if (!from || !to) return [`${label}: ${to ? 'added' : 'removed'} (${wordRow(fields, to ?? from ?? {}, wording)})`];
+  const shown = Object.entries(fields).filter(([, field]) => !field.internal);
+  const rowName = shown.map(([name, field]) => wordValue(field, from[name], wording)).find(Boolean);
+  return shown
+    .flatMap(([name, field]) => (sameValue(from[name], to[name]) ? [] : wordMove(field, from[name], to[name], wording)))
+    .map((move) => `${label}${rowName ? ` (${rowName})` : ''}: ${move}`);
+}
+
+function wordChange(field: Field, change: FieldChange, wording: Wording): string[] {
+  if ('to' in change) return wordMove(field, change.from, change.to, wording);
+  if (!('rows' in change) || field.kind !== 'rows') return [`${field.label} changed`];
+  const lines = change.rows.flatMap((row) => wordRowChange(field.label, field.fields, row, wording));
+  return change.order && lines.length === 0 ? [`${field.label} put in a new order`] : lines;
+}
+
+/** `Likelihood 3 → 4`: one line for each change, in the order in which the register declares its fields. */
+export const wordChanges = (fields: Fields, diff: Diff, wording: Wording): string[] =>
+  Object.entries(fields).flatMap(([name, field]) => {
+    const change = diff[name];
+    return change && !field.internal && name !== 'deletedAt' ? wordChange(field, change, wording) : [];
+  });
+
+/** The users, documents and records that a diff names, whose names its wording needs. */
+export function referencesInDiff(fields: Fields, diff: Diff): Reference[] {
+  const side = (which: 'from' | 'to') =>
+    Object.entries(diff).map(([name, change]) => {
+      if ('rows' in change) return [name, change.rows.flatMap((row) => row[which] ?? [])];
+      return [name, 'to' in change ? change[which] : undefined];
+    });
+  return [side('from'), side('to')].flatMap((values) => referencesIn(fields, Object.fromEntries(values)));
+}

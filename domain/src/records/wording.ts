@@ -1,0 +1,69 @@
+import { formatDay, formatInstant } from '../time/format';
+import type { Field, Fields } from './fields';
+import type { PointingField } from './references';
+import { valueAt } from './register';
+
+/** What it takes to put stored values into words. */
+export interface Wording {
+  timeZone: string;
+  /** The name of a user, document or linked record, where the reader may know it. */
+  nameOf(id: string, field: PointingField): string | undefined;
+}
+
+export const capitalised = (text: string) => text.charAt(0).toUpperCase() + text.slice(1);
+
+/** `12,345` */
+export const formatCount = (count: number) => String(count).replace(/\B(?=(\d{3})+$)/g, ',');
+
+/** `1 task`, `2,000 tasks` */
+export const counted = (count: number, noun: { one: string; many: string }) =>
+  `${formatCount(count)} ${count === 1 ? noun.one : noun.many}`;
+
+/** `340 kB`, `1.5 MB`, in the same units as the limit on files. */
+export function formatBytes(bytes: number): string {
+  const kilobytes = Math.ceil(bytes / 1024);
+  if (kilobytes < 1000) return `${kilobytes} kB`;
+  const [size, unit] = kilobytes < 1_024_000 ? [kilobytes / 1024, 'MB'] : [kilobytes / 1024 ** 2, 'GB'];
+  return `${Number(size.toFixed(1))} ${unit}`;
+}
+
+const unnamed = { user: 'A user', document: 'A document', link: 'A record' } as const;
+
+/** A value as people read it. Gives '' for a blank, and for an id or JSON, which have no words. */
+export function wordValue(field: Field, value: unknown, wording: Wording): string {
+  if (value === null || value === undefined || value === '') return '';
+  switch (field.kind) {
+    case 'text':
+      return String(value);
+    case 'date':
+      return formatDay(String(value));
+    case 'instant':
+      return formatInstant(String(value), wording.timeZone);
+    case 'boolean':
+      return value ? 'Yes' : 'No';
+    case 'integer':
+      return String(value);
+    case 'choice':
+      return field.choices[String(value)] ?? String(value);
+    case 'user':
+    case 'document':
+    case 'link':
+      return wording.nameOf(String(value), field as PointingField) ?? unnamed[field.kind];
+    case 'list':
+      return (value as unknown[]).flatMap((item) => wordValue(field.item, item, wording) || []).join(', ');
+    case 'rows':
+      return (value as object[]).map((row) => wordRow(field.fields, row, wording)).join('\n');
+    case 'id':
+    case 'json':
+      return '';
+  }
+}
+
+/** One child row: `Kind: First aid; Expiry date: 5 Oct 2026`. */
+export const wordRow = (fields: Fields, row: object, wording: Wording): string =>
+  Object.entries(fields)
+    .flatMap(([name, field]) => {
+      const words = field.internal ? '' : wordValue(field, valueAt(row, name), wording);
+      return words ? `${field.label}: ${words}` : [];
+    })
+    .join('; ');
