@@ -12,6 +12,7 @@
     <meta name="robots" content="noindex" />
     <title>Provider Compliance</title>
     <link rel="icon" href="/icon.svg" type="image/svg+xml" />
+    <link rel="apple-touch-icon" href="/icon-square.png" />
     <link rel="stylesheet" href="/device/browser/page.css" />
     <script type="module" src="/browser.tsx"></script>
   </head>

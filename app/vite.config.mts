@@ -2,16 +2,39 @@ import { createRequire } from 'node:module';
 import { dirname } from 'node:path';
 import react from '@vitejs/plugin-react';
 import { defineConfig } from 'vite';
+import { VitePWA } from 'vite-plugin-pwa';
 
 const reactNativeWeb = dirname(createRequire(import.meta.url).resolve('react-native-web/package.json'));
 
 // React Native libraries keep their browser code in `.web.*` files.
 const extensions = ['.web.tsx', '.web.ts', '.web.mjs', '.web.js', '.tsx', '.ts', '.mjs', '.js', '.json'];
 
+const installable = () =>
+  VitePWA({
+    strategies: 'injectManifest',
+    srcDir: 'device/browser/worker',
+    filename: 'sw.ts',
+    injectRegister: 'script-defer',
+    injectManifest: { globPatterns: ['**/*.{html,js,css,woff2,svg}', 'assets/*.png'], rollupFormat: 'iife' },
+    manifest: {
+      id: '/app/',
+      name: 'Provider Compliance',
+      short_name: 'Compliance',
+      description: 'Incident, complaint and compliance records for NDIS providers.',
+      lang: 'en-AU',
+      theme_color: '#ffffff',
+      icons: [
+        { src: 'icon-192.png', sizes: '192x192', type: 'image/png' },
+        { src: 'icon-512.png', sizes: '512x512', type: 'image/png' },
+        { src: 'icon-square.png', sizes: '512x512', type: 'image/png', purpose: 'maskable' },
+      ],
+    },
+  });
+
 export default defineConfig(({ mode }) => ({
   root: import.meta.dirname,
   base: '/app/',
-  plugins: [react()],
+  plugins: [react(), installable()],
   // Globals that React Native libraries expect of their bundler.
   define: { __DEV__: JSON.stringify(mode !== 'production'), global: 'globalThis' },
   resolve: { alias: [{ find: /^react-native$/, replacement: reactNativeWeb }], extensions },

@@ -4,7 +4,8 @@ import type { UploadReply, UploadRequest } from '../src/device';
 const stallMs = 60_000;
 
 /** Uses XMLHttpRequest, since `fetch` reports no upload progress. */
-export function sendBytes(bytes: ArrayBuffer | Uint8Array<ArrayBuffer>, upload: UploadRequest): Promise<UploadReply> {
+export async function sendBytes(bytes: ArrayBuffer | null | undefined, upload: UploadRequest): Promise<UploadReply> {
+  if (!bytes) throw new Error('The file is no longer on this device.');
   return new Promise((resolve, reject) => {
     const request = new XMLHttpRequest();
     const watch = () => setTimeout(() => request.abort(), stallMs);

@@ -2,6 +2,7 @@ import { type ReactNode, useMemo } from 'react';
 import { initialWindowMetrics, type Metrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import type { Device } from './device';
 import { Navigation } from './navigation/Navigation';
+import { Reminders } from './reminders/Reminders';
 import { SyncProvider, useDevice, useOnline, useSession } from './sync';
 import { UiProvider } from './ui/UiProvider';
 
@@ -10,7 +11,9 @@ export function App({ device, metrics = initialWindowMetrics }: { device: Device
     <SafeAreaProvider initialMetrics={metrics}>
       <SyncProvider device={device}>
         <DesignSystem>
-          <Navigation />
+          <Navigation>
+            <Reminders />
+          </Navigation>
         </DesignSystem>
       </SyncProvider>
     </SafeAreaProvider>

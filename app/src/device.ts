@@ -1,4 +1,5 @@
-import type { Day, Instant } from '@compliance/domain/time/dates';
+import type { Reminder } from '@compliance/domain/reminders/plan';
+import type { Day } from '@compliance/domain/time/dates';
 import type { ComponentType, ReactNode } from 'react';
 
 /** Everything that differs between a phone and a browser. Each entry hands one to `<App>`. */
@@ -90,20 +91,16 @@ export interface Sharing {
   copyText(text: string): Promise<void>;
 }
 
-/** A local notification. Its words show on a lock screen, so they hold no record content. */
-export interface Reminder {
-  taskId: string;
-  at: Instant;
-  title: string;
-  body: string;
-}
+export type { Reminder };
 
 export interface Reminders {
+  /** A phone shows them while the app is closed. A browser needs it open in a tab. */
+  whileClosed: boolean;
   /** Whether notifications may be shown. With `ask`, the user is asked if they have not yet decided. */
   permitted(ask: boolean): Promise<boolean>;
   /** Makes these the only reminders scheduled. */
   replaceAll(reminders: readonly Reminder[]): Promise<void>;
-  /** Reports each tap on a reminder, including one that started the app. */
+  /** Reports to one listener each tap on a reminder, including one that started the app. */
   onOpen(listener: (taskId: string) => void): () => void;
 }
 

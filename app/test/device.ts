@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { oneAtATime } from '../device/oneAtATime';
+import { createTaps } from '../device/taps';
 import type { Device, Owner, PickResult, Reminder, RemoteFile } from '../src/device';
 
 export interface TestFile {
@@ -29,11 +30,6 @@ function shelfOf<T>(shelves: Map<Owner, Map<string, T>>, owner: Owner) {
   return shelf;
 }
 
-function subscribe<T>(listeners: Set<T>, listener: T) {
-  listeners.add(listener);
-  return () => void listeners.delete(listener);
-}
-
 /** A device in memory, with the means to act on it and to see what the app asked of it. It needs no React Native. */
 export function createTestDevice({
   disk = createDisk(),
@@ -42,7 +38,7 @@ export function createTestDevice({
   ...parts
 }: Options = {}) {
   const watchers = new Set<(connected: boolean) => void>();
-  const openers = new Set<(taskId: string) => void>();
+  const taps = createTaps();
   const picks: PickResult[] = [];
   const seen = {
     reminders: [] as readonly Reminder[],
@@ -90,6 +86,7 @@ export function createTestDevice({
       copyText: async (text) => void seen.copied.push(text),
     },
     reminders: {
+      whileClosed: true,
       async permitted(ask) {
         if (ask) notifications.granted ??= notifications.answer;
         return notifications.granted === true;
@@ -97,12 +94,13 @@ export function createTestDevice({
       async replaceAll(reminders) {
         seen.reminders = reminders;
       },
-      onOpen: (listener) => subscribe(openers, listener),
+      onOpen: taps.onOpen,
     },
     connectivity: {
       watch(listener) {
         listener(connected);
-        return subscribe(watchers, listener);
+        watchers.add(listener);
+        return () => void watchers.delete(listener);
       },
     },
     crashReports: { setScreen: (name) => seen.screens.push(name), record: (error) => seen.errors.push(error) },
@@ -137,8 +135,6 @@ export function createTestDevice({
       connected = now;
       for (const watcher of watchers) watcher(now);
     },
-    tapReminder(taskId: string) {
-      for (const opener of openers) opener(taskId);
-    },
+    tapReminder: taps.report,
   };
 }

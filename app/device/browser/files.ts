@@ -41,11 +41,7 @@ export function browserFiles(vault: Vault): Files {
       const files = await choose(source, options);
       return files.length > 0 ? { outcome: 'picked', files: files.map(picked) } : { outcome: 'cancelled' };
     },
-    async upload(owner, keptId, request) {
-      const bytes = await vault.read('files', owner, keptId);
-      if (!bytes) throw new Error('The file is no longer on this device.');
-      return sendBytes(bytes, request);
-    },
+    upload: async (owner, keptId, request) => sendBytes(await vault.read('files', owner, keptId), request),
     discard: (owner, keptId) => vault.remove('files', owner, keptId),
     kept: (owner) => vault.names('files', owner),
   };

@@ -45,8 +45,6 @@ body {
 
 .date-picker {
   box-sizing: border-box;
-  align-self: flex-start;
-  min-width: 8rem;
   max-width: 100%;
   min-height: 44px;
   margin: 0;
@@ -98,7 +96,7 @@ body {
   background: rgb(0 0 0 / 50%);
 }
 
-@media (min-width: 640px) {
+@media (min-width: 900px) {
   .sheet {
     width: min(35rem, 100% - 64px);
     margin: auto;
@@ -117,10 +115,11 @@ body {
   outline: 3px solid #ffd23f;
   outline-offset: 0;
   box-shadow: 0 0 0 5px #17151d;
+  z-index: 1;
 }
 
-/* A heading takes focus so that a screen reader starts there. It is no control. */
-:root :is(h1, h2, main)[tabindex="-1"]:focus-visible {
+/* A heading or notice takes focus so that a screen reader starts there. It is no control. */
+:root [tabindex="-1"]:focus-visible:not([role="radio"], [role="tab"], [role="option"]) {
   outline: none;
   box-shadow: none;
 }

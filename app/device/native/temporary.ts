@@ -1,0 +1,21 @@
+import { mkdir, readDir, TemporaryDirectoryPath, unlink } from '@dr.pogodin/react-native-fs';
+import { randomId } from './random';
+
+// Pickers, viewers and the share sheet work on plain files. These are the only unencrypted copies on the phone.
+
+/** Our folders; the photo picker's copies on Android and on iOS; and the file picker's on iOS. */
+const plainCopy = /^handed-over-|^rn_image_picker|\.(jpg|png|gif)$|-Inbox$/;
+
+export async function makeTemporaryFolder(): Promise<string> {
+  const folder = `${TemporaryDirectoryPath.replace(/\/$/, '')}/handed-over-${randomId()}`;
+  await mkdir(folder);
+  return folder;
+}
+
+/** The system may have removed it first. Whatever remains goes at the next start. */
+export const removeTemporary = (path: string) => unlink(path).catch(() => undefined);
+
+export async function removeLeftovers() {
+  const leftovers = (await readDir(TemporaryDirectoryPath)).filter(({ name }) => plainCopy.test(name));
+  await Promise.all(leftovers.map(({ path }) => removeTemporary(path)));
+}
