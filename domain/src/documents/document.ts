@@ -1,6 +1,6 @@
 import * as field from '../records/fields';
 import { defineRegister, type RowOf } from '../records/register';
-import { everyone, personnel } from '../users/roles';
+import { everyone, managers, personnel } from '../users/roles';
 import { documentsVisibleTo } from './visibility';
 
 export const maxFileBytes = 20 * 1024 * 1024;
@@ -23,11 +23,13 @@ export const documents = defineRegister(
     uploadedAt: field.optional(field.instant('Uploaded')),
     sha256: field.optional(field.text('SHA-256')),
     expiresAt: field.optional(field.date('Expiry date')),
+    /** Chosen by the uploader's device, so that announcing a file again makes no second document. */
+    clientId: field.optional(field.text('Client id', { max: 100, internal: true })),
   },
   {
     name: 'documents',
     noun: { one: 'document', many: 'documents' },
-    permissions: { read: everyone, create: personnel, update: personnel, delete: [] },
+    permissions: { read: everyone, create: personnel, update: managers, delete: [] },
     visibleTo: documentsVisibleTo,
     defaultSort: '-createdAt',
     titleOf: (document) => document.fileName,

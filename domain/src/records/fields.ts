@@ -37,7 +37,7 @@ export type FieldKind =
     }
   | { kind: 'link' /** The name of the register that it points into. */; register: string }
   | { kind: 'list'; item: Field }
-  | { kind: 'rows'; fields: Fields };
+  | { kind: 'rows'; fields: Fields; max: number };
 
 /** One field of a record: what it is called, what it holds, and how input for it is checked. */
 export type Field<T = unknown> = FieldKind & FieldTraits & { label: string; schema: Schema<T>; blank?: T };
@@ -128,7 +128,7 @@ export function rows<F extends Fields>(
   const fields: Fields = { id: id('Id', { internal: true }), ...ownFields };
   const shape = Object.fromEntries(Object.entries(fields).map(([name, field]) => [name, field.schema]));
   const row = objectSchema(shape, label) as unknown as Schema<ValuesOf<F> & { id: string }>;
-  return { kind: 'rows', label, fields, schema: listSchema(label, row, max), blank: [], ...traits };
+  return { kind: 'rows', label, fields, max, schema: listSchema(label, row, max), blank: [], ...traits };
 }
 
 /** A value that the server builds itself and stores whole. */

@@ -39,5 +39,7 @@ export const forbidden = () => new Problem(403, 'Your role does not allow this.'
 /** The one answer for a record that is missing, hidden or another organisation's. */
 export const notFound = () => new Problem(404, 'This record does not exist, or you do not have access to it.');
 
-export const unavailable = () =>
-  new Problem(503, 'The service is unavailable. Try again shortly.', { retryAfterSeconds: 5 });
+export const unavailable = (cause?: unknown) =>
+  Object.assign(new Problem(503, 'The service is unavailable. Try again shortly.', { retryAfterSeconds: 5 }), {
+    cause,
+  });

@@ -1,0 +1,69 @@
+import type { Filter } from '@compliance/domain/records/filter';
+import type { Collection } from '@compliance/domain/records/register';
+import { restrictedMark } from '@compliance/domain/records/words';
+import type { Instant } from '@compliance/domain/time/dates';
+import { columnOf, namesOf } from './names';
+
+/** Collects a statement's values, and answers the placeholder of each. */
+export class Values {
+  readonly list: unknown[] = [];
+
+  add(value: unknown): string {
+    return `$${this.list.push(value)}`;
+  }
+}
+
+/** Words hold only letters, marks and digits, so quoting them is enough. */
+export const textQuery = ({ words, restrictedToo }: Filter & { op: 'words' }) =>
+  words.map((word) => (restrictedToo ? `('${word}':* | '${restrictedMark}${word}':*)` : `'${word}':*`)).join(' & ');
+
+/** A filter as SQL, over the collection's rows under the alias `t`. */
+export function conditionOf(collection: Collection, filter: Filter, values: Values, alias = 't'): string {
+  const of = (part: Filter) => conditionOf(collection, part, values, alias);
+  const column = (field: string) => `${alias}.${columnOf(collection, field)}`;
+  switch (filter.op) {
+    case 'and':
+      return `(${filter.parts.map(of).join(' AND ') || 'true'})`;
+    case 'or':
+      return `(${filter.parts.map(of).join(' OR ') || 'false'})`;
+    case 'not':
+      // These two are never unknown, and the planner makes more of a plain NOT.
+      return ['null', 'related'].includes(filter.part.op)
+        ? `(NOT ${of(filter.part)})`
+        : `((${of(filter.part)}) IS NOT TRUE)`;
+    case 'null':
+      return `${column(filter.field)} IS NULL`;
+    case 'in':
+      return `${column(filter.field)} = ANY(${values.add(filter.values)})`;
+    case 'contains':
+      return `${values.add(filter.value)} = ANY(${column(filter.field)})`;
+    case 'words':
+      return namesOf(collection).searched ? `${alias}.words @@ ${values.add(textQuery(filter))}::tsquery` : 'false';
+    case 'related': {
+      const [other, inner] = [filter.collection, `${alias}r`];
+      const joined = `${inner}.${columnOf(other, filter.on)} = ${column(filter.field)}`;
+      const where = conditionOf(other, filter.where, values, inner);
+      return `EXISTS (SELECT FROM ${namesOf(other).table} ${inner} WHERE ${joined} AND ${where})`;
+    }
+    default:
+      return `${column(filter.field)} ${filter.op} ${values.add(filter.value)}`;
+  }
+}
+
+/** The collection's rows today, or a register's as they stood at an instant. */
+export function sourceOf(collection: Collection, asAt: Instant | undefined, values: Values): string {
+  const { table, searched } = namesOf(collection);
+  if (!asAt) return table;
+  const at = values.add(asAt);
+  const fields = Object.entries(collection.fields);
+  const columns = fields.map(([name, { personal }]) => ({ name: columnOf(collection, name), personal }));
+  if (searched) columns.push({ name: 'words', personal: columns.some(({ personal }) => personal) });
+  // A past version holds nothing personal, so it shows today's.
+  const past = columns.map(({ name, personal }) =>
+    personal ? `(SELECT l.${name} FROM ${table} l WHERE l.id = p.id)` : name,
+  );
+  return `(SELECT * FROM (
+    SELECT ${columns.map(({ name }) => name)}, 'infinity'::timestamptz AS held_until FROM ${table}
+    UNION ALL SELECT ${past}, held_until FROM ${table}_past p
+  ) versions WHERE updated_at <= ${at} AND held_until > ${at})`;
+}

@@ -1,0 +1,34 @@
+CALL create_register('organisation', $$
+  name text NOT NULL,
+  state text NOT NULL,
+  time_zone text NOT NULL,
+  incident_contact_id uuid,
+  on_call_phone text NOT NULL,
+
+  sites text[] NOT NULL,
+  incident_types text[] NOT NULL,
+  risk_categories text[] NOT NULL,
+  credential_kinds text[] NOT NULL,
+
+  UNIQUE (id),
+  CHECK (id = org_id)
+$$);
+
+CREATE FUNCTION organisation_ids() RETURNS SETOF uuid
+LANGUAGE sql STABLE SECURITY DEFINER SET search_path = public, pg_temp AS 'SELECT id FROM organisation ORDER BY id';
+
+CREATE TABLE reference_numbers (org_id uuid, register text, last bigint NOT NULL, PRIMARY KEY (org_id, register));
+CALL open_to_requests('reference_numbers', 'SELECT, INSERT, UPDATE');
+
+-- Called outside the record's transaction, so that a long import holds up nobody's number.
+CREATE FUNCTION reserve_references(org uuid, name text, wanted integer) RETURNS bigint LANGUAGE plpgsql AS $$
+DECLARE first bigint;
+BEGIN
+  PERFORM set_config('compliance.org_id', org::text, true);
+  INSERT INTO reference_numbers AS n VALUES (org, name, wanted)
+  ON CONFLICT (org_id, register) DO UPDATE SET last = n.last + wanted
+  RETURNING n.last - wanted + 1 INTO first;
+  RETURN first;
+END $$;
+
+GRANT EXECUTE ON FUNCTION organisation_ids, reserve_references TO compliance_request;

@@ -1,0 +1,27 @@
+CALL create_register('incidents', $$
+  occurred_at timestamptz NOT NULL,
+  reported_at timestamptz NOT NULL,
+  aware_at timestamptz NOT NULL,
+  closed_at timestamptz,
+  reporter_id uuid,
+  reportable boolean NOT NULL,
+  status text NOT NULL CHECK (status IN ('reported', 'under_investigation', 'closed')),
+  reference text NOT NULL,
+  client_id text,
+  location text NOT NULL,
+  type text NOT NULL,
+  description text NOT NULL,
+  people_involved text NOT NULL,
+  immediate_actions text NOT NULL,
+  document_ids uuid[] NOT NULL,
+  notes jsonb NOT NULL,
+  follow_ups jsonb NOT NULL,
+  words tsvector NOT NULL,
+  FOREIGN KEY (org_id, reporter_id) REFERENCES users
+$$);
+CREATE UNIQUE INDEX ON incidents (org_id, reference COLLATE reading);
+CREATE UNIQUE INDEX ON incidents (org_id, client_id, reporter_id) WHERE client_id IS NOT NULL;
+CREATE INDEX ON incidents (org_id, occurred_at, id);
+CREATE INDEX ON incidents (org_id, status, occurred_at, id) WHERE deleted_at IS NULL;
+CREATE INDEX ON incidents (org_id, reporter_id, occurred_at, id) WHERE deleted_at IS NULL;
+CREATE INDEX ON incidents USING gin (words);

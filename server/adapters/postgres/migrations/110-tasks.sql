@@ -1,0 +1,24 @@
+CALL create_register('tasks', $$
+  title text NOT NULL,
+  status text NOT NULL CHECK (status IN ('open', 'done')),
+  due_date date NOT NULL,
+  due_at timestamptz,
+  assignee_id uuid NOT NULL,
+  linked_type text,
+  linked_id uuid,
+  repeat text NOT NULL,
+  repeat_day integer,
+  reminder_days integer NOT NULL,
+  done_at timestamptz,
+  done_by uuid,
+  duty text,
+  words tsvector NOT NULL,
+  FOREIGN KEY (org_id, assignee_id) REFERENCES users,
+  FOREIGN KEY (org_id, done_by) REFERENCES users
+$$);
+-- A record has at most one task for each thing that the regulator is owed.
+CREATE UNIQUE INDEX ON tasks (org_id, linked_id, duty) WHERE linked_id IS NOT NULL;
+CREATE INDEX ON tasks (org_id, due_date, id);
+CREATE INDEX ON tasks (org_id, status, due_date, id) INCLUDE (due_at) WHERE deleted_at IS NULL;
+CREATE INDEX ON tasks (org_id, assignee_id, status, due_date, id);
+CREATE INDEX ON tasks USING gin (words);

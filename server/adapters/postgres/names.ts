@@ -1,0 +1,40 @@
+import type { Field } from '@compliance/domain/records/fields';
+import type { Collection } from '@compliance/domain/records/register';
+
+// Tables and columns are named after their declarations: `deletion-requests`.`userId` is
+// deletion_requests.user_id. No name in any statement comes from a request.
+
+export const snakeCase = (name: string) => name.replace(/-|(?=[A-Z])/g, '_').toLowerCase();
+
+const isSearched = (field: Field): boolean =>
+  field.kind === 'rows' ? Object.values(field.fields).some(isSearched) : field.search === true;
+
+interface Names {
+  table: string;
+  /** Each field's column, unquoted. */
+  columns: ReadonlyMap<string, string>;
+  /** Whether the table has a `words` column. */
+  searched: boolean;
+}
+
+const known = new WeakMap<Collection, Names>();
+
+export function namesOf(collection: Collection): Names {
+  let names = known.get(collection);
+  if (!names) {
+    names = {
+      table: snakeCase(collection.name),
+      columns: new Map(Object.keys(collection.fields).map((field) => [field, snakeCase(field)])),
+      searched: Object.values(collection.fields).some(isSearched),
+    };
+    known.set(collection, names);
+  }
+  return names;
+}
+
+/** The quoted column of a declared field. */
+export function columnOf(collection: Collection, field: string): string {
+  const column = namesOf(collection).columns.get(field);
+  if (!column) throw new Error(`${collection.name} has no field ${field}`);
+  return `"${column}"`;
+}

@@ -1,0 +1,60 @@
+import type pg from 'pg';
+import type { Store } from '../../src/ports/store';
+import { connectionConfig, createPool, requestRole } from './connection';
+import { postgresDirectory } from './directory';
+import { jobsAtOnce, runJobs } from './jobs';
+import { migrate } from './migrate';
+import { PostgresReader } from './reader';
+import { inOrganisation, type Run, withConnection } from './session';
+import { PostgresTransaction } from './transaction';
+
+/** Migrates the database at `databaseUrl`, and answers the store on it. */
+export async function openPostgresStore(databaseUrl: string, { limitMs = 10_000 } = {}): Promise<Store> {
+  const config = connectionConfig(databaseUrl);
+  await migrate(config);
+
+  const poolAsRequestRole = (max: number, settings: Record<string, string> = {}) =>
+    createPool({ ...config, max, pipeline: true, connectionTimeoutMillis: limitMs } as pg.PoolConfig, {
+      role: requestRole,
+      ...settings,
+    });
+  const limited = { statement_timeout: String(limitMs), idle_in_transaction_session_timeout: String(limitMs) };
+  const pools = {
+    requests: poolAsRequestRole(10, limited),
+    // A job may hold a snapshot and write its progress at the same time.
+    long: poolAsRequestRole(jobsAtOnce * 2),
+    // Apart from the requests' pool, which would deadlock if each of its connections waited for a second. A number
+    // need not wait for the disk: the commit of the record that uses it flushes all that came before.
+    references: poolAsRequestRole(2, { ...limited, synchronous_commit: 'off' }),
+    queue: createPool({ ...config, max: jobsAtOnce }),
+  };
+  const alone =
+    (pool: pg.Pool): Run =>
+    (text, values) =>
+      withConnection(pool, limitMs, (run) => run(text, values));
+
+  return {
+    transaction: (orgId, work, { long = false } = {}) =>
+      withConnection(long ? pools.long : pools.requests, long ? null : limitMs, (run) =>
+        inOrganisation(run, { orgId }, (scoped) => {
+          const tx = new PostgresTransaction(orgId, scoped, async ({ name }, count) => {
+            const reserve = 'SELECT reserve_references($1, $2, $3) AS first';
+            const [reserved] = await alone(pools.references)<{ first: number }>(reserve, [orgId, name, count]);
+            return (reserved as { first: number }).first;
+          });
+          return { result: work(tx), finish: () => tx.linkLog() };
+        }),
+      ),
+
+    snapshot: (orgId, work) =>
+      withConnection(pools.long, null, (run) =>
+        inOrganisation(run, { orgId, mode: 'REPEATABLE READ READ ONLY' }, (scoped) => ({
+          result: work(new PostgresReader(orgId, scoped)),
+        })),
+      ),
+
+    directory: postgresDirectory(alone(pools.requests)),
+    runJobs: (handlers) => runJobs(pools.queue, handlers),
+    close: async () => void (await Promise.all(Object.values(pools).map((pool) => pool.end()))),
+  };
+}

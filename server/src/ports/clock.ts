@@ -1,0 +1,5 @@
+import type { Instant } from '@compliance/domain/time/dates';
+
+export interface Clock {
+  now(): Instant;
+}

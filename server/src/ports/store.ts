@@ -1,0 +1,94 @@
+import type { SealedEntry } from '@compliance/domain/audit-log/chain';
+import type { Filter, Position, Sort } from '@compliance/domain/records/filter';
+import type { BaseRecord, Collection, Register, Row, Table } from '@compliance/domain/records/register';
+import type { Instant } from '@compliance/domain/time/dates';
+import type { User } from '@compliance/domain/users/user';
+import type { Directory } from './directory';
+import type { Queries } from './queries';
+
+export interface Store {
+  /**
+   * Runs `work` on one organisation's rows, all or nothing. Unless it is `long`, a database that has not
+   * finished in 10 s makes it fail with a 503. Long work uses the jobs' connections, so requests never wait for it.
+   */
+  transaction<T>(orgId: string, work: (tx: Transaction) => Promise<T>, options?: { long?: boolean }): Promise<T>;
+  /** Reads one unchanging view of an organisation, for as long as it takes. */
+  snapshot<T>(orgId: string, work: (reader: Reader) => Promise<T>): Promise<T>;
+  directory: Directory;
+  /** Runs queued and scheduled jobs until stopped. A job that throws is tried again, ever later. */
+  runJobs(handlers: readonly JobHandler[]): Promise<{ stop(): Promise<void> }>;
+  close(): Promise<void>;
+}
+
+export interface Selection {
+  where?: Filter;
+  /** Reads a register as it stood at this instant. */
+  asAt?: Instant;
+}
+
+export interface Query extends Selection {
+  sort?: Sort;
+  /** Starts after this place in the sort. */
+  after?: Position;
+  limit?: number;
+  /** Reads only these fields, and the id. */
+  fields?: readonly string[];
+  /** Keeps other transactions from changing the rows found until this one ends. */
+  lock?: boolean;
+}
+
+export interface Reader {
+  readonly orgId: string;
+  find<R extends Row>(collection: Collection<R>, query?: Query): Promise<R[]>;
+  count(collection: Collection, selection?: Selection): Promise<number>;
+  countBy<R extends Row, K extends keyof R & string>(
+    collection: Collection<R>,
+    fields: readonly K[],
+    selection?: Selection,
+  ): Promise<(Pick<R, K> & { count: number })[]>;
+  /** All that a request needs to know of its sign-in, in one read. */
+  signedIn(signInId: string): Promise<SignedIn | undefined>;
+  readonly queries: Queries;
+}
+
+export interface SignedIn extends Pick<User, 'id' | 'role' | 'active' | 'accessEndsOn' | 'authSubject'> {
+  timeZone: string;
+  /** When the sign-in runs out. */
+  expiresAt: Instant;
+}
+
+export interface Version<R extends BaseRecord = BaseRecord> {
+  /** The version that this one replaces. Null for a new record. */
+  before: R | null;
+  after: R;
+}
+
+/** Calls take effect in the order in which they are made, so independent ones can be sent together. */
+export interface Transaction extends Reader {
+  /** Adds the rows, or replaces those with the same id. */
+  put<R extends Row>(table: Table<R>, rows: readonly R[]): Promise<void>;
+  /** Adds the row unless its id is taken, and says whether it did. */
+  putIfAbsent<R extends Row>(table: Table<R>, row: R): Promise<boolean>;
+  remove(table: Table, where: Filter): Promise<void>;
+  /** Waits until no other transaction of this organisation holds the name, and holds it to the end. */
+  lock(name: string): Promise<void>;
+  /** The first of `count` numbers in a row. They are used up even if this transaction fails. */
+  reserveReferences(register: Register, count: number): Promise<number>;
+  /** The job runs only if this transaction commits. Its payload gains `orgId`. */
+  enqueue(job: string, payload: object, options?: { runAt?: Instant }): Promise<void>;
+
+  /**
+   * For the save path alone: writes each record and keeps the version that it replaces. Answers false,
+   * and must then be rolled back, if some `before` is no longer the stored version.
+   */
+  writeVersions<R extends BaseRecord>(register: Register<R>, versions: readonly Version<R>[]): Promise<boolean>;
+  /** For the log alone: stores the entries, and links them to the chain as the last step before commit. */
+  appendLog(entries: readonly (SealedEntry & { digest: string })[]): Promise<void>;
+}
+
+export interface JobHandler {
+  name: string;
+  /** A crontab pattern, in UTC. However many servers run, each tick runs once. */
+  schedule?: string;
+  run(payload: unknown): Promise<void>;
+}
