@@ -1,0 +1,45 @@
+import { Problem } from '@compliance/domain/records/problem';
+import { momentAt } from '@compliance/domain/time/dates';
+import { hasAccess, type User } from '@compliance/domain/users/user';
+import type { Context } from '../context';
+import type { Services } from '../services';
+
+/** What a token says: whose it is, in which organisation, and from which sign-in. Never the role. */
+export interface Claims {
+  sub: string;
+  org: string;
+  sid: string;
+}
+
+const accessTokenSeconds = 15 * 60;
+
+const signInNeeded = () => new Problem(401, 'Sign in to continue.');
+
+export function accessTokenFor({ signer }: Services, user: User, signInId: string): string {
+  const claims: Claims = { sub: user.authSubject, org: user.orgId, sid: signInId };
+  return signer.sign('access', claims, accessTokenSeconds);
+}
+
+export function claimsOf({ signer }: Services, authorization = ''): Claims {
+  const claims = /^bearer /i.test(authorization) && signer.verify<Claims>('access', authorization.slice(7));
+  if (!claims) throw signInNeeded();
+  return claims;
+}
+
+/**
+ * One transaction as the user behind a sign-in. The sign-in and the user are read afresh each time, so
+ * that disabling someone or changing their role takes effect on their next request.
+ */
+export function asSignedIn<T>(
+  { store, clock }: Services,
+  { sub, org, sid }: Omit<Claims, 'sub'> & Partial<Claims>,
+  work: (ctx: Context) => Promise<T>,
+): Promise<T> {
+  return store.transaction(org, async (tx) => {
+    const found = await tx.signedIn(sid);
+    if (!found || (sub && sub !== found.authSubject)) throw signInNeeded();
+    const moment = momentAt(clock.now(), found.timeZone);
+    if (found.expiresAt <= moment.now || !hasAccess(found, moment.today)) throw signInNeeded();
+    return work({ tx, viewer: { id: found.id, role: found.role }, source: 'user', signInId: sid, ...moment });
+  });
+}

@@ -1,0 +1,46 @@
+import type { Source } from '@compliance/domain/audit-log/entry';
+import { type Organisation, organisations } from '@compliance/domain/organisation/organisation';
+import { notFound } from '@compliance/domain/records/problem';
+import { type Instant, type Moment, momentAt } from '@compliance/domain/time/dates';
+import type { Viewer } from '@compliance/domain/users/roles';
+import type { Reader, Transaction } from './ports/store';
+import type { Services } from './services';
+
+/** One transaction, with its time and the one who answers for it in the log. */
+export interface Work extends Moment {
+  tx: Transaction;
+  /** Null when the system or a member of the public acts. */
+  viewer: Viewer | null;
+  source: Source;
+}
+
+/** The work of a signed-in user. Every command takes one. */
+export interface Context extends Work {
+  viewer: Viewer;
+  signInId: string;
+}
+
+/** Somebody reading, today or as at a past instant. */
+export interface Reading extends Moment {
+  tx: Reader;
+  viewer: Viewer;
+  asAt?: Instant;
+}
+
+export async function loadOrganisation({ tx }: { tx: Reader }): Promise<Organisation> {
+  const [organisation] = await tx.find(organisations);
+  if (!organisation) throw notFound();
+  return organisation;
+}
+
+/** Runs a job's step as the system. */
+export function asSystem<T>({ store, clock }: Services, orgId: string, run: (work: Work) => Promise<T>): Promise<T> {
+  return store.transaction(
+    orgId,
+    async (tx) => {
+      const { timeZone } = await loadOrganisation({ tx });
+      return run({ tx, viewer: null, source: 'system', ...momentAt(clock.now(), timeZone) });
+    },
+    { long: true },
+  );
+}

@@ -1,0 +1,119 @@
+import type { Readable } from 'node:stream';
+import { check, type Input } from '@compliance/domain/records/input';
+import { forbidden } from '@compliance/domain/records/problem';
+import type { Collection } from '@compliance/domain/records/register';
+import type { Role } from '@compliance/domain/users/roles';
+import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
+import { asSignedIn, claimsOf } from '../accounts/authenticate';
+import type { Context } from '../context';
+import type { Services } from '../services';
+import { requireStorable } from './guards';
+
+export type QueryParams = Readonly<Record<string, string | string[] | undefined>>;
+
+type ParamNames<Path> = Path extends `${string}:${infer Rest}`
+  ? Rest extends `${infer Name}/${infer More}`
+    ? Name | ParamNames<More>
+    : Rest
+  : never;
+
+interface Description<Path extends string, Body> {
+  method: 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
+  path: Path;
+  summary: string;
+  body?: Input<Body>;
+  /** Fields that a body may carry but that the server works out itself, and so passes over. */
+  serverKept?: readonly string[];
+  /** Query parameters, each with its meaning. */
+  query?: Readonly<Record<string, string>>;
+  /** The status of a success, if not 200. */
+  status?: number;
+  answers?: { one: Collection } | { page: Collection };
+}
+
+interface Asked<Path> {
+  params: Record<ParamNames<Path>, string>;
+  query: QueryParams;
+  services: Services;
+}
+
+/** A request in full, for a route that does more than one transaction's worth. */
+export interface Exchange<Path = string, Body = unknown> extends Asked<Path> {
+  request: FastifyRequest;
+  reply: FastifyReply;
+  /** Checks the JSON body, and answers it in its stored form. */
+  readBody(): Body;
+  /** The unread body of a route that `takesBytes`. */
+  bytes: Readable;
+  /** One transaction as the signed-in user, once their sign-in and role are checked. */
+  asUser<T>(work: (ctx: Context) => Promise<T>): Promise<T>;
+}
+
+export interface Route<Path extends string = string, Body = unknown> extends Description<Path, Body> {
+  /** `anyone` needs no access token. */
+  roles: readonly Role[] | 'anyone';
+  takesBytes?: boolean;
+  handle(exchange: Exchange<Path, Body>): Promise<unknown>;
+}
+
+/** A route that opens its own transactions: it is public, streams, or does slow work between them. */
+export const rawRoute = <Path extends string, Body = undefined>(definition: Route<Path, Body>) =>
+  definition as unknown as Route;
+
+/** The usual route: sign-in, role and body are checked in that order, and then it runs in one transaction. */
+export const route = <Path extends string, Body = undefined>(
+  definition: Description<Path, Body> & {
+    roles: readonly Role[];
+    handle(ctx: Context, asked: Asked<Path> & { body: Body }): Promise<unknown>;
+  },
+) =>
+  rawRoute<Path, Body>({
+    ...definition,
+    handle: ({ asUser, readBody, params, query, services }) =>
+      asUser((ctx) => definition.handle(ctx, { params, query, services, body: readBody() })),
+  });
+
+function readBody({ body: schema, serverKept = [] }: Route, sent: unknown): unknown {
+  if (!schema) return undefined;
+  requireStorable(sent);
+  if (sent && typeof sent === 'object') {
+    for (const name of serverKept) if (name in sent) Reflect.deleteProperty(sent, name);
+  }
+  return check(schema, sent ?? {});
+}
+
+function add(http: FastifyInstance, services: Services, definition: Route): void {
+  const { method, path, roles, status = 200 } = definition;
+  http.route({
+    method,
+    url: path,
+    exposeHeadRoute: false,
+    async handler(request, reply) {
+      requireStorable(request.query);
+      reply.code(status).header('cache-control', 'no-store');
+      return definition.handle({
+        request,
+        reply,
+        services,
+        params: request.params as Record<string, string>,
+        query: request.query as QueryParams,
+        bytes: request.raw,
+        readBody: () => readBody(definition, request.body),
+        asUser: (work) =>
+          asSignedIn(services, claimsOf(services, request.headers.authorization), (ctx) => {
+            if (roles !== 'anyone' && !roles.includes(ctx.viewer.role)) throw forbidden();
+            return work(ctx);
+          }),
+      });
+    },
+  });
+}
+
+export async function addRoutes(http: FastifyInstance, services: Services, routes: readonly Route[]): Promise<void> {
+  for (const definition of routes) if (!definition.takesBytes) add(http, services, definition);
+  await http.register(async (unparsed) => {
+    unparsed.removeAllContentTypeParsers();
+    unparsed.addContentTypeParser('*', (_request, _payload, done) => done(null));
+    for (const definition of routes) if (definition.takesBytes) add(unparsed, services, definition);
+  });
+}

@@ -1,0 +1,16 @@
+import { incidents } from '@compliance/domain/incidents/incident';
+import { incidentChanges, incidentInput } from '@compliance/domain/incidents/inputs';
+import type { Feature } from '../feature';
+import { reportRoutes } from '../records/reports';
+import { registerRoutes } from '../records/routes';
+import { reportIncident, updateIncident } from './commands';
+
+export const incidentsFeature: Feature = {
+  routes: [
+    ...registerRoutes(incidents, {
+      create: { body: incidentInput, command: reportIncident },
+      update: { body: incidentChanges, command: updateIncident },
+    }),
+    ...reportRoutes(incidents),
+  ],
+};

@@ -1,0 +1,111 @@
+import { visibleFields } from '@compliance/domain/records/access';
+import { and, type Filter, type Position, type Sort } from '@compliance/domain/records/filter';
+import { type Listable, type Page, readListParams } from '@compliance/domain/records/listing';
+import { positionOf } from '@compliance/domain/records/matching';
+import { invalid } from '@compliance/domain/records/problem';
+import type { Collection, Row } from '@compliance/domain/records/register';
+import { isId } from '@compliance/domain/records/schemas';
+import type { Reading } from '../context';
+import { requireStorable } from '../http/guards';
+import type { QueryParams } from '../http/route';
+import type { Query, Reader } from '../ports/store';
+
+const usualLimit = 50;
+const maxLimit = 500;
+
+function readLimit(given: QueryParams[string]): number {
+  const limit = Number(given || usualLimit);
+  if (Number.isInteger(limit) && limit >= 1 && limit <= maxLimit) return limit;
+  throw invalid('limit', `limit must be a whole number from 1 to ${maxLimit}.`);
+}
+
+export function readFlag(name: string, given: QueryParams[string]): boolean {
+  if (given && given !== 'true' && given !== 'false') throw invalid(name, `${name} must be true or false.`);
+  return given === 'true';
+}
+
+const writeCursor = (position: Position) => Buffer.from(JSON.stringify(position)).toString('base64url');
+
+function readCursor({ fields }: Collection, sort: Sort, cursor: string): Position {
+  try {
+    const [value, id] = JSON.parse(Buffer.from(cursor, 'base64url').toString());
+    requireStorable(value);
+    const field = fields[sort.field];
+    const fits =
+      field?.kind === 'text' ? typeof value === 'string' : field?.schema.isValidSync(value, { strict: true });
+    if (isId(id) && (value === null || fits)) return [value, id];
+  } catch {
+    // Refused below, like a cursor of the wrong shape.
+  }
+  throw invalid('cursor', 'cursor must be the nextCursor of a list with the same sort.');
+}
+
+function readFieldNames(ctx: Reading, listing: Listable, given: string, sort: Sort): string[] {
+  const names = given.split(',');
+  const stray = names.find((name) => !Object.hasOwn(listing.fields, name));
+  if (stray !== undefined) throw invalid('fields', `This list has no field "${stray.slice(0, 60)}".`);
+  const known = Object.keys(visibleFields(listing.fields, ctx.viewer));
+  return known.filter((name) => name === sort.field || names.includes(name));
+}
+
+/** One page of the rows `within` a filter, as the query parameters ask. */
+export async function listPage<R extends Row>(
+  ctx: Reading,
+  collection: Collection<R>,
+  { limit: givenLimit, cursor, count, fields: givenFields, ...params }: QueryParams,
+  within: Filter,
+  listing: Listable,
+): Promise<Page<R>> {
+  const { where: asked, sort } = readListParams(listing, params, ctx.viewer, ctx);
+  const selection = { where: and(within, asked), asAt: ctx.asAt };
+  const limit = readLimit(givenLimit);
+  const after = cursor ? readCursor(collection, sort, String(cursor)) : undefined;
+  const fields = givenFields ? readFieldNames(ctx, listing, String(givenFields), sort) : undefined;
+  const counted = readFlag('count', count);
+
+  const [found, total] = await Promise.all([
+    ctx.tx.find(collection, { ...selection, sort, after, fields, limit: limit + 1 }),
+    counted ? ctx.tx.count(collection, selection) : undefined,
+  ]);
+  const items = found.slice(0, limit);
+  const last = found.length > limit && items.at(-1);
+  return { items, nextCursor: last ? writeCursor(positionOf(last, sort)) : null, total };
+}
+
+/** Every row that a query finds, a batch at a time, so that memory does not grow with the register. */
+export async function* inBatches<R extends Row>(
+  tx: Reader,
+  collection: Collection<R>,
+  { sort = { field: 'id' }, limit = 1000, ...query }: Omit<Query, 'after'> = {},
+): AsyncGenerator<R[]> {
+  let after: Position | undefined;
+  for (;;) {
+    const rows = await tx.find(collection, { ...query, sort, after, limit });
+    const last = rows.at(-1);
+    if (last) yield rows;
+    if (!last || rows.length < limit) return;
+    after = positionOf(last, sort);
+  }
+}
+
+/** A list's query parameters, for the API's description. */
+export function describeListParams({ fields, views }: Listable): Record<string, string> {
+  const sortable = Object.keys(fields).filter((name) => fields[name]?.sort);
+  const params: Record<string, string> = {
+    q: 'Words to find. Each must begin a word of the record.',
+    sort: `One of ${sortable.join(', ')}, with "-" in front for descending order.`,
+    limit: `The length of a page, from 1 to ${maxLimit}. ${usualLimit} if left out.`,
+    cursor: 'The nextCursor of the page before.',
+    count: 'true adds total, the length of the whole list.',
+    fields: 'The fields to send, separated by commas. All if left out.',
+    ...(views && { view: `A named list: ${Object.keys(views).join(', ')}.` }),
+  };
+  for (const [name, { kind, label }] of Object.entries(fields)) {
+    if (kind !== 'rows' && kind !== 'json') params[name] = `${label} is, or holds, this value.`;
+    if (kind === 'date' || kind === 'instant' || kind === 'integer') {
+      params[`${name}From`] = `${label} is this or later.`;
+      params[`${name}To`] = `${label} is this or earlier.`;
+    }
+  }
+  return params;
+}

@@ -1,0 +1,116 @@
+import { actionOf, diffOf } from '@compliance/domain/audit-log/diff';
+import type { Particulars } from '@compliance/domain/audit-log/entry';
+import { type Fields, type NewValuesOf, withBlanks } from '@compliance/domain/records/fields';
+import { oneOf } from '@compliance/domain/records/filter';
+import { invalid } from '@compliance/domain/records/problem';
+import { type BaseRecord, formatReference, type Register, valueAt } from '@compliance/domain/records/register';
+import { addMilliseconds } from '@compliance/domain/time/dates';
+import { appendToLog, type Happening } from '../audit-log/log';
+import type { Work } from '../context';
+import { keepHolders } from '../documents/holders';
+import type { Version } from '../ports/store';
+import { newId } from './ids';
+import { conflict } from './load';
+import { checkReferences } from './references';
+
+export interface Change<R extends BaseRecord> extends Version<R> {
+  particulars?: Particulars;
+}
+
+/**
+ * The one save path. For each change it checks that `after` was made from the stored version and names
+ * only what its author may name, writes the record, keeps the version that it replaces, and writes the
+ * log entry. A change that changes nothing is passed over. Answers the records as stored, in order.
+ */
+export async function saveAll<R extends BaseRecord>(
+  work: Work,
+  register: Register<R>,
+  changes: readonly Change<R>[],
+): Promise<R[]> {
+  const versions: Version<R>[] = [];
+  const happenings: Happening[] = [];
+  const saved = changes.map(({ before, after: edited, particulars = {} }) => {
+    if (before && edited.updatedAt !== before.updatedAt) throw conflict(register, work.viewer, before);
+    const diff = diffOf(register, before, edited);
+    if (before && Object.keys(diff).length === 0) return before;
+    requireRoomForRows(register, edited);
+    const updatedAt = before && before.updatedAt >= work.now ? addMilliseconds(before.updatedAt, 1) : work.now;
+    const after = { ...edited, updatedAt };
+    const action = actionOf(before, after, diff);
+    versions.push({ before, after });
+    happenings.push({ at: updatedAt, entity: register.name, entityId: after.id, action, diff, particulars });
+    return after;
+  });
+  if (versions.length === 0) return saved;
+
+  await checkReferences(work, register, versions);
+  const [written] = await Promise.all([
+    work.tx.writeVersions(register, versions),
+    appendToLog(work, happenings),
+    keepHolders(work.tx, register, versions),
+    ...keepDerived(work, register, versions),
+  ]);
+  if (!written) throw conflict(register, work.viewer);
+  return saved;
+}
+
+function requireRoomForRows({ own }: Register, record: BaseRecord): void {
+  for (const [name, field] of Object.entries(own)) {
+    if (field.kind === 'rows' && (valueAt(record, name) as unknown[]).length > field.max) {
+      throw invalid(name, `${field.label} can hold at most ${field.max} items.`);
+    }
+  }
+}
+
+function keepDerived<R extends BaseRecord>({ tx }: Work, { derived = [] }: Register<R>, versions: Version<R>[]) {
+  return derived.flatMap(({ table, rowsOf }) => [
+    tx.remove(
+      table,
+      oneOf(
+        'recordId',
+        versions.flatMap(({ before }) => before?.id ?? []),
+      ),
+    ),
+    tx.put(
+      table,
+      versions.flatMap(({ after }) => rowsOf(after)),
+    ),
+  ]);
+}
+
+/** A record that is ready for `saveAll`, with a new id unless it is given one. */
+export function newRecord<R extends BaseRecord, F extends Fields>(
+  { tx, now }: Work,
+  register: Register<R, F>,
+  values: NewValuesOf<F>,
+  id = newId(),
+): R {
+  const own = withBlanks(register.own, values);
+  return { id, orgId: tx.orgId, ...own, createdAt: now, updatedAt: now, deletedAt: null } as unknown as R;
+}
+
+/** Saves one record. `before` is null for a new one, and otherwise was read with a lock. */
+export async function save<R extends BaseRecord>(
+  work: Work,
+  register: Register<R>,
+  before: NoInfer<R> | null,
+  after: NoInfer<R>,
+  particulars?: Particulars,
+): Promise<R> {
+  const [saved] = await saveAll(work, register, [{ before, after, particulars }]);
+  return saved as R;
+}
+
+export const create = <R extends BaseRecord, F extends Fields>(
+  work: Work,
+  register: Register<R, F>,
+  values: NewValuesOf<F>,
+  particulars?: Particulars,
+): Promise<R> => save<R>(work, register, null, newRecord(work, register, values), particulars);
+
+/** The next `INC-0042`. Numbers are reserved outside the transaction, so they can have gaps. */
+export async function nextReference({ tx }: Work, register: Register): Promise<string> {
+  return formatReference(register.referencePrefix ?? '', await tx.reserveReferences(register, 1));
+}
+
+export const withReason = (reason?: string): Particulars => (reason ? { reason } : {});

@@ -1,0 +1,86 @@
+import cookie from '@fastify/cookie';
+import helmet from '@fastify/helmet';
+import fastify, { type FastifyInstance } from 'fastify';
+import { describeFailure } from './failure';
+import { features } from './features';
+import { answerError, answerUnknownRoute } from './http/errors';
+import { maxBodyBytes } from './http/guards';
+import { openApiRoute } from './http/openapi';
+import { addRoutes, type Route } from './http/route';
+import { serveWebApp } from './http/web-app';
+import { type Parts, type Services, servicesFrom } from './services';
+
+export interface ServerOptions extends Parts {
+  tls?: { cert: Buffer; key: Buffer };
+  /** The addresses or ranges of the proxies whose forwarding headers are believed. */
+  trustedProxies?: string[];
+  /** The built web app, to serve under `/app/`. */
+  webAppDir?: string;
+  /** Takes the log, one line of JSON at a time. */
+  logTo: { write(line: string): void };
+}
+
+export interface Server {
+  http: FastifyInstance;
+  services: Services;
+  routes: readonly Route[];
+  startJobs(): Promise<{ stop(): Promise<void> }>;
+}
+
+export async function buildServer({ tls, trustedProxies, webAppDir, logTo, ...parts }: ServerOptions): Promise<Server> {
+  const services = servicesFrom(parts);
+  const http: FastifyInstance = fastify({
+    ...(tls && { https: tls }),
+    trustProxy: trustedProxies ?? false,
+    bodyLimit: maxBodyBytes,
+    // Long enough for 20 MB over a poor mobile signal.
+    requestTimeout: 15 * 60_000,
+    // At `info`, fastify would log each URL, and a URL can hold a search.
+    logger: { level: 'warn', stream: logTo, serializers: { err: describeFailure as never } },
+    frameworkErrors: answerError,
+  });
+  http.setErrorHandler(answerError);
+  http.setNotFoundHandler(answerUnknownRoute);
+
+  await http.register(cookie);
+  await http.register(helmet, {
+    contentSecurityPolicy: {
+      useDefaults: false,
+      directives: {
+        defaultSrc: ["'self'"],
+        // react-native-web writes its styles at run time.
+        styleSrc: ["'self'", "'unsafe-inline'"],
+        imgSrc: ["'self'", 'data:', 'blob:'],
+        objectSrc: ["'none'"],
+        baseUri: ["'none'"],
+        formAction: ["'self'"],
+        frameAncestors: ["'none'"],
+      },
+    },
+  });
+
+  const featureRoutes = features.flatMap((feature) => feature.routes ?? []);
+  const routes = [...featureRoutes, openApiRoute(featureRoutes)];
+  await addRoutes(http, services, routes);
+  http.get('/', (_, reply) => reply.redirect('/app/'));
+  if (webAppDir) await serveWebApp(http, webAppDir);
+
+  const startJobs = () =>
+    parts.store.runJobs(
+      features
+        .flatMap((feature) => feature.jobs ?? [])
+        .map((job) => ({
+          name: job.name,
+          schedule: job.schedule,
+          run: (payload) =>
+            job.run(services, payload as never).catch((error: unknown) => {
+              const failure = describeFailure(error);
+              http.log.error({ job: job.name, failure }, 'A job failed and will be tried again');
+              // The queue stores what is thrown, so it gets no message either.
+              throw new Error(failure.code ?? failure.type);
+            }),
+        })),
+    );
+
+  return { http, services, routes, startJobs };
+}

@@ -1,0 +1,22 @@
+import type { Clock } from './ports/clock';
+import type { FileStore } from './ports/file-store';
+import type { Mailer } from './ports/mailer';
+import type { Store } from './ports/store';
+import { createSigner, type Signer } from './signer';
+
+/** What an entry hands to the server. */
+export interface Parts {
+  store: Store;
+  files: FileStore;
+  mailer: Mailer;
+  clock: Clock;
+  /** The origin that people reach the server at, with no trailing slash. */
+  publicUrl: string;
+  secretKey: string;
+}
+
+export interface Services extends Parts {
+  signer: Signer;
+}
+
+export const servicesFrom = (parts: Parts): Services => ({ ...parts, signer: createSigner(parts) });

@@ -1,0 +1,40 @@
+import { hkdfSync } from 'node:crypto';
+import * as jwt from 'fast-jwt';
+import type { Clock } from './ports/clock';
+
+/** Short-lived tokens. Each purpose has a key of its own, so a token made for one is useless for another. */
+export interface Signer {
+  sign(purpose: string, claims: object, lifeSeconds: number): string;
+  /** Undefined for a token that is forged, damaged or out of date. */
+  verify<Claims>(purpose: string, token: string): Claims | undefined;
+}
+
+export const deriveKey = (secretKey: string, purpose: string) =>
+  Buffer.from(hkdfSync('sha256', secretKey, '', purpose, 32));
+
+export function createSigner({ secretKey, clock }: { secretKey: string; clock: Clock }): Signer {
+  const codecFor = (key: Buffer) => ({
+    sign: jwt.createSigner({ key, algorithm: 'HS256', noTimestamp: true }),
+    // Expiry is checked below, by the clock that was handed in.
+    verify: jwt.createVerifier({ key, algorithms: ['HS256'], ignoreExpiration: true }),
+  });
+  const codecs = new Map<string, ReturnType<typeof codecFor>>();
+  const codec = (purpose: string) => {
+    const found = codecs.get(purpose) ?? codecFor(deriveKey(secretKey, purpose));
+    codecs.set(purpose, found);
+    return found;
+  };
+  const nowSeconds = () => Math.floor(Date.parse(clock.now()) / 1000);
+
+  return {
+    sign: (purpose, claims, lifeSeconds) => codec(purpose).sign({ ...claims, exp: nowSeconds() + lifeSeconds }),
+    verify(purpose, token) {
+      try {
+        const claims = codec(purpose).verify(token);
+        return claims.exp > nowSeconds() ? claims : undefined;
+      } catch {
+        return undefined;
+      }
+    },
+  };
+}

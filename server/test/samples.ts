@@ -1,0 +1,27 @@
+const png =
+  'iVBORw0KGgoAAAANSUhEUgAAAAgAAAAICAMAAADz0U65AAAAA1BMVEVWNriD7cUTAAAADElEQVQI12NgoA4AAABIAAH/myMhAAAAAElFTkSuQmCC';
+
+export const files = {
+  pdf: { fileName: 'Evidence.pdf', mimeType: 'application/pdf', bytes: Buffer.from('%PDF-1.4\n%%EOF\n') },
+  png: { fileName: 'Photo.png', mimeType: 'image/png', bytes: Buffer.from(png, 'base64') },
+};
+
+export const pdfOfSize = (sizeBytes) => ({ ...files.pdf, bytes: Buffer.concat([files.pdf.bytes], sizeBytes) });
+
+export const anIncident = (values = {}) => ({
+  occurredAt: '2027-01-06T09:30:00+11:00',
+  location: 'Wattle House',
+  type: 'Injury',
+  description: 'Slipped on the wet kitchen floor.',
+  peopleInvolved: 'R.V.',
+  immediateActions: 'Gave first aid.',
+  reportable: false,
+  ...values,
+});
+
+export const aTask = (assignee, values = {}) => ({
+  title: 'Test the smoke alarms',
+  dueDate: '2027-03-01',
+  assigneeId: assignee.id,
+  ...values,
+});
