@@ -1,4 +1,5 @@
 import { auditLogFeature } from './audit-log/routes';
+import { complaintsFeature } from './complaints/routes';
 import { documentsFeature } from './documents/routes';
 import type { Feature } from './feature';
 import { healthFeature } from './http/health';
@@ -10,6 +11,7 @@ import { usersFeature } from './users/routes';
 
 export const features: readonly Feature[] = [
   auditLogFeature,
+  complaintsFeature,
   documentsFeature,
   healthFeature,
   incidentsFeature,

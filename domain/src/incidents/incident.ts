@@ -11,6 +11,18 @@ export const incidentStatuses = {
 
 export type IncidentStatus = keyof typeof incidentStatuses;
 
+/** The kinds of reportable incident in section 73Z(4) of the NDIS Act, in plain words. An allegation counts. */
+export const reportableCategories = {
+  death: 'A person with disability died',
+  'serious-injury': 'Serious injury',
+  'abuse-or-neglect': 'Abuse or neglect',
+  'unlawful-contact-or-assault': 'Assault, or unlawful sexual or physical contact',
+  'sexual-misconduct': 'Sexual misconduct, including grooming',
+  'unauthorised-restrictive-practice': 'Restraint or seclusion without authorisation, or outside the support plan',
+} as const;
+
+export type ReportableCategory = keyof typeof reportableCategories;
+
 const { reference, ...sharedFields } = reportFields;
 
 export const incidents = defineRegister(
@@ -24,6 +36,8 @@ export const incidents = defineRegister(
     peopleInvolved: field.orEmpty(field.text('People involved', { max: 1000, search: true })),
     immediateActions: field.orEmpty(field.longText('Immediate actions', { search: true })),
     reportable: field.yesNo('Reportable'),
+    /** The reporter answered "Not sure". `reportable` stays true until a manager decides. */
+    reportableUnsure: field.startingAs(false, field.yesNo('Not sure if reportable')),
     /** When the provider became aware. The regulator's clocks run from it. */
     awareAt: field.instant('Provider became aware'),
     ...sharedFields,

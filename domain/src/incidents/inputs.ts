@@ -1,6 +1,5 @@
-import * as field from '../records/fields';
 import { changesInput, type InputOf, input, pick } from '../records/input';
-import { sendingFields } from '../records/report';
+import { reasonField, sendingFields } from '../records/report';
 import { incidents } from './incident';
 
 const reported = pick(incidents.own, [
@@ -14,13 +13,13 @@ const reported = pick(incidents.own, [
   'documentIds',
 ]);
 
-export const incidentInput = input({ ...reported, ...sendingFields });
+export const incidentInput = input({ ...reported, ...pick(incidents.own, ['reportableUnsure']), ...sendingFields });
 export type IncidentInput = InputOf<typeof incidentInput>;
 
 export const incidentChanges = changesInput({
   ...reported,
   ...pick(incidents.own, ['status', 'awareAt']),
-  /** Goes into the log entry. Needed to take "reportable" off or to correct `awareAt`. */
-  reason: field.orEmpty(field.text('Reason', { max: 2000 })),
+  /** Needed to take "reportable" off or to correct `awareAt`. */
+  reason: reasonField,
 });
 export type IncidentChanges = InputOf<typeof incidentChanges>;

@@ -7,6 +7,7 @@ import type { IncidentChanges } from './inputs';
 /** The incident after a manager's edit, or a refusal. */
 export function changeIncident(before: Incident, { reason, ...changes }: IncidentChanges, now: Instant): Incident {
   const after = { ...before, ...changes };
+  if (changes.reportable !== undefined) after.reportableUnsure = false;
   requireStep(incidentStatuses, before.status, after.status);
   if (before.reportable && !after.reportable && !reason) {
     throw invalid('reason', 'Give the reason why this incident is not reportable.');

@@ -1,3 +1,4 @@
+import { sources } from '../audit-log/entry';
 import { addMilliseconds, type Instant } from '../time/dates';
 import { everyone, managers, personnel, type Viewer } from '../users/roles';
 import * as field from './fields';
@@ -20,13 +21,21 @@ export const reportFields = {
   reportedAt: field.instant('Reported', { sort: true }),
   /** Null for a record that was imported, or sent by a member of the public. */
   reporterId: field.optional(field.user('Reported by')),
+  /** A record that was saved without being reported is an old one: it raises no task, mail or escalation, ever. */
+  source: field.startingAs('import', field.choice('Came from', sources, { internal: true })),
   documentIds,
   notes: field.rows('Investigation notes', { ...written, text: noteText }, { restricted: true }),
   followUps: field.rows('Follow-ups', { ...written, text: followUpText, documentIds }),
+  /** Who moved it to each status after the first, and when. */
+  steps: field.rows(
+    'Steps',
+    { status: field.text('Status'), at: field.instant('When'), userId: field.user('Who') },
+    { restricted: true, internal: true },
+  ),
   closedAt: field.optional(field.instant('Closed')),
 };
 
-export type Report = BaseRecord & field.ValuesOf<typeof reportFields>;
+export type Report = BaseRecord & field.ValuesOf<typeof reportFields> & { status: string };
 
 export const reportPermissions = {
   read: everyone,
@@ -50,6 +59,9 @@ export const sendingFields = {
 
 export type Sending = field.NewValuesOf<typeof sendingFields>;
 
+/** A longer wait than this was no wait: the device's clock was put right while the report was queued. */
+const longestWaitMs = 366 * 86_400_000;
+
 /**
  * When Send was pressed, by the server's clock. The device's clock may be wrong by any amount, so only
  * the time that passed on it is trusted. The answer is never later than the receipt.
@@ -57,8 +69,11 @@ export type Sending = field.NewValuesOf<typeof sendingFields>;
 export function correctedReportedAt({ reportedAt, clientNow }: Sending, receivedAt: Instant): Instant {
   if (!reportedAt) return receivedAt;
   const waitedMs = Date.parse(clientNow ?? receivedAt) - Date.parse(reportedAt);
-  return addMilliseconds(receivedAt, -Math.min(Math.max(waitedMs, 0), Date.parse(receivedAt)));
+  return waitedMs > 0 && waitedMs <= longestWaitMs ? addMilliseconds(receivedAt, -waitedMs) : receivedAt;
 }
+
+/** Why a manager corrects a report. It goes into the log entry. */
+export const reasonField = field.orEmpty(field.text('Reason', { max: 2000 }));
 
 export const noteInput = input({ text: noteText });
 export const followUpInput = input({ text: followUpText, documentIds });

@@ -26,6 +26,8 @@ export async function reportIncident(ctx: Context, input: IncidentInput): Promis
   const incident = await create(ctx, incidents, {
     ...input,
     reference: await nextReference(ctx, incidents),
+    reportable: input.reportable || input.reportableUnsure === true,
+    source: ctx.source,
     reporterId: ctx.viewer.id,
     reportedAt,
     awareAt: reportedAt,

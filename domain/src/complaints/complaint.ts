@@ -1,0 +1,66 @@
+import * as field from '../records/fields';
+import { oneOf } from '../records/filter';
+import { defineRegister, type RowOf } from '../records/register';
+import { reportFields, reportPermissions, reportsVisibleTo } from '../records/report';
+
+export const complaintStatuses = {
+  received: 'Received',
+  acknowledged: 'Acknowledged',
+  investigating: 'Investigating',
+  resolved: 'Resolved',
+  closed: 'Closed',
+} as const;
+
+export type ComplaintStatus = keyof typeof complaintStatuses;
+
+export const channels = {
+  verbal: 'In person',
+  written: 'In writing',
+  email: 'E-mail',
+  phone: 'Phone',
+  other: 'Other',
+} as const;
+
+const { reference, ...sharedFields } = reportFields;
+
+export const complaints = defineRegister(
+  {
+    reference,
+    status: field.startingAs('received', field.choice('Status', complaintStatuses, { sort: true })),
+    receivedAt: field.instant('Received', { sort: true }),
+    channel: field.choice('Channel', channels, { sort: true }),
+    complainantKind: field.text('Complainant kind', { search: true, sort: true }),
+    // Anyone may complain anonymously.
+    complainantName: field.orEmpty(field.text("Complainant's name", { search: true })),
+    complainantContact: field.orEmpty(field.text("Complainant's contact details", { max: 500 })),
+    summary: field.longText('Summary', { search: true }),
+    outcomeSought: field.orEmpty(field.longText('Outcome sought', { search: true })),
+    acknowledgedAt: field.optional(field.instant('Acknowledged')),
+    resolution: field.optional(field.longText('Resolution', { search: true, restricted: true })),
+    resolvedAt: field.optional(field.instant('Resolved')),
+    ...sharedFields,
+  },
+  {
+    name: 'complaints',
+    noun: { one: 'complaint', many: 'complaints' },
+    referencePrefix: 'CMP',
+    permissions: reportPermissions,
+    visibleTo: reportsVisibleTo,
+    views: { open: () => oneOf('status', ['received', 'acknowledged', 'investigating', 'resolved']) },
+    defaultSort: '-receivedAt',
+    titleOf: (complaint) => `${complaint.reference} ${complaint.complainantKind}`,
+  },
+);
+
+export type Complaint = RowOf<typeof complaints>;
+
+/** What forms offer first. Any other kind can be typed. */
+export const complainantKinds = [
+  'Participant',
+  'Family member or carer',
+  'Advocate or guardian',
+  'Worker',
+  'Another provider',
+  'Member of the public',
+  'Anonymous',
+];
