@@ -129,7 +129,8 @@ for (const platform of platforms) {
       ...outputs,
     ]);
 
-    const sources = JSON.parse(read(`${bundle}.map`)).sources.join('\n');
+    const { sections } = JSON.parse(read(`${bundle}.map`));
+    const sources = sections.flatMap(({ map }) => map.sources).join('\n');
     assert.doesNotMatch(sources, /app\/(device\/browser|test)\/|node_modules\/(react-dom|react-native-web)\//);
     const packages = new Set<string>(sources.match(/(?<=^(?:(?!node_modules).)*node_modules\/)(@[^/]+\/)?[^/]+/gm));
     const importedOnlyWhereLinked = [...Object.values(reminderLibrary), ...firebase];
