@@ -1,6 +1,10 @@
+import { auditLogScreens } from './audit-log/screens';
 import type { ScreenDeclaration } from './navigation';
+import { taskScreens } from './tasks/screens';
 
 /** Every feature's screens. */
 export const screens: readonly ScreenDeclaration[] = [
   // One line for each feature.
+  ...taskScreens,
+  ...auditLogScreens,
 ];

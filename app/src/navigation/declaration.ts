@@ -30,6 +30,6 @@ export interface ScreenDeclaration {
   /** The roles that may open it, or `signed-out`, or `anyone` whether signed in or not. */
   access: readonly Role[] | 'signed-out' | 'anyone';
   menu?: MenuEntry;
-  /** `() => import('./TaskList').then((module) => module.TaskList)` */
+  /** `async () => (await import('./TaskList')).TaskList` */
   load(): Promise<ComponentType>;
 }

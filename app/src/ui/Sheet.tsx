@@ -66,8 +66,9 @@ export function Confirmation({
   needsConnection,
   onConfirm,
   onClose,
+  cancelLabel = 'Cancel',
   children,
-}: ConfirmationProps & { onClose(): void }) {
+}: ConfirmationProps & { cancelLabel?: string; onClose(): void }) {
   const explain = useExplain();
   const [failure, setFailure] = useState<string>();
   async function confirm() {
@@ -93,7 +94,7 @@ export function Confirmation({
           needsConnection={needsConnection}
           onPress={confirm}
         />
-        <Button label="Cancel" kind="plain" onPress={onClose} />
+        <Button label={cancelLabel} kind="plain" onPress={onClose} />
       </Row>
     </>
   );

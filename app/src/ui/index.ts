@@ -1,6 +1,7 @@
 export { browserProps, inBrowser, moveFocus, useArrowKeys } from './access';
 export { useAnnouncer } from './announcements';
 export { Button, type ButtonProps, useAction } from './Button';
+export { Chip } from './Chip';
 export { type Fact, Facts } from './Facts';
 export * from './form/choices';
 export * from './form/dates';
@@ -10,6 +11,7 @@ export { type ControlProps, Labelled, useLabelling } from './form/Labelled';
 export { OptionList } from './form/OptionList';
 export * from './form/SuggestControl';
 export * from './form/selects';
+export { useFormHold } from './form/submit';
 export * from './form/text';
 export { messageOf, useExplain } from './host';
 export { Icon, type IconShape } from './Icon';

@@ -1,6 +1,6 @@
 import { check } from '@compliance/domain/records/input';
 import { type FieldProblem, Problem } from '@compliance/domain/records/problem';
-import { type ReactNode, useEffect, useRef } from 'react';
+import { type ReactNode, useEffect, useRef, useState } from 'react';
 import {
   type DefaultValues,
   type FieldErrors,
@@ -24,7 +24,7 @@ import { Text } from '../Text';
 import { Touch } from '../Touch';
 import { sizes, useDesk } from '../theme';
 import { problemsIn } from './problems';
-import { SubmitContext } from './submit';
+import { HoldsContext, SubmitContext } from './submit';
 
 /** A form may start with blanks that its rules would refuse. */
 export type StartingValues<T> = { [K in keyof T]?: T[K] | null };
@@ -82,9 +82,12 @@ export function Form<T extends FieldValues>({
   const blocked = useHost().offline && !worksOffline;
   const { isSubmitting } = useFormState({ control: form.control });
   const sending = useRef(false);
+  const [holds] = useState(() => new Set<{ reason: string }>());
 
   async function send(values: T) {
     try {
+      const [hold] = holds;
+      if (hold) throw new Problem(400, hold.reason);
       await onSubmit(values);
     } catch (error) {
       const named = fieldProblemsOf(error);
@@ -109,7 +112,7 @@ export function Form<T extends FieldValues>({
       <SubmitContext value={submit}>
         <Stack gap={24} style={styles.form}>
           <ErrorSummary />
-          {children}
+          <HoldsContext value={holds}>{children}</HoldsContext>
           {blocked && <Notice tone="warning">{offlineReason}</Notice>}
           <Buttons gap={desk ? 16 : 8} style={desk && styles.buttons}>
             <Button

@@ -1,0 +1,32 @@
+import type { BaseRecord, Register } from '@compliance/domain/records/register';
+import { capitalised } from '@compliance/domain/records/wording';
+import type { ReactNode } from 'react';
+import { useRouteId } from '../navigation';
+import { useGet } from '../sync';
+import { Failed, Loading, Screen, Text } from '../ui';
+import { useAsAt } from './moment';
+import { PastDayNotice } from './PastDay';
+
+/** Loads the record that the path's `:id` names, and is the whole screen until it has. */
+export function WithRecord<R extends BaseRecord>({
+  register,
+  children,
+}: {
+  register: Register<R>;
+  children(record: R): ReactNode;
+}) {
+  const asAt = useAsAt();
+  const { data, error, refetch } = useGet<R>(`/${register.name}/${useRouteId()}`, { asAt });
+  if (data) return children(data);
+  if (!error) return <Loading />;
+  return (
+    <Screen title={capitalised(register.noun.one)} back={`/${register.name}`} width="form">
+      <PastDayNotice />
+      {asAt && error.status === 404 ? (
+        <Text>No such record had been entered by that day.</Text>
+      ) : (
+        <Failed error={error} onRetry={refetch} />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,81 @@
+import { createContext, type ReactElement, type ReactNode, useContext, useLayoutEffect, useRef, useState } from 'react';
+import { FlatList, ScrollView, type ScrollViewProps, StyleSheet, View } from 'react-native';
+import { useRoute } from '../../navigation';
+import { browserProps, sizes, useDesk, useGutter } from '../../ui';
+
+interface Surroundings {
+  /** Scrolls away with the rows. */
+  header: ReactNode;
+  footer?: ReactNode;
+  /** Makes the rows a table's, under this head. */
+  table?: { label: string; head: ReactNode };
+}
+
+const SurroundingsContext = createContext<Surroundings>({ header: null });
+
+/** The list's own header slot would put the page's title and filters inside the table, for screen readers. */
+function Page({ children, ...scrolling }: ScrollViewProps) {
+  const { header, footer, table } = useContext(SurroundingsContext);
+  const padding = { paddingHorizontal: useGutter(), paddingTop: useDesk() ? 24 : 16, paddingBottom: 48 };
+  return (
+    <ScrollView {...scrolling} keyboardShouldPersistTaps="handled" contentContainerStyle={padding}>
+      <View style={styles.page}>
+        {header}
+        <View {...(table && { role: 'table', 'aria-label': table.label, ...browserProps({ 'aria-rowcount': -1 }) })}>
+          {table && <View style={styles.head}>{table.head}</View>}
+          {children}
+        </View>
+        {footer}
+      </View>
+    </ScrollView>
+  );
+}
+
+/** How far each visit to a list was scrolled, for coming Back to it. */
+const offsets = new Map<string, number>();
+
+interface EndlessListProps<T> extends Surroundings {
+  items: readonly T[];
+  keyOf(item: T): string;
+  render(item: T, index: number): ReactElement;
+  onEndReached(): void;
+}
+
+const firstRows = 20;
+const mostRowsToReturnThrough = 300;
+
+/**
+ * A whole screen that draws only the rows near the view, however many there are. A list that recycled its
+ * rows would shuffle them in the page, and so for the Tab key and screen readers.
+ */
+export function EndlessList<T>({ items, keyOf, render, onEndReached, ...surroundings }: EndlessListProps<T>) {
+  const { key } = useRoute();
+  const list = useRef<FlatList<T>>(null);
+  const [offset] = useState(offsets.get(key) ?? 0);
+  useLayoutEffect(() => {
+    if (offset > 0) list.current?.scrollToOffset({ offset, animated: false });
+  }, [offset]);
+  return (
+    <SurroundingsContext value={surroundings}>
+      <FlatList
+        ref={list}
+        strictMode
+        data={items}
+        keyExtractor={keyOf}
+        renderItem={({ item, index }) => render(item, index)}
+        renderScrollComponent={(scrolling) => <Page {...scrolling} />}
+        initialNumToRender={firstRows + Math.min(Math.ceil(offset / sizes.target), mostRowsToReturnThrough)}
+        windowSize={9}
+        removeClippedSubviews={false}
+        onEndReached={onEndReached}
+        onEndReachedThreshold={1.5}
+        onScroll={({ nativeEvent }) => offsets.set(key, nativeEvent.contentOffset.y)}
+      />
+    </SurroundingsContext>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: { width: '100%', maxWidth: sizes.page },
+  head: { zIndex: 1, ...browserProps({ position: 'sticky', top: 0 }) },
+});

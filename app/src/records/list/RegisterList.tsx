@@ -1,0 +1,85 @@
+import type { BaseRecord, Register } from '@compliance/domain/records/register';
+import { seesRestricted } from '@compliance/domain/users/roles';
+import Plus from 'lucide-react-native/icons/plus';
+import type { ReactNode } from 'react';
+import { useSignedIn } from '../../sync';
+import { Button, Empty, type IconShape } from '../../ui';
+import { useCan } from '../changing';
+import { useAsAt, useRecordPath } from '../moment';
+import { PastDayButton, PastDayNotice } from '../PastDay';
+import { ListScreen, type ListScreenProps } from './ListScreen';
+
+interface RegisterListProps<R extends BaseRecord> extends Omit<ListScreenProps<R>, 'register' | 'empty' | 'tools'> {
+  register: Register<R>;
+  empty: { title: string; message: string; icon: IconShape /** Beside "New". */; action?: ReactNode };
+  /** For a register whose new records are queued. */
+  newWorksOffline?: boolean;
+}
+
+const deletedFilter = {
+  param: 'deleted',
+  label: 'Deleted',
+  anyLabel: 'Left out',
+  options: [{ value: 'true', label: 'Only deleted records' }],
+};
+
+/** A register's list, with "New", deleted records and past days. On a past day its `actions` are left out. */
+export function RegisterList<R extends BaseRecord>({
+  register,
+  empty,
+  newWorksOffline,
+  ...props
+}: RegisterListProps<R>) {
+  const [asAt, can, pathOf, { user }] = [useAsAt(), useCan(register), useRecordPath(), useSignedIn()];
+  const newButton = (label: string, kind: 'primary' | 'secondary') =>
+    can('create') && (
+      <Button label={label} kind={kind} icon={Plus} to={`/${register.name}/new`} needsConnection={!newWorksOffline} />
+    );
+  return (
+    <ListScreen
+      linkOf={({ id }) => pathOf(register, id)}
+      {...props}
+      register={register}
+      actions={
+        !asAt && (
+          <>
+            {props.actions}
+            {newButton('New', 'primary')}
+          </>
+        )
+      }
+      above={
+        <>
+          <PastDayNotice />
+          {props.above}
+        </>
+      }
+      tools={<PastDayButton />}
+      filters={[
+        ...(props.filters ?? []),
+        seesRestricted(user) && register.permissions.delete.length > 0 && deletedFilter,
+      ]}
+      params={{ ...props.params, asAt }}
+      own={{ ...props.own, asAt }}
+      empty={
+        asAt ? (
+          <Empty
+            icon={empty.icon}
+            title="Nothing recorded"
+            message={`No such ${register.noun.many} had been entered by that day. That does not mean there were none.`}
+          />
+        ) : (
+          <Empty
+            {...empty}
+            action={
+              <>
+                {newButton(`New ${register.noun.one}`, 'secondary')}
+                {empty.action}
+              </>
+            }
+          />
+        )
+      }
+    />
+  );
+}

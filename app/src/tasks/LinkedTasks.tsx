@@ -1,0 +1,48 @@
+import type { BaseRecord } from '@compliance/domain/records/register';
+import { linkableRegisters, type Task, tasks } from '@compliance/domain/tasks/task';
+import { seesRestricted } from '@compliance/domain/users/roles';
+import Plus from 'lucide-react-native/icons/plus';
+import { hrefOf } from '../navigation';
+import { useCan } from '../records/changing';
+import { useAsAt, useMoment, useRecordPath } from '../records/moment';
+import { usePeople } from '../records/people';
+import { useList, useSignedIn } from '../sync';
+import { Button, Failed, ListItem, Loading, RuledList, Section, Text } from '../ui';
+import { DueBadge } from './DueBadge';
+
+/** The tasks that point at a record. Staff see only their own, so they are never told that there are none. */
+export function LinkedTasks({ register, record }: { register: { name: string }; record: BaseRecord }) {
+  const [moment, pathOf, can] = [useMoment(), useRecordPath(), useCan(tasks, record)];
+  const [{ user }, { nameOf }] = [useSignedIn(), usePeople()];
+  const linkable = register.name in linkableRegisters;
+  const list = useList<Task>(linkable ? '/tasks' : null, {
+    linkedId: record.id,
+    sort: '-dueDate',
+    limit: 10,
+    asAt: useAsAt(),
+  });
+  if (!linkable || (list.items.length === 0 && !seesRestricted(user))) return null;
+  const newTask = hrefOf('/tasks/new', { linkedType: register.name, linkedId: record.id });
+  return (
+    <Section
+      title="Tasks"
+      action={can('create') && <Button label="Add task" kind="plain" icon={Plus} to={newTask} needsConnection />}
+    >
+      {list.loading && <Loading />}
+      {list.error && <Failed error={list.error} onRetry={list.refetch} />}
+      {list.total === 0 && <Text colour="quiet">No linked tasks.</Text>}
+      <RuledList label="Linked tasks">
+        {list.items.map((task) => (
+          <ListItem
+            key={task.id}
+            title={task.title}
+            detail={nameOf(task.assigneeId)}
+            badges={<DueBadge task={task} moment={moment} />}
+            to={pathOf(tasks, task.id)}
+          />
+        ))}
+      </RuledList>
+      {list.hasMore && <Button label="Show earlier tasks" busy={list.loadingMore} onPress={list.loadMore} />}
+    </Section>
+  );
+}
