@@ -1,4 +1,4 @@
-import type { Instant, Moment } from '../time/dates';
+import type { Instant, Moment, Period } from '../time/dates';
 import type { Role, Viewer } from '../users/roles';
 import { type Fields, id, instant, optional, type ValuesOf } from './fields';
 import type { Filter } from './filter';
@@ -58,6 +58,15 @@ export interface RegisterRules<R, A extends string> {
   /** What the record is called in a list or link. Uses nothing restricted. */
   titleOf(record: R): string;
   derived?: readonly Derived<R>[];
+  /**
+   * The records that an audit of the period needs although they did not change in it. It is asked of each record as it
+   * stood at the period's end, and as it stands today. Without it, a record is in force from the time it is created.
+   */
+  inForce?(period: Period): Filter;
+  /** The link field that names the record of which each of these is a part. Parts are exported with their record. */
+  partOf?: string;
+  /** An audit report gives each record whole, with its timeline, where other registers get a line each. */
+  reportedInFull?: boolean;
 }
 
 /** Records with history: every change to one goes through the save path and into the log. */

@@ -12,6 +12,8 @@ const timeShape = /^T([01]\d|2[0-3]):[0-5]\d(:[0-5]\d(\.\d{1,9})?)?(Z|[+-](0\d|1
 
 const dayAt = (ms: number): Day => new Date(ms).toISOString().slice(0, 10);
 
+export const twoDigits = (number: number) => (number < 10 ? `0${number}` : `${number}`);
+
 /** Whether the text is a real date between the years 1900 and 2999. */
 export function isDay(text: string): boolean {
   if (!dayShape.test(text)) return false;
@@ -35,18 +37,44 @@ export const addMinutes = (at: Instant, minutes: number) => addMilliseconds(at, 
 /** Elapsed hours, whatever daylight saving does to the clocks meanwhile. */
 export const addHours = (at: Instant, hours: number) => addMinutes(at, hours * 60);
 
-export function dayOf(at: Instant, timeZone: string): Day {
-  const ms = Date.parse(at);
-  return dayAt(ms + DateTime.fromMillis(ms, { zone: timeZone }).offset * 60_000);
+const mostDaysRemembered = 20_000;
+const offsetsByZone = new Map<string, Map<number, number>>();
+
+const askOffset = (ms: number, zone: string) => DateTime.fromMillis(ms, { zone }).offset;
+
+function offsetAsDayBegins(dayNumber: number, zone: string): number {
+  let offsets = offsetsByZone.get(zone);
+  if (!offsets || offsets.size > mostDaysRemembered) {
+    offsets = new Map();
+    offsetsByZone.set(zone, offsets);
+  }
+  if (!offsets.has(dayNumber)) offsets.set(dayNumber, askOffset(dayNumber * dayMs, zone));
+  return offsets.get(dayNumber) as number;
 }
+
+/** Minutes ahead of UTC. Asking the zone is slow, so it is asked once for each day on which the clocks do not change. */
+export function offsetAt(ms: number, timeZone: string): number {
+  const dayNumber = Math.floor(ms / dayMs);
+  const offset = offsetAsDayBegins(dayNumber, timeZone);
+  return offset === offsetAsDayBegins(dayNumber + 1, timeZone) ? offset : askOffset(ms, timeZone);
+}
+
+/** What the zone's calendars and clocks show at that instant: `2027-01-31T15:15:00`. */
+export function wallClockOf(at: Instant, timeZone: string): string {
+  const ms = Date.parse(at);
+  const shown = new Date(ms + offsetAt(ms, timeZone) * 60_000);
+  const day = `${shown.getUTCFullYear()}-${twoDigits(shown.getUTCMonth() + 1)}-${twoDigits(shown.getUTCDate())}`;
+  return `${day}T${twoDigits(shown.getUTCHours())}:${twoDigits(shown.getUTCMinutes())}:${twoDigits(shown.getUTCSeconds())}`;
+}
+
+export const dayOf = (at: Instant, timeZone: string): Day => wallClockOf(at, timeZone).slice(0, 10);
 
 /** The instant at which the zone's clocks show `time` (`HH:mm`) on that day. */
 export const atTime = (day: Day, time: string, timeZone: string): Instant =>
   DateTime.fromISO(`${day}T${time}`, { zone: timeZone }).toJSDate().toISOString();
 
 /** What the zone's clocks show at that instant, as `HH:mm`. */
-export const clockTimeOf = (at: Instant, timeZone: string) =>
-  DateTime.fromMillis(Date.parse(at), { zone: timeZone, locale: 'en-US' }).toFormat('HH:mm');
+export const clockTimeOf = (at: Instant, timeZone: string) => wallClockOf(at, timeZone).slice(11, 16);
 
 export const startOfDay = (day: Day, timeZone: string) => atTime(day, '00:00', timeZone);
 
@@ -60,3 +88,18 @@ export interface Moment {
 }
 
 export const momentAt = (now: Instant, timeZone: string): Moment => ({ now, today: dayOf(now, timeZone), timeZone });
+
+/** A run of the organisation's days, both ends included, with its first and last instant. */
+export interface Period {
+  from: Day;
+  to: Day;
+  start: Instant;
+  end: Instant;
+}
+
+export const periodOf = (from: Day, to: Day, timeZone: string): Period => ({
+  from,
+  to,
+  start: startOfDay(from, timeZone),
+  end: endOfDay(to, timeZone),
+});

@@ -1,14 +1,15 @@
-import { DateTime } from 'luxon';
-import { type Day, dayOf, daysBetween, type Instant, type Moment } from './dates';
+import { DateTime, Info } from 'luxon';
+import { clockTimeOf, type Day, dayOf, daysBetween, type Instant, type Moment } from './dates';
 
 // The patterns are Australian. The locale only supplies names, and this one is built into luxon,
 // so every device spells them alike.
 const locale = 'en-US';
 const calendar = (day: Day) => DateTime.fromMillis(Date.parse(day), { zone: 'utc', locale });
-const local = (at: Instant, zone: string) => DateTime.fromMillis(Date.parse(at), { zone, locale });
+const months = Info.months('short', { locale });
 
 /** `5 Oct 2026` */
-export const formatDay = (day: Day) => calendar(day).toFormat('d LLL yyyy');
+export const formatDay = (day: Day) =>
+  `${Number(day.slice(8, 10))} ${months[Number(day.slice(5, 7)) - 1]} ${day.slice(0, 4)}`;
 
 /** `Mon 5 Oct` */
 export const formatWeekday = (day: Day) => calendar(day).toFormat('ccc d LLL');
@@ -17,7 +18,11 @@ export const formatWeekday = (day: Day) => calendar(day).toFormat('ccc d LLL');
 export const formatMonth = (day: Day) => calendar(day).toFormat('LLLL yyyy');
 
 /** `3:15 pm` */
-export const formatTime = (at: Instant, timeZone: string) => local(at, timeZone).toFormat('h:mm a').toLowerCase();
+export function formatTime(at: Instant, timeZone: string): string {
+  const time = clockTimeOf(at, timeZone);
+  const hour = Number(time.slice(0, 2));
+  return `${hour % 12 || 12}${time.slice(2)} ${hour < 12 ? 'am' : 'pm'}`;
+}
 
 /** `5 Oct 2026, 3:15 pm` */
 export const formatInstant = (at: Instant, timeZone: string) =>
