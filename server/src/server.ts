@@ -4,16 +4,19 @@ import fastify, { type FastifyInstance } from 'fastify';
 import { describeFailure } from './failure';
 import { features } from './features';
 import { answerError, answerUnknownRoute } from './http/errors';
+import { requireCurrentApp, requireTls } from './http/gates';
 import { maxBodyBytes } from './http/guards';
 import { openApiRoute } from './http/openapi';
 import { addRoutes, type Route } from './http/route';
 import { serveWebApp } from './http/web-app';
+import { type PhoneApps, servePhoneLinks } from './phone-links/routes';
 import { type Parts, type Services, servicesFrom } from './services';
 
 export interface ServerOptions extends Parts {
   tls?: { cert: Buffer; key: Buffer };
   /** The addresses or ranges of the proxies whose forwarding headers are believed. */
   trustedProxies?: string[];
+  phoneApps?: PhoneApps;
   /** The built web app, to serve under `/app/`. */
   webAppDir?: string;
   /** Takes the log, one line of JSON at a time. */
@@ -27,7 +30,8 @@ export interface Server {
   startJobs(): Promise<{ stop(): Promise<void> }>;
 }
 
-export async function buildServer({ tls, trustedProxies, webAppDir, logTo, ...parts }: ServerOptions): Promise<Server> {
+export async function buildServer(options: ServerOptions): Promise<Server> {
+  const { tls, trustedProxies, phoneApps = {}, webAppDir, logTo, ...parts } = options;
   const services = servicesFrom(parts);
   const http: FastifyInstance = fastify({
     ...(tls && { https: tls }),
@@ -59,10 +63,14 @@ export async function buildServer({ tls, trustedProxies, webAppDir, logTo, ...pa
     },
   });
 
+  if (trustedProxies) http.addHook('onRequest', requireTls);
+  http.addHook('onRequest', requireCurrentApp);
+
   const featureRoutes = features.flatMap((feature) => feature.routes ?? []);
   const routes = [...featureRoutes, openApiRoute(featureRoutes)];
   await addRoutes(http, services, routes);
   http.get('/', (_, reply) => reply.redirect('/app/'));
+  servePhoneLinks(http, phoneApps);
   if (webAppDir) await serveWebApp(http, webAppDir);
 
   const startJobs = () =>

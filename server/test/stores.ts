@@ -1,7 +1,7 @@
 import { randomBytes } from 'node:crypto';
 import { setTimeout } from 'node:timers/promises';
 import { dropDatabase, ensureDatabase, siblingUrl } from '../../dev/database';
-import { connectionConfig, createPool } from '../adapters/postgres/connection';
+import { connectionConfig, createPool, withOwner } from '../adapters/postgres/connection';
 import { openPostgresStore } from '../adapters/postgres/store';
 import { memoryStore } from './memory/store';
 
@@ -10,6 +10,12 @@ export const bothStores = ['memory', 'postgres'];
 export async function createTestDatabase() {
   const url = siblingUrl(`ndis_compliance_test_${randomBytes(6).toString('hex')}`);
   await ensureDatabase(url);
+  // Neither an organisation's zone nor the server's, with dates spelled another way.
+  const config = connectionConfig(url);
+  await withOwner(config, (client) =>
+    client.query(`ALTER DATABASE ${config.database} SET timezone = 'Pacific/Honolulu';
+      ALTER DATABASE ${config.database} SET datestyle = 'SQL, MDY'`),
+  );
   return { url, drop: () => dropDatabase(url) };
 }
 

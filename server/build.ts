@@ -1,0 +1,20 @@
+import { cp, rm } from 'node:fs/promises';
+import { build } from 'esbuild';
+import domainPackage from '../domain/package.json';
+import serverPackage from './package.json';
+
+// Our own code is bundled. Libraries stay in node_modules, where they keep their native parts and data files.
+const libraries = Object.keys({ ...serverPackage.dependencies, ...domainPackage.dependencies });
+
+await rm('dist', { recursive: true, force: true });
+await build({
+  entryPoints: ['main.ts'],
+  outdir: 'dist',
+  bundle: true,
+  platform: 'node',
+  format: 'esm',
+  target: 'node20',
+  sourcemap: true,
+  external: libraries.filter((name) => name !== domainPackage.name),
+});
+await cp('adapters/postgres/migrations', 'dist/migrations', { recursive: true });
