@@ -1,7 +1,10 @@
 import { complaints } from './complaints/complaint';
 import { incidents } from './incidents/incident';
+import { obligations } from './obligations/obligation';
+import { policies } from './policies/policy';
 import type { Register } from './records/register';
+import { risks } from './risks/risk';
 import { tasks } from './tasks/task';
 
 /** The registers that hold a provider's own records, in the order in which people meet them. */
-export const modules: readonly Register[] = [incidents, complaints, tasks];
+export const modules: readonly Register[] = [obligations, policies, risks, incidents, complaints, tasks];

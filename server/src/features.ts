@@ -5,7 +5,10 @@ import type { Feature } from './feature';
 import { healthFeature } from './http/health';
 import { incidentsFeature } from './incidents/routes';
 import { mailFeature } from './mail/mail';
+import { obligationsFeature } from './obligations/routes';
 import { organisationFeature } from './organisation/routes';
+import { policiesFeature } from './policies/routes';
+import { risksFeature } from './risks/routes';
 import { tasksFeature } from './tasks/routes';
 import { usersFeature } from './users/routes';
 
@@ -16,7 +19,10 @@ export const features: readonly Feature[] = [
   healthFeature,
   incidentsFeature,
   mailFeature,
+  obligationsFeature,
   organisationFeature,
+  policiesFeature,
+  risksFeature,
   tasksFeature,
   usersFeature,
 ];

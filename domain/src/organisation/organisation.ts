@@ -1,6 +1,7 @@
 import * as field from '../records/fields';
 import { changesInput, type InputOf } from '../records/input';
 import { defineRegister, type RowOf } from '../records/register';
+import { registrationFields } from '../standards/registration';
 import { admins, everyone, managers } from '../users/roles';
 import { states, timeZones } from './places';
 
@@ -12,6 +13,7 @@ const ownList = (label: string, item: string, usual: string[]) =>
 export const organisations = defineRegister(
   {
     name: field.text('Organisation name'),
+    ...registrationFields,
     state: field.choice('State or territory', states),
     timeZone: field.choice('Time zone', timeZones),
     incidentContactId: field.optional(field.user('Incident contact', { roles: managers })),

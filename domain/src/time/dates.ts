@@ -28,6 +28,10 @@ export function parseInstant(text: string): Instant | null {
 
 export const addDays = (day: Day, days: number): Day => dayAt(Date.parse(day) + days * dayMs);
 
+/** Calendar months. A day that the month reached does not have becomes its last. */
+export const addMonths = (day: Day, months: number): Day =>
+  dayAt(DateTime.fromMillis(Date.parse(day), { zone: 'utc' }).plus({ months }).toMillis());
+
 export const daysBetween = (from: Day, to: Day) => (Date.parse(to) - Date.parse(from)) / dayMs;
 
 export const addMilliseconds = (at: Instant, ms: number): Instant => new Date(Date.parse(at) + ms).toISOString();

@@ -1,0 +1,42 @@
+import * as field from '../records/fields';
+import { and, below, is, oneOf } from '../records/filter';
+import { defineRegister, type RowOf } from '../records/register';
+import { managers, overseers } from '../users/roles';
+import { consequences, likelihoods, riskLevels } from './rating';
+
+export const riskStatuses = { open: 'Open', closed: 'Closed' } as const;
+
+export const openRisks = is('status', 'open');
+
+export const highRisks = and(openRisks, oneOf('level', ['high', 'extreme']));
+
+export const risks = defineRegister(
+  {
+    reference: field.text('Reference', { search: true, sort: true }),
+    title: field.text('Title', { search: true, sort: true }),
+    category: field.text('Category', { search: true, sort: true }),
+    likelihood: field.integer('Likelihood', { min: 1, max: 5, names: likelihoods }),
+    consequence: field.integer('Consequence', { min: 1, max: 5, names: consequences }),
+    score: field.integer('Score', { min: 1, max: 25, sort: true }),
+    level: field.choice('Level', riskLevels),
+    controls: field.orEmpty(field.longText('Controls', { search: true })),
+    ownerId: field.optional(field.user('Owner', { roles: managers })),
+    reviewDate: field.optional(field.date('Review date', { sort: true })),
+    status: field.startingAs('open', field.choice('Status', riskStatuses, { sort: true })),
+  },
+  {
+    name: 'risks',
+    noun: { one: 'risk', many: 'risks' },
+    referencePrefix: 'RSK',
+    permissions: { read: overseers, create: managers, update: managers, delete: managers },
+    views: {
+      open: () => openRisks,
+      high: () => highRisks,
+      reviewOverdue: ({ today }) => and(openRisks, below('reviewDate', today)),
+    },
+    defaultSort: '-score',
+    titleOf: (risk) => `${risk.reference} ${risk.title}`,
+  },
+);
+
+export type Risk = RowOf<typeof risks>;

@@ -1,0 +1,75 @@
+import { acknowledgements } from '@compliance/domain/policies/acknowledgement';
+import {
+  confirmationInput,
+  policyChanges,
+  policyFilesInput,
+  policyInput,
+  versionInput,
+} from '@compliance/domain/policies/inputs';
+import { type Policy, policies } from '@compliance/domain/policies/policy';
+import type { Context } from '../context';
+import type { Feature } from '../feature';
+import { route } from '../http/route';
+import { registerRoutes } from '../records/routes';
+import { acknowledgePolicy, withOwnAcknowledgement } from './acknowledgements';
+import { confirmPolicies, updatePolicy } from './approval';
+import { allowDelete, allowRestore, createPolicy, draftPoliciesFromFiles, startVersion } from './versions';
+
+const { permissions } = policies;
+
+const asPage = async (ctx: Context, versions: Promise<Policy[]>) => ({
+  items: await withOwnAcknowledgement(ctx, await versions),
+  nextCursor: null,
+});
+
+export const policiesFeature: Feature = {
+  routes: [
+    ...registerRoutes(policies, {
+      create: { body: policyInput, command: createPolicy },
+      update: { body: policyChanges, command: updatePolicy },
+      allowDelete,
+      allowRestore,
+      extend: withOwnAcknowledgement,
+    }),
+    route({
+      method: 'POST',
+      path: '/policies/:id/versions',
+      summary: 'Start the next version of a policy, as a draft',
+      roles: permissions.create,
+      body: versionInput,
+      status: 201,
+      answers: { one: policies },
+      handle: async (ctx, { params, body }) =>
+        (await withOwnAcknowledgement(ctx, [await startVersion(ctx, params.id, body)]))[0],
+    }),
+    route({
+      method: 'POST',
+      path: '/policies/from-files',
+      summary: 'Make a draft policy of each file, titled from its name',
+      roles: permissions.create,
+      body: policyFilesInput,
+      status: 201,
+      answers: { page: policies },
+      handle: (ctx, { body }) => asPage(ctx, draftPoliciesFromFiles(ctx, body)),
+    }),
+    route({
+      method: 'POST',
+      path: '/policies/confirm',
+      summary: 'Confirm drafts as already in force, with their own version numbers and dates',
+      roles: permissions.approve,
+      body: confirmationInput,
+      answers: { page: policies },
+      handle: (ctx, { body }) => asPage(ctx, confirmPolicies(ctx, body)),
+    }),
+    route({
+      method: 'POST',
+      path: '/policies/:id/acknowledgements',
+      summary: 'Acknowledge the version in force',
+      roles: permissions.acknowledge,
+      status: 201,
+      answers: { one: acknowledgements },
+      handle: (ctx, { params }) => acknowledgePolicy(ctx, params.id),
+    }),
+    ...registerRoutes(acknowledgements, {}).filter(({ method }) => method === 'GET'),
+  ],
+};

@@ -1,0 +1,18 @@
+import { requirePermission } from '@compliance/domain/records/access';
+import type { RiskChanges, RiskInput } from '@compliance/domain/risks/inputs';
+import { ratingOf } from '@compliance/domain/risks/rating';
+import { type Risk, risks } from '@compliance/domain/risks/risk';
+import type { Context } from '../context';
+import { loadToChange } from '../records/load';
+import { create, nextReference, save } from '../records/save';
+
+export async function createRisk(ctx: Context, input: RiskInput): Promise<Risk> {
+  requirePermission(ctx.viewer, 'create', risks);
+  return create(ctx, risks, { ...input, ...ratingOf(input), reference: await nextReference(ctx, risks) });
+}
+
+export async function updateRisk(ctx: Context, id: string, changes: RiskChanges): Promise<Risk> {
+  const before = await loadToChange(ctx, risks, id, { seen: changes.updatedAt });
+  const after = { ...before, ...changes };
+  return save(ctx, risks, before, { ...after, ...ratingOf(after) });
+}
