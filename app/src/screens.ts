@@ -1,10 +1,12 @@
 import { auditLogScreens } from './audit-log/screens';
 import type { ScreenDeclaration } from './navigation';
+import { reportScreens } from './reports/screens';
 import { taskScreens } from './tasks/screens';
 
 /** Every feature's screens. */
 export const screens: readonly ScreenDeclaration[] = [
   // One line for each feature.
+  ...reportScreens,
   ...taskScreens,
   ...auditLogScreens,
 ];

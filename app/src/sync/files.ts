@@ -1,4 +1,5 @@
-import { type Document, fileTypes, maxFileBytes } from '@compliance/domain/documents/document';
+import type { Document } from '@compliance/domain/documents/document';
+import { fileProblem } from '@compliance/domain/documents/inputs';
 import { Problem } from '@compliance/domain/records/problem';
 import { nanoid } from '@reduxjs/toolkit';
 import type { FileFacts, PickedFile } from '../device';
@@ -18,19 +19,11 @@ export const noRoom = (what: string) =>
 /** The server has judged what was sent, and would judge it the same way again. */
 export const isRefusal = (error: unknown): error is Problem => hasStatus(error, 400, 403, 404, 409, 410, 413, 415, 422);
 
-export const messageOf = (error: unknown) =>
-  error instanceof Problem ? error.message : 'Something went wrong. Try again.';
-
-function requireAcceptable({ mimeType, sizeBytes }: FileFacts) {
-  if (sizeBytes > maxFileBytes) throw new Problem(413, 'File too large (max 20 MB).');
-  if (!Object.hasOwn(fileTypes, mimeType)) throw new Problem(415, 'The file must be a PDF, JPEG, PNG or DOCX.');
-  if (sizeBytes === 0) throw new Problem(400, 'The file is empty.');
-}
-
 /** Checks a chosen file against the limits and copies it into its owner's storage, or throws a `Problem`. */
 export async function keepFile(owner: string, file: PickedFile): Promise<KeptFile> {
   const { fileName, mimeType, sizeBytes } = file;
-  requireAcceptable(file);
+  const problem = fileProblem(file);
+  if (problem) throw new Problem(400, problem.message);
   const keptId = await file.keep(owner).catch(() => Promise.reject(noRoom('the file')));
   return { fileName, mimeType, sizeBytes, keptId, clientId: nanoid() };
 }

@@ -28,7 +28,7 @@ export function createReader({ surroundings }: Context, session: Session, saved:
       } catch (error) {
         if (userId && hasStatus(error, 403, 404)) saved.forget(userId, url);
         if (!hasStatus(error, 503) || retries === mostRetries) throw error;
-        await new Promise<void>((resume) => surroundings.later(backoffMs(retries), resume));
+        await new Promise<void>((resume) => surroundings.later(backoffMs(surroundings, retries), resume));
       }
     }
   };

@@ -1,13 +1,14 @@
 import { Problem } from '@compliance/domain/records/problem';
 import type { Context } from './context';
+import type { Surroundings } from './surroundings';
 
 const longestWaitMs = 60_000;
 const longestAskedWaitMs = 15 * 60_000;
 
 /** About 1 s, doubling to a minute, spread so that an office does not come back all at once. */
-export function backoffMs(failures: number, error?: unknown): number {
+export function backoffMs({ random }: Surroundings, failures: number, error?: unknown): number {
   const asked = error instanceof Problem ? (error.extras.retryAfterSeconds ?? 0) * 1000 : 0;
-  const own = Math.min(1000 * 2 ** failures, longestWaitMs) * (0.75 + Math.random() / 4);
+  const own = Math.min(1000 * 2 ** failures, longestWaitMs) * (0.75 + random() / 4);
   return Math.max(own, Math.min(asked, longestAskedWaitMs));
 }
 
@@ -33,7 +34,7 @@ export function persistently({ surroundings, device }: Context, work: () => Prom
         failures = 0;
       } catch (error) {
         if (!(error instanceof Problem)) device.crashReports.record(error);
-        plan(backoffMs(failures++, error));
+        plan(backoffMs(surroundings, failures++, error));
       }
     }
     running = undefined;
@@ -52,7 +53,7 @@ export function persistently({ surroundings, device }: Context, work: () => Prom
     done: () => running ?? Promise.resolve(),
     /** Plans a try, as if this many had failed, unless one is already planned. */
     soon(failed: number) {
-      if (failures === 0) plan(backoffMs(failed));
+      if (failures === 0) plan(backoffMs(surroundings, failed));
     },
     /** Nothing runs before this. Answers a function that stops it. */
     start() {

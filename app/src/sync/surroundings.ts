@@ -1,9 +1,11 @@
 import type { Instant } from '@compliance/domain/time/dates';
 
-/** The network and the passing of time, handed in so that a simulation can stand in for both. */
+/** The network, time and chance, handed in so that a simulation can stand in for them. */
 export interface Surroundings {
   fetch(url: string, request: RequestInit): Promise<Pick<Response, 'status' | 'text'>>;
   now(): Instant;
+  /** From 0 to 1. */
+  random(): number;
   /** Runs `work` after a delay, and answers a function that calls it off. */
   later(ms: number, work: () => void): () => void;
 }
@@ -11,6 +13,7 @@ export interface Surroundings {
 export const realSurroundings: Surroundings = {
   fetch: (url, request) => fetch(url, request),
   now: () => new Date().toISOString(),
+  random: Math.random,
   later(ms, work) {
     const timer = setTimeout(work, ms);
     return () => clearTimeout(timer);

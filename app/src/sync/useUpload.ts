@@ -1,8 +1,9 @@
 import type { Document } from '@compliance/domain/documents/document';
+import { messageOf } from '@compliance/domain/records/problem';
 import { nanoid } from '@reduxjs/toolkit';
 import { useEffect, useMemo, useRef, useState } from 'react';
 import type { FileFacts, PickedFile } from '../device';
-import { announce, isRefusal, type KeptFile, keepFile, messageOf, sendBytes } from './files';
+import { announce, isRefusal, type KeptFile, keepFile, sendBytes } from './files';
 import { useSignedIn } from './hooks';
 import { useSync } from './SyncProvider';
 import { succeeds } from './shelf';

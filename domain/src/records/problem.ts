@@ -43,3 +43,7 @@ export const unavailable = (cause?: unknown) =>
   Object.assign(new Problem(503, 'The service is unavailable. Try again shortly.', { retryAfterSeconds: 5 }), {
     cause,
   });
+
+/** A refusal is written for people. Any other error is not. */
+export const messageOf = (error: unknown) =>
+  error instanceof Problem ? error.message : 'Something went wrong. Try again.';

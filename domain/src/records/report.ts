@@ -9,7 +9,9 @@ import type { BaseRecord } from './register';
 // What incidents and complaints share: anyone on the staff can send one, even from a queue on a
 // phone, and it is never deleted.
 
-const documentIds = field.list('Attachments', field.document('Attachment'), { max: 50 });
+export const mostAttachments = 50;
+
+const documentIds = field.list('Attachments', field.document('Attachment'), { max: mostAttachments });
 const written = { at: field.instant('Written'), userId: field.user('Author') };
 const noteText = field.longText('Note', { search: true });
 const followUpText = field.longText('Follow-up', { search: true });

@@ -1,6 +1,6 @@
-import { Problem } from '@compliance/domain/records/problem';
+import { messageOf, Problem } from '@compliance/domain/records/problem';
 import type { Report } from '@compliance/domain/records/report';
-import { announce, isRefusal, messageOf, sendBytes } from '../files';
+import { announce, isRefusal, sendBytes } from '../files';
 import { unreachable } from '../http';
 import { type QueuedFile, type QueuedReport, withFile } from './report';
 import { type Sender, stopsEverything } from './sendReports';

@@ -1,8 +1,9 @@
 import type { ReportConfirmation } from '@compliance/domain/incidents/duties';
+import { messageOf } from '@compliance/domain/records/problem';
 import type { Report } from '@compliance/domain/records/report';
 import type { Context } from '../context';
 import { dropDraftsOf } from '../drafts';
-import { announce, isRefusal, type KeptFile, messageOf } from '../files';
+import { announce, isRefusal, type KeptFile } from '../files';
 import { hasStatus, unreachable } from '../http';
 import type { Session } from '../session';
 import type { Queue } from './queue';

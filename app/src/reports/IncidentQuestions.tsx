@@ -1,0 +1,71 @@
+import { reportableCategories } from '@compliance/domain/incidents/incident';
+import type { Organisation } from '@compliance/domain/organisation/organisation';
+import { useController } from 'react-hook-form';
+import {
+  browserProps,
+  DateTimeField,
+  LongTextField,
+  optionsOf,
+  RadiosControl,
+  Row,
+  Stack,
+  SuggestField,
+  Text,
+  TextField,
+} from '../ui';
+
+export type OwnLists = Pick<Organisation, 'sites' | 'incidentTypes'>;
+
+export function IncidentQuestions({ lists }: { lists: OwnLists }) {
+  return (
+    <>
+      <LongTextField name="description" label="What happened" />
+      <SuggestField name="location" label="Location" suggestions={lists.sites} />
+      <LongTextField name="immediateActions" label="Immediate actions" hint="What you did straight away." optional />
+      <SuggestField name="type" label="Type" suggestions={lists.incidentTypes} />
+      <Reportable />
+      <DateTimeField name="occurredAt" label="Date and time" />
+      <TextField name="peopleInvolved" label="People involved" hint="Use initials only, such as R.V." optional />
+    </>
+  );
+}
+
+const question = 'Is it reportable?';
+const answers = optionsOf({ yes: 'Yes', no: 'No', unsure: 'Not sure' });
+
+/** Has no default, since the product never decides. "Not sure" counts as reportable until a manager does. */
+function Reportable() {
+  const { field: reportable, fieldState } = useController({ name: 'reportable' });
+  const { field: unsure } = useController({ name: 'reportableUnsure' });
+  const answer = unsure.value ? 'unsure' : reportable.value ? 'yes' : 'no';
+  return (
+    <Stack gap={4}>
+      <Text bold>{question}</Text>
+      <Text>Answer Yes if any of these happened, or someone says it did:</Text>
+      <Stack gap={0} role="list">
+        {Object.values(reportableCategories).map((category) => (
+          <Row key={category} align="flex-start" {...browserProps({ role: 'listitem' })}>
+            <Text aria-hidden>•</Text>
+            <Stack grow>
+              <Text>{category}</Text>
+            </Stack>
+          </Row>
+        ))}
+      </Stack>
+      <RadiosControl
+        ref={reportable.ref}
+        inline
+        label={question}
+        labelHidden
+        hint="Not sure counts as Yes until a manager decides."
+        error={fieldState.error && 'Choose Yes, No or Not sure.'}
+        options={answers}
+        value={typeof reportable.value === 'boolean' ? answer : null}
+        onChange={(chosen) => {
+          unsure.onChange(chosen === 'unsure');
+          reportable.onChange(chosen !== 'no');
+        }}
+      />
+    </Stack>
+  );
+}
