@@ -1,0 +1,5 @@
+export { expect } from '@playwright/test';
+export { checkScreen } from './check-screen';
+export * from './controls';
+export { signIn, test } from './fixtures';
+export * from './sizes';
