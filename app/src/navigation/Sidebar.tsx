@@ -55,7 +55,7 @@ export function Sidebar({ path }: { path: string }) {
         <Text bold numberOfLines={2}>
           {organisation.name}
         </Text>
-        <Text size="caption" colour="quiet">{`${user.name} · ${roleNames[user.role]}`}</Text>
+        <Text size="caption" colour="quiet">{`${user.name}\n${roleNames[user.role]}`}</Text>
       </View>
       <ScrollView contentContainerStyle={styles.menu}>
         {grouped(menu).map(({ name, heading, items }) => (

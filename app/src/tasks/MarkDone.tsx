@@ -2,12 +2,14 @@ import { nextOccurrence } from '@compliance/domain/tasks/rules';
 import { type Task, tasks } from '@compliance/domain/tasks/task';
 import { formatDay } from '@compliance/domain/time/format';
 import Check from 'lucide-react-native/icons/check';
+import Circle from 'lucide-react-native/icons/circle';
 import { useCan, useChange } from '../records/changing';
-import { Button, ConfirmButton, useAnnouncer } from '../ui';
+import { Button, ConfirmButton, useAnnouncer, useDesk } from '../ui';
 
 /** A done task cannot be reopened, so in a list, where a slip is easy, it asks first. */
 export function MarkDone({ task, inList }: { task: Task; inList?: boolean }) {
   const [can, change, { toast }] = [useCan(tasks, task), useChange(tasks, task), useAnnouncer()];
+  const desk = useDesk();
   if (task.status === 'done' || !can('complete')) return null;
 
   async function complete() {
@@ -24,7 +26,8 @@ export function MarkDone({ task, inList }: { task: Task; inList?: boolean }) {
       {...button}
       about={task.title}
       kind="plain"
-      iconOnly
+      icon={desk ? undefined : Circle}
+      iconOnly={!desk}
       title="Mark this task done?"
       confirmLabel="Mark done"
       onConfirm={complete}

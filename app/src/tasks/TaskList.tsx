@@ -54,7 +54,13 @@ export function TaskList() {
         !mine && { key: 'assigneeId', flex: 1.5 },
         { key: 'linkedType', title: 'Linked to' },
         { key: 'repeat', cell: (task) => task.repeat !== 'none' && repeats[task.repeat] },
-        can('complete') && { key: 'done', title: 'Done', width: 68, cell: (task) => <MarkDone task={task} inList /> },
+        can('complete') && {
+          key: 'done',
+          title: 'Action',
+          width: 104,
+          holdsButton: true,
+          cell: (task) => <MarkDone task={task} inList />,
+        },
       ]}
       item={(task, word) => ({
         title: task.title,

@@ -72,7 +72,7 @@ export function Button({
         icon && <Icon icon={icon} colour={colour} />
       )}
       {!iconOnly && (
-        <Text bold size="body" colour={colour} style={styles.label}>
+        <Text bold colour={colour} style={styles.label}>
           {label}
         </Text>
       )}

@@ -4,7 +4,7 @@ import { Button, type ButtonProps } from './Button';
 import { useExplain, useHost } from './host';
 import { Row, Stack } from './layout';
 import { Notice } from './Notice';
-import { asText, Heading } from './Text';
+import { asText, Heading, UsualText } from './Text';
 import { useDesk } from './theme';
 
 interface SheetProps {
@@ -26,7 +26,9 @@ export function Sheet({ title, open, onClose, children }: SheetProps) {
             <Heading>{title}</Heading>
             <Button label="Close" kind="plain" icon={X} iconOnly onPress={onClose} />
           </Row>
-          <Stack>{children}</Stack>
+          <Stack>
+            <UsualText>{children}</UsualText>
+          </Stack>
         </Stack>
       )}
     </Surface>

@@ -19,6 +19,8 @@ export interface Column<R> {
   flex?: number;
   /** For numbers. */
   alignEnd?: boolean;
+  /** A button brings its own padding. */
+  holdsButton?: boolean;
 }
 
 export interface ColumnSort {
@@ -28,10 +30,8 @@ export interface ColumnSort {
 
 const sortIcons = { ascending: ArrowUp, descending: ArrowDown, none: ChevronsUpDown };
 
-const sizeOf = <R,>({ width, flex = 1, alignEnd }: Column<R>) => [
-  width ? { width: scaled(width) } : { flex, minWidth: 0 },
-  alignEnd && ({ alignItems: 'flex-end' } as const),
-];
+// A column's own box has no padding, which would count towards its share and put the rows out of line.
+const sizeOf = <R,>({ width, flex = 1 }: Column<R>) => (width ? { width: scaled(width) } : { flex, minWidth: 0 });
 
 export function TableHead<R>({
   columns,
@@ -56,21 +56,21 @@ export function TableHead<R>({
             key={column.key}
             role="columnheader"
             {...browserProps({ 'aria-sort': sort?.direction })}
-            style={[sizeOf(column), !sort && styles.cell]}
+            style={sizeOf(column)}
           >
             {sort ? (
               <Touch
                 label={null}
                 accessibilityHint="Sorts by this column"
                 onPress={sort.toggle}
-                style={[styles.cell, styles.sorter]}
+                style={[styles.cell, styles.sorter, column.alignEnd && styles.sorterAtEnd]}
                 activeStyle={styles.sorterActive}
               >
                 {title}
                 <Icon icon={sortIcons[sort.direction]} colour={colour} size={14} />
               </Touch>
             ) : (
-              title
+              <View style={[styles.cell, column.alignEnd && styles.atEnd]}>{title}</View>
             )}
           </View>
         );
@@ -88,13 +88,15 @@ export function TableRow<R>({ columns, row, to }: { columns: readonly Column<R>[
       {columns.map((column, index) =>
         to && index === 0 ? (
           <View key={column.key} role="cell" style={sizeOf(column)}>
-            <Touch label={null} to={to} style={[styles.cell, styles.fill]}>
+            <Touch label={null} to={to} style={styles.cell}>
               {asText(column.cell(row), { bold: true, colour: 'accent' })}
             </Touch>
           </View>
         ) : (
-          <View key={column.key} role="cell" style={[styles.cell, sizeOf(column)]}>
-            {asText(column.cell(row))}
+          <View key={column.key} role="cell" style={sizeOf(column)}>
+            <View style={[styles.cell, column.alignEnd && styles.atEnd, column.holdsButton && styles.flush]}>
+              {asText(column.cell(row))}
+            </View>
           </View>
         ),
       )}
@@ -147,8 +149,10 @@ const useStyles = makeStyles((theme) => ({
   scroller: { flexGrow: 0 },
   row: { flexDirection: 'row', justifyContent: 'flex-start', borderBottomWidth: 1, borderColor: theme.rule },
   head: { backgroundColor: theme.panel, borderTopWidth: 1 },
-  cell: { minHeight: sizes.target, paddingHorizontal: 12, paddingVertical: 4, justifyContent: 'center' },
-  fill: { flexGrow: 1 },
-  sorter: { flexGrow: 1, flexDirection: 'row', alignItems: 'center', justifyContent: 'flex-start', gap: 4 },
+  cell: { flexGrow: 1, minHeight: sizes.target, paddingHorizontal: 12, paddingVertical: 8, justifyContent: 'center' },
+  atEnd: { alignItems: 'flex-end' },
+  flush: { paddingVertical: 0, paddingHorizontal: 3 },
+  sorterAtEnd: { justifyContent: 'flex-end' },
+  sorter: { flexDirection: 'row', alignItems: 'center', justifyContent: 'flex-start', gap: 4 },
   sorterActive: { backgroundColor: theme.accentWash },
 }));

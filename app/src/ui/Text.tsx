@@ -11,8 +11,9 @@ interface Look {
 
 export type TextProps = NativeTextProps & Partial<Look> & { ref?: Ref<TextInstance> };
 
-const LookContext = createContext<Look>({ size: 'body', colour: 'ink', bold: false });
-const small: Look = { size: 'small', colour: 'ink', bold: false };
+const usual: Look = { size: 'body', colour: 'ink', bold: false };
+const small: Look = { ...usual, size: 'small' };
+const LookContext = createContext(usual);
 
 /** Text inside other text keeps whatever it does not set. */
 export function Text({ size, colour, bold, style, children, ...props }: TextProps) {
@@ -28,6 +29,9 @@ export function Text({ size, colour, bold, style, children, ...props }: TextProp
 
 /** Makes the text inside it small, as in a table. */
 export const SmallText = ({ children }: { children: ReactNode }) => <LookContext value={small}>{children}</LookContext>;
+
+/** Starts afresh, for a sheet that was opened from inside small text. */
+export const UsualText = ({ children }: { children: ReactNode }) => <LookContext value={usual}>{children}</LookContext>;
 
 const headingSizes = { 1: 'title', 2: 'section', 3: 'body' } as const;
 

@@ -1,16 +1,24 @@
 import { atTime, clockTimeOf, type Day, dayOf, type Instant, isDay, parseInstant } from '@compliance/domain/time/dates';
+import { formatWeekday } from '@compliance/domain/time/format';
 import { type ReactNode, useImperativeHandle, useRef, useState } from 'react';
 import { type HostInstance, StyleSheet, View } from 'react-native';
-import { browserProps, moveFocus } from '../access';
+import { browserProps, inBrowser, moveFocus } from '../access';
 import { useHost } from '../host';
+import { Text } from '../Text';
 import { type ControlProps, Labelled, useLabelling } from './Labelled';
 
-function Pickers({ ref, children }: Pick<ControlProps<never>, 'ref'> & { children: ReactNode }) {
+/** A browser set to American English puts the month first, so the date is also written out. */
+function Pickers({
+  ref,
+  day,
+  children,
+}: Pick<ControlProps<never>, 'ref'> & { day: Day | null | undefined; children: ReactNode }) {
   const row = useRef<HostInstance>(null);
   useImperativeHandle(ref, () => ({ focus: () => moveFocus(row.current) }), []);
   return (
     <View ref={row} {...browserProps({ tabIndex: -1 })} style={styles.row}>
       {children}
+      {inBrowser && day && isDay(day) ? <Text colour="quiet">{formatWeekday(day)}</Text> : null}
     </View>
   );
 }
@@ -20,7 +28,7 @@ export function DateControl({ value, onChange, disabled, ref, ...labelling }: Co
   const { name, frame } = useLabelling(labelling);
   return (
     <Labelled {...frame}>
-      <Pickers ref={ref}>
+      <Pickers ref={ref} day={value}>
         <View style={styles.date}>
           <DatePicker
             mode="date"
@@ -73,7 +81,7 @@ export function DateTimeControl({
   const shared = { describedBy: frame.describedBy, invalid: Boolean(frame.error), disabled };
   return (
     <Labelled {...frame}>
-      <Pickers ref={ref}>
+      <Pickers ref={ref} day={parts.day}>
         <View style={styles.date}>
           <DatePicker
             mode="date"
@@ -98,7 +106,7 @@ export function DateTimeControl({
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 8 },
   date: { minWidth: 176, maxWidth: '100%' },
   time: { minWidth: 144, maxWidth: '100%' },
 });
