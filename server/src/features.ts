@@ -1,5 +1,7 @@
+import { accountsFeature } from './accounts/feature';
 import { auditLogFeature } from './audit-log/routes';
 import { complaintsFeature } from './complaints/routes';
+import { deletionRequestsFeature } from './deletion-requests/routes';
 import { documentsFeature } from './documents/routes';
 import type { Feature } from './feature';
 import { healthFeature } from './http/health';
@@ -13,8 +15,10 @@ import { tasksFeature } from './tasks/routes';
 import { usersFeature } from './users/routes';
 
 export const features: readonly Feature[] = [
+  accountsFeature,
   auditLogFeature,
   complaintsFeature,
+  deletionRequestsFeature,
   documentsFeature,
   healthFeature,
   incidentsFeature,

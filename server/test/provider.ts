@@ -3,6 +3,7 @@ import { organisations } from '@compliance/domain/organisation/organisation';
 import { momentAt } from '@compliance/domain/time/dates';
 import { users } from '@compliance/domain/users/user';
 import { accessTokenFor } from '../src/accounts/authenticate';
+import { hashPassword, keepPassword } from '../src/accounts/passwords';
 import { signIns, startSignIn } from '../src/accounts/sign-ins';
 import { asSystem } from '../src/context';
 import { newId } from '../src/records/ids';
@@ -11,10 +12,15 @@ import { apiClient } from './client';
 
 const names = { admin: 'Dana Whitlock', compliance: 'Casey Marangos', staff: 'Sam Okoro', auditor: 'Avery Lindqvist' };
 
+const never = '2999-01-01T00:00:00.000Z';
+
+/** Every user made here can sign in with it. */
+export const testPassword = 'wattle kettle harbour lantern';
+
 /**
- * A new organisation with a signed-in user in each role. Each is an API client with its user's `id`, `name`
- * and `email`, and stays signed in however far the clock is moved. They are made through the save path,
- * without the passwords and mail that the account tests cover.
+ * A new organisation with a signed-in user in each role. Each is an API client with its user's `id`, `name`,
+ * `email` and `password`, and stays signed in however far the clock is moved. They are made through the save
+ * path, without the invitations that the account tests cover.
  */
 export async function createProvider(services, values = {}) {
   const orgId = newId();
@@ -24,6 +30,7 @@ export async function createProvider(services, values = {}) {
     return save(work, organisations, null, newRecord(work, organisations, settings, orgId));
   });
 
+  const testHash = await hashPassword(testPassword);
   const addUser = (role, more = {}) =>
     asSystem(services, orgId, async (work) => {
       const authSubject = randomUUID();
@@ -36,10 +43,11 @@ export async function createProvider(services, values = {}) {
         joinedAt: work.now,
         ...more,
       });
-      const signIn = await startSignIn(work, user);
-      await work.tx.put(signIns, [{ ...signIn, expiresAt: '2999-01-01T00:00:00.000Z' }]);
+      await keepPassword(work, user.id, testHash);
+      const signIn = await startSignIn(work, user, { kind: 'app', device: 'A test' });
+      await work.tx.put(signIns, [{ ...signIn, expiresAt: never, provedAt: never }]);
       const client = apiClient(services.publicUrl, () => accessTokenFor(services, user, signIn.id));
-      return { ...client, user, id: user.id, name: user.name, email: user.email, role };
+      return { ...client, user, id: user.id, name: user.name, email: user.email, password: testPassword, role };
     });
 
   return {

@@ -13,7 +13,12 @@ export const changeActions = {
 } as const;
 
 /** Things that are recorded although they change no record. */
-export const eventActions = { sign_in: 'Signed in', download: 'Downloaded', export: 'Exported' } as const;
+export const eventActions = {
+  sign_in: 'Signed in',
+  sign_out: 'Sign-in ended',
+  download: 'Downloaded',
+  export: 'Exported',
+} as const;
 
 export const sources = {
   user: 'A user',

@@ -2,7 +2,7 @@ import * as field from '../records/fields';
 import { changesInput, type InputOf } from '../records/input';
 import { defineRegister, type RowOf } from '../records/register';
 import { registrationFields } from '../standards/registration';
-import { admins, everyone, managers } from '../users/roles';
+import { admins, everyone, managers, roleNames } from '../users/roles';
 import { states, timeZones } from './places';
 
 /** Names that forms offer first, so that counts do not split by spelling. */
@@ -18,6 +18,7 @@ export const organisations = defineRegister(
     timeZone: field.choice('Time zone', timeZones),
     incidentContactId: field.optional(field.user('Incident contact', { roles: managers })),
     onCallPhone: field.orEmpty(field.text('On-call number', { max: 30 })),
+    authenticatorRoles: field.list('Roles that need an authenticator app', field.choice('Role', roleNames), { max: 4 }),
 
     sites: ownList('Sites', 'Site', []),
     incidentTypes: ownList('Incident types', 'Incident type', [

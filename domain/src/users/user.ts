@@ -3,18 +3,25 @@ import { and, atLeast, type Filter, is, or } from '../records/filter';
 import { matches } from '../records/matching';
 import { defineRegister, type RowOf } from '../records/register';
 import type { Day } from '../time/dates';
+import { emailAddress } from './email';
 import { admins, roleNames } from './roles';
 
 export const users = defineRegister(
   {
     name: field.text('Name', { personal: true, search: true, sort: true }),
-    email: field.text('E-mail address', { max: 254, personal: true, search: true, sort: true }),
+    email: { ...emailAddress, personal: true, search: true, sort: true },
     role: field.choice('Role', roleNames, { sort: true }),
     active: field.startingAs(true, field.yesNo('Active')),
     /** An auditor's last day of access. */
     accessEndsOn: field.optional(field.date('Access ends')),
     /** When they chose their first password. Null while they are only invited. */
     joinedAt: field.optional(field.instant('Joined')),
+    /** Reminders and digests. Mail about a regulator's deadline or the account itself is sent regardless. */
+    notifications: field.startingAs(true, field.yesNo('Notifications')),
+    passwordChangedAt: field.optional(field.instant('Password changed')),
+    hasAuthenticator: field.startingAs(false, field.yesNo('Authenticator app')),
+    /** When a deletion request replaced their name and e-mail address. */
+    anonymisedAt: field.optional(field.instant('Anonymised')),
     /** What an access token names, in place of the id that records show. */
     authSubject: field.id('Subject', { internal: true }),
   },

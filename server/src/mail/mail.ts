@@ -7,15 +7,18 @@ import type { Feature } from '../feature';
 import { enqueue, type Job } from '../jobs';
 import type { Message } from '../ports/mailer';
 import { idFor, newId } from '../records/ids';
+import { seal, unseal } from '../sealing';
 import type { Services } from '../services';
 
-/** Each e-mail to a user. Its address is looked up when it is sent, and never stored here. */
+/** Each e-mail to a user. Their address is looked up when it is sent. */
 export const mail = defineTable('mail', {
   userId: field.id('Recipient'),
   subject: field.text('Subject'),
   text: field.longText('Text'),
   /** The screen that its link opens: `/incidents/…`. */
   path: field.text('Screen'),
+  /** Its `Secrets`, encrypted. They are kept only until it has gone. */
+  sealed: field.optional(field.longText('Secrets')),
   queuedAt: field.instant('Queued'),
   failedAt: field.optional(field.instant('Last failed')),
   sentAt: field.optional(field.instant('Sent')),
@@ -23,18 +26,32 @@ export const mail = defineTable('mail', {
 
 export type Mail = RowOf<typeof mail>;
 
+/** What a waiting e-mail must remember, and the database must not show. */
+interface Secrets {
+  /** Goes into the link, the same on every try. */
+  code?: string;
+  /** An address that is no longer the user's own. */
+  to?: string;
+}
+
+export type Letter = Pick<Mail, 'userId' | 'subject' | 'text' | 'path'>;
+
 /** Undefined when there is nothing left to send: it has gone, or its recipient has lost access. */
-async function compose({ publicUrl }: Services, work: Work, mailId: string): Promise<Message | undefined> {
+async function compose({ publicUrl, secretKey }: Services, work: Work, mailId: string): Promise<Message | undefined> {
   const [waiting] = await work.tx.find(mail, { where: and(is('id', mailId), is('sentAt', null)) });
   if (!waiting) return undefined;
   const [user] = await work.tx.find(users, { where: and(is('id', waiting.userId), withAccess(work.today)) });
   if (!user) return undefined;
   const { name } = await loadOrganisation(work);
+  const { code, to = user.email }: Secrets = waiting.sealed
+    ? JSON.parse(unseal(secretKey, mailId, waiting.sealed))
+    : {};
+  const link = `${publicUrl}/app${waiting.path}${code ? `#code=${code}` : ''}`;
   return {
     messageId: `<${waiting.id}@${new URL(publicUrl).hostname}>`,
-    to: user.email,
+    to,
     subject: waiting.subject,
-    text: `${waiting.text}\n\n${publicUrl}/app${waiting.path}\n\nSent by NDIS Provider Compliance for ${name}.\n`,
+    text: `${waiting.text}\n\n${link}\n\nSent by NDIS Provider Compliance for ${name}.\n`,
   };
 }
 
@@ -46,7 +63,7 @@ const sendMail: Job<{ mailId: string }> = {
         const found = await tx.find(mail, { where: is('id', mailId), lock: true });
         await tx.put(
           mail,
-          found.map((row) => ({ ...row, [time]: now })),
+          found.map((row) => ({ ...row, [time]: now, sealed: time === 'sentAt' ? null : row.sealed })),
         );
       });
     const message = await asSystem(services, orgId, (work) => compose(services, work, mailId));
@@ -61,17 +78,28 @@ const sendMail: Job<{ mailId: string }> = {
   },
 };
 
+async function queue({ tx, now }: Work, id: string, letter: Letter, sealed: string | null): Promise<void> {
+  const row = { id, orgId: tx.orgId, ...letter, sealed, queuedAt: now, failedAt: null, sentAt: null };
+  if (await tx.putIfAbsent(mail, row)) await enqueue(tx, sendMail, { mailId: id });
+}
+
 /**
  * Sends an e-mail if the transaction commits. It may name a kind, a reference and a time, and never a
  * record's content. With `once`, a user is sent at most one e-mail of that name, ever.
  */
-export async function queueMail(
-  { tx, now }: Work,
-  { once, ...letter }: Pick<Mail, 'userId' | 'subject' | 'text' | 'path'> & { once?: string },
-): Promise<void> {
-  const id = once ? idFor(letter.userId, once) : newId();
-  const row = { id, orgId: tx.orgId, ...letter, queuedAt: now, failedAt: null, sentAt: null };
-  if (await tx.putIfAbsent(mail, row)) await enqueue(tx, sendMail, { mailId: id });
+export const queueMail = (work: Work, { once, ...letter }: Letter & { once?: string }) =>
+  queue(work, once ? idFor(letter.userId, once) : newId(), letter, null);
+
+/** Sends an e-mail that carries a code, or that goes to a former address. Answers its id. */
+export async function queueSealedMail(
+  { secretKey }: Services,
+  work: Work,
+  letter: Letter,
+  secrets: Secrets,
+): Promise<string> {
+  const id = newId();
+  await queue(work, id, letter, seal(secretKey, id, JSON.stringify(secrets)));
+  return id;
 }
 
 export const mailFeature: Feature = { jobs: [sendMail] };

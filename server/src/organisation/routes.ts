@@ -3,7 +3,7 @@ import { redact } from '@compliance/domain/records/access';
 import { loadOrganisation } from '../context';
 import type { Feature } from '../feature';
 import { route } from '../http/route';
-import { updateRecord } from '../records/commands';
+import { updateOrganisation } from './commands';
 
 const answers = { one: organisations };
 
@@ -24,7 +24,7 @@ export const organisationFeature: Feature = {
       roles: organisations.permissions.update,
       body: organisationChanges,
       answers,
-      handle: (ctx, { body }) => updateRecord(ctx, organisations, ctx.tx.orgId, body),
+      handle: (ctx, { body }) => updateOrganisation(ctx, body),
     }),
   ],
 };

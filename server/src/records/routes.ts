@@ -6,15 +6,16 @@ import type { BaseRecord, Register } from '@compliance/domain/records/register';
 import { type Role, seesRestricted } from '@compliance/domain/users/roles';
 import type { Context, Reading } from '../context';
 import { type Route, route } from '../http/route';
+import type { Services } from '../services';
 import { setDeleted } from './commands';
 import { describeListParams, listPage, readFlag } from './list';
 import { asAtParam, load, readingAsAt } from './load';
 
 interface Options<R, New, Changes> {
-  create?: { body: Input<New>; command(ctx: Context, body: New): Promise<R> };
+  create?: { body: Input<New>; command(ctx: Context, body: New, services: Services): Promise<R> };
   update?: {
     body: Input<Changes>;
-    command(ctx: Context, id: string, body: Changes): Promise<R>;
+    command(ctx: Context, id: string, body: Changes, services: Services): Promise<R>;
     /** Where some changes are open to more roles than `update` is. The command tells them apart. */
     roles?: readonly Role[];
   };
@@ -85,7 +86,7 @@ export function registerRoutes<R extends BaseRecord, New, Changes>(
         serverKept: Object.keys(register.fields).filter((field) => !(field in create.body.fields)),
         status: 201,
         answers,
-        handle: (ctx, { body }) => answer(ctx, create.command(ctx, body)),
+        handle: (ctx, { body, services }) => answer(ctx, create.command(ctx, body, services)),
       }),
     );
   }
@@ -98,7 +99,7 @@ export function registerRoutes<R extends BaseRecord, New, Changes>(
         roles: update.roles ?? permissions.update,
         body: update.body,
         answers,
-        handle: (ctx, { params, body }) => answer(ctx, update.command(ctx, params.id, body)),
+        handle: (ctx, { params, body, services }) => answer(ctx, update.command(ctx, params.id, body, services)),
       }),
     );
   }

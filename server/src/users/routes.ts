@@ -1,25 +1,77 @@
-import { organisations } from '@compliance/domain/organisation/organisation';
-import { redact } from '@compliance/domain/records/access';
-import { is } from '@compliance/domain/records/filter';
+import { invitationInput, userChanges } from '@compliance/domain/users/inputs';
 import { everyone } from '@compliance/domain/users/roles';
-import { users } from '@compliance/domain/users/user';
-import { loadOrganisation } from '../context';
+import { type User, users } from '@compliance/domain/users/user';
+import { removeAuthenticator } from '../accounts/authenticator';
+import { endSignIns, listSignIns } from '../accounts/sign-ins';
+import type { Context } from '../context';
 import type { Feature } from '../feature';
 import { route } from '../http/route';
+import { load, loadToChange } from '../records/load';
+import { registerRoutes } from '../records/routes';
+import { startManaging, updateUser } from './commands';
+import { holdingsOf } from './handover';
+import { inviteUser, resendInvitation, withInvitations } from './invitations';
+
+const roles = users.permissions.update;
+
+async function userToManage(ctx: Context, id: string): Promise<User> {
+  await startManaging(ctx);
+  return loadToChange(ctx, users, id);
+}
 
 export const usersFeature: Feature = {
   routes: [
+    ...registerRoutes(users, {
+      create: { body: invitationInput, command: (ctx, body, services) => inviteUser(services, ctx, body) },
+      update: { body: userChanges, command: (ctx, id, body, services) => updateUser(services, ctx, id, body) },
+      extend: withInvitations,
+    }),
+    route({
+      method: 'POST',
+      path: '/users/:id/invitation',
+      summary: 'Send a new invitation in place of the last. Disabling the user cancels it',
+      roles,
+      answers: { one: users },
+      handle: async (ctx, { services, params }) =>
+        (await withInvitations(ctx, [await resendInvitation(services, ctx, params.id)]))[0],
+    }),
     route({
       method: 'GET',
-      path: '/me',
-      summary: 'The signed-in user and their organisation',
-      roles: everyone,
-      async handle(ctx) {
-        const [[user], organisation] = await Promise.all([
-          ctx.tx.find(users, { where: is('id', ctx.viewer.id) }),
-          loadOrganisation(ctx),
-        ]);
-        return { user, organisation: redact(organisations, ctx.viewer, organisation) };
+      path: '/users/:id/holdings',
+      summary: 'Count the open tasks and owned records that someone would have to take over',
+      roles,
+      handle: async (ctx, { params }) => ({
+        items: await holdingsOf(ctx, (await load(ctx, users, params.id)).id),
+        nextCursor: null,
+      }),
+    }),
+    route({
+      method: 'GET',
+      path: '/users/:id/sign-ins',
+      summary: 'List the devices that a user is signed in on',
+      roles,
+      handle: async (ctx, { params }) => ({
+        items: await listSignIns(ctx, (await load(ctx, users, params.id)).id),
+        nextCursor: null,
+      }),
+    }),
+    route({
+      method: 'DELETE',
+      path: '/users/:id/sign-ins',
+      summary: "End all of a user's sign-ins",
+      roles,
+      status: 204,
+      handle: async (ctx, { params }) => void (await endSignIns(ctx, (await userToManage(ctx, params.id)).id)),
+    }),
+    route({
+      method: 'DELETE',
+      path: '/users/:id/authenticator',
+      summary: "Reset a user's authenticator app, which ends their sign-ins",
+      roles,
+      status: 204,
+      async handle(ctx, { params }) {
+        const { id } = await removeAuthenticator(ctx, await userToManage(ctx, params.id));
+        await endSignIns(ctx, id, { reason: 'The authenticator app was reset' });
       },
     }),
     route({

@@ -13,6 +13,7 @@ CALL create_register('organisation', $$
   time_zone text NOT NULL,
   incident_contact_id uuid,
   on_call_phone text NOT NULL,
+  authenticator_roles text[] NOT NULL,
 
   sites text[] NOT NULL,
   incident_types text[] NOT NULL,

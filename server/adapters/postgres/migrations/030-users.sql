@@ -5,6 +5,10 @@ CALL create_register('users', $$
   active boolean NOT NULL,
   access_ends_on date,
   joined_at timestamptz,
+  notifications boolean NOT NULL,
+  password_changed_at timestamptz,
+  has_authenticator boolean NOT NULL,
+  anonymised_at timestamptz,
   auth_subject uuid NOT NULL,
   words tsvector NOT NULL,
   UNIQUE (email, org_id)
@@ -14,6 +18,7 @@ $$);
 ALTER TABLE users_past DROP name, DROP email, DROP words;
 
 CREATE INDEX ON users (org_id, name COLLATE reading, id);
+CREATE INDEX ON users (org_id, email COLLATE reading, id);
 CREATE INDEX ON users (org_id, role, id);
 
 ALTER TABLE organisation ADD FOREIGN KEY (org_id, incident_contact_id) REFERENCES users;

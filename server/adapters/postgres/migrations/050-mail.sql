@@ -3,6 +3,7 @@ CALL create_table('mail', $$
   subject text NOT NULL,
   text text NOT NULL,
   path text NOT NULL,
+  sealed text,
   queued_at timestamptz NOT NULL,
   failed_at timestamptz,
   sent_at timestamptz,

@@ -1,0 +1,30 @@
+import * as field from '../records/fields';
+import { changesInput, type Input, type InputOf, input, pick } from '../records/input';
+import { instantSchema, objectSchema } from '../records/schemas';
+import { users } from './user';
+
+/** With no name, the user goes by the first part of their address until they accept. */
+export const invitationInput = input({
+  name: field.orEmpty(users.own.name),
+  ...pick(users.own, ['email', 'role', 'accessEndsOn']),
+});
+export type InvitationInput = InputOf<typeof invitationInput>;
+
+/** Who takes over what a user can no longer hold. Left out, it is the admin who asks, or else another admin. */
+export const successorId = field.optional(field.id('The person taking over'));
+
+const anyUserChanges = changesInput({
+  ...pick(users.own, ['name', 'email', 'role', 'active', 'accessEndsOn']),
+  successorId,
+});
+
+/** Shutting someone out must not wait on reading their record, so that change alone needs no `updatedAt`. */
+export const userChanges = objectSchema({
+  ...anyUserChanges.fields,
+  updatedAt: instantSchema('updatedAt').when('active', ([active], seen) => (active === false ? seen.optional() : seen)),
+}) as unknown as Input<Partial<InputOf<typeof anyUserChanges>>>;
+export type UserChanges = InputOf<typeof userChanges>;
+
+export const profileFields = pick(users.own, ['name', 'email', 'notifications']);
+export const profileChanges = changesInput(profileFields);
+export type ProfileChanges = InputOf<typeof profileChanges>;

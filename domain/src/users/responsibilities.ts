@@ -1,0 +1,32 @@
+import { modules } from '../modules';
+import { organisations } from '../organisation/organisation';
+import { and, everything, type Filter, is, not, notDeleted, oneOf } from '../records/filter';
+import type { Register } from '../records/register';
+import type { Role } from './roles';
+
+/** A field that names someone who must be able to act: a task's assignee, a risk's owner. */
+export interface Responsibility {
+  register: Register;
+  field: string;
+  label: string;
+  roles: readonly Role[];
+}
+
+/** How many records of one kind a user answers for. */
+export interface Holding extends Pick<Responsibility, 'field' | 'label' | 'roles'> {
+  register: string;
+  noun: Register['noun'];
+  count: number;
+}
+
+export const responsibilities: readonly Responsibility[] = [...modules, organisations as Register].flatMap((register) =>
+  Object.entries(register.own).flatMap(([field, declared]) =>
+    declared.kind === 'user' && declared.roles ? { register, field, label: declared.label, roles: declared.roles } : [],
+  ),
+);
+
+/** A record in one of these states is history, and goes on naming whoever had it. */
+const finished = ['done', 'closed', 'completed', 'archived'];
+
+export const heldBy = ({ register, field }: Responsibility, userId: string): Filter =>
+  and(is(field, userId), notDeleted, 'status' in register.own ? not(oneOf('status', finished)) : everything);

@@ -1,0 +1,91 @@
+import { hash, randomBytes } from 'node:crypto';
+import type { CodeHolder } from '@compliance/domain/accounts/sign-in';
+import * as field from '@compliance/domain/records/fields';
+import { and, type Filter, is, oneOf } from '@compliance/domain/records/filter';
+import { invalid } from '@compliance/domain/records/problem';
+import { defineTable } from '@compliance/domain/records/register';
+import { addMinutes } from '@compliance/domain/time/dates';
+import { hasAccess, type User } from '@compliance/domain/users/user';
+import { loadOrganisation, type Work } from '../context';
+import { mail, queueSealedMail } from '../mail/mail';
+import type { Services } from '../services';
+import { actingAs, beforeSignIn, lockUser } from './work';
+
+/** The one-time codes that travel by e-mail. A code's id is its mail's, and using it removes it. */
+export const codes = defineTable('codes', {
+  userId: field.id('User'),
+  purpose: field.choice('Purpose', { invitation: 'Invitation', reset: 'Password reset' }),
+  hash: field.text('Hash'),
+  expiresAt: field.instant('Expires'),
+});
+
+const purposes = {
+  invitation: {
+    minutes: 7 * 24 * 60,
+    refusal: 'This invitation has expired or has already been used. Ask your organisation to send a new one.',
+    letter: {
+      subject: 'Your invitation to NDIS Provider Compliance',
+      text: 'Your organisation has invited you. Open this link to choose a password. It works once, for 7 days.',
+      path: '/accept-invite',
+    },
+  },
+  reset: {
+    minutes: 30,
+    refusal: 'This link has expired or has already been used. Ask for a new one.',
+    letter: {
+      subject: 'Reset your password',
+      text: 'Open this link to choose a new password. It works once, for 30 minutes. If you did not ask for it, you can ignore it.',
+      path: '/reset-password',
+    },
+  },
+};
+
+type Purpose = keyof typeof purposes;
+
+export const newCode = () => randomBytes(24).toString('hex');
+
+/** A code is too random to be found from its hash, so a quick one will do. */
+export const hashCode = (code: string) => hash('sha256', code);
+
+export async function mailCode(services: Services, work: Work, purpose: Purpose, userId: string): Promise<void> {
+  const { minutes, letter } = purposes[purpose];
+  const code = newCode();
+  const id = await queueSealedMail(services, work, { userId, ...letter }, { code });
+  const expiresAt = addMinutes(work.now, minutes);
+  await work.tx.put(codes, [{ id, orgId: work.tx.orgId, userId, purpose, hash: hashCode(code), expiresAt }]);
+}
+
+/** Removes codes with their mail, so that no dead link is sent later. */
+export async function withdrawCodes({ tx }: Work, where: Filter): Promise<void> {
+  const found = await tx.find(codes, { where, fields: [] });
+  const these = oneOf(
+    'id',
+    found.map(({ id }) => id),
+  );
+  await Promise.all([tx.remove(codes, these), tx.remove(mail, these)]);
+}
+
+/** One transaction as the user whom a good code was sent to. Holding their row lets only one request spend it. */
+export async function asHolderOf<T>(
+  services: Services,
+  purpose: Purpose,
+  code: string,
+  run: (work: Work, user: User) => Promise<T>,
+): Promise<T> {
+  const refusal = invalid('code', purposes[purpose].refusal);
+  const orgId = await services.store.directory.organisationOfCode(hashCode(code), services.clock.now());
+  if (!orgId) throw refusal;
+  return beforeSignIn(services, orgId, async (work) => {
+    const where = and(is('hash', hashCode(code)), is('purpose', purpose));
+    const [found] = await work.tx.find(codes, { where });
+    const user = found && (await lockUser(work, found.userId));
+    if (!user || !hasAccess(user, work.today) || (await work.tx.count(codes, { where })) === 0) throw refusal;
+    return run(actingAs(work, user), user);
+  });
+}
+
+/** Whom a good code was sent to. Asking does not spend it. */
+export const holderOf = (services: Services, purpose: Purpose, code: string): Promise<CodeHolder> =>
+  asHolderOf(services, purpose, code, async (work, { name, email, role, orgId }) => {
+    return { name, email, role, orgId, organisationName: (await loadOrganisation(work)).name };
+  });
