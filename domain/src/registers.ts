@@ -7,6 +7,13 @@ import type { Register } from './records/register';
 import { users } from './users/user';
 
 /** Everything that has history: the modules, and the registers that serve them. */
-export const registers: readonly Register[] = [...modules, acknowledgements, documents, users, deletionRequests, organisations];
+export const registers: readonly Register[] = [
+  ...modules,
+  acknowledgements,
+  documents,
+  users,
+  deletionRequests,
+  organisations,
+];
 
 export const registerNamed = (name: string) => registers.find((register) => register.name === name);

@@ -3,10 +3,12 @@ import { changesInput, type Input, type InputOf, input, pick } from '../records/
 import { instantSchema, objectSchema } from '../records/schemas';
 import { users } from './user';
 
+const invitedFields = pick(users.own, ['email', 'role', 'accessEndsOn']);
+
 /** With no name, the user goes by the first part of their address until they accept. */
 export const invitationInput = input({
+  ...invitedFields,
   name: field.orEmpty(users.own.name),
-  ...pick(users.own, ['email', 'role', 'accessEndsOn']),
 });
 export type InvitationInput = InputOf<typeof invitationInput>;
 
@@ -14,7 +16,9 @@ export type InvitationInput = InputOf<typeof invitationInput>;
 export const successorId = field.optional(field.id('The person taking over'));
 
 const anyUserChanges = changesInput({
-  ...pick(users.own, ['name', 'email', 'role', 'active', 'accessEndsOn']),
+  ...invitedFields,
+ name: users.own.name,
+ active: users.own.active,
   successorId,
 });
 
