@@ -12,7 +12,7 @@ export const linkIn = ({ text }) => text.match(/http\S+/)[0];
 export const codeIn = (message) => linkIn(message).split('#code=')[1];
 
 /** Lets each request say where it comes from. */
-export const behindProxy = { trustedProxies: ['127.0.0.1'] };
+export const behindProxy = { proxied: true };
 
 /** The steps that account tests share. Each request comes from a new address unless it is given one. */
 export function accountSteps(t) {

@@ -30,12 +30,13 @@ function mailbox() {
 /**
  * The server that ships, listening on loopback with an empty store. `now: null` follows the real clock, and
  * `smtp` sends mail through a real SMTP conversation. Queued jobs run by themselves, and scheduled ones only
- * when `runJob` names them. Other options go to `buildServer`.
+ * when `runJob` names them. `proxied` puts it behind a TLS proxy. Other options go to `buildServer`.
  */
 export async function startTestServer({
   store: kind = 'postgres',
   now = '2027-01-07T01:00:00Z',
   smtp = false,
+  proxied = false,
   ...options
 } = {}) {
   const { store, close: closeStore, ...storeTools } = await openTestStore(kind);
@@ -70,9 +71,11 @@ export async function startTestServer({
         if (JSON.parse(line).status === 500) process.stderr.write(line);
       },
     },
+    ...(proxied && { trustedProxies: ['127.0.0.1'] }),
     ...options,
   });
   await server.http.ready();
+  if (proxied) listener.on('request', ({ headers }) => Object.assign(headers, { 'x-forwarded-proto': 'https' }));
   listener.on('request', server.http.routing);
   const jobs = await server.startJobs();
 

@@ -17,8 +17,8 @@ export const successorId = field.optional(field.id('The person taking over'));
 
 const anyUserChanges = changesInput({
   ...invitedFields,
- name: users.own.name,
- active: users.own.active,
+  name: users.own.name,
+  active: users.own.active,
   successorId,
 });
 
