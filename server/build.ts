@@ -8,7 +8,7 @@ const libraries = Object.keys({ ...serverPackage.dependencies, ...domainPackage.
 
 await rm('dist', { recursive: true, force: true });
 await build({
-  entryPoints: ['main.ts'],
+  entryPoints: ['main.ts', 'admin.ts'],
   outdir: 'dist',
   bundle: true,
   platform: 'node',

@@ -1,0 +1,25 @@
+import type { AdminCommand } from './admin/command';
+import { setupLink } from './admin/setup-link';
+import { exitWithReason } from './exit';
+import { readSettings } from './settings';
+
+const commands = new Map<string, AdminCommand>(
+  Object.entries({
+    'setup-link': setupLink,
+  }),
+);
+
+const usage = [
+  'Usage: npm run admin -- COMMAND',
+  ...[...commands].map(([word, { takes = [], summary }]) => `  ${[word, ...takes].join(' ').padEnd(20)}${summary}`),
+].join('\n');
+
+async function run([word = '', ...given]: string[]): Promise<void> {
+  const command = commands.get(word);
+  const { takes = [] } = command ?? {};
+  const fewest = takes.filter((name) => !name.startsWith('[')).length;
+  if (!command || given.length < fewest || given.length > takes.length) throw new Error(usage);
+  await command.run(readSettings(process.env), ...given);
+}
+
+run(process.argv.slice(2)).catch(exitWithReason);
