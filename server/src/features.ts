@@ -10,9 +10,12 @@ import { mailFeature } from './mail/mail';
 import { obligationsFeature } from './obligations/routes';
 import { organisationFeature } from './organisation/routes';
 import { policiesFeature } from './policies/routes';
+import { positionsFeature } from './positions/routes';
 import { risksFeature } from './risks/routes';
+import { screeningFeature } from './screening/routes';
 import { tasksFeature } from './tasks/routes';
 import { usersFeature } from './users/routes';
+import { workersFeature } from './workers/routes';
 
 export const features: readonly Feature[] = [
   accountsFeature,
@@ -26,7 +29,10 @@ export const features: readonly Feature[] = [
   obligationsFeature,
   organisationFeature,
   policiesFeature,
+  positionsFeature,
   risksFeature,
+  screeningFeature,
   tasksFeature,
   usersFeature,
+  workersFeature,
 ];

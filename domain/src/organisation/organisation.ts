@@ -52,6 +52,18 @@ export const organisations = defineRegister(
       'Driver licence',
       'NDIS Worker Orientation Module',
     ]),
+    onboardingChecklist: ownList('Onboarding checklist', 'Checklist item', [
+      'Identity and right to work checked',
+      'References and qualifications checked',
+      'Worker screening checked',
+      'Contract signed',
+      'Secondary employment declared',
+      'NDIS Code of Conduct read',
+      'NDIS Worker Orientation Module completed',
+      'Infection control training completed',
+      'Shown how to report incidents and complaints',
+      'Site induction completed',
+    ]),
   },
   {
     name: 'organisation',

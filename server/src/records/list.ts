@@ -48,24 +48,43 @@ function readFieldNames(ctx: Reading, listing: Listable, given: string, sort: So
   return known.filter((name) => name === sort.field || names.includes(name));
 }
 
-/** One page of the rows `within` a filter, as the query parameters ask. */
-export async function listPage<R extends Row>(
+/** Where a list's rows come from: a stored collection, or code that works them out. */
+export interface RowSource<R> {
+  find(query: Pick<Query, 'after' | 'fields'> & { where: Filter; sort: Sort; limit: number }): Promise<R[]>;
+  count(selection: { where: Filter }): Promise<number>;
+}
+
+export const storedRows = <R extends Row>({ tx, asAt }: Reading, collection: Collection<R>): RowSource<R> => ({
+  find: (query) => tx.find(collection, { ...query, asAt }),
+  count: ({ where }) => tx.count(collection, { where, asAt }),
+});
+
+export const listPage = <R extends Row>(
   ctx: Reading,
   collection: Collection<R>,
+  params: QueryParams,
+  within: Filter,
+  listing: Listable,
+) => pageOf(ctx, storedRows(ctx, collection), params, within, listing);
+
+/** One page of the rows `within` a filter, as the query parameters ask. */
+export async function pageOf<R extends Pick<Row, 'id'>>(
+  ctx: Reading,
+  rows: RowSource<R>,
   { limit: givenLimit, cursor, count, fields: givenFields, ...params }: QueryParams,
   within: Filter,
   listing: Listable,
 ): Promise<Page<R>> {
   const { where: asked, sort } = readListParams(listing, params, ctx.viewer, ctx);
-  const selection = { where: and(within, asked), asAt: ctx.asAt };
+  const where = and(within, asked);
   const limit = readLimit(givenLimit);
-  const after = cursor ? readCursor(collection, sort, String(cursor)) : undefined;
+  const after = cursor ? readCursor(listing, sort, String(cursor)) : undefined;
   const fields = givenFields ? readFieldNames(ctx, listing, String(givenFields), sort) : undefined;
   const counted = readFlag('count', count);
 
   const [found, total] = await Promise.all([
-    ctx.tx.find(collection, { ...selection, sort, after, fields, limit: limit + 1 }),
-    counted ? ctx.tx.count(collection, selection) : undefined,
+    rows.find({ where, sort, after, fields, limit: limit + 1 }),
+    counted ? rows.count({ where }) : undefined,
   ]);
   const items = found.slice(0, limit);
   const last = found.length > limit && items.at(-1);

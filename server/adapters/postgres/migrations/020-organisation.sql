@@ -19,6 +19,7 @@ CALL create_register('organisation', $$
   incident_types text[] NOT NULL,
   risk_categories text[] NOT NULL,
   credential_kinds text[] NOT NULL,
+  onboarding_checklist text[] NOT NULL,
 
   UNIQUE (id),
   CHECK (id = org_id)

@@ -1,0 +1,103 @@
+import { withBlanks } from '../records/fields';
+import { invalid } from '../records/problem';
+import { clearedUntil } from '../screening/clearance';
+import { settleScreening } from '../screening/rules';
+import { addDays, type Day, dayOf } from '../time/dates';
+import { type Credential, credentialFields, newestOfEachKind } from './credentials';
+import { requireInOrder, requireNotFuture } from './dates';
+import type { CredentialInput, WorkerInput } from './inputs';
+import { distinctKinds, keyOf, kindKeyOf } from './kinds';
+import { checklistFields, onboardingPercentage } from './onboarding';
+import { type Occasion, rowWithId, withStableIds } from './rows';
+import { type EnteredWorker, earlierPositionFields, enteredFields, type Worker, type WorkerValues } from './worker';
+
+/** The last step of every change to a worker. */
+export function summarised<W extends EnteredWorker>(worker: W): W & WorkerValues {
+  const newest = newestOfEachKind(worker.credentials);
+  return {
+    ...worker,
+    onboardingPercentage: onboardingPercentage(worker.checklist),
+    positionKey: keyOf(worker.position),
+    clearedUntil: clearedUntil(worker),
+    firstExpiry: [...newest.values()].flatMap(({ expiresAt }) => expiresAt ?? []).sort()[0] ?? null,
+    coveredKinds: [...new Set([...newest.keys(), ...worker.notRequired.map(kindKeyOf)])].sort(),
+    handInWaits: worker.handIns.some(({ status }) => status === 'waiting'),
+  };
+}
+
+/** `path` leads to the credential within the request. */
+export function requireCredentialDates({ issuedAt, expiresAt }: Partial<Credential>, today: Day, path = ''): void {
+  requireNotFuture(`${path}issuedAt`, 'Issue date', issuedAt, today);
+  requireInOrder(`${path}expiresAt`, issuedAt, expiresAt, 'Expiry date cannot be before the issue date.');
+}
+
+function withChanges<W extends EnteredWorker>(before: W, changes: Partial<WorkerInput>, occasion: Occasion): W {
+  const { checklist, credentials, earlierPositions } = { ...before, ...changes };
+  const after = {
+    ...before,
+    ...changes,
+    notRequired: distinctKinds(changes.notRequired ?? before.notRequired),
+    checklist: withStableIds(checklistFields, before.checklist, checklist, [({ item }) => keyOf(item)], occasion).map(
+      (row) => ({ ...row, doneAt: row.done ? (row.doneAt ?? occasion.now) : null }),
+    ),
+    credentials: withStableIds(
+      credentialFields,
+      before.credentials,
+      credentials,
+      [
+        ({ kind, number = '', expiresAt = null }) => JSON.stringify([kindKeyOf(kind), number, expiresAt]),
+        ({ kind, number = '' }) => JSON.stringify([kindKeyOf(kind), number]),
+      ],
+      occasion,
+    ),
+    earlierPositions: withStableIds(
+      earlierPositionFields,
+      before.earlierPositions,
+      earlierPositions,
+      [({ until }) => until],
+      occasion,
+    ).sort((a, b) => a.until.localeCompare(b.until)),
+  };
+  requireInOrder('endDate', after.startDate, after.endDate, 'End date cannot be before the start date.');
+  requireNotFuture('dateOfBirth', 'Date of birth', changes.dateOfBirth, occasion.today);
+  if (changes.credentials) {
+    for (const [index, credential] of after.credentials.entries()) {
+      requireCredentialDates(credential, occasion.today, `credentials[${index}].`);
+    }
+  }
+  return settleScreening(before, after, occasion);
+}
+
+/** A new worker's values. One who is given no checklist starts from the organisation's `template`. */
+export function newWorker(input: WorkerInput, template: readonly string[], occasion: Occasion): WorkerValues {
+  const checklist = input.checklist ?? template.map((item) => ({ item }));
+  return summarised(withChanges(withBlanks(enteredFields, { name: input.name }), { ...input, checklist }, occasion));
+}
+
+/** A position that was on the record before today becomes an earlier one. Any other change to it is a correction. */
+function keepEarlierPosition(before: Worker, after: Worker, { today, timeZone, newId }: Occasion): Worker {
+  const until = addDays(today, -1);
+  const moved = before.position !== '' && keyOf(after.position) !== before.positionKey;
+  const setToday =
+    dayOf(before.createdAt, timeZone) > until || before.earlierPositions.some((row) => row.until >= until);
+  if (!moved || setToday) return after;
+  return { ...after, earlierPositions: [...after.earlierPositions, { id: newId(), position: before.position, until }] };
+}
+
+export function changeWorker(before: Worker, changes: Partial<WorkerInput>, occasion: Occasion): Worker {
+  if (changes.supervisorId === before.id) throw invalid('supervisorId', 'A worker cannot be their own supervisor.');
+  const after = withChanges(before, changes, occasion);
+  return summarised(changes.earlierPositions ? after : keepEarlierPosition(before, after, occasion));
+}
+
+/** Adds a credential beside those held, so that a renewal keeps the one that it renews. */
+export function addCredential(worker: Worker, credential: CredentialInput, occasion: Occasion): Worker {
+  requireCredentialDates(credential, occasion.today);
+  return changeWorker(worker, { credentials: [...worker.credentials, credential] }, occasion);
+}
+
+export function tick(worker: Worker, itemId: string, done: boolean, occasion: Occasion): Worker {
+  const item = rowWithId(worker.checklist, itemId);
+  const checklist = worker.checklist.map((row) => (row === item ? { ...row, done } : row));
+  return changeWorker(worker, { checklist }, occasion);
+}
