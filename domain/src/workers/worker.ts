@@ -25,7 +25,7 @@ export const detailFields = {
   startDate: field.optional(field.date('Start date', { sort: true })),
   /** Their last day. */
   endDate: field.optional(field.date('End date')),
-  userId: field.optional(field.user('Linked user', { roles: personnel })),
+  userId: field.optional(field.user('Linked user')),
   email: field.orEmpty(field.text('E-mail address', { max: 254, search: true })),
   phone: field.orEmpty(field.text('Phone', { max: 30 })),
   dateOfBirth: field.optional(field.date('Date of birth')),
