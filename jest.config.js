@@ -1,4 +1,5 @@
 import { availableParallelism } from 'node:os';
+import phoneProject from './app/test/jest-project.cjs';
 
 export const onNode = {
   testEnvironment: 'node',
@@ -22,5 +23,7 @@ export default {
     { ...onNode, displayName: 'domain', roots: ['<rootDir>/domain'], testMatch: ['**/*.test.ts'] },
     { ...onNode, displayName: 'server', roots: ['<rootDir>/server', '<rootDir>/dev'], testMatch: ['**/*.test.ts'] },
     { ...onNode, displayName: 'app', roots: ['<rootDir>/app'], testMatch: ['**/*.test.ts'] },
+    phoneProject('ios'),
+    phoneProject('android'),
   ],
 };

@@ -2,6 +2,7 @@ import { createRequire } from 'node:module';
 import { dirname } from 'node:path';
 import react from '@vitejs/plugin-react';
 import { defineConfig } from 'vite';
+import { compression } from 'vite-plugin-compression2';
 import { VitePWA } from 'vite-plugin-pwa';
 
 const reactNativeWeb = dirname(createRequire(import.meta.url).resolve('react-native-web/package.json'));
@@ -15,7 +16,8 @@ const installable = () =>
     srcDir: 'device/browser/worker',
     filename: 'sw.ts',
     injectRegister: 'script-defer',
-    injectManifest: { globPatterns: ['**/*.{html,js,css,woff2,svg}', 'assets/*.png'], rollupFormat: 'iife' },
+    includeManifestIcons: false,
+    injectManifest: { globPatterns: ['**/*.{html,js,css,woff2,svg,png}'], rollupFormat: 'iife' },
     manifest: {
       id: '/app/',
       name: 'Provider Compliance',
@@ -34,12 +36,13 @@ const installable = () =>
 export default defineConfig(({ mode }) => ({
   root: import.meta.dirname,
   base: '/app/',
-  plugins: [react(), installable()],
+  // The server sends the compressed copies as they are.
+  plugins: [react(), installable(), compression({ include: /assets\/.*\.(js|css)$/, algorithms: ['brotli', 'gzip'] })],
   // Globals that React Native libraries expect of their bundler.
   define: { __DEV__: JSON.stringify(mode !== 'production'), global: 'globalThis' },
   resolve: { alias: [{ find: /^react-native$/, replacement: reactNativeWeb }], extensions },
   optimizeDeps: { rolldownOptions: { resolve: { extensions } } },
   // The content security policy refuses `data:` fonts.
-  build: { assetsInlineLimit: 0 },
+  build: { assetsInlineLimit: 0, chunkSizeWarningLimit: 1100 },
   server: { watch: { ignored: ['**/android/**', '**/ios/**'] } },
 }));
