@@ -1,6 +1,7 @@
 import { accountsFeature } from './accounts/feature';
 import { auditLogFeature } from './audit-log/routes';
 import { complaintsFeature } from './complaints/routes';
+import { deadlinesFeature } from './deadlines/routes';
 import { deletionRequestsFeature } from './deletion-requests/routes';
 import { documentsFeature } from './documents/routes';
 import type { Feature } from './feature';
@@ -22,6 +23,7 @@ export const features: readonly Feature[] = [
   auditLogFeature,
   complaintsFeature,
   deletionRequestsFeature,
+  deadlinesFeature,
   documentsFeature,
   healthFeature,
   incidentsFeature,

@@ -19,6 +19,15 @@ export const anIncident = (values = {}) => ({
   ...values,
 });
 
+export const aComplaint = (values = {}) => ({
+  receivedAt: '2027-01-06T14:00:00+11:00',
+  channel: 'phone',
+  complainantKind: 'Family member or carer',
+  summary: 'The afternoon visit was an hour late, twice.',
+  outcomeSought: 'A call when a worker is running late.',
+  ...values,
+});
+
 export const aTask = (assignee, values = {}) => ({
   title: 'Test the smoke alarms',
   dueDate: '2027-03-01',

@@ -1,7 +1,7 @@
 import * as field from '../records/fields';
 import { oneOf } from '../records/filter';
 import { defineRegister, type RowOf } from '../records/register';
-import { reportFields, reportPermissions, reportsVisibleTo } from '../records/report';
+import { reportFields, reportPermissions, reportsInForce, reportsVisibleTo } from '../records/report';
 
 export const complaintStatuses = {
   received: 'Received',
@@ -47,6 +47,8 @@ export const complaints = defineRegister(
     permissions: reportPermissions,
     visibleTo: reportsVisibleTo,
     views: { open: () => oneOf('status', ['received', 'acknowledged', 'investigating', 'resolved']) },
+    inForce: reportsInForce('receivedAt'),
+    reportedInFull: true,
     defaultSort: '-receivedAt',
     titleOf: (complaint) => `${complaint.reference} ${complaint.complainantKind}`,
   },

@@ -1,3 +1,4 @@
+import * as field from '../records/fields';
 import { changesInput, type InputOf, input, pick } from '../records/input';
 import { reasonField, sendingFields } from '../records/report';
 import { complaints } from './complaint';
@@ -16,9 +17,11 @@ const logged = pick(complaints.own, [
 export const complaintInput = input({ ...logged, ...sendingFields });
 export type ComplaintInput = InputOf<typeof complaintInput>;
 
-export const complaintChanges = changesInput({
-  ...logged,
-  ...pick(complaints.own, ['status', 'resolution']),
-  reason: reasonField,
-});
+const resolution = field.longText(complaints.own.resolution.label);
+const editable = { ...logged, resolution: field.orEmpty(resolution), reason: reasonField };
+
+export const resolutionInput = input({ resolution });
+export const complaintEdit = input(editable);
+
+export const complaintChanges = changesInput({ ...editable, status: complaints.own.status });
 export type ComplaintChanges = InputOf<typeof complaintChanges>;

@@ -1,6 +1,5 @@
 import { invalid } from '../records/problem';
-import { requireStep } from '../records/states';
-import type { Instant } from '../time/dates';
+import { type Author, takeStep } from '../records/report';
 import { type Complaint, complaintStatuses } from './complaint';
 import type { ComplaintChanges } from './inputs';
 
@@ -8,17 +7,17 @@ import type { ComplaintChanges } from './inputs';
 export function changeComplaint(
   before: Complaint,
   { reason: _, ...changes }: ComplaintChanges,
-  now: Instant,
+  author: Author,
 ): Complaint {
-  const after = { ...before, ...changes };
-  requireStep(complaintStatuses, before.status, after.status);
+  const after = takeStep(complaintStatuses, before, { ...before, ...changes }, author);
   const reached = after.status === before.status ? undefined : after.status;
-  const losesResolution = before.resolution && ['resolved', 'closed'].includes(after.status);
-  if (!after.resolution && (reached === 'resolved' || losesResolution)) {
+  // An imported complaint can be closed with no resolution on record, and must still be editable.
+  const keepsResolution = before.resolution && ['resolved', 'closed'].includes(after.status);
+  after.resolution ||= null;
+  if (!after.resolution && (reached === 'resolved' || keepsResolution)) {
     throw invalid('resolution', 'Write the resolution first.');
   }
-  if (reached === 'acknowledged') after.acknowledgedAt = now;
-  if (reached === 'resolved') after.resolvedAt = now;
-  if (reached === 'closed') after.closedAt = now;
+  if (reached === 'acknowledged') after.acknowledgedAt = author.now;
+  if (reached === 'resolved') after.resolvedAt = author.now;
   return after;
 }

@@ -1,7 +1,8 @@
 import * as field from '../records/fields';
 import { oneOf } from '../records/filter';
 import { defineRegister, type RowOf } from '../records/register';
-import { reportFields, reportPermissions, reportsVisibleTo } from '../records/report';
+import { reportFields, reportPermissions, reportsInForce, reportsVisibleTo } from '../records/report';
+import { reviewFields } from './review';
 
 export const incidentStatuses = {
   reported: 'Reported',
@@ -40,6 +41,10 @@ export const incidents = defineRegister(
     reportableUnsure: field.startingAs(false, field.yesNo('Not sure if reportable')),
     /** When the provider became aware. The regulator's clocks run from it. */
     awareAt: field.instant('Provider became aware'),
+    reviewedAt: field.optional(field.instant('First reviewed', { restricted: true })),
+    reviewedBy: field.optional(field.user('First reviewed by', { restricted: true })),
+    category: field.optional(field.choice('Reportable category', reportableCategories, { restricted: true })),
+    ...reviewFields,
     ...sharedFields,
   },
   {
@@ -49,6 +54,8 @@ export const incidents = defineRegister(
     permissions: reportPermissions,
     visibleTo: reportsVisibleTo,
     views: { open: () => oneOf('status', ['reported', 'under_investigation']) },
+    inForce: reportsInForce('occurredAt'),
+    reportedInFull: true,
     defaultSort: '-occurredAt',
     titleOf: (incident) => `${incident.reference} ${incident.type}`,
   },

@@ -1,6 +1,9 @@
+import * as field from '../records/fields';
 import { changesInput, type InputOf, input, pick } from '../records/input';
 import { reasonField, sendingFields } from '../records/report';
+import { listSchema } from '../records/schemas';
 import { incidents } from './incident';
+import { contactFields, mostContacts, reviewFields } from './review';
 
 const reported = pick(incidents.own, [
   'occurredAt',
@@ -10,14 +13,42 @@ const reported = pick(incidents.own, [
   'peopleInvolved',
   'immediateActions',
   'reportable',
+  'reportableUnsure',
   'documentIds',
 ]);
 
-export const incidentInput = input({ ...reported, ...pick(incidents.own, ['reportableUnsure']), ...sendingFields });
+export const incidentInput = input({ ...reported, ...sendingFields });
 export type IncidentInput = InputOf<typeof incidentInput>;
+
+/** A person who is new to the record comes without an id. */
+const contactInput = input({ id: field.optional(field.id('Id')), ...contactFields });
+export type ContactInput = InputOf<typeof contactInput>;
+
+const { label } = reviewFields.contacts;
+const contacts: field.Field<ContactInput[]> = {
+  kind: 'json',
+  label,
+  schema: listSchema(label, contactInput, mostContacts),
+};
+
+/** Asked at every review and never stored, since a phone call may have come days before the report. */
+const awareAtConfirmed = field.yesNo('Whether that is when the provider became aware');
+
+/** Sending any of these is a review. */
+export const reviewed = { awareAtConfirmed, category: incidents.own.category, ...reviewFields, contacts };
+
+export const reviewInput = input({
+  ...pick(incidents.own, ['reportable', 'reportableUnsure', 'awareAt']),
+  ...reviewed,
+  reason: reasonField,
+});
+export type ReviewInput = InputOf<typeof reviewInput>;
+
+export const incidentEdit = input({ ...reported, reason: reasonField });
 
 export const incidentChanges = changesInput({
   ...reported,
+  ...reviewed,
   ...pick(incidents.own, ['status', 'awareAt']),
   /** Needed to take "reportable" off or to correct `awareAt`. */
   reason: reasonField,

@@ -1,22 +1,42 @@
 import { invalid } from '../records/problem';
-import { requireStep } from '../records/states';
-import type { Instant } from '../time/dates';
+import { type Author, takeStep } from '../records/report';
 import { type Incident, incidentStatuses } from './incident';
-import type { IncidentChanges } from './inputs';
+import { type ContactInput, type IncidentChanges, reviewed } from './inputs';
 
-/** The incident after a manager's edit, or a refusal. */
-export function changeIncident(before: Incident, { reason, ...changes }: IncidentChanges, now: Instant): Incident {
-  const after = { ...before, ...changes };
-  if (changes.reportable !== undefined) after.reportableUnsure = false;
-  requireStep(incidentStatuses, before.status, after.status);
+export const isReview = (changes: Partial<IncidentChanges>) => Object.keys(changes).some((name) => name in reviewed);
+
+/** A person keeps their id only if the record already holds it, so that no two rows can share one. */
+function withIds(given: ContactInput[], before: Incident, { newId }: Author): Incident['contacts'] {
+  const unclaimed = new Set(before.contacts.map(({ id }) => id));
+  return given.map(({ id, name, part, contact = '' }) => ({
+    id: id && unclaimed.delete(id) ? id : newId(),
+    name,
+    part,
+    contact,
+  }));
+}
+
+/** The incident after a manager's edit or review, or a refusal. */
+export function changeIncident(before: Incident, given: IncidentChanges, author: Author): Incident {
+  const { reason, contacts, awareAtConfirmed: _, ...changes } = given;
+  const after = takeStep(incidentStatuses, before, { ...before, ...changes }, author);
+  if (contacts) after.contacts = withIds(contacts, before, author);
+  if (after.contacts.some(({ part }) => part === 'witness')) after.unwitnessed = false;
+  if (changes.reportableUnsure) after.reportable = true;
+  else if (changes.reportable !== undefined) after.reportableUnsure = false;
+  if (!before.reviewedAt && isReview(given)) Object.assign(after, { reviewedAt: author.now, reviewedBy: author.id });
+
   if (before.reportable && !after.reportable && !reason) {
     throw invalid('reason', 'Give the reason why this incident is not reportable.');
   }
   if (after.awareAt !== before.awareAt) {
-    if (after.awareAt > now) throw invalid('awareAt', 'The time the provider became aware cannot be in the future.');
+    if (after.awareAt > author.now) {
+      throw invalid('awareAt', 'The time the provider became aware cannot be in the future.');
+    }
     if (!reason) throw invalid('reason', 'Give the reason for correcting when the provider became aware.');
   }
-  if (after.status !== 'closed' || before.status === 'closed') return after;
-  if (after.notes.length === 0) throw invalid('status', 'Add an investigation note first.');
-  return { ...after, closedAt: now };
+  if (after.status === 'closed' && before.status !== 'closed' && after.notes.length === 0) {
+    throw invalid('status', 'Add an investigation note first.');
+  }
+  return after;
 }

@@ -1,3 +1,4 @@
+import { holidayChanges } from '../deadlines/holidays';
 import * as field from '../records/fields';
 import { changesInput, type InputOf } from '../records/input';
 import { defineRegister, type RowOf } from '../records/register';
@@ -17,6 +18,7 @@ export const organisations = defineRegister(
     state: field.choice('State or territory', states),
     timeZone: field.choice('Time zone', timeZones),
     incidentContactId: field.optional(field.user('Incident contact', { roles: managers })),
+    holidayChanges,
     onCallPhone: field.orEmpty(field.text('On-call number', { max: 30 })),
     authenticatorRoles: field.list('Roles that need an authenticator app', field.choice('Role', roleNames), { max: 4 }),
 
@@ -76,5 +78,8 @@ export const organisations = defineRegister(
 
 export type Organisation = RowOf<typeof organisations>;
 
-export const organisationChanges = changesInput(organisations.own);
+// Holidays have routes of their own.
+const { holidayChanges: _, ...settings } = organisations.own;
+
+export const organisationChanges = changesInput(settings);
 export type OrganisationChanges = InputOf<typeof organisationChanges>;

@@ -1,10 +1,11 @@
 import { sources } from '../audit-log/entry';
-import { addMilliseconds, type Instant } from '../time/dates';
+import { addMilliseconds, type Instant, type Period } from '../time/dates';
 import { everyone, managers, personnel, type Viewer } from '../users/roles';
 import * as field from './fields';
-import { everything, type Filter, is } from './filter';
+import { and, atLeast, atMost, everything, type Filter, is, isNot, or } from './filter';
 import { type InputOf, input } from './input';
 import type { BaseRecord } from './register';
+import { requireStep, type Steps } from './states';
 
 // What incidents and complaints share: anyone on the staff can send one, even from a queue on a
 // phone, and it is never deleted.
@@ -39,6 +40,29 @@ export const reportFields = {
 
 export type Report = BaseRecord & field.ValuesOf<typeof reportFields> & { status: string };
 
+export const isImported = ({ source }: Pick<Report, 'source'>) => source === 'import';
+
+/** Who makes a change and when, with a source of ids for the rows that it adds. */
+export interface Author {
+  id: string;
+  now: Instant;
+  newId(): string;
+}
+
+/** Allows a status to stay or move one step forward, and records who moved it. */
+export function takeStep<R extends Report>(
+  statuses: Steps<R['status']>,
+  before: R,
+  after: NoInfer<R>,
+  author: Author,
+): R {
+  const { status } = after;
+  requireStep<R['status']>(statuses, before.status, status);
+  if (status === before.status) return after;
+  const step = { id: author.newId(), status, at: author.now, userId: author.id };
+  return { ...after, steps: [...before.steps, step], closedAt: status === 'closed' ? author.now : null };
+}
+
 export const reportPermissions = {
   read: everyone,
   create: personnel,
@@ -49,6 +73,12 @@ export const reportPermissions = {
 
 export const reportsVisibleTo = (viewer: Viewer): Filter =>
   viewer.role === 'staff' ? is('reporterId', viewer.id) : everything;
+
+/** In force from the time in the field `since`, which for an old record is long before it was entered, until closed. */
+export const reportsInForce =
+  (since: string) =>
+  ({ start, end }: Period): Filter =>
+    and(atMost(since, end), or(isNot('status', 'closed'), atLeast('closedAt', start), atLeast(since, start)));
 
 /** What a device adds to a report as it sends it. Both times are by its own clock. */
 export const sendingFields = {
@@ -78,5 +108,5 @@ export function correctedReportedAt({ reportedAt, clientNow }: Sending, received
 export const reasonField = field.orEmpty(field.text('Reason', { max: 2000 }));
 
 export const noteInput = input({ text: noteText });
-export const followUpInput = input({ text: followUpText, documentIds });
+export const followUpInput = input({ text: followUpText, documentIds, clientId: reportFields.clientId });
 export type FollowUpInput = InputOf<typeof followUpInput>;

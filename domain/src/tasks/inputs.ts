@@ -1,4 +1,5 @@
 import { changesInput, type InputOf, input, pick } from '../records/input';
+import { reasonField } from '../records/report';
 import { tasks } from './task';
 
 const editable = pick(tasks.own, [
@@ -14,5 +15,13 @@ const editable = pick(tasks.own, [
 export const taskInput = input(editable);
 export type TaskInput = InputOf<typeof taskInput>;
 
-export const taskChanges = changesInput({ ...editable, status: tasks.own.status });
+/** What completing a regulator's task records. Left out, they say that whoever completes it gave the notice just now. */
+export const noticeFields = ['noticeGivenAt', 'noticeGivenBy', 'commissionReference'] as const;
+
+export const taskChanges = changesInput({
+  ...editable,
+  ...pick(tasks.own, ['status', ...noticeFields]),
+  /** Needed to correct when a notice was given. */
+  reason: reasonField,
+});
 export type TaskChanges = InputOf<typeof taskChanges>;

@@ -1,5 +1,5 @@
 import * as field from '../records/fields';
-import { and, atMost, below, everything, type Filter, is, or } from '../records/filter';
+import { and, atLeast, atMost, below, everything, type Filter, is, isNot, or } from '../records/filter';
 import { defineRegister, type RowOf } from '../records/register';
 import type { Moment } from '../time/dates';
 import { everyone, managers, personnel } from '../users/roles';
@@ -17,9 +17,22 @@ export const repeats = {
 export type Repeat = keyof typeof repeats;
 
 /** What the regulator is owed, each with the title of its task. */
-export const duties = { notify: 'Notify regulator' } as const;
+export const duties = {
+  notify: 'Notify regulator',
+  follow_up: 'Give five-day notice',
+  final_report: 'Give final report',
+  monthly_report: 'Report restrictive practices',
+} as const;
 
 export type Duty = keyof typeof duties;
+
+/** How many days before each deadline its task reminds, until a manager says otherwise. */
+export const dutyReminderDays: Readonly<Record<Duty, number>> = {
+  notify: 0,
+  follow_up: 2,
+  final_report: 14,
+  monthly_report: 4,
+};
 
 export const linkableRegisters = {
   obligations: 'Obligation',
@@ -34,6 +47,8 @@ export const linkableRegisters = {
 export const overdue = ({ now, today }: Moment): Filter =>
   and(is('status', 'open'), atMost('dueDate', today), or(below('dueDate', today), atMost('dueAt', now)));
 
+export const longestReminderDays = 60;
+
 export const tasks = defineRegister(
   {
     title: field.text('Title', { search: true, sort: true }),
@@ -47,18 +62,26 @@ export const tasks = defineRegister(
     repeat: field.startingAs('none', field.choice('Repeat', repeats)),
     /** The day of the month that a series returns to after a short month. */
     repeatDay: field.optional(field.integer('Day of the series', { min: 1, max: 31, internal: true })),
-    reminderDays: field.startingAs(0, field.integer('Reminder (days before)', { min: 0, max: 60 })),
+    reminderDays: field.startingAs(0, field.integer('Reminder (days before)', { min: 0, max: longestReminderDays })),
     doneAt: field.optional(field.instant('Done')),
     doneBy: field.optional(field.user('Done by')),
     /** Set on a task that the product raised for a regulator's deadline. */
     duty: field.optional(field.choice('Regulator deadline', duties)),
+    working: field.orEmpty(field.longText('Working')),
+    /** The first day of the month that a monthly report covers. */
+    reportMonth: field.optional(field.date('Month reported', { internal: true })),
+    noticeGivenAt: field.optional(field.instant('Notice given')),
+    noticeGivenBy: field.optional(field.user('Notice given by')),
+    noticeLate: field.optional(field.yesNo('Notice late')),
+    commissionReference: field.orEmpty(field.text("Commission's reference", { search: true })),
   },
   {
     name: 'tasks',
     noun: { one: 'task', many: 'tasks' },
     permissions: { read: everyone, create: managers, update: managers, delete: managers, complete: personnel },
     visibleTo: (viewer) => (viewer.role === 'staff' ? is('assigneeId', viewer.id) : everything),
-    views: { overdue, mine: (_, viewer) => is('assigneeId', viewer.id) },
+    views: { overdue, regulator: () => isNot('duty', null), mine: (_, viewer) => is('assigneeId', viewer.id) },
+    inForce: ({ start, end }) => and(atMost('createdAt', end), or(is('status', 'open'), atLeast('doneAt', start))),
     defaultSort: 'dueDate',
     titleOf: (task) => task.title,
   },

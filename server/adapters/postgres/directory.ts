@@ -14,6 +14,8 @@ export function postgresDirectory(run: Run): Directory {
 
   return {
     organisationIds: () => answersOf('organisation_ids', []),
+    organisationsWithAlarms: (now) => answersOf('organisations_with_alarms', [now]),
+    organisationsAwaitingMorning: (now) => answersOf('organisations_awaiting_morning', [now]),
     accountsOf: (email) => rowsOf<Account>('accounts_of', [email]),
     organisationOfCode: asking('organisation_of_code'),
     addSetUpCode: asking('add_set_up_code'),

@@ -2,21 +2,20 @@ import { type Complaint, complaints } from '@compliance/domain/complaints/compla
 import type { ComplaintChanges, ComplaintInput } from '@compliance/domain/complaints/inputs';
 import { changeComplaint } from '@compliance/domain/complaints/rules';
 import { requirePermission } from '@compliance/domain/records/access';
-import { correctedReportedAt } from '@compliance/domain/records/report';
 import type { Context, Work } from '../context';
 import { loadToChange } from '../records/load';
 import { alreadySent } from '../records/once';
-import { create, nextReference, save, withReason } from '../records/save';
+import { announce, receive } from '../records/receive';
+import { authorOf, saveAsManager } from '../records/reports';
+import { create } from '../records/save';
 
 /** Takes in a new complaint, from a user or from the public. */
 export async function receiveComplaint(work: Work, input: ComplaintInput): Promise<Complaint> {
-  return create(work, complaints, {
-    ...input,
-    reference: await nextReference(work, complaints),
-    source: work.source,
-    reporterId: work.viewer?.id ?? null,
-    reportedAt: correctedReportedAt(input, work.now),
-  });
+  const { report, office } = await receive(work, complaints, input, (receipt) =>
+    create(work, complaints, { ...input, ...receipt }),
+  );
+  await announce(work, office, complaints, report);
+  return report;
 }
 
 export async function logComplaint(ctx: Context, input: ComplaintInput): Promise<Complaint> {
@@ -26,5 +25,5 @@ export async function logComplaint(ctx: Context, input: ComplaintInput): Promise
 
 export async function updateComplaint(ctx: Context, id: string, changes: ComplaintChanges): Promise<Complaint> {
   const before = await loadToChange(ctx, complaints, id, { seen: changes.updatedAt });
-  return save(ctx, complaints, before, changeComplaint(before, changes, ctx.now), withReason(changes.reason));
+  return saveAsManager(ctx, complaints, before, changeComplaint(before, changes, authorOf(ctx)), changes.reason);
 }

@@ -1,50 +1,55 @@
-import type { ReportConfirmation } from '@compliance/domain/incidents/duties';
+import { clockFields, deadlineFields, deadlinesOf, type ReportConfirmation } from '@compliance/domain/incidents/duties';
 import { type Incident, incidents } from '@compliance/domain/incidents/incident';
 import type { IncidentChanges, IncidentInput } from '@compliance/domain/incidents/inputs';
-import { changeIncident } from '@compliance/domain/incidents/rules';
+import { changeIncident, isReview } from '@compliance/domain/incidents/rules';
 import { requirePermission } from '@compliance/domain/records/access';
 import { pick } from '@compliance/domain/records/input';
-import { correctedReportedAt } from '@compliance/domain/records/report';
 import type { Task } from '@compliance/domain/tasks/task';
-import type { Context } from '../context';
+import type { Instant } from '@compliance/domain/time/dates';
+import type { Context, Work } from '../context';
+import { lockDeadlines } from '../deadlines/duty-tasks';
+import { placeOf } from '../deadlines/place';
 import { loadToChange } from '../records/load';
 import { alreadySent } from '../records/once';
-import { create, nextReference, save, withReason } from '../records/save';
-import { dutyTasksOf, keepDutyTasks } from './duties';
+import { announce, receive } from '../records/receive';
+import { authorOf, saveAsManager } from '../records/reports';
+import { create } from '../records/save';
+import { dutyTasksOf, keepDutyTasks, raiseDutyTask } from './duties';
 
-function confirmed(incident: Incident, dutyTasks: Task[]): Incident & ReportConfirmation {
+type Confirmed = Incident & ReportConfirmation;
+
+function confirmed(incident: Incident, dutyTasks: Task[]): Confirmed {
   const task = dutyTasks.find(({ duty, deletedAt }) => duty === 'notify' && !deletedAt);
   return { ...incident, notifyTask: task ? pick(task, ['title', 'dueAt', 'dueDate']) : null };
 }
 
-export async function reportIncident(ctx: Context, input: IncidentInput): Promise<Incident & ReportConfirmation> {
+/**
+ * Takes in a new incident, with its task and the one e-mail to its handler. `awareAt` is for one that the provider
+ * knew of before it was reported, as from a complaint.
+ */
+export async function receiveIncident(work: Work, input: IncidentInput, awareAt?: Instant): Promise<Confirmed> {
+  const reportable = input.reportable || input.reportableUnsure === true;
+  const { report: incident, office } = await receive(work, incidents, input, (receipt) =>
+    create(work, incidents, { ...input, ...receipt, reportable, awareAt: awareAt ?? receipt.reportedAt }),
+  );
+  const [firstNotice] = deadlinesOf(incident, [], placeOf(office.organisation));
+  if (firstNotice) return confirmed(incident, [await raiseDutyTask(work, office, incident, firstNotice)]);
+  await announce(work, office, incidents, incident);
+  return confirmed(incident, []);
+}
+
+export async function reportIncident(ctx: Context, input: IncidentInput): Promise<Confirmed> {
   requirePermission(ctx.viewer, 'create', incidents);
   const earlier = await alreadySent(ctx, incidents, 'reporterId', input.clientId);
-  if (earlier) return confirmed(earlier, await dutyTasksOf(ctx, earlier));
-
-  const reportedAt = correctedReportedAt(input, ctx.now);
-  const incident = await create(ctx, incidents, {
-    ...input,
-    reference: await nextReference(ctx, incidents),
-    reportable: input.reportable || input.reportableUnsure === true,
-    source: ctx.source,
-    reporterId: ctx.viewer.id,
-    reportedAt,
-    awareAt: reportedAt,
-  });
-  return confirmed(incident, await keepDutyTasks(ctx, incident, []));
+  return earlier ? confirmed(earlier, await dutyTasksOf(ctx, earlier)) : receiveIncident(ctx, input);
 }
 
 export async function updateIncident(ctx: Context, id: string, changes: IncidentChanges): Promise<Incident> {
+  if (isReview(changes) || deadlineFields.some((name) => name in changes)) await lockDeadlines(ctx);
   const before = await loadToChange(ctx, incidents, id, { seen: changes.updatedAt });
-  const after = await save(
-    ctx,
-    incidents,
-    before,
-    changeIncident(before, changes, ctx.now),
-    withReason(changes.reason),
-  );
-  if (before.reportable || after.reportable)
-    await keepDutyTasks(ctx, after, await dutyTasksOf(ctx, after), changes.reason);
+  const { reason } = changes;
+  const after = await saveAsManager(ctx, incidents, before, changeIncident(before, changes, authorOf(ctx)), reason);
+  const changed = (name: keyof Incident) => after[name] !== before[name];
+  if (deadlineFields.some(changed)) await keepDutyTasks(ctx, after, { reason, givenToo: clockFields.some(changed) });
   return after;
 }

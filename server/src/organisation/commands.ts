@@ -4,32 +4,26 @@ import {
   type OrganisationChanges,
   organisations,
 } from '@compliance/domain/organisation/organisation';
-import { and, is, isNot } from '@compliance/domain/records/filter';
-import { tasks } from '@compliance/domain/tasks/task';
-import { dayOf } from '@compliance/domain/time/dates';
 import { requireRecentPassword } from '../accounts/sign-ins';
 import type { Context } from '../context';
-import { inBatches } from '../records/list';
+import { followOrganisation } from '../deadlines/follow-organisation';
 import { loadToChange } from '../records/load';
-import { save, saveAll, withReason } from '../records/save';
+import { save } from '../records/save';
 
-/** A deadline is an instant, and the day that it falls on depends on the zone. */
-async function redateTasks(ctx: Context, timeZone: string): Promise<void> {
-  const particulars = withReason("The organisation's time zone changed");
-  const where = and(is('status', 'open'), isNot('dueAt', null));
-  for await (const batch of inBatches(ctx.tx, tasks, { where, lock: true })) {
-    const changes = batch.map((before) => {
-      const dueDate = before.dueAt ? dayOf(before.dueAt, timeZone) : before.dueDate;
-      return { before, after: { ...before, dueDate }, particulars };
-    });
-    await saveAll(ctx, tasks, changes);
-  }
+/** Saves a change to the organisation, with what follows from it for the regulator's deadlines. */
+export async function saveOrganisation(
+  ctx: Context,
+  before: Organisation,
+  edited: Organisation,
+): Promise<Organisation> {
+  const after = await save(ctx, organisations, before, edited);
+  await followOrganisation(ctx, before, after);
+  return after;
 }
 
 export async function updateOrganisation(ctx: Context, changes: OrganisationChanges): Promise<Organisation> {
   const before = await loadToChange(ctx, organisations, ctx.tx.orgId, { seen: changes.updatedAt });
-  const after = await save(ctx, organisations, before, { ...before, ...changes });
+  const after = await saveOrganisation(ctx, before, { ...before, ...changes });
   if (!sameValue(after.authenticatorRoles, before.authenticatorRoles)) await requireRecentPassword(ctx);
-  if (after.timeZone !== before.timeZone) await redateTasks(ctx, after.timeZone);
   return after;
 }

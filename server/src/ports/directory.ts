@@ -20,6 +20,10 @@ export interface Tally {
  */
 export interface Directory {
   organisationIds(): Promise<string[]>;
+  /** Those with an alarm that is due, the longest waiting first. */
+  organisationsWithAlarms(now: Instant): Promise<string[]>;
+  /** Those whose next morning has come, or has never been set. */
+  organisationsAwaitingMorning(now: Instant): Promise<string[]>;
   /** The users with this address who have a password. */
   accountsOf(email: string): Promise<Account[]>;
   /** Whose invitation or reset code this is, while it lasts. */

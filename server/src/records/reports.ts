@@ -1,16 +1,41 @@
 import { redact } from '@compliance/domain/records/access';
 import type { Fields } from '@compliance/domain/records/fields';
 import type { Register } from '@compliance/domain/records/register';
-import { type FollowUpInput, followUpInput, noteInput, type Report } from '@compliance/domain/records/report';
+import {
+  type Author,
+  type FollowUpInput,
+  followUpInput,
+  noteInput,
+  type Report,
+} from '@compliance/domain/records/report';
 import type { Context } from '../context';
+import { clearAlarm } from '../deadlines/alarms';
 import { type Route, route } from '../http/route';
-import { newId } from './ids';
+import { idFor, newId } from './ids';
 import { loadToChange } from './load';
-import { save } from './save';
+import { save, withReason } from './save';
 
 type Reports<R extends Report> = Register<R, Fields, 'followUp'>;
 
 const writtenNow = (ctx: Context) => ({ id: newId(), at: ctx.now, userId: ctx.viewer.id });
+
+export const authorOf = ({ viewer, now }: Context): Author => ({ id: viewer.id, now, newId });
+
+/** A manager's edit, review, note or step takes the report up, so that it no longer escalates. */
+export async function saveAsManager<R extends Report>(
+  ctx: Context,
+  register: Register<R>,
+  before: NoInfer<R>,
+  after: NoInfer<R>,
+  reason?: string,
+): Promise<R> {
+  const mayBeWaiting = before.steps.length === 0 && before.notes.length === 0;
+  const [saved] = await Promise.all([
+    save<R>(ctx, register, before, after, withReason(reason)),
+    mayBeWaiting && clearAlarm(ctx, before.id),
+  ]);
+  return saved;
+}
 
 /** Never conflicts, and a closed record still takes one. */
 export async function addNote<R extends Report>(
@@ -20,19 +45,24 @@ export async function addNote<R extends Report>(
   text: string,
 ): Promise<R> {
   const before = await loadToChange(ctx, register, id);
-  return save<R>(ctx, register, before, { ...before, notes: [...before.notes, { ...writtenNow(ctx), text }] });
+  return saveAsManager<R>(ctx, register, before, { ...before, notes: [...before.notes, { ...writtenNow(ctx), text }] });
 }
 
-/** How a reporter adds to a report that they can no longer edit. It is no investigation note. */
+/**
+ * How a reporter adds to a report that they can no longer edit. It is no investigation note. Sent again under its
+ * `clientId`, it adds nothing.
+ */
 export async function addFollowUp<R extends Report>(
   ctx: Context,
   register: Reports<R>,
   id: string,
-  { text, documentIds = [] }: FollowUpInput,
+  { text, documentIds = [], clientId }: FollowUpInput,
 ): Promise<R> {
   const before = await loadToChange(ctx, register, id, { action: 'followUp' });
-  const followUps = [...before.followUps, { ...writtenNow(ctx), text, documentIds }];
-  return save<R>(ctx, register, before, { ...before, followUps });
+  const followUp = { ...writtenNow(ctx), text, documentIds };
+  if (clientId) followUp.id = idFor(ctx.viewer.id, clientId);
+  if (before.followUps.some((earlier) => earlier.id === followUp.id)) return before;
+  return save<R>(ctx, register, before, { ...before, followUps: [...before.followUps, followUp] });
 }
 
 /** The routes that incidents and complaints have beyond those of every register. */

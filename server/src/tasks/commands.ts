@@ -6,8 +6,10 @@ import type { TaskChanges, TaskInput } from '@compliance/domain/tasks/inputs';
 import { actionFor, changeTask, nextOccurrence } from '@compliance/domain/tasks/rules';
 import { type Task, tasks } from '@compliance/domain/tasks/task';
 import type { Context } from '../context';
+import { lockDeadlines } from '../deadlines/duty-tasks';
+import { followNotice } from '../incidents/duties';
 import { findVisible, loadToChange } from '../records/load';
-import { create, save } from '../records/save';
+import { create, save, withReason } from '../records/save';
 
 async function requireLink(ctx: Context, { linkedType, linkedId }: Pick<TaskInput, 'linkedType' | 'linkedId'>) {
   if (!linkedType && !linkedId) return;
@@ -24,12 +26,21 @@ export async function createTask(ctx: Context, input: TaskInput): Promise<Task> 
   return create(ctx, tasks, input);
 }
 
+async function recordsNotice(ctx: Context, id: string, changes: TaskChanges): Promise<boolean> {
+  if (changes.status !== 'done' && changes.noticeGivenAt === undefined) return false;
+  return Boolean((await findVisible(ctx, tasks, id))?.duty);
+}
+
 /** Edits a task or marks it done. The task is locked, so a repeating one is followed exactly once. */
 export async function updateTask(ctx: Context, id: string, changes: TaskChanges): Promise<Task> {
+  if (await recordsNotice(ctx, id, changes)) await lockDeadlines(ctx);
   const before = await loadToChange(ctx, tasks, id, { action: actionFor(changes), seen: changes.updatedAt });
-  const edited = changeTask(before, changes, ctx.viewer.id, ctx.now);
+  const edited = changeTask(before, changes, ctx.viewer, ctx.now);
   if (edited.linkedId !== before.linkedId || edited.linkedType !== before.linkedType) await requireLink(ctx, edited);
-  const after = await save(ctx, tasks, before, edited);
+  const after = await save(ctx, tasks, before, edited, withReason(changes.reason));
+  if (after.linkedId && after.noticeGivenAt !== before.noticeGivenAt) {
+    await followNotice(ctx, after.linkedId, changes.reason);
+  }
   const next = after.status !== before.status && nextOccurrence(after);
   if (next) await create(ctx, tasks, next);
   return after;

@@ -9,6 +9,12 @@ export function memoryDirectory(organisations) {
   const counting = (tally, now) => tally?.until > now && tally.count > 0;
 
   return {
+    organisationsWithAlarms: async (now) =>
+      [...organisations].flatMap(([id, tables]) =>
+        [...(tables.get('alarms')?.values() ?? [])].some(({ at }) => at <= now) ? id : [],
+      ),
+    organisationsAwaitingMorning: async (now) =>
+      [...organisations].flatMap(([id, tables]) => (tables.get('mornings')?.get(id).at > now ? [] : id)),
     organisationIds: async () => ids(),
     accountsOf: async (email) =>
       everyRow('users')

@@ -12,6 +12,7 @@ CALL create_register('organisation', $$
   state text NOT NULL,
   time_zone text NOT NULL,
   incident_contact_id uuid,
+  holiday_changes jsonb NOT NULL,
   on_call_phone text NOT NULL,
   authenticator_roles text[] NOT NULL,
 

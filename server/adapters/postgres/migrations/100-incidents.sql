@@ -20,6 +20,29 @@ CALL create_register('incidents', $$
   notes jsonb NOT NULL,
   follow_ups jsonb NOT NULL,
   words tsvector NOT NULL,
+
+  reviewed_at timestamptz,
+  reviewed_by uuid,
+  category text,
+  harm boolean,
+  impact text NOT NULL,
+  state text,
+  contacts jsonb NOT NULL,
+  unwitnessed boolean NOT NULL,
+  reporter_contact text NOT NULL,
+  preventability text NOT NULL,
+  handling text NOT NULL,
+  remedial_action text NOT NULL,
+  others_to_notify text NOT NULL,
+  support_given text NOT NULL,
+  consultation text NOT NULL,
+  findings_shared boolean,
+  investigator text NOT NULL,
+  outcome text NOT NULL,
+  final_report_required boolean NOT NULL,
+  final_report_due_on date,
+
+  FOREIGN KEY (org_id, reviewed_by) REFERENCES users,
   FOREIGN KEY (org_id, reporter_id) REFERENCES users
 $$);
 CREATE UNIQUE INDEX ON incidents (org_id, reference COLLATE reading);
@@ -27,4 +50,9 @@ CREATE UNIQUE INDEX ON incidents (org_id, client_id, reporter_id) WHERE client_i
 CREATE INDEX ON incidents (org_id, occurred_at, id);
 CREATE INDEX ON incidents (org_id, status, occurred_at, id) WHERE deleted_at IS NULL;
 CREATE INDEX ON incidents (org_id, reporter_id, occurred_at, id) WHERE deleted_at IS NULL;
+CREATE INDEX ON incidents (org_id, status, id);
+CREATE INDEX ON incidents (org_id, location COLLATE reading, id);
+CREATE INDEX ON incidents (org_id, type COLLATE reading, id);
+CREATE INDEX ON incidents (org_id, reported_at, id);
 CREATE INDEX ON incidents USING gin (words);
+CREATE INDEX ON incidents (org_id, occurred_at, id) WHERE reportable_unsure;

@@ -28,4 +28,8 @@ CREATE UNIQUE INDEX ON complaints (org_id, client_id, reporter_id) WHERE client_
 CREATE INDEX ON complaints (org_id, received_at, id);
 CREATE INDEX ON complaints (org_id, status, received_at, id) WHERE deleted_at IS NULL;
 CREATE INDEX ON complaints (org_id, reporter_id, received_at, id) WHERE deleted_at IS NULL;
+CREATE INDEX ON complaints (org_id, status, id);
+CREATE INDEX ON complaints (org_id, channel, id);
+CREATE INDEX ON complaints (org_id, complainant_kind COLLATE reading, id);
+CREATE INDEX ON complaints (org_id, reported_at, id);
 CREATE INDEX ON complaints USING gin (words);

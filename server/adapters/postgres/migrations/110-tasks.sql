@@ -12,13 +12,24 @@ CALL create_register('tasks', $$
   done_at timestamptz,
   done_by uuid,
   duty text,
+  working text NOT NULL,
+  report_month date,
+  notice_given_at timestamptz,
+  notice_given_by uuid,
+  notice_late boolean,
+  commission_reference text NOT NULL,
   words tsvector NOT NULL,
   FOREIGN KEY (org_id, assignee_id) REFERENCES users,
+  FOREIGN KEY (org_id, notice_given_by) REFERENCES users,
   FOREIGN KEY (org_id, done_by) REFERENCES users
 $$);
 -- A record has at most one task for each thing that the regulator is owed.
 CREATE UNIQUE INDEX ON tasks (org_id, linked_id, duty) WHERE linked_id IS NOT NULL;
+CREATE UNIQUE INDEX ON tasks (org_id, report_month) WHERE report_month IS NOT NULL;
+CREATE INDEX ON tasks (org_id, status, due_date, id) WHERE duty IS NOT NULL AND deleted_at IS NULL;
 CREATE INDEX ON tasks (org_id, due_date, id);
 CREATE INDEX ON tasks (org_id, status, due_date, id) INCLUDE (due_at) WHERE deleted_at IS NULL;
 CREATE INDEX ON tasks (org_id, assignee_id, status, due_date, id);
+CREATE INDEX ON tasks (org_id, status, id);
+CREATE INDEX ON tasks (org_id, title COLLATE reading, id);
 CREATE INDEX ON tasks USING gin (words);

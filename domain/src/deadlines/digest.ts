@@ -1,0 +1,25 @@
+import { counted } from '../records/wording';
+import { type Task, tasks } from '../tasks/task';
+import { addDays, atTime, type Day, dayOf, type Instant } from '../time/dates';
+
+export const morningOf = (day: Day, timeZone: string) => atTime(day, '07:00', timeZone);
+
+export function morningAfter(at: Instant, timeZone: string): Instant {
+  const day = dayOf(at, timeZone);
+  return morningOf(at < morningOf(day, timeZone) ? day : addDays(day, 1), timeZone);
+}
+
+type Tally = Pick<Task, 'dueDate' | 'reminderDays'> & { count: number };
+
+/** What a digest says of these open tasks: counts alone, since a title is a record's content. */
+export function digestLines(tallies: readonly Tally[], today: Day): string[] {
+  const line = (label: string, fits: (tally: Tally) => boolean) => {
+    const total = tallies.filter(fits).reduce((sum, { count }) => sum + count, 0);
+    return total > 0 ? [`${label}: ${counted(total, tasks.noun)}`] : [];
+  };
+  return [
+    ...line('Overdue', ({ dueDate }) => dueDate < today),
+    ...line('Due today', ({ dueDate }) => dueDate === today),
+    ...line('Coming up', ({ dueDate, reminderDays }) => reminderDays > 0 && addDays(today, reminderDays) === dueDate),
+  ];
+}

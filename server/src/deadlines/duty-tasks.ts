@@ -1,0 +1,31 @@
+import { escalationHours } from '@compliance/domain/deadlines/countdown';
+import { and, is, isNot, notDeleted } from '@compliance/domain/records/filter';
+import { withLateness } from '@compliance/domain/tasks/rules';
+import { type Task, tasks } from '@compliance/domain/tasks/task';
+import { addHours } from '@compliance/domain/time/dates';
+import type { Work } from '../context';
+import { save, withReason } from '../records/save';
+import { setAlarm } from './alarms';
+
+export const openDuties = and(is('status', 'open'), isNot('duty', null), notDeleted);
+
+/**
+ * A deadline follows from an incident, its notices and the organisation's calendar. Whatever changes one of them
+ * takes this before it locks an incident or a task, so that no deadline is worked out from a stale other.
+ */
+export const lockDeadlines = ({ tx }: Work) => tx.lock('deadlines');
+
+/** Saves a task that is raised, moved or brought back, and sets the alarm for its deadline. */
+export async function saveDutyTask(work: Work, before: Task | null, after: Task, reason?: string): Promise<Task> {
+  const { id, status, dueAt } = after;
+  const newDeadline = status === 'open' && (dueAt !== before?.dueAt || before?.deletedAt) && dueAt;
+  const [saved] = await Promise.all([
+    save(work, tasks, before, withLateness(after), withReason(reason)),
+    newDeadline && setAlarm(work, tasks, id, addHours(newDeadline, -escalationHours.deadlineNear)),
+  ]);
+  return saved;
+}
+
+/** What mail calls a regulator's task. Its title is the product's own, so it is no record's content. */
+export const nameDuty = ({ title }: Pick<Task, 'title'>, incident?: { reference: string }) =>
+  incident ? `${title}: ${incident.reference}` : title;

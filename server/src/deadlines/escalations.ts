@@ -1,0 +1,81 @@
+import { complaints } from '@compliance/domain/complaints/complaint';
+import { escalationHours } from '@compliance/domain/deadlines/countdown';
+import { incidents } from '@compliance/domain/incidents/incident';
+import { and, atMost, is } from '@compliance/domain/records/filter';
+import type { BaseRecord, Register } from '@compliance/domain/records/register';
+import type { Report } from '@compliance/domain/records/report';
+import { tasks } from '@compliance/domain/tasks/task';
+import { formatInstant } from '@compliance/domain/time/format';
+import { asSystem, type Work } from '../context';
+import type { Job } from '../jobs';
+import { queueMail } from '../mail/mail';
+import { type Alarm, alarms, clearAlarm, setAlarm } from './alarms';
+import { nameDuty, openDuties } from './duty-tasks';
+import { eachInTurn } from './each-in-turn';
+import { loadOffice, type Office, officeFor, seniorsIn } from './handlers';
+
+const alarmsAtOnce = 100;
+
+async function escalate(
+  work: Work,
+  office: Office,
+  register: Register,
+  record: BaseRecord,
+  letter: { subject: string; text: string; once: string },
+): Promise<void> {
+  const seniors = seniorsIn(await officeFor(work, office, register, record));
+  const path = `/${register.name}/${record.id}`;
+  await Promise.all(seniors.map(({ id }) => queueMail(work, { ...letter, userId: id, path })));
+}
+
+async function escalateReport(work: Work, office: Office, alarm: Alarm): Promise<void> {
+  const register: Register<Report> = alarm.register === incidents.name ? incidents : complaints;
+  const [report] = await work.tx.find(register, { where: is('id', alarm.id) });
+  if (!report) return;
+  const arrived = formatInstant(report.createdAt, work.timeZone);
+  await escalate(work, office, register, report, {
+    subject: `Not taken up after ${escalationHours.unattended} hours: ${report.reference}`,
+    text: `The ${register.noun.one} ${report.reference} arrived ${arrived}, and no manager has taken it up.`,
+    once: `unattended/${report.id}`,
+  });
+}
+
+async function escalateDeadline(work: Work, office: Office, alarm: Alarm): Promise<void> {
+  const [task] = await work.tx.find(tasks, { where: and(is('id', alarm.id), openDuties) });
+  if (!task?.dueAt) return;
+  const passed = task.dueAt <= work.now;
+  if (!passed) await setAlarm(work, tasks, task.id, task.dueAt);
+  const [incident] = task.linkedId ? await work.tx.find(incidents, { where: is('id', task.linkedId) }) : [];
+  const name = nameDuty(task, incident);
+  await escalate(work, office, incident ? incidents : tasks, incident ?? task, {
+    subject: `${passed ? 'Deadline passed' : `Due within ${escalationHours.deadlineNear} hours`} – ${name}`,
+    text: `"${name}" ${passed ? 'was' : 'is'} due ${formatInstant(task.dueAt, work.timeZone)}, and is not recorded as done.`,
+    once: `${passed ? 'passed' : 'near'}/${task.id}/${task.dueAt}`,
+  });
+}
+
+/** Deals with a batch of the alarms that are due, and says whether there may be more. */
+async function ringAlarms(work: Work): Promise<boolean> {
+  const [due, office] = await Promise.all([
+    work.tx.find(alarms, { where: atMost('at', work.now), sort: { field: 'at' }, limit: alarmsAtOnce, lock: true }),
+    loadOffice(work),
+  ]);
+  await Promise.all(
+    due.map(async (alarm) => {
+      await clearAlarm(work, alarm.id);
+      await (alarm.register === tasks.name ? escalateDeadline : escalateReport)(work, office, alarm);
+    }),
+  );
+  return due.length === alarmsAtOnce;
+}
+
+/** An alarm stays until it is dealt with, so a tick that is missed or fails loses nothing. */
+export const escalationsJob: Job = {
+  name: 'escalations',
+  schedule: '* * * * *',
+  async run(services) {
+    await eachInTurn(await services.store.directory.organisationsWithAlarms(services.clock.now()), async (orgId) => {
+      while (await asSystem(services, orgId, ringAlarms));
+    });
+  },
+};

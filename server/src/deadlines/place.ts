@@ -1,0 +1,26 @@
+import type { Calendar } from '@compliance/domain/deadlines/calendar';
+import type { Place } from '@compliance/domain/deadlines/deadlines';
+import type { Organisation } from '@compliance/domain/organisation/organisation';
+import type { State } from '@compliance/domain/organisation/places';
+import Holidays from 'date-holidays';
+
+const projections = new Map<string, Record<string, string>>();
+
+const projected: Calendar['projected'] = (state, year) => {
+  const known = projections.get(state + year);
+  if (known) return known;
+  const wholeDays = new Holidays('AU', state, { languages: ['en'], types: ['public'] })
+    .getHolidays(year)
+    .filter(({ date }) => date.includes(' 00:00:00'));
+  const names = Object.fromEntries(wholeDays.map(({ date, name }) => [date.slice(0, 10), name]));
+  projections.set(state + year, names);
+  return names;
+};
+
+/** An incident's own state changes the holidays alone: days and times are always the organisation's. */
+export const placeOf = (organisation: Organisation, state?: State | null): Place => ({
+  state: state ?? organisation.state,
+  timeZone: organisation.timeZone,
+  changes: organisation.holidayChanges,
+  projected,
+});

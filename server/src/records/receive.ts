@@ -1,0 +1,44 @@
+import { escalationHours } from '@compliance/domain/deadlines/countdown';
+import type { Register } from '@compliance/domain/records/register';
+import { correctedReportedAt, type Report, type Sending } from '@compliance/domain/records/report';
+import { addHours } from '@compliance/domain/time/dates';
+import { formatInstant } from '@compliance/domain/time/format';
+import type { Work } from '../context';
+import { setAlarm } from '../deadlines/alarms';
+import { handlerIn, loadOffice, type Office, officeFor } from '../deadlines/handlers';
+import { queueMail } from '../mail/mail';
+import { nextReference } from './save';
+
+type Receipt = Pick<Report, 'reference' | 'source' | 'reporterId' | 'reportedAt'>;
+
+/**
+ * What every new report goes through: it is numbered, dated, saved by `save` and set to escalate. Answers it with
+ * the managers who can see it. Old records come in through `saveAll` instead, and so raise nothing.
+ */
+export async function receive<R extends Report>(
+  work: Work,
+  register: Register<R>,
+  sending: Sending,
+  save: (receipt: Receipt) => Promise<R>,
+): Promise<{ report: R; office: Office }> {
+  const [reference, wholeOffice] = await Promise.all([nextReference(work, register), loadOffice(work)]);
+  const report = await save({
+    reference,
+    source: work.source,
+    reporterId: work.viewer?.id ?? null,
+    reportedAt: correctedReportedAt(sending, work.now),
+  });
+  const [office] = await Promise.all([
+    officeFor(work, wholeOffice, register, report),
+    setAlarm(work, register, report.id, addHours(work.now, escalationHours.unattended)),
+  ]);
+  return { report, office };
+}
+
+export const announce = (work: Work, office: Office, { name, noun }: Register, report: Report) =>
+  queueMail(work, {
+    userId: handlerIn(office).id,
+    subject: `New ${noun.one}: ${report.reference}`,
+    text: `The ${noun.one} ${report.reference}, reported ${formatInstant(report.reportedAt, work.timeZone)}, is waiting for you.`,
+    path: `/${name}/${report.id}`,
+  });
