@@ -2,7 +2,7 @@ import type { State } from '../organisation/places';
 import { addDays, type Day } from '../time/dates';
 import { formatDay } from '../time/format';
 import type { Holiday, HolidayChange } from './holidays';
-import published from './holidays.json';
+import published from './holidays.json' with { type: 'json' };
 
 /** A state's whole-day, state-wide public holidays, as one organisation keeps them. */
 export interface Calendar {
