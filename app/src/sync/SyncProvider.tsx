@@ -3,14 +3,18 @@ import { AppState } from 'react-native';
 import { Provider, useSelector } from 'react-redux';
 import type { Device } from '../device';
 import { createSync, type State, type Sync } from './createSync';
+import { isOnline } from './state';
 
 const SyncContext = createContext<Sync | null>(null);
+
+const onForeground = (work: () => unknown) =>
+  AppState.addEventListener('change', (state) => state === 'active' && work());
 
 export function SyncProvider({ device, children }: { device: Device; children: ReactNode }) {
   const [sync] = useState(() => createSync(device));
   useEffect(() => {
     const stop = sync.start();
-    const foreground = AppState.addEventListener('change', (state) => state === 'active' && sync.wake());
+    const foreground = onForeground(sync.wake);
     return () => {
       foreground.remove();
       stop();
@@ -18,9 +22,30 @@ export function SyncProvider({ device, children }: { device: Device; children: R
   }, [sync]);
   return (
     <SyncContext value={sync}>
-      <Provider store={sync.store}>{children}</Provider>
+      <Provider store={sync.store}>
+        <SaveAhead />
+        {children}
+      </Provider>
     </SyncContext>
   );
+}
+
+/** Long enough for the first screen to have had the connection to itself. */
+const saveAheadDelayMs = 5000;
+
+function SaveAhead() {
+  const { saveAhead } = useSync();
+  const userId = useSyncState(({ session, connection }) => isOnline(connection) && session.user?.id);
+  useEffect(() => {
+    if (!userId) return;
+    const timer = setTimeout(saveAhead, saveAheadDelayMs);
+    const foreground = onForeground(saveAhead);
+    return () => {
+      clearTimeout(timer);
+      foreground.remove();
+    };
+  }, [saveAhead, userId]);
+  return null;
 }
 
 export function useSync(): Sync {

@@ -16,6 +16,9 @@ const baseQuery: BaseQueryFn<Question, unknown, Failure> = async (question, { ex
   }
 };
 
+/** A long scroll must not push the top of its own list off the device. */
+const mostPagesSaved = 4;
+
 /**
  * Every read. One write can change any count, list or history, so all reads share one tag, and whatever is on
  * screen is read again after each write.
@@ -26,11 +29,15 @@ export const api = createApi({
   refetchOnMountOrArgChange: true,
   endpoints: (build) => ({
     get: build.query<unknown, Question>({ query: (question) => question, providesTags: ['shown'] }),
-    list: build.infiniteQuery<Page<unknown>, Question, string | null>({
-      infiniteQueryOptions: { initialPageParam: null, getNextPageParam: (page) => page.nextCursor },
-      query: ({ queryArg, pageParam: cursor }) => ({
+    list: build.infiniteQuery<Page<unknown>, Question, { cursor: string | null; index: number }>({
+      infiniteQueryOptions: {
+        initialPageParam: { cursor: null, index: 0 },
+        getNextPageParam: ({ nextCursor: cursor }, pages) => (cursor ? { cursor, index: pages.length } : null),
+      },
+      query: ({ queryArg, pageParam: { cursor, index } }) => ({
         ...queryArg,
         url: cursor ? urlOf(queryArg.url, { cursor }) : firstPageUrl(queryArg.url),
+        save: index < mostPagesSaved,
       }),
       providesTags: ['shown'],
     }),

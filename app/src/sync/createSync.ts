@@ -7,6 +7,7 @@ import { createOutbox } from './outbox/outbox';
 import { outboxSlice } from './outbox/state';
 import { createReader, type Reader } from './reader';
 import { persistently } from './retrying';
+import { saveAhead } from './saved/saveAhead';
 import { createSavedData } from './saved/savedData';
 import { savedSlice } from './saved/state';
 import { createSession } from './session';
@@ -96,6 +97,7 @@ export function createSync(device: Device, surroundings: Surroundings = realSurr
     session,
     outbox,
     wake,
+    saveAhead: () => saveAhead(context, read),
 
     /** An online-only request. Throws a `Problem`. */
     async send<T = unknown>(method: Method, path: string, body?: unknown): Promise<T> {

@@ -26,7 +26,8 @@ export function createReader({ surroundings }: Context, session: Session, saved:
         if (userId && save) saved.remember(userId, url, body);
         return body;
       } catch (error) {
-        if (userId && hasStatus(error, 403, 404)) saved.forget(userId, url);
+        // With parameters, it may be only the question that was refused, as for a day before the record was made.
+        if (userId && hasStatus(error, 403, 404) && !url.includes('?')) saved.forget(userId, url);
         if (!hasStatus(error, 503) || retries === mostRetries) throw error;
         await new Promise<void>((resume) => surroundings.later(backoffMs(surroundings, retries), resume));
       }

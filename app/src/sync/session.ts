@@ -29,7 +29,8 @@ export function createSession(context: Context, http: Http, saved: SavedData) {
   const { device, shelf, dispatch } = context;
   const usesCookie = device.refreshTokenHome === 'cookie';
   const signOuts = createSignOuts(context, http);
-  const alone = <T>(work: () => Promise<T>) => device.exclusively('session', work);
+  let firstRead = Promise.resolve();
+  const alone = <T>(work: () => Promise<T>) => firstRead.then(() => device.exclusively('session', work));
   const credentialOf = ({ refreshToken }: SignIn): Credential => (usesCookie ? { cookie: true } : { refreshToken });
 
   let current: SignIn | null = null;
@@ -65,10 +66,14 @@ export function createSession(context: Context, http: Http, saved: SavedData) {
     dispatch(signedOut({ ended }));
   }
 
-  async function end({ user }: SignIn, ended: boolean) {
+  async function clearSaved({ user }: SignIn) {
     saved.close();
     await saved.erase(user.id);
-    await succeeds(shelf.remove(user.id, 'sign-in'));
+  }
+
+  async function end(signIn: SignIn, ended: boolean) {
+    await clearSaved(signIn);
+    await succeeds(shelf.remove(signIn.user.id, 'sign-in'));
     lastStored = undefined;
     hide(ended);
   }
@@ -78,7 +83,7 @@ export function createSession(context: Context, http: Http, saved: SavedData) {
     const stored = await readStored().catch(() => undefined);
     if (stored === undefined || stored?.accessToken === lastStored) return;
     lastStored = stored?.accessToken;
-    if (current && stored?.user.id !== current.user.id) hide(false);
+    if (current && stored?.user.id !== current.user.id) await clearSaved(current).then(() => hide(false));
     if (stored) await show(stored);
   }
 
@@ -130,7 +135,8 @@ export function createSession(context: Context, http: Http, saved: SavedData) {
 
     /** Needs no network, and no lock, which another tab may hold while it waits on a bad one. */
     async restore() {
-      await followStorage();
+      firstRead = followStorage();
+      await firstRead;
       if (current) return;
       // A browser may clear a site's storage and leave its cookie.
       if (usesCookie && !(await shelf.read(nobody, 'last-user').catch(() => null))) {

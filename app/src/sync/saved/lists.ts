@@ -1,3 +1,5 @@
+import { visibleFields } from '@compliance/domain/records/access';
+import type { Filter } from '@compliance/domain/records/filter';
 import { type Page, readListParams } from '@compliance/domain/records/listing';
 import { comparePositions, matches, positionOf } from '@compliance/domain/records/matching';
 import { Problem } from '@compliance/domain/records/problem';
@@ -29,6 +31,12 @@ function savedRows(answers: readonly Answer[], path: string): BaseRecord[] {
   return [...rows.values()].filter((row) => !row.deletedAt);
 }
 
+function fieldsIn(filter: Filter): string[] {
+  if ('parts' in filter) return filter.parts.flatMap(fieldsIn);
+  if ('part' in filter) return fieldsIn(filter.part);
+  return 'field' in filter ? [filter.field] : [];
+}
+
 /**
  * Searches, filters and sorts a register's saved records by the server's own rules. Answers nothing where the
  * device cannot tell: no list of the register is saved, or the question needs data that only the server has.
@@ -36,7 +44,7 @@ function savedRows(answers: readonly Answer[], path: string): BaseRecord[] {
 export function listFromSaved(
   answers: readonly Answer[],
   path: string,
-  { limit: _limit, count: _count, fields: _fields, ...params }: Params,
+  { limit: _limit, count: _count, fields, ...params }: Params,
   viewer: Viewer,
   moment: Moment,
 ): Page<BaseRecord> | undefined {
@@ -49,7 +57,12 @@ export function listFromSaved(
   try {
     const given = Object.fromEntries(texts.filter(([, values]) => values.some(Boolean)));
     const { where, sort } = readListParams(register, given, viewer, moment);
+    const shown = fields ? String(fields).split(',') : Object.keys(register.own);
+    const known = visibleFields(register.fields, viewer);
+    const needed = [...shown, ...fieldsIn(where), sort.field].filter((name) => name in known);
     const items = savedRows(answers, path)
+      // A row saved from a list of fewer columns cannot be judged.
+      .filter((row) => needed.every((name) => name in row))
       .filter((row) => matches(register, row, where, otherRegisters))
       .sort((a, b) => comparePositions(register, sort, positionOf(a, sort), positionOf(b, sort)));
     return { items, nextCursor: null, total: items.length };

@@ -13,28 +13,32 @@ export const savedPrefix = 'saved/';
 const sectionPrefix = `${savedPrefix}answers/`;
 const syncedKey = `${savedPrefix}synced-at`;
 
+const isSearch = ({ url }: Answer) => /[?&]q=/.test(url);
+
+/** Searches give way first, and then whatever was read longest ago. */
 function withinLimits(answers: Answer[]): Answer[] {
+  const kept = new Set<Answer>();
   let characters = 0;
-  return answers.slice(0, savedLimits.answers).filter(({ size }) => {
-    if (characters + size > savedLimits.characters) return false;
-    characters += size;
-    return true;
-  });
+  for (const answer of [...answers.filter((one) => !isSearch(one)), ...answers.filter(isSearch)]) {
+    if (kept.size === savedLimits.answers || characters + answer.size > savedLimits.characters) continue;
+    characters += answer.size;
+    kept.add(answer);
+  }
+  return answers.filter((answer) => kept.has(answer));
 }
 
 /** The server's latest answers, held in memory for instant screens and on the device for offline ones. */
 export function createSavedData({ shelf, surroundings, dispatch, getState }: Context) {
-  function change(owner: string, url: string, edit: (answers: Answer[]) => Answer[]) {
+  /** Nothing when the owner has signed out, as they may have while a reply was on its way. */
+  function answersBeside(owner: string, url: string) {
     const { saved } = getState();
-    // A reply can arrive after its reader has signed out.
-    if (saved.owner !== owner) return;
-    const section = sectionOf(url);
-    const answers = withinLimits(edit(saved.sections[section] ?? []));
-    const lastSyncAt = surroundings.now();
+    return saved.owner === owner ? (saved.sections[sectionOf(url)] ?? []) : undefined;
+  }
+
+  function replace(owner: string, url: string, all: Answer[], { write }: { write: boolean }) {
+    const [section, answers] = [sectionOf(url), withinLimits(all)];
     dispatch(sectionChanged({ section, answers }));
-    dispatch(connectionChanged({ lastSyncAt }));
-    void succeeds(shelf.write(owner, sectionPrefix + section, answers));
-    void succeeds(shelf.write(owner, syncedKey, lastSyncAt));
+    if (write) void succeeds(shelf.write(owner, sectionPrefix + section, answers));
   }
 
   return {
@@ -57,8 +61,17 @@ export function createSavedData({ shelf, surroundings, dispatch, getState }: Con
     },
 
     remember(owner: string, url: string, body: unknown) {
-      const answer = { url, body, size: JSON.stringify(body).length };
-      change(owner, url, (answers) => [answer, ...answers.filter((other) => other.url !== url)]);
+      const answers = answersBeside(owner, url);
+      if (!answers) return;
+      const text = JSON.stringify(body);
+      const before = answers.find((answer) => answer.url === url);
+      const others = answers.filter((answer) => answer !== before);
+      replace(owner, url, [{ url, body, size: text.length }, ...others], {
+        write: text !== JSON.stringify(before?.body),
+      });
+      const lastSyncAt = surroundings.now();
+      dispatch(connectionChanged({ lastSyncAt }));
+      void succeeds(shelf.write(owner, syncedKey, lastSyncAt));
     },
 
     /** Drops what has been deleted or closed to the user: its answers, those beneath it, and its row in lists. */
@@ -70,9 +83,8 @@ export function createSavedData({ shelf, surroundings, dispatch, getState }: Con
           ? { ...body, items: body.items.filter(({ id }) => `${pathOf(answer.url)}/${id}` !== gone) }
           : body,
       });
-      change(owner, url, (answers) =>
-        answers.filter((answer) => !`${pathOf(answer.url)}/`.startsWith(`${gone}/`)).map(withoutRow),
-      );
+      const left = answersBeside(owner, url)?.filter((answer) => !`${pathOf(answer.url)}/`.startsWith(`${gone}/`));
+      if (left) replace(owner, url, left.map(withoutRow), { write: true });
     },
   };
 }
