@@ -3,6 +3,7 @@ import { type Task, tasks } from '@compliance/domain/tasks/task';
 import { formatDay } from '@compliance/domain/time/format';
 import Check from 'lucide-react-native/icons/check';
 import Circle from 'lucide-react-native/icons/circle';
+import { RecordNotice } from '../deadlines/RecordNotice';
 import { useCan, useChange } from '../records/changing';
 import { Button, ConfirmButton, useAnnouncer, useDesk } from '../ui';
 
@@ -20,14 +21,13 @@ export function MarkDone({ task, inList }: { task: Task; inList?: boolean }) {
 
   const button = { label: 'Mark done', icon: Check, needsConnection: true };
   if (!inList) return <Button {...button} kind="primary" onPress={complete} />;
+  const inRow = { about: task.title, kind: 'plain', icon: desk ? undefined : Circle, iconOnly: !desk } as const;
+  if (task.duty) return <RecordNotice key={task.id} task={task} {...inRow} />;
   return (
     <ConfirmButton
       key={task.id}
       {...button}
-      about={task.title}
-      kind="plain"
-      icon={desk ? undefined : Circle}
-      iconOnly={!desk}
+      {...inRow}
       title="Mark this task done?"
       confirmLabel="Mark done"
       onConfirm={complete}

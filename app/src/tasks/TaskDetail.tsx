@@ -1,6 +1,10 @@
 import { counted } from '@compliance/domain/records/wording';
 import { registerNamed } from '@compliance/domain/registers';
+import { noticeFields } from '@compliance/domain/tasks/inputs';
+import { isDeletable } from '@compliance/domain/tasks/rules';
 import { type Task, tasks } from '@compliance/domain/tasks/task';
+import { Countdown } from '../deadlines/Countdown';
+import { DutyActions } from '../deadlines/DutyActions';
 import { RecordFacts, RecordLayout, RecordLink, useMoment, WithRecord } from '../records';
 import { DueBadge } from './DueBadge';
 import { MarkDone } from './MarkDone';
@@ -17,20 +21,27 @@ function Detail({ task }: { task: Task }) {
     <RecordLayout
       register={tasks}
       record={task}
-      badges={<DueBadge task={task} moment={useMoment()} />}
-      actions={<MarkDone task={task} />}
-      deletable={!task.duty}
+      badges={
+        <>
+          <DueBadge task={task} moment={useMoment()} />
+          {!done && !task.deletedAt && <Countdown task={task} />}
+        </>
+      }
+      actions={task.duty ? <DutyActions task={task} /> : <MarkDone task={task} />}
+      deletable={isDeletable(task)}
     >
       <RecordFacts
         register={tasks}
         record={task}
         items={[
           task.dueAt ? 'dueAt' : 'dueDate',
+          task.duty && 'working',
+          ...(task.duty && done ? noticeFields : []),
           'assigneeId',
           linked && task.linkedId
             ? { label: 'Linked record', value: <RecordLink register={linked} id={task.linkedId} /> }
             : null,
-          'repeat',
+          !task.duty && 'repeat',
           !done && { label: 'Reminder', value: wordReminder(task.reminderDays) },
           done && 'doneAt',
           done && 'doneBy',

@@ -2,13 +2,14 @@ import { type Incident, incidents } from './incident';
 
 const alwaysAsked = [
   'reporterContact',
+  'impact',
+  'supportGiven',
+  'consultation',
+  'findingsShared',
   'preventability',
   'handling',
   'remedialAction',
   'othersToNotify',
-  'supportGiven',
-  'consultation',
-  'findingsShared',
   'outcome',
 ] as const;
 
@@ -20,7 +21,6 @@ export function stillBlank(incident: Incident): string[] {
   return [
     reportable && blank('category'),
     blank('harm'),
-    blank('impact'),
     contacts.every(({ part }) => part === 'witness') && 'Names of the people involved',
     !unwitnessed && contacts.every(({ part }) => part !== 'witness') && 'Witnesses',
     ...contacts.map(({ name, contact }) => !contact && `Contact details for ${name}`),

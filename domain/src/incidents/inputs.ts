@@ -32,7 +32,7 @@ const contacts: field.Field<ContactInput[]> = {
 };
 
 /** Asked at every review and never stored, since a phone call may have come days before the report. */
-const awareAtConfirmed = field.yesNo('Whether that is when the provider became aware');
+const awareAtConfirmed = field.yesNo('When the provider became aware');
 
 /** Sending any of these is a review. */
 export const reviewed = { awareAtConfirmed, category: incidents.own.category, ...reviewFields, contacts };

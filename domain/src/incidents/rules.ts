@@ -3,6 +3,17 @@ import { type Author, takeStep } from '../records/report';
 import { type Incident, incidentStatuses } from './incident';
 import { type ContactInput, type IncidentChanges, reviewed } from './inputs';
 
+export const needsNote = 'Add an investigation note first.';
+
+type Clock = Pick<Incident, 'reportable' | 'awareAt'>;
+
+/** A change that withdraws a deadline or restarts its clock must say why. */
+export function reasonAskedFor(before: Clock, after: Clock): string | undefined {
+  if (before.reportable && !after.reportable) return 'Give the reason why this incident is not reportable.';
+  if (after.awareAt !== before.awareAt) return 'Give the reason for correcting when the provider became aware.';
+  return undefined;
+}
+
 export const isReview = (changes: Partial<IncidentChanges>) => Object.keys(changes).some((name) => name in reviewed);
 
 /** A person keeps their id only if the record already holds it, so that no two rows can share one. */
@@ -26,17 +37,13 @@ export function changeIncident(before: Incident, given: IncidentChanges, author:
   else if (changes.reportable !== undefined) after.reportableUnsure = false;
   if (!before.reviewedAt && isReview(given)) Object.assign(after, { reviewedAt: author.now, reviewedBy: author.id });
 
-  if (before.reportable && !after.reportable && !reason) {
-    throw invalid('reason', 'Give the reason why this incident is not reportable.');
+  if (after.awareAt !== before.awareAt && after.awareAt > author.now) {
+    throw invalid('awareAt', 'The time the provider became aware cannot be in the future.');
   }
-  if (after.awareAt !== before.awareAt) {
-    if (after.awareAt > author.now) {
-      throw invalid('awareAt', 'The time the provider became aware cannot be in the future.');
-    }
-    if (!reason) throw invalid('reason', 'Give the reason for correcting when the provider became aware.');
-  }
+  const asked = reasonAskedFor(before, after);
+  if (asked && !reason) throw invalid('reason', asked);
   if (after.status === 'closed' && before.status !== 'closed' && after.notes.length === 0) {
-    throw invalid('status', 'Add an investigation note first.');
+    throw invalid('status', needsNote);
   }
   return after;
 }

@@ -4,7 +4,7 @@ import { everyone, managers, personnel, type Viewer } from '../users/roles';
 import * as field from './fields';
 import { and, atLeast, atMost, everything, type Filter, is, isNot, or } from './filter';
 import { type InputOf, input } from './input';
-import type { BaseRecord } from './register';
+import type { BaseRecord, Register } from './register';
 import { requireStep, type Steps } from './states';
 
 // What incidents and complaints share: anyone on the staff can send one, even from a queue on a
@@ -39,6 +39,8 @@ export const reportFields = {
 };
 
 export type Report = BaseRecord & field.ValuesOf<typeof reportFields> & { status: string };
+
+export type Reports<R extends Report = Report> = Register<R, field.Fields, 'followUp'>;
 
 export const isImported = ({ source }: Pick<Report, 'source'>) => source === 'import';
 

@@ -18,6 +18,8 @@ export type TaskInput = InputOf<typeof taskInput>;
 /** What completing a regulator's task records. Left out, they say that whoever completes it gave the notice just now. */
 export const noticeFields = ['noticeGivenAt', 'noticeGivenBy', 'commissionReference'] as const;
 
+export const noticeInput = input({ ...pick(tasks.own, noticeFields), reason: reasonField });
+
 export const taskChanges = changesInput({
   ...editable,
   ...pick(tasks.own, ['status', ...noticeFields]),

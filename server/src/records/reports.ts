@@ -1,5 +1,4 @@
 import { redact } from '@compliance/domain/records/access';
-import type { Fields } from '@compliance/domain/records/fields';
 import type { Register } from '@compliance/domain/records/register';
 import {
   type Author,
@@ -7,6 +6,7 @@ import {
   followUpInput,
   noteInput,
   type Report,
+  type Reports,
 } from '@compliance/domain/records/report';
 import type { Context } from '../context';
 import { clearAlarm } from '../deadlines/alarms';
@@ -14,8 +14,6 @@ import { type Route, route } from '../http/route';
 import { idFor, newId } from './ids';
 import { loadToChange } from './load';
 import { save, withReason } from './save';
-
-type Reports<R extends Report> = Register<R, Fields, 'followUp'>;
 
 const writtenNow = (ctx: Context) => ({ id: newId(), at: ctx.now, userId: ctx.viewer.id });
 

@@ -1,0 +1,97 @@
+import { type Complaint, complaintStatuses, complaints } from '@compliance/domain/complaints/complaint';
+import { resolutionInput } from '@compliance/domain/complaints/inputs';
+import { DraftForm, RecordFacts, RecordLayout, useCan, useChange, WithRecord } from '../records';
+import { Closing, FollowUps, Notes, StatusBadge, StatusTimeline, StepButton } from '../records/report';
+import { LongTextField, SheetButton, useAnnouncer } from '../ui';
+
+export const ComplaintDetail = () => (
+  <WithRecord register={complaints}>{(complaint) => <Detail complaint={complaint} />}</WithRecord>
+);
+
+function Detail({ complaint }: { complaint: Complaint }) {
+  const can = useCan(complaints, complaint);
+  const shown = { register: complaints, report: complaint };
+  const times = { acknowledged: complaint.acknowledgedAt, resolved: complaint.resolvedAt, closed: complaint.closedAt };
+  return (
+    <RecordLayout
+      register={complaints}
+      record={complaint}
+      badges={<StatusBadge {...shown} />}
+      actions={can('update') && complaint.status !== 'closed' && <NextStep complaint={complaint} />}
+      documents="documentIds"
+      side={
+        <StatusTimeline
+          report={complaint}
+          statuses={complaintStatuses}
+          times={{ received: complaint.receivedAt, ...times }}
+        />
+      }
+    >
+      <RecordFacts
+        register={complaints}
+        record={complaint}
+        items={[
+          'summary',
+          'outcomeSought',
+          Boolean(complaint.resolution) && 'resolution',
+          'receivedAt',
+          'channel',
+          'complainantKind',
+          'complainantName',
+          'complainantContact',
+        ]}
+      />
+      <FollowUps {...shown} />
+      <Notes {...shown} />
+    </RecordLayout>
+  );
+}
+
+function NextStep({ complaint }: { complaint: Complaint }) {
+  const shown = { register: complaints, report: complaint };
+  switch (complaint.status) {
+    case 'received':
+      return (
+        <StepButton
+          {...shown}
+          label="Acknowledge"
+          status="acknowledged"
+          done="Recorded as acknowledged. The app sends nothing to the complainant."
+        />
+      );
+    case 'acknowledged':
+      return <StepButton {...shown} label="Start investigation" status="investigating" done="Investigation started." />;
+    case 'investigating':
+      return (
+        <SheetButton label="Resolve" title="Resolve this complaint" kind="primary" needsConnection>
+          {(close) => <Resolving complaint={complaint} onClose={close} />}
+        </SheetButton>
+      );
+    default:
+      return (
+        <SheetButton key="close" label="Close complaint" title="Close this complaint?" kind="primary" needsConnection>
+          {(close) => <Closing {...shown} onClose={close} />}
+        </SheetButton>
+      );
+  }
+}
+
+function Resolving({ complaint, onClose }: { complaint: Complaint; onClose(): void }) {
+  const [change, { toast }] = [useChange(complaints, complaint), useAnnouncer()];
+  return (
+    <DraftForm
+      draftKey={`complaints/${complaint.id}/resolution`}
+      input={resolutionInput}
+      start={{ resolution: complaint.resolution ?? '' }}
+      submitLabel="Resolve complaint"
+      onCancel={onClose}
+      onSubmit={(values) => change({ ...values, status: 'resolved' }).then(() => toast('Complaint resolved.'))}
+    >
+      <LongTextField
+        name="resolution"
+        label="Resolution"
+        hint="What was decided and done, and what the complainant was told. Staff cannot see it."
+      />
+    </DraftForm>
+  );
+}

@@ -1,0 +1,89 @@
+import { stillBlank } from '@compliance/domain/incidents/blanks';
+import { type Incident, incidentStatuses, incidents } from '@compliance/domain/incidents/incident';
+import { needsNote } from '@compliance/domain/incidents/rules';
+import { seesRestricted } from '@compliance/domain/users/roles';
+import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
+import { IncidentDeadlines } from '../deadlines/IncidentDeadlines';
+import { RecordFacts, RecordLayout, useCan, WithRecord } from '../records';
+import { Closing, FollowUps, NoteForm, Notes, StatusBadge, StatusTimeline, StepButton } from '../records/report';
+import { useSignedIn } from '../sync';
+import { Button, Notice, SheetButton } from '../ui';
+import { ReportableBadge } from './ReportableBadge';
+import { Review, wordBlanks } from './Review';
+
+export const IncidentDetail = () => (
+  <WithRecord register={incidents}>{(incident) => <Detail incident={incident} />}</WithRecord>
+);
+
+function Detail({ incident }: { incident: Incident }) {
+  const [can, oversees] = [useCan(incidents, incident), seesRestricted(useSignedIn().user)];
+  const shown = { register: incidents, report: incident };
+  const times = { reported: incident.reportedAt, closed: incident.closedAt };
+  return (
+    <RecordLayout
+      register={incidents}
+      record={incident}
+      badges={
+        <>
+          <StatusBadge {...shown} />
+          <ReportableBadge incident={incident} />
+        </>
+      }
+      actions={can('update') && <Steps incident={incident} />}
+      documents="documentIds"
+      side={<StatusTimeline report={incident} statuses={incidentStatuses} times={times} />}
+    >
+      {oversees && <IncidentDeadlines incident={incident} />}
+      <RecordFacts
+        register={incidents}
+        record={incident}
+        items={[
+          'description',
+          'immediateActions',
+          'occurredAt',
+          'location',
+          'peopleInvolved',
+          incident.reportableUnsure
+            ? { label: 'Reportable', value: 'Not sure. It counts as Yes until a manager decides.' }
+            : 'reportable',
+        ]}
+      />
+      <FollowUps {...shown} />
+      {oversees && <Review incident={incident} />}
+      <Notes {...shown} />
+    </RecordLayout>
+  );
+}
+
+function Steps({ incident }: { incident: Incident }) {
+  const shown = { register: incidents, report: incident };
+  const blanks = stillBlank(incident);
+  const closing = (close: () => void) =>
+    incident.notes.length === 0 ? (
+      <>
+        <Notice urgent tone="danger">
+          {needsNote}
+        </Notice>
+        <NoteForm {...shown} draftName="closing-note" />
+      </>
+    ) : (
+      <Closing {...shown} onClose={close}>
+        {blanks.length > 0 && (
+          <Notice>{`${wordBlanks(blanks)} in the review. You can add to it after closing.`}</Notice>
+        )}
+      </Closing>
+    );
+  return (
+    <>
+      {incident.status === 'reported' && (
+        <StepButton {...shown} label="Start investigation" status="under_investigation" done="Investigation started." />
+      )}
+      {incident.status === 'under_investigation' && (
+        <SheetButton label="Close incident" title="Close this incident?" kind="primary" needsConnection>
+          {closing}
+        </SheetButton>
+      )}
+      <Button label="Review" icon={ClipboardCheck} to={`/incidents/${incident.id}/review`} needsConnection />
+    </>
+  );
+}

@@ -1,0 +1,60 @@
+import { type Incident, incidents } from '@compliance/domain/incidents/incident';
+import AlarmClock from 'lucide-react-native/icons/alarm-clock';
+import Siren from 'lucide-react-native/icons/siren';
+import { RegisterList, textFilter } from '../records';
+import { StatusBadge } from '../records/report/steps';
+import { UnsentReports } from '../reports/UnsentReports';
+import { useSignedIn } from '../sync';
+import { Button } from '../ui';
+import { ReportableBadge } from './ReportableBadge';
+
+const status = (incident: Incident) => <StatusBadge register={incidents} report={incident} />;
+
+export function IncidentList() {
+  const { user, organisation } = useSignedIn();
+  const staff = user.role === 'staff';
+  return (
+    <RegisterList
+      register={incidents}
+      title="Incidents"
+      subtitle={staff ? 'The incidents that you have reported.' : undefined}
+      newWorksOffline
+      actions={!staff && <Button label="Deadlines" icon={AlarmClock} to="/tasks?view=regulator" />}
+      above={<UnsentReports register="incidents" />}
+      filters={[
+        'status',
+        'reportable',
+        textFilter('type', 'Type', organisation.incidentTypes),
+        organisation.sites.length > 0 && textFilter('location', 'Location', organisation.sites),
+        'occurredAt',
+      ]}
+      columns={[
+        { key: 'reference', width: 120 },
+        { key: 'type' },
+        { key: 'location' },
+        { key: 'occurredAt' },
+        {
+          key: 'reportable',
+          width: 160,
+          cell: (incident) => (incident.reportable ? <ReportableBadge incident={incident} /> : 'No'),
+        },
+        { key: 'status', width: 168, cell: status },
+      ]}
+      item={(incident, word) => ({
+        title: incidents.titleOf(incident),
+        detail: `${incident.location} · ${word('occurredAt')}`,
+        badges: (
+          <>
+            {status(incident)}
+            <ReportableBadge incident={incident} />
+          </>
+        ),
+      })}
+      empty={{
+        icon: Siren,
+        title: 'No incidents yet',
+        message: 'Report anything that harmed someone, or could have. It takes a minute, with or without a signal.',
+      }}
+    />
+  );
+}

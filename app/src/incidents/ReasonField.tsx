@@ -1,0 +1,11 @@
+import type { Incident } from '@compliance/domain/incidents/incident';
+import { reasonAskedFor } from '@compliance/domain/incidents/rules';
+import { useWatch } from 'react-hook-form';
+import { TextField } from '../ui';
+
+/** Optional, until the form holds a change that needs it. */
+export function ReasonField({ incident }: { incident: Incident }) {
+  const [reportable, awareAt = incident.awareAt] = useWatch({ name: ['reportable', 'awareAt'] });
+  const asked = reasonAskedFor(incident, { reportable, awareAt });
+  return <TextField name="reason" label="Reason for the change" hint="It is kept in the history." optional={!asked} />;
+}

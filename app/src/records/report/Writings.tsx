@@ -1,0 +1,108 @@
+import { followUpInput, noteInput, type Report, type Reports } from '@compliance/domain/records/report';
+import { formatInstant } from '@compliance/domain/time/format';
+import { seesRestricted } from '@compliance/domain/users/roles';
+import Plus from 'lucide-react-native/icons/plus';
+import { AttachmentsField, DocumentList } from '../../documents';
+import { useSend, useSignedIn } from '../../sync';
+import { LongTextField, Section, SheetButton, Text, Timeline, useAnnouncer } from '../../ui';
+import { useCan } from '../changing';
+import { DraftForm } from '../DraftForm';
+import { usePeople } from '../people';
+
+interface Shown {
+  register: Reports;
+  report: Report;
+}
+
+function Written({
+  label,
+  entries,
+}: {
+  label: string;
+  entries: (Report['notes'][number] & { documentIds?: string[] })[];
+}) {
+  const [{ timeZone }, { nameOf }] = [useSignedIn().organisation, usePeople()];
+  if (entries.length === 0) return <Text colour="quiet">{`No ${label.toLowerCase()}.`}</Text>;
+  const items = entries.map(({ id, userId, at, text, documentIds = [] }) => ({
+    key: id,
+    title: nameOf(userId),
+    detail: formatInstant(at, timeZone),
+    body: (
+      <>
+        <Text selectable>{text}</Text>
+        {documentIds.length > 0 && <DocumentList ids={documentIds} />}
+      </>
+    ),
+  }));
+  return <Timeline label={label} items={items} />;
+}
+
+export function NoteForm({ register, report, draftName = 'note' }: Shown & { draftName?: string }) {
+  const [send, { toast }] = [useSend(), useAnnouncer()];
+  async function add(note: object) {
+    await send('POST', `/${register.name}/${report.id}/notes`, note);
+    toast('Note added.');
+  }
+  return (
+    <DraftForm
+      draftKey={`${register.name}/${report.id}/${draftName}`}
+      input={noteInput}
+      start={{ text: '' }}
+      submitLabel="Add note"
+      onSubmit={add}
+    >
+      <LongTextField
+        name="text"
+        label="Note"
+        hint="Staff cannot see notes. A note cannot be changed once it is added."
+      />
+    </DraftForm>
+  );
+}
+
+export function Notes({ register, report }: Shown) {
+  const [{ user }, can] = [useSignedIn(), useCan(register, report)];
+  if (!seesRestricted(user)) return null;
+  return (
+    <Section title="Investigation notes">
+      <Written label="Notes" entries={report.notes} />
+      {can('update') && <NoteForm register={register} report={report} />}
+    </Section>
+  );
+}
+
+export function FollowUps({ register, report }: Shown) {
+  const [send, { toast }, can] = [useSend(), useAnnouncer(), useCan(register, report)];
+  const form = (close: () => void) => (
+    <DraftForm
+      draftKey={`${register.name}/${report.id}/follow-up`}
+      input={followUpInput}
+      start={{ text: '', documentIds: [] }}
+      submitLabel="Save follow-up"
+      onCancel={close}
+      onSubmit={async (followUp) => {
+        await send('POST', `/${register.name}/${report.id}/follow-ups`, followUp);
+        close();
+        toast('Follow-up added.');
+      }}
+    >
+      <LongTextField name="text" label="Follow-up" hint="What has happened since, or what needs correcting." />
+      <AttachmentsField name="documentIds" label="Attachments" optional />
+    </DraftForm>
+  );
+  return (
+    <Section
+      title="Follow-ups"
+      hint="Dated additions to the report. The person who reported it can read them."
+      action={
+        can('followUp') && (
+          <SheetButton label="Add follow-up" kind="plain" icon={Plus} needsConnection>
+            {form}
+          </SheetButton>
+        )
+      }
+    >
+      <Written label="Follow-ups" entries={report.followUps} />
+    </Section>
+  );
+}

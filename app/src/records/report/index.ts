@@ -1,0 +1,3 @@
+export { StatusTimeline } from './StatusTimeline';
+export { Closing, StatusBadge, StepButton } from './steps';
+export { FollowUps, NoteForm, Notes } from './Writings';
