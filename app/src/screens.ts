@@ -3,7 +3,12 @@ import { complaintScreens } from './complaints/screens';
 import { deadlineScreens } from './deadlines/screens';
 import { incidentScreens } from './incidents/screens';
 import type { ScreenDeclaration } from './navigation';
+import { obligationScreens } from './obligations/screens';
+import { policyScreens } from './policies/screens';
+import { readinessScreens } from './readiness/screens';
 import { reportScreens } from './reports/screens';
+import { riskScreens } from './risks/screens';
+import { standardScreens } from './standards/screens';
 import { taskScreens } from './tasks/screens';
 
 /** Every feature's screens. */
@@ -14,5 +19,10 @@ export const screens: readonly ScreenDeclaration[] = [
   ...complaintScreens,
   ...deadlineScreens,
   ...taskScreens,
+  ...obligationScreens,
+  ...policyScreens,
+  ...riskScreens,
+  ...standardScreens,
+  ...readinessScreens,
   ...auditLogScreens,
 ];

@@ -12,8 +12,10 @@ import { obligationsFeature } from './obligations/routes';
 import { organisationFeature } from './organisation/routes';
 import { policiesFeature } from './policies/routes';
 import { positionsFeature } from './positions/routes';
+import { readinessFeature } from './readiness/routes';
 import { risksFeature } from './risks/routes';
 import { screeningFeature } from './screening/routes';
+import { standardsFeature } from './standards/routes';
 import { tasksFeature } from './tasks/routes';
 import { usersFeature } from './users/routes';
 import { workersFeature } from './workers/routes';
@@ -32,7 +34,9 @@ export const features: readonly Feature[] = [
   organisationFeature,
   policiesFeature,
   positionsFeature,
+  readinessFeature,
   risksFeature,
+  standardsFeature,
   screeningFeature,
   tasksFeature,
   usersFeature,

@@ -28,6 +28,16 @@ export const aComplaint = (values = {}) => ({
   ...values,
 });
 
+export const anObligation = (values = {}) => ({ module: 'Core module', requirement: 'Keep records safe', ...values });
+
+export const aRisk = (values = {}) => ({
+  title: 'Missed medication',
+  category: 'Participant safety',
+  likelihood: 4,
+  consequence: 4,
+  ...values,
+});
+
 export const aTask = (assignee, values = {}) => ({
   title: 'Test the smoke alarms',
   dueDate: '2027-03-01',

@@ -15,6 +15,7 @@ export const organisations = defineRegister(
   {
     name: field.text('Organisation name'),
     ...registrationFields,
+    firstStepsHidden: field.startingAs(false, field.yesNo('First steps hidden')),
     state: field.choice('State or territory', states),
     timeZone: field.choice('Time zone', timeZones),
     incidentContactId: field.optional(field.user('Incident contact', { roles: managers })),

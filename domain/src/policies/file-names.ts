@@ -21,6 +21,8 @@ export function readFileName(fileName: string): { title: string; version: number
   if (!/[1-9]/.test(fraction)) title = title.replace(versionMark, '');
   title = tidy(title);
   while (copyMark.test(title)) title = title.replace(copyMark, '');
-  const fitted = (title || fileName).slice(0, limits.text).replace(/[\ud800-\udbff]$/, '');
-  return { title: capitalised(fitted.trim()), version: Number(whole) || 1 };
+  const fitted = capitalised(title || fileName.trim())
+    .slice(0, limits.text)
+    .replace(/[\ud800-\udbff]$/, '');
+  return { title: fitted.trim(), version: Number(whole) || 1 };
 }

@@ -21,6 +21,8 @@ export type VersionInput = InputOf<typeof versionInput>;
 export const policyChanges = changesInput({ ...content, ...pick(own, ['status', 'comment']) });
 export type PolicyChanges = InputOf<typeof policyChanges>;
 
+export const sendBackInput = input(pick(own, ['comment']));
+
 export const policyFilesInput = input({
   documentIds: field.list('Policy files', own.documentId),
   ...pick(own, ['audience', 'positions']),

@@ -1,10 +1,10 @@
 import * as field from '../records/fields';
-import { and, below, everything, is, not, oneOf, related } from '../records/filter';
+import { and, atLeast, atMost, below, everything, type Filter, is, not, oneOf, or, related } from '../records/filter';
 import { defineRegister, type RowOf } from '../records/register';
-import type { Instant } from '../time/dates';
-import { admins, everyone, managers, personnel, seesRestricted } from '../users/roles';
+import type { Instant, Moment } from '../time/dates';
+import { admins, everyone, managers, personnel, seesRestricted, type Viewer } from '../users/roles';
 import { acknowledgements } from './acknowledgement';
-import { audiences, meantFor } from './audience';
+import { audiences, meantFor, policyPositions, policyPositionsOf } from './audience';
 
 export const policyStatuses = {
   draft: 'Draft',
@@ -18,6 +18,10 @@ export type PolicyStatus = keyof typeof policyStatuses;
 export const inForce = is('status', 'approved');
 
 const unapproved = oneOf('status', ['draft', 'pending_approval']);
+
+/** In force, meant for this viewer, and not acknowledged by them. */
+export const toRead = ({ today }: Moment, viewer: Viewer): Filter =>
+  and(inForce, meantFor(viewer, today), not(related('id', acknowledgements, 'policyId', is('userId', viewer.id))));
 
 /** Each version of a policy is a record of its own. */
 export const policies = defineRegister(
@@ -53,18 +57,16 @@ export const policies = defineRegister(
     },
     visibleTo: (viewer) => (seesRestricted(viewer) ? everything : inForce),
     views: {
-      current: () => oneOf('status', ['draft', 'pending_approval', 'approved']),
+      // One version of each live policy: the one in force, or else the one under way.
+      standing: (): Filter => or(inForce, and(unapproved, not(related('seriesId', policies, 'seriesId', inForce)))),
       inForce: () => inForce,
       unapproved: () => unapproved,
       toApprove: () => is('status', 'pending_approval'),
-      toRead: ({ today }, viewer) =>
-        and(
-          inForce,
-          meantFor(viewer, today),
-          not(related('id', acknowledgements, 'policyId', is('userId', viewer.id))),
-        ),
+      toRead,
       reviewOverdue: ({ today }) => and(inForce, below('nextReviewDate', today)),
     },
+    inForce: ({ to, start }) => and(atMost('inForceFrom', to), or(inForce, atLeast('archivedAt', start))),
+    derived: [{ table: policyPositions, rowsOf: policyPositionsOf }],
     defaultSort: 'title',
     titleOf: (policy) => policy.title,
   },
@@ -72,5 +74,5 @@ export const policies = defineRegister(
 
 export type Policy = RowOf<typeof policies>;
 
-/** A version as the API answers it: with the caller's own acknowledgement. */
-export type PolicyForViewer = Policy & { acknowledged: boolean; acknowledgedAt: Instant | null };
+/** A version as the API answers it: with the caller's own acknowledgement, and whether it waits for them today. */
+export type PolicyForViewer = Policy & { toRead: boolean; acknowledged: boolean; acknowledgedAt: Instant | null };

@@ -1,6 +1,7 @@
 import { invalid } from '../records/problem';
 import { requireStep } from '../records/states';
 import { addMonths, type Day, type Instant, type Moment } from '../time/dates';
+import { distinctPositions } from './audience';
 import type { Confirmation, PolicyChanges, PolicyInput, VersionInput } from './inputs';
 import { type Policy, type PolicyStatus, policyStatuses } from './policy';
 
@@ -10,6 +11,9 @@ export const usualReviewDate = (today: Day) => addMonths(today, 12);
 /** Whether the version can still be edited or deleted. */
 export const isUnapproved = ({ status }: Pick<Policy, 'status'>) => status === 'draft' || status === 'pending_approval';
 
+export const readOnlyMessage = ({ status }: Pick<Policy, 'status'>) =>
+  `An ${status} policy is read-only. Start a new version to change it.`;
+
 /** Submitting is the one move that a compliance manager makes. Approving, sending back and archiving are a director's. */
 export const takesDirector = (from: PolicyStatus, to: PolicyStatus = from) => to !== from && to !== 'pending_approval';
 
@@ -17,7 +21,7 @@ export const takesDirector = (from: PolicyStatus, to: PolicyStatus = from) => to
 export function settleAudience<P extends Pick<PolicyInput, 'audience' | 'positions'>>(policy: P): P {
   if (policy.audience !== 'positions') return { ...policy, positions: [] };
   if (!policy.positions?.length) throw invalid('positions', 'Choose at least one position.');
-  return policy;
+  return { ...policy, positions: distinctPositions(policy.positions) };
 }
 
 export const archived = (policy: Policy, now: Instant): Policy => ({ ...policy, status: 'archived', archivedAt: now });
@@ -37,7 +41,7 @@ export function changePolicy(before: Policy, changes: PolicyChanges, userId: str
   if (!isUnapproved(before)) {
     const onlyArchives = before.status === 'approved' && status === 'archived' && Object.keys(content).length === 0;
     if (onlyArchives) return archived(before, moment.now);
-    throw invalid('status', `An ${before.status} policy is read-only. Start a new version to change it.`);
+    throw invalid('status', readOnlyMessage(before));
   }
   const after = settleAudience({ ...before, ...content, status });
   if (before.status === 'pending_approval' && status === 'draft') {

@@ -10,6 +10,7 @@ const editable = pick(risks.own, [
   'ownerId',
   'reviewDate',
   'status',
+  'documentIds',
 ]);
 
 export const riskInput = input(editable);

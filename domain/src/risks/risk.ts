@@ -1,5 +1,5 @@
 import * as field from '../records/fields';
-import { and, below, is, oneOf } from '../records/filter';
+import { and, atLeast, atMost, below, is, oneOf, or } from '../records/filter';
 import { defineRegister, type RowOf } from '../records/register';
 import { managers, overseers } from '../users/roles';
 import { consequences, likelihoods, riskLevels } from './rating';
@@ -23,6 +23,8 @@ export const risks = defineRegister(
     ownerId: field.optional(field.user('Owner', { roles: managers })),
     reviewDate: field.optional(field.date('Review date', { sort: true })),
     status: field.startingAs('open', field.choice('Status', riskStatuses, { sort: true })),
+    closedAt: field.optional(field.instant('Closed')),
+    documentIds: field.list('Documents', field.document('Document')),
   },
   {
     name: 'risks',
@@ -31,9 +33,11 @@ export const risks = defineRegister(
     permissions: { read: overseers, create: managers, update: managers, delete: managers },
     views: {
       open: () => openRisks,
+      closed: () => is('status', 'closed'),
       high: () => highRisks,
       reviewOverdue: ({ today }) => and(openRisks, below('reviewDate', today)),
     },
+    inForce: ({ start, end }) => and(atMost('createdAt', end), or(openRisks, atLeast('closedAt', start))),
     defaultSort: '-score',
     titleOf: (risk) => `${risk.reference} ${risk.title}`,
   },

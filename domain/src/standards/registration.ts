@@ -1,4 +1,5 @@
 import * as field from '../records/fields';
+import { invalid } from '../records/problem';
 
 // These fields are part of the organisation, and so of the app's first load. The standards and groups
 // themselves are not: nothing here may import them.
@@ -39,3 +40,13 @@ export const registrationFields = { ...answerFields, ...periodFields };
 
 export type Answers = field.ValuesOf<typeof answerFields>;
 export type Registration = field.ValuesOf<typeof registrationFields>;
+
+export function requirePeriodInOrder(registration: Registration): void {
+  const { registrationStartsOn: start } = registration;
+  for (const name of ['registrationEndsOn', 'midTermExtendedTo'] as const) {
+    const day = registration[name];
+    if (start && day && day <= start) {
+      throw invalid(name, `"${periodFields[name].label}" must be after the day on which registration starts.`);
+    }
+  }
+}

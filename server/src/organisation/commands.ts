@@ -4,6 +4,7 @@ import {
   type OrganisationChanges,
   organisations,
 } from '@compliance/domain/organisation/organisation';
+import { requirePeriodInOrder } from '@compliance/domain/standards/registration';
 import { requireRecentPassword } from '../accounts/sign-ins';
 import type { Context } from '../context';
 import { followOrganisation } from '../deadlines/follow-organisation';
@@ -16,6 +17,7 @@ export async function saveOrganisation(
   before: Organisation,
   edited: Organisation,
 ): Promise<Organisation> {
+  requirePeriodInOrder(edited);
   const after = await save(ctx, organisations, before, edited);
   await followOrganisation(ctx, before, after);
   return after;

@@ -1,5 +1,5 @@
 import { type Acknowledgement, acknowledgements, givenBy } from '@compliance/domain/policies/acknowledgement';
-import { type Policy, type PolicyForViewer, policies } from '@compliance/domain/policies/policy';
+import { type Policy, type PolicyForViewer, policies, toRead } from '@compliance/domain/policies/policy';
 import { and, is, oneOf } from '@compliance/domain/records/filter';
 import { invalid } from '@compliance/domain/records/problem';
 import type { Context, Reading } from '../context';
@@ -19,9 +19,15 @@ export async function acknowledgePolicy(ctx: Context, id: string): Promise<Ackno
 
 export async function withOwnAcknowledgement(ctx: Reading, versions: Policy[]): Promise<PolicyForViewer[]> {
   const ids = versions.map(({ id }) => id);
-  const times = new Map((await ownAcknowledgements(ctx, ids)).map(({ policyId, ackAt }) => [policyId, ackAt]));
+  const [own, waiting] = await Promise.all([
+    ownAcknowledgements(ctx, ids),
+    ctx.tx.find(policies, { where: and(oneOf('id', ids), toRead(ctx, ctx.viewer)), fields: [] }),
+  ]);
+  const unread = new Set(waiting.map(({ id }) => id));
+  const times = new Map(own.map(({ policyId, ackAt }) => [policyId, ackAt]));
   return versions.map((version) => ({
     ...version,
+    toRead: unread.has(version.id),
     acknowledged: times.has(version.id),
     acknowledgedAt: times.get(version.id) ?? null,
   }));

@@ -1,4 +1,3 @@
-import { acknowledgements } from '@compliance/domain/policies/acknowledgement';
 import {
   confirmationInput,
   policyChanges,
@@ -11,8 +10,10 @@ import type { Context } from '../context';
 import type { Feature } from '../feature';
 import { route } from '../http/route';
 import { registerRoutes } from '../records/routes';
-import { acknowledgePolicy, withOwnAcknowledgement } from './acknowledgements';
+import { withOwnAcknowledgement } from './acknowledgements';
 import { confirmPolicies, updatePolicy } from './approval';
+import { readerRoutes } from './reader-routes';
+import { sendReminders } from './reminders';
 import { allowDelete, allowRestore, createPolicy, draftPoliciesFromFiles, startVersion } from './versions';
 
 const { permissions } = policies;
@@ -61,15 +62,7 @@ export const policiesFeature: Feature = {
       answers: { page: policies },
       handle: (ctx, { body }) => asPage(ctx, confirmPolicies(ctx, body)),
     }),
-    route({
-      method: 'POST',
-      path: '/policies/:id/acknowledgements',
-      summary: 'Acknowledge the version in force',
-      roles: permissions.acknowledge,
-      status: 201,
-      answers: { one: acknowledgements },
-      handle: (ctx, { params }) => acknowledgePolicy(ctx, params.id),
-    }),
-    ...registerRoutes(acknowledgements, {}).filter(({ method }) => method === 'GET'),
+    ...readerRoutes,
   ],
+  jobs: [sendReminders],
 };

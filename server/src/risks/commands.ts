@@ -2,6 +2,7 @@ import { requirePermission } from '@compliance/domain/records/access';
 import type { RiskChanges, RiskInput } from '@compliance/domain/risks/inputs';
 import { ratingOf } from '@compliance/domain/risks/rating';
 import { type Risk, risks } from '@compliance/domain/risks/risk';
+import { changeRisk } from '@compliance/domain/risks/rules';
 import type { Context } from '../context';
 import { loadToChange } from '../records/load';
 import { create, nextReference, save } from '../records/save';
@@ -13,6 +14,5 @@ export async function createRisk(ctx: Context, input: RiskInput): Promise<Risk> 
 
 export async function updateRisk(ctx: Context, id: string, changes: RiskChanges): Promise<Risk> {
   const before = await loadToChange(ctx, risks, id, { seen: changes.updatedAt });
-  const after = { ...before, ...changes };
-  return save(ctx, risks, before, { ...after, ...ratingOf(after) });
+  return save(ctx, risks, before, changeRisk(before, changes, ctx.now));
 }

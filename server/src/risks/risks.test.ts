@@ -1,6 +1,7 @@
 import { describeApi } from '../../test/describe-api';
+import { aRisk } from '../../test/samples';
 
-const values = { title: 'Missed medication', category: 'Participant safety', likelihood: 4, consequence: 4 };
+const values = aRisk();
 
 describeApi('risks', (t) => {
   const add = (more) => t.compliance.create('/risks', { ...values, ...more });

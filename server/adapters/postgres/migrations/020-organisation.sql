@@ -9,6 +9,7 @@ CALL create_register('organisation', $$
   registration_ends_on date,
   transitioned_provider boolean NOT NULL,
   mid_term_extended_to date,
+  first_steps_hidden boolean NOT NULL,
   state text NOT NULL,
   time_zone text NOT NULL,
   incident_contact_id uuid,

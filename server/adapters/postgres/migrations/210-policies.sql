@@ -26,6 +26,15 @@ CREATE INDEX ON policies (org_id, status, id);
 CREATE INDEX ON policies (org_id, next_review_date, id);
 CREATE INDEX ON policies USING gin (words);
 
+CALL create_table('policy_positions', $$
+  record_id uuid NOT NULL,
+  position_key text NOT NULL,
+  UNIQUE (org_id, record_id, position_key),
+  FOREIGN KEY (org_id, record_id) REFERENCES policies
+$$);
+-- A row is named by its policy and its place in that policy's list.
+ALTER TABLE policy_positions ALTER id TYPE text;
+
 CALL create_register('acknowledgements', $$
   policy_id uuid NOT NULL,
   user_id uuid NOT NULL,

@@ -10,6 +10,8 @@ CALL create_register('risks', $$
   title text NOT NULL,
   category text NOT NULL,
   controls text NOT NULL,
+  closed_at timestamptz,
+  document_ids uuid[] NOT NULL,
   words tsvector NOT NULL,
   FOREIGN KEY (org_id, owner_id) REFERENCES users
 $$);

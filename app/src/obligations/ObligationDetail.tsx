@@ -1,0 +1,66 @@
+import { type Obligation, obligationStatuses, obligations } from '@compliance/domain/obligations/obligation';
+import type { ObligationReadiness } from '@compliance/domain/readiness/readiness';
+import { input, pick } from '@compliance/domain/records/input';
+import { RecordDocuments } from '../documents';
+import { GapList } from '../readiness/GapList';
+import { RecordFacts, RecordLayout, useAsAt, useCan, useChange, WithRecord } from '../records';
+import { AboutStandard } from '../standards/AboutStandard';
+import { useGet } from '../sync';
+import { Form, Loaded, Notice, optionsOf, RadiosField, SheetButton, useAnnouncer, useInputForm } from '../ui';
+import { LinkedPolicies, LinkedRisks } from './links';
+import { ObligationStatus } from './ObligationStatus';
+
+export const ObligationDetail = () => (
+  <WithRecord register={obligations}>{(obligation) => <Detail obligation={obligation} />}</WithRecord>
+);
+
+function Detail({ obligation }: { obligation: Obligation }) {
+  const can = useCan(obligations, obligation);
+  const readiness = useGet<ObligationReadiness>(`/obligations/${obligation.id}/readiness`, { asAt: useAsAt() });
+  const { gaps = [], flagged = false } = (!obligation.deletedAt && readiness.data) || {};
+  return (
+    <RecordLayout
+      register={obligations}
+      record={obligation}
+      subtitle={obligation.module}
+      badges={<ObligationStatus status={obligation.status} flagged={flagged} />}
+      actions={
+        can('update') && (
+          <SheetButton label="Change status" kind="primary" needsConnection>
+            {(close) => <StatusForm obligation={obligation} onDone={close} />}
+          </SheetButton>
+        )
+      }
+    >
+      <RecordFacts register={obligations} record={obligation} items={['requirement', 'ownerId', 'reviewDate']} />
+      {gaps.length > 0 && (
+        <Notice tone="warning" title="Gaps in the records">
+          <GapList gaps={gaps} />
+        </Notice>
+      )}
+      <RecordDocuments register={obligations} record={obligation} field="evidenceIds" existing expiry />
+      <Loaded query={readiness}>
+        {({ policies }) => <LinkedPolicies obligation={obligation} versions={policies} />}
+      </Loaded>
+      <LinkedRisks obligation={obligation} />
+      <AboutStandard id={obligation.standardId} />
+    </RecordLayout>
+  );
+}
+
+const statusInput = input(pick(obligations.own, ['status']));
+
+function StatusForm({ obligation, onDone }: { obligation: Obligation; onDone(): void }) {
+  const form = useInputForm(statusInput, { status: obligation.status });
+  const [change, { toast }] = [useChange(obligations, obligation), useAnnouncer()];
+  async function save(values: Partial<Obligation>) {
+    await change(values);
+    onDone();
+    toast('Status saved.');
+  }
+  return (
+    <Form form={form} submitLabel="Save status" onSubmit={save}>
+      <RadiosField name="status" label="Status" options={optionsOf(obligationStatuses)} />
+    </Form>
+  );
+}

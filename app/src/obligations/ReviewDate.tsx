@@ -1,0 +1,22 @@
+import type { Day } from '@compliance/domain/time/dates';
+import { formatDay } from '@compliance/domain/time/format';
+import { Badge, Text } from '../ui';
+
+interface ReviewProps {
+  day: Day | null;
+  today: Day;
+  /** False for a record that is no longer reviewed, and so is never overdue. */
+  live?: boolean;
+}
+
+const isOverdue = ({ day, today, live = true }: ReviewProps) => live && day !== null && day < today;
+
+export const OverdueBadge = (review: ReviewProps) =>
+  isOverdue(review) && <Badge label="Review overdue" tone="danger" />;
+
+/** A review date in a table. */
+export function ReviewDate(review: ReviewProps) {
+  if (!review.day) return null;
+  const words = formatDay(review.day);
+  return isOverdue(review) ? <Badge label={`Overdue ${words}`} tone="danger" /> : <Text>{words}</Text>;
+}

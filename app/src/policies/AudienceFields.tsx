@@ -1,0 +1,38 @@
+import { audiences, distinctPositions } from '@compliance/domain/policies/audience';
+import type { PolicyInput } from '@compliance/domain/policies/inputs';
+import { useState } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useGet } from '../sync';
+import { CheckboxesField, Loaded, optionsOf, RadiosField } from '../ui';
+
+export function AudienceFields() {
+  const { audience, positions = [] } = useWatch<PolicyInput>();
+  return (
+    <>
+      <RadiosField
+        name="audience"
+        label="Who must read it"
+        options={optionsOf(audiences)}
+        hint="They are asked to acknowledge it. All staff can open an approved policy either way."
+      />
+      {audience === 'positions' && <PositionsField chosen={positions} />}
+    </>
+  );
+}
+
+function PositionsField({ chosen }: { chosen: string[] }) {
+  // A position that no worker holds any more stays on offer, so that it can be unticked and ticked again.
+  const [atFirst] = useState(chosen);
+  return (
+    <Loaded query={useGet<{ positions: string[] }>('/policies/positions')}>
+      {({ positions }) => (
+        <CheckboxesField
+          name="positions"
+          label="Positions"
+          options={distinctPositions([...atFirst, ...positions]).map((name) => ({ value: name, label: name }))}
+          hint="These come from your worker records. To see another position here, add a worker who holds it."
+        />
+      )}
+    </Loaded>
+  );
+}

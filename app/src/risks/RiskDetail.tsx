@@ -1,0 +1,59 @@
+import { type Risk, risks } from '@compliance/domain/risks/risk';
+import { RecordDocuments } from '../documents';
+import { LinkedObligations } from '../obligations/links';
+import { OverdueBadge } from '../obligations/ReviewDate';
+import { RecordFacts, RecordLayout, useCan, useChange, useMoment, WithRecord } from '../records';
+import { Button, useAnnouncer } from '../ui';
+import { RatingBadge, RiskStatus } from './badges';
+import { consequenceSteps, likelihoodSteps } from './scales';
+
+export const RiskDetail = () => <WithRecord register={risks}>{(risk) => <Detail risk={risk} />}</WithRecord>;
+
+function Detail({ risk }: { risk: Risk }) {
+  const [can, change, { today }, { toast }] = [
+    useCan(risks, risk),
+    useChange(risks, risk),
+    useMoment(),
+    useAnnouncer(),
+  ];
+  const open = risk.status === 'open';
+  async function closeOrReopen() {
+    await change({ status: open ? 'closed' : 'open' });
+    toast(open ? 'Risk closed.' : 'Risk reopened.');
+  }
+  return (
+    <RecordLayout
+      register={risks}
+      record={risk}
+      title={risk.title}
+      subtitle={risk.reference}
+      badges={
+        <>
+          <RatingBadge {...risk} />
+          <RiskStatus {...risk} />
+          <OverdueBadge day={risk.reviewDate} today={today} live={open} />
+        </>
+      }
+      actions={
+        can('update') && <Button label={open ? 'Close risk' : 'Reopen risk'} needsConnection onPress={closeOrReopen} />
+      }
+    >
+      <RecordFacts
+        register={risks}
+        record={risk}
+        items={[
+          'category',
+          { label: 'Likelihood', value: likelihoodSteps[risk.likelihood - 1]?.label },
+          { label: 'Consequence', value: consequenceSteps[risk.consequence - 1]?.label },
+          'score',
+          'level',
+          'controls',
+          'ownerId',
+          'reviewDate',
+        ]}
+      />
+      <RecordDocuments register={risks} record={risk} field="documentIds" existing />
+      <LinkedObligations from={risk} field="riskIds" id={risk.id} />
+    </RecordLayout>
+  );
+}
