@@ -2,6 +2,7 @@ import { auditLogScreens } from './audit-log/screens';
 import { complaintScreens } from './complaints/screens';
 import { deadlineScreens } from './deadlines/screens';
 import { incidentScreens } from './incidents/screens';
+import { dashboardScreens } from './dashboard/screens';
 import type { ScreenDeclaration } from './navigation';
 import { obligationScreens } from './obligations/screens';
 import { policyScreens } from './policies/screens';
@@ -18,6 +19,7 @@ export const screens: readonly ScreenDeclaration[] = [
   ...incidentScreens,
   ...complaintScreens,
   ...deadlineScreens,
+  ...dashboardScreens,
   ...taskScreens,
   ...obligationScreens,
   ...policyScreens,

@@ -2,6 +2,7 @@ import { accountsFeature } from './accounts/feature';
 import { auditLogFeature } from './audit-log/routes';
 import { complaintsFeature } from './complaints/routes';
 import { deadlinesFeature } from './deadlines/routes';
+import { dashboardFeature } from './dashboard/routes';
 import { deletionRequestsFeature } from './deletion-requests/routes';
 import { documentsFeature } from './documents/routes';
 import type { Feature } from './feature';
@@ -24,6 +25,7 @@ export const features: readonly Feature[] = [
   accountsFeature,
   auditLogFeature,
   complaintsFeature,
+  dashboardFeature,
   deletionRequestsFeature,
   deadlinesFeature,
   documentsFeature,

@@ -48,6 +48,7 @@ export const obligations = defineRegister(
     views: { reviewOverdue: ({ today }) => below('reviewDate', today), mine: (_, viewer) => is('ownerId', viewer.id) },
     defaultSort: 'number',
     titleOf: (obligation) => [obligation.number, obligationName(obligation)].filter(Boolean).join(' '),
+    keyDates: [{ field: 'reviewDate', what: 'Obligation review' }],
   },
 );
 

@@ -69,6 +69,7 @@ export const policies = defineRegister(
     derived: [{ table: policyPositions, rowsOf: policyPositionsOf }],
     defaultSort: 'title',
     titleOf: (policy) => policy.title,
+    keyDates: [{ field: 'nextReviewDate', what: 'Policy review', where: inForce }],
   },
 );
 

@@ -40,6 +40,7 @@ export const risks = defineRegister(
     inForce: ({ start, end }) => and(atMost('createdAt', end), or(openRisks, atLeast('closedAt', start))),
     defaultSort: '-score',
     titleOf: (risk) => `${risk.reference} ${risk.title}`,
+    keyDates: [{ field: 'reviewDate', what: 'Risk review', where: openRisks }],
   },
 );
 

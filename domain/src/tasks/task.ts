@@ -84,6 +84,7 @@ export const tasks = defineRegister(
     inForce: ({ start, end }) => and(atMost('createdAt', end), or(is('status', 'open'), atLeast('doneAt', start))),
     defaultSort: 'dueDate',
     titleOf: (task) => task.title,
+    keyDates: [{ field: 'dueDate', what: 'Task due', where: is('status', 'open') }],
   },
 );
 

@@ -14,6 +14,7 @@ CALL create_register('documents', $$
   FOREIGN KEY (org_id, uploaded_by) REFERENCES users
 $$);
 CREATE INDEX ON documents (org_id, created_at, id);
+CREATE INDEX ON documents (org_id, expires_at, id) WHERE expires_at IS NOT NULL;
 CREATE INDEX ON documents USING gin (words);
 
 CALL create_table('document_holders', $$

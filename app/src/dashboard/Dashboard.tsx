@@ -1,0 +1,52 @@
+import { disclaimer } from '@compliance/domain/disclaimer';
+import { incidents } from '@compliance/domain/incidents/incident';
+import { may } from '@compliance/domain/records/access';
+import { formatWeekday } from '@compliance/domain/time/format';
+import MessageSquare from 'lucide-react-native/icons/message-square';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { useMoment } from '../records/moment';
+import { UnsentReports } from '../reports/UnsentReports';
+import { useSignedIn } from '../sync';
+import { Button, Grid, Notice, Screen, Text } from '../ui';
+import { Counts } from './Counts';
+import { KeyDateList } from './KeyDateList';
+import { Waiting } from './Waiting';
+
+export function Dashboard() {
+  const [{ user, organisation }, { today }] = [useSignedIn(), useMoment()];
+  const [isStaff, worksHere] = [user.role === 'staff', may(user, 'create', incidents)];
+  const reporting = [
+    <Button
+      key="incident"
+      label="Report an incident"
+      to="/incidents/new"
+      icon={TriangleAlert}
+      kind="primary"
+      large={isStaff}
+    />,
+    <Button key="complaint" label="Log a complaint" to="/complaints/new" icon={MessageSquare} large={isStaff} />,
+  ];
+  return (
+    <Screen
+      title="Dashboard"
+      subtitle={`${organisation.name} · ${formatWeekday(today)}`}
+      actions={worksHere && !isStaff && reporting}
+    >
+      {isStaff && (
+        <Grid min={260} gap={12}>
+          {reporting}
+        </Grid>
+      )}
+      <UnsentReports />
+      {!isStaff && <Counts />}
+      <Grid min={340} gap={32}>
+        {worksHere && <Waiting />}
+        <KeyDateList />
+      </Grid>
+      {isStaff && <Counts />}
+      <Notice tone="neutral">
+        <Text size="small">{disclaimer}</Text>
+      </Notice>
+    </Screen>
+  );
+}

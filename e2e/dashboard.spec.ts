@@ -1,0 +1,47 @@
+import { addDays } from '@compliance/domain/time/dates';
+import { approvedPolicy } from '../server/test/policies';
+import { aComplaint, anIncident, aTask } from '../server/test/samples';
+import { aWorker } from '../server/test/workers';
+import { checkScreen, expect, link, phone, signIn, test } from './support';
+
+test('the dashboard shows each role what waits for it', async ({ page, pageAs, provider, today }) => {
+  const { admin, compliance, staff } = provider;
+  await staff.create('/incidents', anIncident({ reportable: true }));
+  await staff.create('/complaints', aComplaint());
+  await admin.create('/tasks', aTask(staff, { dueDate: addDays(today, -2) }));
+  await admin.create('/risks', {
+    title: 'Bushfire',
+    category: 'Safety',
+    likelihood: 4,
+    consequence: 4,
+    reviewDate: addDays(today, 9),
+  });
+  await approvedPolicy(provider, { nextReviewDate: addDays(today, 20) });
+  const credentials = [
+    { kind: 'CPR', expiresAt: addDays(today, 10) },
+    { kind: 'First aid', expiresAt: addDays(today, -1) },
+  ];
+  await admin.create('/workers', aWorker({ credentials }));
+
+  await signIn(page, compliance);
+  await expect(page.getByRole('list', { name: 'Waiting for you' }).getByRole('listitem')).toContainText([
+    'INC-0001',
+    'Notify regulator',
+    'To acknowledge',
+    'Privacy policy',
+  ]);
+  await expect(page.getByRole('list', { name: 'Key dates' }).getByRole('listitem')).toContainText([
+    'Notify regulator',
+    'Bushfire',
+    'CPR',
+    'Privacy policy',
+  ]);
+  await expect(page.getByText('This app is for record-keeping only.')).toBeVisible();
+  await checkScreen(page, 'dashboard');
+
+  const staffPage = await pageAs(staff, '/', { viewport: phone });
+  await expect(link(staffPage, 'Report an incident')).toBeVisible();
+  await expect(link(staffPage, '0 Expired credentials')).toBeVisible();
+  await expect(staffPage.getByRole('main')).not.toContainText(/Notify regulator|Bushfire/);
+  await checkScreen(staffPage, 'dashboard-staff');
+});

@@ -1,0 +1,95 @@
+import { type KeyDate, type KeyDates, keyDateDays } from '@compliance/domain/dashboard/dashboard';
+import { documents } from '@compliance/domain/documents/document';
+import { documentHolders } from '@compliance/domain/documents/holders';
+import { modules } from '@compliance/domain/modules';
+import { obligations } from '@compliance/domain/obligations/obligation';
+import { visible } from '@compliance/domain/records/access';
+import {
+  and,
+  atLeast,
+  atMost,
+  everything,
+  is,
+  notDeleted,
+  nothing,
+  oneOf,
+  related,
+} from '@compliance/domain/records/filter';
+import { type Register, valueAt } from '@compliance/domain/records/register';
+import { registrationDates } from '@compliance/domain/standards/key-dates';
+import { addDays, type Day } from '@compliance/domain/time/dates';
+import { seesRestricted } from '@compliance/domain/users/roles';
+import { loadOrganisation, type Reading } from '../context';
+import { credentialsExpiring } from '../workers/credentials';
+
+const mostListed = 100;
+
+/** One more than is listed, to learn whether there are more. */
+const limit = mostListed + 1;
+
+const lastDay = ({ today }: Reading) => addDays(today, keyDateDays);
+
+const comingUp = (reading: Reading, field: string) =>
+  and(atLeast(field, reading.today), atMost(field, lastDay(reading)));
+
+const declaredBy = (reading: Reading, register: Register): Promise<KeyDate[]>[] =>
+  (register.keyDates ?? []).map(async ({ field, what, where: applies = everything }) => {
+    const where = and(visible(register, reading.viewer), notDeleted, applies, comingUp(reading, field));
+    const records = where === nothing ? [] : await reading.tx.find(register, { where, sort: { field }, limit });
+    return records.map((record) => ({
+      day: valueAt(record, field) as Day,
+      what,
+      title: register.titleOf(record),
+      path: `/${register.name}/${record.id}`,
+    }));
+  });
+
+async function credentialExpiries(reading: Reading): Promise<KeyDate[]> {
+  const credentials = await credentialsExpiring(reading, reading.today, lastDay(reading), limit);
+  return credentials.map(({ expiresAt, kind, workerName, recordId }) => ({
+    day: expiresAt as Day,
+    what: 'Credential expires',
+    title: `${workerName}: ${kind}`,
+    path: `/workers/${recordId}`,
+  }));
+}
+
+async function evidenceExpiries(reading: Reading): Promise<KeyDate[]> {
+  const { tx, viewer } = reading;
+  const asEvidence = and(
+    is('current', true),
+    related('recordId', obligations, 'id', and(visible(obligations, viewer), notDeleted)),
+  );
+  if (asEvidence === nothing) return [];
+  const where = and(comingUp(reading, 'expiresAt'), related('id', documentHolders, 'documentId', asEvidence));
+  const expiring = await tx.find(documents, { where, sort: { field: 'expiresAt' }, limit });
+  const ids = expiring.map(({ id }) => id);
+  const holders = await tx.find(documentHolders, { where: and(oneOf('documentId', ids), asEvidence) });
+  return expiring.map(({ id, expiresAt, fileName }) => ({
+    day: expiresAt as Day,
+    what: 'Evidence expires',
+    title: fileName,
+    path: `/obligations/${holders.find(({ documentId }) => documentId === id)?.recordId ?? ''}`,
+  }));
+}
+
+async function registration(reading: Reading): Promise<KeyDate[]> {
+  if (!seesRestricted(reading.viewer)) return [];
+  return registrationDates(await loadOrganisation(reading))
+    .filter(({ day }) => day >= reading.today)
+    .map(({ day, title }) => ({ day, what: 'Registration', title, path: '/readiness' }));
+}
+
+/** The reviews, expiries and tasks that are coming up, from every register that the viewer can see. */
+export async function keyDates(reading: Reading): Promise<KeyDates> {
+  const found = await Promise.all([
+    registration(reading),
+    credentialExpiries(reading),
+    evidenceExpiries(reading),
+    ...modules.flatMap((register) => declaredBy(reading, register)),
+  ]);
+  const all = found.flat().sort((a, b) => a.day.localeCompare(b.day));
+  const last = lastDay(reading);
+  const soon = all.filter(({ day }) => day <= last);
+  return { items: soon.slice(0, mostListed), more: soon.length > mostListed, later: all.slice(soon.length) };
+}

@@ -1,0 +1,24 @@
+import { everyone } from '@compliance/domain/users/roles';
+import type { Feature } from '../feature';
+import { route } from '../http/route';
+import { dashboardCounts } from './counts';
+import { keyDates } from './key-dates';
+
+export const dashboardFeature: Feature = {
+  routes: [
+    route({
+      method: 'GET',
+      path: '/dashboard',
+      summary: 'The counts of what is overdue, open, rated high, expiring and expired',
+      roles: everyone,
+      handle: dashboardCounts,
+    }),
+    route({
+      method: 'GET',
+      path: '/dashboard/key-dates',
+      summary: "The next 30 days' reviews, expiries and tasks, and the registration's dates",
+      roles: everyone,
+      handle: keyDates,
+    }),
+  ],
+};
