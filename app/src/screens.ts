@@ -1,8 +1,8 @@
 import { auditLogScreens } from './audit-log/screens';
 import { complaintScreens } from './complaints/screens';
+import { dashboardScreens } from './dashboard/screens';
 import { deadlineScreens } from './deadlines/screens';
 import { incidentScreens } from './incidents/screens';
-import { dashboardScreens } from './dashboard/screens';
 import type { ScreenDeclaration } from './navigation';
 import { obligationScreens } from './obligations/screens';
 import { policyScreens } from './policies/screens';

@@ -1,8 +1,8 @@
 import { accountsFeature } from './accounts/feature';
 import { auditLogFeature } from './audit-log/routes';
 import { complaintsFeature } from './complaints/routes';
-import { deadlinesFeature } from './deadlines/routes';
 import { dashboardFeature } from './dashboard/routes';
+import { deadlinesFeature } from './deadlines/routes';
 import { deletionRequestsFeature } from './deletion-requests/routes';
 import { documentsFeature } from './documents/routes';
 import type { Feature } from './feature';

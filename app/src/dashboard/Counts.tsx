@@ -42,14 +42,14 @@ export function Counts() {
     <Loaded query={useGet<DashboardCounts>('/dashboard')}>
       {(values) => (
         <View role="list" aria-label="Counts" style={styles.table}>
-          {shown.map(({ key, label, to, tone = 'ink' }) => (
+          {shown.map(({ key, label, to, tone }) => (
             <View
               key={key}
               {...browserProps({ role: 'listitem' })}
               style={[styles.cell, { flexBasis: scaled(132 * fontScale) }]}
             >
               <Touch label={`${values[key]} ${label}`} to={to} style={styles.count}>
-                <Text size="count" bold colour={values[key] ? tone : 'quiet'}>
+                <Text size="count" bold colour={values[key] ? (tone ?? 'ink') : 'quiet'}>
                   {(values[key] ?? 0).toLocaleString('en-AU')}
                 </Text>
                 <Text size="small">{label}</Text>

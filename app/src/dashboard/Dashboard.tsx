@@ -4,6 +4,7 @@ import { may } from '@compliance/domain/records/access';
 import { formatWeekday } from '@compliance/domain/time/format';
 import MessageSquare from 'lucide-react-native/icons/message-square';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { FirstSteps } from '../readiness/FirstSteps';
 import { useMoment } from '../records/moment';
 import { UnsentReports } from '../reports/UnsentReports';
 import { useSignedIn } from '../sync';
@@ -38,6 +39,7 @@ export function Dashboard() {
         </Grid>
       )}
       <UnsentReports />
+      <FirstSteps />
       {!isStaff && <Counts />}
       <Grid min={340} gap={32}>
         {worksHere && <Waiting />}
