@@ -8,15 +8,13 @@ import { fileProgressed } from './state';
 
 /** A file that its report went without joins the record as a follow-up, the one addition open to every author. */
 async function attachLate({ session, owner }: Sender, path: string, documentId: string) {
-  async function attached() {
-    const record = await session.request<Partial<Report> | null>(owner, 'GET', path);
-    if (!record?.followUps) throw unreachable();
-    return record.followUps.some(({ documentIds }) => documentIds.includes(documentId));
-  }
-  if (await attached()) return;
-  const followUp = { text: 'This attachment was sent after the report.', documentIds: [documentId] };
-  await session.request(owner, 'POST', `${path}/follow-ups`, followUp);
-  if (!(await attached())) throw unreachable();
+  const followUp = {
+    text: 'This attachment was sent after the report.',
+    documentIds: [documentId],
+    clientId: documentId,
+  };
+  const record = await session.request<Partial<Report> | null>(owner, 'POST', `${path}/follow-ups`, followUp);
+  if (!record?.followUps?.some(({ documentIds }) => documentIds.includes(documentId))) throw unreachable();
 }
 
 async function deliver(sender: Sender, { register, receipt }: QueuedReport, file: QueuedFile) {
