@@ -6,11 +6,14 @@ import { incidentScreens } from './incidents/screens';
 import type { ScreenDeclaration } from './navigation';
 import { obligationScreens } from './obligations/screens';
 import { policyScreens } from './policies/screens';
+import { positionScreens } from './positions/screens';
 import { readinessScreens } from './readiness/screens';
 import { reportScreens } from './reports/screens';
 import { riskScreens } from './risks/screens';
+import { screeningScreens } from './screening/screens';
 import { standardScreens } from './standards/screens';
 import { taskScreens } from './tasks/screens';
+import { workerScreens } from './workers/screens';
 
 /** Every feature's screens. */
 export const screens: readonly ScreenDeclaration[] = [
@@ -26,5 +29,8 @@ export const screens: readonly ScreenDeclaration[] = [
   ...riskScreens,
   ...standardScreens,
   ...readinessScreens,
+  ...workerScreens,
+  ...positionScreens,
+  ...screeningScreens,
   ...auditLogScreens,
 ];

@@ -21,6 +21,7 @@ export type ScreeningStatus = keyof typeof screeningStatuses;
 
 /** The fields of a worker that screening reads. */
 export const screenedFields = [
+  'orgId',
   'name',
   'staffId',
   'position',
@@ -72,8 +73,10 @@ function ownStatus(worker: Screened, day: Day): ScreeningStatus {
 
 export const isBarred = (status: ScreeningStatus) => status in barKinds;
 
-function pendingOn({ applicationOutcome, appliedOn, outcomeOn }: Screened, day: Day): boolean {
-  if (appliedOn && day < appliedOn) return false;
+/** A clearance issued since an application has answered it, even if nobody has updated its outcome. */
+function pendingOn(worker: Screened, day: Day): boolean {
+  const { applicationOutcome, appliedOn, outcomeOn } = worker;
+  if (appliedOn && (day < appliedOn || appliedOn <= (clearanceOf(worker)?.issuedAt ?? ''))) return false;
   return applicationOutcome === 'pending' || (appliedOn !== null && outcomeOn !== null && day < outcomeOn);
 }
 

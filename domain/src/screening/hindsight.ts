@@ -17,7 +17,7 @@ export interface Versions {
 export function inHindsight({ past, present }: Versions, day: Day): Screened {
   if (past && present.deletedAt) return past;
   const dated = present.credentials.filter(({ issuedAt }) => issuedAt && issuedAt <= day);
-  const datedIds = new Set(dated.map(({ id }) => id));
+  const datedIds = new Set(present.credentials.flatMap(({ id, issuedAt }) => (issuedAt ? id : [])));
   const reachesBack = present.exception !== null && (present.exceptionStart ?? day) <= day;
   const particulars = past && !reachesBack ? past : present;
   const applicationKnown = particulars === past || reachesBack || present.appliedOn !== null;

@@ -65,8 +65,8 @@ export function standingOf(worker: Screened, { day, demands, supervisors }: Circ
 
   const cells = [...new Set([clearanceKey, ...needed.keys(), ...newest.keys(), ...excused.keys()])].map((key): Cell => {
     const [held, isClearance] = [newest.get(key), key === clearanceKey];
-    // Nobody in a risk-assessed role can be excused from the clearance.
-    const required = (isClearance && riskAssessed) || (needed.has(key) && !excused.has(key));
+    // Nobody can be excused from the clearance.
+    const required = isClearance ? riskAssessed || needed.has(key) : needed.has(key) && !excused.has(key);
     return {
       kind: isClearance ? clearanceKind : (needed.get(key) ?? held?.kind ?? excused.get(key) ?? key),
       state: isClearance && isBarred(screening.status) ? 'barred' : stateOf(key, held, required, day),

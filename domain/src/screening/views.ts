@@ -11,10 +11,12 @@ import {
   oneOf,
   or,
 } from '../records/filter';
+import { pick } from '../records/input';
+import type { Row } from '../records/register';
 import type { Day } from '../time/dates';
 import { expiryState, lastExpiringDay, notLeft } from '../workers/credentials';
 import { clearanceKey, kindKeyOf } from '../workers/kinds';
-import { startedBy } from '../workers/worker';
+import { startedBy, workers } from '../workers/worker';
 import type { Screened } from './clearance';
 import type { Circumstances, Standing } from './standing';
 
@@ -81,11 +83,17 @@ export const screeningViewNames = Object.keys(screeningViews) as ScreeningView[]
 export const filterOf = (view: ScreeningView, known: Known): Filter =>
   and(notDeleted, startedBy(known.day), notLeft(known.day), screeningViews[view].filter(known));
 
-export const fitsView = (view: ScreeningView, standing: Standing | null, day: Day) =>
-  standing?.employed === true && screeningViews[view].fits(standing, day);
+export const fitsView = (view: ScreeningView, standing: Standing, day: Day) =>
+  standing.employed && screeningViews[view].fits(standing, day);
 
-export interface ScreeningRow extends Standing {
-  id: string;
+/** What the grid can be searched, filtered and sorted by, beside its views. */
+export const gridListing = {
+  name: 'screening',
+  fields: pick(workers.own, ['name', 'positionKey']),
+  defaultSort: 'name',
+};
+
+export interface ScreeningRow extends Row, Standing {
   name: string;
   staffId: string;
   handInWaits: boolean;
@@ -97,11 +105,11 @@ export interface ScreeningRow extends Standing {
 
 export interface ScreeningSummary {
   day: Day;
-  /** The grid's columns. */
+  /** The grid's columns: the clearance, then each kind that a position needs or a worker holds. */
   kinds: string[];
   counts: Record<ScreeningView, number>;
 }
 
-export function rowOf({ id, name, staffId, handInWaits }: Screened, standing: Standing): ScreeningRow {
-  return { id, name, staffId, handInWaits, ...standing, enteredLater: false, amended: null };
+export function rowOf({ id, orgId, name, staffId, handInWaits }: Screened, standing: Standing): ScreeningRow {
+  return { id, orgId, name, staffId, handInWaits, ...standing, enteredLater: false, amended: null };
 }

@@ -1,18 +1,30 @@
 import { withBlanks } from '../records/fields';
 import { invalid, Problem } from '../records/problem';
+import { addHours, type Instant } from '../time/dates';
 import type { Viewer } from '../users/roles';
 import { credentialFields } from './credentials';
 import type { AcceptInput, HandInInput } from './inputs';
+import { kindKeyOf } from './kinds';
 import { type Occasion, rowWithId } from './rows';
 import { addCredential, requireCredentialDates } from './rules';
 import { type HandIn, handInFields, type Worker } from './worker';
 
-export const mostWaiting = 20;
+const mostWaiting = 20;
 
 type Act = Occasion & { viewer: Viewer };
 
 export const waitingHandIns = ({ handIns }: Pick<Worker, 'handIns'>) =>
   handIns.filter(({ status }) => status === 'waiting');
+
+const declineShownForDays = 30;
+
+/** Those that wait, and recent refusals that the worker has not answered with another of the same kind. */
+export function unsettledHandIns({ handIns }: Pick<Worker, 'handIns'>, now: Instant): HandIn[] {
+  const lastOfKind = new Map(handIns.map((row) => [kindKeyOf(row.kind), row]));
+  const since = addHours(now, -24 * declineShownForDays);
+  const unanswered = (row: HandIn) => lastOfKind.get(kindKeyOf(row.kind)) === row && (row.checkedAt ?? '') >= since;
+  return handIns.filter((row) => row.status === 'waiting' || (row.status === 'declined' && unanswered(row)));
+}
 
 export function handIn(worker: Worker, input: HandInInput, { viewer, now, today, newId }: Act): Worker {
   if (worker.userId !== viewer.id) throw new Problem(403, 'You can hand in only your own certificates.');

@@ -30,6 +30,8 @@ export type WorkerChanges = InputOf<typeof workerChanges>;
 export const credentialInput = input(credentialFields);
 export type CredentialInput = InputOf<typeof credentialInput>;
 
+export const credentialsInput = input(pick(editable, ['credentials']));
+
 export const tickInput = input({ done: field.yesNo('Done') });
 
 export const handInInput = input({ ...credentialFields, documentId: field.document('A copy of the certificate') });

@@ -12,4 +12,5 @@ export function onboardingPercentage(checklist: readonly { done: boolean }[]): n
   return Math.round((checklist.filter(({ done }) => done).length * 100) / checklist.length);
 }
 
-export const wordOnboarding = (percentage: number | null) => (percentage === null ? 'No checklist' : `${percentage}%`);
+export const wordOnboarding = (percentage: number | null) =>
+  percentage === null ? 'No checklist' : `Onboarding ${percentage}%`;

@@ -95,9 +95,9 @@ export async function pageOf<R extends Pick<Row, 'id'>>(
 export async function* inBatches<R extends Row>(
   tx: Reader,
   collection: Collection<R>,
-  { sort = { field: 'id' }, limit = 1000, ...query }: Omit<Query, 'after'> = {},
+  { sort = { field: 'id' }, limit = 1000, after: start, ...query }: Query = {},
 ): AsyncGenerator<R[]> {
-  let after: Position | undefined;
+  let after = start;
   for (;;) {
     const rows = await tx.find(collection, { ...query, sort, after, limit });
     const last = rows.at(-1);

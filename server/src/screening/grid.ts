@@ -1,19 +1,19 @@
-import { and, everything, type Filter } from '@compliance/domain/records/filter';
-import { pick } from '@compliance/domain/records/input';
-import type { Listable } from '@compliance/domain/records/listing';
+import { and, everything, type Filter, oneOf } from '@compliance/domain/records/filter';
 import { invalid } from '@compliance/domain/records/problem';
 import { screenedFields } from '@compliance/domain/screening/clearance';
-import { standingOf } from '@compliance/domain/screening/standing';
+import { type Standing, standingOf } from '@compliance/domain/screening/standing';
 import {
   filterOf,
   fitsView,
+  gridListing,
   rowOf,
   type ScreeningRow,
   type ScreeningSummary,
   type ScreeningView,
   screeningViewNames,
 } from '@compliance/domain/screening/views';
-import { clearanceKind, distinctKinds } from '@compliance/domain/workers/kinds';
+import { countedCredentials, notLeft } from '@compliance/domain/workers/credentials';
+import { clearanceKind, distinctKinds, keyOf, kindKeyOf } from '@compliance/domain/workers/kinds';
 import { workers } from '@compliance/domain/workers/worker';
 import { loadOrganisation, type Reading } from '../context';
 import type { QueryParams } from '../http/route';
@@ -21,64 +21,85 @@ import { pageOf, type RowSource } from '../records/list';
 import { loadDemands, loadScreened, supervisorIdsOf } from './circumstances';
 import { pastRows } from './past';
 
-export const gridListing: Listable = { name: 'screening', fields: pick(workers.own, ['name']), defaultSort: 'name' };
-
-/** A past day's row is in a view by what was recorded then or by what was entered since, so neither hides anybody. */
-const inView = (view: ScreeningView, row: ScreeningRow, { today }: Reading) =>
-  fitsView(view, row, today) || fitsView(view, row.amended, today);
-
-async function countViews(reading: Reading, views: ScreeningView[], where: Filter = everything): Promise<number[]> {
-  if (!reading.asAt) {
-    const known = { day: reading.today, demands: await loadDemands(reading) };
-    return Promise.all(views.map((view) => reading.tx.count(workers, { where: and(where, filterOf(view, known)) })));
-  }
-  const tallies = views.map((view) => ({ view, count: 0 }));
-  for await (const row of pastRows(reading, reading.asAt, { where })) {
-    for (const tally of tallies) if (inView(tally.view, row, reading)) tally.count += 1;
-  }
-  return tallies.map(({ count }) => count);
+/** One day's grid, for the workers of some positions or, given none, for all. */
+interface Grid {
+  find(view: ScreeningView, query: Parameters<RowSource<ScreeningRow>['find']>[0]): Promise<ScreeningRow[]>;
+  count(views: ScreeningView[], where: Filter): Promise<number[]>;
 }
 
-function gridRows(reading: Reading, view: ScreeningView): RowSource<ScreeningRow> {
-  const { tx, asAt, today: day } = reading;
+async function presentGrid(reading: Reading, positionKeys: string[]): Promise<Grid> {
+  const { tx, today: day } = reading;
+  const demands = await loadDemands(reading);
+  const holding = positionKeys.length > 0 ? oneOf('positionKey', positionKeys) : everything;
+  const inView = (view: ScreeningView, where: Filter) => and(where, holding, filterOf(view, { day, demands }));
   return {
-    count: async ({ where }) => (await countViews(reading, [view], where))[0] ?? 0,
-    async find({ where, sort, after, limit }) {
-      if (asAt) {
-        const rows: ScreeningRow[] = [];
-        for await (const row of pastRows(reading, asAt, { where, sort, after })) {
-          if (inView(view, row, reading) && rows.push(row) === limit) break;
-        }
-        return rows;
-      }
-      const demands = await loadDemands(reading);
-      const inGrid = and(where, filterOf(view, { day, demands }));
-      const found = await tx.find(workers, { where: inGrid, sort, after, limit, fields: screenedFields });
+    async find(view, { where, sort, after, limit }) {
+      const found = await tx.find(workers, { where: inView(view, where), sort, after, limit, fields: screenedFields });
       const supervisors = await loadScreened(reading, supervisorIdsOf(found));
       return found.map((worker) => rowOf(worker, standingOf(worker, { day, demands, supervisors })));
+    },
+    count: (views, where) => Promise.all(views.map((view) => tx.count(workers, { where: inView(view, where) }))),
+  };
+}
+
+function pastGrid(reading: Reading, asAt: string, positionKeys: string[]): Grid {
+  const holds = ({ position }: Standing) => positionKeys.length === 0 || positionKeys.includes(keyOf(position));
+  // A row is in a view by what was recorded then or by what was entered since, so that neither hides anybody.
+  const inView = (view: ScreeningView, row: ScreeningRow) =>
+    [row, row.amended].some((standing) => standing && holds(standing) && fitsView(view, standing, reading.today));
+  return {
+    async find(view, { where, sort, after, limit }) {
+      const rows: ScreeningRow[] = [];
+      for await (const row of pastRows(reading, asAt, { where, sort, after })) {
+        if (inView(view, row) && rows.push(row) === limit) break;
+      }
+      return rows;
+    },
+    async count(views, where) {
+      const tallies = views.map((view) => ({ view, count: 0 }));
+      for await (const row of pastRows(reading, asAt, { where })) {
+        for (const tally of tallies) if (inView(tally.view, row)) tally.count += 1;
+      }
+      return tallies.map(({ count }) => count);
     },
   };
 }
 
-export function listScreening(reading: Reading, { view: asked, ...params }: QueryParams) {
+const gridOf = async (reading: Reading, positionKeys: string[] = []) =>
+  reading.asAt ? pastGrid(reading, reading.asAt, positionKeys) : presentGrid(reading, positionKeys);
+
+const rowsIn = (grid: Grid, view: ScreeningView): RowSource<ScreeningRow> => ({
+  find: (query) => grid.find(view, query),
+  count: async ({ where }) => (await grid.count([view], where))[0] ?? 0,
+});
+
+export async function listScreening(reading: Reading, { view: asked, positionKey, ...params }: QueryParams) {
   const view = screeningViewNames.find((name) => name === (asked || 'all'));
   if (!view) throw invalid('view', `view must be one of: ${screeningViewNames.join(', ')}.`);
-  return pageOf(reading, gridRows(reading, view), params, everything, gridListing);
+  const grid = await gridOf(reading, [positionKey || []].flat().map(keyOf));
+  return pageOf(reading, rowsIn(grid, view), params, everything, gridListing);
 }
 
 /** The length of `/screening?view=uncleared`. That list is closed to staff, so they must not be given this. */
-export const countUncleared = (reading: Reading) => gridRows(reading, 'uncleared').count({ where: everything });
+export const countUncleared = async (reading: Reading) =>
+  rowsIn(await gridOf(reading), 'uncleared').count({ where: everything });
 
-export async function summariseScreening(reading: Reading): Promise<ScreeningSummary> {
-  const [counts, demands, { credentialKinds }] = await Promise.all([
-    countViews(reading, screeningViewNames),
+/** The kinds that are needed or held, in the order and spelling of the organisation's own list. */
+async function columnsOf(reading: Reading): Promise<string[]> {
+  const [demands, held, { credentialKinds }] = await Promise.all([
     loadDemands(reading),
+    reading.tx.countBy(countedCredentials, ['kind'], { where: notLeft(reading.today) }),
     loadOrganisation(reading),
   ]);
   const needed = [...demands.values()].flatMap(({ requiredCredentials }) => requiredCredentials);
-  return {
-    day: reading.today,
-    kinds: distinctKinds([clearanceKind, ...needed, ...credentialKinds]),
-    counts: Object.fromEntries(screeningViewNames.map((view, at) => [view, counts[at]])) as ScreeningSummary['counts'],
-  };
+  const inUse = [...needed, ...held.map(({ kind }) => kind)].sort();
+  const keys = new Set(inUse.map(kindKeyOf));
+  return distinctKinds([clearanceKind, ...credentialKinds.filter((kind) => keys.has(kindKeyOf(kind))), ...inUse]);
+}
+
+export async function summariseScreening(reading: Reading): Promise<ScreeningSummary> {
+  const [grid, kinds] = await Promise.all([gridOf(reading), columnsOf(reading)]);
+  const totals = await grid.count(screeningViewNames, everything);
+  const counts = Object.fromEntries(screeningViewNames.map((view, index) => [view, totals[index]]));
+  return { day: reading.today, kinds, counts: counts as ScreeningSummary['counts'] };
 }

@@ -1,10 +1,10 @@
-import { screeningViewNames } from '@compliance/domain/screening/views';
+import { gridListing, screeningViewNames } from '@compliance/domain/screening/views';
 import { overseers } from '@compliance/domain/users/roles';
 import type { Feature } from '../feature';
 import { route } from '../http/route';
 import { describeListParams } from '../records/list';
 import { asAtParam, readingAsAt } from '../records/load';
-import { gridListing, listScreening, summariseScreening } from './grid';
+import { listScreening, summariseScreening } from './grid';
 
 export const screeningFeature: Feature = {
   routes: [
@@ -14,7 +14,7 @@ export const screeningFeature: Feature = {
       summary: "List one day's workers, each with their screening status and the state of each credential",
       roles: overseers,
       query: { ...describeListParams(gridListing), view: `One of ${screeningViewNames.join(', ')}.`, ...asAtParam },
-      handle: async (ctx, { query: { asAt, ...params } }) => listScreening(readingAsAt(ctx, asAt), params),
+      handle: (ctx, { query: { asAt, ...params } }) => listScreening(readingAsAt(ctx, asAt), params),
     }),
     route({
       method: 'GET',

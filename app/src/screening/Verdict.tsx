@@ -1,0 +1,51 @@
+import { counted, formatCount } from '@compliance/domain/records/wording';
+import type { ScreeningSummary } from '@compliance/domain/screening/views';
+import { formatDay } from '@compliance/domain/time/format';
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import { useRoute, useRouter } from '../navigation';
+import { useAsAt } from '../records';
+import { Button, Notice } from '../ui';
+
+const inRoles = { one: 'worker in a risk-assessed role', many: 'workers in risk-assessed roles' };
+
+/** The answer to "is everyone cleared?", which the grid then breaks down. */
+export function Verdict({ summary: { counts, day } }: { summary: ScreeningSummary }) {
+  const [router, { query }] = [useRouter(), useRoute()];
+  const { riskAssessed, uncleared } = counts;
+  if (riskAssessed === 0) return null;
+  const among = `of ${counted(riskAssessed, inRoles)}`;
+  if (uncleared === 0) {
+    return <Notice tone="success" title={`Cleared on ${formatDay(day)}: ${formatCount(riskAssessed)} ${among}.`} />;
+  }
+  return (
+    <Notice
+      tone="danger"
+      title={`Without a clearance on ${formatDay(day)}: ${formatCount(uncleared)} ${among}.`}
+      actions={
+        query.view !== 'uncleared' && (
+          <Button
+            label="Show them"
+            onPress={() => router.setQuery({ view: 'uncleared', q: null, positionKey: null })}
+          />
+        )
+      }
+    />
+  );
+}
+
+/** Unlike a register's past day, screening's also draws on what was entered later. */
+export function PastScreeningNotice() {
+  const [asAt, router] = [useAsAt(), useRouter()];
+  if (!asAt) return null;
+  return (
+    <Notice
+      tone="warning"
+      icon={CalendarClock}
+      title={`As recorded on ${formatDay(asAt)}. Read-only.`}
+      actions={<Button label="Back to today" onPress={() => router.setQuery({ asAt: null })} />}
+    >
+      Where employment or clearance dates entered since then reach back to that day, they are shown too, marked "Entered
+      later".
+    </Notice>
+  );
+}
