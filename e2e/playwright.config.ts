@@ -10,7 +10,7 @@ export default defineConfig({
   workers: 2,
   reporter: 'list',
   timeout: 180_000,
-  expect: { timeout: 15_000 },
+  expect: { timeout: 15_000, toPass: { timeout: 20_000 } },
   use: {
     launchOptions: { executablePath: findChromium() },
     viewport: desk,

@@ -1,8 +1,10 @@
 import type { Role } from '@compliance/domain/users/roles';
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import { inBrowser, useDesk } from '../ui';
-import { tabsFor } from './catalogue';
+import { useCallback } from 'react';
+import { useDesk } from '../ui';
+import { mayOpen, screenAt, tabsFor } from './catalogue';
 import { placeOf } from './href';
+import { OpenableContext } from './router';
 import { ScreenStack } from './ScreenStack';
 import { Sidebar } from './Sidebar';
 import { hrefIn } from './stack';
@@ -13,20 +15,28 @@ const Tabs = createBottomTabNavigator();
 /** One navigator serves both widths, so that turning a tablet loses neither the place nor what was typed. */
 export function SignedIn({ role }: { role: Role }) {
   const desk = useDesk();
+  const openable = useCallback(
+    (path: string) => {
+      const screen = screenAt(path);
+      return screen !== undefined && mayOpen(screen, role);
+    },
+    [role],
+  );
   return (
-    <Tabs.Navigator
-      backBehavior={inBrowser ? 'fullHistory' : 'firstRoute'}
-      screenOptions={{ headerShown: false, tabBarPosition: desk ? 'left' : 'bottom' }}
-      tabBar={(props) => {
-        const { path } = placeOf(hrefIn(props.state));
-        return desk ? <Sidebar path={path} /> : <TabBar {...props} path={path} />;
-      }}
-    >
-      {tabsFor(role).map((tab) => (
-        <Tabs.Screen key={tab} name={tab}>
-          {() => <ScreenStack first={tab} />}
-        </Tabs.Screen>
-      ))}
-    </Tabs.Navigator>
+    <OpenableContext value={openable}>
+      <Tabs.Navigator
+        screenOptions={{ headerShown: false, tabBarPosition: desk ? 'left' : 'bottom' }}
+        tabBar={(props) => {
+          const { path } = placeOf(hrefIn(props.state));
+          return desk ? <Sidebar path={path} /> : <TabBar {...props} path={path} />;
+        }}
+      >
+        {tabsFor(role).map((tab) => (
+          <Tabs.Screen key={tab} name={tab}>
+            {() => <ScreenStack first={tab} />}
+          </Tabs.Screen>
+        ))}
+      </Tabs.Navigator>
+    </OpenableContext>
   );
 }

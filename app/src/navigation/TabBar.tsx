@@ -28,11 +28,11 @@ export function TabBar({ state, navigation, insets, path }: BottomTabBarProps & 
   const menu = [...menuFor(role), { path: paths.more, label: 'More', icon: Menu }];
   const current = tabAt(role, path);
 
-  /** A phone's tab keeps its place until it is pressed again. In a browser it is a link, and leads where it says. */
+  /** A phone's tab keeps its place until it is pressed again. A browser has one history, so there it is a plain link. */
   function open(tab: string) {
     const stack = container?.getRootState()?.routes.find(({ name }) => name === tab)?.state;
     const top = hrefIn(stack);
-    const stays = top === tab || (!inBrowser && tab !== current && tabAt(role, placeOf(top).path) === tab);
+    const stays = top === tab || (tab !== current && tabAt(role, placeOf(top).path) === tab);
     navigation.navigate(tab);
     if (stack && !stays) container?.dispatch({ ...CommonActions.reset(stackAt(tab)), target: stack.key });
   }
@@ -49,7 +49,7 @@ export function TabBar({ state, navigation, insets, path }: BottomTabBarProps & 
               key={tab}
               label={null}
               to={tab}
-              onPress={() => open(tab)}
+              onPress={inBrowser ? undefined : () => open(tab)}
               {...currentPlaceProps(here)}
               style={[styles.tab, here && styles.here]}
             >

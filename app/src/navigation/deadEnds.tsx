@@ -1,5 +1,6 @@
 import { roleNames } from '@compliance/domain/users/roles';
-import { useAuth, useSignedIn } from '../sync';
+import { SignOutButton } from '../reports/SignOutButton';
+import { useSignedIn } from '../sync';
 import { Button, Row, Screen, Text } from '../ui';
 import { paths } from './href';
 
@@ -27,12 +28,11 @@ export function NotForYourRole() {
 /** An invitation or reset link, opened on a device where someone is already signed in. */
 export function SignOutFirst() {
   const { user } = useSignedIn();
-  const auth = useAuth();
   return (
     <Screen title="You are already signed in" width="form">
-      <Text>{`You are signed in as ${user.name}. Sign out to use this link. Unsent reports stay on this device, and go when you next sign in.`}</Text>
+      <Text>{`You are signed in as ${user.name}. Sign out to use this link.`}</Text>
       <Row wrap>
-        <Button label="Sign out and continue" kind="primary" onPress={() => auth.signOut()} />
+        <SignOutButton kind="primary" />
         <Home />
       </Row>
     </Screen>

@@ -1,3 +1,3 @@
 export type { ScreenDeclaration } from './declaration';
 export { hrefOf, type Query } from './href';
-export { useRoute, useRouteId, useRouter } from './router';
+export { useHasScreen, useRoute, useRouteId, useRouter } from './router';

@@ -32,3 +32,8 @@ export const useRoute = () => useContext(RouteContext);
 
 /** The `:id` of this screen's path. */
 export const useRouteId = () => useRoute().params.id ?? '';
+
+export const OpenableContext = createContext<(path: string) => boolean>(() => false);
+
+/** Whether the path leads to a screen that this user may open. */
+export const useHasScreen = (path: string) => useContext(OpenableContext)(path);

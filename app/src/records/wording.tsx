@@ -10,7 +10,7 @@ import {
 } from '@compliance/domain/records/register';
 import { type Wording, wordValue } from '@compliance/domain/records/wording';
 import { registerNamed } from '@compliance/domain/registers';
-import { type ReactNode, useMemo } from 'react';
+import { type ReactNode, useCallback, useMemo } from 'react';
 import { useGet, useSignedIn } from '../sync';
 import { useAsAt } from './moment';
 import { usePeople } from './people';
@@ -28,10 +28,13 @@ export function useWording(): Wording {
 /** Gives any field of a record in words: `word(risk, 'ownerId')` is the owner's name. */
 export function useWords<R extends Row>({ fields }: Collection<R>) {
   const wording = useWording();
-  return (record: R, name: keyof R & string) => {
-    const field = fields[name];
-    return field ? wordValue(field, valueAt(record, name), wording) : '';
-  };
+  return useCallback(
+    (record: R, name: keyof R & string) => {
+      const field = fields[name];
+      return field ? wordValue(field, valueAt(record, name), wording) : '';
+    },
+    [fields, wording],
+  );
 }
 
 /** Those of these records that the user may see. */

@@ -27,7 +27,7 @@ export function TaskList() {
     useCan(tasks),
   ];
   // A link that brings a filter, as a dashboard's count does, means everyone's tasks.
-  const tab = query.tab ?? (Object.keys(query).length > 0 ? 'all' : 'mine');
+  const tab = query.tab ?? (Object.keys(query).some((name) => name !== 'asAt') ? 'all' : 'mine');
   const mine = isManager(user) ? tab === 'mine' : user.role === 'staff';
   const inGroups = (query.status ?? 'open') === 'open' && (query.sort ?? 'dueDate') === 'dueDate';
   return (

@@ -22,7 +22,7 @@ export interface ScreenHeaderProps {
 export function ScreenHeader({ title, subtitle, badges, back, actions }: ScreenHeaderProps) {
   const router = useRouter();
   const heading = useRef<TextInstance>(null);
-  useEffect(() => moveFocus(heading.current), []);
+  useEffect(() => moveFocus(heading.current, { preventScroll: true }), []);
   return (
     <View>
       {back !== undefined && (

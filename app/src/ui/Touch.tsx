@@ -56,8 +56,8 @@ export function Touch({ label, to, onPress, style, activeStyle, ...props }: Touc
     <Pressable
       role={to === undefined ? 'button' : 'link'}
       aria-label={label ?? undefined}
-      onHoverIn={() => setHovered(true)}
-      onHoverOut={() => setHovered(false)}
+      onPointerEnter={({ nativeEvent }) => setHovered(nativeEvent.pointerType === 'mouse')}
+      onPointerLeave={() => setHovered(false)}
       {...useLinkProps(to, onPress)}
       {...props}
       style={({ pressed }) => [

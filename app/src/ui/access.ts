@@ -7,8 +7,9 @@ export const inBrowser = Platform.OS === 'web';
 export const browserProps = (props: Record<string, unknown>): object => (inBrowser ? props : {});
 
 /** Moves the keyboard's focus in a browser, and the screen reader's on a phone. */
-export function moveFocus(target: HostInstance | null | undefined): void {
-  if (target) AccessibilityInfo.sendAccessibilityEvent(target, 'focus');
+export function moveFocus(target: HostInstance | null | undefined, options?: FocusOptions): void {
+  if (inBrowser && target instanceof HTMLElement) (target as HTMLElement).focus(options);
+  else if (target) AccessibilityInfo.sendAccessibilityEvent(target, 'focus');
 }
 
 const steps: Readonly<Record<string, number>> = { ArrowDown: 1, ArrowRight: 1, ArrowUp: -1, ArrowLeft: -1 };

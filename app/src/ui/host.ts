@@ -1,4 +1,4 @@
-import { Problem } from '@compliance/domain/records/problem';
+import { messageOf, Problem } from '@compliance/domain/records/problem';
 import { createContext, useContext } from 'react';
 import type { Device } from '../device';
 
@@ -19,10 +19,6 @@ export function useHost(): Host {
 }
 
 export const offlineReason = 'You are offline. This needs a connection.';
-
-/** A refusal is written for people. Any other error is not. */
-export const messageOf = (error: unknown) =>
-  error instanceof Problem ? error.message : 'Something went wrong. Try again.';
 
 /** Gives a failure's message, and reports those that are faults rather than refusals. */
 export function useExplain() {

@@ -13,7 +13,7 @@ export * from './form/SuggestControl';
 export * from './form/selects';
 export { useFormHold } from './form/submit';
 export * from './form/text';
-export { messageOf, useExplain } from './host';
+export { useExplain } from './host';
 export { Icon, type IconShape } from './Icon';
 export { InlineLink, Link, ListItem, type ListItemProps } from './Link';
 export { Columns, Grid, Row, Rule, RuledList, Section, Stack } from './layout';

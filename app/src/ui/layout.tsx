@@ -1,8 +1,8 @@
 import { Children, isValidElement, type ReactNode } from 'react';
-import { useWindowDimensions, View, type ViewProps, type ViewStyle } from 'react-native';
+import { StyleSheet, useWindowDimensions, View, type ViewProps, type ViewStyle } from 'react-native';
 import { browserProps } from './access';
 import { Heading, Text } from './Text';
-import { makeStyles, type Space } from './theme';
+import { makeStyles, type Space, spaces } from './theme';
 
 interface StackProps extends ViewProps {
   gap?: Space;
@@ -11,10 +11,12 @@ interface StackProps extends ViewProps {
   grow?: boolean;
 }
 
+const gaps = StyleSheet.create(Object.fromEntries(spaces.map((gap) => [gap, { rowGap: gap, columnGap: gap }])));
+
 /** One thing under another. */
 export function Stack({ gap = 16, align, grow, style, ...props }: StackProps) {
   const styles = useStyles();
-  return <View {...props} style={[{ gap, alignItems: align }, grow && styles.grow, style]} />;
+  return <View {...props} style={[gaps[gap], align && { alignItems: align }, grow && styles.grow, style]} />;
 }
 
 /** Things side by side. */
@@ -32,7 +34,7 @@ export function Row({
       {...props}
       gap={gap}
       align={align}
-      style={[styles.row, wrap && styles.wrap, { justifyContent: justify }, style]}
+      style={[styles.row, wrap && styles.wrap, justify && { justifyContent: justify }, style]}
     />
   );
 }

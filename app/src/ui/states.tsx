@@ -1,8 +1,8 @@
-import { Problem } from '@compliance/domain/records/problem';
+import { messageOf, Problem } from '@compliance/domain/records/problem';
 import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { Button } from './Button';
-import { messageOf, useHost } from './host';
+import { useHost } from './host';
 import { Icon, type IconShape } from './Icon';
 import { Row, Stack } from './layout';
 import { Notice } from './Notice';

@@ -1,7 +1,17 @@
-import { createContext, type ReactElement, type ReactNode, useContext, useLayoutEffect, useRef, useState } from 'react';
+import {
+  createContext,
+  type ReactElement,
+  type ReactNode,
+  useContext,
+  useLayoutEffect,
+  useMemo,
+  useRef,
+  useState,
+} from 'react';
 import { FlatList, ScrollView, type ScrollViewProps, StyleSheet, View } from 'react-native';
 import { useRoute } from '../../navigation';
 import { browserProps, sizes, useDesk, useGutter } from '../../ui';
+import { GroupHeading } from './groups';
 
 interface Surroundings {
   /** Scrolls away with the rows. */
@@ -38,18 +48,43 @@ interface EndlessListProps<T> extends Surroundings {
   items: readonly T[];
   keyOf(item: T): string;
   render(item: T, index: number): ReactElement;
-  onEndReached(): void;
+  /** The heading above an item that begins a group. */
+  headingOf?(item: T): string | undefined;
+  onEndReached?(): void;
 }
 
-const firstRows = 20;
+function Item<T>({
+  item,
+  index,
+  heading,
+  render,
+}: Pick<EndlessListProps<T>, 'render'> & { item: T; index: number; heading?: string }) {
+  const drawn = useMemo(() => render(item, index), [render, item, index]);
+  return (
+    <>
+      {heading !== undefined && <GroupHeading title={heading} />}
+      {drawn}
+    </>
+  );
+}
+
+const firstRows = { desk: 14, phone: 7 };
 const mostRowsToReturnThrough = 300;
 
 /**
  * A whole screen that draws only the rows near the view, however many there are. A list that recycled its
  * rows would shuffle them in the page, and so for the Tab key and screen readers.
  */
-export function EndlessList<T>({ items, keyOf, render, onEndReached, ...surroundings }: EndlessListProps<T>) {
+export function EndlessList<T>({
+  items,
+  keyOf,
+  render,
+  headingOf,
+  onEndReached,
+  ...surroundings
+}: EndlessListProps<T>) {
   const { key } = useRoute();
+  const desk = useDesk();
   const list = useRef<FlatList<T>>(null);
   const [offset] = useState(offsets.get(key) ?? 0);
   useLayoutEffect(() => {
@@ -59,23 +94,32 @@ export function EndlessList<T>({ items, keyOf, render, onEndReached, ...surround
     <SurroundingsContext value={surroundings}>
       <FlatList
         ref={list}
-        strictMode
+        style={styles.scroller}
         data={items}
         keyExtractor={keyOf}
-        renderItem={({ item, index }) => render(item, index)}
+        renderItem={({ item, index }) => <Item item={item} index={index} heading={headingOf?.(item)} render={render} />}
         renderScrollComponent={(scrolling) => <Page {...scrolling} />}
-        initialNumToRender={firstRows + Math.min(Math.ceil(offset / sizes.target), mostRowsToReturnThrough)}
+        initialNumToRender={
+          (desk ? firstRows.desk : firstRows.phone) +
+          Math.min(Math.ceil(offset / sizes.target), mostRowsToReturnThrough)
+        }
+        scrollEventThrottle={16}
         windowSize={9}
         removeClippedSubviews={false}
         onEndReached={onEndReached}
         onEndReachedThreshold={1.5}
-        onScroll={({ nativeEvent }) => offsets.set(key, nativeEvent.contentOffset.y)}
+        // A browser reports a last scroll, to the top, once the list has left the page.
+        onScroll={({ nativeEvent }) =>
+          nativeEvent.layoutMeasurement.height > 0 && offsets.set(key, nativeEvent.contentOffset.y)
+        }
       />
     </SurroundingsContext>
   );
 }
 
 const styles = StyleSheet.create({
+  // Keeps a row that takes the focus from hiding under the table's head.
+  scroller: browserProps({ scrollPaddingTop: 56 }),
   page: { width: '100%', maxWidth: sizes.page },
   head: { zIndex: 1, ...browserProps({ position: 'sticky', top: 0 }) },
 });

@@ -3,7 +3,7 @@ import type { Collection, Row as StoredRow } from '@compliance/domain/records/re
 import { counted } from '@compliance/domain/records/wording';
 import SearchX from 'lucide-react-native/icons/search-x';
 import X from 'lucide-react-native/icons/x';
-import { type ReactNode, useEffect, useMemo } from 'react';
+import { type ReactNode, useCallback, useEffect, useMemo, useRef } from 'react';
 import { type Query, useRoute, useRouter } from '../../navigation';
 import { useList, useSignedIn } from '../../sync';
 import {
@@ -31,11 +31,14 @@ import { EndlessList } from './EndlessList';
 import { FilterBar } from './FilterBar';
 import type { Filtering } from './FilterControls';
 import { filterOn, type ListFilter, wordFilter } from './filters';
-import { GroupHeading, type Groups, inGroups } from './groups';
+import { type Groups, inGroups } from './groups';
 import { sortOptions, useColumnSorts } from './sorting';
 
 /** A column whose key names a field takes its title, words and sorting from that field, unless it gives its own. */
-export type ListColumn<R> = Partial<Column<R>> & { key: string };
+export type ListColumn<R> = Partial<Omit<Column<R>, 'cell'>> & {
+  key: string;
+  cell?(row: R, loaded: readonly R[]): ReactNode;
+};
 
 export interface ListScreenProps<R extends StoredRow> {
   register: Collection<R> & { defaultSort: string; noun: { one: string; many: string } };
@@ -51,7 +54,7 @@ export interface ListScreenProps<R extends StoredRow> {
   /** The table at a desk. Its first column is the link. */
   columns: readonly (ListColumn<R> | false)[];
   /** A row on a phone. `word('ownerId')` gives one of its fields in words. */
-  item(row: R, word: (name: keyof R & string) => string): ListItemProps;
+  item(row: R, word: (name: keyof R & string) => string, loaded: readonly R[]): ListItemProps;
   linkOf?(row: R): string | undefined;
   /** Puts the rows under headings, in the order of `names`. */
   groups?: Groups<R>;
@@ -86,32 +89,35 @@ export function ListScreen<R extends StoredRow>({ register, own = {}, linkOf, gr
   const found = narrowing.length > 0 && total && `${total} found`;
   useEffect(() => announce(found || ''), [announce, found]);
 
-  const columns = props.columns
-    .filter((column) => column !== false)
-    .map((column) => ({
-      title: fields[column.key]?.label ?? '',
-      cell: (row: R) => word(row, column.key as keyof R & string),
-      ...column,
-    }));
-
+  // A row is drawn again only when it or the screen's own parts change, and not each time a page arrives.
+  const loaded = useRef(list.items);
+  loaded.current = list.items;
+  const columns = useMemo(
+    () =>
+      props.columns
+        .filter((column) => column !== false)
+        .map((column) => ({
+          title: fields[column.key]?.label ?? '',
+          ...column,
+          cell: (row: R) =>
+            column.cell ? column.cell(row, loaded.current) : word(row, column.key as keyof R & string),
+        })),
+    [props.columns, fields, word],
+  );
+  const { item } = props;
+  const render = useCallback(
+    (row: R) =>
+      desk ? (
+        <TableRow columns={columns} row={row} to={linkOf?.(row)} />
+      ) : (
+        <>
+          <ListItem to={linkOf?.(row)} {...item(row, (name) => word(row, name), loaded.current)} />
+          <Rule />
+        </>
+      ),
+    [desk, columns, item, linkOf, word],
+  );
   const { rows, headings } = inGroups(list.items, groups);
-
-  function render(row: R) {
-    const heading = headings.get(row);
-    return (
-      <>
-        {heading !== undefined && <GroupHeading title={heading} />}
-        {desk ? (
-          <TableRow columns={columns} row={row} to={linkOf?.(row)} />
-        ) : (
-          <>
-            <ListItem to={linkOf?.(row)} {...props.item(row, (name) => word(row, name))} />
-            <Rule />
-          </>
-        )}
-      </>
-    );
-  }
 
   const header = (
     <Stack gap={desk ? 16 : 12}>
@@ -168,7 +174,7 @@ export function ListScreen<R extends StoredRow>({ register, own = {}, linkOf, gr
   }
 
   return (
-    <EndlessList
+    <EndlessList<R>
       header={header}
       table={
         desk && list.items.length > 0
@@ -178,7 +184,9 @@ export function ListScreen<R extends StoredRow>({ register, own = {}, linkOf, gr
       items={rows}
       keyOf={idOf}
       render={render}
-      onEndReached={list.loadMore}
+      headingOf={(row) => headings.get(row)}
+      // The end is reported once, so not while a refresh would keep the next page from being asked for.
+      onEndReached={list.refreshing ? undefined : list.loadMore}
       footer={footer()}
     />
   );

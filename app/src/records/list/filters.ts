@@ -78,5 +78,6 @@ export function wordFilter(
   const [, name = param, end] = (!Object.hasOwn(fields, param) && /^(.+)(From|To)$/.exec(param)) || [];
   const field = Object.hasOwn(fields, name) ? fields[name] : undefined;
   if (!field) return param === 'view' ? spelledOut(text) : `${spelledOut(param)}: ${text}`;
-  return `${field.label}${end ? ` ${end.toLowerCase()}` : ':'} ${wordGiven(itemOf(field), text, wording)}`;
+  const { label } = filters.find((candidate) => candidate.param === name) ?? field;
+  return `${label}${end ? ` ${end.toLowerCase()}` : ':'} ${wordGiven(itemOf(field), text, wording)}`;
 }

@@ -18,7 +18,7 @@ import type { Schema } from 'yup';
 import { browserProps, moveFocus } from '../access';
 import { Button } from '../Button';
 import { offlineReason, useExplain, useHost } from '../host';
-import { Row, Stack } from '../layout';
+import { Stack } from '../layout';
 import { Notice } from '../Notice';
 import { Text } from '../Text';
 import { Touch } from '../Touch';
@@ -106,7 +106,6 @@ export function Form<T extends FieldValues>({
       });
   }
 
-  const Buttons = desk ? Row : Stack;
   return (
     <FormProvider {...form}>
       <SubmitContext value={submit}>
@@ -114,7 +113,7 @@ export function Form<T extends FieldValues>({
           <ErrorSummary />
           <HoldsContext value={holds}>{children}</HoldsContext>
           {blocked && <Notice tone="warning">{offlineReason}</Notice>}
-          <Buttons gap={desk ? 16 : 8} style={desk && styles.buttons}>
+          <Stack gap={desk ? 16 : 8} style={desk && styles.buttons}>
             <Button
               label={submitLabel}
               kind="primary"
@@ -125,7 +124,7 @@ export function Form<T extends FieldValues>({
             />
             {actions}
             {onCancel && <Button label="Cancel" kind="plain" large={!desk} onPress={onCancel} />}
-          </Buttons>
+          </Stack>
         </Stack>
       </SubmitContext>
     </FormProvider>
@@ -165,6 +164,6 @@ function ErrorSummary() {
 
 const styles = StyleSheet.create({
   form: { width: '100%', maxWidth: sizes.form },
-  buttons: { flexWrap: 'wrap' },
+  buttons: { flexDirection: 'row', alignItems: 'center', flexWrap: 'wrap' },
   problem: { textDecorationLine: 'underline' },
 });

@@ -1,0 +1,39 @@
+import type { LogEntry } from '@compliance/domain/audit-log/entry';
+import { organisations } from '@compliance/domain/organisation/organisation';
+import type { BaseRecord } from '@compliance/domain/records/register';
+import { capitalised } from '@compliance/domain/records/wording';
+import { registerNamed } from '@compliance/domain/registers';
+import { users } from '@compliance/domain/users/user';
+import { useHasScreen } from '../navigation';
+import { usePeople, useRecordsById } from '../records';
+import { useGet } from '../sync';
+import { InlineLink, Text } from '../ui';
+
+const namedTogether = 50;
+
+/** What an entry is about, under the name that it has today. */
+export function Subject({ entry, entries }: { entry: LogEntry; entries: readonly LogEntry[] }) {
+  const { entity, entityId } = entry;
+  const { nameOf } = usePeople();
+  const register = registerNamed(entity);
+  const path = `/${entity}/${entityId}`;
+  const linked = useHasScreen(path);
+
+  // Neighbouring rows ask the same question, which is sent once. Only a deleted record needs one of its own.
+  const first = Math.floor(entries.indexOf(entry) / namedTogether) * namedTogether;
+  const ids = entries
+    .slice(first, first + namedTogether)
+    .flatMap((other) => (other.entity === entity ? other.entityId : []));
+  const titled = ![users.name, organisations.name].includes(entity);
+  const neighbours = useRecordsById(titled ? register : undefined, ids).data?.items;
+  const listed = neighbours?.find(({ id }) => id === entityId);
+  const record = useGet<BaseRecord>(neighbours && !listed ? path : null).data ?? listed;
+
+  const title = entity === users.name ? nameOf(entityId) : record && register?.titleOf(record);
+  return (
+    <Text>
+      <Text colour="quiet">{`${capitalised(register?.noun.one ?? entity)}${title ? ': ' : ''}`}</Text>
+      {title && linked ? <InlineLink label={title} to={path} /> : title}
+    </Text>
+  );
+}

@@ -1,0 +1,61 @@
+import { aTask } from '../server/test/samples';
+import { button, checkScreen, expect, heading, link, openMenu, phone, signIn, test } from './support';
+
+test('on a phone, tabs, Back, Forward and reload keep the address, the title and the screen together', async ({
+  page,
+  provider: { admin },
+}) => {
+  const task = await admin.create('/tasks', aTask(admin));
+  const at = async (path, name) => {
+    await expect(heading(page, name)).toBeFocused();
+    await expect(page).toHaveURL(`/app${path}`);
+  };
+  await page.setViewportSize(phone);
+  await signIn(page, admin, '/tasks');
+  await page.getByRole('link', { name: task.title }).click();
+  await at(`/tasks/${task.id}`, task.title);
+  await expect(page).toHaveTitle('Task – Provider Compliance');
+  await expect(link(page, 'Tasks')).toHaveAttribute('aria-current', 'page');
+
+  await openMenu(page, 'Audit log');
+  await at('/audit-log', 'Audit log');
+  await page.goBack();
+  await at('/more', 'More');
+  await checkScreen(page, 'more');
+  await openMenu(page, 'Tasks');
+  await at('/tasks', 'Tasks');
+  await page.goBack();
+  await at('/more', 'More');
+  await page.goBack();
+  await at(`/tasks/${task.id}`, task.title);
+  await page.reload();
+  await at(`/tasks/${task.id}`, task.title);
+  await page.goBack();
+  await at('/tasks', 'Tasks');
+  await page.goForward();
+  await at(`/tasks/${task.id}`, task.title);
+  await openMenu(page, 'Tasks');
+  await at('/tasks', 'Tasks');
+});
+
+test('an unknown address, a closed screen, a hidden record and a screen that fails each say so', async ({
+  page,
+  provider: { admin, staff },
+}) => {
+  const hidden = await admin.create('/tasks', aTask(admin));
+  await signIn(page, staff, '/nowhere');
+  await expect(heading(page, 'Page not found')).toBeVisible();
+  await page.goto('/app/audit-log');
+  await expect(heading(page, 'Not for your role')).toBeVisible();
+  await expect(link(page, 'Audit log')).toBeHidden();
+  await checkScreen(page, 'not-for-your-role');
+  await page.goto(`/app/tasks/${hidden.id}`);
+  await expect(page.getByRole('alert')).toHaveText('This record does not exist, or you do not have access to it.');
+
+  await page.route('**/assets/TaskList-*', (route) => route.abort());
+  await page.goto('/app/tasks');
+  await expect(heading(page, 'Something went wrong')).toBeVisible();
+  await page.unrouteAll();
+  await button(page, 'Try again').click();
+  await expect(heading(page, 'My tasks')).toBeVisible();
+});
