@@ -1,0 +1,86 @@
+import type { Box, Cell, TextStyle } from './blocks';
+import { colours } from './colours';
+import { body, heightOf, keptTogether, type Pages } from './pages';
+
+const cellStyle: TextStyle = { size: 8.5 };
+const headStyle: TextStyle = { size: 8, bold: true, colour: 'quiet' };
+const inset = 5;
+const padding = 4;
+const labelWidth = 135;
+const rowsMeasured = 100;
+
+const ruleBelow = (doc: PDFKit.PDFDocument, { x, y, width, height }: Box) =>
+  doc.rect(x, y + height - 0.25, width, 0.5).fill(colours.rule);
+
+const panel = (doc: PDFKit.PDFDocument, { x, y, width, height }: Box) =>
+  doc.rect(x, y, width, height).fill(colours.panel);
+
+function across(pages: Pages, widths: readonly number[], cells: readonly Cell[], style: TextStyle, tags: string[]) {
+  let x = body.x;
+  return widths.map((width, index) => {
+    const place = { x: x + inset, width: width - inset * 2, tag: tags[index] ?? tags.at(-1) };
+    x += width;
+    return pages.column(cells[index] ?? '', style, place);
+  });
+}
+
+/** Narrow columns get all that they want, and the wide ones share what is left. */
+function shareOut(wanted: readonly number[]): number[] {
+  const widths = [...wanted];
+  let left = body.width;
+  const narrowestFirst = [...wanted.entries()].sort(([, a], [, b]) => a - b);
+  for (const [place, [index, want]] of narrowestFirst.entries()) {
+    const width = Math.min(want, left / (wanted.length - place));
+    widths[index] = width;
+    left -= width;
+  }
+  return widths.map((width) => width + (left * width) / (body.width - left));
+}
+
+/** Pauses after each row, so that its caller can let other work run. */
+export function* drawTable(pages: Pages, head: readonly string[], rows: readonly (readonly Cell[])[]): Generator<void> {
+  const widthOf = (cell: Cell, style: TextStyle) =>
+    pages.column(cell, style).lines.reduce((most, line) => Math.max(most, line.width), 0) + inset * 2 + 1;
+  const wanted = head.map((label) => Math.max(widthOf(label.split(' '), headStyle), widthOf(label, headStyle) * 0.7));
+  for (const row of rows.slice(0, rowsMeasured)) {
+    for (const [index, cell] of row.entries()) wanted[index] = Math.max(wanted[index] ?? 0, widthOf(cell, cellStyle));
+    yield;
+  }
+  const widths = shareOut(wanted);
+  const headColumns = across(pages, widths, head, headStyle, ['TH']);
+  const first = across(pages, widths, rows[0] ?? [], cellStyle, ['TD']);
+  pages.need(heightOf(headColumns, padding) + Math.min(heightOf(first, padding), keptTogether));
+
+  const table = pages.element('Table');
+  const drawHead = () => {
+    const within = pages.element('TR', table);
+    pages.row(headColumns, { padding, behind: panel, within });
+    within?.end();
+  };
+  drawHead();
+  for (const row of rows) {
+    const within = pages.element('TR', table);
+    pages.row(across(pages, widths, row, cellStyle, ['TD']), {
+      padding,
+      behind: ruleBelow,
+      onNewPage: drawHead,
+      within,
+    });
+    within?.end();
+    yield;
+  }
+  table?.end();
+}
+
+export function* drawFacts(pages: Pages, facts: readonly (readonly [string, Cell])[]): Generator<void> {
+  const table = pages.element('Table');
+  for (const [text, value] of facts) {
+    const cells = [{ text, colour: 'quiet' } as const, value];
+    const within = pages.element('TR', table);
+    const columns = across(pages, [labelWidth, body.width - labelWidth], cells, { size: 9 }, ['TH', 'TD']);
+    pages.row(columns, { padding: 3, behind: ruleBelow, within });
+    within?.end();
+    yield;
+  }
+  table?.end();
+}
