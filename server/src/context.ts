@@ -1,7 +1,7 @@
 import type { Source } from '@compliance/domain/audit-log/entry';
 import { type Organisation, organisations } from '@compliance/domain/organisation/organisation';
 import { notFound } from '@compliance/domain/records/problem';
-import { type Instant, type Moment, momentAt } from '@compliance/domain/time/dates';
+import { type Moment, momentAt } from '@compliance/domain/time/dates';
 import type { Viewer } from '@compliance/domain/users/roles';
 import type { Reader, Transaction } from './ports/store';
 import type { Services } from './services';
@@ -24,7 +24,6 @@ export interface Context extends Work {
 export interface Reading extends Moment {
   tx: Reader;
   viewer: Viewer;
-  asAt?: Instant;
 }
 
 export async function loadOrganisation({ tx }: { tx: Reader }): Promise<Organisation> {

@@ -1,7 +1,7 @@
 import * as field from '../records/fields';
 import { and, type Filter, is, notDeleted, nothing, oneOf, or, related } from '../records/filter';
 import { defineTable, type Row } from '../records/register';
-import type { Day } from '../time/dates';
+import type { Day, Instant } from '../time/dates';
 import { personnel, type Viewer } from '../users/roles';
 import { notLeft } from '../workers/credentials';
 import { keyOf } from '../workers/kinds';
@@ -33,9 +33,9 @@ export const policyPositionsOf = ({ id, orgId, positions }: Row & Audience) =>
 export const onStaff = (today: Day): Filter => and(notDeleted, notLeft(today));
 
 /** The policies that this viewer must read. */
-export function meantFor(viewer: Viewer, today: Day): Filter {
+export function meantFor(viewer: Viewer, today: Day, asAt?: Instant): Filter {
   if (!personnel.includes(viewer.role)) return nothing;
-  const held = related('positionKey', workers, 'positionKey', and(is('userId', viewer.id), onStaff(today)));
+  const held = related('positionKey', workers, 'positionKey', and(is('userId', viewer.id), onStaff(today)), asAt);
   return or(is('audience', 'everyone'), related('id', policyPositions, 'recordId', held));
 }
 

@@ -1,3 +1,4 @@
+import type { Instant } from '../time/dates';
 import type { Collection } from './register';
 
 export type Scalar = string | number | boolean;
@@ -14,7 +15,7 @@ export type Filter =
   | { op: 'in'; field: string; values: readonly Scalar[] }
   | { op: 'contains'; field: string; value: Scalar }
   | { op: 'words'; words: readonly string[]; restrictedToo: boolean }
-  | { op: 'related'; field: string; collection: Collection; on: string; where: Filter };
+  | { op: 'related'; field: string; collection: Collection; on: string; where: Filter; asAt?: Instant };
 
 export const everything: Filter = { op: 'and', parts: [] };
 export const nothing: Filter = { op: 'or', parts: [] };
@@ -50,9 +51,17 @@ export function oneOf(field: string, values: readonly Scalar[]): Filter {
 /** The list in `field` holds the value. */
 export const contains = (field: string, value: Scalar): Filter => ({ op: 'contains', field, value });
 
-/** Some row of another collection, as it stands today, has this row's `field` in its `on` and fits `where`. */
-export const related = (field: string, collection: Collection, on: string, where: Filter = everything): Filter =>
-  where === nothing ? nothing : { op: 'related', field, collection, on, where };
+/**
+ * Some row of another collection has this row's `field` in its `on` and fits `where`. That collection is taken as it
+ * stands today, even in a list of a past day, unless it is a register and `asAt` is given.
+ */
+export const related = (
+  field: string,
+  collection: Collection,
+  on: string,
+  where: Filter = everything,
+  asAt?: Instant,
+): Filter => (where === nothing ? nothing : { op: 'related', field, collection, on, where, asAt });
 
 export const notDeleted = is('deletedAt', null);
 

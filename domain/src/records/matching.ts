@@ -1,8 +1,9 @@
+import type { Instant } from '../time/dates';
 import type { Filter, Position, Scalar, Sort } from './filter';
 import { type Collection, type Row, valueAt } from './register';
 import { restrictedMark, wordsOf } from './words';
 
-type RowsOf = (collection: Collection) => Iterable<Row>;
+type RowsOf = (collection: Collection, asAt?: Instant) => Iterable<Row>;
 
 /** Applies a filter to a row in memory. `rowsOf` supplies other collections to `related`. */
 export function matches(collection: Collection, row: object, filter: Filter, rowsOf: RowsOf = () => []): boolean {
@@ -40,7 +41,7 @@ export function matches(collection: Collection, row: object, filter: Filter, row
     case 'contains':
       return Array.isArray(value) && value.includes(filter.value);
     case 'related':
-      return [...rowsOf(filter.collection)].some(
+      return [...rowsOf(filter.collection, filter.asAt)].some(
         (other) => valueAt(other, filter.on) === value && matches(filter.collection, other, filter.where, rowsOf),
       );
   }

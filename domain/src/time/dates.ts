@@ -89,6 +89,8 @@ export interface Moment {
   now: Instant;
   today: Day;
   timeZone: string;
+  /** Set when records are read as they stood at a past instant. */
+  asAt?: Instant;
 }
 
 export const momentAt = (now: Instant, timeZone: string): Moment => ({ now, today: dayOf(now, timeZone), timeZone });

@@ -43,7 +43,7 @@ export function conditionOf(collection: Collection, filter: Filter, values: Valu
       const [other, inner] = [filter.collection, `${alias}r`];
       const joined = `${inner}.${columnOf(other, filter.on)} = ${column(filter.field)}`;
       const where = conditionOf(other, filter.where, values, inner);
-      return `EXISTS (SELECT FROM ${namesOf(other).table} ${inner} WHERE ${joined} AND ${where})`;
+      return `EXISTS (SELECT FROM ${sourceOf(other, filter.asAt, values)} ${inner} WHERE ${joined} AND ${where})`;
     }
     default:
       return `${column(filter.field)} ${filter.op} ${values.add(filter.value)}`;

@@ -36,7 +36,7 @@ export class MemoryReader {
   }
 
   select(collection, { where = everything, asAt } = {}) {
-    const rowsOf = (other) => this.table(other).values();
+    const rowsOf = (other, then) => this.rowsAt(other, then);
     return this.rowsAt(collection, asAt).filter((row) => matches(collection, row, where, rowsOf));
   }
 
