@@ -1,11 +1,13 @@
 import type { AdminCommand } from './admin/command';
 import { setupLink } from './admin/setup-link';
+import { verify } from './admin/verify';
 import { exitWithReason } from './exit';
 import { readSettings } from './settings';
 
 const commands = new Map<string, AdminCommand>(
   Object.entries({
     'setup-link': setupLink,
+    verify,
   }),
 );
 

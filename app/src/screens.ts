@@ -2,7 +2,9 @@ import { auditLogScreens } from './audit-log/screens';
 import { complaintScreens } from './complaints/screens';
 import { dashboardScreens } from './dashboard/screens';
 import { deadlineScreens } from './deadlines/screens';
+import { exportScreens } from './exports/screens';
 import { incidentScreens } from './incidents/screens';
+import { integrityScreens } from './integrity/screens';
 import type { ScreenDeclaration } from './navigation';
 import { obligationScreens } from './obligations/screens';
 import { policyScreens } from './policies/screens';
@@ -32,5 +34,7 @@ export const screens: readonly ScreenDeclaration[] = [
   ...workerScreens,
   ...positionScreens,
   ...screeningScreens,
+  ...exportScreens,
+  ...integrityScreens,
   ...auditLogScreens,
 ];

@@ -5,9 +5,11 @@ import { dashboardFeature } from './dashboard/routes';
 import { deadlinesFeature } from './deadlines/routes';
 import { deletionRequestsFeature } from './deletion-requests/routes';
 import { documentsFeature } from './documents/routes';
+import { exportsFeature } from './exports/routes';
 import type { Feature } from './feature';
 import { healthFeature } from './http/health';
 import { incidentsFeature } from './incidents/routes';
+import { integrityFeature } from './integrity/routes';
 import { mailFeature } from './mail/mail';
 import { obligationsFeature } from './obligations/routes';
 import { organisationFeature } from './organisation/routes';
@@ -29,8 +31,10 @@ export const features: readonly Feature[] = [
   deletionRequestsFeature,
   deadlinesFeature,
   documentsFeature,
+  exportsFeature,
   healthFeature,
   incidentsFeature,
+  integrityFeature,
   mailFeature,
   obligationsFeature,
   organisationFeature,

@@ -1,5 +1,6 @@
 import { type Complaint, complaintStatuses, complaints } from '@compliance/domain/complaints/complaint';
 import { resolutionInput } from '@compliance/domain/complaints/inputs';
+import { SaveAsPdf } from '../exports/downloads';
 import { DraftForm, RecordFacts, RecordLayout, useCan, useChange, WithRecord } from '../records';
 import { Closing, FollowUps, Notes, StatusBadge, StatusTimeline, StepButton } from '../records/report';
 import { LongTextField, SheetButton, useAnnouncer } from '../ui';
@@ -16,6 +17,7 @@ function Detail({ complaint }: { complaint: Complaint }) {
     <RecordLayout
       register={complaints}
       record={complaint}
+      tools={<SaveAsPdf register={complaints} record={complaint} />}
       badges={<StatusBadge {...shown} />}
       actions={can('update') && complaint.status !== 'closed' && <NextStep complaint={complaint} />}
       documents="documentIds"

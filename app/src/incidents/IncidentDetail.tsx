@@ -4,6 +4,7 @@ import { needsNote } from '@compliance/domain/incidents/rules';
 import { seesRestricted } from '@compliance/domain/users/roles';
 import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
 import { IncidentDeadlines } from '../deadlines/IncidentDeadlines';
+import { SaveAsPdf } from '../exports/downloads';
 import { RecordFacts, RecordLayout, useCan, WithRecord } from '../records';
 import { Closing, FollowUps, NoteForm, Notes, StatusBadge, StatusTimeline, StepButton } from '../records/report';
 import { useSignedIn } from '../sync';
@@ -23,6 +24,7 @@ function Detail({ incident }: { incident: Incident }) {
     <RecordLayout
       register={incidents}
       record={incident}
+      tools={<SaveAsPdf register={incidents} record={incident} />}
       badges={
         <>
           <StatusBadge {...shown} />

@@ -64,12 +64,17 @@ export const wordChanges = (fields: Fields, diff: Diff, wording: Wording): strin
     return change && !field.internal && name !== 'deletedAt' ? wordChange(field, change, wording) : [];
   });
 
+/** A diff's old values and its new ones, each as part of a record. */
+export const sidesOf = (diff: Diff): object[] =>
+  (['from', 'to'] as const).map((which) =>
+    Object.fromEntries(
+      Object.entries(diff).map(([name, change]) => {
+        if ('rows' in change) return [name, change.rows.flatMap((row) => row[which] ?? [])];
+        return [name, 'to' in change ? change[which] : undefined];
+      }),
+    ),
+  );
+
 /** The users, documents and records that a diff names, whose names its wording needs. */
-export function referencesInDiff(fields: Fields, diff: Diff): Reference[] {
-  const side = (which: 'from' | 'to') =>
-    Object.entries(diff).map(([name, change]) => {
-      if ('rows' in change) return [name, change.rows.flatMap((row) => row[which] ?? [])];
-      return [name, 'to' in change ? change[which] : undefined];
-    });
-  return [side('from'), side('to')].flatMap((values) => referencesIn(fields, Object.fromEntries(values)));
-}
+export const referencesInDiff = (fields: Fields, diff: Diff): Reference[] =>
+  sidesOf(diff).flatMap((values) => referencesIn(fields, values));

@@ -51,6 +51,7 @@ export const complaints = defineRegister(
     reportedInFull: true,
     defaultSort: '-receivedAt',
     titleOf: (complaint) => `${complaint.reference} ${complaint.complainantKind}`,
+    summary: ['receivedAt', 'status', 'channel', 'resolvedAt'],
   },
 );
 

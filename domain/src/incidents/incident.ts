@@ -58,6 +58,7 @@ export const incidents = defineRegister(
     reportedInFull: true,
     defaultSort: '-occurredAt',
     titleOf: (incident) => `${incident.reference} ${incident.type}`,
+    summary: ['occurredAt', 'location', 'status', 'reportable'],
   },
 );
 

@@ -17,9 +17,9 @@ export const acknowledgements = defineRegister(
     noun: { one: 'policy acknowledgement', many: 'policy acknowledgements' },
     permissions: { read: everyone, create: personnel, update: [], delete: [] },
     visibleTo: (viewer) => (seesRestricted(viewer) ? everything : is('userId', viewer.id)),
-    partOf: 'policyId',
     defaultSort: '-ackAt',
     titleOf: ({ version }) => `Acknowledgement of version ${version}`,
+    partOf: { whole: 'policies', field: 'policyId', heading: 'Acknowledgements', columns: ['userId', 'ackAt'] },
   },
 );
 

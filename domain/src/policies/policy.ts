@@ -20,8 +20,12 @@ export const inForce = is('status', 'approved');
 const unapproved = oneOf('status', ['draft', 'pending_approval']);
 
 /** In force, meant for this viewer, and not acknowledged by them. */
-export const toRead = ({ today }: Moment, viewer: Viewer): Filter =>
-  and(inForce, meantFor(viewer, today), not(related('id', acknowledgements, 'policyId', is('userId', viewer.id))));
+export const toRead = ({ today, asAt }: Moment, viewer: Viewer): Filter =>
+  and(
+    inForce,
+    meantFor(viewer, today, asAt),
+    not(related('id', acknowledgements, 'policyId', is('userId', viewer.id), asAt)),
+  );
 
 /** Each version of a policy is a record of its own. */
 export const policies = defineRegister(
@@ -58,7 +62,8 @@ export const policies = defineRegister(
     visibleTo: (viewer) => (seesRestricted(viewer) ? everything : inForce),
     views: {
       // One version of each live policy: the one in force, or else the one under way.
-      standing: (): Filter => or(inForce, and(unapproved, not(related('seriesId', policies, 'seriesId', inForce)))),
+      standing: ({ asAt }): Filter =>
+        or(inForce, and(unapproved, not(related('seriesId', policies, 'seriesId', inForce, asAt)))),
       inForce: () => inForce,
       unapproved: () => unapproved,
       toApprove: () => is('status', 'pending_approval'),
@@ -70,6 +75,8 @@ export const policies = defineRegister(
     defaultSort: 'title',
     titleOf: (policy) => policy.title,
     keyDates: [{ field: 'nextReviewDate', what: 'Policy review', where: inForce }],
+    fullTitleOf: ({ title, version }) => `${title}, version ${version}`,
+    summary: ['status', 'inForceFrom', 'nextReviewDate', 'documentId'],
   },
 );
 

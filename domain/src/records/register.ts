@@ -39,6 +39,18 @@ export interface Derived<R> {
   rowsOf(record: R): (Row & { recordId: string })[];
 }
 
+/** Says that a register's records are parts of another's, with which they are exported and shown. */
+export interface PartOf {
+  /** The other register's name, and the field that holds its record's id. */
+  whole: string;
+  field: string;
+  /** Where only some of the records are parts. */
+  only?: Filter;
+  /** What the parts are called there, and the fields that are shown. */
+  heading: string;
+  columns: readonly string[];
+}
+
 export type Action = 'read' | 'create' | 'update' | 'delete';
 
 export interface RegisterRules<R, A extends string> {
@@ -65,8 +77,11 @@ export interface RegisterRules<R, A extends string> {
    * stood at the period's end, and as it stands today. Without it, a record is in force from the time it is created.
    */
   inForce?(period: Period): Filter;
-  /** The link field that names the record of which each of these is a part. Parts are exported with their record. */
-  partOf?: string;
+  partOf?: PartOf;
+  /** The fields that go beside the title where an export gives each record a line. Without it, some sortable ones do. */
+  summary?: readonly string[];
+  /** The title for an export, where `titleOf` alone would not tell two records apart. */
+  fullTitleOf?(record: R): string;
   /** An audit report gives each record whole, with its timeline, where other registers get a line each. */
   reportedInFull?: boolean;
 }

@@ -41,6 +41,7 @@ export const risks = defineRegister(
     defaultSort: '-score',
     titleOf: (risk) => `${risk.reference} ${risk.title}`,
     keyDates: [{ field: 'reviewDate', what: 'Risk review', where: openRisks }],
+    summary: ['level', 'score', 'status', 'ownerId', 'reviewDate'],
   },
 );
 

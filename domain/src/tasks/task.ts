@@ -85,6 +85,13 @@ export const tasks = defineRegister(
     defaultSort: 'dueDate',
     titleOf: (task) => task.title,
     keyDates: [{ field: 'dueDate', what: 'Task due', where: is('status', 'open') }],
+    partOf: {
+      whole: 'incidents',
+      field: 'linkedId',
+      only: isNot('duty', null),
+      heading: 'Notices to the regulator',
+      columns: ['title', 'dueAt', 'status', 'noticeGivenAt', 'noticeLate', 'commissionReference'],
+    },
   },
 );
 

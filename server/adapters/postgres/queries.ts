@@ -1,7 +1,15 @@
 import type { ChainHead } from '@compliance/domain/audit-log/chain';
 import type { Queries } from '../../src/ports/queries';
+import { namesOf } from './names';
 import type { Run } from './session';
 
 export const namedQueries = (run: Run): Queries => ({
   chainHead: async () => (await run<ChainHead>('SELECT seq, link FROM log_heads', []))[0],
+
+  async searchWords(collection, ids) {
+    const { table, searched } = namesOf(collection);
+    const statement = `SELECT id, to_json(tsvector_to_array(words)) AS words FROM ${table} WHERE id = ANY($1)`;
+    const rows = searched ? await run<{ id: string; words: string[] }>(statement, [ids]) : [];
+    return new Map(rows.map(({ id, words }) => [id, words]));
+  },
 });

@@ -13,14 +13,15 @@ function heldBy({ own }: Register, record: BaseRecord | null): Map<string, boole
   return held;
 }
 
-export function keepHolders(tx: Transaction, register: Register, versions: readonly Version[]): Promise<void> {
-  const rows = versions.flatMap(({ before, after }) => {
+/** The rows that these changes add or replace. */
+export const holdersAfter = (register: Register, versions: readonly Version[]): DocumentHolder[] =>
+  versions.flatMap(({ before, after }) => {
     const [was, now] = [heldBy(register, before), heldBy(register, after)];
     const changed = [...new Set([...was.keys(), ...now.keys()])].filter((id) => was.get(id) !== now.get(id));
     return changed.map(
       (documentId): DocumentHolder => ({
         id: idFor(after.id, documentId),
-        orgId: tx.orgId,
+        orgId: after.orgId,
         documentId,
         register: register.name,
         recordId: after.id,
@@ -29,5 +30,6 @@ export function keepHolders(tx: Transaction, register: Register, versions: reado
       }),
     );
   });
-  return tx.put(documentHolders, rows);
-}
+
+export const keepHolders = (tx: Transaction, register: Register, versions: readonly Version[]) =>
+  tx.put(documentHolders, holdersAfter(register, versions));

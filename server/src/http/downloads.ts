@@ -9,10 +9,10 @@ import type { Exchange } from './route';
 
 const signedUrlSeconds = 5 * 60;
 
-/** An address that opens `path` as this user for a few minutes, for a viewer or download that can send no token. */
+/** An address that opens `path`, query and all, as this user for a few minutes, for a download that can send no token. */
 export function signedUrl({ signer, publicUrl }: Services, ctx: Context, path: string): string {
   const signature = signer.sign('download', { org: ctx.tx.orgId, sid: ctx.signInId, path }, signedUrlSeconds);
-  return `${publicUrl}${path}?signature=${signature}`;
+  return `${publicUrl}${path}${path.includes('?') ? '&' : '?'}signature=${signature}`;
 }
 
 /** One transaction as the user for whom the request's address was signed, if they are still signed in. */
@@ -24,7 +24,7 @@ export function asUrlHolder<T>(
     'download',
     String(query.signature),
   );
-  if (!claims || claims.path !== request.url.split('?')[0]) {
+  if (!claims || claims.path !== request.url.replace(/[?&]signature=[^&]*$/, '')) {
     throw new Problem(403, 'This link has expired or is not valid. Open the file again from the app.');
   }
   return asSignedIn(services, claims, work);

@@ -1,11 +1,11 @@
 import { redact, visible } from '@compliance/domain/records/access';
-import { and, not, notDeleted } from '@compliance/domain/records/filter';
+import { and, type Filter, not, notDeleted } from '@compliance/domain/records/filter';
 import type { Input } from '@compliance/domain/records/input';
 import { forbidden, Problem } from '@compliance/domain/records/problem';
 import type { BaseRecord, Register } from '@compliance/domain/records/register';
 import { type Role, seesRestricted } from '@compliance/domain/users/roles';
 import type { Context, Reading } from '../context';
-import { type Route, route } from '../http/route';
+import { type QueryParams, type Route, route } from '../http/route';
 import type { Services } from '../services';
 import { setDeleted } from './commands';
 import { describeListParams, listPage, readFlag } from './list';
@@ -28,6 +28,13 @@ interface Options<R, New, Changes> {
 
 type Present<R> = (ctx: Reading, records: R[]) => Promise<Partial<R>[]>;
 
+/** The records that a list starts from: those that the viewer can see, and either the deleted ones or the rest. */
+export function listedRecords({ viewer }: Reading, register: Register, deleted: QueryParams[string]): Filter {
+  const onlyDeleted = readFlag('deleted', deleted);
+  if (onlyDeleted && !seesRestricted(viewer)) throw forbidden();
+  return and(visible(register, viewer), onlyDeleted ? not(notDeleted) : notDeleted);
+}
+
 function readRoutes<R extends BaseRecord>(register: Register<R>, present: Present<R>): Route[] {
   const { name, noun, permissions } = register;
   return [
@@ -40,9 +47,7 @@ function readRoutes<R extends BaseRecord>(register: Register<R>, present: Presen
       answers: { page: register },
       async handle(ctx, { query: { asAt, deleted, ...params } }) {
         const reading = readingAsAt(ctx, asAt);
-        const onlyDeleted = readFlag('deleted', deleted);
-        if (onlyDeleted && !seesRestricted(ctx.viewer)) throw forbidden();
-        const within = and(visible(register, ctx.viewer), onlyDeleted ? not(notDeleted) : notDeleted);
+        const within = listedRecords(ctx, register, deleted);
         const page = await listPage(reading, register, params, within, register);
         return { ...page, items: await present(reading, page.items) };
       },

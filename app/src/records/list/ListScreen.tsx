@@ -4,6 +4,7 @@ import { counted } from '@compliance/domain/records/wording';
 import SearchX from 'lucide-react-native/icons/search-x';
 import X from 'lucide-react-native/icons/x';
 import { type ReactNode, useCallback, useEffect, useMemo, useRef } from 'react';
+import { ExportCsv } from '../../exports/downloads';
 import { type Query, useRoute, useRouter } from '../../navigation';
 import { useList, useSignedIn } from '../../sync';
 import {
@@ -150,7 +151,10 @@ export function ListScreen<R extends StoredRow>({ register, own = {}, linkOf, gr
                 />
               ))}
           </Row>
-          {props.tools}
+          <Row gap={0}>
+            {list.items.length > 0 && <ExportCsv register={register} asked={{ ...props.params, ...query }} />}
+            {props.tools}
+          </Row>
         </Row>
         {(!desk || list.items.length === 0) && <Rule />}
       </Stack>

@@ -1,0 +1,34 @@
+import { type Instant, offsetAt, twoDigits, wallClockOf } from '../time/dates';
+
+/** Without it, Excel reads UTF-8 as the computer's own code page. */
+const byteOrderMark = '\ufeff';
+
+/** Excel spills a longer cell into new rows of its own making, where it could begin a formula. */
+const longestCell = 32_000;
+
+/** What a spreadsheet would run, or would spoil by reading it as a number or date: `007`, `1.10`, `3-4`, `1e5`. */
+const misread = /^(?:\s*[=+\-@＝＋－＠]|['\t\r\n]|(?:0\d+|\d{12,}|\d+\.\d*0|\d+[-/eE]\d+)$)/;
+
+/** Puts an apostrophe before text that a spreadsheet would not show as it is. Taking one off gives the text back. */
+export const asText = (text: string) => (misread.test(text) ? `'${text}` : text);
+
+const needsQuotes = /[",;\t\r\n]/;
+
+const quoted = (cell: string) => (needsQuotes.test(cell) ? `"${cell.replaceAll('"', '""')}"` : cell);
+
+const fitting = (cell: string) => cell.slice(0, longestCell).replace(/[\ud800-\udbff]$/, '');
+
+/** One row of RFC 4180. A cell that is too long for Excel goes on in the row below. */
+export function csvRow(cells: readonly string[]): string {
+  if (cells.every((cell) => cell.length <= longestCell)) return `${cells.map(quoted).join(',')}\r\n`;
+  return csvRow(cells.map(fitting)) + csvRow(cells.map((cell) => asText(cell.slice(fitting(cell).length))));
+}
+
+export const csvHead = (headings: readonly string[]) => byteOrderMark + csvRow(headings);
+
+/** `2027-01-31 15:15:00+11:00` */
+export function localTime(at: Instant, timeZone: string): string {
+  const offset = Math.round(offsetAt(Date.parse(at), timeZone));
+  const [hours, minutes] = [Math.floor(Math.abs(offset) / 60), Math.abs(offset) % 60];
+  return `${wallClockOf(at, timeZone).replace('T', ' ')}${offset < 0 ? '-' : '+'}${twoDigits(hours)}:${twoDigits(minutes)}`;
+}

@@ -1,0 +1,80 @@
+import { type SealedEntry, sealedLog, unseal } from '@compliance/domain/audit-log/chain';
+import { changeActions, type LogEntry } from '@compliance/domain/audit-log/entry';
+import { sidesOf } from '@compliance/domain/audit-log/wording';
+import type { Naming } from '@compliance/domain/exports/columns';
+import { visible } from '@compliance/domain/records/access';
+import { and, everything, oneOf } from '@compliance/domain/records/filter';
+import { type BaseRecord, type PartOf, type Register, valueAt } from '@compliance/domain/records/register';
+import { registers } from '@compliance/domain/registers';
+import { seesRestricted } from '@compliance/domain/users/roles';
+import type { Reading } from '../context';
+import type { Reader } from '../ports/store';
+import type { Namer } from './names';
+
+export interface PartRegister extends PartOf {
+  register: Register;
+}
+
+/** A record with all that is told of it. */
+export interface Dossier {
+  record: BaseRecord;
+  /** Oldest first. */
+  history: { sealed: SealedEntry; entry: LogEntry }[];
+  parts: (PartRegister & { records: BaseRecord[] })[];
+}
+
+export function groupedBy<T>(rows: readonly T[], keyOf: (row: T) => unknown): (key: unknown) => T[] {
+  const groups = new Map<unknown, T[]>();
+  for (const row of rows) {
+    const group = groups.get(keyOf(row));
+    if (group) group.push(row);
+    else groups.set(keyOf(row), [row]);
+  }
+  return (key) => groups.get(key) ?? [];
+}
+
+/** The registers that hold parts of this one's records. */
+export const partRegistersOf = ({ name }: Register): PartRegister[] =>
+  registers.flatMap((register) => (register.partOf?.whole === name ? { ...register.partOf, register } : []));
+
+/** Each record's changes, oldest first. */
+export async function historiesOf(tx: Reader, register: Register, ids: readonly string[]) {
+  // Asked by record alone, so that the planner has only the right index to choose.
+  const entries = await tx.find(sealedLog, { where: oneOf('entityId', ids) });
+  const changes = entries.filter(({ entity, action }) => entity === register.name && action in changeActions);
+  changes.sort((a, b) => Number(a.at > b.at) - Number(a.at < b.at));
+  return groupedBy(changes, ({ entityId }) => entityId);
+}
+
+/** For records that the reader can see. Staff get no history. */
+export async function dossiersOf(
+  { tx, viewer, asAt }: Reading,
+  namer: Namer,
+  register: Register,
+  records: readonly BaseRecord[],
+): Promise<{ dossiers: Dossier[]; naming: Naming }> {
+  const ids = records.map(({ id }) => id);
+  const findParts = async (part: PartRegister) => {
+    const where = and(oneOf(part.field, ids), part.only ?? everything, visible(part.register, viewer));
+    const all = (await tx.find(part.register, { where, asAt })).sort((a, b) => (a.id < b.id ? -1 : 1));
+    return { part, of: groupedBy(all, (row) => valueAt(row, part.field)), naming: await namer(part.register.own, all) };
+  };
+  const [historyOf, found] = await Promise.all([
+    historiesOf(tx, register, seesRestricted(viewer) ? ids : []),
+    Promise.all(partRegistersOf(register).map(findParts)),
+  ]);
+  const dossiers = records.map((record) => ({
+    record,
+    history: historyOf(record.id).flatMap((sealed) =>
+      asAt && sealed.at > asAt ? [] : { sealed, entry: unseal(sealed) },
+    ),
+    parts: found.map(({ part, of }) => ({ ...part, records: of(record.id) })),
+  }));
+  // A record that never changed names nothing that it does not still hold.
+  const earlier = dossiers.flatMap(({ history }) =>
+    history.length > 1 ? history.flatMap(({ entry }) => sidesOf(entry.diff)) : [],
+  );
+  const own = await namer(register.own, [...records, ...earlier]);
+  const nameOf = (id: string) => own.nameOf(id) ?? found.map(({ naming }) => naming.nameOf(id)).find(Boolean);
+  return { dossiers, naming: { ...own, nameOf } };
+}

@@ -1,0 +1,85 @@
+import { PassThrough } from 'node:stream';
+import { pipeline } from 'node:stream/promises';
+import { csvHeadOf, csvRowsOf, readable, registerColumns } from '@compliance/domain/exports/columns';
+import { modules } from '@compliance/domain/modules';
+import { and } from '@compliance/domain/records/filter';
+import { readListParams } from '@compliance/domain/records/listing';
+import { unavailable } from '@compliance/domain/records/problem';
+import type { Register } from '@compliance/domain/records/register';
+import { overseers } from '@compliance/domain/users/roles';
+import { logEvent } from '../audit-log/log';
+import type { Reading } from '../context';
+import { sendFile } from '../http/downloads';
+import type { Exchange, QueryParams } from '../http/route';
+import { describeListParams, inBatches } from '../records/list';
+import { asAtParam, readingAsAt } from '../records/load';
+import { listedRecords } from '../records/routes';
+import { namerFor } from './names';
+import { offer } from './offers';
+
+// Each download holds a snapshot, and so one of the jobs' connections, for as long as its reader takes.
+const mostAtOnce = 4;
+const stalledMs = 60_000;
+let underWay = 0;
+
+function readList(ctx: Reading, register: Register, { asAt, deleted, ...params }: QueryParams) {
+  const reading = readingAsAt(ctx, asAt);
+  const { where, sort } = readListParams(register, params, ctx.viewer, reading);
+  return { reading, where: and(listedRecords(reading, register, deleted), where), sort };
+}
+
+async function* csvOf(register: Register, { reading, where, sort }: ReturnType<typeof readList>) {
+  const [columns, namer] = [registerColumns(register), await namerFor(reading)];
+  const fields = [...readable(register.fields).map(([name]) => name), 'createdAt', 'updatedAt', sort.field];
+  yield csvHeadOf(columns);
+  for await (const records of inBatches(reading.tx, register, { where, sort, fields, asAt: reading.asAt })) {
+    yield csvRowsOf(columns, records, await namer(register.own, records));
+  }
+}
+
+async function sendCsv(register: Register, { asUser, query, reply, services }: Exchange<'/:id'>) {
+  const list = await asUser(async (ctx) => {
+    const read = readList(ctx, register, query);
+    // The names of the filters, not their values: a search can name a person.
+    await logEvent(ctx, 'export', 'exports', ctx.tx.orgId, {
+      format: 'CSV',
+      modules: [register.name],
+      filteredBy: Object.keys(query),
+    });
+    return read;
+  });
+  const bytes = new PassThrough();
+  reply.raw.setTimeout(stalledMs, () => reply.raw.destroy());
+  sendFile(
+    reply,
+    { fileName: `${register.name}-${list.reading.today}.csv`, mimeType: 'text/csv; charset=utf-8', bytes },
+    'attachment',
+  );
+  // A failure breaks the connection, so that a part is never taken for the whole.
+  await services.store
+    .snapshot(list.reading.tx.orgId, (tx) =>
+      pipeline(csvOf(register, { ...list, reading: { ...list.reading, tx } }), bytes),
+    )
+    .catch((error: Error) => bytes.destroy(error));
+  return reply;
+}
+
+export const listCsvRoutes = modules.flatMap((register) => {
+  const { limit: _limit, cursor: _cursor, count: _count, fields: _fields, ...filters } = describeListParams(register);
+  return offer({
+    path: `/${register.name}.csv`,
+    summary: `Download a list of ${register.noun.many} as CSV`,
+    roles: overseers.filter((role) => register.permissions.read.includes(role)),
+    query: { ...filters, ...asAtParam, deleted: 'true gives the deleted records instead.' },
+    check: (ctx, { query }) => readList(ctx, register, query),
+    async send(exchange) {
+      if (underWay >= mostAtOnce) throw unavailable();
+      underWay += 1;
+      try {
+        return await sendCsv(register, exchange);
+      } finally {
+        underWay -= 1;
+      }
+    },
+  });
+});

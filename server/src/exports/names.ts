@@ -1,0 +1,51 @@
+import { documents } from '@compliance/domain/documents/document';
+import { type Naming, readable } from '@compliance/domain/exports/columns';
+import { modules } from '@compliance/domain/modules';
+import { visible } from '@compliance/domain/records/access';
+import type { Field, Fields } from '@compliance/domain/records/fields';
+import { and, oneOf } from '@compliance/domain/records/filter';
+import { type BaseRecord, type Register, valueAt } from '@compliance/domain/records/register';
+import { registers } from '@compliance/domain/registers';
+import { users } from '@compliance/domain/users/user';
+import type { Reading } from '../context';
+
+/** A record's title, with whatever tells it from others of the same title. */
+export const fullTitleOf = (register: Register, record: BaseRecord) =>
+  register.fullTitleOf?.(record) ?? register.titleOf(record);
+
+/** The registers into which a field's ids may point. */
+function targetsOf(field: Field): readonly Register[] {
+  if (field.kind === 'link') return registers.filter(({ name }) => name === field.register);
+  if (field.kind === 'list') return targetsOf(field.item);
+  if (field.kind === 'document') return [documents];
+  return field.kind === 'id' ? modules : [];
+}
+
+function gather(wanted: Map<Register, Set<string>>, fields: Fields, rows: readonly object[]): void {
+  for (const [name, field] of readable(fields)) {
+    const held = () => rows.flatMap((row) => valueAt(row, name) ?? []);
+    if (field.kind === 'rows') gather(wanted, field.fields, held() as object[]);
+    for (const target of targetsOf(field)) {
+      for (const id of held()) wanted.set(target, (wanted.get(target) ?? new Set<string>()).add(id as string));
+    }
+  }
+}
+
+/** Answers the names of all that some rows point to. */
+export type Namer = (fields: Fields, rows: readonly object[]) => Promise<Naming>;
+
+/** Names only what the reader can see today and, of that, only what `discloses` allows. */
+export async function namerFor({ tx, viewer, timeZone }: Reading, discloses = (_id: string) => true): Promise<Namer> {
+  const people = new Map((await tx.find(users, { fields: ['name'] })).map(({ id, name }) => [id, name]));
+  return async (fields, rows) => {
+    const [wanted, titles] = [new Map<Register, Set<string>>(), new Map<string, string>()];
+    gather(wanted, fields, rows);
+    await Promise.all(
+      [...wanted].map(async ([register, ids]) => {
+        const where = and(oneOf('id', [...ids].filter(discloses)), visible(register, viewer));
+        for (const record of await tx.find(register, { where })) titles.set(record.id, fullTitleOf(register, record));
+      }),
+    );
+    return { timeZone, nameOf: (id) => people.get(id) ?? titles.get(id) };
+  };
+}

@@ -1,0 +1,66 @@
+import { registers } from '@compliance/domain/registers';
+import { wallClockOf } from '@compliance/domain/time/dates';
+import { namerFor } from '../names';
+import { Bag } from './bag';
+import { writeFiles } from './files';
+import { writeIndex, writeReport } from './front';
+import { startLog } from './log';
+import { type Commission, type Pack, recordsLikeOneFile } from './pack';
+import { type Written, writeRegister } from './registers';
+import { writeStandards } from './standards';
+import { surveyOf } from './survey';
+
+/** The share of the work that comes before the log's proof, the index and the report. */
+const recordsShare = 0.85;
+
+async function fill(pack: Pack) {
+  const { survey, bag, organisation, order } = pack;
+  const log = startLog(pack);
+  // Files go first, so that whatever links to one knows whether it is there.
+  const problems = await writeFiles(pack, log);
+  const written: Written[] = [];
+  for (const register of registers) {
+    const held = survey.parts.has(register) || survey.sections.some((section) => section.register === register);
+    if (held) written.push(await writeRegister(pack, log, register));
+  }
+  const contents = { registers: written, problems, standards: await writeStandards(pack), log: await log.close() };
+  pack.report(0.95);
+  await writeReport(pack, contents);
+  await writeIndex(pack, contents);
+  return {
+    ...(await bag.finish({ 'Source-Organization': organisation.name, 'External-Identifier': order.id })),
+    fileCount: survey.documentIds.length,
+    fileProblemCount: pack.faults.size,
+    fileProblems: problems,
+  };
+}
+
+/** Writes a whole pack from one snapshot. Its caller keeps or discards the file. */
+export async function buildPack(commission: Commission) {
+  const { reading, files, order, report } = commission;
+  const survey = await surveyOf(reading, order);
+  const recordCount = [...survey.parts.values()].reduce((sum, ids) => sum + ids.length, survey.pageOf.size);
+  const work = recordCount + survey.documentIds.length * recordsLikeOneFile;
+  const [filePaths, faults]: [Pack['filePaths'], Pack['faults']] = [new Map(), new Map()];
+  // A sample discloses its own records and no others, not even by name.
+  const discloses = (id: string) =>
+    order.recordIds.length === 0 || survey.pageOf.has(id) || filePaths.has(id) || faults.has(id);
+  const namer = await namerFor(reading, discloses);
+  let done = 0;
+
+  const bag = new Bag(files, wallClockOf(reading.now, reading.timeZone));
+  const hrefOf = (id: string) => {
+    const page = survey.pageOf.get(id);
+    return page ? `${page.path}#${id}` : filePaths.get(id);
+  };
+  const advance = (records: number) => {
+    done += records;
+    report((done / work) * recordsShare);
+  };
+  try {
+    return { recordCount, ...(await fill({ ...commission, bag, survey, namer, filePaths, faults, hrefOf, advance })) };
+  } catch (error) {
+    await bag.abandon();
+    throw error;
+  }
+}

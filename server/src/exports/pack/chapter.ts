@@ -1,0 +1,74 @@
+import { type BaseRecord, type Register, valueAt } from '@compliance/domain/records/register';
+import { capitalised, counted, formatCount } from '@compliance/domain/records/wording';
+import { aside, type Block, type Cell, type Content, heading, newPage, notice, table } from '../../pdf/blocks';
+import { summaryColumns, summaryHead } from '../describe';
+import { paths } from './layout';
+
+/** Past these, a register's chapter summarises. */
+export const reportLimits = { inFull: 200, listed: 1000, charactersInFull: 2_000_000 };
+
+/** A register's chapter of the report, gathered as its records go by. */
+export function startChapter(register: Register, count: number) {
+  const { noun, name, reportedInFull } = register;
+  const tallies = summaryColumns(register).flatMap(([field, declared]) => {
+    const names =
+      declared.kind === 'choice' ? declared.choices : declared.kind === 'boolean' && { true: 'Yes', false: 'No' };
+    return names ? { field, label: declared.label, names, counts: new Map<string, number>() } : [];
+  });
+  const [listed, inFull]: [Cell[][], Content[]] = [[], []];
+  let [deleted, characters] = [0, 0];
+  const fitsInFull = () => count <= reportLimits.inFull && characters <= reportLimits.charactersInFull;
+
+  function add(records: readonly BaseRecord[], rows: readonly Cell[][], described: readonly Content[]): void {
+    for (const record of records) {
+      if (record.deletedAt) deleted += 1;
+      for (const { field, counts } of record.deletedAt ? [] : tallies) {
+        const value = String(valueAt(record, field));
+        counts.set(value, (counts.get(value) ?? 0) + 1);
+      }
+    }
+    if (count <= reportLimits.listed) listed.push(...rows);
+    if (reportedInFull && fitsInFull()) {
+      characters += JSON.stringify(described).length;
+      inFull.push(...described);
+    }
+  }
+
+  function whatIsLeftOut(): string | undefined {
+    if (count > reportLimits.listed)
+      return `There are more than ${counted(reportLimits.listed, noun)}, so this report gives only their totals.`;
+    if (!reportedInFull || fitsInFull()) return undefined;
+    const why =
+      count > reportLimits.inFull
+        ? `There are more than ${counted(reportLimits.inFull, noun)}`
+        : `These ${noun.many} are too long to print`;
+    return `${why}, so this report gives a line for each and not the whole record.`;
+  }
+
+  function blocks(): Block[] {
+    const title = heading(1, capitalised(noun.many));
+    if (count === 0) return [title, aside(`No ${noun.many} were recorded for this period.`)];
+    const leftOut = whatIsLeftOut();
+    return [
+      ...(reportedInFull ? [newPage] : []),
+      title,
+      aside(
+        `${counted(count, noun)}${deleted > 0 ? `, with ${formatCount(deleted)} deleted and left out of the totals` : ''}.`,
+      ),
+      ...(leftOut
+        ? [notice('info', `${leftOut} Every one is whole in ${paths.index} and in ${paths.csv(name)}.`)]
+        : []),
+      ...tallies.flatMap(({ label, names, counts }): Block[] => [
+        heading(3, label),
+        {
+          kind: 'bars',
+          bars: Object.entries(names).map(([value, words]) => ({ label: words, count: counts.get(value) ?? 0 })),
+        },
+      ]),
+      ...(listed.length > 0 ? [table(summaryHead(register), listed)] : []),
+      ...(leftOut ? [] : inFull),
+    ];
+  }
+
+  return { add, blocks };
+}

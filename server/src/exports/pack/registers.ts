@@ -1,0 +1,80 @@
+import type { Register } from '@compliance/domain/records/register';
+import { capitalised, counted } from '@compliance/domain/records/wording';
+import { aside, type Block, heading, type Phrase, paragraph } from '../../pdf/blocks';
+import { describeRecord, summaryHead, summaryRows } from '../describe';
+import { dossiersOf } from '../dossiers';
+import { fullTitleOf } from '../names';
+import { startChapter } from './chapter';
+import { longTable, neighbours, writePage } from './html';
+import { paths } from './layout';
+import type { PackLog } from './log';
+import { inSlices, type Pack, recordsWithIds } from './pack';
+import { startSpreadsheets } from './spreadsheets';
+import type { Section } from './survey';
+
+/** What the index and the report say of a register once it is written. */
+export interface Written {
+  register: Register;
+  /** Its name, as a link if it has pages of its own. */
+  title: Phrase;
+  count: number;
+  spreadsheets: Phrase[];
+  chapter: Block[];
+}
+
+type Take = (ids: readonly string[]) => ReturnType<typeof dossiersOf>;
+
+async function writePages(
+  pack: Pack,
+  { register, pages, count }: Section,
+  take: Take,
+  spreadsheets: Phrase[],
+): Promise<Block[]> {
+  const { name, noun } = register;
+  const title = capitalised(noun.many);
+  const list = longTable(pack, { name, title, head: summaryHead(register), count });
+  const chapter = startChapter(register, count);
+  const pagePaths = pages.map(({ path }) => path);
+
+  for (const [index, { path, ids }] of pages.entries()) {
+    const { dossiers, naming } = await take(ids);
+    const linking = { ...naming, hrefOf: pack.hrefOf };
+    const records = dossiers.map(({ record }) => record);
+    const rows = summaryRows(register, records, linking);
+    const inFull = dossiers.flatMap((dossier) => [
+      heading(2, fullTitleOf(register, dossier.record), dossier.record.id),
+      ...describeRecord(register, register.own, dossier, linking),
+    ]);
+    const way = neighbours({ text: `List of ${noun.many}`, href: paths.page(name) }, pagePaths, index);
+    await writePage(pack, path, pages.length > 1 ? `${title} in full, page ${index + 1}` : `${title} in full`, [
+      way,
+      ...inFull,
+    ]);
+    await list.add(rows);
+    chapter.add(records, rows, inFull);
+  }
+  await list.close([aside(`${counted(count, noun)}.`), paragraph(spreadsheets)]);
+  return chapter.blocks();
+}
+
+/** Reads each of a register's records once, and writes it to the CSVs, the log, the pages and the report. */
+export async function writeRegister(pack: Pack, log: PackLog, register: Register): Promise<Written> {
+  const section = pack.survey.sections.find((one) => one.register === register);
+  const parts = pack.survey.parts.get(register) ?? [];
+  const sheets = startSpreadsheets(pack.bag, register);
+  const take: Take = async (ids) => {
+    const records = await recordsWithIds(pack, register, ids);
+    const told = await dossiersOf(pack.reading, pack.namer, register, records);
+    await Promise.all([log.add(register, told.dossiers, told.naming), sheets.add(records, told.naming)]);
+    pack.advance(ids.length);
+    return told;
+  };
+
+  const chapter = section ? await writePages(pack, section, take, sheets.links) : [];
+  for (const ids of inSlices(parts)) await take(ids);
+  await sheets.close();
+  const title = section
+    ? { text: capitalised(register.noun.many), href: paths.page(register.name) }
+    : { text: register.partOf?.heading ?? '' };
+  return { register, title, count: (section?.count ?? 0) + parts.length, spreadsheets: sheets.links, chapter };
+}

@@ -1,0 +1,56 @@
+import { Readable } from 'node:stream';
+import { modules } from '@compliance/domain/modules';
+import { visibleFields } from '@compliance/domain/records/access';
+import type { BaseRecord, Register } from '@compliance/domain/records/register';
+import { capitalised } from '@compliance/domain/records/wording';
+import { formatInstant } from '@compliance/domain/time/format';
+import { logEvent } from '../audit-log/log';
+import { type Context, loadOrganisation, type Reading } from '../context';
+import { sendFile } from '../http/downloads';
+import { aside, heading, notice, paragraph } from '../pdf/blocks';
+import { renderPdf } from '../pdf/render';
+import { asAtParam, load, readingAsAt } from '../records/load';
+import { describeRecord } from './describe';
+import { dossiersOf } from './dossiers';
+import { fullTitleOf, namerFor } from './names';
+import { offer } from './offers';
+
+async function compose(ctx: Context, reading: Reading, register: Register, record: BaseRecord) {
+  const [{ name }, namer] = await Promise.all([loadOrganisation(ctx), namerFor(reading)]);
+  const { dossiers, naming } = await dossiersOf(reading, namer, register, [record]);
+  const title = fullTitleOf(register, record);
+  const saved = `Saved by ${naming.nameOf(ctx.viewer.id)} on ${formatInstant(ctx.now, ctx.timeZone)}`;
+  return {
+    about: { title, author: name, madeAt: ctx.now, footer: `${name} · ${capitalised(register.noun.one)} record` },
+    blocks: [
+      paragraph(name, { size: 11, bold: true, colour: 'accent' }),
+      heading(1, title),
+      aside(`${saved}. Times are those of ${ctx.timeZone}.`),
+      ...(reading.asAt ? [notice('info', `As it was recorded on ${formatInstant(reading.now, ctx.timeZone)}.`)] : []),
+      ...dossiers.flatMap((dossier) =>
+        describeRecord(register, visibleFields(register.own, ctx.viewer), dossier, naming),
+      ),
+    ],
+  };
+}
+
+export const recordPdfRoutes = modules.flatMap((register) =>
+  offer({
+    path: `/${register.name}/:id/pdf`,
+    summary: `Download one ${register.noun.one} as a PDF`,
+    roles: register.permissions.read,
+    query: asAtParam,
+    check: (ctx, { params, query }) => load(readingAsAt(ctx, query.asAt), register, params.id),
+    async send({ asUser, params, query, reply }) {
+      const { about, blocks } = await asUser(async (ctx) => {
+        const reading = readingAsAt(ctx, query.asAt);
+        const record = await load(reading, register, params.id);
+        await logEvent(ctx, 'export', register.name, record.id, { format: 'PDF' });
+        return compose(ctx, reading, register, record);
+      });
+      const pdf = await renderPdf(about, blocks);
+      const file = { fileName: `${about.title}.pdf`, mimeType: 'application/pdf', sizeBytes: pdf.length };
+      return sendFile(reply, { ...file, bytes: Readable.from([pdf]) }, 'attachment');
+    },
+  }),
+);

@@ -1,0 +1,30 @@
+import { createHash } from 'node:crypto';
+import { documents } from '@compliance/domain/documents/document';
+import { isNot } from '@compliance/domain/records/filter';
+import { fileKeyOf } from '../documents/commands';
+import { inBatches } from '../records/list';
+import type { Examination } from './examination';
+
+export const arrived = isNot('uploadedAt', null);
+
+/** A file takes about as long to check as this many entries. */
+export const entriesLikeOneFile = 50;
+
+export async function sha256Of(bytes: AsyncIterable<Buffer>): Promise<string> {
+  const hash = createHash('sha256');
+  for await (const chunk of bytes) hash.update(chunk);
+  return hash.digest('hex');
+}
+
+export async function checkFiles({ tx, files, found, advance }: Examination): Promise<void> {
+  for await (const batch of inBatches(tx, documents, { where: arrived })) {
+    for (const document of batch) {
+      const place = { register: documents.name, recordId: document.id };
+      const stored = await files.open(fileKeyOf(document));
+      if (!stored) found({ ...place, problem: 'Its file is missing from storage.' });
+      else if ((await sha256Of(stored.bytes)) !== document.sha256)
+        found({ ...place, problem: 'Its file no longer matches its SHA-256.' });
+      advance(entriesLikeOneFile);
+    }
+  }
+}
