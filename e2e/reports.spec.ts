@@ -1,6 +1,28 @@
 import { formatInstant } from '@compliance/domain/time/format';
 import { aTask, files, pdfOfSize } from '../server/test/samples';
-import { attach, button, checkScreen, dialog, expect, heading, link, openMenu, phone, signIn, test } from './support';
+import {
+  attach,
+  test as base,
+  button,
+  checkScreen,
+  dialog,
+  expect,
+  heading,
+  link,
+  openMenu,
+  phone,
+  signIn,
+} from './support';
+import { layCable } from './support/cable';
+
+const test = base.extend({
+  async cable({ server }, use) {
+    const cable = await layCable(server.url);
+    await use(cable);
+    cable.remove();
+  },
+  baseURL: ({ cable }, use) => use(cable.url),
+});
 
 test.use({ viewport: phone });
 
@@ -17,9 +39,10 @@ async function describeIncident(page, what, reportable = 'No') {
   await radio(page, reportable).click();
 }
 
-/** Cuts the browser's network, once the app has been saved for starting without one. */
+const appSaved = (page) => page.evaluate(() => navigator.serviceWorker.ready);
+
 async function goOffline(page) {
-  await page.evaluate(() => navigator.serviceWorker.ready);
+  await appSaved(page);
   await page.context().setOffline(true);
   await expect(offlineBar(page)).toBeVisible();
 }
@@ -33,10 +56,12 @@ test.describe('with the network cut', () => {
   test('acceptance check 10: a complaint is queued offline, and gets a server id after reconnecting', async ({
     page,
     context,
+    cable,
     provider: { staff, admin },
   }) => {
     await signIn(page, staff, '/complaints/new');
     await goOffline(page);
+    cable.cut();
     await page.reload();
     await box(page, 'Summary').fill('The afternoon visit was an hour late.');
     await radio(page, 'Phone').click();
@@ -52,6 +77,10 @@ test.describe('with the network cut', () => {
     await expect(offlineBar(page)).toBeVisible();
     expect((await admin.read('/complaints')).items).toEqual([]);
 
+    await page.goto('/app/complaints');
+    await page.getByRole('link', { name: /an hour late.*Queued/ }).click();
+
+    cable.mend();
     await context.setOffline(false);
     await expect(heading(page, 'Complaint logged')).toBeVisible();
     await expect(shown(page, /kB · Sent$/)).toBeVisible();
@@ -63,14 +92,16 @@ test.describe('with the network cut', () => {
 
   test('a reportable incident keeps its draft, says that nobody has been told, then names the deadline', async ({
     page,
-    context,
+    cable,
     provider: { staff, admin },
   }) => {
     await admin.change('/organisation', { onCallPhone: '0491 570 006', sites: ['Wattle House', 'Day centre'] });
     await signIn(page, staff, '/incidents/new');
     await expect(radio(page, 'Not sure')).toBeVisible();
     await expect(page.getByRole('radio', { checked: true })).toHaveCount(0);
-    await goOffline(page);
+    // The browser still believes that it is online, as a phone with one bar does.
+    await appSaved(page);
+    cable.cut();
     await button(page, 'Send report').click();
     await expect(shown(page, 'Choose Yes, No or Not sure.')).toBeVisible();
     await describeIncident(page, 'R.V. fell on the back steps and hit her head.', 'Not sure');
@@ -89,7 +120,8 @@ test.describe('with the network cut', () => {
     await checkScreen(page, 'outbox');
     await page.getByRole('link', { name: /R\.V\. fell.*Queued/ }).click();
 
-    await context.setOffline(false);
+    cable.mend();
+    await page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
     await expect(heading(page, 'Incident reported')).toBeVisible();
     const [[incident], [task]] = [(await admin.read('/incidents')).items, (await admin.read('/tasks')).items];
     expect(incident).toMatchObject({ reportable: true, reportableUnsure: true, documentIds: [expect.any(String)] });
@@ -164,6 +196,22 @@ test('a refused report is edited and sent again, and a failed upload is retried'
   await page.getByRole('button', { name: 'Retry upload' }).click();
   await expect(shown(page, /kB · Sent$/)).toBeVisible();
   expect((await provider.admin.read('/incidents')).items).toMatchObject([{ location: 'Day centre' }]);
+});
+
+test('a form left open behind another tab does not offer a sent report again', async ({ page, provider }) => {
+  await signIn(page, provider.staff);
+  await link(page, 'Report an incident').click();
+  await describeIncident(page, 'Started from the dashboard.');
+  await openMenu(page, 'Incidents');
+  await page.getByRole('link', { name: /^New/ }).first().click();
+  await expect(shown(page, 'This is your unsent draft')).toBeVisible();
+  await checkScreen(page, 'incident-draft');
+  await button(page, 'Send report').click();
+  await expect(heading(page, 'Incident reported')).toBeVisible();
+  await page.goBack();
+  await expect(shown(page, 'INC-0001')).toBeVisible();
+  await page.goBack();
+  await expect(box(page, 'What happened')).toHaveValue('');
 });
 
 test('an app too old for its server says so and keeps its queue, which only its author can discard', async ({

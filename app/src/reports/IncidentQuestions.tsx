@@ -41,7 +41,7 @@ function Reportable() {
   return (
     <Stack gap={4}>
       <Text bold>{question}</Text>
-      <Text>Answer Yes if any of these happened, or someone says it did:</Text>
+      <Text>These kinds are reportable, even if you have only been told that it happened:</Text>
       <Stack gap={0} role="list">
         {Object.values(reportableCategories).map((category) => (
           <Row key={category} align="flex-start" {...browserProps({ role: 'listitem' })}>

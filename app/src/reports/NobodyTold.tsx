@@ -12,7 +12,7 @@ export function NobodyTold({ onCallPhone }: { onCallPhone: string }) {
       title="Nobody has been told yet"
       actions={onCallPhone && <Button label={`Call ${onCallPhone}`} kind="primary" icon={Phone} onPress={call} />}
     >
-      This incident may be reportable, and the report has not left this device.{' '}
+      This incident may be reportable, and the report is still on this device.{' '}
       {onCallPhone ? 'Ring the on-call number now.' : 'Tell a manager now, by phone or in person.'}
     </Notice>
   );

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { nanoid } from '@reduxjs/toolkit';
 import { useEffect, useRef, useState } from 'react';
 import {
@@ -39,7 +40,15 @@ interface ReportFormProps {
 /** With a fair signal the reference arrives within this time, and "Queued" need never be shown. */
 const briefWaitMs = 1500;
 
+/** A form that is come back to reads its draft afresh, since another screen may have sent it meanwhile. */
 export function ReportForm(props: ReportFormProps) {
+  const focused = useIsFocused();
+  const [visit, setVisit] = useState({ focused, number: 0 });
+  if (focused !== visit.focused) setVisit({ focused, number: visit.number + Number(focused) });
+  return <FormFromDraft key={visit.number} {...props} />;
+}
+
+function FormFromDraft(props: ReportFormProps) {
   // The queue first clears any draft that was sent just before the app last closed.
   const { ready } = useOutbox();
   const draft = useDraft<ReportDraft>(ready ? props.draftName : null, props.authorId);

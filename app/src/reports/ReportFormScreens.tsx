@@ -9,7 +9,12 @@ function OwnReport({ register, refused }: { register: ReportRegister; refused?: 
   const { user, organisation } = useSignedIn();
   const router = useRouter();
   return (
-    <Screen title={refused ? 'Edit your report' : reportWords[register].formTitle} back={`/${register}`} width="form">
+    <Screen
+      title={refused ? 'Edit your report' : reportWords[register].formTitle}
+      subtitle="Works with no signal, and saves as you type."
+      back={`/${register}`}
+      width="form"
+    >
       <ReportForm
         register={register}
         authorId={user.id}

@@ -135,6 +135,8 @@ describeLab('the queue', (t) => {
 
     t.lab.interfere = ({ path }) => (path.endsWith('/follow-ups') ? mishaps['lost reply'] : undefined);
     await t.lab.settle({ seconds: 60 });
+    t.lab.interfere = () => undefined;
+    await t.lab.settle({ seconds: 60 });
     expect(stages()).toEqual(['sent']);
     expect((await arrived())[0].followUps).toMatchObject([{ userId: t.staff.id, documentIds: [expect.any(String)] }]);
   });
