@@ -8,7 +8,7 @@ import { FirstSteps } from '../readiness/FirstSteps';
 import { useMoment } from '../records/moment';
 import { UnsentReports } from '../reports/UnsentReports';
 import { useSignedIn } from '../sync';
-import { Button, Grid, Notice, Screen, Text } from '../ui';
+import { Button, Grid, Notice, Screen, Text, useDesk } from '../ui';
 import { Counts } from './Counts';
 import { KeyDateList } from './KeyDateList';
 import { Waiting } from './Waiting';
@@ -16,6 +16,7 @@ import { Waiting } from './Waiting';
 export function Dashboard() {
   const [{ user, organisation }, { today }] = [useSignedIn(), useMoment()];
   const [isStaff, worksHere] = [user.role === 'staff', may(user, 'create', incidents)];
+  const large = !useDesk() || isStaff;
   const reporting = [
     <Button
       key="incident"
@@ -23,17 +24,17 @@ export function Dashboard() {
       to="/incidents/new"
       icon={TriangleAlert}
       kind="primary"
-      large={isStaff}
+      large={large}
     />,
-    <Button key="complaint" label="Log a complaint" to="/complaints/new" icon={MessageSquare} large={isStaff} />,
+    <Button key="complaint" label="Log a complaint" to="/complaints/new" icon={MessageSquare} large={large} />,
   ];
   return (
     <Screen
       title="Dashboard"
       subtitle={`${organisation.name} · ${formatWeekday(today)}`}
-      actions={worksHere && !isStaff && reporting}
+      actions={worksHere && !large && reporting}
     >
-      {isStaff && (
+      {worksHere && large && (
         <Grid min={260} gap={12}>
           {reporting}
         </Grid>
