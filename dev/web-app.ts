@@ -10,7 +10,7 @@ export async function serveLiveWebApp(http: FastifyInstance): Promise<void> {
     configLoader: 'native',
     clearScreen: false,
     logLevel: 'warn',
-    server: { middlewareMode: true, hmr: { server: http.server } },
+    server: { middlewareMode: true, ws: { server: http.server } },
   });
   http.get('/app', (_, reply) => reply.redirect('/app/'));
   http.get('/app/*', (request, reply) => {
