@@ -1,10 +1,12 @@
 import { roleNames } from '@compliance/domain/users/roles';
-import { memo, useState } from 'react';
+import { NavigationContainerRefContext } from '@react-navigation/native';
+import { memo, useContext, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSignedIn } from '../sync';
 import { Icon, inBrowser, makeStyles, scaled, sizes, Text, Touch } from '../ui';
 import { currentPlaceProps } from '../ui/access';
 import { currentItem, grouped, type MenuItem, menuFor } from './catalogue';
+import { stateAt } from './stack';
 
 function SkipLink() {
   const styles = useStyles();
@@ -26,11 +28,15 @@ function SkipLink() {
 }
 
 const Item = memo(function Item({ path, label, icon, here }: MenuItem & { here: boolean }) {
+  const { user } = useSignedIn();
+  const container = useContext(NavigationContainerRefContext);
   const styles = useStyles();
   return (
     <Touch
       label={null}
       to={path}
+      // On a tablet each entry starts afresh, or screens would pile up all day.
+      onPress={inBrowser ? undefined : () => container?.resetRoot(stateAt(path, user.role))}
       {...currentPlaceProps(here)}
       style={[styles.item, here && styles.here]}
       activeStyle={here ? styles.here : styles.active}
