@@ -19,6 +19,20 @@ import {
 const credentialRow = (page, kind) =>
   page.getByRole('list', { name: 'Credentials', exact: true }).getByRole('listitem').filter({ hasText: kind });
 
+test("acceptance check 8: the dashboard's expiring count includes a credential that expires in 10 days", async ({
+  page,
+  provider,
+  today,
+}) => {
+  const credentials = [{ kind: 'First aid', number: 'FA-1', expiresAt: addDays(today, 10) }, aClearance()];
+  await provider.compliance.create('/workers', aWorker({ credentials }));
+  await signIn(page, provider.compliance);
+  await page.getByRole('link', { name: /^1 Credentials? expiring/ }).click();
+  await expect(page.getByRole('row', { name: /Marnie/ })).toHaveText(/First aid.*Expiring/);
+  await link(page, 'Marnie Okafor').click();
+  await expect(credentialRow(page, 'First aid')).toContainText('Expiring');
+});
+
 test('a worker is added, onboarded from the template, and has a credential renewed and corrected', async ({
   page,
   provider,
@@ -93,6 +107,7 @@ test('a certificate handed in from a phone counts once a manager has checked it'
   const own = await pageAs(staff, '/workers', { viewport: phone });
   async function handIn() {
     await link(own, 'Hand in: CPR').click();
+    await expect(own.getByLabel('Expiry date')).toHaveValue('');
     await attach(own, files.png);
     await expect(own.getByText('Uploaded: Photo')).toBeAttached();
     await own.getByLabel('Expiry date').fill(addDays(today, 365));

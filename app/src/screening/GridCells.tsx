@@ -54,6 +54,8 @@ export function ClearanceCell({ row }: { row: ScreeningRow }) {
   );
 }
 
+const wordBlank = ({ enteredLater }: ScreeningRow) => (enteredLater ? 'Not recorded' : cellStates.not_required);
+
 const needsAttention = ({ state }: Cell) => state !== 'current' && state !== 'not_required';
 
 /** For someone who can mend it, a gap is a link to the form that does. */
@@ -63,7 +65,7 @@ export function KindCell({ row, kind, mendable }: { row: ScreeningRow; kind: str
   if (!cell || cell.state === 'not_required') {
     return (
       <Text size="caption" colour="quiet">
-        {cellStates.not_required}
+        {wordBlank(row)}
       </Text>
     );
   }
@@ -92,7 +94,7 @@ export function gridItem(row: ScreeningRow, kinds: readonly string[]): ListItemP
   const relevant = new Set(cells.flatMap(({ kind, state }) => (state === 'not_required' ? [] : kindKeyOf(kind))));
   const lines = [
     [cellStates.current, cells.flatMap(({ kind, state }) => (state === 'current' ? kind : []))],
-    [cellStates.not_required, kinds.filter((kind) => !relevant.has(kindKeyOf(kind)))],
+    [wordBlank(row), kinds.filter((kind) => !relevant.has(kindKeyOf(kind)))],
   ] as const;
   return {
     title: row.name,

@@ -68,7 +68,8 @@ export function ScreeningGrid() {
           <PastDayButton />
         </Row>
       }
-      params={{ asAt }}
+      // Counting a past day reads every record, so the rows do not wait for it.
+      params={{ asAt, count: asAt && 'false' }}
       own={{ asAt, columns }}
       filters={[
         { param: 'view', label: 'Show', anyLabel: screeningViews.all.label, options: views },

@@ -9,18 +9,21 @@ import { Button, Notice } from '../ui';
 const inRoles = { one: 'worker in a risk-assessed role', many: 'workers in risk-assessed roles' };
 
 /** The answer to "is everyone cleared?", which the grid then breaks down. */
-export function Verdict({ summary: { counts, day } }: { summary: ScreeningSummary }) {
-  const [router, { query }] = [useRouter(), useRoute()];
+export function Verdict({ summary: { counts } }: { summary: ScreeningSummary }) {
+  const [router, { query }, asAt] = [useRouter(), useRoute(), useAsAt()];
   const { riskAssessed, uncleared } = counts;
   if (riskAssessed === 0) return null;
-  const among = `of ${counted(riskAssessed, inRoles)}`;
+  const words = (count: number, what: string) =>
+    `${formatCount(count)} of ${counted(riskAssessed, inRoles)} ${
+      asAt ? `had ${what} on ${formatDay(asAt)}` : `${count === 1 ? 'has' : 'have'} ${what} today`
+    }.`;
   if (uncleared === 0) {
-    return <Notice tone="success" title={`Cleared on ${formatDay(day)}: ${formatCount(riskAssessed)} ${among}.`} />;
+    return <Notice tone="success" title={words(riskAssessed, 'a recorded clearance')} />;
   }
   return (
     <Notice
       tone="danger"
-      title={`Without a clearance on ${formatDay(day)}: ${formatCount(uncleared)} ${among}.`}
+      title={words(uncleared, 'no recorded clearance')}
       actions={
         query.view !== 'uncleared' && (
           <Button

@@ -5,7 +5,7 @@ import { credentialInput, declineInput, handInInput } from '@compliance/domain/w
 import { DocumentField, DocumentList } from '../documents';
 import { useRoute } from '../navigation';
 import { DraftForm } from '../records';
-import { Notice, SheetButton, Text, TextField } from '../ui';
+import { Notice, SheetButton, Text, TextField, useDesk } from '../ui';
 import { CredentialFields } from './CredentialForm';
 import { WorkerStep } from './WorkerStep';
 
@@ -30,7 +30,7 @@ export function HandInCertificate() {
 }
 
 export function CheckCertificate() {
-  const { handInId } = useRoute().params;
+  const [{ handInId }, desk] = [useRoute().params, useDesk()];
   const path = `hand-ins/${handInId}`;
   return (
     <WorkerStep title="Check certificate">
@@ -38,7 +38,7 @@ export function CheckCertificate() {
         const handIn = waitingHandIns(worker).find(({ id }) => id === handInId);
         if (!handIn) return <Notice>This certificate has been checked.</Notice>;
         const decline = (
-          <SheetButton label="Decline" title="Decline this certificate?" needsConnection>
+          <SheetButton label="Decline" title="Decline this certificate?" large={!desk} needsConnection>
             {() => (
               <DraftForm
                 draftKey={`${path}/decline`}

@@ -1,6 +1,6 @@
 import type { Day } from '../time/dates';
 import { newestOfEachKind } from '../workers/credentials';
-import { clearanceKey } from '../workers/kinds';
+import { clearanceKey, isClearance } from '../workers/kinds';
 import type { EnteredWorker, Worker } from '../workers/worker';
 import { type Bar, barKinds } from './particulars';
 
@@ -51,7 +51,8 @@ export type Screened = Pick<Worker, 'id' | (typeof screenedFields)[number]>;
 export const employedOn = ({ startDate, endDate, deletedAt }: Screened, day: Day) =>
   !deletedAt && (startDate ?? day) <= day && day <= (endDate ?? day);
 
-const clearanceOf = ({ credentials }: Pick<Screened, 'credentials'>) => newestOfEachKind(credentials).get(clearanceKey);
+const clearanceOf = ({ credentials }: Pick<Screened, 'credentials'>) =>
+  newestOfEachKind(credentials.filter(({ kind }) => isClearance(kind))).get(clearanceKey);
 
 /** The last day of a worker's clearance, as the record stands. No bar is dated in the future. */
 export const clearedUntil = (worker: EnteredWorker): Day | null =>

@@ -60,7 +60,13 @@ export function pastRowOf(versions: Versions, recorded: Circumstances, hindsight
   const { past, present } = versions;
   const later = standingInHindsight(versions, hindsight);
   const standing = past && standingOf(past, recorded);
-  if (!past || !standing?.employed) return { ...rowOf(present, later), handInWaits: false, enteredLater: true };
+  if (!past || !standing?.employed) {
+    // A later record shows what was held on the day. It cannot show that any other credential was lacking.
+    const cells = later.cells.filter(
+      ({ kind, state }) => isClearance(kind) || !['missing', 'not_required'].includes(state),
+    );
+    return { ...rowOf(present, { ...later, cells }), handInWaits: false, enteredLater: true };
+  }
   const differs = (['employed', 'riskAssessed', 'status'] as const).some((name) => later[name] !== standing[name]);
   return { ...rowOf(past, standing), amended: differs ? later : null };
 }

@@ -28,24 +28,28 @@ export function expiryState(expiresAt: Day | null, today: Day): 'current' | 'exp
 }
 
 /**
- * The credential of each kind that counts, by the kind's key. It is the last issued where all have an issue
- * date, and otherwise the last to expire, so the order of entry never matters. One with no expiry outlasts
- * the rest, but for a clearance, which must have one.
+ * The last issued where all have an issue date, and otherwise the last to expire. One with no expiry is the
+ * newest only if it was entered last, so that it cannot hide the expiry of its own renewal. A clearance
+ * must have an expiry, so one without never displaces one with.
  */
+function newestOf(held: readonly Credential[], isClearance: boolean): Credential {
+  const allDated = held.every(({ issuedAt }) => issuedAt);
+  function rank(credential: Credential) {
+    if (isClearance && !credential.expiresAt) return '';
+    const never = credential === held.at(-1) ? '9999' : '';
+    return `${allDated ? credential.issuedAt : ''}${credential.expiresAt ?? never}`;
+  }
+  return held.reduce((newest, next) => (rank(next) >= rank(newest) ? next : newest));
+}
+
+/** The credential of each kind that counts, by the kind's key. */
 export function newestOfEachKind(credentials: readonly Credential[]): Map<string, Credential> {
   const kinds = new Map<string, Credential[]>();
   for (const credential of credentials) {
     const key = kindKeyOf(credential.kind);
     if (!kinds.get(key)?.push(credential)) kinds.set(key, [credential]);
   }
-  return new Map(
-    [...kinds].map(([key, held]) => {
-      const allDated = held.every(({ issuedAt }) => issuedAt);
-      const never = key === clearanceKey ? '' : '9999';
-      const rank = ({ issuedAt, expiresAt }: Credential) => `${allDated ? issuedAt : ''}${expiresAt ?? never}`;
-      return [key, held.reduce((newest, next) => (rank(next) >= rank(newest) ? next : newest))];
-    }),
-  );
+  return new Map([...kinds].map(([key, held]) => [key, newestOf(held, key === clearanceKey)]));
 }
 
 /** Workers whose last day has not passed. It fits `workers` and `countedCredentials` alike, as does `ownOrAll`. */

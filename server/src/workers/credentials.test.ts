@@ -7,6 +7,13 @@ describeApi('credentials', (t) => {
   const kinds = async (view, by = t.admin, more = {}) =>
     (await by.read('/credentials', { view, ...more })).items.map(({ kind }) => kind);
 
+  test("acceptance check 8: the dashboard's expiring count includes a credential that expires in 10 days", async () => {
+    expect((await t.compliance.read('/dashboard')).expiringCredentials).toBe(0);
+    await holding([{ kind: 'First aid', number: 'FA-1', expiresAt: '2027-01-17' }]);
+    expect(await t.compliance.read('/dashboard')).toMatchObject({ expiringCredentials: 1, expiredCredentials: 0 });
+    expect(await kinds('expiring')).toEqual(['First aid']);
+  });
+
   test('expiring runs from today to 30 days on, by the day of the organisation', async () => {
     const days = ['2027-01-06', '2027-01-07', '2027-02-06', '2027-02-07'];
     await holding([...days.map((day) => ({ kind: day, expiresAt: day })), { kind: 'Never' }]);
