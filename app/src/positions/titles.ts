@@ -1,4 +1,4 @@
-import type { Position, UnlistedPosition } from '@compliance/domain/positions/position';
+import { mostPositions, type Position, type UnlistedPosition } from '@compliance/domain/positions/position';
 import type { Page } from '@compliance/domain/records/listing';
 import { keyOf } from '@compliance/domain/workers/kinds';
 import { type ListFilter, useAsAt } from '../records';
@@ -9,7 +9,7 @@ export const useUnlistedPositions = () =>
 
 /** The organisation's own list, and then any other position that a worker holds. For managers and auditors. */
 export function usePositionTitles(): string[] {
-  const listed = useGet<Page<Position>>('/positions', { fields: 'title', limit: 500, asAt: useAsAt() });
+  const listed = useGet<Page<Position>>('/positions', { fields: 'title', limit: mostPositions, asAt: useAsAt() });
   return [...(listed.data?.items ?? []), ...useUnlistedPositions()].map(({ title }) => title);
 }
 

@@ -13,7 +13,7 @@ const wordPosition = ({ position, positionAssessed, riskAssessed }: Standing) =>
   dotted(position || 'No position', wordRole(positionAssessed ? riskAssessed : null));
 
 function wordAmendment(row: Standing, amended: Standing): string {
-  if (!amended.employed) return 'Not a worker on that day';
+  if (!amended.employed) return 'Employment dates changed';
   const moved = amended.riskAssessed !== row.riskAssessed;
   return dotted(moved && wordRole(amended.riskAssessed), describeStanding(amended).label);
 }

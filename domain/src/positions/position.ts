@@ -46,7 +46,7 @@ export interface UnlistedPosition {
 }
 
 /** Screening reads them all at once, so their number has a limit. */
-export const mostPositions = 1000;
+export const mostPositions = 500;
 
 export const positionInput = input(positionFields);
 export type PositionInput = InputOf<typeof positionInput>;
