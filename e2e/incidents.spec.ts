@@ -119,6 +119,7 @@ test('a manager reviews an incident, copies its notice and records that it was g
   }
   await page.getByLabel('Contact details', { exact: true }).first().fill('0491 570 006');
   await button(page, 'Remove: Person 2').click();
+  await heading(page, 'Review incident').scrollIntoViewIfNeeded();
   await checkScreen(page, 'incident-review');
   await button(page, 'Save review').click();
 

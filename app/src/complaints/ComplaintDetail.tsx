@@ -18,6 +18,7 @@ function Detail({ complaint }: { complaint: Complaint }) {
       register={complaints}
       record={complaint}
       tools={<SaveAsPdf register={complaints} record={complaint} />}
+      title={`Complaint ${complaint.reference}`}
       badges={<StatusBadge {...shown} />}
       actions={can('update') && complaint.status !== 'closed' && <NextStep complaint={complaint} />}
       documents="documentIds"

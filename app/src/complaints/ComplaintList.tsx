@@ -1,16 +1,9 @@
-import { type Complaint, complainantKinds, complaints } from '@compliance/domain/complaints/complaint';
+import { type Complaint, complainantKinds, complaints, excerptOf } from '@compliance/domain/complaints/complaint';
 import MessageSquareWarning from 'lucide-react-native/icons/message-square-warning';
 import { RegisterList, textFilter } from '../records';
 import { StatusBadge } from '../records/report/steps';
 import { UnsentReports } from '../reports/UnsentReports';
 import { useSignedIn } from '../sync';
-
-const excerptLength = 90;
-
-function excerptOf({ summary }: Complaint): string {
-  const line = summary.slice(0, excerptLength).replace(/\s+/g, ' ');
-  return summary.length > excerptLength ? `${line.replace(/ \S*$/, '')}…` : line;
-}
 
 const status = (complaint: Complaint) => <StatusBadge register={complaints} report={complaint} />;
 
@@ -26,14 +19,13 @@ export function ComplaintList() {
       filters={['status', 'channel', textFilter('complainantKind', 'Complainant kind', complainantKinds), 'receivedAt']}
       columns={[
         { key: 'reference', width: 120 },
-        { key: 'summary', flex: 3, cell: excerptOf },
-        { key: 'complainantKind', title: 'Complainant', flex: 1.5 },
-        { key: 'channel', width: 104 },
-        { key: 'receivedAt', flex: 1.5 },
+        { key: 'summary', flex: 3, cell: (complaint) => excerptOf(complaint) },
+        { key: 'complainantKind', title: 'Complainant', flex: 2 },
+        { key: 'receivedAt', flex: 1.6 },
         { key: 'status', width: 136, cell: status },
       ]}
       item={(complaint, word) => ({
-        title: `${complaint.reference} ${excerptOf(complaint)}`,
+        title: complaints.titleOf(complaint),
         detail: `${complaint.complainantKind} · ${word('receivedAt')}`,
         badges: status(complaint),
       })}

@@ -2,13 +2,12 @@ import { stillBlank } from '@compliance/domain/incidents/blanks';
 import { type Incident, incidentStatuses, incidents } from '@compliance/domain/incidents/incident';
 import { needsNote } from '@compliance/domain/incidents/rules';
 import { seesRestricted } from '@compliance/domain/users/roles';
-import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
 import { IncidentDeadlines } from '../deadlines/IncidentDeadlines';
 import { SaveAsPdf } from '../exports/downloads';
 import { RecordFacts, RecordLayout, useCan, WithRecord } from '../records';
 import { Closing, FollowUps, NoteForm, Notes, StatusBadge, StatusTimeline, StepButton } from '../records/report';
 import { useSignedIn } from '../sync';
-import { Button, Notice, SheetButton } from '../ui';
+import { Button, Notice, Section, SheetButton } from '../ui';
 import { ReportableBadge } from './ReportableBadge';
 import { Review, wordBlanks } from './Review';
 
@@ -36,20 +35,22 @@ function Detail({ incident }: { incident: Incident }) {
       side={<StatusTimeline report={incident} statuses={incidentStatuses} times={times} />}
     >
       {oversees && <IncidentDeadlines incident={incident} />}
-      <RecordFacts
-        register={incidents}
-        record={incident}
-        items={[
-          'description',
-          'immediateActions',
-          'occurredAt',
-          'location',
-          'peopleInvolved',
-          incident.reportableUnsure
-            ? { label: 'Reportable', value: 'Not sure. It counts as Yes until a manager decides.' }
-            : 'reportable',
-        ]}
-      />
+      <Section title="The report">
+        <RecordFacts
+          register={incidents}
+          record={incident}
+          items={[
+            'description',
+            'immediateActions',
+            'occurredAt',
+            'location',
+            'peopleInvolved',
+            incident.reportableUnsure
+              ? { label: 'Reportable', value: 'Not sure. It counts as Yes until a manager decides.' }
+              : 'reportable',
+          ]}
+        />
+      </Section>
       <FollowUps {...shown} />
       {oversees && <Review incident={incident} />}
       <Notes {...shown} />
@@ -85,7 +86,7 @@ function Steps({ incident }: { incident: Incident }) {
           {closing}
         </SheetButton>
       )}
-      <Button label="Review" icon={ClipboardCheck} to={`/incidents/${incident.id}/review`} needsConnection />
+      <Button label="Review" to={`/incidents/${incident.id}/review`} needsConnection />
     </>
   );
 }

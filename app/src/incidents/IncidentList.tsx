@@ -35,10 +35,10 @@ export function IncidentList() {
         { key: 'occurredAt' },
         {
           key: 'reportable',
-          width: 160,
+          flex: 1.1,
           cell: (incident) => (incident.reportable ? <ReportableBadge incident={incident} /> : 'No'),
         },
-        { key: 'status', width: 168, cell: status },
+        { key: 'status', flex: 1.2, cell: status },
       ]}
       item={(incident, word) => ({
         title: incidents.titleOf(incident),

@@ -21,6 +21,15 @@ export const channels = {
   other: 'Other',
 } as const;
 
+const excerptLength = 80;
+
+/** The start of a summary, on one line and cut between words. */
+export function excerptOf({ summary }: { summary: string }): string {
+  const letters = [...summary.slice(0, excerptLength * 2 + 1)];
+  const line = letters.slice(0, excerptLength).join('').replace(/\s+/g, ' ');
+  return letters.length > excerptLength ? `${line.replace(/ \S*$/, '')}…` : line;
+}
+
 const { reference, ...sharedFields } = reportFields;
 
 export const complaints = defineRegister(
@@ -50,8 +59,8 @@ export const complaints = defineRegister(
     inForce: reportsInForce('receivedAt'),
     reportedInFull: true,
     defaultSort: '-receivedAt',
-    titleOf: (complaint) => `${complaint.reference} ${complaint.complainantKind}`,
     summary: ['receivedAt', 'status', 'channel', 'resolvedAt'],
+    titleOf: (complaint) => `${complaint.reference} ${excerptOf(complaint)}`,
   },
 );
 

@@ -1,3 +1,4 @@
+import type { KeyDate } from '../dashboard/dashboard';
 import { counted } from '../records/wording';
 import { type Task, tasks } from '../tasks/task';
 import { addDays, atTime, type Day, dayOf, type Instant } from '../time/dates';
@@ -12,7 +13,7 @@ export function morningAfter(at: Instant, timeZone: string): Instant {
 type Tally = Pick<Task, 'dueDate' | 'reminderDays'> & { count: number };
 
 /** What a digest says of these open tasks: counts alone, since a title is a record's content. */
-export function digestLines(tallies: readonly Tally[], today: Day): string[] {
+export function taskLines(tallies: readonly Tally[], today: Day): string[] {
   const line = (label: string, fits: (tally: Tally) => boolean) => {
     const total = tallies.filter(fits).reduce((sum, { count }) => sum + count, 0);
     return total > 0 ? [`${label}: ${counted(total, tasks.noun)}`] : [];
@@ -22,4 +23,10 @@ export function digestLines(tallies: readonly Tally[], today: Day): string[] {
     ...line('Due today', ({ dueDate }) => dueDate === today),
     ...line('Coming up', ({ dueDate, reminderDays }) => reminderDays > 0 && addDays(today, reminderDays) === dueDate),
   ];
+}
+
+/** `Credential expires today: 2`, for each kind of key date but tasks, which have lines of their own. */
+export function keyDateLines(dates: readonly KeyDate[], today: Day): string[] {
+  const kinds = dates.filter(({ day, path }) => day === today && !path.startsWith('/tasks')).map(({ what }) => what);
+  return [...new Set(kinds)].map((kind) => `${kind} today: ${kinds.filter((what) => what === kind).length}`);
 }

@@ -55,12 +55,12 @@ export function noticeContents(
     { label: "Provider's on-call number", text: organisation.onCallPhone },
     { label: 'Your name', text: user.name },
     { label: 'Your e-mail address', text: user.email },
-    ...recorded('reference'),
+    { label: 'Your reference', text: incident.reference },
   ];
   const event = [
     ...recorded('category', 'occurredAt', 'awareAt', 'location', 'description'),
     ...(incident.category === 'death' ? [] : recorded('impact')),
-    { label: 'People involved', text: people(false) },
+    { label: 'People involved', text: people(false) || incident.peopleInvolved },
     ...recorded('immediateActions', 'supportGiven', 'othersToNotify'),
   ];
   const afterwards = [

@@ -19,6 +19,7 @@ export function stillBlank(incident: Incident): string[] {
   const blank = (name: keyof typeof incidents.own) =>
     (incident[name] === null || incident[name] === '') && incidents.own[name].label;
   return [
+    incident.reportableUnsure && 'Whether it is reportable',
     reportable && blank('category'),
     blank('harm'),
     contacts.every(({ part }) => part === 'witness') && 'Names of the people involved',

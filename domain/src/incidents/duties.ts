@@ -13,10 +13,10 @@ import { dayOf } from '../time/dates';
 import type { Incident } from './incident';
 
 /** Correcting one of these changes when a notice was due, even one that has been given. */
-export const clockFields = ['awareAt', 'category', 'harm', 'state', 'finalReportDueOn'] as const;
+export const clockFields = ['reportable', 'awareAt', 'category', 'harm', 'state', 'finalReportDueOn'] as const;
 
 /** All of an incident that its deadlines follow from. */
-export const deadlineFields = [...clockFields, 'reportable', 'reviewedAt', 'finalReportRequired'] as const;
+export const deadlineFields = [...clockFields, 'reviewedAt', 'finalReportRequired'] as const;
 
 type Notice = Pick<Task, 'duty' | 'noticeGivenAt'>;
 

@@ -7,12 +7,12 @@ import { loadToChange } from '../records/load';
 import { alreadySent } from '../records/once';
 import { announce, receive } from '../records/receive';
 import { authorOf, saveAsManager } from '../records/reports';
-import { create } from '../records/save';
+import { newRecord } from '../records/save';
 
 /** Takes in a new complaint, from a user or from the public. */
 export async function receiveComplaint(work: Work, input: ComplaintInput): Promise<Complaint> {
   const { report, office } = await receive(work, complaints, input, (receipt) =>
-    create(work, complaints, { ...input, ...receipt }),
+    newRecord(work, complaints, { ...input, ...receipt }),
   );
   await announce(work, office, complaints, report);
   return report;

@@ -27,12 +27,15 @@ const mostListed = 100;
 /** One more than is listed, to learn whether there are more. */
 const limit = mostListed + 1;
 
-const lastDay = ({ today }: Reading) => addDays(today, keyDateDays);
+/** A reading that may look less far ahead than the dashboard does. */
+type Outlook = Reading & { daysAhead?: number };
 
-const comingUp = (reading: Reading, field: string) =>
+const lastDay = ({ today, daysAhead = keyDateDays }: Outlook) => addDays(today, daysAhead);
+
+const comingUp = (reading: Outlook, field: string) =>
   and(atLeast(field, reading.today), atMost(field, lastDay(reading)));
 
-const declaredBy = (reading: Reading, register: Register): Promise<KeyDate[]>[] =>
+const declaredBy = (reading: Outlook, register: Register): Promise<KeyDate[]>[] =>
   (register.keyDates ?? []).map(async ({ field, what, where: applies = everything }) => {
     const where = and(visible(register, reading.viewer), notDeleted, applies, comingUp(reading, field));
     const records = where === nothing ? [] : await reading.tx.find(register, { where, sort: { field }, limit });
@@ -44,7 +47,7 @@ const declaredBy = (reading: Reading, register: Register): Promise<KeyDate[]>[] 
     }));
   });
 
-async function credentialExpiries(reading: Reading): Promise<KeyDate[]> {
+async function credentialExpiries(reading: Outlook): Promise<KeyDate[]> {
   const credentials = await credentialsExpiring(reading, reading.today, lastDay(reading), limit);
   return credentials.map(({ expiresAt, kind, workerName, recordId }) => ({
     day: expiresAt as Day,
@@ -54,7 +57,7 @@ async function credentialExpiries(reading: Reading): Promise<KeyDate[]> {
   }));
 }
 
-async function evidenceExpiries(reading: Reading): Promise<KeyDate[]> {
+async function evidenceExpiries(reading: Outlook): Promise<KeyDate[]> {
   const { tx, viewer } = reading;
   const asEvidence = and(
     is('current', true),
@@ -73,7 +76,7 @@ async function evidenceExpiries(reading: Reading): Promise<KeyDate[]> {
   }));
 }
 
-async function registration(reading: Reading): Promise<KeyDate[]> {
+async function registration(reading: Outlook): Promise<KeyDate[]> {
   if (!seesRestricted(reading.viewer)) return [];
   return registrationDates(await loadOrganisation(reading))
     .filter(({ day }) => day >= reading.today)
@@ -81,7 +84,7 @@ async function registration(reading: Reading): Promise<KeyDate[]> {
 }
 
 /** The reviews, expiries and tasks that are coming up, from every register that the viewer can see. */
-export async function keyDates(reading: Reading): Promise<KeyDates> {
+export async function keyDates(reading: Outlook): Promise<KeyDates> {
   const found = await Promise.all([
     registration(reading),
     credentialExpiries(reading),

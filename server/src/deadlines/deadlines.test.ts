@@ -181,5 +181,8 @@ describeApi('deadlines', (t) => {
     expect(await due()).toBe('2027-01-29');
     const restored = await t.admin.create('/holidays', { state: 'NSW', date: '2027-01-26', name: 'Australia Day' });
     expect(restored.holidayChanges).toEqual([]);
+
+    await t.admin.change('/organisation', { timeZone: 'Australia/Perth' });
+    expect((await dutiesOf(open)).follow_up.dueAt).toBe('2027-01-29T15:59:59.000Z');
   });
 });

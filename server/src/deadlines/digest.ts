@@ -1,68 +1,97 @@
-import { digestLines } from '@compliance/domain/deadlines/digest';
+import { keyDateLines, taskLines } from '@compliance/domain/deadlines/digest';
 import { incidents } from '@compliance/domain/incidents/incident';
 import { visible } from '@compliance/domain/records/access';
-import { and, atMost, is, isNot, notDeleted, oneOf } from '@compliance/domain/records/filter';
-import { longestReminderDays, tasks } from '@compliance/domain/tasks/task';
+import { and, atLeast, atMost, is, isNot, notDeleted, oneOf, or, related } from '@compliance/domain/records/filter';
+import { longestReminderDays, type Task, tasks } from '@compliance/domain/tasks/task';
 import { addDays } from '@compliance/domain/time/dates';
 import { formatDay, formatInstant } from '@compliance/domain/time/format';
-import type { Viewer } from '@compliance/domain/users/roles';
+import { isManager, managers, type Viewer } from '@compliance/domain/users/roles';
 import { users, withAccess } from '@compliance/domain/users/user';
 import type { Work } from '../context';
+import { keyDates } from '../dashboard/key-dates';
 import { queueMail } from '../mail/mail';
 import { nameDuty, openDuties } from './duty-tasks';
 
-const mostDeadlinesNamed = 20;
+const mostNamed = 20;
 const deadlinesAheadDays = 7;
+const reviewChasedDays = 14;
 
 const withinReach = ({ today }: Work) =>
   and(is('status', 'open'), notDeleted, atMost('dueDate', addDays(today, longestReminderDays)));
 
-async function sendDigest(work: Work, user: Viewer): Promise<void> {
+/** Once the first notice is given, nothing else would remind anyone of an incident that has no five-day task yet. */
+const notifiedButUnreviewed = ({ today }: Work) =>
+  and(
+    is('status', 'done'),
+    is('duty', 'notify'),
+    notDeleted,
+    atLeast('dueDate', addDays(today, -reviewChasedDays)),
+    related('linkedId', incidents, 'id', and(is('reportable', true), is('reviewedAt', null))),
+  );
+
+const keyDatesToday = async (work: Work, viewer: Viewer) =>
+  keyDateLines((await keyDates({ ...work, viewer, daysAhead: 0 })).items, work.today);
+
+const under = (heading: string, lines: string[]) => (lines.length > 0 ? [heading, ...lines] : []);
+
+async function sendDigest(work: Work, user: Viewer, withKeyDates: boolean): Promise<void> {
   const { tx, today, timeZone } = work;
   const theirs = and(is('assigneeId', user.id), visible(tasks, user));
-  const [tallies, deadlines] = await Promise.all([
+  const soonest = { sort: { field: 'dueAt' }, limit: mostNamed };
+  const [tallies, deadlines, notified, dates] = await Promise.all([
     tx.countBy(tasks, ['dueDate', 'reminderDays'], { where: and(theirs, withinReach(work)) }),
     tx.find(tasks, {
+      ...soonest,
       where: and(theirs, openDuties, atMost('dueDate', addDays(today, deadlinesAheadDays))),
-      sort: { field: 'dueAt' },
-      limit: mostDeadlinesNamed,
     }),
+    tx.find(tasks, { ...soonest, where: and(theirs, notifiedButUnreviewed(work)) }),
+    withKeyDates && isManager(user) ? keyDatesToday(work, user) : [],
   ]);
-  const counts = digestLines(tallies, today);
-  if (counts.length === 0) return;
-
-  const linkedIds = deadlines.flatMap(({ linkedId }) => linkedId ?? []);
+  const linkedIds = [...deadlines, ...notified].flatMap(({ linkedId }) => linkedId ?? []);
   const where = and(oneOf('id', linkedIds), visible(incidents, user));
   const linked = linkedIds.length > 0 ? await tx.find(incidents, { where, fields: ['reference'] }) : [];
-  const named = deadlines.flatMap((task) => {
-    const incident = linked.find(({ id }) => id === task.linkedId);
-    return task.dueAt ? `${nameDuty(task, incident)}, due ${formatInstant(task.dueAt, timeZone)}` : [];
-  });
+  const incidentOf = (task: Task) => linked.find(({ id }) => id === task.linkedId);
+
+  const counts = [...taskLines(tallies, today), ...dates];
+  const unreviewed = isManager(user) ? notified.flatMap((task) => incidentOf(task)?.reference ?? []) : [];
+  if (counts.length + unreviewed.length === 0) return;
+
+  const named = deadlines.flatMap((task) =>
+    task.dueAt ? `${nameDuty(task, incidentOf(task))}, due ${formatInstant(task.dueAt, timeZone)}` : [],
+  );
   const paragraphs = [
     counts,
-    named.length > 0 ? ['Your next regulator deadlines:', ...named] : [],
+    under('Your next regulator deadlines:', named),
+    under('The five-day deadline is not counted until the review has begun:', unreviewed),
     ['You can turn this e-mail off in Settings.'],
   ];
   await queueMail(work, {
     userId: user.id,
     subject: `What is due: ${formatDay(today)}`,
     text: paragraphs.flatMap((lines) => lines.join('\n') || []).join('\n\n'),
-    path: '/tasks',
+    path: '/',
     once: `digest/${today}`,
   });
 }
 
-/** Mails each user who has something due and has not turned notifications off. With nothing due, it is one read. */
+/**
+ * Mails each user who has something due and has not turned notifications off. To find who may, it first looks at the
+ * whole organisation, as an auditor would.
+ */
 export async function sendDigests(work: Work): Promise<void> {
   const { tx, today } = work;
-  const tallies = await tx.countBy(tasks, ['assigneeId', 'dueDate', 'reminderDays'], { where: withinReach(work) });
-  const ids = new Set(
-    tallies.filter((tally) => digestLines([tally], today).length > 0).map((tally) => tally.assigneeId),
-  );
-  if (ids.size === 0) return;
+  const [tallies, notifiers, dates] = await Promise.all([
+    tx.countBy(tasks, ['assigneeId', 'dueDate', 'reminderDays'], { where: withinReach(work) }),
+    tx.countBy(tasks, ['assigneeId'], { where: notifiedButUnreviewed(work) }),
+    keyDatesToday(work, { id: tx.orgId, role: 'auditor' }),
+  ]);
+  const due = tallies.filter((tally) => taskLines([tally], today).length > 0);
+  const ids = [...new Set([...due, ...notifiers].map(({ assigneeId }) => assigneeId))];
+  if (ids.length + dates.length === 0) return;
+  const concerned = or(oneOf('id', ids), oneOf('role', dates.length > 0 ? managers : []));
   const recipients = await tx.find(users, {
-    where: and(oneOf('id', [...ids]), is('notifications', true), isNot('joinedAt', null), withAccess(today)),
+    where: and(concerned, is('notifications', true), isNot('joinedAt', null), withAccess(today)),
     fields: ['role'],
   });
-  await Promise.all(recipients.map((user) => sendDigest(work, user)));
+  await Promise.all(recipients.map((user) => sendDigest(work, user, dates.length > 0)));
 }

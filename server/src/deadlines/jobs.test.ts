@@ -1,7 +1,9 @@
 import { complaints } from '@compliance/domain/complaints/complaint';
 import { incidents } from '@compliance/domain/incidents/incident';
+import { everything, is, isNot, related } from '@compliance/domain/records/filter';
+import { users } from '@compliance/domain/users/user';
 import { describeApi, testStart } from '../../test/describe-api';
-import { aComplaint, anIncident, aTask } from '../../test/samples';
+import { aComplaint, anIncident, aRisk, aTask } from '../../test/samples';
 import { asSystem } from '../context';
 import { create } from '../records/save';
 
@@ -122,6 +124,39 @@ describeApi('mail and scheduled work', (t) => {
     await tick('2027-01-12T10:30:00+11:00');
     expect(subjectsTo(t.compliance, /What is due/)).toEqual(['What is due: 12 Jan 2027', 'What is due: 8 Jan 2027']);
     expect([t.staff, quiet, t.admin].flatMap((user) => subjectsTo(user, /What is due/))).toEqual([]);
+  });
+
+  test('the digest tells managers of reviews due today, and of a notified incident whose review has not begun', async () => {
+    const incident = await report({ reportable: true });
+    await t.compliance.change(`/tasks/${(await tasksWhere({}))[0].id}`, { status: 'done' });
+    await t.compliance.create('/risks', aRisk({ reviewDate: '2027-01-08' }));
+    await tick('2027-01-08T07:00:00+11:00');
+    expect(t.mail.to(t.compliance).at(-1).text).toMatch(/today: 1.*not counted.*INC-0001/s);
+    expect(t.mail.to(t.admin)).toMatchObject([{ text: expect.stringMatching(/^Risk review.* today: 1/) }]);
+    expect([...subjectsTo(t.staff), ...subjectsTo(t.auditor)]).toEqual([]);
+
+    await t.compliance.change(`/incidents/${incident.id}`, { awareAtConfirmed: true });
+    await tick('2027-01-09T07:00:00+11:00');
+    expect(subjectsTo(t.compliance, /What is due/)).toHaveLength(1);
+  });
+
+  test.each([
+    ['its own fields', () => isNot('location', 'Wattle House')],
+    ['other rows', () => related('reporterId', users, 'id', is('role', 'admin'))],
+  ])('work and mail pass over managers from whom a record is hidden by %s', async (_, narrowed) => {
+    const other = await t.org.addUser('admin');
+    const { visibleTo } = incidents;
+    incidents.visibleTo = ({ id }) => ([t.admin.id, t.compliance.id].includes(id) ? narrowed() : everything);
+    try {
+      await report();
+      await report({ reportable: true });
+      await tick('2027-01-09T01:00:00Z');
+    } finally {
+      incidents.visibleTo = visibleTo;
+    }
+    expect(await tasksWhere({})).toMatchObject([{ assigneeId: other.id }]);
+    expect(subjectsTo(other, /INC/)).toHaveLength(5);
+    expect([...subjectsTo(t.admin), ...subjectsTo(t.compliance)]).toEqual([]);
   });
 
   test("the morning is the organisation's", async () => {

@@ -1,14 +1,19 @@
+import { createRequire } from 'node:module';
 import type { Calendar } from '@compliance/domain/deadlines/calendar';
 import type { Place } from '@compliance/domain/deadlines/deadlines';
 import type { Organisation } from '@compliance/domain/organisation/organisation';
 import type { State } from '@compliance/domain/organisation/places';
-import Holidays from 'date-holidays';
+import type DateHolidays from 'date-holidays';
+
+// The library holds every country's holidays, so it is loaded only when a year without a published list is met.
+const load = createRequire(import.meta.url);
 
 const projections = new Map<string, Record<string, string>>();
 
 const projected: Calendar['projected'] = (state, year) => {
   const known = projections.get(state + year);
   if (known) return known;
+  const Holidays: typeof DateHolidays = load('date-holidays');
   const wholeDays = new Holidays('AU', state, { languages: ['en'], types: ['public'] })
     .getHolidays(year)
     .filter(({ date }) => date.includes(' 00:00:00'));

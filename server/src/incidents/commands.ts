@@ -13,7 +13,7 @@ import { loadToChange } from '../records/load';
 import { alreadySent } from '../records/once';
 import { announce, receive } from '../records/receive';
 import { authorOf, saveAsManager } from '../records/reports';
-import { create } from '../records/save';
+import { newRecord } from '../records/save';
 import { dutyTasksOf, keepDutyTasks, raiseDutyTask } from './duties';
 
 type Confirmed = Incident & ReportConfirmation;
@@ -30,7 +30,7 @@ function confirmed(incident: Incident, dutyTasks: Task[]): Confirmed {
 export async function receiveIncident(work: Work, input: IncidentInput, awareAt?: Instant): Promise<Confirmed> {
   const reportable = input.reportable || input.reportableUnsure === true;
   const { report: incident, office } = await receive(work, incidents, input, (receipt) =>
-    create(work, incidents, { ...input, ...receipt, reportable, awareAt: awareAt ?? receipt.reportedAt }),
+    newRecord(work, incidents, { ...input, ...receipt, reportable, awareAt: awareAt ?? receipt.reportedAt }),
   );
   const [firstNotice] = deadlinesOf(incident, [], placeOf(office.organisation));
   if (firstNotice) return confirmed(incident, [await raiseDutyTask(work, office, incident, firstNotice)]);

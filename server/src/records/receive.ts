@@ -7,32 +7,32 @@ import type { Work } from '../context';
 import { setAlarm } from '../deadlines/alarms';
 import { handlerIn, loadOffice, type Office, officeFor } from '../deadlines/handlers';
 import { queueMail } from '../mail/mail';
-import { nextReference } from './save';
+import { nextReference, save } from './save';
 
 type Receipt = Pick<Report, 'reference' | 'source' | 'reporterId' | 'reportedAt'>;
 
 /**
- * What every new report goes through: it is numbered, dated, saved by `save` and set to escalate. Answers it with
- * the managers who can see it. Old records come in through `saveAll` instead, and so raise nothing.
+ * What every new report goes through: it is numbered, dated, saved and set to escalate. Answers it with the
+ * managers who can see it. Old records come in through `saveAll` instead, and so raise nothing.
  */
 export async function receive<R extends Report>(
   work: Work,
   register: Register<R>,
   sending: Sending,
-  save: (receipt: Receipt) => Promise<R>,
+  recordFrom: (receipt: Receipt) => R,
 ): Promise<{ report: R; office: Office }> {
   const [reference, wholeOffice] = await Promise.all([nextReference(work, register), loadOffice(work)]);
-  const report = await save({
+  const record = recordFrom({
     reference,
     source: work.source,
     reporterId: work.viewer?.id ?? null,
     reportedAt: correctedReportedAt(sending, work.now),
   });
-  const [office] = await Promise.all([
-    officeFor(work, wholeOffice, register, report),
-    setAlarm(work, register, report.id, addHours(work.now, escalationHours.unattended)),
+  const [report] = await Promise.all([
+    save<R>(work, register, null, record),
+    setAlarm(work, register, record.id, addHours(work.now, escalationHours.unattended)),
   ]);
-  return { report, office };
+  return { report, office: await officeFor(work, wholeOffice, register, report) };
 }
 
 export const announce = (work: Work, office: Office, { name, noun }: Register, report: Report) =>

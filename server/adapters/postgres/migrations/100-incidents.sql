@@ -54,5 +54,10 @@ CREATE INDEX ON incidents (org_id, status, id);
 CREATE INDEX ON incidents (org_id, location COLLATE reading, id);
 CREATE INDEX ON incidents (org_id, type COLLATE reading, id);
 CREATE INDEX ON incidents (org_id, reported_at, id);
+CREATE INDEX ON incidents (org_id, created_at, id);
+CREATE INDEX ON incidents (org_id, updated_at, id);
 CREATE INDEX ON incidents USING gin (words);
 CREATE INDEX ON incidents (org_id, occurred_at, id) WHERE reportable_unsure;
+CREATE INDEX ON incidents (org_id, category) WHERE category IS NOT NULL;
+-- A filter compares text in the database's own collation, so it cannot use the indexes that sort.
+CREATE INDEX ON incidents (org_id, type, location, reportable) WHERE deleted_at IS NULL;

@@ -32,4 +32,6 @@ CREATE INDEX ON complaints (org_id, status, id);
 CREATE INDEX ON complaints (org_id, channel, id);
 CREATE INDEX ON complaints (org_id, complainant_kind COLLATE reading, id);
 CREATE INDEX ON complaints (org_id, reported_at, id);
+CREATE INDEX ON complaints (org_id, created_at, id);
+CREATE INDEX ON complaints (org_id, updated_at, id);
 CREATE INDEX ON complaints USING gin (words);

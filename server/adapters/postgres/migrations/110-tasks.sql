@@ -32,4 +32,6 @@ CREATE INDEX ON tasks (org_id, status, due_date, id) INCLUDE (due_at) WHERE dele
 CREATE INDEX ON tasks (org_id, assignee_id, status, due_date, id);
 CREATE INDEX ON tasks (org_id, status, id);
 CREATE INDEX ON tasks (org_id, title COLLATE reading, id);
+CREATE INDEX ON tasks (org_id, created_at, id);
+CREATE INDEX ON tasks (org_id, updated_at, id);
 CREATE INDEX ON tasks USING gin (words);
