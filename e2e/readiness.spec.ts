@@ -69,6 +69,11 @@ test('a director loads the standards, and mends the gaps of one from the readine
 
   await openMenu(page, 'Readiness');
   await expect(page.getByRole('progressbar', { name: '1 of 26 obligations with no gaps' })).toBeVisible();
+  await button(page, 'Give them one owner').click();
+  await choose(page, 'Owner', provider.compliance.name);
+  await button(page, 'Assign 25 obligations').click();
+  await expect(toast(page)).toContainText('25 obligations assigned.');
+  await expect(link(page, 'No owner')).toHaveCount(0);
 });
 
 test('a manager adds an obligation of their own, which an auditor can only read', async ({

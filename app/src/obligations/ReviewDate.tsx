@@ -1,6 +1,6 @@
 import type { Day } from '@compliance/domain/time/dates';
 import { formatDay } from '@compliance/domain/time/format';
-import { Badge, Text } from '../ui';
+import { Badge, Row, Text } from '../ui';
 
 interface ReviewProps {
   day: Day | null;
@@ -15,8 +15,10 @@ export const OverdueBadge = (review: ReviewProps) =>
   isOverdue(review) && <Badge label="Review overdue" tone="danger" />;
 
 /** A review date in a table. */
-export function ReviewDate(review: ReviewProps) {
-  if (!review.day) return null;
-  const words = formatDay(review.day);
-  return isOverdue(review) ? <Badge label={`Overdue ${words}`} tone="danger" /> : <Text>{words}</Text>;
-}
+export const ReviewDate = (review: ReviewProps) =>
+  review.day !== null && (
+    <Row wrap style={{ rowGap: 0 }}>
+      <Text>{formatDay(review.day)}</Text>
+      {isOverdue(review) && <Badge label="Overdue" tone="danger" />}
+    </Row>
+  );

@@ -114,7 +114,7 @@ function ForAll({ drafts }: { drafts: Policy[] }) {
   }
   function date(chosen: Day | null) {
     setDay(chosen);
-    if (chosen) for (const { id } of drafts) setValue(`${id}.inForceFrom`, chosen);
+    if (chosen) for (const { id } of drafts) setValue(`${id}.inForceFrom`, chosen, { shouldValidate: true });
   }
   return (
     drafts.length > 1 && (

@@ -51,7 +51,9 @@ function Detail({ policy }: { policy: Policy & Partial<PolicyForViewer> }) {
               <SendBack policy={policy} />
             </>
           )}
-          {approved && !policy.acknowledged && can('acknowledge') && <Acknowledge policy={policy} />}
+          {approved && !policy.acknowledged && can('acknowledge') && (
+            <Acknowledge policy={policy} asked={policy.toRead} />
+          )}
           {!unapproved && versions[0]?.id === policy.id && can('create') && (
             <Button label="New version" to={`/policies/${policy.id}/new-version`} needsConnection />
           )}
@@ -74,7 +76,7 @@ function Detail({ policy }: { policy: Policy & Partial<PolicyForViewer> }) {
         </Notice>
       ) : null}
       <OtherVersion shown={policy} other={approved ? versions[0] : inForce} />
-      <Section title="Read the policy">
+      <Section title="Read the policy" hint="Select the file to open it.">
         <DocumentList ids={[policy.documentId]} />
       </Section>
       <RecordFacts

@@ -86,7 +86,7 @@ export function Retire({ policy }: StepProps) {
   );
 }
 
-export function Acknowledge({ policy }: StepProps) {
+export function Acknowledge({ policy, asked }: StepProps & { asked?: boolean }) {
   const [send, { toast }] = [useSend(), useAnnouncer()];
   async function acknowledge() {
     await send('POST', `/policies/${policy.id}/acknowledgements`);
@@ -95,7 +95,7 @@ export function Acknowledge({ policy }: StepProps) {
   return (
     <ConfirmButton
       label="Acknowledge"
-      kind="primary"
+      kind={asked ? 'primary' : 'secondary'}
       title="Have you read this policy?"
       confirmLabel="I have read it"
       needsConnection

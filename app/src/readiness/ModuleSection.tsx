@@ -25,9 +25,9 @@ export function ModuleSection({ module, shown }: { module: ModuleReadiness; show
         {shown.slice(0, length).map(({ id, title, status, flagged, gaps }) => (
           <Stack key={id} gap={0}>
             <Touch label={null} to={pathOf(obligations, id)} style={{ paddingVertical: 8 }}>
-              <Row wrap justify="space-between">
+              <Row justify="space-between">
                 <Text bold>{title}</Text>
-                <Row wrap gap={4}>
+                <Row wrap gap={4} justify="flex-end" style={{ maxWidth: '40%' }}>
                   {gaps.length === 0 && <Badge label="No gaps" tone="success" icon={Check} />}
                   <ObligationStatus status={status} flagged={flagged} />
                 </Row>

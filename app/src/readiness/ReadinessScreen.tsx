@@ -26,6 +26,7 @@ import {
   Stack,
   Text,
 } from '../ui';
+import { AssignOwner } from './AssignOwner';
 import { ModuleSection } from './ModuleSection';
 
 const gapChoices = optionsOf({ any: 'Any gap', flagged: 'Marked met, but has gaps', ...gapKinds });
@@ -67,7 +68,8 @@ function Assessment({ readiness }: { readiness: Readiness }) {
     );
   }
   const modules = readiness.modules.filter(({ module }) => !query.module || module === query.module);
-  const countOf = (choice?: string) => modules.flatMap((module) => module.obligations).filter(fits(choice)).length;
+  const inView = modules.flatMap((module) => module.obligations);
+  const countOf = (choice?: string) => inView.filter(fits(choice)).length;
   return (
     <>
       <Stack>
@@ -117,6 +119,7 @@ function Assessment({ readiness }: { readiness: Readiness }) {
             onChange={(gap) => router.setQuery({ gap })}
           />
         </Grid>
+        <AssignOwner unowned={inView.filter(fits(query.gap)).flatMap(({ id, ownerId }) => (ownerId ? [] : id))} />
       </Stack>
       {modules.map((module) => (
         <ModuleSection key={module.module} module={module} shown={module.obligations.filter(fits(query.gap))} />

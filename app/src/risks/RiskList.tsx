@@ -38,10 +38,10 @@ export function RiskList() {
         { key: 'reference', width: 116 },
         { key: 'score', title: 'Rating', width: 120, cell: (risk) => <RatingBadge {...risk} /> },
         { key: 'category', flex: 1.8 },
-        { key: 'ownerId', flex: 1.6 },
+        { key: 'ownerId', flex: 1.8 },
         {
           key: 'reviewDate',
-          flex: 2,
+          flex: 1.8,
           cell: (risk) => <ReviewDate day={risk.reviewDate} today={today} live={risk.status === 'open'} />,
         },
         { key: 'status', width: 92 },

@@ -16,6 +16,20 @@ describeApi('obligations', (t) => {
     await t.staff.get('/obligations').expect(403);
   });
 
+  test('assigning several at once fills only blanks', async () => {
+    const made = [await add(), await add({ reviewDate: '2027-03-01' }), await add({ ownerId: t.admin.id })];
+    const given = { obligationIds: made.map(({ id }) => id), ownerId: t.compliance.id, reviewDate: '2027-12-01' };
+    await t.admin.post('/obligations/assign', { ...given, ownerId: t.staff.id }).expect(400);
+
+    expect(await t.admin.create('/obligations/assign', given)).toEqual({ assigned: 2 });
+
+    expect((await t.admin.read('/obligations')).items).toMatchObject([
+      { ownerId: t.compliance.id, reviewDate: '2027-12-01' },
+      { ownerId: t.compliance.id, reviewDate: '2027-03-01' },
+      made[2],
+    ]);
+  });
+
   test('a link is found from both ends, and a linked policy always means the version in force', async () => {
     const [first, risk] = [await approvedPolicy(t), await t.compliance.create('/risks', aRisk())];
     const second = await t.compliance.create(`/policies/${first.id}/versions`);

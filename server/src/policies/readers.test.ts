@@ -61,6 +61,14 @@ describeApi('who reads a policy', (t) => {
     expect(await t.compliance.read('/policies/positions')).toEqual({ positions: ['Director', 'Support worker'] });
   });
 
+  test('a renamed position keeps its reading list', async () => {
+    const { id } = await t.compliance.create('/positions', { title: 'Carer' });
+    await employ(t.staff, 'Carer');
+    await approvedPolicy(t, { audience: 'positions', positions: ['carer'] });
+    await t.compliance.change(`/positions/${id}`, { title: 'Support worker' });
+    expect(await toRead(t.staff)).toEqual(['Privacy policy']);
+  });
+
   test('"some positions" needs a position', async () => {
     await expect(draftPolicy(t, { audience: 'positions' })).rejects.toThrow('Choose at least one position.');
   });

@@ -14,6 +14,7 @@ import { invalid } from '@compliance/domain/records/problem';
 import { summarised } from '@compliance/domain/workers/rules';
 import { workers } from '@compliance/domain/workers/worker';
 import type { Context } from '../context';
+import { renamePositionInPolicies } from '../policies/positions';
 import { inBatches } from '../records/list';
 import { loadToChange } from '../records/load';
 import { create, save, saveAll } from '../records/save';
@@ -48,6 +49,7 @@ export async function updatePosition(ctx: Context, id: string, changes: Position
   if (after.title !== before.title) {
     await requireRoomOnList(ctx, after);
     await retitleWorkers(ctx, before, after.title);
+    await renamePositionInPolicies(ctx, before.title, after.title);
   }
   return save(ctx, positions, before, after);
 }
