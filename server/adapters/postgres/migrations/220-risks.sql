@@ -17,12 +17,14 @@ CALL create_register('risks', $$
 $$);
 CREATE UNIQUE INDEX ON risks (org_id, reference COLLATE reading);
 CREATE INDEX ON risks (org_id, score, id);
-CREATE INDEX ON risks (org_id, status, level, score, id) WHERE deleted_at IS NULL;
-CREATE INDEX ON risks (org_id, status, likelihood, consequence) WHERE deleted_at IS NULL;
+CREATE INDEX ON risks (org_id, level, score, id) INCLUDE (status) WHERE deleted_at IS NULL;
+CREATE INDEX ON risks (org_id, status, likelihood, consequence, score, id) WHERE deleted_at IS NULL;
 CREATE INDEX ON risks (org_id, category, score, id) WHERE deleted_at IS NULL;
 CREATE INDEX ON risks (org_id, owner_id, score, id);
 CREATE INDEX ON risks (org_id, title COLLATE reading, id);
 CREATE INDEX ON risks (org_id, category COLLATE reading, id);
 CREATE INDEX ON risks (org_id, review_date, id);
 CREATE INDEX ON risks (org_id, status, id);
+CREATE INDEX ON risks (org_id, created_at, id);
+CREATE INDEX ON risks (org_id, updated_at, id);
 CREATE INDEX ON risks USING gin (words);
