@@ -1,7 +1,7 @@
 import { addDays } from '@compliance/domain/time/dates';
 import { acknowledge, approvedPolicy, publish } from '../server/test/policies';
 import { files } from '../server/test/samples';
-import { attach, button, checkScreen, expect, heading, link, phone, signIn, test, toast } from './support';
+import { attach, button, checkScreen, expect, heading, link, phone, signIn, tabTo, test, toast } from './support';
 
 const named = (fileName) => ({ ...files.pdf, fileName });
 const list = (page, name) => page.getByRole('list', { name, exact: true });
@@ -39,8 +39,10 @@ test('acceptance check 7: publishing v2 archives v1, and staff show as not ackno
   await worker.getByRole('link', { name: /Medication policy.*To read/ }).click();
   await uploaded(worker, 'Medication.pdf');
   await checkScreen(worker, 'policy-for-staff');
-  await button(worker, 'Acknowledge').click();
-  await button(worker, 'I have read it').click();
+  for (const step of ['Acknowledge', 'I have read it']) {
+    await tabTo(button(worker, step));
+    await worker.keyboard.press('Enter');
+  }
   await expect(worker.getByText('Acknowledged', { exact: true })).toBeVisible();
 
   await link(page, 'New version').click();

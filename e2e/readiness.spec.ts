@@ -20,8 +20,9 @@ test('a director loads the standards, and mends the gaps of one from the readine
   provider,
 }) => {
   await approvedPolicy(provider);
-  await signIn(page, provider.admin, '/readiness');
-  await link(page, 'Add Practice Standards').click();
+  await signIn(page, provider.admin);
+  await expect(page.getByText('2 of 5 done')).toBeVisible();
+  await link(page, 'Add your Practice Standards').click();
   await choose(page, 'Registration groups', '0132 Specialised support coordination');
   await button(page, 'Done').click();
   await page.getByRole('checkbox', { name: 'Waste management' }).click();
@@ -74,6 +75,13 @@ test('a director loads the standards, and mends the gaps of one from the readine
   await button(page, 'Assign 25 obligations').click();
   await expect(toast(page)).toContainText('25 obligations assigned.');
   await expect(link(page, 'No owner')).toHaveCount(0);
+
+  await openMenu(page, 'Dashboard');
+  await expect(page.getByText('4 of 5 done')).toBeVisible();
+  await checkScreen(page, 'first-steps');
+  await button(page, 'Hide: First steps').click();
+  await button(page, 'Hide first steps').click();
+  await expect(page.getByText('4 of 5 done')).toHaveCount(0);
 });
 
 test('a manager adds an obligation of their own, which an auditor can only read', async ({

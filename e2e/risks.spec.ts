@@ -30,8 +30,11 @@ test('acceptance check 3: a risk of likelihood 4 and consequence 4 scores 16, is
     '/risks',
     aRisk({ title: 'The van breaks down', likelihood: 2, consequence: 2, reviewDate: '2020-01-01' }),
   );
-  await openMenu(page, 'Risks');
+  await openMenu(page, 'Dashboard');
+  await link(page, '1 High or extreme risks').click();
   const titles = page.getByRole('table').getByRole('link');
+  await expect(titles).toHaveText(['A dose is missed at handover']);
+  await page.getByRole('button', { name: 'Remove filter' }).click();
   await expect(titles).toHaveText(['A dose is missed at handover', 'The van breaks down']);
   await checkScreen(page, 'risks');
   await button(page, '1 Low: likelihood 2 Unlikely, consequence 2 Minor').click();

@@ -2,8 +2,8 @@ import { audiences, distinctPositions } from '@compliance/domain/policies/audien
 import type { PolicyInput } from '@compliance/domain/policies/inputs';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
-import { useGet } from '../sync';
-import { CheckboxesField, Loaded, optionsOf, RadiosField } from '../ui';
+import { usePositionTitles } from '../positions/titles';
+import { CheckboxesField, optionsOf, RadiosField } from '../ui';
 
 export function AudienceFields() {
   const { audience, positions = [] } = useWatch<PolicyInput>();
@@ -23,16 +23,13 @@ export function AudienceFields() {
 function PositionsField({ chosen }: { chosen: string[] }) {
   // A position that no worker holds any more stays on offer, so that it can be unticked and ticked again.
   const [atFirst] = useState(chosen);
+  const offered = distinctPositions([...atFirst, ...usePositionTitles()]);
   return (
-    <Loaded query={useGet<{ positions: string[] }>('/policies/positions')}>
-      {({ positions }) => (
-        <CheckboxesField
-          name="positions"
-          label="Positions"
-          options={distinctPositions([...atFirst, ...positions]).map((name) => ({ value: name, label: name }))}
-          hint="These come from your worker records. To see another position here, add a worker who holds it."
-        />
-      )}
-    </Loaded>
+    <CheckboxesField
+      name="positions"
+      label="Positions"
+      options={offered.map((name) => ({ value: name, label: name }))}
+      hint="To see another position here, add it under Workforce."
+    />
   );
 }

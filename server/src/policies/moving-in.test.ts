@@ -39,6 +39,11 @@ describeApi('bringing in existing policies', (t) => {
     expect(await t.compliance.create(`/policies/${drafts[0].id}/versions`)).toMatchObject({ version: 5 });
   });
 
+  test('sending the same documents again adds nothing', async () => {
+    const [{ documentId }] = await draftsFrom('A.pdf');
+    expect((await t.compliance.create('/policies/from-files', { documentIds: [documentId] })).items).toEqual([]);
+  });
+
   test('one bad row confirms none, and is named', async () => {
     const [good, bad] = await draftsFrom('A.pdf', 'B.pdf');
     const later = await t.compliance.create(`/policies/${(await approvedPolicy(t)).id}/versions`);

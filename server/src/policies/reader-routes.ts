@@ -5,7 +5,6 @@ import { type Route, route } from '../http/route';
 import { asAtParam, load, readingAsAt } from '../records/load';
 import { registerRoutes } from '../records/routes';
 import { acknowledgePolicy } from './acknowledgements';
-import { positionsOnOffer } from './positions';
 import { readershipOf, readersOf } from './readers';
 import { remindReaders } from './reminders';
 
@@ -53,12 +52,5 @@ export const readerRoutes: Route[] = [
     roles: permissions.update,
     status: 202,
     handle: (ctx, { params }) => remindReaders(ctx, params.id),
-  }),
-  route({
-    method: 'GET',
-    path: '/policies/positions',
-    summary: 'The positions that a policy can be meant for',
-    roles: permissions.update,
-    handle: async (ctx) => ({ positions: await positionsOnOffer(ctx) }),
   }),
 ];

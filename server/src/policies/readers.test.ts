@@ -30,7 +30,7 @@ describeApi('who reads a policy', (t) => {
 
   test('a policy waits for everyone, for some positions in any letter case, or for nobody', async () => {
     const left = await t.org.addUser('staff', { name: 'Lee Tran' });
-    await employ(t.staff, 'support worker');
+    const worker = await employ(t.staff, 'support worker');
     await employ(left, 'Support worker', { endDate: '2027-01-06' });
     await employ(null, 'Support worker');
     await employ(t.admin, 'Director');
@@ -58,7 +58,11 @@ describeApi('who reads a policy', (t) => {
       [some.id]: { required: 1, acknowledged: 1 },
       [none.id]: { required: 0, acknowledged: 0 },
     });
-    expect(await t.compliance.read('/policies/positions')).toEqual({ positions: ['Director', 'Support worker'] });
+
+    noonOn('2027-02-01');
+    await t.compliance.change(`/workers/${worker.id}`, { position: 'Driver' });
+    expect(await readershipOf(some)).toEqual({ required: 0, acknowledged: 0 });
+    expect(await readershipOf(some, { asAt: '2027-01-31' })).toEqual({ required: 1, acknowledged: 1 });
   });
 
   test('a renamed position keeps its reading list', async () => {

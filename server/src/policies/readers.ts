@@ -31,7 +31,12 @@ async function personnelFor({ tx, asAt, today }: Looking, { audience }: Audience
 }
 
 /** How many must read these versions, which share an audience, and how many of them have acknowledged each. */
-async function countReaders(looking: Looking, audience: Audience, ids: string[]): Promise<[string, Readership][]> {
+async function countReaders(
+  looking: Looking,
+  audience: Audience,
+  ids: string[],
+  past?: Personnel,
+): Promise<[string, Readership][]> {
   const { tx, asAt, today } = looking;
   const active = activePersonnel(today);
   async function givenBySome(who: Filter) {
@@ -59,12 +64,12 @@ async function countReaders(looking: Looking, audience: Audience, ids: string[])
   }
 
   // A store joins registers only as they stand today, so a past day's readers are named one by one.
-  const named = asAt && [...usersToRead(audience, await personnelFor(looking, audience))];
+  const named = past && [...usersToRead(audience, past)];
   const readers = named
     ? oneOf('id', named)
     : and(active, related('id', workers, 'userId', workersToRead(audience, today)));
   const [required, given] = await Promise.all([
-    tx.count(users, { where: readers }),
+    named ? named.length : tx.count(users, { where: readers }),
     givenBySome(related('userId', users, 'id', readers)),
   ]);
   return ids.map((id) => [id, { required, acknowledged: given(id) }]);
@@ -78,7 +83,9 @@ export async function readershipOf(looking: Looking, versions: readonly Policy[]
     if (!byAudience.has(key)) byAudience.set(key, { audience: version, ids: [] });
     byAudience.get(key)?.ids.push(version.id);
   }
-  const counted = [...byAudience.values()].map(({ audience, ids }) => countReaders(looking, audience, ids));
+  const byPosition = versions.find(({ audience }) => audience === 'positions');
+  const past = looking.asAt && byPosition ? await personnelFor(looking, byPosition) : undefined;
+  const counted = [...byAudience.values()].map(({ audience, ids }) => countReaders(looking, audience, ids, past));
   return new Map((await Promise.all(counted)).flat());
 }
 

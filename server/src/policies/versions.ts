@@ -22,7 +22,7 @@ export async function createPolicy(ctx: Context, input: PolicyInput): Promise<Po
   return save(ctx, policies, null, firstEntry(ctx, { ...input, version: 1 }));
 }
 
-/** A draft for each file, titled from its name. */
+/** A draft for each file, titled from its name. A file that is already a policy's is passed over, so a retry is safe. */
 export async function draftPoliciesFromFiles(
   ctx: Context,
   { documentIds = [], ...audience }: PolicyFilesInput,
@@ -33,7 +33,13 @@ export async function draftPoliciesFromFiles(
   const files = await ctx.tx.find(documents, { where, sort: { field: 'fileName' } });
   if (files.length < new Set(documentIds).size) throw invalid('documentIds', unknownId('Policy file'));
   const shared = { ...audience, nextReviewDate: usualReviewDate(ctx.today) };
-  const drafts = files.map(({ id, fileName }) => ({
+  await ctx.tx.lock('policies/from-files');
+  const taken = await ctx.tx.find(policies, {
+    where: and(oneOf('documentId', documentIds), notDeleted),
+    fields: ['documentId'],
+  });
+  const fresh = files.filter(({ id }) => !taken.some(({ documentId }) => documentId === id));
+  const drafts = fresh.map(({ id, fileName }) => ({
     before: null,
     after: firstEntry(ctx, { ...shared, ...readFileName(fileName), documentId: id }),
   }));

@@ -11,6 +11,7 @@ describeApi('risks', (t) => {
     const risk = await add();
     expect(risk).toMatchObject({ reference: 'RSK-0001', score: 16, level: 'high', status: 'open' });
     expect(await listed({ view: 'high' })).toEqual([risk]);
+    expect(await t.compliance.read('/dashboard')).toMatchObject({ highRisks: 1 });
   });
 
   test('the server works out the rating, whatever it is sent, and again on each change', async () => {
