@@ -59,3 +59,16 @@ test('an unknown address, a closed screen, a hidden record and a screen that fai
   await button(page, 'Try again').click();
   await expect(heading(page, 'My tasks')).toBeVisible();
 });
+
+test('with text at 200%, a laptop gets the layout that has room for it', async ({
+  page,
+  context,
+  provider: { admin },
+}) => {
+  const task = await admin.create('/tasks', aTask(admin));
+  await (await context.newCDPSession(page)).send('Page.setFontSizes', { fontSizes: { standard: 32 } });
+  await signIn(page, admin, '/tasks');
+  await expect(page.getByText(task.title)).toHaveCSS('font-size', '32px');
+  await expect(link(page, 'More')).toBeVisible();
+  await checkScreen(page, 'large-text');
+});

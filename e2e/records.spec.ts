@@ -110,6 +110,8 @@ test('a list is searched, filtered, sorted and paged through its address, and Ba
   await button(page, `Remove filter Assignee: ${staff.name}`).click();
   await expect(titles(page)).toHaveCount(11);
 
+  await page.setViewportSize({ width: 920, height: 700 });
+  await expect(page.getByRole('table')).toBeHidden();
   await page.setViewportSize(phone);
   await button(page, 'Filters').click();
   await page.getByLabel('Due date to').fill(addDays('2040-01-01', 120));

@@ -83,7 +83,7 @@ export function Sidebar({ path }: { path: string }) {
 
 const useStyles = makeStyles((theme) => ({
   sidebar: {
-    width: scaled(248),
+    width: scaled(sizes.sidebar),
     maxWidth: '30%',
     borderRightWidth: 1,
     borderColor: theme.rule,

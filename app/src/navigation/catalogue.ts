@@ -22,6 +22,7 @@ export interface MenuItem {
   label: string;
   icon: IconShape;
   group: string;
+  also?: readonly string[];
 }
 
 export const menuFor = (role: Role): MenuItem[] =>
@@ -41,7 +42,9 @@ export const grouped = (items: readonly MenuItem[]) =>
 
 /** The item under which a path lies, taking the closest. */
 export const currentItem = (items: readonly MenuItem[], path: string): MenuItem | undefined =>
-  items.filter((item) => isWithin(item.path, path)).sort((a, b) => b.path.length - a.path.length)[0];
+  items
+    .filter((item) => [item.path, ...(item.also ?? [])].some((section) => isWithin(section, path)))
+    .sort((a, b) => b.path.length - a.path.length)[0];
 
 const tabPaths: Readonly<Record<Role, readonly string[]>> = {
   admin: [paths.home, '/incidents', '/policies', '/tasks'],

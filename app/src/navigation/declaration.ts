@@ -20,6 +20,8 @@ export interface MenuEntry {
   label?: string;
   /** Where fewer roles have it in their menu than may open it. */
   roles?: readonly Role[];
+  /** Other paths that count as lying under this entry. */
+  also?: readonly string[];
 }
 
 export interface ScreenDeclaration {

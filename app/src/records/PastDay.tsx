@@ -5,6 +5,7 @@ import { dayOf } from '@compliance/domain/time/dates';
 import { formatDay } from '@compliance/domain/time/format';
 import { seesRestricted } from '@compliance/domain/users/roles';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import type { ReactNode } from 'react';
 import { useRouter } from '../navigation';
 import { useSignedIn } from '../sync';
 import { Button, DateField, Form, Notice, SheetButton, useInputForm } from '../ui';
@@ -38,8 +39,8 @@ export function PastDayButton() {
   );
 }
 
-/** Marks a screen that shows a past day. */
-export function PastDayNotice() {
+/** Marks a screen that shows a past day. `children` replace its explanation. */
+export function PastDayNotice({ children }: { children?: ReactNode }) {
   const [asAt, router] = [useAsAt(), useRouter()];
   const { createdAt, timeZone } = useSignedIn().organisation;
   if (!asAt) return null;
@@ -50,7 +51,8 @@ export function PastDayNotice() {
       title={`As recorded on ${formatDay(asAt)}. Read-only.`}
       actions={<Button label="Back to today" onPress={() => router.setQuery({ asAt: null })} />}
     >
-      {`Anything entered later is left out, even if it happened earlier. Records here began on ${formatDay(dayOf(createdAt, timeZone))}.`}
+      {children ??
+        `Anything entered later is left out, even if it happened earlier. Records here began on ${formatDay(dayOf(createdAt, timeZone))}.`}
     </Notice>
   );
 }

@@ -4,6 +4,7 @@ import { Button, type ButtonProps } from './Button';
 import { useExplain, useHost } from './host';
 import { Row, Stack } from './layout';
 import { Notice } from './Notice';
+import { SheetAnnouncer } from './SheetAnnouncer';
 import { asText, Heading, UsualText } from './Text';
 import { useDesk } from './theme';
 
@@ -27,7 +28,9 @@ export function Sheet({ title, open, onClose, children }: SheetProps) {
             <Button label="Close" kind="plain" icon={X} iconOnly onPress={onClose} />
           </Row>
           <Stack>
-            <UsualText>{children}</UsualText>
+            <UsualText>
+              <SheetAnnouncer>{children}</SheetAnnouncer>
+            </UsualText>
           </Stack>
         </Stack>
       )}

@@ -125,15 +125,17 @@ interface TableProps<R> {
 
 const narrowestColumn = 88;
 
+export const leastWidthOf = <R,>(columns: readonly Column<R>[]) =>
+  columns.reduce((sum, { width, flex = 1 }) => sum + (width ?? flex * narrowestColumn), 0);
+
 /** A short table, shown whole. Where it is too wide for the screen it scrolls sideways. */
 export function Table<R>({ label, columns, rows, keyOf, linkOf }: TableProps<R>) {
-  const minWidth = columns.reduce((sum, { width, flex = 1 }) => sum + (width ?? flex * narrowestColumn), 0);
   return (
     <ScrollView
       horizontal
       {...browserProps({ tabIndex: 0 })}
       style={useStyles().scroller}
-      contentContainerStyle={{ width: '100%', minWidth: scaled(minWidth) }}
+      contentContainerStyle={{ width: '100%', minWidth: scaled(leastWidthOf(columns)) }}
     >
       <View role="table" aria-label={label} style={{ flex: 1 }}>
         <TableHead columns={columns} />

@@ -54,6 +54,7 @@ export const Unseen = (props: TextProps) => <Text {...props} style={styles.unsee
 const styles = StyleSheet.create({
   ...typeScale,
   regular: { fontFamily: fonts.regular, flexShrink: 1 },
-  bold: { fontFamily: fonts.bold, flexShrink: 1 },
+  // The weight is for letters that the typeface lacks, which a browser takes from another.
+  bold: { fontFamily: fonts.bold, flexShrink: 1, ...browserProps({ fontWeight: '700' }) },
   unseen: { position: 'absolute', width: 1, height: 1, overflow: 'hidden', opacity: 0 },
 });

@@ -1,12 +1,13 @@
 import { type ReactNode, useMemo } from 'react';
-import { useColorScheme, useWindowDimensions } from 'react-native';
+import { useColorScheme } from 'react-native';
 import { Announcer } from './Announcer';
 import { type Host, HostContext, useHost } from './host';
+import { useRoom } from './room';
 import { DeskContext, darkTheme, lightTheme, sizes, ThemeContext } from './theme';
 
 export function UiProvider({ host, children }: { host: Host; children: ReactNode }) {
   const theme = useColorScheme() === 'dark' ? darkTheme : lightTheme;
-  const desk = useWindowDimensions().width >= sizes.desk;
+  const desk = useRoom() >= sizes.desk;
   return (
     <HostContext value={host}>
       <ThemeContext value={theme}>

@@ -1,6 +1,7 @@
 import { Children, isValidElement, type ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View, type ViewProps, type ViewStyle } from 'react-native';
+import { StyleSheet, View, type ViewProps, type ViewStyle } from 'react-native';
 import { browserProps } from './access';
+import { useRoom } from './room';
 import { Heading, Text } from './Text';
 import { makeStyles, type Space, spaces } from './theme';
 
@@ -106,7 +107,7 @@ const roomForTwoColumns = 1120;
 /** Main content with a narrower column beside it, or under it where there is no room. */
 export function Columns({ side, children }: { side: ReactNode; children: ReactNode }) {
   const styles = useStyles();
-  const beside = useWindowDimensions().width >= roomForTwoColumns;
+  const beside = useRoom() >= roomForTwoColumns;
   return (
     <Stack gap={32} style={beside && styles.row}>
       <Stack gap={32} grow={beside}>

@@ -60,10 +60,10 @@ test('a diff names the ids on both of its sides, also inside child rows', () => 
 test('counts and sizes are written for people', () => {
   const noun = { one: 'task', many: 'tasks' };
   expect([0, 1, 1234567].map((count) => counted(count, noun))).toEqual(['0 tasks', '1 task', '1,234,567 tasks']);
-  expect([1, 1.5 * 1024 ** 2, 20 * 1024 ** 2, 4 * 1024 ** 3].map(formatBytes)).toEqual([
+  expect([1, 1.5 * 1024 ** 2, 20 * 1024 ** 2 + 1, 4 * 1024 ** 3].map(formatBytes)).toEqual([
     '1 kB',
     '1.5 MB',
-    '20 MB',
+    '20.1 MB',
     '4 GB',
   ]);
 });

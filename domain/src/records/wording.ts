@@ -19,12 +19,12 @@ export const formatCount = (count: number) => String(count).replace(/\B(?=(\d{3}
 export const counted = (count: number, noun: { one: string; many: string }) =>
   `${formatCount(count)} ${count === 1 ? noun.one : noun.many}`;
 
-/** `340 kB`, `1.5 MB`, in the same units as the limit on files. */
+/** `340 kB`, `1.5 MB`, in the units of the limit on files, and rounded up so that a file over it never reads as on it. */
 export function formatBytes(bytes: number): string {
   const kilobytes = Math.ceil(bytes / 1024);
   if (kilobytes < 1000) return `${kilobytes} kB`;
   const [size, unit] = kilobytes < 1_024_000 ? [kilobytes / 1024, 'MB'] : [kilobytes / 1024 ** 2, 'GB'];
-  return `${Number(size.toFixed(1))} ${unit}`;
+  return `${Math.ceil(size * 10) / 10} ${unit}`;
 }
 
 const unnamed = { user: 'A user', document: 'A document', link: 'A record' } as const;

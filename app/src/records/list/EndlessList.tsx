@@ -10,7 +10,7 @@ import {
 } from 'react';
 import { FlatList, ScrollView, type ScrollViewProps, StyleSheet, View } from 'react-native';
 import { useRoute } from '../../navigation';
-import { browserProps, sizes, useDesk, useGutter } from '../../ui';
+import { browserProps, sizes, useDesk, useGutter, useRoom } from '../../ui';
 import { GroupHeading } from './groups';
 
 interface Surroundings {
@@ -41,6 +41,12 @@ function Page({ children, ...scrolling }: ScrollViewProps) {
   );
 }
 
+/** Whether a table this wide fits beside the sidebar. In a full-sized window, every table does. */
+export function useRoomForTable(width: number): boolean {
+  const [desk, room, gutter] = [useDesk(), useRoom(), useGutter()];
+  return desk && room >= Math.min(sizes.sidebar + 2 * gutter + width, sizes.page);
+}
+
 /** How far each visit to a list was scrolled, for coming Back to it. */
 const offsets = new Map<string, number>();
 
@@ -59,10 +65,11 @@ function Item<T>({
   heading,
   render,
 }: Pick<EndlessListProps<T>, 'render'> & { item: T; index: number; heading?: string }) {
+  const { table } = useContext(SurroundingsContext);
   const drawn = useMemo(() => render(item, index), [render, item, index]);
   return (
     <>
-      {heading !== undefined && <GroupHeading title={heading} />}
+      {heading !== undefined && <GroupHeading title={heading} inTable={table !== undefined} />}
       {drawn}
     </>
   );

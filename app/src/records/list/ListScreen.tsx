@@ -16,6 +16,7 @@ import {
   ListItem,
   type ListItemProps,
   Loading,
+  leastWidthOf,
   Row,
   Rule,
   ScreenHeader,
@@ -28,7 +29,7 @@ import {
 } from '../../ui';
 import { usePeople } from '../people';
 import { useWording, useWords } from '../wording';
-import { EndlessList } from './EndlessList';
+import { EndlessList, useRoomForTable } from './EndlessList';
 import { FilterBar } from './FilterBar';
 import type { Filtering } from './FilterControls';
 import { filterOn, type ListFilter, wordFilter } from './filters';
@@ -105,10 +106,11 @@ export function ListScreen<R extends StoredRow>({ register, own = {}, linkOf, gr
         })),
     [props.columns, fields, word],
   );
+  const tabular = useRoomForTable(leastWidthOf(columns));
   const { item } = props;
   const render = useCallback(
     (row: R) =>
-      desk ? (
+      tabular ? (
         <TableRow columns={columns} row={row} to={linkOf?.(row)} />
       ) : (
         <>
@@ -116,7 +118,7 @@ export function ListScreen<R extends StoredRow>({ register, own = {}, linkOf, gr
           <Rule />
         </>
       ),
-    [desk, columns, item, linkOf, word],
+    [tabular, columns, item, linkOf, word],
   );
   const { rows, headings } = inGroups(list.items, groups);
 
@@ -156,7 +158,7 @@ export function ListScreen<R extends StoredRow>({ register, own = {}, linkOf, gr
             {props.tools}
           </Row>
         </Row>
-        {(!desk || list.items.length === 0) && <Rule />}
+        {(!tabular || list.items.length === 0) && <Rule />}
       </Stack>
     </Stack>
   );
@@ -181,7 +183,7 @@ export function ListScreen<R extends StoredRow>({ register, own = {}, linkOf, gr
     <EndlessList<R>
       header={header}
       table={
-        desk && list.items.length > 0
+        tabular && list.items.length > 0
           ? { label: props.title, head: <TableHead columns={columns} sortOf={sortOf} /> }
           : undefined
       }

@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { Heading, makeStyles, useDesk } from '../../ui';
+import { Heading, makeStyles } from '../../ui';
 
 export interface Groups<R> {
   names: Readonly<Record<string, string>>;
@@ -19,8 +19,8 @@ export function inGroups<R>(items: readonly R[], groups: Groups<R> | undefined) 
   return { rows, headings };
 }
 
-export function GroupHeading({ title }: { title: string }) {
-  const [styles, inTable] = [useStyles(), useDesk()];
+export function GroupHeading({ title, inTable }: { title: string; inTable: boolean }) {
+  const styles = useStyles();
   return (
     <View role={inTable ? 'row' : undefined} style={styles.group}>
       <View role={inTable ? 'rowheader' : undefined} style={inTable && styles.inset}>

@@ -34,7 +34,9 @@ export function SuggestControl({ suggestions, ...props }: TextControlProps & { s
             style={[styles.offer, chosen && styles.chosen]}
             activeStyle={styles.active}
           >
-            <Text colour={chosen ? 'accent' : 'ink'}>{suggestion}</Text>
+            <Text size="small" colour={chosen ? 'accent' : 'ink'}>
+              {suggestion}
+            </Text>
           </Touch>
         );
       })}

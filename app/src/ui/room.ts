@@ -1,0 +1,10 @@
+import { useWindowDimensions } from 'react-native';
+import { inBrowser } from './access';
+
+const browserTextScale = inBrowser ? Number.parseFloat(getComputedStyle(document.documentElement).fontSize) / 16 : 1;
+
+/** The window's width as text finds it: with text at 200%, there is half the room. */
+export function useRoom(): number {
+  const { width, fontScale } = useWindowDimensions();
+  return width / (inBrowser ? browserTextScale : fontScale);
+}
