@@ -4,7 +4,7 @@ import Menu from 'lucide-react-native/icons/menu';
 import { useContext, useSyncExternalStore } from 'react';
 import { Keyboard, View } from 'react-native';
 import { useSignedIn } from '../sync';
-import { Icon, inBrowser, makeStyles, Text, Touch } from '../ui';
+import { Icon, inBrowser, makeStyles, scaled, Text, Touch } from '../ui';
 import { currentPlaceProps } from '../ui/access';
 import { menuFor, tabAt } from './catalogue';
 import { paths, placeOf } from './href';
@@ -74,7 +74,8 @@ const useStyles = makeStyles((theme) => ({
   },
   tab: {
     flexGrow: 1,
-    minWidth: 56,
+    minWidth: 48,
+    paddingHorizontal: scaled(3),
     minHeight: 56,
     alignItems: 'center',
     gap: 2,

@@ -1,7 +1,7 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ListFilterIcon from 'lucide-react-native/icons/list-filter';
 import { useEffect, useEffectEvent, useState } from 'react';
-import { Button, Chip, type Option, Row, SearchControl, SelectControl, Sheet, Stack, useDesk } from '../../ui';
+import { Button, Chip, type Option, Row, SearchControl, SelectControl, Sheet, Stack, scaled, useDesk } from '../../ui';
 import { FilterChoices, FilterControl, type Filtering } from './FilterControls';
 import type { ListFilter } from './filters';
 
@@ -47,7 +47,7 @@ export function FilterBar({ searchLabel, filters, sorts, sort, ...filtering }: F
   return (
     <Row wrap style={{ rowGap: desk ? 0 : 8 }}>
       {searchLabel !== undefined && (
-        <Stack style={desk ? { width: 260 } : { flexGrow: 1, flexBasis: 150 }}>
+        <Stack style={desk ? { width: scaled(260) } : { flexGrow: 1, flexBasis: scaled(140) }}>
           <SearchBox label={searchLabel} {...filtering} />
         </Stack>
       )}

@@ -122,6 +122,19 @@ export function ListScreen<R extends StoredRow>({ register, own = {}, linkOf, gr
   );
   const { rows, headings } = inGroups(list.items, groups);
 
+  const chosen = narrowing
+    .filter((name) => name !== 'q')
+    .map((name) => (
+      <Chip
+        key={name}
+        does="Remove filter"
+        label={wordFilter(name, query[name] ?? '', filters, fields, wording)}
+        icon={X}
+        selected
+        onPress={() => setQuery({ [name]: null })}
+      />
+    ));
+
   const header = (
     <Stack gap={desk ? 16 : 12}>
       <ScreenHeader title={props.title} subtitle={props.subtitle} back={props.back} actions={props.actions} />
@@ -135,23 +148,17 @@ export function ListScreen<R extends StoredRow>({ register, own = {}, linkOf, gr
           query={query}
           setQuery={setQuery}
         />
+        {!desk && chosen.length > 0 && (
+          <Row wrap style={{ rowGap: 0 }}>
+            {chosen}
+          </Row>
+        )}
         <Row justify="space-between" align="flex-start">
           <Row wrap style={{ minHeight: 44, rowGap: 0, alignContent: 'center' }}>
             <Text size="small" colour="quiet">
               {total}
             </Text>
-            {narrowing
-              .filter((name) => name !== 'q')
-              .map((name) => (
-                <Chip
-                  key={name}
-                  does="Remove filter"
-                  label={wordFilter(name, query[name] ?? '', filters, fields, wording)}
-                  icon={X}
-                  selected
-                  onPress={() => setQuery({ [name]: null })}
-                />
-              ))}
+            {desk && chosen}
           </Row>
           <Row gap={0}>
             {list.items.length > 0 && <ExportCsv register={register} asked={{ ...props.params, ...query }} />}
