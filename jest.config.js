@@ -1,5 +1,4 @@
 import { availableParallelism } from 'node:os';
-import phoneProject from './app/test/jest-project.cjs';
 
 export const onNode = {
   testEnvironment: 'node',
@@ -23,7 +22,5 @@ export default {
     { ...onNode, displayName: 'domain', roots: ['<rootDir>/domain'], testMatch: ['**/*.test.ts'] },
     { ...onNode, displayName: 'server', roots: ['<rootDir>/server', '<rootDir>/dev'], testMatch: ['**/*.test.ts'] },
     { ...onNode, displayName: 'app', roots: ['<rootDir>/app'], testMatch: ['**/*.test.ts'] },
-    phoneProject('ios'),
-    phoneProject('android'),
   ],
 };

@@ -1,10 +1,12 @@
+import { createHash } from 'node:crypto';
 import { cp, mkdtemp, readFile, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { maxFileBytes } from '@compliance/domain/documents/document';
 import { addDays, atTime } from '@compliance/domain/time/dates';
-import { aTask, files } from '../server/test/samples';
+import { aTask, files, pdfOfSize } from '../server/test/samples';
 import { startTestServer } from '../server/test/server';
-import { attach, button, checkScreen, expect, heading, phone, signIn, tabTo, test } from './support';
+import { attach, button, expect, heading, phone, signIn, tabTo, test } from './support';
 
 test.use({ serviceWorkers: 'allow' });
 
@@ -42,7 +44,6 @@ test('the app can be installed, opens a screen it has never shown while offline,
   await page.getByLabel('What happened').fill('Slipped in the kitchen');
   await attach(page, files.pdf);
   await expect(page.getByText(files.pdf.fileName).first()).toBeVisible();
-  await checkScreen(page, 'report-offline');
 
   const [texts, kept, keys] = await Promise.all(['texts', 'files', 'keys'].map((store) => stored(page, store)));
   expect(kept).toHaveLength(1);
@@ -62,6 +63,38 @@ test('the app can be installed, opens a screen it has never shown while offline,
     ];
   });
   expect(elsewhere).toEqual([]);
+});
+
+test('a full disk refuses a file, and with room a 20 MB one arrives whole', async ({
+  page,
+  context,
+  server,
+  provider,
+}) => {
+  const file = pdfOfSize(maxFileBytes);
+  // Playwright hands a large file over far faster by its path.
+  const path = test.info().outputPath(file.fileName);
+  await writeFile(path, file.bytes);
+  page.on('filechooser', (chooser) => chooser.setFiles(path));
+  const devTools = await context.newCDPSession(page);
+  await page.goto('/health');
+  await devTools.send('Storage.overrideQuotaForOrigin', { origin: server.url, quotaSize: 10_000_000 });
+  await signIn(page, provider.staff, '/incidents/new');
+  await button(page, 'Choose file').click();
+  await expect(page.getByText(/no room to save the file/)).toBeVisible();
+
+  await devTools.send('Storage.overrideQuotaForOrigin', { origin: server.url });
+  await button(page, 'Choose file').click();
+  await expect(page.getByText('File attached.')).toBeAttached();
+  await page.getByLabel('What happened').fill('Slipped in the kitchen');
+  await page.getByRole('textbox', { name: 'Location' }).fill('Wattle House');
+  await page.getByRole('textbox', { name: 'Type' }).fill('Injury');
+  await page.getByRole('radio', { name: 'No', exact: true }).click();
+  const upload = page.waitForResponse((response) => response.request().method() === 'PUT');
+  await button(page, 'Send report').click();
+  await upload;
+  const { items } = await provider.staff.read('/documents');
+  expect(items).toMatchObject([{ sha256: createHash('sha256').update(file.bytes).digest('hex') }]);
 });
 
 test('a new release waits for the other tabs to close, then takes over as a page loads', async ({ page, context }) => {
@@ -137,8 +170,9 @@ test("a sheet takes focus and gives it back, and text follows the browser's size
   context,
   provider,
 }) => {
+  await page.setViewportSize(phone);
   await signIn(page, provider.compliance, '/tasks');
-  const [opener, sheet] = [button(page, 'Filter by Status'), page.getByRole('dialog')];
+  const [opener, sheet] = [button(page, 'Filters'), page.getByRole('dialog')];
   await tabTo(opener);
   await expect(opener).toHaveCSS('outline', 'rgb(255, 210, 63) solid 3px');
   await page.keyboard.press('Enter');

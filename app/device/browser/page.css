@@ -48,7 +48,7 @@ body {
   max-width: 100%;
   min-height: 44px;
   margin: 0;
-  padding: 9px 12px;
+  padding: 8px 12px;
   border: 1px solid var(--edge);
   border-radius: 6px;
   appearance: none;
@@ -59,7 +59,7 @@ body {
 }
 
 .date-picker[aria-invalid="true"] {
-  padding: 8px 11px;
+  padding: 7px 11px;
   border: 2px solid var(--danger);
 }
 

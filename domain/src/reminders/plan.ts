@@ -29,10 +29,10 @@ function reminderFor({ id, dueDate, dueAt, reminderDays }: RemindedTask, timeZon
 /** The reminders that a device should hold for this user now, soonest first. */
 export function planReminders(
   tasks: readonly RemindedTask[],
-  user: Pick<User, 'id'> & { notifications?: boolean },
+  user: Pick<User, 'id' | 'notifications'>,
   { now, timeZone }: Moment,
 ): Reminder[] {
-  if (user.notifications === false) return [];
+  if (!user.notifications) return [];
   return tasks
     .filter((task) => task.status === 'open' && task.assigneeId === user.id)
     .map((task) => reminderFor(task, timeZone))

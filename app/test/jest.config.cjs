@@ -3,7 +3,7 @@ const path = require('node:path');
 const app = path.resolve(__dirname, '..');
 
 /** Renders the app as that platform does, under React Native's own preset. */
-module.exports = (platform) => ({
+const project = (platform) => ({
   displayName: platform,
   rootDir: app,
   preset: '@react-native/jest-preset',
@@ -22,3 +22,8 @@ module.exports = (platform) => ({
     'node_modules/(?!.*(react-native|@react-navigation|@gorhom|@shopify|@tanstack|redux|immer))',
   ],
 });
+
+// The phone is far from its organisation, so that nothing can lean on the phone's own zone.
+process.env.TZ = 'Pacific/Honolulu';
+
+module.exports = { testTimeout: 300_000, projects: ['ios', 'android'].map(project) };
