@@ -15,12 +15,12 @@ export type InvitationInput = InputOf<typeof invitationInput>;
 /** Who takes over what a user can no longer hold. Left out, it is the admin who asks, or else another admin. */
 export const successorId = field.optional(field.id('The person taking over'));
 
-const anyUserChanges = changesInput({
-  ...invitedFields,
-  name: users.own.name,
-  active: users.own.active,
-  successorId,
-});
+export const handoverInput = input({ successorId });
+
+const editedFields = { ...invitedFields, name: users.own.name, successorId };
+export const userEdit = input(editedFields);
+
+const anyUserChanges = changesInput({ ...editedFields, active: users.own.active });
 
 /** Shutting someone out must not wait on reading their record, so that change alone needs no `updatedAt`. */
 export const userChanges = objectSchema({
@@ -29,6 +29,7 @@ export const userChanges = objectSchema({
 }) as unknown as Input<Partial<InputOf<typeof anyUserChanges>>>;
 export type UserChanges = InputOf<typeof userChanges>;
 
-export const profileFields = pick(users.own, ['name', 'email', 'notifications']);
+const profileFields = pick(users.own, ['name', 'email', 'notifications']);
+export const profileEdit = input(profileFields);
 export const profileChanges = changesInput(profileFields);
 export type ProfileChanges = InputOf<typeof profileChanges>;

@@ -1,7 +1,8 @@
 import { and, type Filter, is, isNot } from '../records/filter';
 import { invalid } from '../records/problem';
+import type { Register } from '../records/register';
 import type { Day, Instant } from '../time/dates';
-import { hasAccess, type User } from './user';
+import { hasAccess, type User, users } from './user';
 
 export const standings = {
   active: 'Active',
@@ -30,6 +31,8 @@ export interface Invitation {
 
 /** A user as admins read them. `invitation` is null unless one can still be accepted. */
 export type ManagedUser = User & { invitation: Invitation | null };
+
+export const managedUsers = users as Register as Register<ManagedUser>;
 
 /** An admin who has only been invited could not take the organisation over, and so does not count. */
 export const workingAdmins: Filter = and(is('role', 'admin'), is('active', true), isNot('joinedAt', null));

@@ -1,0 +1,32 @@
+import Building from 'lucide-react-native/icons/building';
+import KeyRound from 'lucide-react-native/icons/key-round';
+import List from 'lucide-react-native/icons/list';
+import Lock from 'lucide-react-native/icons/lock';
+import MonitorSmartphone from 'lucide-react-native/icons/monitor-smartphone';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import User from 'lucide-react-native/icons/user';
+import UserX from 'lucide-react-native/icons/user-x';
+import type { IconShape } from '../ui';
+
+/** A line in Settings. Its title, and who sees it, come from the declaration of the screen at `path`. */
+export interface SettingsEntry {
+  path: string;
+  icon: IconShape;
+  hint: string;
+}
+
+export const ownEntries: readonly SettingsEntry[] = [
+  { path: '/settings/profile', icon: User, hint: 'Your name and e-mail address' },
+  { path: '/settings/password', icon: KeyRound, hint: 'Choose a new one' },
+  { path: '/settings/authenticator', icon: ShieldCheck, hint: 'A code from your phone when you sign in' },
+  { path: '/settings/sign-ins', icon: MonitorSmartphone, hint: 'See your devices, and end a lost one' },
+  { path: '/settings/deletion', icon: UserX, hint: 'What goes, and what must stay' },
+];
+
+export const organisationEntries: readonly SettingsEntry[] = [
+  { path: '/settings/organisation', icon: Building, hint: 'Name, state, time zone and incident contact' },
+  { path: '/settings/lists', icon: List, hint: 'The names that forms offer first' },
+
+  { path: '/settings/sign-in-rules', icon: Lock, hint: 'Which roles need an authenticator app' },
+  { path: '/deletion-requests', icon: UserX, hint: 'Complete or reject what users have asked for' },
+];
