@@ -1,4 +1,5 @@
 import { randomInt, randomUUID } from 'node:crypto';
+import { TOTP } from 'otpauth';
 import { apiClient } from './client';
 
 export const goodPassword = 'quokka ledger marmalade tram';
@@ -7,6 +8,9 @@ export const anEmail = () => `lee.${randomUUID().slice(0, 8)}@example.org`;
 
 /** An address reserved for documentation. It only ever goes into a forwarding header. */
 export const anAddress = () => `2001:db8:${randomInt(65_536).toString(16)}:${randomInt(65_536).toString(16)}::1`;
+
+/** What an authenticator app shows at that instant. */
+export const appCode = (secret, at) => new TOTP({ secret }).generate({ timestamp: Date.parse(at) });
 
 export const linkIn = ({ text }) => text.match(/http\S+/)[0];
 export const codeIn = (message) => linkIn(message).split('#code=')[1];

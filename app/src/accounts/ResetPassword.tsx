@@ -20,7 +20,7 @@ function Resetting({ code, email, orgId, organisationName }: CodeHolder & { code
   const [send, router, { toast }] = [useSend(), useRouter(), useAnnouncer()];
   const { attempt, further } = useAdmission();
   const form = useInputForm(resetPasswordInput, { code, password: '' });
-  async function reset({ password }: { password: string }) {
+  async function reset({ password }: { code: string; password: string }) {
     await send('POST', route, { code, password });
     toast('Password changed.');
     // The link is spent now, so a failure to sign in must not lead back to this form.

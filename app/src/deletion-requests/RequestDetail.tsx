@@ -1,4 +1,5 @@
 import {
+  type DeletionDecision,
   type DeletionRequest,
   deletionDecision,
   deletionRequests,
@@ -58,7 +59,7 @@ function Rejection({ request: { id, updatedAt }, onClose }: { request: DeletionR
   const { send, prompt } = useSensitiveSend();
   const { toast } = useAnnouncer();
   const form = useInputForm(deletionDecision, { status: 'rejected', reason: '', updatedAt });
-  const reject = (decision: object) =>
+  const reject = (decision: DeletionDecision) =>
     send('PATCH', `/deletion-requests/${id}`, decision).then(() => toast('Request rejected.'));
   return (
     <Form form={form} submitLabel="Reject request" onSubmit={reject} onCancel={onClose}>

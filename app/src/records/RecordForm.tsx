@@ -34,6 +34,11 @@ interface RecordFormProps<R extends BaseRecord, T extends FieldValues> {
   submitLabel?: string;
   /** Where a new record is posted, if not to the register itself. */
   postTo?: string;
+  /** Where changes are sent, and where Back leads, for a record that has no path of its own. */
+  patchTo?: string;
+  back?: string;
+  /** In place of the usual one, for a change that may ask for the password. */
+  send?: ReturnType<typeof useSend>;
   /** In place of opening the record. */
   onSaved?(record: R): void;
   children: ReactNode;
@@ -51,7 +56,7 @@ export function RecordForm<R extends BaseRecord, T extends FieldValues>(props: R
   const { path, query } = useRoute();
   const draftKey = hrefOf(path, query);
   const draft = useDraft<Unsaved<R>>(draftKey);
-  const back = `/${register.name}${record ? `/${record.id}` : ''}`;
+  const back = props.back ?? `/${register.name}${record ? `/${record.id}` : ''}`;
   return (
     <Screen title={title} subtitle={record && register.titleOf(record)} back={back} width="form">
       {draft.ready ? <Editor key={draftKey} {...props} draft={draft} back={back} /> : <Loading />}
@@ -68,7 +73,8 @@ function Editor<R extends BaseRecord, T extends FieldValues>({
   back,
   ...props
 }: RecordFormProps<R, T> & { draft: Draft<Unsaved<R>>; back: string }) {
-  const [router, send, { toast }] = [useRouter(), useSend(), useAnnouncer()];
+  const [router, usualSend, { toast }] = [useRouter(), useSend(), useAnnouncer()];
+  const send = props.send ?? usualSend;
   const [base, setBase] = useState(draft.draft?.base ?? record);
   const [restored, setRestored] = useState(draft.draft !== undefined);
   const [conflict, setConflict] = useState<R>();
@@ -105,7 +111,10 @@ function Editor<R extends BaseRecord, T extends FieldValues>({
   async function save(values: T) {
     try {
       const saved = base
-        ? await send<R>('PATCH', `/${register.name}/${base.id}`, { ...changesIn(values), updatedAt: base.updatedAt })
+        ? await send<R>('PATCH', props.patchTo ?? `/${register.name}/${base.id}`, {
+            ...changesIn(values),
+            updatedAt: base.updatedAt,
+          })
         : await send<R>('POST', props.postTo ?? `/${register.name}`, values);
       await draft.clear();
       toast(`${capitalised(register.noun.one)} saved.`);

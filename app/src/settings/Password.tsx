@@ -7,7 +7,7 @@ import { Form, PasswordField, Screen, useAnnouncer, useInputForm } from '../ui';
 export function Password() {
   const [send, router, { toast }, { user }] = [useSend(), useRouter(), useAnnouncer(), useSignedIn()];
   const form = useInputForm(changePasswordInput, { currentPassword: '', password: '' });
-  async function change(passwords: object) {
+  async function change(passwords: { currentPassword: string; password: string }) {
     await send('POST', '/me/password', passwords);
     toast('Password changed.');
     router.back('/settings');

@@ -1,5 +1,4 @@
 import { roleNames } from '@compliance/domain/users/roles';
-import { mayOpen, screenAt } from '../navigation/catalogue';
 import { ReminderPermission } from '../reminders/ReminderPermission';
 import { SignOutButton } from '../reports/SignOutButton';
 import { type Identity, useOnline, useSend, useSignedIn } from '../sync';
@@ -24,14 +23,11 @@ export function Settings() {
 
 function Entries({ title, entries }: { title: string; entries: readonly SettingsEntry[] }) {
   const { role } = useSignedIn().user;
-  const items = entries.flatMap(({ path, icon, hint }) => {
-    const screen = screenAt(path);
-    return screen && mayOpen(screen, role) ? (
-      <ListItem key={path} title={screen.title} detail={hint} icon={icon} to={path} />
-    ) : (
-      []
-    );
-  });
+  const items = entries
+    .filter(({ roles }) => roles?.includes(role) ?? true)
+    .map((entry) => (
+      <ListItem key={entry.path} title={entry.title} detail={entry.hint} icon={entry.icon} to={entry.path} />
+    ));
   if (items.length === 0) return null;
   return (
     <Section title={title}>

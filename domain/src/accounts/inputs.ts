@@ -1,7 +1,7 @@
 import { string } from 'yup';
 import { organisations } from '../organisation/organisation';
 import * as field from '../records/fields';
-import { type InputOf, input, pick } from '../records/input';
+import { type InputOf, input } from '../records/input';
 import { emailAddress as email } from '../users/email';
 import { users } from '../users/user';
 
@@ -31,7 +31,8 @@ const authenticatorCode = field.text('Code', { max: 60 });
 
 /** With no time zone, the organisation gets the usual one for its state. */
 const newOrganisation = input({
-  ...pick(organisations.own, ['name', 'state']),
+  name: organisations.own.name,
+  state: organisations.own.state,
   timeZone: field.optional(organisations.own.timeZone),
 });
 

@@ -32,7 +32,8 @@ export type DeletionRequest = RowOf<typeof deletionRequests>;
 
 export const deletionRequestInput = input({});
 
-export const deletionDecision = changesInput({ ...pick(deletionRequests.own, ['status', 'reason']), successorId });
+const decidedFields = pick(deletionRequests.own, ['status', 'reason']);
+export const deletionDecision = changesInput({ ...decidedFields, successorId });
 export type DeletionDecision = InputOf<typeof deletionDecision>;
 
 /** The request once `userId` has decided it, or a refusal. */

@@ -1,4 +1,4 @@
-import { expiryOf } from '@compliance/domain/accounts/sign-in';
+import { expiryOf, signInHours } from '@compliance/domain/accounts/sign-in';
 import { type Organisation, organisations } from '@compliance/domain/organisation/organisation';
 import { redact } from '@compliance/domain/records/access';
 import { is } from '@compliance/domain/records/filter';
@@ -40,7 +40,8 @@ export function admissionOf(services: Services, signIn: SignIn, user: User, orga
   const refreshSeconds = Math.ceil((Date.parse(signIn.expiresAt) - Date.parse(services.clock.now())) / 1000);
   return {
     accessToken: accessTokenFor(services, user, signIn.id),
-    refreshToken: services.signer.sign('refresh', claims, refreshSeconds),
+    // The row decides when it runs out: a renewal whose reply was lost has still moved that time on.
+    refreshToken: services.signer.sign('refresh', claims, signInHours[signIn.kind].absolute * 3600),
     refreshSeconds,
     user,
     organisation: redact(organisations, user, organisation),
