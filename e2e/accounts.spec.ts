@@ -37,6 +37,11 @@ async function openMailedLink(page, server, user) {
   await page.goto(linkIn(server.mail.to(user)[0]));
 }
 
+async function typeAppCode(page, server) {
+  const secret = (await page.getByText(/^([A-Z2-7]{4} ){7}/).innerText()).replaceAll(' ', '');
+  await field(page, 'Code').fill(appCode(secret, server.clock.now()));
+}
+
 async function signOut(page) {
   await openMenu(page, 'Settings');
   await button(page.getByRole('main'), 'Sign out').click();
@@ -133,10 +138,9 @@ test('a manager resets a password, must set up an authenticator, and later uses 
   await checkScreen(page, 'reset-password');
   await button(page, 'Save and sign in').click();
 
-  const secret = (await page.getByText(/^([A-Z2-7]{4} ){7}/).innerText()).replaceAll(' ', '');
   const [recoveryCode] = (await page.getByText(/^([A-Z2-7]{4}-){5}/).innerText()).split('\n');
   await checkScreen(page, 'enrolment');
-  await field(page, 'Code').fill(appCode(secret, server.clock.now()));
+  await typeAppCode(page, server);
   await button(page, 'Sign in').click();
   await signOut(page);
 
@@ -190,6 +194,13 @@ test('a staff member of two organisations chooses one and looks after their acco
   await staff.get('/me').expect(401);
 
   await link(page, 'Back').click();
+  await open(page, 'Authenticator app');
+  await button(page, 'Set up').click();
+  await typeAppCode(page, server);
+  await button(page, 'Turn on').click();
+  await expect(page.getByText('Your authenticator app is on')).toBeVisible();
+
+  await link(page, 'Back').click();
   await open(page, 'Password');
   await field(page, 'Current password').fill(staff.password);
   await field(page, 'New password').fill(goodPassword);
@@ -239,6 +250,14 @@ test('an admin edits the organisation, disables a manager and completes a deleti
   await button(page, 'Continue').click();
   await expect(button(page, 'Enable')).toBeVisible();
   expect((await admin.read(`/tasks/${task.id}`)).assigneeId).toBe(staff.id);
+
+  await confirm(page, 'Enable');
+  await link(page, 'Edit').click();
+  await page.getByRole('radio', { name: /^Staff member/ }).click();
+  await checkScreen(page, 'user-edit');
+  await button(page, 'Save').click();
+  await expect(toast(page)).toHaveText('User saved.');
+  expect(await admin.read(`/users/${compliance.id}`)).toMatchObject({ role: 'staff', active: true });
 
   const theirs = await pageAs(staff, '/settings/deletion', { viewport: phone });
   await button(theirs, 'Request deletion of my data').click();

@@ -32,6 +32,7 @@ interface RecordFormProps<R extends BaseRecord, T extends FieldValues> {
   start?: NoInfer<StartingValues<T>>;
   title?: string;
   submitLabel?: string;
+  savedMessage?: string;
   /** Where a new record is posted, if not to the register itself. */
   postTo?: string;
   /** Where changes are sent, and where Back leads, for a record that has no path of its own. */
@@ -117,7 +118,7 @@ function Editor<R extends BaseRecord, T extends FieldValues>({
           })
         : await send<R>('POST', props.postTo ?? `/${register.name}`, values);
       await draft.clear();
-      toast(`${capitalised(register.noun.one)} saved.`);
+      toast(props.savedMessage ?? `${capitalised(register.noun.one)} saved.`);
       if (props.onSaved) props.onSaved(saved);
       else if (base) router.back(back);
       else router.replace(`/${register.name}/${saved.id}`);

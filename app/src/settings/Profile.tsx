@@ -15,6 +15,7 @@ export function Profile() {
       input={profileEdit}
       record={user}
       title="Profile"
+      savedMessage="Profile saved."
       patchTo="/me"
       back="/settings"
       send={send}

@@ -1,7 +1,11 @@
-import { admins, type Role } from '@compliance/domain/users/roles';
+import { admins, managers, overseers, type Role } from '@compliance/domain/users/roles';
+import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import Building from 'lucide-react-native/icons/building';
+import CalendarOff from 'lucide-react-native/icons/calendar-off';
+import IdCard from 'lucide-react-native/icons/id-card';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import List from 'lucide-react-native/icons/list';
+import ListChecks from 'lucide-react-native/icons/list-checks';
 import Lock from 'lucide-react-native/icons/lock';
 import MonitorSmartphone from 'lucide-react-native/icons/monitor-smartphone';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
@@ -57,7 +61,34 @@ export const organisationEntries: readonly SettingsEntry[] = [
     icon: List,
     hint: 'The names that forms offer first',
   },
-
+  {
+    path: '/standards',
+    title: 'Registration',
+    roles: admins,
+    icon: BadgeCheck,
+    hint: 'Its groups, standards and dates',
+  },
+  {
+    path: '/settings/holidays',
+    title: 'Public holidays',
+    roles: overseers,
+    icon: CalendarOff,
+    hint: 'The days that deadlines skip',
+  },
+  {
+    path: '/positions',
+    title: 'Positions',
+    roles: managers,
+    icon: IdCard,
+    hint: 'The credentials that each one needs',
+  },
+  {
+    path: '/workers/template',
+    title: 'Onboarding template',
+    roles: admins,
+    icon: ListChecks,
+    hint: 'The checklist that a new worker starts with',
+  },
   {
     path: '/settings/sign-in-rules',
     title: 'Sign-in rules',

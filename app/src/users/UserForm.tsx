@@ -45,6 +45,7 @@ export function InviteUser() {
       start={{ email: '', name: '', role: 'staff', accessEndsOn: null }}
       title="Invite a user"
       submitLabel="Send invitation"
+      savedMessage="The invitation is on its way."
       send={send}
     >
       <UserFields />

@@ -32,8 +32,9 @@ export const mustEnrol = (user: User, { authenticatorRoles }: Organisation) =>
 /** Codes are shown in groups, and typed in either case. */
 const tidy = (code: string) => code.replace(/[\s-]/g, '').toUpperCase();
 
-const wrongCode = () =>
-  invalid('authenticatorCode', 'That code is wrong or has been used. Wait for the next one and try again.');
+export const isAppCode = (code = '') => /^\d{6}$/.test(tidy(code));
+
+const wrongCode = () => invalid('authenticatorCode', 'That code is wrong or has been used. Try the next one.');
 
 /** Each holds 120 random bits. */
 function newRecoveryCodes() {
@@ -55,7 +56,7 @@ export async function offerEnrolment({ secretKey }: Services, work: Work, user: 
 }
 
 async function spendAppCode({ secretKey }: Services, work: Work, stored: Authenticator | undefined, code: string) {
-  if (!stored || !/^\d{6}$/.test(code)) throw wrongCode();
+  if (!stored || !isAppCode(code)) throw wrongCode();
   const totp = new TOTP({ secret: unseal(secretKey, stored.id, stored.sealed) });
   const timestamp = Date.parse(work.now);
   const drift = totp.validate({ token: code, timestamp, window: 1 });

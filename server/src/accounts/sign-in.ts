@@ -7,7 +7,7 @@ import { logEvent } from '../audit-log/log';
 import { loadOrganisation } from '../context';
 import type { Account } from '../ports/directory';
 import type { Services } from '../services';
-import { confirmEnrolment, mustEnrol, offerEnrolment, spendCode } from './authenticator';
+import { confirmEnrolment, isAppCode, mustEnrol, offerEnrolment, spendCode } from './authenticator';
 import type { Caller } from './caller';
 import { passwordFits, storedPassword } from './passwords';
 import { type Admission, admissionOf } from './refresh';
@@ -73,6 +73,6 @@ export async function signIn(services: Services, input: SignInInput, caller: Cal
     throw ask({ code: 'organisation_needed', organisations });
   }
   const attempt = () => admit(services, account, caller, input.authenticatorCode);
-  // Counted by password, so that changing a stolen one also undoes the thief's use of the guesses.
-  return input.authenticatorCode ? guessCode(services, account.passwordHash, attempt) : attempt();
+  // Recovery codes cannot be guessed, so they still work when a thief has used up the guesses.
+  return isAppCode(input.authenticatorCode) ? guessCode(services, account.userId, attempt) : attempt();
 }

@@ -54,6 +54,7 @@ function talliesOf({ store: { directory }, clock, secretKey }: Services) {
 
 const pairOf = ({ address, email }: Guesser) => `pair ${address} ${email}`;
 const familiarOf = ({ address, email }: Guesser) => `familiar ${address} ${email}`;
+const codesOf = (userId: string, minutes: number) => `code ${minutes} ${userId}`;
 
 /** The account's owner has proved themself at this address. Nobody's guesses elsewhere will shut them out of it. */
 export async function trustAddress(services: Services, guesser: Guesser): Promise<void> {
@@ -91,15 +92,19 @@ export const guessPassword = <T>(services: Services, guesser: Guesser, judge: ()
   });
 
 /** Lets `judge` try an authenticator code, and counts it unless it succeeds. Only the password's holder gets this far. */
-export async function guessCode<T>(services: Services, account: string, judge: () => Promise<T>): Promise<T> {
+export async function guessCode<T>(services: Services, userId: string, judge: () => Promise<T>): Promise<T> {
   const tallies = talliesOf(services);
-  const nameOf = (minutes: number) => `code ${minutes} ${account}`;
   for (const { minutes, most } of codeLimits) {
-    tallies.allow(await tallies.add(nameOf(minutes), 1, addMinutes(services.clock.now(), minutes)), most);
+    tallies.allow(await tallies.add(codesOf(userId, minutes), 1, addMinutes(services.clock.now(), minutes)), most);
   }
   const verdict = await judge();
-  await Promise.all(codeLimits.map(({ minutes }) => tallies.add(nameOf(minutes), -1)));
+  await Promise.all(codeLimits.map(({ minutes }) => tallies.add(codesOf(userId, minutes), -1)));
   return verdict;
+}
+
+/** Only an admin's reset does this. Were a new password to, whoever held the mailbox could guess without end. */
+export async function forgiveCodeGuesses(services: Services, userId: string): Promise<void> {
+  await Promise.all(codeLimits.map(({ minutes }) => talliesOf(services).clear(codesOf(userId, minutes))));
 }
 
 export async function countResetRequest(services: Services, address: string): Promise<void> {

@@ -78,9 +78,15 @@ const sendMail: Job<{ mailId: string }> = {
   },
 };
 
-async function queue({ tx, now }: Work, id: string, letter: Letter, sealed: string | null): Promise<void> {
+async function queue(
+  { tx, now }: Work,
+  id: string,
+  letter: Letter,
+  { sealed = null, once = false }: Partial<Pick<Mail, 'sealed'>> & { once?: boolean },
+): Promise<void> {
   const row = { id, orgId: tx.orgId, ...letter, sealed, queuedAt: now, failedAt: null, sentAt: null };
-  if (await tx.putIfAbsent(mail, row)) await enqueue(tx, sendMail, { mailId: id });
+  if (!once) await Promise.all([tx.put(mail, [row]), enqueue(tx, sendMail, { mailId: id })]);
+  else if (await tx.putIfAbsent(mail, row)) await enqueue(tx, sendMail, { mailId: id });
 }
 
 /**
@@ -88,7 +94,7 @@ async function queue({ tx, now }: Work, id: string, letter: Letter, sealed: stri
  * record's content. With `once`, a user is sent at most one e-mail of that name, ever.
  */
 export const queueMail = (work: Work, { once, ...letter }: Letter & { once?: string }) =>
-  queue(work, once ? idFor(letter.userId, once) : newId(), letter, null);
+  queue(work, once ? idFor(letter.userId, once) : newId(), letter, { once: Boolean(once) });
 
 /** Sends an e-mail that carries a code, or that goes to a former address. Answers its id. */
 export async function queueSealedMail(
@@ -98,7 +104,7 @@ export async function queueSealedMail(
   secrets: Secrets,
 ): Promise<string> {
   const id = newId();
-  await queue(work, id, letter, seal(secretKey, id, JSON.stringify(secrets)));
+  await queue(work, id, letter, { sealed: seal(secretKey, id, JSON.stringify(secrets)) });
   return id;
 }
 

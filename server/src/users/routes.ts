@@ -3,9 +3,10 @@ import { everyone } from '@compliance/domain/users/roles';
 import { type User, users } from '@compliance/domain/users/user';
 import { removeAuthenticator } from '../accounts/authenticator';
 import { endSignIns, listSignIns } from '../accounts/sign-ins';
+import { forgiveCodeGuesses } from '../accounts/throttle';
 import type { Context } from '../context';
 import type { Feature } from '../feature';
-import { route } from '../http/route';
+import { rawRoute, route } from '../http/route';
 import { load, loadToChange } from '../records/load';
 import { registerRoutes } from '../records/routes';
 import { startManaging, updateUser } from './commands';
@@ -63,15 +64,18 @@ export const usersFeature: Feature = {
       status: 204,
       handle: async (ctx, { params }) => void (await endSignIns(ctx, (await userToManage(ctx, params.id)).id)),
     }),
-    route({
+    rawRoute({
       method: 'DELETE',
       path: '/users/:id/authenticator',
       summary: "Reset a user's authenticator app, which ends their sign-ins",
       roles,
       status: 204,
-      async handle(ctx, { params }) {
-        const { id } = await removeAuthenticator(ctx, await userToManage(ctx, params.id));
-        await endSignIns(ctx, id, { reason: 'The authenticator app was reset' });
+      async handle({ asUser, services, params }) {
+        await asUser(async (ctx) => {
+          const { id } = await removeAuthenticator(ctx, await userToManage(ctx, params.id));
+          await endSignIns(ctx, id, { reason: 'The authenticator app was reset' });
+        });
+        await forgiveCodeGuesses(services, params.id);
       },
     }),
     route({
