@@ -107,7 +107,7 @@ test('an auditor asks who was cleared on a past day, and can change nothing', as
   await page.getByLabel('Day', { exact: true }).fill('2026-03-12');
   await button(page, 'Show that day').click();
   await expect(page.getByText(/^1 of 2 .* had no recorded clearance on 12 Mar 2026/)).toBeVisible();
-  await expect(row(page, 'Marnie')).toContainText(/Cleared.*Entered later/);
+  await expect(row(page, 'Marnie')).toContainText(/Cleared.*Entered later.*Not recorded/);
   await checkScreen(page, 'screening-past');
 
   await page.getByRole('link', { name: /Marnie/ }).click();

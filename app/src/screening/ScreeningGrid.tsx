@@ -9,14 +9,13 @@ import {
 import { workers } from '@compliance/domain/workers/worker';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import UserCheck from 'lucide-react-native/icons/user-check';
-import { useWindowDimensions } from 'react-native';
 import { hrefOf, useRoute, useRouter } from '../navigation';
 import { positionFilter, usePositionTitles } from '../positions/titles';
-import { ListScreen, PastDayButton, useAsAt, useCan, useRecordPath } from '../records';
+import { ListScreen, PastDayButton, PastDayNotice, useAsAt, useCan, useRecordPath } from '../records';
 import { useGet } from '../sync';
-import { Button, Empty, Failed, Row, sizes, useDesk } from '../ui';
+import { Button, Empty, Failed, Row, sizes, useDesk, useRoom } from '../ui';
 import { ClearanceCell, gridItem, KindCell, WorkerCell } from './GridCells';
-import { PastScreeningNotice, Verdict } from './Verdict';
+import { Verdict } from './Verdict';
 
 const grid = { ...gridListing, noun: workers.noun };
 
@@ -24,7 +23,7 @@ const widths = { sidebarAndGutters: 312, workerAndClearance: 350, kind: 102 };
 
 /** As many kinds as fit, with a button for the rest. Scrolling sideways would take the names out of sight. */
 function useKindsInView(kinds: readonly string[]) {
-  const [router, { query }, { width }, desk] = [useRouter(), useRoute(), useWindowDimensions(), useDesk()];
+  const [router, { query }, width, desk] = [useRouter(), useRoute(), useRoom(), useDesk()];
   const room = Math.min(width - widths.sidebarAndGutters, sizes.page) - widths.workerAndClearance;
   const fitting = Math.max(1, Math.floor(room / widths.kind));
   const pages = Math.ceil(kinds.length / fitting);
@@ -57,7 +56,9 @@ export function ScreeningGrid() {
       actions={<Button label="Positions" to={hrefOf('/positions', { asAt })} />}
       above={
         <>
-          <PastScreeningNotice />
+          <PastDayNotice>
+            Later entries whose own dates reach back to that day are shown too, marked "Entered later".
+          </PastDayNotice>
           {summary && <Verdict summary={summary} />}
           {error && <Failed error={error} onRetry={refetch} />}
         </>

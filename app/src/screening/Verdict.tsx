@@ -1,7 +1,6 @@
 import { counted, formatCount } from '@compliance/domain/records/wording';
 import type { ScreeningSummary } from '@compliance/domain/screening/views';
 import { formatDay } from '@compliance/domain/time/format';
-import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import { useRoute, useRouter } from '../navigation';
 import { useAsAt } from '../records';
 import { Button, Notice } from '../ui';
@@ -33,22 +32,5 @@ export function Verdict({ summary: { counts } }: { summary: ScreeningSummary }) 
         )
       }
     />
-  );
-}
-
-/** Unlike a register's past day, screening's also draws on what was entered later. */
-export function PastScreeningNotice() {
-  const [asAt, router] = [useAsAt(), useRouter()];
-  if (!asAt) return null;
-  return (
-    <Notice
-      tone="warning"
-      icon={CalendarClock}
-      title={`As recorded on ${formatDay(asAt)}. Read-only.`}
-      actions={<Button label="Back to today" onPress={() => router.setQuery({ asAt: null })} />}
-    >
-      Where employment or clearance dates entered since then reach back to that day, they are shown too, marked "Entered
-      later".
-    </Notice>
   );
 }

@@ -10,7 +10,7 @@ export const workerScreens: ScreenDeclaration[] = [
     path: '/workers',
     title: 'Workforce',
     access: read,
-    menu: { icon: IdCard, group: 'operations', order: 30 },
+    menu: { icon: IdCard, group: 'operations', order: 30, also: ['/credentials', '/positions'] },
     load: async () => (await import('./WorkerList')).Workforce,
   },
   {
