@@ -8,6 +8,8 @@ import { LongTextField, optionsOf, RadiosField, SuggestField, TextField } from '
 import { useModules } from './modules';
 import { OwnerFields } from './OwnerFields';
 
+const moduleTitles = standardModules.map(({ title }) => title);
+
 export const NewObligation = () => <ObligationForm />;
 
 export const EditObligation = () => (
@@ -26,7 +28,7 @@ function ObligationForm({ obligation }: { obligation?: Obligation }) {
       <SuggestField
         name="module"
         label="Module"
-        suggestions={used.length > 0 ? used : standardModules.map(({ title }) => title)}
+        suggestions={used.some((module) => moduleTitles.includes(module)) ? used : [...used, ...moduleTitles]}
         hint="A Practice Standards module, or a heading of your own."
       />
       <LongTextField name="requirement" label="Requirement" />

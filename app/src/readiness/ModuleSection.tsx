@@ -26,7 +26,9 @@ export function ModuleSection({ module, shown }: { module: ModuleReadiness; show
           <Stack key={id} gap={0}>
             <Touch label={null} to={pathOf(obligations, id)} style={{ paddingVertical: 8 }}>
               <Row justify="space-between">
-                <Text bold>{title}</Text>
+                <Text bold style={{ flex: 1 }}>
+                  {title}
+                </Text>
                 <Row wrap gap={4} justify="flex-end" style={{ maxWidth: '40%' }}>
                   {gaps.length === 0 && <Badge label="No gaps" tone="success" icon={Check} />}
                   <ObligationStatus status={status} flagged={flagged} />

@@ -3,6 +3,7 @@ import { and, type Filter, is, notDeleted, nothing, oneOf, or, related } from '.
 import { defineTable, type Row } from '../records/register';
 import type { Day, Instant } from '../time/dates';
 import { personnel, type Viewer } from '../users/roles';
+import { withAccess } from '../users/user';
 import { notLeft } from '../workers/credentials';
 import { keyOf } from '../workers/kinds';
 import { workers } from '../workers/worker';
@@ -30,7 +31,7 @@ export const policyPositionsOf = ({ id, orgId, positions }: Row & Audience) =>
   positions.map((name, index) => ({ id: `${id}/${index}`, orgId, recordId: id, positionKey: keyOf(name) }));
 
 /** The worker records that give a user a position. Someone who has yet to start reads as part of onboarding. */
-export const onStaff = (today: Day): Filter => and(notDeleted, notLeft(today));
+const onStaff = (today: Day): Filter => and(notDeleted, notLeft(today));
 
 /** The policies that this viewer must read. */
 export function meantFor(viewer: Viewer, today: Day, asAt?: Instant): Filter {
@@ -44,18 +45,9 @@ export function workersToRead({ audience, positions }: Audience, today: Day): Fi
   return audience === 'everyone' ? onStaff(today) : and(onStaff(today), oneOf('positionKey', positions.map(keyOf)));
 }
 
-export interface Personnel {
-  /** Active users, other than auditors. */
-  userIds: ReadonlySet<string>;
-  /** The positions that users hold through their worker records. */
-  held: readonly { userId: string | null; positionKey: string }[];
-}
-
 /** The users who must read a policy: `meantFor`, asked from the policy's end. */
-export function usersToRead({ audience, positions }: Audience, { userIds, held }: Personnel): ReadonlySet<string> {
-  if (audience === 'everyone') return userIds;
-  const keys = new Set(positions.map(keyOf));
-  return new Set(
-    held.flatMap(({ userId, positionKey }) => (userId && userIds.has(userId) && keys.has(positionKey) ? userId : [])),
-  );
+export function usersToRead(policy: Audience, today: Day, asAt?: Instant): Filter {
+  const active = and(oneOf('role', personnel), withAccess(today));
+  if (policy.audience === 'everyone') return active;
+  return and(active, related('id', workers, 'userId', workersToRead(policy, today), asAt));
 }

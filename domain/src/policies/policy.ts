@@ -82,5 +82,5 @@ export const policies = defineRegister(
 
 export type Policy = RowOf<typeof policies>;
 
-/** A version as the API answers it: with the caller's own acknowledgement, and whether it waits for them today. */
+/** A version as the API answers it: with the caller's own acknowledgement, and whether it waits for them. */
 export type PolicyForViewer = Policy & { toRead: boolean; acknowledged: boolean; acknowledgedAt: Instant | null };
