@@ -229,3 +229,56 @@ test('an app too old for its server says so and keeps its queue, which only its 
   await button(dialog(page, 'Discard report'), 'Discard').click();
   await expect(shown(page, 'Nothing is waiting to send')).toBeVisible();
 });
+
+test('on a shared phone, a report written while signed out waits for its own author', async ({
+  page,
+  provider: { staff, compliance, admin },
+}) => {
+  async function signInAs({ email, password }) {
+    await box(page, 'E-mail address').fill(email);
+    await page.getByLabel('Password', { exact: true }).fill(password);
+    await button(page, 'Sign in').click();
+    await expect(page.getByRole('navigation', { name: 'Main' })).toBeVisible();
+  }
+  await page.goto('/app/sign-in');
+  await signInAs(staff);
+  for (const { id, current } of (await staff.read('/me/sign-ins')).items) {
+    if (!current) await staff.delete(`/me/sign-ins/${id}`);
+  }
+  await page.reload();
+  await link(page, 'Write a report').click();
+  await expect(shown(page, `Writing as ${staff.name}`)).toBeVisible();
+  await describeIncident(page, 'Written after the sign-in had ended.', 'Yes');
+  await button(page, 'Send report').click();
+  await expect(shown(page, 'Nobody has been told yet')).toBeVisible();
+  await link(page, 'Sign in').click();
+  await expect(shown(page, '1 report is waiting to send')).toBeVisible();
+  await checkScreen(page, 'sign-in-with-a-report-waiting');
+
+  await signInAs(compliance);
+  await openMenu(page, 'Outbox');
+  await expect(shown(page, 'Nothing is waiting to send')).toBeVisible();
+  await page.goto('/app/incidents/new');
+  await page.route('/incidents', refuse(503, 'The service is unavailable. Try again shortly.'));
+  await describeIncident(page, 'Written by the second worker.');
+  await button(page, 'Send report').click();
+  await expect(heading(page, 'Queued')).toBeVisible();
+  await openMenu(page, 'Settings');
+  await button(page, 'Sign out').click();
+  await button(dialog(page, '1 report is still unsent'), 'Sign out anyway').click();
+  await expect(shown(page, '2 reports are waiting to send')).toBeVisible();
+  await page.unroute('/incidents');
+
+  await link(page, 'Write a report').click();
+  await expect(page.getByRole('radio', { checked: false })).toHaveCount(2);
+  await page.getByRole('radio', { name: staff.name }).click();
+  await box(page, 'What happened').fill('Begun while signed out.');
+  await checkScreen(page, 'write-signed-out');
+  await link(page, 'Back').click();
+  await signInAs(staff);
+  await expect
+    .poll(async () => (await admin.read('/incidents')).items)
+    .toMatchObject([{ description: 'Written after the sign-in had ended.', reporterId: staff.id }]);
+  await page.goto('/app/incidents/new');
+  await expect(box(page, 'What happened')).toHaveValue('Begun while signed out.');
+});
