@@ -1,6 +1,7 @@
 import { admins, managers, overseers, type Role } from '@compliance/domain/users/roles';
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import Building from 'lucide-react-native/icons/building';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import CalendarOff from 'lucide-react-native/icons/calendar-off';
 import IdCard from 'lucide-react-native/icons/id-card';
 import KeyRound from 'lucide-react-native/icons/key-round';
@@ -67,6 +68,13 @@ export const organisationEntries: readonly SettingsEntry[] = [
     roles: admins,
     icon: BadgeCheck,
     hint: 'Its groups, standards and dates',
+  },
+  {
+    path: '/standards/dates',
+    title: 'Registration dates',
+    roles: admins,
+    icon: CalendarDays,
+    hint: 'For the mid-term audit and the renewal window',
   },
   {
     path: '/settings/holidays',
