@@ -117,6 +117,8 @@ function Editor<R extends BaseRecord, T extends FieldValues>({
             updatedAt: base.updatedAt,
           })
         : await send<R>('POST', props.postTo ?? `/${register.name}`, values);
+      // A form that stays open must not conflict with its own save.
+      if (base) startFrom(saved);
       await draft.clear();
       toast(props.savedMessage ?? `${capitalised(register.noun.one)} saved.`);
       if (props.onSaved) props.onSaved(saved);
