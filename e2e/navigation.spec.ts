@@ -72,3 +72,27 @@ test('with text at 200%, a laptop gets the layout that has room for it', async (
   await expect(link(page, 'More')).toBeVisible();
   await checkScreen(page, 'large-text');
 });
+
+test('a deep link survives a reload and signing in, and signing out forgets it', async ({
+  page,
+  provider: { admin },
+}) => {
+  const enter = async () => {
+    await page.getByLabel('E-mail address').fill(admin.email);
+    await page.getByLabel('Password', { exact: true }).fill(admin.password);
+    await button(page, 'Sign in').click();
+  };
+  await page.goto('/app/tasks?view=overdue');
+  await expect(button(page, 'Sign in')).toBeVisible();
+  await page.reload();
+  await enter();
+  await expect(button(page, 'Remove filter Overdue')).toBeVisible();
+
+  await openMenu(page, 'Settings');
+  await button(page, 'Sign out').click();
+  await expect(page).toHaveURL('/app/sign-in');
+  await enter();
+  await expect(page).toHaveURL('/app/');
+  await page.goto('/app/sign-in');
+  await expect(page).toHaveURL('/app/');
+});

@@ -123,7 +123,7 @@ interface TableProps<R> {
   linkOf?(row: R): string | undefined;
 }
 
-const narrowestColumn = 88;
+const narrowestColumn = 96;
 
 export const leastWidthOf = <R,>(columns: readonly Column<R>[]) =>
   columns.reduce((sum, { width, flex = 1 }) => sum + (width ?? flex * narrowestColumn), 0);
