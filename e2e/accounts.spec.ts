@@ -259,12 +259,20 @@ test('an admin edits the organisation, disables a manager and completes a deleti
   await expect(toast(page)).toHaveText('User saved.');
   expect(await admin.read(`/users/${compliance.id}`)).toMatchObject({ role: 'staff', active: true });
 
+  const request = await staff.create('/deletion-requests');
+  await page.goto(`/app/deletion-requests/${request.id}`);
+  await button(page, 'Reject').click();
+  await field(page, 'Reason').fill('Ask again after your last shift.');
+  await button(page, 'Reject request').click();
+  await expect(toast(page)).toHaveText('Request rejected.');
+
   const theirs = await pageAs(staff, '/settings/deletion', { viewport: phone });
+  await expect(theirs.getByText('Ask again after your last shift.')).toBeVisible();
   await button(theirs, 'Request deletion of my data').click();
   await button(theirs, 'Send request').click();
   await expect(theirs.getByText('Your request is waiting')).toBeVisible();
   await checkScreen(theirs, 'request-deletion');
-  await page.goto('/app/deletion-requests');
+  await page.goto('/app/deletion-requests?status=pending');
   await expect(link(page, staff.name)).toBeVisible();
   await checkScreen(page, 'deletion-requests');
   await link(page, staff.name).click();

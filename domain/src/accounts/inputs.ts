@@ -36,9 +36,14 @@ const newOrganisation = input({
   timeZone: field.optional(organisations.own.timeZone),
 });
 
+const notFields = 'Organisation must be a set of fields.';
+
 export const setUpInput = input({
   code,
-  organisation: { ...field.json<InputOf<typeof newOrganisation>>('Organisation'), schema: newOrganisation },
+  organisation: {
+    ...field.json<InputOf<typeof newOrganisation>>('Organisation'),
+    schema: newOrganisation.typeError(notFields).nonNullable(notFields) as typeof newOrganisation,
+  },
   name: users.own.name,
   email,
   password: newPassword(),

@@ -8,6 +8,7 @@ import {
   tablesHolding,
 } from '../../test/accounts';
 import { describeApi } from '../../test/describe-api';
+import { startTestServer } from '../../test/server';
 import { asSystem } from '../context';
 import { codes } from './codes';
 import { signIns } from './sign-ins';
@@ -232,3 +233,15 @@ describeApi(
   },
   behindProxy,
 );
+
+test('over HTTPS the cookie is secure and bound to the host', async () => {
+  const t = await startTestServer({ store: 'memory', publicUrl: 'https://compliance.example' });
+  try {
+    const { headers } = await accountSteps(t).signIn((await t.provider()).staff, { cookie: true });
+    expect(headers['set-cookie'][0]).toMatch(
+      /^__Host-sign-in=[^;]+; Max-Age=43200; Path=\/; HttpOnly; Secure; SameSite=Strict$/,
+    );
+  } finally {
+    await t.close();
+  }
+});
