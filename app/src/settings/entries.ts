@@ -1,3 +1,4 @@
+import { examiners } from '@compliance/domain/exports/run';
 import { admins, managers, overseers, type Role } from '@compliance/domain/users/roles';
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import Building from 'lucide-react-native/icons/building';
@@ -110,5 +111,12 @@ export const organisationEntries: readonly SettingsEntry[] = [
     roles: admins,
     icon: UserX,
     hint: 'Complete or reject what users have asked for',
+  },
+  {
+    path: '/integrity',
+    title: 'Integrity',
+    roles: examiners,
+    icon: ShieldCheck,
+    hint: 'Whether records and files still match the log',
   },
 ];
