@@ -2,7 +2,8 @@ import { hash } from 'node:crypto';
 import { rm } from 'node:fs/promises';
 import { join } from 'node:path';
 import { pathToFileURL } from 'node:url';
-import { makePack, openPack } from '../server/test/packs';
+import { makePack, openPack, readCsv } from '../server/test/packs';
+import { textOf } from '../server/test/pdf';
 import { anIncident, files } from '../server/test/samples';
 import { aWorker } from '../server/test/workers';
 import {
@@ -99,4 +100,17 @@ test("the pack's index reaches a standard's evidence in two clicks, from a folde
   await expect(heading(page, `${incident.reference} Injury`)).toBeInViewport();
   await expect(page.getByRole('row', { name: 'What happened' })).toContainText(incident.description);
   await context.close();
+});
+
+test('a manager saves a filtered list as CSV, and one of its records as a PDF', async ({
+  page,
+  provider: { compliance },
+}) => {
+  const incident = await compliance.create('/incidents', anIncident({ type: 'Medication' }));
+  await compliance.create('/incidents', anIncident());
+  await signIn(page, compliance, '/incidents?q=medication');
+  expect(readCsv(await downloaded(button(page, 'Export CSV')))).toMatchObject([{ Reference: incident.reference }]);
+  await checkScreen(page, 'list-with-csv');
+  await page.getByRole('link', { name: incident.reference }).click();
+  expect(await textOf(await downloaded(button(page, 'Save as PDF')))).toContain(incident.description);
 });

@@ -11,6 +11,8 @@ await build({
   entryPoints: ['main.ts', 'admin.ts'],
   outdir: 'dist',
   bundle: true,
+  // Otherwise the libraries behind each import() would be loaded at start.
+  splitting: true,
   platform: 'node',
   format: 'esm',
   target: 'node20',

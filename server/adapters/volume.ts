@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { createReadStream } from 'node:fs';
-import { mkdir, open, rename, rm, writeFile } from 'node:fs/promises';
+import { mkdir, open, readdir, rename, rm, stat, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import { unavailable } from '@compliance/domain/records/problem';
 import { isId } from '@compliance/domain/records/schemas';
@@ -16,6 +16,8 @@ async function syncFolder(path: string): Promise<void> {
   const folder = await open(path, 'r');
   await folder.sync().finally(() => folder.close());
 }
+
+const abandonedAfterMs = 24 * 60 * 60_000;
 
 /** Files under `root`, which any number of servers may share: `<area>/<organisation>/<id>`. */
 export async function volumeFileStore(root: string): Promise<FileStore> {
@@ -65,5 +67,13 @@ export async function volumeFileStore(root: string): Promise<FileStore> {
     },
 
     remove: (key) => rm(pathOf(key), { force: true }),
+
+    async removeAbandoned() {
+      for (const path of (await readdir(incoming)).map((name) => join(incoming, name))) {
+        // It may have been kept or discarded since it was listed.
+        const found = await stat(path).catch(() => undefined);
+        if (found && found.mtimeMs < Date.now() - abandonedAfterMs) await rm(path, { force: true });
+      }
+    },
   };
 }

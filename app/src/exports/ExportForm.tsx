@@ -97,7 +97,10 @@ export function ExportForm() {
               register={register}
               label={capitalised(register.noun.many)}
               value={sample[register.name] ?? []}
-              onChange={(ids) => setSample({ ...sample, [register.name]: ids })}
+              onChange={(ids) => {
+                form.clearErrors();
+                setSample({ ...sample, [register.name]: ids });
+              }}
             />
           ))}
         </Grid>

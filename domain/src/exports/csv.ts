@@ -1,4 +1,4 @@
-import { type Instant, offsetAt, twoDigits, wallClockOf } from '../time/dates';
+import { type Instant, localPartsOf } from '../time/dates';
 
 /** Without it, Excel reads UTF-8 as the computer's own code page. */
 const byteOrderMark = '\ufeff';
@@ -14,7 +14,7 @@ export const asText = (text: string) => (misread.test(text) ? `'${text}` : text)
 
 const needsQuotes = /[",;\t\r\n]/;
 
-const quoted = (cell: string) => (needsQuotes.test(cell) ? `"${cell.replaceAll('"', '""')}"` : cell);
+const quoted = (cell: string) => (cell !== '' && needsQuotes.test(cell) ? `"${cell.replaceAll('"', '""')}"` : cell);
 
 const fitting = (cell: string) => cell.slice(0, longestCell).replace(/[\ud800-\udbff]$/, '');
 
@@ -28,7 +28,6 @@ export const csvHead = (headings: readonly string[]) => byteOrderMark + csvRow(h
 
 /** `2027-01-31 15:15:00+11:00` */
 export function localTime(at: Instant, timeZone: string): string {
-  const offset = Math.round(offsetAt(Date.parse(at), timeZone));
-  const [hours, minutes] = [Math.floor(Math.abs(offset) / 60), Math.abs(offset) % 60];
-  return `${wallClockOf(at, timeZone).replace('T', ' ')}${offset < 0 ? '-' : '+'}${twoDigits(hours)}:${twoDigits(minutes)}`;
+  const { day, time, seconds, offset } = localPartsOf(at, timeZone);
+  return `${day} ${time}:${seconds}${offset}`;
 }

@@ -31,6 +31,7 @@ export const positions = defineRegister(
     permissions: { read: overseers, create: managers, update: managers, delete: managers },
     defaultSort: 'title',
     titleOf: (position) => position.title,
+    summary: ['riskAssessed', 'assessedOn', 'assessorName'],
   },
 );
 

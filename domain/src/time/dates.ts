@@ -12,7 +12,7 @@ const timeShape = /^T([01]\d|2[0-3]):[0-5]\d(:[0-5]\d(\.\d{1,9})?)?(Z|[+-](0\d|1
 
 const dayAt = (ms: number): Day => new Date(ms).toISOString().slice(0, 10);
 
-export const twoDigits = (number: number) => (number < 10 ? `0${number}` : `${number}`);
+const twoDigits = (number: number) => (number < 10 ? `0${number}` : `${number}`);
 
 /** Whether the text is a real date between the years 1900 and 2999. */
 export function isDay(text: string): boolean {
@@ -41,44 +41,73 @@ export const addMinutes = (at: Instant, minutes: number) => addMilliseconds(at, 
 /** Elapsed hours, whatever daylight saving does to the clocks meanwhile. */
 export const addHours = (at: Instant, hours: number) => addMinutes(at, hours * 60);
 
+/** One UTC day in one zone. It has no `offset` if the clocks change during it. */
+interface ZonedDay {
+  offset?: number;
+  yesterdayToTomorrow: Day[];
+}
+
 const mostDaysRemembered = 20_000;
-const offsetsByZone = new Map<string, Map<number, number>>();
+const daysByZone = new Map<string, Map<Day, ZonedDay>>();
 
-const askOffset = (ms: number, zone: string) => DateTime.fromMillis(ms, { zone }).offset;
+const askOffset = (ms: number, zone: string) => Math.round(DateTime.fromMillis(ms, { zone }).offset);
 
-function offsetAsDayBegins(dayNumber: number, zone: string): number {
-  let offsets = offsetsByZone.get(zone);
-  if (!offsets || offsets.size > mostDaysRemembered) {
-    offsets = new Map();
-    offsetsByZone.set(zone, offsets);
+/** Asking the zone is slow and an export words millions of times, so it is asked once about each day. */
+function zonedDay(utcDay: Day, zone: string): ZonedDay {
+  let days = daysByZone.get(zone);
+  if (!days || days.size > mostDaysRemembered) {
+    days = new Map();
+    daysByZone.set(zone, days);
   }
-  if (!offsets.has(dayNumber)) offsets.set(dayNumber, askOffset(dayNumber * dayMs, zone));
-  return offsets.get(dayNumber) as number;
+  let found = days.get(utcDay);
+  if (!found) {
+    const [first, last] = [0, dayMs].map((ms) => askOffset(Date.parse(utcDay) + ms, zone));
+    found = {
+      offset: first === last ? first : undefined,
+      yesterdayToTomorrow: [-1, 0, 1].map((step) => addDays(utcDay, step)),
+    };
+    days.set(utcDay, found);
+  }
+  return found;
 }
 
-/** Minutes ahead of UTC. Asking the zone is slow, so it is asked once for each day on which the clocks do not change. */
-export function offsetAt(ms: number, timeZone: string): number {
-  const dayNumber = Math.floor(ms / dayMs);
-  const offset = offsetAsDayBegins(dayNumber, timeZone);
-  return offset === offsetAsDayBegins(dayNumber + 1, timeZone) ? offset : askOffset(ms, timeZone);
+const dayMinutes = 24 * 60;
+
+/** `HH:mm`, by the minute of the day. */
+const clockFaces = Array.from(
+  { length: dayMinutes },
+  (_, minute) => `${twoDigits(Math.floor(minute / 60))}:${twoDigits(minute % 60)}`,
+);
+
+const numberAt = (text: string, index: number) => (text.charCodeAt(index) - 48) * 10 + text.charCodeAt(index + 1) - 48;
+
+/** What the zone's calendars and clocks show at that instant, and how far from UTC they are: `+09:30`. */
+export function localPartsOf(at: Instant, timeZone: string) {
+  const utc = at.endsWith('Z') ? at : new Date(at).toISOString();
+  const { offset = askOffset(Date.parse(utc), timeZone), yesterdayToTomorrow } = zonedDay(utc.slice(0, 10), timeZone);
+  const sinceYesterday = dayMinutes + numberAt(utc, 11) * 60 + numberAt(utc, 14) + offset;
+  return {
+    day: yesterdayToTomorrow[Math.floor(sinceYesterday / dayMinutes)] as Day,
+    time: clockFaces[sinceYesterday % dayMinutes] as string,
+    seconds: utc.slice(17, 19),
+    offset: `${offset < 0 ? '-' : '+'}${clockFaces[Math.abs(offset)]}`,
+  };
 }
 
-/** What the zone's calendars and clocks show at that instant: `2027-01-31T15:15:00`. */
+/** `2027-01-31T15:15:00` */
 export function wallClockOf(at: Instant, timeZone: string): string {
-  const ms = Date.parse(at);
-  const shown = new Date(ms + offsetAt(ms, timeZone) * 60_000);
-  const day = `${shown.getUTCFullYear()}-${twoDigits(shown.getUTCMonth() + 1)}-${twoDigits(shown.getUTCDate())}`;
-  return `${day}T${twoDigits(shown.getUTCHours())}:${twoDigits(shown.getUTCMinutes())}:${twoDigits(shown.getUTCSeconds())}`;
+  const { day, time, seconds } = localPartsOf(at, timeZone);
+  return `${day}T${time}:${seconds}`;
 }
 
-export const dayOf = (at: Instant, timeZone: string): Day => wallClockOf(at, timeZone).slice(0, 10);
+export const dayOf = (at: Instant, timeZone: string): Day => localPartsOf(at, timeZone).day;
 
 /** The instant at which the zone's clocks show `time` (`HH:mm`) on that day. */
 export const atTime = (day: Day, time: string, timeZone: string): Instant =>
   DateTime.fromISO(`${day}T${time}`, { zone: timeZone }).toJSDate().toISOString();
 
 /** What the zone's clocks show at that instant, as `HH:mm`. */
-export const clockTimeOf = (at: Instant, timeZone: string) => wallClockOf(at, timeZone).slice(11, 16);
+export const clockTimeOf = (at: Instant, timeZone: string) => localPartsOf(at, timeZone).time;
 
 export const startOfDay = (day: Day, timeZone: string) => atTime(day, '00:00', timeZone);
 

@@ -89,6 +89,6 @@ export const workers = defineRegister(workerFields, {
   inForce: ({ from, to }) => and(startedBy(to), notLeft(from)),
   defaultSort: 'name',
   titleOf: (worker) => worker.name,
-  summary: ['position', 'startDate', 'endDate', 'onboardingPercentage'],
+  summary: ['position', 'startDate', 'endDate', 'credentials'],
   derived: [{ table: countedCredentials, rowsOf: countedCredentialsOf }],
 });

@@ -17,12 +17,30 @@ export interface Linking extends Naming {
 
 type Named = readonly (readonly [name: string, field: Field])[];
 
+/** A child row by its first field and its last date: `First aid, expiry date 5 Oct 2026`. */
+function inBrief(fields: Fields, row: object, naming: Naming): string {
+  const all = readable(fields);
+  return [
+    ...all.slice(0, 1),
+    ...all
+      .slice(1)
+      .filter(([, { kind }]) => kind === 'date')
+      .slice(-1),
+  ]
+    .flatMap(([name, field], index) => {
+      const words = wordValue(field, valueAt(row, name), naming);
+      return words && index > 0 ? `${field.label.toLowerCase()} ${words}` : words || [];
+    })
+    .join(', ');
+}
+
 function cellOf(field: Field, value: unknown, linking: Linking): Cell {
   if (value === null || value === undefined) return '';
   if (field.kind === 'list') {
     const items = value as unknown[];
     return items.length > 0 ? items.flatMap((item) => phrasesOf(cellOf(field.item, item, linking))) : '';
   }
+  if (field.kind === 'rows') return (value as object[]).map((row) => inBrief(field.fields, row, linking));
   if (holdsIds(field)) {
     const text = linking.nameOf(String(value));
     return text ? { text, href: linking.hrefOf?.(String(value)) } : { text: 'Not shown', colour: 'quiet' };
@@ -71,7 +89,8 @@ export function describeRecord(
     const value = valueAt(record, name);
     if (field.kind === 'rows')
       children.push(...rowsUnder(field.label, readable(field.fields), value as object[], linking));
-    else filled.push([field.label, cellOf(field, value, linking)]);
+    // A box that was never ticked says nothing.
+    else if (value !== false || field.blank !== false) filled.push([field.label, cellOf(field, value, linking)]);
   }
   const timeline = history.map(({ entry }) => timelineRow(register, entry, linking));
   return [

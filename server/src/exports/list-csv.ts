@@ -1,5 +1,6 @@
 import { PassThrough } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
+import { setImmediate } from 'node:timers/promises';
 import { csvHeadOf, csvRowsOf, readable, registerColumns } from '@compliance/domain/exports/columns';
 import { modules } from '@compliance/domain/modules';
 import { and } from '@compliance/domain/records/filter';
@@ -32,8 +33,17 @@ async function* csvOf(register: Register, { reading, where, sort }: ReturnType<t
   const [columns, namer] = [registerColumns(register), await namerFor(reading)];
   const fields = [...readable(register.fields).map(([name]) => name), 'createdAt', 'updatedAt', sort.field];
   yield csvHeadOf(columns);
-  for await (const records of inBatches(reading.tx, register, { where, sort, fields, asAt: reading.asAt })) {
-    yield csvRowsOf(columns, records, await namer(register.own, records));
+  const batches = inBatches(reading.tx, register, { where, sort, fields, asAt: reading.asAt, limit: 500 });
+  for (let batch = await batches.next(); !batch.done;) {
+    const records = batch.value;
+    const naming = await namer(register.own, records);
+    // The database reads the next batch while this one is written out.
+    const [next, text] = await Promise.all([
+      batches.next(),
+      setImmediate().then(() => csvRowsOf(columns, records, naming)),
+    ]);
+    yield text;
+    batch = next;
   }
 }
 

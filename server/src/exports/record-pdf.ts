@@ -23,8 +23,8 @@ async function compose(ctx: Context, reading: Reading, register: Register, recor
   return {
     about: { title, author: name, madeAt: ctx.now, footer: `${name} · ${capitalised(register.noun.one)} record` },
     blocks: [
-      paragraph(name, { size: 11, bold: true, colour: 'accent' }),
       heading(1, title),
+      paragraph(name, { size: 11, bold: true, colour: 'accent' }),
       aside(`${saved}. Times are those of ${ctx.timeZone}.`),
       ...(reading.asAt ? [notice('info', `As it was recorded on ${formatInstant(reading.now, ctx.timeZone)}.`)] : []),
       ...dossiers.flatMap((dossier) =>

@@ -45,7 +45,8 @@ export type Block =
   | { kind: 'newPage' }
   /** Large numbers, side by side. */
   | { kind: 'figures'; figures: readonly { label: string; value: string; colour?: Colour }[] }
-  | { kind: 'bars'; bars: readonly { label: string; count: number; colour?: Colour }[] }
+  /** The full width stands for `outOf`, or else for the longest bar. */
+  | { kind: 'bars'; outOf?: number; bars: readonly { label: string; count: number; colour?: Colour }[] }
   /** Anything else, drawn with pdfkit inside the box. `alt` says what it shows. */
   | { kind: 'drawing'; height: number; alt: string; draw(doc: PDFKit.PDFDocument, box: Box): void };
 

@@ -27,7 +27,9 @@ function drawHeading(pages: Pages, { level, text }: Of<'heading'>, chapters: Cha
   const { style, above, below } = headings[level];
   const columns = [pages.column(text, style, { tag: `H${level}` })];
   pages.space(above);
-  pages.need(heightOf(columns) + roomUnderHeading);
+  if (level < 3) pages.subject = undefined;
+  pages.need(heightOf(columns) + roomUnderHeading * (level === 1 ? 2 : 1));
+  if (level < 3) pages.subject = text;
   if (level === 1) {
     pages.doc?.addNamedDestination(`chapter-${chapters.length}`, 'XYZ', 0, pages.y - 12, 0);
     pages.doc?.outline.addItem(text);
@@ -86,8 +88,8 @@ function drawFigures(pages: Pages, { figures }: Of<'figures'>): void {
   pages.row(figures.map(({ label }, index) => pages.column(label, { size: 8.5, colour: 'quiet' }, place(index))));
 }
 
-function drawBars(pages: Pages, { bars }: Of<'bars'>): void {
-  const most = Math.max(1, ...bars.map(({ count }) => count));
+function drawBars(pages: Pages, { bars, outOf = 1 }: Of<'bars'>): void {
+  const most = Math.max(outOf, ...bars.map(({ count }) => count));
   const [labelWidth, start] = [150, 205];
   for (const { label, count, colour = 'accent' } of bars) {
     const length = count === 0 ? 0 : Math.max(1, ((body.width - start) * count) / most);

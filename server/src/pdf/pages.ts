@@ -44,6 +44,8 @@ export const heightOf = (columns: readonly Column[], padding = 0) =>
 export class Pages {
   number = 0;
   y = body.y;
+  /** The heading under which text is being set. A page that it runs on to says so at the top. */
+  subject?: string;
   private open = false;
 
   constructor(
@@ -59,6 +61,7 @@ export class Pages {
   /** Whatever comes next starts a page. */
   close(): void {
     this.open = false;
+    this.subject = undefined;
   }
 
   start({ footed = true } = {}): void {
@@ -71,6 +74,7 @@ export class Pages {
     const style = { size: 7.5, colour: 'quiet' } as const;
     this.decorate((doc) => {
       const top = paper.height - 46;
+      if (this.subject) this.write(doc, this.column(`${this.subject}, continued`, style), 28);
       this.write(doc, this.column(words[0], style, { width: body.width - 90 }), top);
       this.write(doc, this.column(words[1], { ...style, align: 'right' }), top);
     });

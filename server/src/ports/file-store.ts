@@ -22,4 +22,6 @@ export interface FileStore {
   /** Undefined if there is no such file. */
   open(key: FileKey): Promise<{ sizeBytes: number; bytes: Readable } | undefined>;
   remove(key: FileKey): Promise<void>;
+  /** Removes what a server was receiving when it died, once nothing has been added to it for a day. */
+  removeAbandoned(): Promise<void>;
 }

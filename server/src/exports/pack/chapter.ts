@@ -62,6 +62,7 @@ export function startChapter(register: Register, count: number) {
         heading(3, label),
         {
           kind: 'bars',
+          outOf: count - deleted,
           bars: Object.entries(names).map(([value, words]) => ({ label: words, count: counts.get(value) ?? 0 })),
         },
       ]),
