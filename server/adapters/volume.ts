@@ -17,6 +17,8 @@ async function syncFolder(path: string): Promise<void> {
   await folder.sync().finally(() => folder.close());
 }
 
+const largeReads = { highWaterMark: 256 * 1024 };
+
 const abandonedAfterMs = 24 * 60 * 60_000;
 
 /** Files under `root`, which any number of servers may share: `<area>/<organisation>/<id>`. */
@@ -40,7 +42,7 @@ export async function volumeFileStore(root: string): Promise<FileStore> {
         throw asOutage(error);
       }
       return {
-        read: () => createReadStream(path),
+        read: () => createReadStream(path, largeReads),
         discard,
         async keepAs(key) {
           const folder = dirname(pathOf(key));
@@ -59,7 +61,7 @@ export async function volumeFileStore(root: string): Promise<FileStore> {
     async open(key) {
       try {
         const file = await open(pathOf(key), 'r');
-        return { sizeBytes: (await file.stat()).size, bytes: file.createReadStream() };
+        return { sizeBytes: (await file.stat()).size, bytes: file.createReadStream(largeReads) };
       } catch (error) {
         if (codeOf(error) === 'ENOENT') return undefined;
         throw asOutage(error);

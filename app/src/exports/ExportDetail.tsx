@@ -38,7 +38,7 @@ function Outcome({ made }: { made: ShownExport }) {
         actions={<Button label="Create a new export" to="/exports" />}
       >
         {failed
-          ? 'If it fails again, tell whoever runs your server.'
+          ? 'If it fails again, run an integrity check and tell whoever runs your server.'
           : 'Its fingerprints are kept, so a copy can still be matched.'}
       </Notice>
     );

@@ -23,6 +23,10 @@ const mostAtOnce = 4;
 const stalledMs = 60_000;
 let underWay = 0;
 
+function requireRoom(): void {
+  if (underWay >= mostAtOnce) throw unavailable();
+}
+
 function readList(ctx: Reading, register: Register, { asAt, deleted, ...params }: QueryParams) {
   const reading = readingAsAt(ctx, asAt);
   const { where, sort } = readListParams(register, params, ctx.viewer, reading);
@@ -81,9 +85,12 @@ export const listCsvRoutes = modules.flatMap((register) => {
     summary: `Download a list of ${register.noun.many} as CSV`,
     roles: overseers.filter((role) => register.permissions.read.includes(role)),
     query: { ...filters, ...asAtParam, deleted: 'true gives the deleted records instead.' },
-    check: (ctx, { query }) => readList(ctx, register, query),
+    check(ctx, { query }) {
+      readList(ctx, register, query);
+      requireRoom();
+    },
     async send(exchange) {
-      if (underWay >= mostAtOnce) throw unavailable();
+      requireRoom();
       underWay += 1;
       try {
         return await sendCsv(register, exchange);

@@ -92,14 +92,14 @@ function drawBars(pages: Pages, { bars, outOf = 1 }: Of<'bars'>): void {
   const most = Math.max(outOf, ...bars.map(({ count }) => count));
   const [labelWidth, start] = [150, 205];
   for (const { label, count, colour = 'accent' } of bars) {
-    const length = count === 0 ? 0 : Math.max(1, ((body.width - start) * count) / most);
+    const length = Math.max(1, ((body.width - start) * count) / most);
     const columns = [
       pages.column(label, { size: 9 }, { width: labelWidth }),
       pages.column(formatCount(count), { size: 9, bold: true, align: 'right' }, { x: body.x + labelWidth, width: 47 }),
     ];
     pages.row(columns, {
       padding: 1.5,
-      behind: (doc, { x, y }) => doc.rect(x + start, y + 4.5, length, 7).fill(colours[colour]),
+      behind: (doc, { x, y }) => count > 0 && doc.rect(x + start, y + 4.5, length, 7).fill(colours[colour]),
     });
   }
 }

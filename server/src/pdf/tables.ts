@@ -7,7 +7,6 @@ const headStyle: TextStyle = { size: 8, bold: true, colour: 'quiet' };
 const inset = 5;
 const padding = 4;
 const labelWidth = 135;
-const rowsMeasured = 100;
 
 const ruleBelow = (doc: PDFKit.PDFDocument, { x, y, width, height }: Box) =>
   doc.rect(x, y + height - 0.25, width, 0.5).fill(colours.rule);
@@ -42,7 +41,7 @@ export function* drawTable(pages: Pages, head: readonly string[], rows: readonly
   const widthOf = (cell: Cell, style: TextStyle) =>
     pages.column(cell, style).lines.reduce((most, line) => Math.max(most, line.width), 0) + inset * 2 + 1;
   const wanted = head.map((label) => Math.max(widthOf(label.split(' '), headStyle), widthOf(label, headStyle) * 0.7));
-  for (const row of rows.slice(0, rowsMeasured)) {
+  for (const row of rows) {
     for (const [index, cell] of row.entries()) wanted[index] = Math.max(wanted[index] ?? 0, widthOf(cell, cellStyle));
     yield;
   }

@@ -15,13 +15,13 @@ const blockBytes = 256 * 1024;
 function inBlocks(onBlock: (block: Buffer) => void): Transform {
   let [held, size] = [[] as Buffer[], 0];
   const take = () => {
-    const block = Buffer.concat(held, size);
+    const block = (held.length === 1 && held[0]) || Buffer.concat(held, size);
     [held, size] = [[], 0];
     onBlock(block);
     return block;
   };
   return new Transform({
-    readableHighWaterMark: blockBytes * 48,
+    readableHighWaterMark: blockBytes * 24,
     transform(chunk: Buffer, _, done) {
       held.push(chunk);
       size += chunk.length;
