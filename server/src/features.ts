@@ -1,6 +1,7 @@
 import { accountsFeature } from './accounts/feature';
 import { auditLogFeature } from './audit-log/routes';
 import { complaintsFeature } from './complaints/routes';
+import { conflictsFeature } from './conflicts/routes';
 import { dashboardFeature } from './dashboard/routes';
 import { deadlinesFeature } from './deadlines/routes';
 import { deletionRequestsFeature } from './deletion-requests/routes';
@@ -8,6 +9,7 @@ import { documentsFeature } from './documents/routes';
 import { exportsFeature } from './exports/routes';
 import type { Feature } from './feature';
 import { healthFeature } from './http/health';
+import { improvementsFeature } from './improvements/routes';
 import { incidentsFeature } from './incidents/routes';
 import { integrityFeature } from './integrity/routes';
 import { mailFeature } from './mail/mail';
@@ -27,12 +29,14 @@ export const features: readonly Feature[] = [
   accountsFeature,
   auditLogFeature,
   complaintsFeature,
+  conflictsFeature,
   dashboardFeature,
   deletionRequestsFeature,
   deadlinesFeature,
   documentsFeature,
   exportsFeature,
   healthFeature,
+  improvementsFeature,
   incidentsFeature,
   integrityFeature,
   mailFeature,

@@ -44,3 +44,20 @@ export const aTask = (assignee, values = {}) => ({
   assigneeId: assignee.id,
   ...values,
 });
+
+export const anImprovement = (values = {}) => ({
+  title: 'Lay non-slip mats in every kitchen',
+  cause: 'The floor is mopped just before breakfast.',
+  action: 'Buy mats, and mop after the morning routine.',
+  dueDate: '2027-01-29',
+  ...values,
+});
+
+export const aConflict = (values = {}) => ({
+  person: 'Noor Haddad',
+  interest: 'Her brother owns a therapy practice to which we refer.',
+  kind: 'perceived',
+  management: 'Participants are offered three providers, and another coordinator makes the referral.',
+  reviewDate: '2027-01-20',
+  ...values,
+});

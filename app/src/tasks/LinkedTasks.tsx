@@ -1,5 +1,6 @@
 import type { BaseRecord } from '@compliance/domain/records/register';
-import { linkableRegisters, type Task, tasks } from '@compliance/domain/tasks/task';
+import { subjectNames } from '@compliance/domain/subjects';
+import { type Task, tasks } from '@compliance/domain/tasks/task';
 import { seesRestricted } from '@compliance/domain/users/roles';
 import Plus from 'lucide-react-native/icons/plus';
 import { hrefOf } from '../navigation';
@@ -14,7 +15,7 @@ import { DueBadge } from './DueBadge';
 export function LinkedTasks({ register, record }: { register: { name: string }; record: BaseRecord }) {
   const [moment, pathOf, can] = [useMoment(), useRecordPath(), useCan(tasks, record)];
   const [{ user }, { nameOf }] = [useSignedIn(), usePeople()];
-  const linkable = register.name in linkableRegisters;
+  const linkable = register.name in subjectNames;
   const list = useList<Task>(linkable ? '/tasks' : null, {
     linkedId: record.id,
     sort: '-dueDate',

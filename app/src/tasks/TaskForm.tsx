@@ -1,6 +1,7 @@
 import { registerNamed } from '@compliance/domain/registers';
+import { subjectNames } from '@compliance/domain/subjects';
 import { type TaskInput, taskInput } from '@compliance/domain/tasks/inputs';
-import { linkableRegisters, repeats, tasks } from '@compliance/domain/tasks/task';
+import { repeats, tasks } from '@compliance/domain/tasks/task';
 import { personnel } from '@compliance/domain/users/roles';
 import { useFormContext, useWatch } from 'react-hook-form';
 import { useRoute, useRouter } from '../navigation';
@@ -8,7 +9,7 @@ import { PersonField, RecordField, RecordForm, WithRecord } from '../records';
 import { useSignedIn } from '../sync';
 import { DateField, Notice, NumberField, optionsOf, SelectControl, SelectField, TextField } from '../ui';
 
-const linkOptions = optionsOf(linkableRegisters);
+const linkOptions = optionsOf(subjectNames);
 
 /** `/tasks/new?linkedType=risks&linkedId=…` starts a task for that record, and returns to it. */
 export function NewTask() {
@@ -82,7 +83,7 @@ function LinkFields() {
   const { control, setValue } = useFormContext<TaskInput>();
   const linkedType = useWatch({ control, name: 'linkedType' });
   const register = linkedType && registerNamed(linkedType);
-  function choose(next: keyof typeof linkableRegisters | null) {
+  function choose(next: string | null) {
     if (next !== linkedType) setValue('linkedId', null);
     setValue('linkedType', next);
   }

@@ -1,4 +1,5 @@
 import type { Document } from '../documents/document';
+import { findingRatings, type Improvement } from '../improvements/improvement';
 import type { Obligation } from '../obligations/obligation';
 import type { Policy } from '../policies/policy';
 import { type Readership, wordReadership } from '../policies/readership';
@@ -13,6 +14,7 @@ export const gapKinds = {
   policy_unapproved: 'Policy unapproved',
   policy_overdue: 'Policy review overdue',
   policy_unread: 'Policy unread',
+  finding_open: 'Audit finding open',
 } as const;
 
 export type GapKind = keyof typeof gapKinds;
@@ -36,6 +38,8 @@ export interface Surroundings {
   policies: ReadonlyMap<string, Pick<Policy, 'id' | 'seriesId' | 'title' | 'version' | 'status' | 'nextReviewDate'>>;
   /** By the id of each version in force. */
   readership: ReadonlyMap<string, Readership>;
+  /** The audit findings that are not closed. */
+  findings: readonly Pick<Improvement, 'id' | 'reference' | 'obligationId' | 'rating' | 'dueDate'>[];
 }
 
 type Finder = (obligation: Obligation, around: Surroundings) => Iterable<Gap>;
@@ -44,7 +48,7 @@ const gapIn =
   (register: string) =>
   ({ id }: { id: string }, kind: GapKind, detail = ''): Gap => ({ kind, detail, register, recordId: id });
 
-const [obligationGap, policyGap] = [gapIn('obligations'), gapIn('policies')];
+const [obligationGap, policyGap, findingGap] = [gapIn('obligations'), gapIn('policies'), gapIn('improvements')];
 
 function* ownerGaps(obligation: Obligation, { managerIds }: Surroundings) {
   if (!obligation.ownerId) yield obligationGap(obligation, 'no_owner');
@@ -89,7 +93,15 @@ function* policyGaps(obligation: Obligation, around: Surroundings) {
   }
 }
 
-const finders: readonly Finder[] = [ownerGaps, evidenceGaps, reviewGaps, policyGaps];
+function* findingGaps({ id }: Obligation, { findings }: Surroundings) {
+  for (const finding of findings.filter(({ obligationId }) => obligationId === id)) {
+    const { reference, rating, dueDate } = finding;
+    const detail = [reference, rating && findingRatings[rating].toLowerCase(), dueDate && `due ${formatDay(dueDate)}`];
+    yield findingGap(finding, 'finding_open', detail.filter(Boolean).join(', '));
+  }
+}
+
+const finders: readonly Finder[] = [findingGaps, ownerGaps, evidenceGaps, reviewGaps, policyGaps];
 
 export const gapsOf = (obligation: Obligation, around: Surroundings): Gap[] =>
   finders.flatMap((find) => [...find(obligation, around)]);

@@ -28,7 +28,8 @@ export interface FieldTraits {
 
 export type FieldKind =
   | { kind: 'text'; long: boolean; max: number }
-  | { kind: 'date' | 'instant' | 'boolean' | 'id' | 'document' | 'json' }
+  | { kind: 'date' | 'instant' | 'boolean' | 'document' | 'json' }
+  | { kind: 'id' /** The field that names the register that it points into. */; registerIn?: string }
   | { kind: 'integer' /** A name for each step of a scale. */; names?: Readonly<Record<number, string>> }
   | { kind: 'choice' /** Each stored value with its name for people. */; choices: Readonly<Record<string, string>> }
   | {
@@ -109,6 +110,11 @@ export function user(label: string, traits: FieldTraits & { roles?: readonly Rol
 /** The id of a record in another register. Whoever sets it must be able to see that record. */
 export function link(label: string, register: string, traits: FieldTraits = {}): Field<string> {
   return { kind: 'link', label, register, schema: idSchema(label), ...traits };
+}
+
+/** A link into whichever register another field names. The two are set together or not at all. */
+export function linkInto(label: string, registerIn: string, traits: FieldTraits = {}): Field<string> {
+  return { kind: 'id', label, registerIn, schema: idSchema(label), ...traits };
 }
 
 export function list<T>(

@@ -1,6 +1,7 @@
 import * as field from '../records/fields';
 import { and, atLeast, atMost, below, everything, type Filter, is, isNot, or } from '../records/filter';
 import { defineRegister, type RowOf } from '../records/register';
+import { subjectNames } from '../subjects';
 import type { Moment } from '../time/dates';
 import { everyone, managers, personnel } from '../users/roles';
 
@@ -34,15 +35,6 @@ export const dutyReminderDays: Readonly<Record<Duty, number>> = {
   monthly_report: 4,
 };
 
-export const linkableRegisters = {
-  obligations: 'Obligation',
-  policies: 'Policy',
-  risks: 'Risk',
-  incidents: 'Incident',
-  complaints: 'Complaint',
-  workers: 'Worker',
-} as const;
-
 /** Open, and past its day or, where it has one, its instant. */
 export const overdue = ({ now, today }: Moment): Filter =>
   and(is('status', 'open'), atMost('dueDate', today), or(below('dueDate', today), atMost('dueAt', now)));
@@ -57,8 +49,8 @@ export const tasks = defineRegister(
     /** A deadline to the minute, whose day is `dueDate`. */
     dueAt: field.optional(field.instant('Deadline')),
     assigneeId: field.user('Assignee', { roles: personnel }),
-    linkedType: field.optional(field.choice('Linked register', linkableRegisters)),
-    linkedId: field.optional(field.id('Linked record')),
+    linkedType: field.optional(field.choice('Linked register', subjectNames)),
+    linkedId: field.optional(field.linkInto('Linked record', 'linkedType')),
     repeat: field.startingAs('none', field.choice('Repeat', repeats)),
     /** The day of the month that a series returns to after a short month. */
     repeatDay: field.optional(field.integer('Day of the series', { min: 1, max: 31, internal: true })),

@@ -4,7 +4,7 @@ import { withLateness } from '@compliance/domain/tasks/rules';
 import { type Task, tasks } from '@compliance/domain/tasks/task';
 import { addHours } from '@compliance/domain/time/dates';
 import type { Work } from '../context';
-import { save, withReason } from '../records/save';
+import { saveAll, withReason } from '../records/save';
 import { setAlarm } from './alarms';
 
 export const openDuties = and(is('status', 'open'), isNot('duty', null), notDeleted);
@@ -19,11 +19,13 @@ export const lockDeadlines = ({ tx }: Work) => tx.lock('deadlines');
 export async function saveDutyTask(work: Work, before: Task | null, after: Task, reason?: string): Promise<Task> {
   const { id, status, dueAt } = after;
   const newDeadline = status === 'open' && (dueAt !== before?.dueAt || before?.deletedAt) && dueAt;
-  const [saved] = await Promise.all([
-    save(work, tasks, before, withLateness(after), withReason(reason)),
+  const [[saved]] = await Promise.all([
+    saveAll(work, tasks, [
+      { before, after: withLateness(after), particulars: withReason(reason), linkVouchedFor: true },
+    ]),
     newDeadline && setAlarm(work, tasks, id, addHours(newDeadline, -escalationHours.deadlineNear)),
   ]);
-  return saved;
+  return saved as Task;
 }
 
 /** What mail calls a regulator's task. Its title is the product's own, so it is no record's content. */

@@ -2,7 +2,7 @@ import { modules } from '@compliance/domain/modules';
 import { addDays, dayOf, endOfDay } from '@compliance/domain/time/dates';
 import fc from 'fast-check';
 import { describeApi, testStart } from '../../test/describe-api';
-import { anIncident, aTask } from '../../test/samples';
+import { aConflict, anIncident, aTask } from '../../test/samples';
 import { aClearance, aRiskAssessedPosition, aWorker } from '../../test/workers';
 import { examine } from './examine';
 
@@ -28,6 +28,8 @@ const bodies = {
   }),
   workers: (n, day) =>
     aWorker({ name: `Worker ${n}`, endDate: n % 3 ? null : day, credentials: [aClearance({ expiresAt: day })] }),
+  improvements: (n, day) => ({ title: `Improvement ${n}`, dueDate: day }),
+  conflicts: (n, day) => aConflict({ person: `Person ${n}`, reviewDate: day }),
   positions: (n) => aRiskAssessedPosition({ title: `Position ${n}` }),
   tasks: (n, day, { staff }) => aTask(staff, { dueDate: day, repeat: n % 2 ? 'weekly' : 'none' }),
 };

@@ -1,4 +1,5 @@
 import { documents } from '@compliance/domain/documents/document';
+import { improvements, openFindings } from '@compliance/domain/improvements/improvement';
 import { type Obligation, obligations } from '@compliance/domain/obligations/obligation';
 import { organisations } from '@compliance/domain/organisation/organisation';
 import { policies } from '@compliance/domain/policies/policy';
@@ -10,7 +11,7 @@ import {
   type ObligationReadiness,
   type Readiness,
 } from '@compliance/domain/readiness/readiness';
-import { requirePermission } from '@compliance/domain/records/access';
+import { requirePermission, visible } from '@compliance/domain/records/access';
 import { withBlanks } from '@compliance/domain/records/fields';
 import { and, notDeleted, oneOf } from '@compliance/domain/records/filter';
 import { answerFields } from '@compliance/domain/standards/registration';
@@ -22,9 +23,9 @@ import { load } from '../records/load';
 
 /** A fixed number of reads, however many obligations there are. */
 async function surroundingsOf(reading: Reading, assessed: readonly Obligation[]): Promise<Surroundings> {
-  const { tx, asAt, today } = reading;
+  const { tx, asAt, today, viewer } = reading;
   const idsIn = (field: 'evidenceIds' | 'policyIds') => [...new Set(assessed.flatMap((one) => one[field]))];
-  const [owners, evidence, versions] = await Promise.all([
+  const [owners, evidence, versions, findings] = await Promise.all([
     tx.find(users, { where: and(oneOf('role', managers), withAccess(today)), fields: [], asAt }),
     tx.find(documents, {
       where: oneOf('id', idsIn('evidenceIds')),
@@ -32,6 +33,12 @@ async function surroundingsOf(reading: Reading, assessed: readonly Obligation[])
       asAt,
     }),
     tx.find(policies, { where: and(oneOf('seriesId', idsIn('policyIds')), notDeleted), asAt }),
+    tx.find(improvements, {
+      where: and(visible(improvements, viewer), notDeleted, openFindings),
+      sort: { field: 'dueDate' },
+      fields: ['reference', 'obligationId', 'rating', 'dueDate'],
+      asAt,
+    }),
   ]);
   const inForce = versions.filter(({ status }) => status === 'approved');
   return {
@@ -40,6 +47,7 @@ async function surroundingsOf(reading: Reading, assessed: readonly Obligation[])
     documents: new Map(evidence.map((document) => [document.id, document])),
     policies: standingVersions(versions),
     readership: await readershipOf(reading, inForce),
+    findings,
   };
 }
 

@@ -1,15 +1,26 @@
 import { documents } from '@compliance/domain/documents/document';
 import { visible } from '@compliance/domain/records/access';
+import { link } from '@compliance/domain/records/fields';
 import { and, everything, notDeleted, oneOf } from '@compliance/domain/records/filter';
 import { invalid } from '@compliance/domain/records/problem';
 import { type PointingField, referencesIn } from '@compliance/domain/records/references';
-import type { Register } from '@compliance/domain/records/register';
+import { type BaseRecord, type Register, valueAt } from '@compliance/domain/records/register';
 import { unknownId } from '@compliance/domain/records/schemas';
 import { registerNamed } from '@compliance/domain/registers';
 import { roleNames } from '@compliance/domain/users/roles';
 import { hasAccess, users } from '@compliance/domain/users/user';
 import type { Work } from '../context';
 import type { Version } from '../ports/store';
+
+export interface CheckedVersion<R extends BaseRecord = BaseRecord> extends Version<R> {
+  /** The product itself set its `linkInto`, as for the next of a repeating task, so the author need not see the record. */
+  linkVouchedFor?: boolean;
+}
+
+interface Added {
+  name: string;
+  ids: Set<string>;
+}
 
 async function checkUsers(work: Work, name: string, field: PointingField & { kind: 'user' }, ids: string[]) {
   const { tx, viewer, today } = work;
@@ -31,12 +42,34 @@ async function checkRecords({ tx, viewer }: Work, name: string, field: PointingF
   if ((await tx.count(register, { where })) < ids.length) throw invalid(name, unknownId(field.label));
 }
 
+/** The ids that these changes bring into `linkInto` fields, as one link for each register that they point into. */
+function* addedLinksInto({ own }: Register, versions: readonly CheckedVersion[]): Generator<[PointingField, Added]> {
+  for (const [name, field] of Object.entries(own)) {
+    if (field.kind !== 'id' || !field.registerIn) continue;
+    const byRegister = new Map<string, Set<string>>();
+    for (const { before, after, linkVouchedFor } of versions) {
+      const [register, id] = [valueAt(after, field.registerIn), valueAt(after, name)] as (string | null)[];
+      const held = before && valueAt(before, field.registerIn) === register && valueAt(before, name) === id;
+      if (held || linkVouchedFor || (!register && !id)) continue;
+      if (!register) throw invalid(field.registerIn, `Choose the register of the ${field.label.toLowerCase()}.`);
+      if (!id) throw invalid(name, `Choose the ${field.label.toLowerCase()}.`);
+      byRegister.set(register, (byRegister.get(register) ?? new Set<string>()).add(id));
+    }
+    for (const [register, ids] of byRegister) yield [link(field.label, register) as PointingField, { name, ids }];
+  }
+}
+
 /**
  * Refuses any id that a change brings in and that its author may not name. Hidden, foreign and unknown ids
  * get the same answer. Ids that the record already held stay, whatever has become of them.
  */
-export async function checkReferences(work: Work, { own }: Register, versions: readonly Version[]): Promise<void> {
-  const added = new Map<PointingField, { name: string; ids: Set<string> }>();
+export async function checkReferences(
+  work: Work,
+  register: Register,
+  versions: readonly CheckedVersion[],
+): Promise<void> {
+  const { own } = register;
+  const added = new Map(addedLinksInto(register, versions));
   for (const { before, after } of versions) {
     const held = new Set(before && referencesIn(own, before).map(({ name, id }) => name + id));
     for (const { name, field, id } of referencesIn(own, after)) {

@@ -11,9 +11,9 @@ import { keepHolders } from '../documents/holders';
 import type { Version } from '../ports/store';
 import { newId } from './ids';
 import { conflict } from './load';
-import { checkReferences } from './references';
+import { type CheckedVersion, checkReferences } from './references';
 
-export interface Change<R extends BaseRecord> extends Version<R> {
+export interface Change<R extends BaseRecord> extends CheckedVersion<R> {
   particulars?: Particulars;
 }
 
@@ -27,9 +27,9 @@ export async function saveAll<R extends BaseRecord>(
   register: Register<R>,
   changes: readonly Change<R>[],
 ): Promise<R[]> {
-  const versions: Version<R>[] = [];
+  const versions: CheckedVersion<R>[] = [];
   const happenings: Happening[] = [];
-  const saved = changes.map(({ before, after: edited, particulars = {} }) => {
+  const saved = changes.map(({ before, after: edited, particulars = {}, linkVouchedFor }) => {
     if (before && edited.updatedAt !== before.updatedAt) throw conflict(register, work.viewer, before);
     const diff = diffOf(register, before, edited);
     if (before && Object.keys(diff).length === 0) return before;
@@ -37,7 +37,7 @@ export async function saveAll<R extends BaseRecord>(
     const updatedAt = before && before.updatedAt >= work.now ? addMilliseconds(before.updatedAt, 1) : work.now;
     const after = { ...edited, updatedAt };
     const action = actionOf(before, after, diff);
-    versions.push({ before, after });
+    versions.push({ before, after, linkVouchedFor });
     happenings.push({ at: updatedAt, entity: register.name, entityId: after.id, action, diff, particulars });
     return after;
   });
