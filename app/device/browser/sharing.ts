@@ -8,7 +8,9 @@ const shownByBrowsers = /^(image\/|application\/pdf$)/;
 
 export const browserSharing: Sharing = {
   async open({ url, fileName, mimeType }) {
-    follow(shownByBrowsers.test(mimeType) ? { href: url, target: '_blank' } : { href: url, download: fileName });
+    // On a slow link the press is over by now, and the browser would silently block a new tab.
+    const inNewTab = shownByBrowsers.test(mimeType) && navigator.userActivation?.isActive;
+    follow(inNewTab ? { href: url, target: '_blank' } : { href: url, download: fileName });
   },
   // The browser streams the download to disk and shows its progress, so an export of any size needs no memory here.
   async share({ url, fileName }) {

@@ -13,6 +13,7 @@ const schedule = ({ taskId, at, title, body }: Reminder) =>
 
 export function androidReminders(): Reminders {
   const taps = createTaps();
+  let startChecked = false;
   async function onEvent({ type, detail }: Event) {
     if (type === EventType.PRESS) taps.report(detail.notification?.id);
   }
@@ -32,7 +33,9 @@ export function androidReminders(): Reminders {
     },
     onOpen(listener) {
       // Asked only now, because Android also starts this code with no activity, to deliver a reminder.
-      void notifee.getInitialNotification().then((initial) => taps.report(initial?.notification.id));
+      // Asked only once, because the library would answer the same tap again to the next user who signs in.
+      if (!startChecked) void notifee.getInitialNotification().then((tap) => taps.report(tap?.notification.id));
+      startChecked = true;
       return taps.onOpen(listener);
     },
   };

@@ -6,14 +6,19 @@ import { randomId } from './random';
 /** Our folders; the photo picker's copies on Android and on iOS; and the file picker's on iOS. */
 const plainCopy = /^handed-over-|^rn_image_picker|\.(jpg|png|gif)$|-Inbox$/;
 
+// iOS gives the same folder both with and without /private.
+const temporaryFolder = TemporaryDirectoryPath.replace(/^\/private|\/$/g, '');
+
 export async function makeTemporaryFolder(): Promise<string> {
-  const folder = `${TemporaryDirectoryPath.replace(/\/$/, '')}/handed-over-${randomId()}`;
+  const folder = `${temporaryFolder}/handed-over-${randomId()}`;
   await mkdir(folder);
   return folder;
 }
 
-/** The system may have removed it first. Whatever remains goes at the next start. */
-export const removeTemporary = (path: string) => unlink(path).catch(() => undefined);
+/** Never touches a file of the user's own. One that cannot be removed now goes at the next start. */
+export async function removeTemporary(path: string) {
+  if (path.includes(`${temporaryFolder}/`)) await unlink(path).catch(() => undefined);
+}
 
 export async function removeLeftovers() {
   const leftovers = (await readDir(TemporaryDirectoryPath)).filter(({ name }) => plainCopy.test(name));
