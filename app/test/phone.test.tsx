@@ -1,0 +1,139 @@
+import { addDays, atTime, dayOf } from '@compliance/domain/time/dates';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Platform } from 'react-native';
+import { aTask, files } from '../../server/test/samples';
+import { mayOpen } from '../src/navigation/catalogue';
+import { screens } from '../src/screens';
+import { followLink, press, returnToApp, seeHeading, signIn, startPhone, type, withProvider } from './phone';
+
+const provider = withProvider();
+const sydney = 'Australia/Sydney';
+const inDays = (days) => addDays(dayOf(new Date().toISOString(), sydney), days);
+
+test('a report written with no signal survives a restart, then arrives once with its photo', async () => {
+  const { url, staff, admin } = provider;
+  const phone = await startPhone(url, { link: `${url}/app/incidents/new` });
+  await signIn(staff);
+  await act(() => phone.setConnected(false));
+
+  await type('What happened', 'Slipped in the kitchen');
+  await type('Location', 'Wattle House');
+  await press('button', /Injury/);
+  await press('radio', 'Yes');
+  phone.willPick('denied');
+  await press('button', 'Take photo');
+  await screen.findByText(/does not have permission to use the camera/);
+  phone.willPick([files.png]);
+  await press('button', 'Choose photo');
+  await screen.findByText(files.png.fileName);
+  await press('button', 'Send report');
+  await seeHeading('Queued');
+  await press('button', 'Discard report');
+  await fireEvent(await seeHeading('Discard report'), Platform.OS === 'ios' ? 'accessibilityEscape' : 'requestClose');
+  expect(screen.queryByRole('heading', { name: 'Discard report' })).toBeNull();
+  expect((await admin.read('/incidents')).items).toEqual([]);
+
+  await screen.unmount();
+  const restarted = await startPhone(url, { disk: phone.disk, connected: false, link: `${url}/app/outbox` });
+  await screen.findByText('Offline – showing saved data');
+  await screen.findByText('Queued');
+  await act(() => restarted.setConnected(true));
+  await screen.findByText(/INC-0001/);
+  await waitFor(async () => expect(await restarted.device.files.kept(staff.id)).toEqual([]));
+
+  const { items } = await admin.read('/incidents');
+  expect(items).toMatchObject([{ description: 'Slipped in the kitchen', reporterId: staff.id, reportable: true }]);
+  expect(await admin.read(`/documents/${items[0].documentIds[0]}`)).toMatchObject({
+    fileName: files.png.fileName,
+    sha256: expect.any(String),
+  });
+  expect([...phone.seen.errors, ...restarted.seen.errors]).toEqual([]);
+});
+
+test('reminders follow edits, reassignment, completion, the toggle and sign-out, and a tap opens the task', async () => {
+  const { url, staff, admin } = provider;
+  const add = (title, days) => admin.create('/tasks', aTask(staff, { title, dueDate: inDays(days), reminderDays: 2 }));
+  const [alarms, kits, van] = [await add('Test alarms', 10), await add('Check kits', 20), await add('Service van', 30)];
+  const phone = await startPhone(url);
+  const expectReminders = (...expected) =>
+    waitFor(() =>
+      expect(phone.seen.reminders.map(({ taskId, at }) => [taskId, at])).toEqual(
+        expected.map(([task, days]) => [task.id, atTime(inDays(days), '09:00', sydney)]),
+      ),
+    );
+
+  await signIn(staff);
+  await expectReminders([alarms, 8], [kits, 18], [van, 28]);
+  expect(phone.notifications.granted).toBe(true);
+
+  await admin.change(`/tasks/${van.id}`, { reminderDays: 25 });
+  await admin.change(`/tasks/${kits.id}`, { assigneeId: admin.id });
+  await returnToApp();
+  await expectReminders([van, 5], [alarms, 8]);
+
+  await act(() => phone.tapReminder(alarms.id));
+  await seeHeading('Test alarms');
+  await press('button', 'Mark done');
+  await expectReminders([van, 5]);
+
+  await press('link', 'More');
+  await press('link', 'Settings');
+  await press('switch', /Remind me/);
+  await expectReminders();
+  await press('switch', /Remind me/);
+  await expectReminders([van, 5]);
+
+  await press('button', 'Sign out');
+  await seeHeading('Sign in');
+  await expectReminders();
+  expect(phone.seen.errors).toEqual([]);
+  expect(phone.seen.screens.join()).not.toContain(alarms.id);
+});
+
+test.each([
+  ['starts the app', (link) => startPhone(provider.url, { link })],
+  [
+    'arrives while it runs',
+    async (link) => {
+      await startPhone(provider.url);
+      await seeHeading('Sign in');
+      await followLink(link);
+    },
+  ],
+])('an invitation link that %s brings its code', async (_, open) => {
+  await open(provider.invitationLink);
+  await seeHeading('Join Banksia Supports');
+  await type('Password', 'wombat lantern orchard ferry');
+  await press('button', 'Accept invitation');
+  expect(await screen.findByText('More')).toBeOnTheScreen();
+});
+
+test('every screen that needs no record draws without a fault', async () => {
+  const { url, admin } = provider;
+  const phone = await startPhone(url);
+  await signIn(admin);
+  const reachable = screens.filter((one) => !one.path.includes(':') && mayOpen(one, 'admin'));
+  for (const { path, title } of reachable) {
+    await followLink(`${url}/app${path}`);
+    await waitFor(() => expect(phone.seen.screens.at(-1)).toBe(title));
+    await screen.findAllByRole('heading');
+    await waitFor(() => expect(screen.queryAllByLabelText(/^Loading/)).toHaveLength(0));
+  }
+  expect(phone.seen.errors).toEqual([]);
+});
+
+if (Platform.OS === 'ios') {
+  test("the date picker keeps the chosen day, whatever the phone's zone", async () => {
+    await startPhone(provider.url, { link: `${provider.url}/app/tasks/new` });
+    await signIn(provider.admin);
+    await type('Title', 'Renew insurance');
+    await press('button', 'Due date');
+    const [picker] = screen.container.queryAll(({ type }) => type === 'RNDateTimePicker');
+    expect(picker.props.timeZoneName).toBe('UTC');
+    await fireEvent(picker, 'change', { nativeEvent: { timestamp: Date.parse('2031-03-01T00:30:00Z') } });
+    await press('button', 'Done');
+    await press('button', 'Save');
+    await seeHeading('Renew insurance');
+    expect((await provider.admin.read('/tasks')).items).toMatchObject([{ dueDate: '2031-03-01' }]);
+  });
+}
