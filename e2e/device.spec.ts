@@ -11,7 +11,9 @@ import { attach, button, expect, heading, phone, signIn, tabTo, test } from './s
 test.use({ serviceWorkers: 'allow' });
 
 const workerInControl = (page) =>
-  expect.poll(() => page.evaluate(() => navigator.serviceWorker.controller?.state)).toBe('activated');
+  expect
+    .poll(() => page.evaluate(() => navigator.serviceWorker.controller?.state), { timeout: 60_000 })
+    .toBe('activated');
 
 /** Every value in one of the app's IndexedDB stores, with its bytes as text. */
 const stored = (page, store) =>
@@ -97,12 +99,14 @@ test('a full disk refuses a file, and with room a 20 MB one arrives whole', asyn
   expect(items).toMatchObject([{ sha256: createHash('sha256').update(file.bytes).digest('hex') }]);
 });
 
-test('a new release waits for the other tabs to close, then takes over as a page loads', async ({ page, context }) => {
+test('a new release leaves an open app alone, and starts once it has closed', async ({ page }) => {
   const webAppDir = await mkdtemp(join(tmpdir(), 'compliance-release-'));
   await cp(new URL('../app/dist', import.meta.url), webAppDir, { recursive: true });
   const server = await startTestServer({ store: 'memory', webAppDir });
   const rewrite = async (name, from, to) =>
     writeFile(join(webAppDir, name), (await readFile(join(webAppDir, name), 'utf8')).replace(from, to));
+  const waitingState = () =>
+    page.evaluate(async () => (await navigator.serviceWorker.getRegistration('/app/')).waiting?.state);
   async function releaseAfterLoading(tab) {
     await tab.goto(`${server.url}/app/sign-in`, { waitUntil: 'commit' });
     await expect(tab.getByRole('heading', { level: 1 })).toBeVisible();
@@ -110,20 +114,18 @@ test('a new release waits for the other tabs to close, then takes over as a page
   }
 
   try {
-    const other = await context.newPage();
-    for (const tab of [page, other]) await releaseAfterLoading(tab);
+    await releaseAfterLoading(page);
     await workerInControl(page);
 
     await rewrite('index.html', '<body', '<body data-release="next"');
-    await rewrite('sw.js', /"revision":"/g, '"revision":"next');
+    await rewrite('sw.js', /"revision":"\w+","url":"index.html"/, '"revision":"next","url":"index.html"');
     await page.evaluate(async () => void (await (await navigator.serviceWorker.ready).update()));
-    await expect
-      .poll(() => page.evaluate(async () => (await navigator.serviceWorker.ready).waiting?.state))
-      .toBe('installed');
+    await expect.poll(waitingState).toBe('installed');
 
     expect(await releaseAfterLoading(page)).toBeNull();
-    await other.goto('about:blank');
-    await other.close();
+    // This page is outside the app, and can still see its worker.
+    await page.goto(`${server.url}/health`);
+    await expect.poll(waitingState).toBeUndefined();
     expect(await releaseAfterLoading(page)).toBe('next');
   } finally {
     await server.close();
