@@ -1,4 +1,11 @@
-import { daysKept, fileFaults, type ShownExport, wordPeriod, wordScope } from '@compliance/domain/exports/export';
+import {
+  daysKept,
+  fileFaults,
+  fileNoun,
+  type ShownExport,
+  wordPeriod,
+  wordScope,
+} from '@compliance/domain/exports/export';
 import { isUnfinished } from '@compliance/domain/exports/run';
 import { counted, formatBytes, formatCount } from '@compliance/domain/records/wording';
 import { formatInstant } from '@compliance/domain/time/format';
@@ -12,8 +19,6 @@ import { useDownload } from './downloads';
 import { ExportStatus } from './ExportStatus';
 import { Fingerprint } from './Fingerprint';
 import { useRun } from './useRun';
-
-const fileNoun = { one: 'file', many: 'files' };
 
 function Outcome({ made }: { made: ShownExport }) {
   const download = useDownload();

@@ -13,6 +13,8 @@ export const daysKept = 7;
 
 export const moduleNames = Object.fromEntries(modules.map(({ name, noun }) => [name, capitalised(noun.many)]));
 
+export const fileNoun = { one: 'file', many: 'files' };
+
 export const fileFaults = {
   missing: 'Missing from storage',
   altered: 'No longer matches its SHA-256',

@@ -120,7 +120,7 @@ describeApi('the scope of an audit export', (t) => {
     expect(column(pack, 'obligations', 'Number')).toEqual(['2.6']);
     expect(column(pack, 'policies', 'Title')).toEqual(['Incident policy']);
     expect(column(pack, 'incidents', 'Reference')).toEqual([incident.reference]);
-    expect(column(pack, 'tasks', 'Title')).toContain('Notify regulator');
+    expect(column(pack, 'notices-to-the-regulator', 'Title')).toContain('Notify regulator');
     expect(pack.everything()).not.toMatch(/Mealtime policy|Cash flow/);
 
     const midTerm = await makePack(t, t.auditor, { standardIds: midTermStandardIds });

@@ -1,3 +1,5 @@
+// What `renderPdf` sets. A document is a list of these, and says nothing of pages or fonts.
+
 export type Tone = 'danger' | 'warning' | 'success' | 'info' | 'neutral';
 
 export type Colour = Tone | 'ink' | 'quiet' | 'accent';

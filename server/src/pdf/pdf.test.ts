@@ -75,3 +75,10 @@ test('long text runs across pages under its head, and the contents give the page
   for (const page of pages.slice(1, -1)) expect(page).toContain('Note');
   expect(pages.join(' ').match(/word\d+/g)).toEqual(words);
 });
+
+test('a drawing is made once, in a box of its own, and is described for screen readers', async () => {
+  const draw = jest.fn((doc, { x, y, width, height }) => doc.rect(x, y, width, height).fill());
+  const pdf = await renderPdf(about, [{ kind: 'drawing', height: 200, alt: 'A chart', draw }]);
+  expect(draw.mock.calls).toMatchObject([[{}, { height: 200 }]]);
+  expect(pdf.toString('latin1')).toContain('/Alt (A chart)');
+});

@@ -2,7 +2,7 @@ import { type Document, documents } from '@compliance/domain/documents/document'
 import { type DocumentHolder, documentHolders } from '@compliance/domain/documents/holders';
 import type { Naming } from '@compliance/domain/exports/columns';
 import { asText, csvHead, csvRow, localTime } from '@compliance/domain/exports/csv';
-import { type FileFault, type FileProblem, fileFaults } from '@compliance/domain/exports/export';
+import { type FileFault, type FileProblem, fileFaults, fileNoun } from '@compliance/domain/exports/export';
 import { oneOf } from '@compliance/domain/records/filter';
 import { pick } from '@compliance/domain/records/input';
 import { counted, formatBytes } from '@compliance/domain/records/wording';
@@ -14,8 +14,6 @@ import { longTable } from './html';
 import { filePath, paths } from './layout';
 import type { PackLog } from './log';
 import { inSlices, type Pack, recordsLikeOneFile, recordsWithIds } from './pack';
-
-export const fileNoun = { one: 'file', many: 'files' };
 
 const mostProblemsListed = 200;
 

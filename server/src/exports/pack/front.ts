@@ -1,11 +1,17 @@
 import type { ChainHead } from '@compliance/domain/audit-log/chain';
-import { type FileProblem, fileFaults, packFileName, wordPeriod, wordScope } from '@compliance/domain/exports/export';
+import {
+  type FileProblem,
+  fileFaults,
+  fileNoun,
+  packFileName,
+  wordPeriod,
+  wordScope,
+} from '@compliance/domain/exports/export';
 import { counted, formatCount } from '@compliance/domain/records/wording';
 import { formatInstant } from '@compliance/domain/time/format';
 import { roleNames } from '@compliance/domain/users/roles';
 import { aside, type Block, type Content, facts, heading, newPage, notice, paragraph, table } from '../../pdf/blocks';
 import { renderPdf } from '../../pdf/render';
-import { fileNoun } from './files';
 import { writePage } from './html';
 import { paths } from './layout';
 import type { Pack } from './pack';

@@ -22,7 +22,8 @@ export interface Written {
   chapter: Block[];
 }
 
-type Take = (ids: readonly string[]) => ReturnType<typeof dossiersOf>;
+/** Answers the next batch of records, once it is in the CSVs and the log. */
+type Take = () => ReturnType<typeof dossiersOf>;
 
 async function writePages(
   pack: Pack,
@@ -36,8 +37,8 @@ async function writePages(
   const chapter = startChapter(register, count);
   const pagePaths = pages.map(({ path }) => path);
 
-  for (const [index, { path, ids }] of pages.entries()) {
-    const { dossiers, naming } = await take(ids);
+  for (const [index, { path }] of pages.entries()) {
+    const { dossiers, naming } = await take();
     const linking = { ...naming, hrefOf: pack.hrefOf };
     const records = dossiers.map(({ record }) => record);
     const rows = summaryRows(register, records, linking);
@@ -61,20 +62,35 @@ async function writePages(
 export async function writeRegister(pack: Pack, log: PackLog, register: Register): Promise<Written> {
   const section = pack.survey.sections.find((one) => one.register === register);
   const parts = pack.survey.parts.get(register) ?? [];
-  const sheets = startSpreadsheets(pack.bag, register);
-  const take: Take = async (ids) => {
-    const records = await recordsWithIds(pack, register, ids);
-    const told = await dossiersOf(pack.reading, pack.namer, register, records);
+  const title: Phrase = section
+    ? { text: capitalised(register.noun.many), href: paths.page(register.name) }
+    : { text: register.partOf?.heading ?? '' };
+  // Parts alone go under their own name, so that nobody takes them for the whole register.
+  const name = section ? register.name : title.text.toLowerCase().replaceAll(' ', '-');
+  const sheets = startSpreadsheets(pack.bag, register, name, title.text);
+
+  const batches = [...(section?.pages.map(({ ids }) => ids) ?? []), ...inSlices(parts)];
+  const readNext = () => {
+    const told = recordsWithIds(pack, register, batches.shift() ?? []).then((records) =>
+      dossiersOf(pack.reading, pack.namer, register, records),
+    );
+    // Heard when it is taken, unless the pack has failed by then.
+    told.catch(() => {});
+    return told;
+  };
+  let next = readNext();
+  const take: Take = async () => {
+    const told = await next;
+    // The database reads one batch while the one before is written.
+    if (batches.length > 0) next = readNext();
+    const records = told.dossiers.map(({ record }) => record);
     await Promise.all([log.add(register, told.dossiers, told.naming), sheets.add(records, told.naming)]);
-    pack.advance(ids.length);
+    pack.advance(records.length);
     return told;
   };
 
   const chapter = section ? await writePages(pack, section, take, sheets.links) : [];
-  for (const ids of inSlices(parts)) await take(ids);
+  for (const _ of inSlices(parts)) await take();
   await sheets.close();
-  const title = section
-    ? { text: capitalised(register.noun.many), href: paths.page(register.name) }
-    : { text: register.partOf?.heading ?? '' };
   return { register, title, count: (section?.count ?? 0) + parts.length, spreadsheets: sheets.links, chapter };
 }

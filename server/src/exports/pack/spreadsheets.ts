@@ -17,8 +17,8 @@ import type { Bag } from './bag';
 import { paths } from './layout';
 
 /** A register's CSV, and one for each kind of child row. */
-export function startSpreadsheets(bag: Bag, register: Register) {
-  const { name, noun, own } = register;
+export function startSpreadsheets(bag: Bag, register: Register, name: string, title: string) {
+  const { noun, own } = register;
   const sheet = (
     text: string,
     href: string,
@@ -31,9 +31,7 @@ export function startSpreadsheets(bag: Bag, register: Register) {
   });
   const columns = registerColumns(register);
   const sheets = [
-    sheet(capitalised(noun.many), paths.csv(name), csvHeadOf(columns), (records, naming) =>
-      csvRowsOf(columns, records, naming),
-    ),
+    sheet(title, paths.csv(name), csvHeadOf(columns), (records, naming) => csvRowsOf(columns, records, naming)),
   ];
 
   for (const [child, field] of readable(own)) {
