@@ -12,7 +12,7 @@ test('acceptance check 6: an auditor opens a complaint and finds no edit control
   await page.getByRole('link', { name: 'CMP-0001' }).click();
   await expect(page.getByRole('list', { name: 'Notes' })).toContainText('no travel time');
   const main = page.getByRole('main');
-  const changing = { name: /^(Edit|Add|Acknowledge|Choose|Take|Remove|Delete|Close)/ };
+  const changing = { name: /^(Edit|Add|Acknowledge|Choose|Take|Remove|Delete|Close|Duplicate|Reopen)/ };
   await expect(
     main.getByRole('button', changing).or(main.getByRole('link', changing)).or(main.getByRole('textbox')),
   ).toHaveCount(0);

@@ -2,7 +2,16 @@ import { type Complaint, complaintStatuses, complaints } from '@compliance/domai
 import { resolutionInput } from '@compliance/domain/complaints/inputs';
 import { SaveAsPdf } from '../exports/downloads';
 import { DraftForm, RecordFacts, RecordLayout, useCan, useChange, WithRecord } from '../records';
-import { Closing, FollowUps, Notes, StatusBadge, StatusTimeline, StepButton } from '../records/report';
+import {
+  Closing,
+  DismissedNotice,
+  Exceptions,
+  FollowUps,
+  Notes,
+  StatusBadge,
+  StatusTimeline,
+  StepButton,
+} from '../records/report';
 import { LongTextField, SheetButton, useAnnouncer } from '../ui';
 
 export const ComplaintDetail = () => (
@@ -17,7 +26,12 @@ function Detail({ complaint }: { complaint: Complaint }) {
     <RecordLayout
       register={complaints}
       record={complaint}
-      tools={<SaveAsPdf register={complaints} record={complaint} />}
+      tools={
+        <>
+          <SaveAsPdf register={complaints} record={complaint} />
+          <Exceptions {...shown} />
+        </>
+      }
       title={`Complaint ${complaint.reference}`}
       badges={<StatusBadge {...shown} />}
       actions={can('update') && complaint.status !== 'closed' && <NextStep complaint={complaint} />}
@@ -30,6 +44,7 @@ function Detail({ complaint }: { complaint: Complaint }) {
         />
       }
     >
+      <DismissedNotice {...shown} />
       <RecordFacts
         register={complaints}
         record={complaint}

@@ -5,7 +5,17 @@ import { seesRestricted } from '@compliance/domain/users/roles';
 import { IncidentDeadlines } from '../deadlines/IncidentDeadlines';
 import { SaveAsPdf } from '../exports/downloads';
 import { RecordFacts, RecordLayout, useCan, WithRecord } from '../records';
-import { Closing, FollowUps, NoteForm, Notes, StatusBadge, StatusTimeline, StepButton } from '../records/report';
+import {
+  Closing,
+  DismissedNotice,
+  Exceptions,
+  FollowUps,
+  NoteForm,
+  Notes,
+  StatusBadge,
+  StatusTimeline,
+  StepButton,
+} from '../records/report';
 import { useSignedIn } from '../sync';
 import { Button, Notice, Section, SheetButton } from '../ui';
 import { ReportableBadge } from './ReportableBadge';
@@ -23,7 +33,12 @@ function Detail({ incident }: { incident: Incident }) {
     <RecordLayout
       register={incidents}
       record={incident}
-      tools={<SaveAsPdf register={incidents} record={incident} />}
+      tools={
+        <>
+          <SaveAsPdf register={incidents} record={incident} />
+          <Exceptions {...shown} />
+        </>
+      }
       badges={
         <>
           <StatusBadge {...shown} />
@@ -34,6 +49,7 @@ function Detail({ incident }: { incident: Incident }) {
       documents="documentIds"
       side={<StatusTimeline report={incident} statuses={incidentStatuses} times={times} />}
     >
+      <DismissedNotice {...shown} />
       {oversees && <IncidentDeadlines incident={incident} />}
       <Section title="The report">
         <RecordFacts

@@ -1,7 +1,13 @@
 import * as field from '../records/fields';
 import { oneOf } from '../records/filter';
 import { defineRegister, type RowOf } from '../records/register';
-import { reportFields, reportPermissions, reportsInForce, reportsVisibleTo } from '../records/report';
+import {
+  countsInStatistics,
+  reportFields,
+  reportPermissions,
+  reportsInForce,
+  reportsVisibleTo,
+} from '../records/report';
 
 export const complaintStatuses = {
   received: 'Received',
@@ -55,7 +61,10 @@ export const complaints = defineRegister(
     referencePrefix: 'CMP',
     permissions: reportPermissions,
     visibleTo: reportsVisibleTo,
-    views: { open: () => oneOf('status', ['received', 'acknowledged', 'investigating', 'resolved']) },
+    views: {
+      open: () => oneOf('status', ['received', 'acknowledged', 'investigating', 'resolved']),
+      counted: () => countsInStatistics,
+    },
     inForce: reportsInForce('receivedAt'),
     reportedInFull: true,
     defaultSort: '-receivedAt',

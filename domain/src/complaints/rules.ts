@@ -1,3 +1,4 @@
+import { reopenReport } from '../records/exceptions';
 import { invalid } from '../records/problem';
 import { type Author, takeStep } from '../records/report';
 import { type Complaint, complaintStatuses } from './complaint';
@@ -21,3 +22,9 @@ export function changeComplaint(
   if (reached === 'resolved') after.resolvedAt = author.now;
   return after;
 }
+
+/** Clears `resolvedAt`. Keeps `resolution` as the initial text of the next one. */
+export const reopenComplaint = (complaint: Complaint, author: Author): Complaint => ({
+  ...reopenReport(complaintStatuses, complaint, author),
+  resolvedAt: null,
+});

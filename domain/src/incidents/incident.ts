@@ -1,7 +1,13 @@
 import * as field from '../records/fields';
 import { oneOf } from '../records/filter';
 import { defineRegister, type RowOf } from '../records/register';
-import { reportFields, reportPermissions, reportsInForce, reportsVisibleTo } from '../records/report';
+import {
+  countsInStatistics,
+  reportFields,
+  reportPermissions,
+  reportsInForce,
+  reportsVisibleTo,
+} from '../records/report';
 import { reviewFields } from './review';
 
 export const incidentStatuses = {
@@ -53,7 +59,7 @@ export const incidents = defineRegister(
     referencePrefix: 'INC',
     permissions: reportPermissions,
     visibleTo: reportsVisibleTo,
-    views: { open: () => oneOf('status', ['reported', 'under_investigation']) },
+    views: { open: () => oneOf('status', ['reported', 'under_investigation']), counted: () => countsInStatistics },
     inForce: reportsInForce('occurredAt'),
     reportedInFull: true,
     defaultSort: '-occurredAt',

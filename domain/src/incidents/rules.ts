@@ -1,3 +1,4 @@
+import { reopenReport } from '../records/exceptions';
 import { invalid } from '../records/problem';
 import { type Author, takeStep } from '../records/report';
 import { type Incident, incidentStatuses } from './incident';
@@ -47,3 +48,5 @@ export function changeIncident(before: Incident, given: IncidentChanges, author:
   }
   return after;
 }
+
+export const reopenIncident = (incident: Incident, author: Author) => reopenReport(incidentStatuses, incident, author);

@@ -17,6 +17,8 @@ const written = { at: field.instant('Written'), userId: field.user('Author') };
 const noteText = field.longText('Note', { search: true });
 const followUpText = field.longText('Follow-up', { search: true });
 
+export const dismissals = { duplicate: 'Duplicate', spam: 'Spam' } as const;
+
 export const reportFields = {
   reference: field.text('Reference', { search: true, sort: true }),
   /** Chosen by the author's device, so that sending a report again makes no second record. */
@@ -36,6 +38,7 @@ export const reportFields = {
     { restricted: true, internal: true },
   ),
   closedAt: field.optional(field.instant('Closed')),
+  closedAs: field.optional(field.choice('Closed as', dismissals, { restricted: true })),
 };
 
 export type Report = BaseRecord & field.ValuesOf<typeof reportFields> & { status: string };
@@ -44,6 +47,9 @@ export type Reports<R extends Report = Report> = Register<R, field.Fields, 'foll
 
 export const isImported = ({ source }: Pick<Report, 'source'>) => source === 'import';
 
+/** A duplicate or spam stays in the register and in exports, and is left out of every statistic. */
+export const countsInStatistics = is('closedAs', null);
+
 /** Who makes a change and when, with a source of ids for the rows that it adds. */
 export interface Author {
   id: string;
@@ -51,18 +57,22 @@ export interface Author {
   newId(): string;
 }
 
-/** Allows a status to stay or move one step forward, and records who moved it. */
+/** Sets `status` and appends a step that records the author. Does not validate the transition. */
+export function setStatus<R extends Report>(report: R, status: R['status'], author: Author): R {
+  if (status === report.status) return report;
+  const step = { id: author.newId(), status, at: author.now, userId: author.id };
+  return { ...report, status, steps: [...report.steps, step], closedAt: status === 'closed' ? author.now : null };
+}
+
+/** Allows a status to stay or move one step forward. */
 export function takeStep<R extends Report>(
   statuses: Steps<R['status']>,
   before: R,
   after: NoInfer<R>,
   author: Author,
 ): R {
-  const { status } = after;
-  requireStep<R['status']>(statuses, before.status, status);
-  if (status === before.status) return after;
-  const step = { id: author.newId(), status, at: author.now, userId: author.id };
-  return { ...after, steps: [...before.steps, step], closedAt: status === 'closed' ? author.now : null };
+  requireStep<R['status']>(statuses, before.status, after.status);
+  return setStatus<R>({ ...after, status: before.status }, after.status, author);
 }
 
 export const reportPermissions = {

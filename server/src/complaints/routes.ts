@@ -1,5 +1,6 @@
 import { complaints } from '@compliance/domain/complaints/complaint';
 import { complaintChanges, complaintInput } from '@compliance/domain/complaints/inputs';
+import { reopenComplaint } from '@compliance/domain/complaints/rules';
 import type { Feature } from '../feature';
 import { reportRoutes } from '../records/reports';
 import { registerRoutes } from '../records/routes';
@@ -11,6 +12,6 @@ export const complaintsFeature: Feature = {
       create: { body: complaintInput, command: logComplaint },
       update: { body: complaintChanges, command: updateComplaint },
     }),
-    ...reportRoutes(complaints),
+    ...reportRoutes(complaints, reopenComplaint),
   ],
 };

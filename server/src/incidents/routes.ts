@@ -1,5 +1,6 @@
 import { incidents } from '@compliance/domain/incidents/incident';
 import { incidentChanges, incidentInput } from '@compliance/domain/incidents/inputs';
+import { reopenIncident } from '@compliance/domain/incidents/rules';
 import type { Feature } from '../feature';
 import { reportRoutes } from '../records/reports';
 import { registerRoutes } from '../records/routes';
@@ -11,6 +12,6 @@ export const incidentsFeature: Feature = {
       create: { body: incidentInput, command: reportIncident },
       update: { body: incidentChanges, command: updateIncident },
     }),
-    ...reportRoutes(incidents),
+    ...reportRoutes(incidents, reopenIncident),
   ],
 };

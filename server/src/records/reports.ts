@@ -1,4 +1,5 @@
 import { redact } from '@compliance/domain/records/access';
+import { dismissalInput, dismissReport, reopeningInput } from '@compliance/domain/records/exceptions';
 import type { Register } from '@compliance/domain/records/register';
 import {
   type Author,
@@ -64,11 +65,34 @@ export async function addFollowUp<R extends Report>(
 }
 
 /** The routes that incidents and complaints have beyond those of every register. */
-export function reportRoutes<R extends Report>(register: Reports<R>): Route[] {
+export function reportRoutes<R extends Report>(
+  register: Reports<R>,
+  reopen: (report: R, author: Author) => R,
+): Route[] {
   const { name, noun, permissions } = register;
   const path = `/${name}/:id` as '/:id';
   const adding = { method: 'POST', status: 201, answers: { one: register } } as const;
+  const exception = { method: 'POST', roles: permissions.update, answers: { one: register } } as const;
+  async function applyTransition(ctx: Context, id: string, reason: string, transition: typeof reopen) {
+    const before = await loadToChange(ctx, register, id);
+    return saveAsManager<R>(ctx, register, before, transition(before, authorOf(ctx)), reason);
+  }
   return [
+    route({
+      ...exception,
+      path: `${path}/dismiss`,
+      summary: `Close one ${noun.one} as a duplicate or spam, which leaves it out of statistics`,
+      body: dismissalInput,
+      handle: (ctx, { params, body }) =>
+        applyTransition(ctx, params.id, body.reason, (report, author) => dismissReport(report, body.closedAs, author)),
+    }),
+    route({
+      ...exception,
+      path: `${path}/reopen`,
+      summary: `Reopen one closed ${noun.one}`,
+      body: reopeningInput,
+      handle: (ctx, { params, body }) => applyTransition(ctx, params.id, body.reason, reopen),
+    }),
     route({
       ...adding,
       path: `${path}/notes`,

@@ -23,7 +23,7 @@ export function StatusTimeline({ report, statuses, times }: StatusTimelineProps)
   const reached = report.status === 'closed' ? order.length : order.indexOf(report.status);
 
   function whoAndWhen(status: string) {
-    const step = report.steps.find((taken) => taken.status === status);
+    const step = status === order[0] ? undefined : report.steps.filter((taken) => taken.status === status).at(-1);
     const who = status === order[0] ? (senders[report.source] ?? nameOf(report.reporterId)) : nameOf(step?.userId);
     const at = step?.at ?? times[status];
     return [who, at && formatInstant(at, organisation.timeZone)].filter(Boolean).join(' · ');
@@ -32,14 +32,14 @@ export function StatusTimeline({ report, statuses, times }: StatusTimelineProps)
   const items = Object.entries(statuses).map(
     ([status, title], index): TimelineItem => ({
       key: status,
-      title,
-      detail: seesRestricted(user) ? whoAndWhen(status) : undefined,
+      title: status === 'closed' && report.closedAs ? `Closed as ${report.closedAs}` : title,
+      detail: seesRestricted(user) && index <= reached ? whoAndWhen(status) : undefined,
       state: index < reached ? 'done' : index === reached ? 'current' : 'ahead',
     }),
   );
   return (
     <Section title="Status">
-      <Timeline label="Status" items={items} />
+      <Timeline label="Status" items={report.closedAs ? items.filter(({ detail }) => detail) : items} />
     </Section>
   );
 }

@@ -1,3 +1,4 @@
+export { DismissedNotice, Exceptions } from './Exceptions';
 export { StatusTimeline } from './StatusTimeline';
 export { Closing, StatusBadge, StepButton } from './steps';
 export { FollowUps, NoteForm, Notes } from './Writings';

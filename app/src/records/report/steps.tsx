@@ -7,7 +7,7 @@ import { Badge, Button, Confirmation, Notice, Text, type Tone, useAnnouncer } fr
 import { useChange } from '../changing';
 import { useWords } from '../wording';
 
-interface Shown {
+export interface ReportProps {
   register: Reports;
   report: Report;
 }
@@ -19,8 +19,11 @@ const tones: Readonly<Record<string, Tone>> = {
   closed: 'neutral',
 };
 
-export const StatusBadge = ({ register, report }: Shown) => (
-  <Badge label={useWords(register)(report, 'status')} tone={tones[report.status] ?? 'info'} />
+export const StatusBadge = ({ register, report }: ReportProps) => (
+  <Badge
+    label={useWords(register)(report, report.closedAs ? 'closedAs' : 'status')}
+    tone={tones[report.status] ?? 'info'}
+  />
 );
 
 /** A next step that needs nothing more to be said. `done` is what is announced afterwards. */
@@ -30,7 +33,7 @@ export function StepButton({
   label,
   status,
   done,
-}: Shown & Record<'label' | 'status' | 'done', string>) {
+}: ReportProps & Record<'label' | 'status' | 'done', string>) {
   const [change, { toast }] = [useChange(register, report), useAnnouncer()];
   return (
     <Button label={label} kind="primary" needsConnection onPress={() => change({ status }).then(() => toast(done))} />
@@ -38,7 +41,12 @@ export function StepButton({
 }
 
 /** The inside of the sheet that closes a report. */
-export function Closing({ register, report, onClose, children }: Shown & { onClose(): void; children?: ReactNode }) {
+export function Closing({
+  register,
+  report,
+  onClose,
+  children,
+}: ReportProps & { onClose(): void; children?: ReactNode }) {
   const [change, { toast }] = [useChange(register, report), useAnnouncer()];
   const open = useList<Task>('/tasks', { linkedId: report.id, status: 'open', limit: 5 });
   const noun = register.noun.one;
@@ -49,7 +57,7 @@ export function Closing({ register, report, onClose, children }: Shown & { onClo
       onConfirm={() => change({ status: 'closed' }).then(() => toast(`${capitalised(noun)} closed.`))}
       onClose={onClose}
     >
-      <Text>{`A closed ${noun} cannot be reopened, but still takes notes. Its open tasks stay open.`}</Text>
+      <Text>{`A closed ${noun} still takes notes, and reopening it needs a reason. Its open tasks stay open.`}</Text>
       {open.total ? (
         <Notice tone="warning" title={counted(open.total, { one: 'task is still open', many: 'tasks are still open' })}>
           {open.items.map(({ title }) => title).join('\n')}

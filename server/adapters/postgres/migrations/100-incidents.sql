@@ -9,6 +9,7 @@ CALL create_register('incidents', $$
   source text NOT NULL,
   steps jsonb NOT NULL,
   status text NOT NULL CHECK (status IN ('reported', 'under_investigation', 'closed')),
+  closed_as text CHECK (closed_as IS NULL OR status = 'closed'),
   reference text NOT NULL,
   client_id text,
   location text NOT NULL,
@@ -56,6 +57,7 @@ CREATE INDEX ON incidents (org_id, type COLLATE reading, id);
 CREATE INDEX ON incidents (org_id, reported_at, id);
 CREATE INDEX ON incidents (org_id, created_at, id);
 CREATE INDEX ON incidents (org_id, updated_at, id);
+CREATE INDEX ON incidents (org_id, closed_as, id) WHERE closed_as IS NOT NULL;
 CREATE INDEX ON incidents USING gin (words);
 CREATE INDEX ON incidents (org_id, occurred_at, id) WHERE reportable_unsure;
 CREATE INDEX ON incidents (org_id, category) WHERE category IS NOT NULL;

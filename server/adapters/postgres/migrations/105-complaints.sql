@@ -6,6 +6,7 @@ CALL create_register('complaints', $$
   closed_at timestamptz,
   reporter_id uuid,
   status text NOT NULL CHECK (status IN ('received', 'acknowledged', 'investigating', 'resolved', 'closed')),
+  closed_as text CHECK (closed_as IS NULL OR status = 'closed'),
   reference text NOT NULL,
   client_id text,
   source text NOT NULL,
@@ -34,4 +35,5 @@ CREATE INDEX ON complaints (org_id, complainant_kind COLLATE reading, id);
 CREATE INDEX ON complaints (org_id, reported_at, id);
 CREATE INDEX ON complaints (org_id, created_at, id);
 CREATE INDEX ON complaints (org_id, updated_at, id);
+CREATE INDEX ON complaints (org_id, closed_as, id) WHERE closed_as IS NOT NULL;
 CREATE INDEX ON complaints USING gin (words);
