@@ -1,22 +1,49 @@
+import { existsSync } from 'node:fs';
+import { join } from 'node:path';
+import { documents } from '@compliance/domain/documents/document';
 import { openPostgresStore } from './adapters/postgres/store';
 import { smtpMailer } from './adapters/smtp';
 import { systemClock } from './adapters/system-clock';
-import { volumeFileStore } from './adapters/volume';
+import { createFileStore, volumeFileStore } from './adapters/volume';
 import type { Settings } from './settings';
+import { arrived } from './src/integrity/files';
+import type { FileStore } from './src/ports/file-store';
+import type { Store } from './src/ports/store';
 import type { Parts } from './src/services';
 
-const blaming = (setting: string) => (error: Error & { code?: string }) => {
+const rethrowForSetting = (setting: string) => (error: Error & { code?: string }) => {
   throw new Error(`${setting} cannot be used: ${error.message || error.code}`);
 };
 
-/** The real adapters, as the settings name them. Opening the store migrates the database. */
-export async function openParts(settings: Settings): Promise<Parts> {
+async function hasUploadedDocuments(store: Store): Promise<boolean> {
+  for (const orgId of await store.directory.organisationIds()) {
+    const matches = await store.transaction(orgId, (tx) => tx.find(documents, { where: arrived, limit: 1 }));
+    if (matches.length > 0) return true;
+  }
+  return false;
+}
+
+/** Rejects an unmounted or wrong `filesDir`, where uploads would be out of reach of other servers and of backups. */
+async function openVolume(filesDir: string, store: Store): Promise<FileStore> {
+  const documentsDirectory = join(filesDir, 'documents');
+  if ((await hasUploadedDocuments(store)) && !existsSync(documentsDirectory)) {
+    throw new Error(`The database has uploaded files, but ${documentsDirectory} does not exist. Mount the volume.`);
+  }
+  return volumeFileStore(filesDir);
+}
+
+/** Opens the production adapters and migrates the database. With `readOnly`, it changes neither database nor volume. */
+export async function openParts(settings: Settings, { readOnly = false } = {}): Promise<Parts> {
+  const store = await openPostgresStore(settings.databaseUrl, { readOnly }).catch(rethrowForSetting('DATABASE_URL'));
+  const files = readOnly
+    ? createFileStore(settings.filesDir)
+    : await openVolume(settings.filesDir, store).catch(rethrowForSetting('FILES_DIR'));
   return {
     publicUrl: settings.publicUrl,
     secretKey: settings.secretKey,
     clock: systemClock,
     mailer: smtpMailer(settings.smtpUrl, settings.mailFrom),
-    files: await volumeFileStore(settings.filesDir).catch(blaming('FILES_DIR')),
-    store: await openPostgresStore(settings.databaseUrl).catch(blaming('DATABASE_URL')),
+    files,
+    store,
   };
 }

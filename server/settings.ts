@@ -2,6 +2,7 @@ import { readFileSync } from 'node:fs';
 import { isIP } from 'node:net';
 import { resolve } from 'node:path';
 import { number, object, string, ValidationError } from 'yup';
+import { defaultRequestsPerMinute } from './src/http/rate-limit';
 
 const matching = (shape: RegExp, expected: string) =>
   string().matches(shape, ({ path }) => `${path} must be ${expected}.`);
@@ -44,6 +45,10 @@ const schema = object({
     'TRUSTED_PROXIES must list the addresses or ranges of your proxies, such as 127.0.0.1,10.0.1.0/24.',
     (text) => listed(text)?.every(isProxyRange) ?? true,
   ),
+  METRICS_HOST: string().default('127.0.0.1'),
+  METRICS_PORT: wholeNumber(1, 65535),
+  REQUESTS_PER_MINUTE: wholeNumber(600, 100_000_000).default(defaultRequestsPerMinute),
+  DRAIN_SECONDS: wholeNumber(0, 60).default(1),
   PHONE_APP_ID: matching(/^\w+(\.\w+)+$/, "the phone apps' id, such as au.org.example.compliance"),
   APPLE_TEAM_ID: matching(/^[A-Z0-9]{10}$/, 'the ten-character id of your Apple developer team'),
   ANDROID_CERT_SHA256: matching(
@@ -91,6 +96,9 @@ export function readSettings(environment: NodeJS.ProcessEnv) {
         ? { cert: readSettingFile('TLS_CERT_FILE', TLS_CERT_FILE), key: readSettingFile('TLS_KEY_FILE', TLS_KEY_FILE) }
         : undefined,
     trustedProxies: listed(given.TRUSTED_PROXIES),
+    metrics: given.METRICS_PORT ? { host: given.METRICS_HOST, port: given.METRICS_PORT } : undefined,
+    requestsPerMinute: given.REQUESTS_PER_MINUTE,
+    drainMs: given.DRAIN_SECONDS * 1000,
     phoneApps: {
       appId: given.PHONE_APP_ID,
       appleTeamId: given.APPLE_TEAM_ID,

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { createReadStream } from 'node:fs';
-import { mkdir, open, readdir, rename, rm, stat, writeFile } from 'node:fs/promises';
+import { mkdir, open, readdir, rename, rm, stat, statfs, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import { unavailable } from '@compliance/domain/records/problem';
 import { isId } from '@compliance/domain/records/schemas';
@@ -8,23 +8,31 @@ import type { FileKey, FileStore } from '../src/ports/file-store';
 
 const codeOf = (error: unknown) => (error as NodeJS.ErrnoException).code ?? '';
 
-/** A full or failing volume is the operator's to mend, and the sender's to try again. */
+/** Maps the errors of a full, failing or unmounted volume to a 503, so that the client retries. */
 const asOutage = (error: unknown) =>
-  ['ENOSPC', 'EDQUOT', 'EIO', 'EROFS', 'ESTALE'].includes(codeOf(error)) ? unavailable(error) : error;
+  ['ENOSPC', 'EDQUOT', 'EIO', 'EROFS', 'ESTALE', 'ENOENT'].includes(codeOf(error)) ? unavailable(error) : error;
 
-async function syncFolder(path: string): Promise<void> {
-  const folder = await open(path, 'r');
-  await folder.sync().finally(() => folder.close());
+/** Makes the entries of the directory at `path` durable. */
+export async function syncDirectory(path: string): Promise<void> {
+  const handle = await open(path, 'r');
+  await handle.sync().finally(() => handle.close());
+}
+
+function ignoreMissingFile(error: unknown): undefined {
+  if (codeOf(error) !== 'ENOENT') throw asOutage(error);
 }
 
 const largeReads = { highWaterMark: 256 * 1024 };
 
-const abandonedAfterMs = 24 * 60 * 60_000;
-
-/** Files under `root`, which any number of servers may share: `<area>/<organisation>/<id>`. */
+/** Creates `root` if necessary, and returns its file store. */
 export async function volumeFileStore(root: string): Promise<FileStore> {
+  await mkdir(join(root, 'incoming'), { recursive: true, mode: 0o700 });
+  return createFileStore(root);
+}
+
+/** Files under an existing `root`, which any number of servers may share: `<area>/<organisation>/<id>`. */
+export function createFileStore(root: string): FileStore {
   const incoming = join(root, 'incoming');
-  await mkdir(incoming, { recursive: true, mode: 0o700 });
 
   const pathOf = ({ area, orgId, id }: FileKey) => {
     if (!isId(orgId) || !isId(id)) throw new Error('A file key is made of ids');
@@ -50,7 +58,7 @@ export async function volumeFileStore(root: string): Promise<FileStore> {
             await mkdir(folder, { recursive: true, mode: 0o700 });
             await rename(path, pathOf(key));
             // A name is durable once the folder that holds it is, and any of these may be new.
-            await Promise.all([folder, dirname(folder), root].map(syncFolder));
+            await Promise.all([folder, dirname(folder), root].map(syncDirectory));
           } catch (error) {
             throw asOutage(error);
           }
@@ -63,19 +71,27 @@ export async function volumeFileStore(root: string): Promise<FileStore> {
         const file = await open(pathOf(key), 'r');
         return { sizeBytes: (await file.stat()).size, bytes: file.createReadStream(largeReads) };
       } catch (error) {
-        if (codeOf(error) === 'ENOENT') return undefined;
-        throw asOutage(error);
+        return ignoreMissingFile(error);
       }
     },
 
     remove: (key) => rm(pathOf(key), { force: true }),
 
-    async removeAbandoned() {
-      for (const path of (await readdir(incoming)).map((name) => join(incoming, name))) {
-        // It may have been kept or discarded since it was listed.
-        const found = await stat(path).catch(() => undefined);
-        if (found && found.mtimeMs < Date.now() - abandonedAfterMs) await rm(path, { force: true });
+    async removeOlderThan(area, cutoff) {
+      const directory = join(root, area);
+      const names = (await readdir(directory, { recursive: true }).catch(ignoreMissingFile)) ?? [];
+      for (const path of names.map((name) => join(directory, name))) {
+        // Another server can move or remove the file after it is listed.
+        const stats = await stat(path).catch(ignoreMissingFile);
+        if (stats?.isFile() && stats.mtimeMs < Date.parse(cutoff)) await rm(path, { force: true });
       }
+    },
+
+    async getFreeBytes() {
+      const { bavail, bsize } = await statfs(incoming).catch((error: unknown) => {
+        throw unavailable(error);
+      });
+      return bavail * bsize;
     },
   };
 }

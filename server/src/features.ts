@@ -8,6 +8,7 @@ import { deletionRequestsFeature } from './deletion-requests/routes';
 import { documentsFeature } from './documents/routes';
 import { exportsFeature } from './exports/routes';
 import type { Feature } from './feature';
+import { housekeepingFeature } from './housekeeping/feature';
 import { healthFeature } from './http/health';
 import { improvementsFeature } from './improvements/routes';
 import { incidentsFeature } from './incidents/routes';
@@ -36,6 +37,7 @@ export const features: readonly Feature[] = [
   documentsFeature,
   exportsFeature,
   healthFeature,
+  housekeepingFeature,
   improvementsFeature,
   incidentsFeature,
   integrityFeature,

@@ -3,10 +3,13 @@ import helmet from '@fastify/helmet';
 import fastify, { type FastifyInstance } from 'fastify';
 import { describeFailure } from './failure';
 import { features } from './features';
+import { addAdmissionControl } from './http/admission';
+import { enableDraining } from './http/draining';
 import { answerError, answerUnknownRoute } from './http/errors';
 import { requireCurrentApp, requireTls } from './http/gates';
 import { maxBodyBytes } from './http/guards';
 import { openApiRoute } from './http/openapi';
+import { getRequestId, sendRequestId } from './http/request-ids';
 import { addRoutes, type Route } from './http/route';
 import { serveWebApp } from './http/web-app';
 import { type PhoneApps, servePhoneLinks } from './phone-links/routes';
@@ -17,6 +20,8 @@ export interface ServerOptions extends Parts {
   /** The addresses or ranges of the proxies whose forwarding headers are believed. */
   trustedProxies?: string[];
   phoneApps?: PhoneApps;
+  /** The limit for each user, across all servers. */
+  requestsPerMinute?: number;
   /** The built web app, to serve under `/app/`. */
   webAppDir?: string;
   /** Takes the log, one line of JSON at a time. */
@@ -28,10 +33,12 @@ export interface Server {
   services: Services;
   routes: readonly Route[];
   startJobs(): Promise<{ stop(): Promise<void> }>;
+  /** Fails the readiness check for `drainMs`, then closes `http` once the requests in flight have finished. */
+  drainRequests(drainMs: number): Promise<void>;
 }
 
 export async function buildServer(options: ServerOptions): Promise<Server> {
-  const { tls, trustedProxies, phoneApps = {}, webAppDir, logTo, ...parts } = options;
+  const { tls, trustedProxies, phoneApps = {}, requestsPerMinute, webAppDir, logTo, ...parts } = options;
   const services = servicesFrom(parts);
   const http: FastifyInstance = fastify({
     ...(tls && { https: tls }),
@@ -42,6 +49,8 @@ export async function buildServer(options: ServerOptions): Promise<Server> {
     // At `info`, fastify would log each URL, and a URL can hold a search.
     logger: { level: 'warn', stream: logTo, serializers: { err: describeFailure as never } },
     frameworkErrors: answerError,
+    genReqId: getRequestId,
+    return503OnClosing: false,
   });
   http.setErrorHandler(answerError);
   http.setNotFoundHandler(answerUnknownRoute);
@@ -63,8 +72,11 @@ export async function buildServer(options: ServerOptions): Promise<Server> {
     },
   });
 
+  http.addHook('onRequest', sendRequestId);
+  const drainRequests = enableDraining(http);
   if (trustedProxies) http.addHook('onRequest', requireTls);
   http.addHook('onRequest', requireCurrentApp);
+  addAdmissionControl(http, services, requestsPerMinute);
 
   const featureRoutes = features.flatMap((feature) => feature.routes ?? []);
   const routes = [...featureRoutes, openApiRoute(featureRoutes)];
@@ -88,7 +100,12 @@ export async function buildServer(options: ServerOptions): Promise<Server> {
               throw new Error(failure.code ?? failure.type);
             }),
         })),
+      (error) =>
+        http.log.warn(
+          { failure: describeFailure(error) },
+          'The job runner lost its database connection and will reconnect',
+        ),
     );
 
-  return { http, services, routes, startJobs };
+  return { http, services, routes, startJobs, drainRequests };
 }

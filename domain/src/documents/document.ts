@@ -5,6 +5,9 @@ import { documentsVisibleTo } from './visibility';
 
 export const maxFileBytes = 20 * 1024 * 1024;
 
+/** How long an upload that no record references is kept. It can be in an unsent draft. */
+export const unusedUploadRetentionDays = 180;
+
 export const fileTypes = {
   'application/pdf': 'PDF',
   'image/jpeg': 'JPEG',

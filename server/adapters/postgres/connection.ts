@@ -50,6 +50,7 @@ export function createPool(config: pg.PoolConfig, settings: Readonly<Record<stri
 /** One connection as the owner, for work outside any organisation. */
 export async function withOwner<T>(config: pg.ClientConfig, work: (client: pg.Client) => Promise<T>): Promise<T> {
   const client = new pg.Client({ connectionTimeoutMillis: 10_000, ...config });
+  client.on('error', () => {});
   await client.connect();
   return work(client).finally(() => client.end());
 }

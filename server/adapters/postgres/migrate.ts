@@ -1,16 +1,22 @@
-import { readdir, readFile } from 'node:fs/promises';
+import { readFile } from 'node:fs/promises';
 import { Kysely, type Migration, Migrator, PostgresDialect, sql } from 'kysely';
 import pg from 'pg';
 import { createPool, requestRole, withOwner } from './connection';
 import { migrateJobQueue } from './jobs';
-
-const folder = new URL('migrations/', import.meta.url);
+import {
+  countPendingMigrations,
+  listKnownMigrations,
+  migrationsDirectory,
+  requireSchemaUnused,
+} from './schema-version';
 
 async function readMigrations(): Promise<Record<string, Migration>> {
-  const migration = (file: string): Migration => ({
-    up: async (db) => void (await sql.raw(await readFile(new URL(file, folder), 'utf8')).execute(db)),
+  const createMigration = (name: string): Migration => ({
+    async up(db) {
+      await sql.raw(await readFile(new URL(`${name}.sql`, migrationsDirectory), 'utf8')).execute(db);
+    },
   });
-  return Object.fromEntries((await readdir(folder)).map((file) => [file.replace(/\.sql$/, ''), migration(file)]));
+  return Object.fromEntries((await listKnownMigrations()).map((name) => [name, createMigration(name)]));
 }
 
 /** Roles belong to the whole cluster, so another database's server may be making this one at the same moment. */
@@ -40,25 +46,39 @@ async function joinRequestRole(client: pg.Client): Promise<void> {
   }
 }
 
-async function applyMigrations(db: Kysely<unknown>): Promise<void> {
-  const { error } = await new Migrator({ db, provider: { getMigrations: readMigrations } }).migrateToLatest();
-  if (/previously executed migration .* is missing/.test(String(error))) {
-    throw new Error(
-      'The database was written by a newer version of this server. Upgrade the server, or restore a backup.',
-    );
-  }
-  if (error) throw error;
+/**
+ * The request role is shared by every database in the cluster, so no other role may connect and assume it here. These
+ * are not in a migration, because a dump carries neither of them to another database or owner.
+ */
+const revokePublicPrivileges = `DO $$ BEGIN
+  EXECUTE format('REVOKE ALL ON DATABASE %I FROM PUBLIC', current_database());
+  ALTER DEFAULT PRIVILEGES REVOKE EXECUTE ON ROUTINES FROM PUBLIC;
+END $$`;
+
+/** Sets the roles and privileges that lie outside the schema. */
+export async function prepareDatabase(owner: pg.Client): Promise<void> {
+  await joinRequestRole(owner);
+  await owner.query(revokePublicPrivileges);
 }
 
-/** Brings the database up to this version. Servers that start together take turns. */
+/** Runs `callback` as the owner under the migration lock, which serialises servers that start together. */
+export const withSchemaLock = <T>(config: pg.ClientConfig, callback: (owner: pg.Client) => Promise<T>) =>
+  withOwner(config, async (owner) => {
+    await owner.query("SELECT pg_advisory_lock(hashtextextended('migrations', 0))");
+    return callback(owner);
+  });
+
+/** Brings the database up to this version. */
 export function migrate(config: pg.ClientConfig): Promise<void> {
-  return withOwner(config, async (client) => {
-    await client.query("SELECT pg_advisory_lock(hashtextextended('migrations', 0))");
-    await joinRequestRole(client);
+  return withSchemaLock(config, async (owner) => {
+    if ((await countPendingMigrations(owner)) > 0) await requireSchemaUnused(owner);
+    await prepareDatabase(owner);
     const pool = createPool({ ...config, max: 2 });
     try {
       await migrateJobQueue(pool);
-      await applyMigrations(new Kysely({ dialect: new PostgresDialect({ pool }) }));
+      const db = new Kysely({ dialect: new PostgresDialect({ pool }) });
+      const { error } = await new Migrator({ db, provider: { getMigrations: readMigrations } }).migrateToLatest();
+      if (error) throw error;
     } finally {
       await pool.end();
     }

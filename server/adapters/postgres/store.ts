@@ -1,20 +1,27 @@
 import type pg from 'pg';
 import type { Store } from '../../src/ports/store';
-import { connectionConfig, createPool, requestRole } from './connection';
+import { createPool, requestRole, withOwner } from './connection';
 import { postgresDirectory } from './directory';
 import { jobsAtOnce, runJobs } from './jobs';
 import { migrate } from './migrate';
+import { configureReadOnly, trackPrimary } from './primary';
+import { countJobs } from './queue-maintenance';
 import { PostgresReader } from './reader';
+import { requireCurrentSchema } from './schema-version';
 import { inOrganisation, type Run, withConnection } from './session';
 import { PostgresTransaction } from './transaction';
 
-/** Migrates the database at `databaseUrl`, and answers the store on it. */
-export async function openPostgresStore(databaseUrl: string, { limitMs = 10_000 } = {}): Promise<Store> {
-  const config = connectionConfig(databaseUrl);
-  await migrate(config);
+/** Migrates the database at `databaseUrl`, and returns its store. With `readOnly`, nothing is migrated or written. */
+export async function openPostgresStore(
+  databaseUrl: string,
+  { limitMs = 10_000, readOnly = false } = {},
+): Promise<Store> {
+  const { poolConfig, getClientConfig } = await (readOnly ? configureReadOnly(databaseUrl) : trackPrimary(databaseUrl));
+  if (readOnly) await withOwner(getClientConfig(), requireCurrentSchema);
+  else await migrate(getClientConfig());
 
   const poolAsRequestRole = (max: number, settings: Record<string, string> = {}) =>
-    createPool({ ...config, max, pipeline: true, connectionTimeoutMillis: limitMs } as pg.PoolConfig, {
+    createPool({ ...poolConfig, max, pipeline: true, connectionTimeoutMillis: limitMs } as pg.PoolConfig, {
       role: requestRole,
       ...settings,
     });
@@ -26,7 +33,6 @@ export async function openPostgresStore(databaseUrl: string, { limitMs = 10_000 
     // Apart from the requests' pool, which would deadlock if each of its connections waited for a second. A number
     // need not wait for the disk: the commit of the record that uses it flushes all that came before.
     references: poolAsRequestRole(2, { ...limited, synchronous_commit: 'off' }),
-    queue: createPool({ ...config, max: jobsAtOnce }),
   };
   const alone =
     (pool: pg.Pool): Run =>
@@ -54,7 +60,9 @@ export async function openPostgresStore(databaseUrl: string, { limitMs = 10_000 
       ),
 
     directory: postgresDirectory(alone(pools.requests)),
-    runJobs: (handlers) => runJobs(pools.queue, handlers),
+    runJobs: async (handlers, onOutage) => runJobs(poolConfig, handlers, onOutage),
+    countJobs: () => withOwner({ ...getClientConfig(), connectionTimeoutMillis: 3000, query_timeout: 3000 }, countJobs),
+    countWaitingRequests: () => pools.requests.waitingCount,
     close: async () => void (await Promise.all(Object.values(pools).map((pool) => pool.end()))),
   };
 }

@@ -18,15 +18,17 @@ export const fileKeyOf = ({ orgId, storageKey }: Pick<Document, 'orgId' | 'stora
   id: storageKey,
 });
 
+export const noFileFields = { uploadedAt: null, sha256: null };
+
 export async function announceDocument(ctx: Context, input: DocumentInput): Promise<Document> {
   requirePermission(ctx.viewer, 'create', documents);
   const problem = fileProblem(input);
   if (problem) throw invalid(problem.field, problem.message);
   const mimeType = input.mimeType as Document['mimeType'];
-  return (
-    (await alreadySent(ctx, documents, 'uploadedBy', input.clientId)) ??
-    create(ctx, documents, { ...input, mimeType, storageKey: randomUUID(), uploadedBy: ctx.viewer.id })
-  );
+  const sent = await alreadySent(ctx, documents, 'uploadedBy', input.clientId);
+  // Housekeeping deleted it as unused. The client still has the bytes, and uploads them again.
+  if (sent?.deletedAt) return save(ctx, documents, sent, { ...sent, ...noFileFields, deletedAt: null });
+  return sent ?? create(ctx, documents, { ...input, mimeType, storageKey: randomUUID(), uploadedBy: ctx.viewer.id });
 }
 
 export async function loadByStorageKey(

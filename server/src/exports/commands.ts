@@ -63,7 +63,6 @@ const removeExpired: Job = {
   name: 'remove-expired-exports',
   schedule: '20 * * * *',
   async run(services) {
-    await services.files.removeAbandoned();
     for (const orgId of await services.store.directory.organisationIds()) {
       await asSystem(services, orgId, async ({ tx, now }) => {
         for (const old of await tx.find(auditExports, {

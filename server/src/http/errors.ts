@@ -11,6 +11,9 @@ const frameworkMessages: Readonly<Record<string, string>> = {
   FST_ERR_BAD_URL: 'The address is not a valid URL.',
 };
 
+/** A shared instance that is never logged, so that shedding a request costs almost nothing. */
+export const serviceBusy = new Problem(503, 'The service is busy. Try again shortly.', { retryAfterSeconds: 5 });
+
 function asProblem(error: unknown): Problem {
   if (error instanceof Problem) return error;
   const { statusCode = 500, code = '' } = Object(error) as Partial<FastifyError>;
@@ -21,7 +24,7 @@ function asProblem(error: unknown): Problem {
 /** Answers any error as RFC 9457 problem details. */
 export function answerError(error: unknown, request: FastifyRequest, reply: FastifyReply): FastifyReply {
   const { status, message, extras, cause } = asProblem(error);
-  if (status >= 500) {
+  if (status >= 500 && error !== serviceBusy) {
     const failure = describeFailure(cause ?? error);
     request.log.error({ route: `${request.method} ${request.routeOptions.url}`, status, failure }, 'A request failed');
   }

@@ -1,11 +1,12 @@
 import { createHash } from 'node:crypto';
 import { documents } from '@compliance/domain/documents/document';
-import { isNot } from '@compliance/domain/records/filter';
+import { and, isNot, notDeleted } from '@compliance/domain/records/filter';
 import { fileKeyOf } from '../documents/commands';
 import { inBatches } from '../records/list';
 import type { Examination } from './examination';
 
-export const arrived = isNot('uploadedAt', null);
+/** A deleted document is an unused upload, whose file housekeeping can remove at any time. */
+export const arrived = and(isNot('uploadedAt', null), notDeleted);
 
 /** A file takes about as long to check as this many entries. */
 export const entriesLikeOneFile = 50;

@@ -1,6 +1,7 @@
 import * as field from '@compliance/domain/records/fields';
-import { and, is } from '@compliance/domain/records/filter';
+import { and, below, is } from '@compliance/domain/records/filter';
 import { defineTable, type RowOf } from '@compliance/domain/records/register';
+import { addHours } from '@compliance/domain/time/dates';
 import { users, withAccess } from '@compliance/domain/users/user';
 import { asSystem, loadOrganisation, type Work } from '../context';
 import type { Feature } from '../feature';
@@ -91,7 +92,7 @@ async function queue(
 
 /**
  * Sends an e-mail if the transaction commits. It may name a kind, a reference and a time, and never a
- * record's content. With `once`, a user is sent at most one e-mail of that name, ever.
+ * record's content. With `once`, a user is sent at most one e-mail of that name within `mailRetentionDays`.
  */
 export const queueMail = (work: Work, { once, ...letter }: Letter & { once?: string }) =>
   queue(work, once ? idFor(letter.userId, once) : newId(), letter, { once: Boolean(once) });
@@ -107,5 +108,10 @@ export async function queueSealedMail(
   await queue(work, id, letter, { sealed: seal(secretKey, id, JSON.stringify(secrets)) });
   return id;
 }
+
+const mailRetentionDays = 90;
+
+export const removeOldMail = ({ tx, now }: Work) =>
+  tx.remove(mail, below('queuedAt', addHours(now, -24 * mailRetentionDays)));
 
 export const mailFeature: Feature = { jobs: [sendMail] };

@@ -1,4 +1,5 @@
 import type { Readable } from 'node:stream';
+import type { Instant } from '@compliance/domain/time/dates';
 
 export interface FileKey {
   /** Documents are kept for good. The other areas hold working files, which backups leave out. */
@@ -22,6 +23,8 @@ export interface FileStore {
   /** Undefined if there is no such file. */
   open(key: FileKey): Promise<{ sizeBytes: number; bytes: Readable } | undefined>;
   remove(key: FileKey): Promise<void>;
-  /** Removes what a server was receiving when it died, once nothing has been added to it for a day. */
-  removeAbandoned(): Promise<void>;
+  /** Removes the working files of `area` last modified before `cutoff`. `incoming` holds those that have no key yet. */
+  removeOlderThan(area: Exclude<FileKey['area'], 'documents'> | 'incoming', cutoff: Instant): Promise<void>;
+  /** Rejects with a 503 if the volume is unreachable. */
+  getFreeBytes(): Promise<number>;
 }

@@ -15,8 +15,11 @@ export interface Store {
   /** Reads one unchanging view of an organisation, for as long as it takes. */
   snapshot<T>(orgId: string, work: (reader: Reader) => Promise<T>): Promise<T>;
   directory: Directory;
-  /** Runs queued and scheduled jobs until stopped. A job that throws is tried again, ever later. */
-  runJobs(handlers: readonly JobHandler[]): Promise<{ stop(): Promise<void> }>;
+  /** Runs queued and scheduled jobs until stopped, reconnecting after an outage. A failed job is retried with backoff. */
+  runJobs(handlers: readonly JobHandler[], onOutage?: (error: unknown) => void): Promise<{ stop(): Promise<void> }>;
+  countJobs(): Promise<JobCounts>;
+  /** How many of this server's requests are waiting for a connection. */
+  countWaitingRequests(): number;
   close(): Promise<void>;
 }
 
@@ -85,6 +88,8 @@ export interface Transaction extends Reader {
   /** For the log alone: stores the entries, and links them to the chain as the last step before commit. */
   appendLog(entries: readonly (SealedEntry & { digest: string })[]): Promise<void>;
 }
+
+export type JobCounts = Record<'waiting' | 'running' | 'retrying' | 'failed', number>;
 
 export interface JobHandler {
   name: string;

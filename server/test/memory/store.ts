@@ -33,6 +33,7 @@ export function memoryStore() {
       jobs.start(handlers);
       return jobs;
     },
+    countWaitingRequests: () => 0,
     close: async () => {},
   };
 }

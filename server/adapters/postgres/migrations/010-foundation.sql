@@ -1,8 +1,3 @@
--- The request role is shared by every database in the cluster, so nobody else may connect and take it here.
-DO $$ BEGIN EXECUTE format('REVOKE ALL ON DATABASE %I FROM PUBLIC', current_database()); END $$;
-
-ALTER DEFAULT PRIVILEGES REVOKE EXECUTE ON ROUTINES FROM PUBLIC;
-
 -- Text in the order that people read it: "a" beside "A", and "1.9" before "1.10".
 CREATE COLLATION reading (provider = icu, locale = 'und-u-kn');
 

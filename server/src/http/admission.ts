@@ -1,0 +1,66 @@
+import { Problem } from '@compliance/domain/records/problem';
+import type { FastifyInstance } from 'fastify';
+import { claimsOf } from '../accounts/authenticate';
+import type { Services } from '../services';
+import { serviceBusy } from './errors';
+import { livenessPath, readinessPath } from './health';
+import { createRateLimiter, defaultRequestsPerMinute } from './rate-limit';
+
+/** Limits on the queue for a database connection. Anonymous requests are shed first, so their flood stops no user. */
+const maxQueueLength = { authenticated: 500, anonymous: 250 };
+
+const sampleIntervalMs = 100;
+const maxDelayMs = 1000;
+const maxDelayedSamples = 5;
+
+/** The event loop is overloaded after `maxDelayedSamples` consecutive delays, so that one long pause sheds nothing. */
+function monitorEventLoop() {
+  let lastSampleMs = performance.now();
+  let delayedSampleCount = 0;
+  const timer = setInterval(() => {
+    const isDelayed = performance.now() - lastSampleMs > maxDelayMs;
+    delayedSampleCount = isDelayed ? delayedSampleCount + 1 : 0;
+    lastSampleMs = performance.now();
+  }, sampleIntervalMs).unref();
+  return { timer, isOverloaded: () => delayedSampleCount >= maxDelayedSamples };
+}
+
+/** Returns undefined for a missing or invalid token, which the route rejects if it needs one. */
+function getTokenSubject(services: Services, authorization: string | undefined): string | undefined {
+  if (!authorization) return undefined;
+  try {
+    return claimsOf(services, authorization).sub;
+  } catch {
+    return undefined;
+  }
+}
+
+/** Before its body is read, rejects a request with 503 under overload, or with 429 past its user's rate limit. */
+export function addAdmissionControl(
+  http: FastifyInstance,
+  services: Services,
+  requestsPerMinute = defaultRequestsPerMinute,
+): void {
+  const rateLimiter = createRateLimiter(services, requestsPerMinute);
+  const pruneTimer = setInterval(rateLimiter.pruneUsage, 60_000).unref();
+  const eventLoop = monitorEventLoop();
+  http.addHook('onClose', async () => {
+    clearInterval(pruneTimer);
+    clearInterval(eventLoop.timer);
+  });
+
+  http.addHook('onRequest', ({ headers, url }, _reply, done) => {
+    // A load balancer that removed a busy server would overload the others.
+    if (url === livenessPath || url === readinessPath) return done();
+
+    const subject = getTokenSubject(services, headers.authorization);
+    const queueLimit = subject ? maxQueueLength.authenticated : maxQueueLength.anonymous;
+    if (eventLoop.isOverloaded() || services.store.countWaitingRequests() >= queueLimit) return done(serviceBusy);
+
+    const retryAfterSeconds = subject ? rateLimiter.countRequest(subject) : 0;
+    if (retryAfterSeconds > 0) {
+      return done(new Problem(429, 'Too many requests. Try again in a minute.', { retryAfterSeconds }));
+    }
+    done();
+  });
+}

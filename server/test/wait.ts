@@ -1,0 +1,12 @@
+import { setTimeout } from 'node:timers/promises';
+
+/** Polls `getValue` until it returns a truthy value, and returns that value. Throws after `timeoutMs`. */
+export async function waitUntil(getValue, { timeoutMs = 120_000, intervalMs = 100 } = {}) {
+  const deadline = performance.now() + timeoutMs;
+  while (performance.now() < deadline) {
+    const value = await getValue();
+    if (value) return value;
+    await setTimeout(intervalMs);
+  }
+  throw new Error(`Timed out after ${timeoutMs} ms waiting for: ${getValue}`);
+}
