@@ -1,4 +1,8 @@
+import { backup } from './admin/backup';
+import { changeKey } from './admin/change-key';
 import type { AdminCommand } from './admin/command';
+import { resetAuthenticator } from './admin/reset-authenticator';
+import { restore } from './admin/restore';
 import { setupLink } from './admin/setup-link';
 import { verify } from './admin/verify';
 import { exitWithReason } from './exit';
@@ -8,12 +12,16 @@ const commands = new Map<string, AdminCommand>(
   Object.entries({
     'setup-link': setupLink,
     verify,
+    backup,
+    restore,
+    'change-key': changeKey,
+    'reset-authenticator': resetAuthenticator,
   }),
 );
 
 const usage = [
   'Usage: npm run admin -- COMMAND',
-  ...[...commands].map(([word, { takes = [], summary }]) => `  ${[word, ...takes].join(' ').padEnd(20)}${summary}`),
+  ...[...commands].map(([word, { takes = [], summary }]) => `  ${[word, ...takes].join(' ')}\n      ${summary}`),
 ].join('\n');
 
 async function run([word = '', ...given]: string[]): Promise<void> {

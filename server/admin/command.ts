@@ -1,3 +1,4 @@
+import { resolve } from 'node:path';
 import { openParts } from '../parts';
 import type { Settings } from '../settings';
 import { type Services, servicesFrom } from '../src/services';
@@ -10,7 +11,14 @@ export interface AdminCommand {
   run(settings: Settings, ...given: string[]): Promise<void>;
 }
 
-export async function withServices<T>(settings: Settings, work: (services: Services) => Promise<T>): Promise<T> {
-  const parts = await openParts(settings);
+/** Resolves `path` against the caller's working directory, which npm passes in `INIT_CWD`. */
+export const resolvePathArgument = (path: string) => resolve(process.env.INIT_CWD ?? '', path);
+
+export async function withServices<T>(
+  settings: Settings,
+  work: (services: Services) => Promise<T>,
+  options?: { readOnly: boolean },
+): Promise<T> {
+  const parts = await openParts(settings, options);
   return work(servicesFrom(parts)).finally(() => parts.store.close());
 }

@@ -1,0 +1,64 @@
+import { mkdir, readdir, writeFile } from 'node:fs/promises';
+import type { Document } from '@compliance/domain/documents/document';
+import type pg from 'pg';
+import { withOwner } from '../adapters/postgres/connection';
+import { dumpDatabase } from '../adapters/postgres/dumps';
+import { findPrimary } from '../adapters/postgres/primary';
+import { listAppliedMigrations } from '../adapters/postgres/schema-version';
+import { systemClock } from '../adapters/system-clock';
+import { createFileStore, volumeFileStore } from '../adapters/volume';
+import { fileKeyOf } from '../src/documents/commands';
+import { copyFiles, getBackupPaths, writeManifest } from './backup-directory';
+import { type AdminCommand, resolvePathArgument } from './command';
+
+type StoredFile = Pick<Document, 'id' | 'orgId' | 'storageKey' | 'sha256'> & { isDeleted: boolean };
+
+const selectStoredFiles = `
+  SELECT id, org_id AS "orgId", storage_key AS "storageKey", sha256, deleted_at IS NOT NULL AS "isDeleted"
+  FROM documents WHERE uploaded_at IS NOT NULL`;
+
+/**
+ * Dumps the database and lists its files from one snapshot. A file is durable before its row commits and is never
+ * modified, so the files can be copied after the snapshot ends.
+ */
+const dumpSnapshot = (config: pg.ClientConfig, dumpPath: string) =>
+  withOwner(config, async (owner) => {
+    await owner.query('BEGIN ISOLATION LEVEL REPEATABLE READ READ ONLY');
+    await owner.query('SET LOCAL idle_in_transaction_session_timeout = 0');
+    const takenAt = systemClock.now();
+    const [snapshot] = (await owner.query('SELECT pg_export_snapshot() AS id')).rows;
+    const migrations = await listAppliedMigrations(owner);
+    if (migrations.length === 0) throw new Error('The database at DATABASE_URL is empty. There is nothing to back up.');
+    const { rows: files } = await owner.query<StoredFile>(selectStoredFiles);
+    // pg_dump would create the file readable by everyone.
+    await writeFile(dumpPath, '', { flag: 'wx', mode: 0o600 });
+    await dumpDatabase(config, snapshot.id, dumpPath);
+    await owner.query('COMMIT');
+    return { takenAt, migrations, files };
+  });
+
+export const backup: AdminCommand = {
+  takes: ['DIR'],
+  summary: 'Copy the database and its files, as of one instant, into a new directory. The servers can keep running',
+  async run({ databaseUrl, filesDir }, directoryArgument) {
+    const directory = resolvePathArgument(directoryArgument);
+    const paths = getBackupPaths(directory);
+    await mkdir(directory, { recursive: true, mode: 0o700 });
+    if ((await readdir(directory)).length > 0) {
+      throw new Error(`${directory} is not empty. Give each backup a new directory.`);
+    }
+
+    const { takenAt, migrations, files } = await dumpSnapshot(await findPrimary(databaseUrl), paths.dump);
+    const hashes = await copyFiles(createFileStore(filesDir), await volumeFileStore(paths.files), files.map(fileKeyOf));
+    await writeManifest(directory, takenAt, migrations);
+
+    const mismatches = files.flatMap(({ id, sha256, isDeleted }, index) =>
+      isDeleted || hashes[index] === sha256 ? [] : `  documents ${id}: ${hashes[index] ? 'altered' : 'missing'}`,
+    );
+    if (mismatches.length > 0) {
+      const heading = `The backup holds everything else, but these files in ${filesDir} are not as they were uploaded:`;
+      throw new Error([heading, ...mismatches].join('\n'));
+    }
+    console.log(`Backed up to ${directory}, as at ${takenAt}. Files: ${files.length}.`);
+  },
+};

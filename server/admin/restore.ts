@@ -1,0 +1,63 @@
+import { existsSync } from 'node:fs';
+import { readdir } from 'node:fs/promises';
+import { sep } from 'node:path';
+import { isId } from '@compliance/domain/records/schemas';
+import type pg from 'pg';
+import { restoreDump } from '../adapters/postgres/dumps';
+import { migrate, prepareDatabase, withSchemaLock } from '../adapters/postgres/migrate';
+import { findPrimary } from '../adapters/postgres/primary';
+import { hasUnknownMigration } from '../adapters/postgres/schema-version';
+import { createFileStore, volumeFileStore } from '../adapters/volume';
+import type { FileKey } from '../src/ports/file-store';
+import { backupFormat, copyFiles, getBackupPaths, hashDump, readManifest } from './backup-directory';
+import { type AdminCommand, resolvePathArgument } from './command';
+import { verify } from './verify';
+
+async function requireEmptyDatabase(owner: pg.Client): Promise<void> {
+  const { rowCount } = await owner.query('SELECT FROM pg_stat_user_tables LIMIT 1');
+  if (rowCount) {
+    throw new Error(
+      'The database at DATABASE_URL is not empty, so nothing was restored. Use a new one that no server has started on.',
+    );
+  }
+}
+
+/** Archive tools can drop empty directories and add files of their own, so only paths that are file keys count. */
+async function listDocumentKeys(directory: string): Promise<FileKey[]> {
+  const paths = existsSync(directory) ? await readdir(directory, { recursive: true }) : [];
+  return paths.flatMap((path): FileKey[] => {
+    const [area, orgId = '', id = ''] = path.split(sep);
+    return area === 'documents' && isId(orgId) && isId(id) ? [{ area, orgId, id }] : [];
+  });
+}
+
+export const restore: AdminCommand = {
+  takes: ['DIR'],
+  summary: 'Load a backup into an empty database and FILES_DIR, migrate it to this version, and verify it',
+  async run(settings, directoryArgument) {
+    const directory = resolvePathArgument(directoryArgument);
+    const paths = getBackupPaths(directory);
+    const { format, migrations, dumpSha256, takenAt } = await readManifest(directory);
+    if (format > backupFormat || (await hasUnknownMigration(migrations))) {
+      throw new Error('This backup was made by a newer version of the server. Restore it with that version.');
+    }
+    if ((await hashDump(directory)) !== dumpSha256) {
+      throw new Error(`${paths.dump} is corrupt: its SHA-256 differs from dumpSha256 in backup.json.`);
+    }
+
+    const config = await findPrimary(settings.databaseUrl);
+    await withSchemaLock(config, async (owner) => {
+      await requireEmptyDatabase(owner);
+      await prepareDatabase(owner);
+      // Files are copied first, so that a failed restore leaves the database empty and can be run again.
+      const keys = await listDocumentKeys(paths.files);
+      await copyFiles(createFileStore(paths.files), await volumeFileStore(settings.filesDir), keys);
+      await restoreDump(config, paths.dump);
+      // A dump holds no planner statistics.
+      await owner.query('VACUUM ANALYZE');
+    });
+    await migrate(config);
+    console.log(`Restored the backup of ${takenAt}.`);
+    await verify.run(settings);
+  },
+};
