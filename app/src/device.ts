@@ -14,6 +14,8 @@ export interface Device {
   reminders: Reminders;
   connectivity: Connectivity;
   crashReports: CrashReports;
+  /** Absent on a phone. */
+  shortcuts?: Shortcuts;
   /** Runs `work` while no other tab or window of this app runs work of the same name. */
   exclusively<T>(name: string, work: () => Promise<T>): Promise<T>;
   Sheet: ComponentType<SheetProps>;
@@ -102,6 +104,11 @@ export interface Reminders {
   replaceAll(reminders: readonly Reminder[]): Promise<void>;
   /** Reports to one listener each tap on a reminder, including one that started the app. */
   onOpen(listener: (taskId: string) => void): () => void;
+}
+
+export interface Shortcuts {
+  /** Calls `listener` on Ctrl+K or Command+K. Returns a function that unsubscribes it. */
+  onSearch(listener: () => void): () => void;
 }
 
 export interface Connectivity {

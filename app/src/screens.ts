@@ -1,10 +1,12 @@
 import { accountScreens } from './accounts/screens';
 import { auditLogScreens } from './audit-log/screens';
 import { complaintScreens } from './complaints/screens';
+import { conflictScreens } from './conflicts/screens';
 import { dashboardScreens } from './dashboard/screens';
 import { deadlineScreens } from './deadlines/screens';
 import { deletionScreens } from './deletion-requests/screens';
 import { exportScreens } from './exports/screens';
+import { improvementScreens } from './improvements/screens';
 import { incidentScreens } from './incidents/screens';
 import { integrityScreens } from './integrity/screens';
 import type { ScreenDeclaration } from './navigation';
@@ -16,6 +18,7 @@ import { readinessScreens } from './readiness/screens';
 import { reportScreens } from './reports/screens';
 import { riskScreens } from './risks/screens';
 import { screeningScreens } from './screening/screens';
+import { searchScreens } from './search/screens';
 import { settingsScreens } from './settings/screens';
 import { standardScreens } from './standards/screens';
 import { taskScreens } from './tasks/screens';
@@ -39,6 +42,9 @@ export const screens: readonly ScreenDeclaration[] = [
   ...obligationScreens,
   ...policyScreens,
   ...riskScreens,
+  ...improvementScreens,
+  ...conflictScreens,
+  ...searchScreens,
   ...standardScreens,
   ...readinessScreens,
   ...workerScreens,

@@ -21,6 +21,7 @@ import { positionsFeature } from './positions/routes';
 import { readinessFeature } from './readiness/routes';
 import { risksFeature } from './risks/routes';
 import { screeningFeature } from './screening/routes';
+import { searchFeature } from './search/routes';
 import { standardsFeature } from './standards/routes';
 import { tasksFeature } from './tasks/routes';
 import { usersFeature } from './users/routes';
@@ -50,6 +51,7 @@ export const features: readonly Feature[] = [
   risksFeature,
   standardsFeature,
   screeningFeature,
+  searchFeature,
   tasksFeature,
   usersFeature,
   workersFeature,

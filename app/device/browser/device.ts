@@ -5,6 +5,7 @@ import { browserFiles } from './files';
 import { browserReminders } from './reminders';
 import { Sheet } from './Sheet';
 import { browserSharing } from './sharing';
+import { browserShortcuts } from './shortcuts';
 import { browserStorage } from './storage';
 import { openVault } from './vault';
 
@@ -18,6 +19,7 @@ export function createBrowserDevice(): Device {
     sharing: browserSharing,
     reminders: browserReminders(),
     connectivity: browserConnectivity,
+    shortcuts: browserShortcuts,
     // Crashlytics has no browser SDK, so an error goes to the browser's console and nowhere else.
     crashReports: { setScreen() {}, record: (error) => console.error(error) },
     exclusively: (name, work) => navigator.locks.request(name, work),

@@ -2,6 +2,7 @@ import type { Role } from '@compliance/domain/users/roles';
 import { type ReactNode, useEffect, useMemo } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { SearchShortcut } from '../search/SearchShortcut';
 import { useDevice, useSession } from '../sync';
 import { useAddressFragment } from './address';
 import { ConnectionBar } from './ConnectionBar';
@@ -68,6 +69,7 @@ export function ScreenHost({ route: { key, params }, navigation, focused }: Stac
     <RouterContext value={router}>
       <RouteContext value={route}>
         {!user && <Masthead />}
+        {user && <SearchShortcut />}
         <View role="main" style={{ flex: 1, paddingBottom: user ? 0 : insets.bottom }}>
           <ConnectionBar />
           <ErrorBoundary key={route.path + fragment} crashReports={crashReports}>

@@ -6,6 +6,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactNode } from 'react';
 import { RecordDocuments } from '../documents/RecordDocuments';
+import { LinkedImprovements } from '../improvements/LinkedImprovements';
 import { hrefOf } from '../navigation';
 import { useSend, useSignedIn } from '../sync';
 import { LinkedTasks } from '../tasks/LinkedTasks';
@@ -58,6 +59,7 @@ export function RecordLayout<R extends BaseRecord>({
       {parts.side}
       {parts.documents && <RecordDocuments register={register} record={record} field={parts.documents} />}
       <LinkedTasks register={register} record={record} />
+      <LinkedImprovements register={register} record={record} />
       <History recordId={record.id} />
     </>
   );

@@ -1,20 +1,11 @@
 import { risks } from '@compliance/domain/risks/risk';
 import ShieldAlert from 'lucide-react-native/icons/shield-alert';
-import type { ScreenDeclaration } from '../navigation';
+import { declareRegisterScreens } from '../navigation/registerScreens';
 
-const { read, create, update } = risks.permissions;
-
-const forms = () => import('./RiskForm');
-
-export const riskScreens: ScreenDeclaration[] = [
-  {
-    path: '/risks',
-    title: 'Risks',
-    access: read,
-    menu: { icon: ShieldAlert, group: 'governance', order: 30 },
-    load: async () => (await import('./RiskList')).RiskList,
-  },
-  { path: '/risks/new', title: 'New risk', access: create, load: async () => (await forms()).NewRisk },
-  { path: '/risks/:id', title: 'Risk', access: read, load: async () => (await import('./RiskDetail')).RiskDetail },
-  { path: '/risks/:id/edit', title: 'Edit risk', access: update, load: async () => (await forms()).EditRisk },
-];
+export const riskScreens = declareRegisterScreens(risks, {
+  menu: { icon: ShieldAlert, group: 'governance', order: 30 },
+  list: async () => (await import('./RiskList')).RiskList,
+  create: async () => (await import('./RiskForm')).NewRisk,
+  record: async () => (await import('./RiskDetail')).RiskDetail,
+  edit: async () => (await import('./RiskForm')).EditRisk,
+});

@@ -7,10 +7,10 @@ import type { ImprovementChanges, ImprovementInput } from './inputs';
 
 type Values = ValuesOf<typeof improvements.own>;
 
-/** Long enough for a change to show whether it holds. */
-export const usualCheckDate = (doneOn: Day) => addMonths(doneOn, 3);
+/** Three months is long enough to show whether a change has worked. */
+export const getDefaultCheckDate = (doneOn: Day) => addMonths(doneOn, 3);
 
-function requireWholeFinding({ obligationId, rating, dueDate }: Values): void {
+function requireFindingFields({ obligationId, rating, dueDate }: Values): void {
   if (!obligationId) throw invalid('obligationId', 'Choose the standard that the finding is against.');
   if (!rating) throw invalid('rating', "Choose the auditor's rating.");
   if (!dueDate) throw invalid('dueDate', "Enter the auditor's due date.");
@@ -24,38 +24,45 @@ function requireDatesInOrder({ doneOn, checkDate, checkedOn }: Values, today: Da
   }
 }
 
-/** Drops what does not belong to its source and status, and refuses what is missing or out of order. */
-function settled<V extends Values>(given: V, today: Day): V {
+/** Clears the fields that do not apply to `source` and `status`. Throws a 400 for a missing field or invalid date. */
+function normaliseAndValidate<V extends Values>(input: V, today: Day): V {
   const values = {
-    ...given,
-    ...(given.source !== 'audit' && { rating: null }),
-    ...(given.status !== 'closed' && { checkedOn: null, result: null }),
-    ...(given.status === 'open' && { doneOn: null }),
+    ...input,
+    ...(input.source !== 'audit' && { rating: null }),
+    ...(input.status !== 'closed' && { checkedOn: null, result: null }),
+    ...(input.status === 'open' && { doneOn: null }),
   };
-  if (values.source === 'audit') requireWholeFinding(values);
+  if (values.source === 'audit') requireFindingFields(values);
   requireDatesInOrder(values, today);
-  if (values.status === 'implemented') values.checkDate ??= usualCheckDate(values.doneOn ?? today);
+  if (values.status === 'implemented') values.checkDate ??= getDefaultCheckDate(values.doneOn ?? today);
   return values;
 }
 
-/** An old one can be entered at any status, and no date is made up for it. */
+/** Accepts any `status`, for historical records. `doneOn` and `checkedOn` get no default. */
 export function newImprovement(input: ImprovementInput, today: Day): Omit<Values, 'reference'> {
-  const { reference: _, ...values } = settled(withBlanks(improvements.own, { ...input, reference: '' }), today);
+  const { reference: _, ...values } = normaliseAndValidate(
+    withBlanks(improvements.own, { ...input, reference: '' }),
+    today,
+  );
   return values;
 }
 
-/** It moves a step at a time, and closes only on a check. It can be reopened, since a remedy can fail. */
+/** `status` advances one step at a time or returns to `open`. Closing requires a `result`. */
 export function changeImprovement(before: Improvement, changes: ImprovementChanges, today: Day): Improvement {
   const { status = before.status } = changes;
   if (status !== 'open') requireStep(improvementStatuses, before.status, status);
-  const onArrival = {
+  const statusDefaults = {
     open: { checkDate: null, checkNotes: '' },
     implemented: { doneOn: today },
     closed: { checkedOn: today },
   }[status];
-  const after = { ...before, ...(status !== before.status && onArrival), ...changes };
+  const after = { ...before, ...(status !== before.status && statusDefaults), ...changes };
   if (status === 'closed' && !after.result && (before.status !== 'closed' || before.result)) {
     throw invalid('result', 'Say whether the improvement worked before closing it.');
   }
-  return settled(after, today);
+  return normaliseAndValidate(after, today);
 }
+
+/** The due date of the action or, once that is done, of the check. */
+export const getNextDueDate = ({ status, dueDate, checkDate }: Improvement): Day | null =>
+  ({ open: dueDate, implemented: checkDate, closed: null })[status];

@@ -13,10 +13,13 @@ const ideographs = /[\u3040-\u30ff\u3400-\u9fff]/g;
 const accents = /[\u0300-\u036f]/g;
 const word = /[\p{L}\p{M}]+|\p{N}+/gu;
 
+/** The text without case or accents. */
+export const normaliseText = (text: string) =>
+  text.normalize('NFKD').toLowerCase().replace(accents, '').replaceAll('đ', 'd').replaceAll('ς', 'σ');
+
 /** Splits text into words without case, accents or leading zeros: `INC-0042` and `inc42` give the same two. */
 export function wordsIn(text: string): string[] {
-  const plain = text.normalize('NFKD').toLowerCase().replace(accents, '').replaceAll('đ', 'd').replaceAll('ς', 'σ');
-  const words = plain.replace(ideographs, ' $& ').match(word) ?? [];
+  const words = normaliseText(text).replace(ideographs, ' $& ').match(word) ?? [];
   return words.map((found) =>
     found
       .replace(/^0+(?=\d)/, '')

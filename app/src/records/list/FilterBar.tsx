@@ -1,22 +1,10 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ListFilterIcon from 'lucide-react-native/icons/list-filter';
-import { useEffect, useEffectEvent, useState } from 'react';
-import { Button, Chip, type Option, Row, SearchControl, SelectControl, Sheet, Stack, scaled, useDesk } from '../../ui';
+import { useState } from 'react';
+import { Button, Chip, type Option, Row, SelectControl, Sheet, Stack, scaled, useDesk } from '../../ui';
 import { FilterChoices, FilterControl, type Filtering } from './FilterControls';
 import type { ListFilter } from './filters';
-
-const typingPauseMs = 150;
-
-function SearchBox({ label, query: { q = '' }, setQuery }: Filtering & { label: string }) {
-  const [typed, setTyped] = useState(q);
-  const search = useEffectEvent((words: string) => words !== q && setQuery({ q: words }));
-  useEffect(() => setTyped((before) => (before.trim() === q ? before : q)), [q]);
-  useEffect(() => {
-    const timer = setTimeout(() => search(typed.trim()), typingPauseMs);
-    return () => clearTimeout(timer);
-  }, [typed]);
-  return <SearchControl label={label} value={typed} onChange={setTyped} />;
-}
+import { SearchBox } from './SearchBox';
 
 function FilterChip({ filter, ...filtering }: Filtering & { filter: ListFilter }) {
   const [open, setOpen] = useState(false);

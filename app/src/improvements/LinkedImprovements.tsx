@@ -1,0 +1,56 @@
+import { type Improvement, improvements, origins } from '@compliance/domain/improvements/improvement';
+import { may } from '@compliance/domain/records/access';
+import type { BaseRecord } from '@compliance/domain/records/register';
+import Sprout from 'lucide-react-native/icons/sprout';
+import { hrefOf } from '../navigation';
+import { useCan } from '../records/changing';
+import { useAsAt, useMoment, useRecordPath } from '../records/moment';
+import { useList, useSignedIn } from '../sync';
+import { Button, Failed, ListItem, Loading, Row, RuledList, Section, Text } from '../ui';
+import { FindingBadge, ProgressBadge } from './badges';
+
+/** Lists the improvements linked to `record`. Renders nothing if `register` is not among `origins`. */
+export function LinkedImprovements({ register, record }: { register: { name: string }; record: BaseRecord }) {
+  const { user } = useSignedIn();
+  const origin = origins.find((candidate) => candidate.register === register.name);
+  return origin && may(user, 'read', improvements) ? (
+    <ImprovementsSection field={origin.field} record={record} />
+  ) : null;
+}
+
+function ImprovementsSection({ field, record }: { field: string; record: BaseRecord }) {
+  const { today } = useMoment();
+  const getRecordPath = useRecordPath();
+  const can = useCan(improvements, record);
+  const link = { [field]: record.id };
+  const list = useList<Improvement>('/improvements', { ...link, limit: 10, asAt: useAsAt() });
+  return (
+    <Section title="Improvements">
+      {list.loading && <Loading />}
+      {list.error && <Failed error={list.error} onRetry={list.refetch} />}
+      {list.total === 0 && <Text colour="quiet">None raised from this.</Text>}
+      <RuledList label="Linked improvements">
+        {list.items.map((improvement) => (
+          <ListItem
+            key={improvement.id}
+            title={improvement.title}
+            detail={improvement.reference}
+            badges={
+              <>
+                <ProgressBadge improvement={improvement} today={today} />
+                <FindingBadge rating={improvement.rating} />
+              </>
+            }
+            to={getRecordPath(improvements, improvement.id)}
+          />
+        ))}
+      </RuledList>
+      {list.hasMore && <Button label="Show earlier improvements" busy={list.loadingMore} onPress={list.loadMore} />}
+      {can('create') && (
+        <Row>
+          <Button label="Raise improvement" icon={Sprout} to={hrefOf('/improvements/new', link)} needsConnection />
+        </Row>
+      )}
+    </Section>
+  );
+}
