@@ -23,6 +23,7 @@ export async function startDevServer(
     store: await openPostgresStore(databaseUrl),
     mailer: smtpMailer(mailbox.smtpUrl, 'compliance@example.org'),
     clock: systemClock,
+    importWorkerUrl: new URL('import-worker.js', import.meta.url),
     logTo: process.stdout,
   });
   mailbox.serveOn(http);

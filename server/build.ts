@@ -8,7 +8,7 @@ const libraries = Object.keys({ ...serverPackage.dependencies, ...domainPackage.
 
 await rm('dist', { recursive: true, force: true });
 await build({
-  entryPoints: ['main.ts', 'admin.ts'],
+  entryPoints: { main: 'main.ts', admin: 'admin.ts', 'import-worker': 'src/imports/worker.ts' },
   outdir: 'dist',
   bundle: true,
   // Otherwise the libraries behind each import() would be loaded at start.

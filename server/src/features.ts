@@ -10,6 +10,7 @@ import { exportsFeature } from './exports/routes';
 import type { Feature } from './feature';
 import { housekeepingFeature } from './housekeeping/feature';
 import { healthFeature } from './http/health';
+import { importsFeature } from './imports/routes';
 import { improvementsFeature } from './improvements/routes';
 import { incidentsFeature } from './incidents/routes';
 import { integrityFeature } from './integrity/routes';
@@ -39,6 +40,7 @@ export const features: readonly Feature[] = [
   exportsFeature,
   healthFeature,
   housekeepingFeature,
+  importsFeature,
   improvementsFeature,
   incidentsFeature,
   integrityFeature,

@@ -12,6 +12,7 @@ import { openApiRoute } from './http/openapi';
 import { getRequestId, sendRequestId } from './http/request-ids';
 import { addRoutes, type Route } from './http/route';
 import { serveWebApp } from './http/web-app';
+import { closeThreadPool } from './imports/thread-pool';
 import { type PhoneApps, servePhoneLinks } from './phone-links/routes';
 import { type Parts, type Services, servicesFrom } from './services';
 
@@ -77,6 +78,7 @@ export async function buildServer(options: ServerOptions): Promise<Server> {
   if (trustedProxies) http.addHook('onRequest', requireTls);
   http.addHook('onRequest', requireCurrentApp);
   addAdmissionControl(http, services, requestsPerMinute);
+  http.addHook('onClose', () => closeThreadPool(services));
 
   const featureRoutes = features.flatMap((feature) => feature.routes ?? []);
   const routes = [...featureRoutes, openApiRoute(featureRoutes)];

@@ -13,6 +13,8 @@ export interface Parts {
   /** The origin that people reach the server at, with no trailing slash. */
   publicUrl: string;
   secretKey: string;
+  /** The module that import worker threads load. An entry that runs from TypeScript source must provide it. */
+  importWorkerUrl?: URL;
 }
 
 export interface Services extends Parts {

@@ -64,6 +64,7 @@ export async function startTestServer({
     mailer: inbox ? smtpMailer(inbox.url, 'compliance@example.org') : mail,
     clock,
     publicUrl: url,
+    importWorkerUrl: new URL('../../dev/import-worker.js', import.meta.url),
     secretKey: randomBytes(32).toString('hex'),
     logTo: {
       write(line) {

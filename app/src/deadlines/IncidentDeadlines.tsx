@@ -1,5 +1,5 @@
+import { isExemptFromDeadlines } from '@compliance/domain/incidents/duties';
 import type { Incident } from '@compliance/domain/incidents/incident';
-import { isImported } from '@compliance/domain/records/report';
 import { type Task, tasks } from '@compliance/domain/tasks/task';
 import { formatNearInstant } from '@compliance/domain/time/format';
 import { useAsAt, useCan, useMoment, useWords } from '../records';
@@ -10,8 +10,11 @@ import { DutyActions } from './DutyActions';
 
 /** Why a deadline that may be owed has no task yet. */
 function notYetCounted(incident: Incident, duties: Task[]): string | false {
-  if (isImported(incident))
-    return 'This incident was imported, so no deadline is counted for it. If a notice is still owed, add a task.';
+  if (isExemptFromDeadlines(incident)) {
+    return incident.status === 'closed'
+      ? 'This incident was imported and is closed, so no deadline is counted for it.'
+      : 'This incident was imported. Its deadlines are counted once a manager has begun the review.';
+  }
   if (!incident.reviewedAt) return 'The five-day deadline is added once a manager has begun the review.';
   return (
     incident.finalReportRequired &&

@@ -1,3 +1,4 @@
+import { importedFields } from '../imports/fields';
 import * as field from '../records/fields';
 import { oneOf } from '../records/filter';
 import { defineRegister, type RowOf } from '../records/register';
@@ -54,6 +55,7 @@ export const complaints = defineRegister(
     resolution: field.optional(field.longText('Resolution', { search: true, restricted: true })),
     resolvedAt: field.optional(field.instant('Resolved')),
     ...sharedFields,
+    ...importedFields,
   },
   {
     name: 'complaints',

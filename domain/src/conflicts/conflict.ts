@@ -1,3 +1,4 @@
+import { importedFields } from '../imports/fields';
 import * as field from '../records/fields';
 import { and, atLeast, atMost, below, is, not, or } from '../records/filter';
 import { defineRegister, type RowOf } from '../records/register';
@@ -19,6 +20,7 @@ export const conflicts = defineRegister(
     reviewDate: field.optional(field.date('Review date', { sort: true })),
     endedOn: field.optional(field.date('Ended')),
     documentIds: field.list('Documents', field.document('Document')),
+    ...importedFields,
   },
   {
     name: 'conflicts',

@@ -1,3 +1,4 @@
+import { importedFields } from '../imports/fields';
 import * as field from '../records/fields';
 import { and, atLeast, atMost, below, is, oneOf, or } from '../records/filter';
 import { defineRegister, type RowOf } from '../records/register';
@@ -64,6 +65,7 @@ export const improvements = defineRegister(
     checkedOn: field.optional(field.date('Checked')),
     result: field.optional(field.choice('Result of the check', checkResults)),
     checkNotes: field.orEmpty(field.longText('How it was checked', { search: true })),
+    ...importedFields,
   },
   {
     name: 'improvements',

@@ -1,8 +1,9 @@
+import { omitImportedFields } from '../imports/fields';
 import * as field from '../records/fields';
 import { changesInput, type InputOf, input } from '../records/input';
 import { checkResults, improvements } from './improvement';
 
-const { reference: _, ...editable } = improvements.own;
+const { reference: _, ...editable } = omitImportedFields(improvements.own);
 
 export const improvementInput = input(editable);
 export type ImprovementInput = InputOf<typeof improvementInput>;

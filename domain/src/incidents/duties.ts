@@ -16,7 +16,10 @@ import type { Incident } from './incident';
 export const clockFields = ['reportable', 'awareAt', 'category', 'harm', 'state', 'finalReportDueOn'] as const;
 
 /** All of an incident that its deadlines follow from. */
-export const deadlineFields = [...clockFields, 'reviewedAt', 'finalReportRequired'] as const;
+export const deadlineFields = [...clockFields, 'reviewedAt', 'finalReportRequired', 'deadlinesEnabled'] as const;
+
+/** An imported incident's notices may have been given long ago, so it has no deadlines until a manager acts on it. */
+export const isExemptFromDeadlines = (incident: Incident) => isImported(incident) && !incident.deadlinesEnabled;
 
 type Notice = Pick<Task, 'duty' | 'noticeGivenAt'>;
 
@@ -33,7 +36,7 @@ function finalReportOf(incident: Incident, notices: readonly Notice[], place: Pl
 
 /** The deadlines that follow from an incident and the notices given so far. Each is kept as exactly one task. */
 export function deadlinesOf(incident: Incident, notices: readonly Notice[], place: Place): Deadline[] {
-  if (!incident.reportable || isImported(incident)) return [];
+  if (!incident.reportable || isExemptFromDeadlines(incident)) return [];
   const later = incident.reviewedAt ? [followUpDeadline(incident, place), finalReportOf(incident, notices, place)] : [];
   return [firstNoticeDeadline(incident, place), ...later.filter((deadline) => deadline !== null)];
 }

@@ -1,3 +1,4 @@
+import { importedFields } from '../imports/fields';
 import * as field from '../records/fields';
 import { oneOf } from '../records/filter';
 import { defineRegister, type RowOf } from '../records/register';
@@ -50,8 +51,11 @@ export const incidents = defineRegister(
     reviewedAt: field.optional(field.instant('First reviewed', { restricted: true })),
     reviewedBy: field.optional(field.user('First reviewed by', { restricted: true })),
     category: field.optional(field.choice('Reportable category', reportableCategories, { restricted: true })),
+    /** A manager has reviewed this imported incident, or marked it reportable, while it was open. */
+    deadlinesEnabled: field.startingAs(false, field.yesNo('Deadlines enabled', { internal: true })),
     ...reviewFields,
     ...sharedFields,
+    ...importedFields,
   },
   {
     name: 'incidents',

@@ -1,6 +1,6 @@
 import { reopenReport } from '../records/exceptions';
 import { invalid } from '../records/problem';
-import { type Author, takeStep } from '../records/report';
+import { type Author, isImported, takeStep } from '../records/report';
 import { type Incident, incidentStatuses } from './incident';
 import { type ContactInput, type IncidentChanges, reviewed } from './inputs';
 
@@ -37,6 +37,10 @@ export function changeIncident(before: Incident, given: IncidentChanges, author:
   if (changes.reportableUnsure) after.reportable = true;
   else if (changes.reportable !== undefined) after.reportableUnsure = false;
   if (!before.reviewedAt && isReview(given)) Object.assign(after, { reviewedAt: author.now, reviewedBy: author.id });
+  const isNewlyReportable = after.reportable && !before.reportable;
+  if (isImported(before) && before.status !== 'closed' && (isNewlyReportable || isReview(given))) {
+    after.deadlinesEnabled = true;
+  }
 
   if (after.awareAt !== before.awareAt && after.awareAt > author.now) {
     throw invalid('awareAt', 'The time the provider became aware cannot be in the future.');

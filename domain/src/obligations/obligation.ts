@@ -1,3 +1,4 @@
+import { importedFields } from '../imports/fields';
 import * as field from '../records/fields';
 import { below, is } from '../records/filter';
 import { defineRegister, type RowOf } from '../records/register';
@@ -40,6 +41,7 @@ export const obligations = defineRegister(
     riskIds: field.list('Risks', field.link('Risk', 'risks')),
     /** The Practice Standard that it was loaded from. Null for an obligation of the provider's own. */
     standardId: field.optional(field.text('Practice Standard', { internal: true })),
+    ...importedFields,
   },
   {
     name: 'obligations',

@@ -26,7 +26,7 @@ export const reportFields = {
   reportedAt: field.instant('Reported', { sort: true }),
   /** Null for a record that was imported, or sent by a member of the public. */
   reporterId: field.optional(field.user('Reported by')),
-  /** A record that was saved without being reported is an old one: it raises no task, mail or escalation, ever. */
+  /** A record that was saved without being reported is an imported one: saving it raises no task, mail or escalation. */
   source: field.startingAs('import', field.choice('Came from', sources, { internal: true })),
   documentIds,
   notes: field.rows('Investigation notes', { ...written, text: noteText }, { restricted: true }),

@@ -1,3 +1,4 @@
+import { importedFields } from '../imports/fields';
 import * as field from '../records/fields';
 import { and, atLeast, atMost, below, is, oneOf, or } from '../records/filter';
 import { defineRegister, type RowOf } from '../records/register';
@@ -25,6 +26,7 @@ export const risks = defineRegister(
     status: field.startingAs('open', field.choice('Status', riskStatuses, { sort: true })),
     closedAt: field.optional(field.instant('Closed')),
     documentIds: field.list('Documents', field.document('Document')),
+    ...importedFields,
   },
   {
     name: 'risks',

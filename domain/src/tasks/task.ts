@@ -1,3 +1,4 @@
+import { importedFields } from '../imports/fields';
 import * as field from '../records/fields';
 import { and, atLeast, atMost, below, everything, type Filter, is, isNot, or } from '../records/filter';
 import { defineRegister, type RowOf } from '../records/register';
@@ -66,6 +67,7 @@ export const tasks = defineRegister(
     noticeGivenBy: field.optional(field.user('Notice given by')),
     noticeLate: field.optional(field.yesNo('Notice late')),
     commissionReference: field.orEmpty(field.text("Commission's reference", { search: true })),
+    ...importedFields,
   },
   {
     name: 'tasks',

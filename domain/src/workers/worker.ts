@@ -1,3 +1,4 @@
+import { importedFields } from '../imports/fields';
 import * as field from '../records/fields';
 import { and, atMost, below, is, or } from '../records/filter';
 import { type BaseRecord, defineRegister } from '../records/register';
@@ -48,6 +49,7 @@ export const enteredFields = {
   ...screeningFields,
   bars: field.rows('Bars', barFields),
   documentIds: field.list('Documents', field.document('Document')),
+  ...importedFields,
 };
 
 const internal = { internal: true };

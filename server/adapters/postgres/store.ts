@@ -3,6 +3,7 @@ import type { Store } from '../../src/ports/store';
 import { createPool, requestRole, withOwner } from './connection';
 import { postgresDirectory } from './directory';
 import { jobsAtOnce, runJobs } from './jobs';
+import { linkBacklog, withLinkedSnapshot } from './log-backlog';
 import { migrate } from './migrate';
 import { configureReadOnly, trackPrimary } from './primary';
 import { countJobs } from './queue-maintenance';
@@ -41,22 +42,24 @@ export async function openPostgresStore(
 
   return {
     transaction: (orgId, work, { long = false } = {}) =>
-      withConnection(long ? pools.long : pools.requests, long ? null : limitMs, (run) =>
-        inOrganisation(run, { orgId }, (scoped) => {
-          const tx = new PostgresTransaction(orgId, scoped, async ({ name }, count) => {
+      withConnection(long ? pools.long : pools.requests, long ? null : limitMs, async (run) => {
+        let tx: PostgresTransaction | undefined;
+        const result = await inOrganisation(run, { orgId }, (scoped) => {
+          tx = new PostgresTransaction(orgId, scoped, async ({ name }, count) => {
             const reserve = 'SELECT reserve_references($1, $2, $3) AS first';
             const [reserved] = await alone(pools.references)<{ first: number }>(reserve, [orgId, name, count]);
             return (reserved as { first: number }).first;
           });
-          return { result: work(tx), finish: () => tx.linkLog() };
-        }),
-      ),
+          return { result: work(tx), finish: () => tx?.linkLog() };
+        });
+        // The transaction has committed, so a failure here is not its failure. The next snapshot links what remains.
+        if (tx?.hasBacklog) await linkBacklog(run, orgId).catch(() => {});
+        return result;
+      }),
 
     snapshot: (orgId, work) =>
       withConnection(pools.long, null, (run) =>
-        inOrganisation(run, { orgId, mode: 'REPEATABLE READ READ ONLY' }, (scoped) => ({
-          result: work(new PostgresReader(orgId, scoped)),
-        })),
+        withLinkedSnapshot(run, orgId, (scoped) => work(new PostgresReader(orgId, scoped))),
       ),
 
     directory: postgresDirectory(alone(pools.requests)),

@@ -12,6 +12,7 @@ import { wordsOf } from '@compliance/domain/records/words';
 import type { Instant } from '@compliance/domain/time/dates';
 import type { Transaction, Version } from '../../src/ports/store';
 import { conditionOf, Values } from './conditions';
+import { addToBacklog, backlogBatchSize } from './log-backlog';
 import { columnOf, namesOf } from './names';
 import { PostgresReader } from './reader';
 import type { Run } from './session';
@@ -64,6 +65,8 @@ function keepPastOf(register: Register): string {
 }
 
 export class PostgresTransaction extends PostgresReader implements Transaction {
+  /** Whether `linkBacklog` must follow the commit. */
+  hasBacklog = false;
   private readonly unlinked = { ids: [] as string[], digests: [] as string[] };
 
   constructor(
@@ -121,12 +124,22 @@ export class PostgresTransaction extends PostgresReader implements Transaction {
       this.unlinked.ids.push(id);
       this.unlinked.digests.push(digest);
     }
-    await this.run(insertInto(sealedLog), [asJson(sealedLog, entries)]);
+    await Promise.all([
+      this.run(insertInto(sealedLog), [asJson(sealedLog, entries)]),
+      this.unlinked.ids.length >= backlogBatchSize && this.moveToBacklog(),
+    ]);
   }
 
   /** Locks the chain's head, so it is sent with the commit and holds the lock for no round trip. */
   linkLog(): Promise<unknown> | undefined {
     const { ids, digests } = this.unlinked;
-    return ids.length > 0 ? this.run('SELECT link_log($1, $2)', [ids, digests]) : undefined;
+    if (ids.length === 0) return undefined;
+    return this.hasBacklog ? this.moveToBacklog() : this.run('SELECT link_log($1, $2)', [ids, digests]);
+  }
+
+  private moveToBacklog(): Promise<unknown> {
+    const { ids, digests } = this.unlinked;
+    this.hasBacklog = true;
+    return addToBacklog(this.run, ids.splice(0), digests.splice(0));
   }
 }

@@ -24,6 +24,7 @@ CALL create_register('incidents', $$
 
   reviewed_at timestamptz,
   reviewed_by uuid,
+  deadlines_enabled boolean NOT NULL DEFAULT false,
   category text,
   harm boolean,
   impact text NOT NULL,

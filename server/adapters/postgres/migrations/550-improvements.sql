@@ -39,3 +39,4 @@ CREATE INDEX ON improvements (org_id, obligation_id) WHERE obligation_id IS NOT 
 CREATE INDEX ON improvements (org_id, created_at, id);
 CREATE INDEX ON improvements (org_id, updated_at, id);
 CREATE INDEX ON improvements USING gin (words);
+CALL make_importable('improvements');

@@ -18,3 +18,4 @@ CREATE INDEX ON conflicts (org_id, review_date, id);
 CREATE INDEX ON conflicts (org_id, created_at, id);
 CREATE INDEX ON conflicts (org_id, updated_at, id);
 CREATE INDEX ON conflicts USING gin (words);
+CALL make_importable('conflicts');

@@ -1,0 +1,6 @@
+// A worker thread does not inherit its parent's TypeScript loader, so it registers its own.
+import { register } from 'tsx/esm/api';
+
+register();
+
+export default (await import('../server/src/imports/worker.ts')).default;

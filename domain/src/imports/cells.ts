@@ -1,0 +1,146 @@
+import type { Scalar } from '../records/filter';
+import { formatCount } from '../records/wording';
+import { type DateTimeParts, getDateOrder, type ParseResult, parseDateTime, parseTime } from './dates';
+import type { ImportContext } from './profile';
+import type { Target } from './targets';
+import { isBlank, isPlaceholder, isSpreadsheetError, memoise, normaliseText, truncate } from './text';
+
+/** A null value means that the cell is blank. */
+export type CellResult = ParseResult<Scalar | DateTimeParts | null>;
+export type CellParser = (text: string) => CellResult;
+
+/** What a parser needs to know of the whole column to detect a value that contradicts it. */
+export interface ColumnEvidence {
+  texts: readonly string[];
+  monthFirst: boolean;
+}
+
+const blank = { value: null };
+
+const daysPerUnit: Readonly<Record<string, number>> = { d: 1, day: 1, week: 7, fortnight: 14, month: 30 };
+
+/** Parses a whole number, or a duration as a number of days. */
+export function parseInteger(text: string): number | undefined {
+  const [, digits, unit = 'day'] =
+    /^(\d{1,9})(?:[.,]0+)? ?(?:(day|d|week|fortnight|month)s?)?(?: before| prior)?$/i.exec(text) ?? [];
+  return digits === undefined ? undefined : Number(digits) * (daysPerUnit[unit.toLowerCase()] ?? 1);
+}
+
+/** A time cell can carry a date, such as the epoch that a spreadsheet library adds. */
+export const parseTimeCell = (text: string) => parseTime(text.replace(/^\d{1,4}[-/]\d\d?[-/]\d{2,4}[ T]/, ''));
+
+function createDateParser(
+  { hints }: Target,
+  { texts, monthFirst }: ColumnEvidence,
+  { today }: ImportContext,
+): CellParser {
+  const orders = texts.map(getDateOrder);
+  const monthFirstCount =
+    monthFirst || orders.includes('dayFirst') ? 0 : orders.filter((order) => order === 'monthFirst').length;
+  // A near-future year is more likely a typing error than a date a century ago, and must be reported as one.
+  const maxYear = hints.isPast ? Number(today.slice(0, 4)) + 10 : undefined;
+  return memoise((text): CellResult => {
+    const result = parseDateTime(text, { monthFirst, maxYear });
+    if (result.error !== undefined || monthFirstCount === 0 || getDateOrder(text) !== 'ambiguous') return result;
+    if (monthFirstCount > 1)
+      return { error: 'could be either of two dates, as others in this column have the month first' };
+    return { ...result, notice: 'is read day first, although another date in this column has the month first' };
+  });
+}
+
+/** The length of the column's zero-padded numbers, if they are the majority of its numbers and all equally long. */
+function getPaddedLength(texts: readonly string[]): number {
+  const numbers = texts.filter((text) => /^\d+$/.test(text));
+  const padded = numbers.filter((text) => text.startsWith('0'));
+  const lengths = new Set(padded.map(({ length }) => length));
+  return lengths.size === 1 && padded.length * 2 > numbers.length ? (padded[0]?.length ?? 0) : 0;
+}
+
+const monthSource = '(Jan|Feb|Mar|Apr|May|Jun|Jul|Aug|Sep|Oct|Nov|Dec)';
+const autoConvertedDate = new RegExp(String.raw`^(\d\d?-${monthSource}(-\d{4})?|${monthSource}-\d\d(\d\d)?)$`);
+
+function findIdentifierError(text: string, paddedLength: number): string | undefined {
+  if (/^\d([.,]\d+)?E\+\d+$/i.test(text)) return 'is a number that Excel has shortened, so its digits are lost';
+  if (autoConvertedDate.test(text)) return 'looks like a number that Excel has turned into a date';
+  if (isPlaceholder(text)) return 'is not a number';
+  if (text.length < paddedLength && /^\d+$/.test(text))
+    return `may have lost its leading zeros, as others in this column have ${paddedLength} digits`;
+  return undefined;
+}
+
+function createTextParser(
+  { definition, hints }: Target,
+  { texts }: ColumnEvidence,
+  context: ImportContext,
+): CellParser {
+  const { max, long } = definition.kind === 'text' ? definition : { max: 0, long: false };
+  const paddedLength = hints.isIdentifier ? getPaddedLength(texts) : 0;
+  const spellings = new Map(hints.getSpellings?.(context).map((name) => [normaliseText(name), name]));
+  const getSpelling = memoise((text) => spellings.get(normaliseText(text)) ?? text);
+  return (cell) => {
+    const error = hints.isIdentifier ? findIdentifierError(cell, paddedLength) : undefined;
+    if (error) return { error };
+    const text = long ? cell : cell.replace(/[^\S\n]+/g, ' ');
+    if (text.length <= max) return { value: spellings.size > 0 ? getSpelling(text) : text };
+    return {
+      value: truncate(text, max),
+      notice: `is cut to ${formatCount(max)} characters, and kept whole under Other columns`,
+    };
+  };
+}
+
+function parseOption({ definition, options = [], matchOption, isRequired }: Target, text: string): CellResult {
+  const [value, ...alternatives] = matchOption?.(text) ?? [];
+  if (value !== undefined && alternatives.length === 0) return { value };
+  if (value !== undefined) {
+    const labels = options
+      .filter((option) => [value, ...alternatives].includes(option.value))
+      .map(({ label }) => label);
+    return { error: `could mean ${labels.slice(0, 5).join(' or ')}` };
+  }
+  if (definition.kind === 'boolean') return { error: 'is neither yes nor no' };
+  if (definition.kind !== 'user' && definition.kind !== 'link') {
+    return { error: `is not one of: ${options.map(({ label }) => label).join(', ')}` };
+  }
+  const cause =
+    definition.kind === 'user'
+      ? `is not a user who can be the ${definition.label.toLowerCase()}`
+      : 'matches none of your records';
+  return isRequired || isPlaceholder(text)
+    ? { error: cause }
+    : { value: null, notice: `${cause}, so it is kept under Other columns` };
+}
+
+function parseBoundedInteger({ definition }: Target, text: string): CellResult {
+  const value = parseInteger(text);
+  if (value === undefined) return { error: 'is not a whole number' };
+  return definition.schema.isValidSync(value) ? { value } : { error: 'is outside the allowed range' };
+}
+
+function createValueParser(target: Target, evidence: ColumnEvidence, context: ImportContext): CellParser {
+  switch (target.type) {
+    case 'date':
+    case 'instant':
+      return createDateParser(target, evidence, context);
+    case 'time':
+      return memoise(parseTimeCell);
+    case 'integer':
+      return memoise((text) => parseBoundedInteger(target, text));
+    case 'option':
+      return memoise((text) => parseOption(target, text));
+    case 'text':
+      return createTextParser(target, evidence, context);
+  }
+}
+
+export function createCellParser(target: Target, evidence: ColumnEvidence, context: ImportContext): CellParser {
+  const parseValue = createValueParser(target, evidence, context);
+  // In prose, "None" and "N/A" are answers.
+  const isProse = target.type === 'text' && !target.hints.isIdentifier;
+  return (text) => {
+    if (text === '' || (!isProse && isBlank(text)) || target.hints.blankPattern?.test(text)) return blank;
+    return isSpreadsheetError(text)
+      ? { error: 'is an error that the spreadsheet shows in place of a value' }
+      : parseValue(text);
+  };
+}

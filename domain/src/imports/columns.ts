@@ -1,0 +1,147 @@
+import { parseInteger, parseTimeCell } from './cells';
+import { isDateText, resemblesDate } from './dates';
+import type { HeadingMatch, HeadingMatcher } from './headings';
+import type { Column } from './profile';
+import type { Target } from './targets';
+import { getFraction, isPlaceholder } from './text';
+
+const minScore = 40;
+const dynamicScore = 85;
+const valuesOnlyScore = 41;
+
+const isYesOrNo = (text: string) => /^(y|n|yes|no|true|false)$/i.test(text);
+
+function fitsTarget(target: Target, text: string): boolean {
+  if (target.hints.blankPattern?.test(text)) return true;
+  switch (target.type) {
+    case 'date':
+    case 'instant':
+      return resemblesDate(text) && !/^\d\d?\.\d\d?$/.test(text);
+    case 'time':
+      return !parseTimeCell(text).error;
+    case 'integer':
+      return parseInteger(text) !== undefined;
+    default:
+      if (['choice', 'boolean', 'integer'].includes(target.definition.kind))
+        return Boolean(target.matchOption?.(text).length);
+      if (target.hints.isIdentifier) return !isYesOrNo(text);
+      return !isYesOrNo(text) && !/^[\d.]+$/.test(text) && !isDateText(text);
+  }
+}
+
+/** Weights a heading's score by how well the column's values fit the target. */
+function weightByValues(target: Target, { samples }: Column, { score, isCertain }: HeadingMatch): number {
+  const values = samples.filter((text) => !isPlaceholder(text));
+  if (values.length === 0) return score * 0.7;
+  const fit = getFraction(values, (text) => fitsTarget(target, text));
+  if (fit < 0.3 && !isCertain) return 0;
+  const { pattern } = target.hints;
+  const patternFit = pattern && getFraction(values, (text) => pattern.test(text.slice(0, 200)));
+  if (target.key === 'sourceId' && patternFit !== 1) return 0;
+  // Any text fits a text field, so a typed field that fits equally well wins. A date and time goes to the date.
+  let specificity = target.definition.kind === 'text' || target.definition.kind === 'user' ? 0.92 : 1;
+  if (patternFit !== undefined) specificity = 0.84 + 0.14 * patternFit;
+  return score * (0.55 + 0.45 * Math.min(1, fit / 0.8)) * specificity;
+}
+
+/** Recognises a column by its values alone: a choice with distinctive values, or the date that every record needs. */
+function isRecognisedByValues(target: Target, { samples }: Column): boolean {
+  const isDate = target.type === 'instant' || target.type === 'date';
+  const isCandidate = target.key === 'status' || (target.isRequired && (isDate || target.definition.kind === 'choice'));
+  return (
+    isCandidate &&
+    getFraction(
+      samples,
+      (text) => !isYesOrNo(text) && /\D/.test(text) && (isDate ? isDateText(text) : fitsTarget(target, text)),
+    ) >= 0.8
+  );
+}
+
+export interface ColumnMatcher {
+  targets: readonly Target[];
+  matchHeading: HeadingMatcher;
+  proposeDynamicKeys(columns: readonly Column[]): Map<number, string>;
+}
+
+interface Candidate {
+  index: number;
+  key: string;
+  score: number;
+  isShared?: boolean;
+}
+
+function listCandidates(column: Column, { targets, matchHeading }: ColumnMatcher, dynamicKey?: string): Candidate[] {
+  const { index } = column;
+  return [
+    ...[...matchHeading(column)].map(([target, match]) => ({
+      index,
+      key: target.key,
+      score: weightByValues(target, column, match),
+      isShared: target.hints.acceptsManyColumns && match.score > 90,
+    })),
+    ...(dynamicKey
+      ? [{ index, key: dynamicKey, score: column.samples.length > 0 ? dynamicScore : dynamicScore * 0.7 }]
+      : []),
+    ...targets
+      .filter((target) => isRecognisedByValues(target, column))
+      .map(({ key }) => ({ index, key, score: valuesOnlyScore })),
+  ];
+}
+
+/** The product's own CSVs use each field's label as its heading, so they need no synonyms. */
+function listExportCandidates(columns: readonly Column[], { targets }: ColumnMatcher): Candidate[] | undefined {
+  const hasHeading = (text: string) => columns.some(({ heading }) => heading === text);
+  if (!hasHeading('Record ID') || !hasHeading('Last changed')) return undefined;
+  return columns.flatMap(({ index, heading }) => {
+    const key = heading === 'Reference' ? 'oldReference' : targets.find(({ label }) => label === heading)?.key;
+    return key ? { index, key, score: 100 } : [];
+  });
+}
+
+export interface ColumnProposal {
+  /** Target keys by column index. */
+  keys: Map<number, string>;
+  /** The indexes of the columns that were matched by their values alone. */
+  inferredIndexes: number[];
+  score: number;
+}
+
+/** Assigns greedily. `candidates` are in descending order of score. */
+function assignCandidates(candidates: readonly Candidate[]): ColumnProposal {
+  const proposal: ColumnProposal = { keys: new Map(), inferredIndexes: [], score: 0 };
+  const usedKeys = new Set<string>();
+  for (const { index, key, score, isShared } of candidates) {
+    if (proposal.keys.has(index) || (usedKeys.has(key) && !isShared)) continue;
+    proposal.keys.set(index, key);
+    if (score === valuesOnlyScore) proposal.inferredIndexes.push(index);
+    else if (!usedKeys.has(key)) proposal.score += score;
+    usedKeys.add(key);
+  }
+  return proposal;
+}
+
+/** Assigns again without each target whose `requiresOneOf` is unmet, which releases its column. */
+function assignWithRequirements(candidates: readonly Candidate[], targets: readonly Target[]): ColumnProposal {
+  const proposal = assignCandidates(candidates);
+  const keys = new Set(proposal.keys.values());
+  const unmet = targets.find(
+    ({ key, hints }) => keys.has(key) && hints.requiresOneOf?.every((required) => !keys.has(required)),
+  );
+  return unmet
+    ? assignWithRequirements(
+        candidates.filter(({ key }) => key !== unmet.key),
+        targets,
+      )
+    : proposal;
+}
+
+export function proposeColumns(columns: readonly Column[], matcher: ColumnMatcher): ColumnProposal {
+  const exportCandidates = listExportCandidates(columns, matcher);
+  if (exportCandidates) return assignCandidates(exportCandidates);
+  const dynamicKeys = matcher.proposeDynamicKeys(columns);
+  const candidates = columns
+    .flatMap((column) => listCandidates(column, matcher, dynamicKeys.get(column.index)))
+    .filter(({ score }) => score >= minScore)
+    .sort((a, b) => b.score - a.score);
+  return assignWithRequirements(candidates, matcher.targets);
+}

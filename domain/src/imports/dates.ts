@@ -1,0 +1,179 @@
+import { Info } from 'luxon';
+import { addDays, addMilliseconds, atTime, type Day, type Instant, isDay, startOfDay } from '../time/dates';
+import { memoise } from './text';
+
+/** `error` and `notice` complete a sentence that starts with the quoted cell. */
+export type ParseResult<T> = { value: T; notice?: string; error?: undefined } | { error: string; value?: undefined };
+
+export interface DateOptions {
+  monthFirst?: boolean;
+  /** The latest year that a two-digit year can stand for. */
+  maxYear?: number;
+}
+
+export interface DateTimeParts {
+  day: Day;
+  /** `HH:mm:ss` */
+  time?: string;
+  /** `Z` or `+10:00` */
+  offset?: string;
+}
+
+const maxTextLength = 80;
+const monthNames = Info.months('long', { locale: 'en-US' }).map((name) => name.toLowerCase());
+const weekdayPattern = /\b(mon|tues?|wed(nes)?|thu(rs?)?|fri|sat(ur)?|sun)(day)?\b/g;
+const notADate = { error: 'is not a date' };
+const notATime = { error: 'is not a time of day' };
+
+const padNumber = (value: string | number) => String(value).padStart(2, '0');
+
+/** 1 to 12, or 0 for any other word. */
+const getMonthNumber = (word: string) =>
+  word.length < 3 ? 0 : monthNames.findIndex((name) => name.startsWith(word)) + 1;
+
+function splitDate(text: string): string[] {
+  const bare = text
+    .toLowerCase()
+    .replace(weekdayPattern, '')
+    .replace(/(\d)(st|nd|rd|th)\b|\bof\b/g, '$1');
+  return bare.match(/[a-z]+|\d+|[^\s,./\\()–-]/g) ?? [];
+}
+
+function buildDay(year: string, month: string | number, dayOfMonth: string, maxYear: number): Day | undefined {
+  const century = 2000 + Number(year) > maxYear ? '19' : '20';
+  const day = `${year.length === 2 ? century : ''}${year}-${padNumber(month)}-${padNumber(dayOfMonth)}`;
+  return isDay(day) ? day : undefined;
+}
+
+function parseThreeParts([first = '', second = '', third = '']: string[], options: DateOptions): ParseResult<Day> {
+  const { monthFirst = false, maxYear = 2069 } = options;
+  const isYearFirst = /^\d{4}$/.test(first);
+  const isMonthFirst = getMonthNumber(first) > 0 || (monthFirst && !getMonthNumber(second));
+  let [dayOfMonth, month, year] = [first, second, third];
+  if (isYearFirst) [year, month, dayOfMonth] = [first, second, third];
+  else if (isMonthFirst) [month, dayOfMonth] = [first, second];
+
+  const monthNumber = getMonthNumber(month) || Number(month);
+  if ([dayOfMonth, monthNumber, year].some((part) => Number.isNaN(Number(part)))) return notADate;
+  const day = buildDay(year, monthNumber, dayOfMonth, maxYear);
+  if (day) return day < '1910' || day > '2100' ? { error: 'has an unlikely year' } : { value: day };
+  if (!isYearFirst && !getMonthNumber(month) && buildDay(year, dayOfMonth, month, maxYear)) {
+    const [actual, expected] = monthFirst ? ['day', 'month'] : ['month', 'day'];
+    return { error: `has the ${actual} first, but this column is read ${expected} first` };
+  }
+  return { error: 'is not a day in the calendar' };
+}
+
+function parseDay(text: string, options: DateOptions): ParseResult<Day> {
+  const parts = splitDate(text);
+  const [first = '', second = ''] = parts;
+  if (parts.length === 3) return parseThreeParts(parts, options);
+  if (parts.length === 2 && parts.every((part) => /^\d+$/.test(part) || getMonthNumber(part))) {
+    const hasYear = parts.some((part) => Number(part) > 31) || (getMonthNumber(first) > 0 && second.length === 2);
+    return { error: hasYear ? 'is a month with no day' : 'needs a day, a month and a year' };
+  }
+  if (parts.length !== 1) return notADate;
+  const compact = /^((?:19|20)\d\d)([01]\d)(\d\d)$/.exec(first) ?? /^(\d\d)(\d\d)((?:19|20)\d\d)$/.exec(first);
+  if (compact) return parseThreeParts(compact.slice(1), options);
+  return /^(19|20)\d\d$/.test(first) ? { error: 'is a year with no day or month' } : notADate;
+}
+
+/** Converts a spreadsheet's fraction of a day to `HH:mm:ss`, to the nearest minute. */
+const formatDayFraction = (fraction: number) =>
+  new Date(Math.min(1439, Math.round(fraction * 1440)) * 60_000).toISOString().slice(11, 19);
+
+export function parseTime(text: string): ParseResult<string> {
+  if (text.length > maxTextLength) return notATime;
+  const bare = text
+    .toLowerCase()
+    .replace(/\(?\b(approx(imately)?|about|around|at)\b\.?\)?|~|ish$|(hrs?|hours|h)\.?$/g, '')
+    .replace(/([ap])\.?m\.?/, '$1')
+    .trim();
+  if (/^(12 ?)?(noon|midday)$/.test(bare)) return { value: '12:00:00' };
+  if (/^(12 ?)?midnight$/.test(bare)) return { value: '00:00:00' };
+  if (/^0\.(\d{3,}|5|75)$/.test(bare)) return { value: formatDayFraction(Number(bare)) };
+
+  const [, hourText, minutes, seconds = '00', meridiem] =
+    /^(\d{1,2})(?:[:.h]?([0-5]\d)(?:[:.]([0-5]\d)(?:\.\d+)?)?)? ?([ap])?$/.exec(bare) ?? [];
+  if (!hourText) return notATime;
+  if (!minutes && !meridiem) return { error: 'needs minutes, or am or pm' };
+  let hour = Number(hourText);
+  if (hour > 23 || (meridiem === 'a' && hour > 12) || (meridiem === 'p' && hour === 0)) return notATime;
+  if (meridiem) hour = (hour % 12) + (meridiem === 'p' ? 12 : 0);
+  return { value: `${padNumber(hour)}:${minutes ?? '00'}:${seconds}` };
+}
+
+const zoneOffsets: Readonly<Record<string, string>> = {
+  z: 'Z',
+  utc: 'Z',
+  gmt: 'Z',
+  aest: '+10:00',
+  aedt: '+11:00',
+  acst: '+09:30',
+  acdt: '+10:30',
+  awst: '+08:00',
+};
+
+const meridiemSource = String.raw` ?[ap]\.?m\.?`;
+const timeSource = String.raw`\d{1,2}[:.]\d\d(?::\d\d(?:\.\d+)?)?(?:${meridiemSource}| ?hrs?)?|\d{1,4}${meridiemSource}|\d{4} ?(?:hrs?)?|noon|midday|midnight`;
+const zoneSource = String.raw`${Object.keys(zoneOffsets).join('|')}|[+-](?:0\d|1[0-4])(?::?[0-5]\d)?`;
+const separatorSource = String.raw`[\s,@–-]*\s(?:(?:at|on|approx\.?|about|around) )*`;
+const dateThenTime = new RegExp(
+  `^(?<date>.+?\\d)(?:T|${separatorSource})(?<time>${timeSource}) ?(?<zone>${zoneSource})?$`,
+  'i',
+);
+const timeThenDate = new RegExp(`^(?<time>${timeSource})${separatorSource}(?<date>.{6,})$`, 'i');
+
+const parseOffset = (zone: string) =>
+  zoneOffsets[zone.toLowerCase()] ?? `${zone.slice(0, 3)}:${zone.length > 3 ? zone.slice(-2) : '00'}`;
+
+/** Excel's serial numbers from 1954 to 2064, which remain when a date cell loses its format. */
+const serialPattern = /^[2-5]\d{4}(\.\d+)?$/;
+
+function parseSerial(serial: number): ParseResult<DateTimeParts> {
+  const day = addDays('1899-12-30', Math.floor(serial));
+  const time = Number.isInteger(serial) ? undefined : formatDayFraction(serial % 1);
+  return { value: { day, time }, notice: "is read as Excel's number for a date" };
+}
+
+/** Parses a date, with a time of day and a zone if it has them. */
+export function parseDateTime(text: string, options: DateOptions = {}): ParseResult<DateTimeParts> {
+  if (text.length > maxTextLength) return notADate;
+  if (serialPattern.test(text)) return parseSerial(Number(text));
+  const hasTime = splitDate(text).length > 3;
+  const groups = hasTime ? (dateThenTime.exec(text) ?? timeThenDate.exec(text))?.groups : undefined;
+  const day = parseDay(groups?.date ?? text, options);
+  if (day.error !== undefined) return day;
+  if (!groups?.time) return { value: { day: day.value } };
+  const time = parseTime(groups.time);
+  if (time.error) return { error: 'has an impossible time of day' };
+  return { value: { day: day.value, time: time.value, offset: groups.zone && parseOffset(groups.zone) } };
+}
+
+export const isDateText = (text: string) => !parseDateTime(text).error;
+
+/** Whether `text` is meant as a date, even an incomplete or impossible one. */
+export const resemblesDate = (text: string) => parseDateTime(text).error !== notADate.error;
+
+/** The readings under which a numeric date is valid. Undefined if the order makes no difference. */
+export function getDateOrder(text: string): 'dayFirst' | 'monthFirst' | 'ambiguous' | undefined {
+  const [, first = 0, second = 0] = /^(\d\d?)[/.-](\d\d?)[/.-]\d\d/.exec(text)?.map(Number) ?? [];
+  if (first === second || Math.min(first, second) > 12) return undefined;
+  if (first > 12) return 'dayFirst';
+  return second > 12 ? 'monthFirst' : 'ambiguous';
+}
+
+const dayMs = 86_400_000;
+
+/** Zone lookups are slow, so each day's start is cached unless its UTC offset changes during the day. */
+export function createInstantConverter(timeZone: string): (parts: DateTimeParts) => Instant {
+  const getDayStart = memoise((day) => startOfDay(day, timeZone));
+  const hasOffsetChange = memoise(
+    (day) => Date.parse(getDayStart(addDays(day, 1))) - Date.parse(getDayStart(day)) !== dayMs,
+  );
+  return ({ day, time = '00:00:00', offset }) => {
+    if (offset) return new Date(`${day}T${time}${offset}`).toISOString();
+    if (hasOffsetChange(day)) return atTime(day, time, timeZone);
+    return addMilliseconds(getDayStart(day), Date.parse(`1970-01-01T${time}Z`));
+  };
+}

@@ -1,0 +1,97 @@
+import type { RowMessage, SheetRow } from './import';
+import type { Mapping } from './mapping';
+import type { Draft } from './profile';
+import { getFieldName } from './targets';
+import { quoteCell } from './text';
+
+export class RowDraft implements Draft {
+  readonly values: Record<string, unknown> = {};
+  readonly problems: RowMessage[] = [];
+  readonly notices: RowMessage[] = [];
+  sourceLabel?: string;
+  /** The number of `problems` that are in optional fields. */
+  clearableCount = 0;
+  private readonly rejectedKeys = new Set<string>();
+  private readonly keptKeys = new Set<string>();
+
+  constructor(
+    private readonly mapping: Mapping,
+    private readonly row: SheetRow,
+    readonly corrections?: ReadonlyMap<string, string>,
+  ) {}
+
+  hasColumn(key: string): boolean {
+    return this.getColumnIndexes(key).length > 0;
+  }
+
+  getText(key: string): string {
+    return this.corrections?.get(key) ?? this.getSourceText(key);
+  }
+
+  isRejected(key: string): boolean {
+    return this.rejectedKeys.has(key);
+  }
+
+  hasProblem(key: string): boolean {
+    return this.problems.some(({ target }) => target === key);
+  }
+
+  rejectValue(key: string, cause: string): void {
+    const target = this.mapping.bindings.get(key)?.target;
+    const sentence = `${quoteCell(this.getText(key))} ${cause}.`;
+    this.values[key] = null;
+    this.rejectedKeys.add(key);
+    this.keepSource(key);
+    if (target?.isRequired || key === 'status') {
+      this.addProblem(key, sentence);
+    } else if (this.mapping.settings.clearInvalidValues) {
+      this.addNotice(key, `${sentence} It is left blank, and kept under Other columns.`);
+    } else {
+      this.clearableCount += 1;
+      this.addProblem(key, sentence);
+    }
+  }
+
+  addProblem(key: string, message: string): void {
+    this.problems.push(this.createMessage(key, message));
+  }
+
+  addNotice(key: string, message: string): void {
+    this.notices.push(this.createMessage(key, message));
+  }
+
+  keepSource(key: string): void {
+    this.keptKeys.add(key);
+  }
+
+  /** The text of `otherColumns`: each unmapped cell, and each whose value was not stored verbatim. */
+  formatOtherColumns(): string {
+    const { keysByColumn, columnNames } = this.mapping;
+    const prefix = this.sourceLabel ? `${this.sourceLabel}, ` : '';
+    const lines = this.row.cells.flatMap((text, index) => {
+      const key = keysByColumn.get(index);
+      return text && (key === undefined || this.keptKeys.has(key)) ? `${prefix}${columnNames.get(index)}: ${text}` : [];
+    });
+    return [this.values.otherColumns, ...lines].filter(Boolean).join('\n');
+  }
+
+  private getColumnIndexes(key: string): number[] {
+    return this.mapping.bindings.get(key)?.columnIndexes ?? [];
+  }
+
+  /** Where several columns have text for one field, each is prefixed with its heading. */
+  private getSourceText(key: string): string {
+    const { cells } = this.row;
+    const indexes = this.getColumnIndexes(key).filter((index) => cells[index]);
+    if (indexes.length > 1)
+      return indexes.map((index) => `${this.mapping.columnNames.get(index)}: ${cells[index]}`).join('\n');
+    return indexes[0] === undefined ? '' : (cells[indexes[0]] ?? '');
+  }
+
+  private createMessage(key: string, sentence: string): RowMessage {
+    const [index = -1] = this.getColumnIndexes(key);
+    const column = this.mapping.columnNames.get(index) ?? null;
+    const location = [`Row ${this.row.line}`, column ?? this.mapping.bindings.get(key)?.target.label].filter(Boolean);
+    return { field: getFieldName(key), target: key, column, message: `${location.join(', ')}: ${sentence}` };
+  }
+}

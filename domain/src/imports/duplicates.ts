@@ -1,0 +1,67 @@
+import type { Row } from '../records/register';
+import type { ImportedValues } from './fields';
+import type { ParsedRow } from './record';
+import { quoteCell } from './text';
+
+/** Decides whether each row adds anything to the register. */
+export interface Deduplicator {
+  /**
+   * Returns the row's `importKey`. It is called for every data row in order, with the uncorrected record, so that
+   * the key does not depend on which rows the user corrects or excludes.
+   */
+  createKey(source: ParsedRow, line: number): string | null;
+  /** Whether an earlier import saved the row, in which case its problems no longer matter. */
+  isImported(key: string | null, row: ParsedRow): boolean;
+  /** Adds a valid row, and returns false if it changes nothing. Throws a `Problem` to reject it. */
+  addRow(row: ParsedRow, line: number): boolean;
+  /** The number of records that the added rows create or update. */
+  countRecords(): number;
+}
+
+export type ExistingRecord = Pick<Row, 'id'> & Pick<ImportedValues, 'importKey' | 'oldReference'>;
+
+/** One record for each row, identified by a hash of its `identity` fields and its occurrence number in the file. */
+export function createKeyDeduplicator(
+  identity: readonly string[],
+  existing: readonly ExistingRecord[],
+  computeHash: (text: string) => string,
+): Deduplicator {
+  const existingKeys = new Set(existing.flatMap(({ id, importKey }) => (importKey ? [id, importKey] : id)));
+  const existingReferences = new Set(existing.map(({ oldReference }) => oldReference));
+  const occurrences = new Map<string, { count: number; firstLine: number }>();
+  const repeatedLines = new Map<number, number>();
+  const linesByReference = new Map<string, number>();
+  let recordCount = 0;
+
+  return {
+    createKey({ draft, record }, line) {
+      const parts = identity.map((key) => (draft.isRejected(key) ? draft.getText(key) : (record[key] ?? '')));
+      const hash = computeHash(parts.join('\0').toLowerCase().replace(/\s+/g, ' '));
+      const { count = 0, firstLine = line } = occurrences.get(hash) ?? {};
+      occurrences.set(hash, { count: count + 1, firstLine });
+      if (count > 0) repeatedLines.set(line, firstLine);
+      return `${hash}.${count}`;
+    },
+    isImported: (key, { draft }) => existingKeys.has(key ?? '') || existingKeys.has(draft.getText('sourceId')),
+    addRow({ draft, record }, line) {
+      const reference = record.oldReference as string | null | undefined;
+      if (repeatedLines.has(line)) {
+        draft.addNotice(
+          '',
+          `It looks the same as row ${repeatedLines.get(line)}. Both are saved unless you leave one out.`,
+        );
+      } else if (reference && linesByReference.has(reference)) {
+        draft.addNotice('oldReference', `${quoteCell(reference)} is also in row ${linesByReference.get(reference)}.`);
+      } else if (reference && existingReferences.has(reference)) {
+        draft.addNotice(
+          'oldReference',
+          `${quoteCell(reference)} was imported before with other details. Leave this row out if it is the same record.`,
+        );
+      }
+      if (reference) linesByReference.set(reference, line);
+      recordCount += 1;
+      return true;
+    },
+    countRecords: () => recordCount,
+  };
+}

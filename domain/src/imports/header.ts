@@ -1,0 +1,90 @@
+import { type ColumnMatcher, proposeColumns } from './columns';
+import { isDateText } from './dates';
+import type { SheetRow } from './import';
+import type { Column } from './profile';
+import { getColumnLetter, isBlank, truncate } from './text';
+
+const maxHeaderSearchRows = 40;
+const maxSampleRows = 200;
+const maxHeadingLength = 250;
+
+export interface Header {
+  /** One row, or a row of groups and a row of subheadings. */
+  rows: SheetRow[];
+  columns: Column[];
+}
+
+const isDataValue = (text: string) => /^[\d.:]+$/.test(text) || text.includes('@') || isDateText(text);
+
+const countFilled = ({ cells }: SheetRow) => cells.filter(Boolean).length;
+
+/** A group spans the subheadings to its right, as a merged cell does. */
+function buildHeadings([top, bottom]: readonly SheetRow[]): Column[] {
+  const width = Math.max(top?.cells.length ?? 0, bottom?.cells.length ?? 0);
+  let group = '';
+  return Array.from({ length: width }, (_, index) => {
+    const [upper = '', lower = ''] = [top?.cells[index], bottom?.cells[index]];
+    if (!lower || lower === upper) {
+      group = '';
+      return { index, heading: upper, samples: [] };
+    }
+    group = upper || group;
+    return { index, heading: `${group} ${lower}`.trim(), subheading: lower, samples: [] };
+  });
+}
+
+const scoreHeader = (rows: readonly SheetRow[], matcher: ColumnMatcher) =>
+  proposeColumns(buildHeadings(rows), matcher).score;
+
+/** Whether two adjacent rows are groups above subheadings, rather than a title above a header or a header above data. */
+function isTwoRowHeader(top: SheetRow, bottom: SheetRow, matcher: ColumnMatcher): boolean {
+  if (bottom.line !== top.line + 1 || countFilled(bottom) < 2) return false;
+  if ([...top.cells, ...bottom.cells].some(isDataValue)) return false;
+  const hasSpanningGroup = bottom.cells.some((text, index) => text && !top.cells[index]);
+  const isTitle = countFilled(top) === 1 && top.cells.findIndex(Boolean) <= bottom.cells.findIndex(Boolean);
+  if (!hasSpanningGroup || isTitle) return false;
+
+  const [topScore, bottomScore] = [scoreHeader([top], matcher), scoreHeader([bottom], matcher)];
+  const pairScore = scoreHeader([top, bottom], matcher);
+  if (pairScore > Math.max(topScore, bottomScore) + 1) return true;
+  const hasRepeatedSubheadings = new Set(bottom.cells.filter(Boolean)).size < countFilled(bottom);
+  return hasRepeatedSubheadings && bottomScore > topScore;
+}
+
+function findHeaderRows(rows: readonly SheetRow[], matcher: ColumnMatcher, headerLine: number | null): SheetRow[] {
+  const scores = rows
+    .slice(0, maxHeaderSearchRows)
+    .map((row) => scoreHeader([row], matcher) / (1 + row.cells.filter(isDataValue).length / 2));
+  const index =
+    headerLine === null ? scores.indexOf(Math.max(...scores)) : rows.findIndex(({ line }) => line >= headerLine);
+  const [above, row, below] = [rows[index - 1], rows[index], rows[index + 1]];
+  if (!row) return [];
+  if (below && isTwoRowHeader(row, below, matcher)) return [row, below];
+  return above && headerLine === null && isTwoRowHeader(above, row, matcher) ? [above, row] : [row];
+}
+
+/** Finds the header, unless `headerLine` gives it, and lists the columns that have a heading or data. */
+export function findHeader(rows: readonly SheetRow[], matcher: ColumnMatcher, headerLine: number | null): Header {
+  const headerRows = findHeaderRows(rows, matcher, headerLine);
+  const lastLine = headerRows.at(-1)?.line ?? Number.POSITIVE_INFINITY;
+  const dataRows = rows.filter(({ line }) => line > lastLine);
+  const fullRows = dataRows.filter((row) => countFilled(row) > 1);
+  const headings = buildHeadings(headerRows);
+  const width = dataRows.reduce((max, { cells }) => Math.max(max, cells.length), headings.length);
+
+  const columns = Array.from({ length: width }, (_, index): Column[] => {
+    const { heading = '', subheading } = headings[index] ?? {};
+    if (!heading && !dataRows.some(({ cells }) => cells[index])) return [];
+    const samples: string[] = [];
+    for (const { cells } of fullRows) {
+      const text = cells[index];
+      if (text && text !== heading && !isBlank(text) && samples.push(text) === maxSampleRows) break;
+    }
+    return [{ index, heading: truncate(heading, maxHeadingLength), subheading, samples }];
+  });
+  return { rows: headerRows, columns: columns.flat() };
+}
+
+/** A column's heading on one line, or its letter if it has none. */
+export const getColumnName = ({ heading, index }: Column) =>
+  heading.replace(/\s+/g, ' ') || `Column ${getColumnLetter(index)}`;

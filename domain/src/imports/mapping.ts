@@ -1,0 +1,206 @@
+import { invalid, Problem } from '../records/problem';
+import type { Register } from '../records/register';
+import { type CellParser, createCellParser } from './cells';
+import { type ColumnMatcher, type ColumnProposal, proposeColumns } from './columns';
+import { findHeader, getColumnName, type Header } from './header';
+import { createHeadingMatcher } from './headings';
+import type { Sheet, SheetRow } from './import';
+import type { ImportContext, ImportProfile } from './profile';
+import { getProfile } from './profiles';
+import { importableRegisters } from './registers';
+import type { ImportSettings } from './settings';
+import { createTarget, listTargets, type Target } from './targets';
+
+/** A target with the columns that supply it, which may be none. */
+export interface Binding {
+  target: Target;
+  columnIndexes: number[];
+  parseCell: CellParser;
+  /** A correction is explicit, so it is not checked against the rest of its column. */
+  parseCorrection: CellParser;
+}
+
+/** How one sheet maps to one register: the importer's proposal with the user's overrides applied. */
+export interface Mapping {
+  register: Register;
+  profile: ImportProfile;
+  context: ImportContext;
+  settings: ImportSettings;
+  sheet: Sheet;
+  header: Header;
+  dataRows: SheetRow[];
+  columnNames: Map<number, string>;
+  keysByColumn: Map<number, string>;
+  bindings: Map<string, Binding>;
+  notices: string[];
+}
+
+interface SheetMatch {
+  sheet: Sheet;
+  header: Header;
+  dataRows: SheetRow[];
+  proposal: ColumnProposal;
+}
+
+function createColumnMatcher(register: Register, context: ImportContext): ColumnMatcher {
+  const profile = getProfile(register);
+  const targets = listTargets(register, profile, context);
+  return {
+    targets,
+    matchHeading: createHeadingMatcher(targets, profile.subjectWords),
+    proposeDynamicKeys: (columns) => profile.dynamicFields?.proposeKeys(columns, context) ?? new Map(),
+  };
+}
+
+function matchSheet(sheet: Sheet, matcher: ColumnMatcher, headerLine: number | null): SheetMatch {
+  const header = findHeader(sheet.rows, matcher, headerLine);
+  const lastHeaderLine = header.rows.at(-1)?.line ?? Number.POSITIVE_INFINITY;
+  const dataRows = sheet.rows.filter(({ line }) => line > lastHeaderLine);
+  return { sheet, header, dataRows, proposal: proposeColumns(header.columns, matcher) };
+}
+
+function selectSheet(sheets: readonly Sheet[], register: Register, matcher: ColumnMatcher, name: string | null): Sheet {
+  if (name !== null) {
+    const named = sheets.find((sheet) => sheet.name === name);
+    if (!named) throw invalid('sheet', 'This file has no sheet of that name.');
+    return named;
+  }
+  const scoreSheet = (sheet: Sheet) => {
+    const { proposal, dataRows } = matchSheet(sheet, matcher, null);
+    const isAuxiliary =
+      sheet.isHidden || dataRows.length === 0 || /example|sample|template|instruction/i.test(sheet.name);
+    const isNamedForRegister = sheet.name.toLowerCase().includes(register.name.slice(0, -1));
+    return proposal.score * (isAuxiliary ? 0.3 : 1) * (isNamedForRegister ? 1.5 : 1);
+  };
+  const scores = sheets.length > 1 ? sheets.map(scoreSheet) : [0];
+  const best = sheets[scores.indexOf(Math.max(...scores))];
+  if (!best) throw new Problem(422, 'This file is empty.');
+  return best;
+}
+
+/** Another register that the sheet's headings fit clearly better. */
+function findBetterRegister({ sheet, proposal }: SheetMatch, register: Register, context: ImportContext) {
+  const excerpt = { ...sheet, rows: sheet.rows.slice(0, 20) };
+  const [best] = importableRegisters
+    .filter((other) => other !== register)
+    .map((other) => ({ other, score: matchSheet(excerpt, createColumnMatcher(other, context), null).proposal.score }))
+    .sort((a, b) => b.score - a.score);
+  return best && best.score > Math.max(300, proposal.score * 1.5) ? best.other : undefined;
+}
+
+/** Throws unless the headings name at least two fields, one of which identifies a record. */
+function requireRegister(match: SheetMatch, register: Register, matcher: ColumnMatcher, context: ImportContext): void {
+  const { keys, inferredIndexes } = match.proposal;
+  const { identity } = getProfile(register);
+  const namedKeys = [...keys].flatMap(([index, key]) => (inferredIndexes.includes(index) ? [] : key));
+  const required = matcher.targets.filter(({ isRequired }) => isRequired);
+  const isComplete = required.length > 1 && required.every(({ key }) => namedKeys.includes(key));
+  const better = isComplete ? undefined : findBetterRegister(match, register, context);
+  const { many } = register.noun;
+  if (better) {
+    throw new Problem(
+      422,
+      `This file looks like a register of ${better.noun.many}, not of ${many}. Import it as ${better.noun.many}.`,
+    );
+  }
+  if (namedKeys.length < 2 || !namedKeys.some((key) => key !== 'oldReference' && identity.includes(key))) {
+    const examples = required.slice(0, 3).map(({ label }) => `"${label}"`);
+    throw new Problem(
+      422,
+      `This file does not look like a register of ${many}. It needs a row of headings, such as ${examples.join(', ')}, with one record in each row below.`,
+    );
+  }
+  if (match.dataRows.length === 0) throw new Problem(422, `This file has headings, but no ${many} below them.`);
+}
+
+function applyColumnOverrides({ header, proposal }: SheetMatch, targets: readonly Target[], settings: ImportSettings) {
+  const keysByColumn = new Map(proposal.keys);
+  for (const { index, field: key } of settings.columns) {
+    if (!header.columns.some((column) => column.index === index))
+      throw invalid('columns', 'This sheet has no such column.');
+    keysByColumn.delete(index);
+    if (!key) continue;
+    const target = targets.find((candidate) => candidate.key === key);
+    if (!target) throw invalid('columns', 'A column is matched to a field that cannot be imported.');
+    // Only prose can be concatenated, so any other target releases its previous column.
+    if (target.type !== 'text' || target.hints.isIdentifier) {
+      for (const [otherIndex, otherKey] of keysByColumn) if (otherKey === key) keysByColumn.delete(otherIndex);
+    }
+    keysByColumn.set(index, key);
+  }
+  return keysByColumn;
+}
+
+function createBinding(
+  target: Target,
+  columnIndexes: number[],
+  dataRows: SheetRow[],
+  settings: ImportSettings,
+  context: ImportContext,
+): Binding {
+  const [index] = columnIndexes;
+  const texts = index === undefined ? [] : dataRows.map(({ cells }) => cells[index] ?? '');
+  const monthFirst = index !== undefined && settings.monthFirstColumns.includes(index);
+  const parseCell = createCellParser(target, { texts, monthFirst }, context);
+  const overrides = new Map(
+    settings.values.filter(({ field }) => field === target.key).map(({ text = '', value = null }) => [text, { value }]),
+  );
+  for (const { value } of overrides.values()) {
+    if (value !== null && !target.options?.some((option) => option.value === value)) {
+      throw invalid('values', `A value is matched to something that ${target.label} cannot be.`);
+    }
+  }
+  return {
+    target,
+    columnIndexes,
+    parseCell: overrides.size === 0 ? parseCell : (text) => overrides.get(text) ?? parseCell(text),
+    parseCorrection: createCellParser(target, { texts: [], monthFirst: false }, context),
+  };
+}
+
+export function createMapping(
+  sheets: readonly Sheet[],
+  register: Register,
+  settings: ImportSettings,
+  context: ImportContext,
+): Mapping {
+  const profile = getProfile(register);
+  const matcher = createColumnMatcher(register, context);
+  const match = matchSheet(selectSheet(sheets, register, matcher, settings.sheet), matcher, settings.headerLine);
+  const { sheet, header, dataRows, proposal } = match;
+  // A user who selects the sheet or header can map its columns manually.
+  if (settings.sheet === null && settings.headerLine === null) requireRegister(match, register, matcher, context);
+  if (header.rows.length === 0) throw invalid('headerLine', 'This sheet ends before that row.');
+
+  const dynamicFields = profile.dynamicFields?.list(header.columns, context) ?? [];
+  const targets = [...matcher.targets, ...dynamicFields.map((source) => createTarget(source, context))];
+  const keysByColumn = applyColumnOverrides(match, targets, settings);
+  const bindings = new Map(
+    targets.map((target) => {
+      const indexes = header.columns
+        .map(({ index }) => index)
+        .filter((index) => keysByColumn.get(index) === target.key);
+      return [target.key, createBinding(target, indexes, dataRows, settings, context)];
+    }),
+  );
+  const columnNames = new Map(header.columns.map((column) => [column.index, getColumnName(column)]));
+  const notices = proposal.inferredIndexes
+    .filter((index) => keysByColumn.has(index) && !settings.columns.some((override) => override.index === index))
+    .map((index) => {
+      const label = bindings.get(keysByColumn.get(index) ?? '')?.target.label;
+      return `The column "${columnNames.get(index)}" is matched to ${label} by its values alone. Check that this is right.`;
+    });
+  return {
+    register,
+    profile,
+    context,
+    settings,
+    sheet,
+    header,
+    dataRows,
+    columnNames,
+    keysByColumn,
+    bindings,
+    notices,
+  };
+}

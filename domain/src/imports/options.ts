@@ -1,0 +1,89 @@
+import { distance } from 'fastest-levenshtein';
+import type { Scalar } from '../records/filter';
+import type { ValueOption } from './import';
+import { memoise, normaliseText, splitList } from './text';
+
+export interface AliasedOption extends ValueOption {
+  aliases: readonly string[];
+}
+
+/** Returns the values that a cell can stand for: none if it is unknown, several if it is ambiguous. */
+export type OptionMatcher = (text: string) => Scalar[];
+
+export const booleanOptions: readonly AliasedOption[] = [
+  { value: true, label: 'Yes', aliases: splitList('y, t, 1, x, yep, yeah, tick, ticked, checked, on') },
+  { value: false, label: 'No', aliases: splitList('n, f, 0, nope, unchecked, off') },
+];
+
+const maxTextLength = 300;
+const uncertainty = /\?|\b(tb[acd]|maybe|possibly|probably|unsure|unknown|unclear|idea)\b/i;
+const negation =
+  /\b(not?|non|never|un|re|to be|yet|awaiting|pending|almost|nearly|part(ly|ially)?|very|highly|ready|needs?|if|until|or)\b/;
+
+const replaceSymbols = (text: string) => text.replace(/[✓✔☑✅√]/gu, ' yes ').replace(/[✗✘✕❌☐]/gu, ' no ');
+
+const getDistinct = (values: Scalar[]) => [...new Set(values)];
+
+/** A label or stored value takes precedence over another option's alias. */
+function indexOptions(options: readonly AliasedOption[]): Map<string, Scalar[]> {
+  const indexBy = (getNames: (option: AliasedOption) => readonly string[]) => {
+    const index = new Map<string, Scalar[]>();
+    for (const option of options) {
+      for (const key of getNames(option).map(normaliseText)) {
+        if (key) index.set(key, getDistinct([...(index.get(key) ?? []), option.value]));
+      }
+    }
+    return index;
+  };
+  return new Map([...indexBy(({ aliases }) => aliases), ...indexBy(({ value, label }) => [String(value), label])]);
+}
+
+/** Matches a whole name, with or without a remark in brackets. Similar names are different people, so it is never fuzzy. */
+export function createNameMatcher(options: readonly AliasedOption[]): OptionMatcher {
+  const index = indexOptions(options);
+  return memoise(
+    (text) => index.get(normaliseText(text)) ?? index.get(normaliseText(text.split(/\(| - /)[0] ?? '')) ?? [],
+  );
+}
+
+/** Matches the whole cell, then its punctuated segments (`4 - Likely`), then, if `isFuzzy`, typos and phrases within it. */
+export function createOptionMatcher(options: readonly AliasedOption[], { isFuzzy = true } = {}): OptionMatcher {
+  const index = indexOptions(options);
+  const findValues = (predicate: (key: string) => boolean) =>
+    getDistinct([...index].flatMap(([key, values]) => (predicate(key) ? values : [])));
+
+  return memoise((cell) => {
+    if (cell.length > maxTextLength || uncertainty.test(cell)) return [];
+    const text = replaceSymbols(cell).replace(/^(\d+)[.,]0+$/, '$1');
+    if (/^-\d|\d[.,]\d/.test(text)) return [];
+    const normalised = normaliseText(text);
+    const exact = index.get(normalised) ?? index.get(normalised.replaceAll(' ', ''));
+    if (exact) return exact;
+
+    const segments = text.split(/[,;:/()=\n–—]|\s-|-\s|\.\s|(?<=^\w)[-.\s]|[-\s](?=\d$)/).map(normaliseText);
+    const bySegment = getDistinct(segments.flatMap((segment) => index.get(segment) ?? []));
+    if (!isFuzzy)
+      return /^\p{L}/u.test(normalised) && index.has(segments[0] ?? '') && !/^n a\b/.test(normalised) ? bySegment : [];
+    if (bySegment.length > 0) return bySegment;
+
+    const byTypo = findValues((key) => key.length >= 6 && key[0] === normalised[0] && distance(key, normalised) <= 1);
+    if (byTypo.length > 0 || negation.test(normalised)) return byTypo;
+    return findValues((key) => key.length > 3 && ` ${normalised} `.includes(` ${key} `));
+  });
+}
+
+/** The forms in which a spreadsheet names a person: `Sam Okoro`, `Okoro, Sam`, `S. Okoro`, `Sam O`, `Sam`. */
+export function getNameAliases(name: string): string[] {
+  const words = normaliseText(name).split(' ');
+  const [first = '', ...rest] = words;
+  const last = rest.join(' ');
+  if (!last) return [];
+  return [
+    `${last} ${first}`,
+    `${first[0]} ${last}`,
+    `${last} ${first[0]}`,
+    `${first} ${last[0]}`,
+    `${first} ${words.at(-1)}`,
+    first,
+  ];
+}

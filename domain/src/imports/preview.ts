@@ -1,0 +1,170 @@
+import { pick } from '../records/input';
+import { Problem } from '../records/problem';
+import { getDateOrder } from './dates';
+import type { Deduplicator } from './duplicates';
+import { createRowCounts, type PreviewRow, type PreviewSummary, type SheetRow, type ValueMatch } from './import';
+import { createLineClassifier, createRowFiller } from './lines';
+import type { Binding, Mapping } from './mapping';
+import { isOpenReportable } from './profiles/incidents';
+import { createRowParser, formatValue, getFallback, type ParsedRow } from './record';
+import type { Encoding, ImportSettings } from './settings';
+import { truncate } from './text';
+
+const maxValuesPerField = 100;
+const maxValueLength = 300;
+
+function groupCorrections({ corrections }: ImportSettings): Map<number, Map<string, string>> {
+  const byLine = new Map<number, Map<string, string>>();
+  for (const { line, field, text = '' } of corrections)
+    byLine.set(line, (byLine.get(line) ?? new Map()).set(field, text));
+  return byLine;
+}
+
+const createIgnoredRow = (row: SheetRow, reason: string): PreviewRow => ({
+  ...row,
+  status: 'ignored',
+  record: {},
+  problems: [],
+  notices: [],
+  reason,
+});
+
+/** Lists the distinct values of a choice, each with what it is mapped to. */
+function listValueMatches(
+  { target, columnIndexes: [index], parseCell }: Binding,
+  rows: readonly SheetRow[],
+  mapping: Mapping,
+): ValueMatch[] {
+  const includesBlank = target.isRequired || target.key === 'status';
+  if (target.type !== 'option' || (index === undefined && !includesBlank)) return [];
+  const rowCounts = new Map<string, number>();
+  for (const { cells } of rows) {
+    const text = index === undefined ? '' : (cells[index] ?? '');
+    if (text.length <= maxValueLength && (text || includesBlank)) rowCounts.set(text, (rowCounts.get(text) ?? 0) + 1);
+  }
+  const fallback = target.isRequired ? getFallback(target, mapping) : null;
+  return [...rowCounts]
+    .map(([text, rowCount]) => {
+      const result = parseCell(text);
+      const value = result.error ? undefined : ((result.value as ValueMatch['value']) ?? fallback);
+      return { field: target.key, text, value: value ?? null, isResolved: value !== undefined, rowCount };
+    })
+    .filter(({ text, isResolved }) => !(target.hints.acceptsDate && isResolved && /\d\d/.test(text)))
+    .slice(0, maxValuesPerField);
+}
+
+function listFallbackNotices(mapping: Mapping): string[] {
+  return [...mapping.bindings.values()].flatMap(({ target, columnIndexes, parseCell }) => {
+    if (columnIndexes.length > 0 || parseCell('').value !== null) return [];
+    if (target.key === 'status') {
+      return `No column gives the status, so rows are saved as ${formatValue(target, target.definition.blank)} unless another column shows a later step.`;
+    }
+    const fallback = target.isRequired ? getFallback(target, mapping) : undefined;
+    return fallback === undefined
+      ? []
+      : `No column gives ${target.label}, so it is saved as ${formatValue(target, fallback)}.`;
+  });
+}
+
+function describeMapping(mapping: Mapping, recordRows: readonly SheetRow[]) {
+  const { sheet, header, columnNames, keysByColumn } = mapping;
+  const bindings = [...mapping.bindings.values()];
+  return {
+    sheet: sheet.name,
+    headerLine: header.rows[0]?.line ?? 1,
+    columns: header.columns.map(({ index, samples }) => {
+      const field = keysByColumn.get(index) ?? null;
+      const type = mapping.bindings.get(field ?? '')?.target.type;
+      const isDate = type === 'date' || type === 'instant';
+      return {
+        index,
+        heading: columnNames.get(index) ?? '',
+        field,
+        samples: [...new Set(samples)].slice(0, 3).map((text) => truncate(text, 60)),
+        hasMonthFirstDates: isDate && recordRows.some(({ cells }) => getDateOrder(cells[index] ?? '') === 'monthFirst'),
+      };
+    }),
+    targets: bindings.map(({ target }) => pick(target, ['key', 'label', 'type', 'isRequired', 'options'])),
+    values: bindings.flatMap((binding) => listValueMatches(binding, recordRows, mapping)),
+    notices: [...mapping.notices, ...listFallbackNotices(mapping)],
+  };
+}
+
+/** Applies the register's rules and adds the row. Returns whether it changes anything. A violation becomes a problem. */
+function addValidRow(row: ParsedRow, line: number, { profile, context }: Mapping, deduplicator: Deduplicator): boolean {
+  try {
+    Object.assign(row.record, profile.applyRules?.(row.record, context));
+    return deduplicator.addRow(row, line);
+  } catch (error) {
+    if (!(error instanceof Problem)) throw error;
+    row.draft.addProblem(error.extras.errors?.[0]?.field ?? '', error.message);
+    return false;
+  }
+}
+
+/** Converts every row of the mapped sheet, passing each to `emitRow` in order, and returns the totals. */
+export function buildPreview(
+  mapping: Mapping,
+  encoding: Encoding | null,
+  deduplicator: Deduplicator,
+  emitRow: (row: PreviewRow) => void,
+): Omit<PreviewSummary, 'sheets'> {
+  const { sheet, header, dataRows, settings } = mapping;
+  const parseRow = createRowParser(mapping, { isDelimited: encoding !== null });
+  const [classifyLine, fillRow] = [createLineClassifier(mapping), createRowFiller(mapping)];
+  const corrections = groupCorrections(settings);
+  const [excludedLines, includedLines] = [new Set(settings.excludedLines), new Set(settings.includedLines)];
+  const totals = { counts: createRowCounts(), clearableCount: 0, openReportableCount: 0 };
+  const recordRows: SheetRow[] = [];
+
+  function getOutcome(
+    parsed: ParsedRow,
+    line: number,
+    importKey: string | null,
+  ): Pick<PreviewRow, 'status' | 'reason'> {
+    const { draft } = parsed;
+    const duplicate = { status: 'duplicate', reason: 'It is already in the register.' } as const;
+    if (excludedLines.has(line)) return { status: 'excluded', reason: 'You left it out.' };
+    if (deduplicator.isImported(importKey, parsed)) return duplicate;
+    if (draft.values.deletedAt && !includedLines.has(line))
+      return { status: 'excluded', reason: 'It is marked as deleted.' };
+    const isAdded = draft.problems.length === 0 && addValidRow(parsed, line, mapping, deduplicator);
+    if (draft.problems.length === 0) return isAdded ? { status: 'ready' } : duplicate;
+    return settings.excludeInvalidRows ? { status: 'excluded', reason: 'It needs attention.' } : { status: 'invalid' };
+  }
+
+  function previewRecord(row: SheetRow): PreviewRow {
+    const source = parseRow(row);
+    const parsed = corrections.has(row.line) ? parseRow(row, corrections.get(row.line)) : source;
+    const { draft, record } = parsed;
+    const importKey = deduplicator.createKey(source, row.line);
+    record.importKey = importKey;
+    const outcome = getOutcome(parsed, row.line, importKey);
+    const isPending = outcome.status === 'ready' || outcome.status === 'invalid';
+    if (isPending) totals.clearableCount += draft.clearableCount;
+    if (isPending && isOpenReportable(record)) totals.openReportableCount += 1;
+    return { ...row, ...outcome, record, problems: draft.problems, notices: draft.notices };
+  }
+
+  function countAndEmit(row: PreviewRow): void {
+    totals.counts[row.status] += 1;
+    emitRow(row);
+  }
+
+  for (const row of sheet.rows.slice(0, sheet.rows.indexOf(header.rows[0] as SheetRow))) {
+    countAndEmit(createIgnoredRow(row, 'It is above the headings.'));
+  }
+  for (const sourceRow of dataRows) {
+    const row = fillRow(sourceRow, recordRows.at(-1));
+    const reason = includedLines.has(row.line) ? undefined : classifyLine(row);
+    if (!reason) recordRows.push(row);
+    countAndEmit(reason ? createIgnoredRow(sourceRow, reason) : previewRecord(row));
+  }
+  return {
+    ...describeMapping(mapping, recordRows),
+    ...totals,
+    encoding,
+    rowCount: recordRows.length,
+    recordCount: deduplicator.countRecords(),
+  };
+}

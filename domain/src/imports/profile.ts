@@ -1,0 +1,117 @@
+import type { Organisation } from '../organisation/organisation';
+import type { Field, Fields } from '../records/fields';
+import type { Scalar } from '../records/filter';
+import type { Moment } from '../time/dates';
+import type { User } from '../users/user';
+import type { AliasedOption } from './options';
+
+export const organisationLists = [
+  'sites',
+  'incidentTypes',
+  'riskCategories',
+  'credentialKinds',
+  'onboardingChecklist',
+] as const;
+
+/** The organisation's data that matching depends on. It is plain data, so that it can be sent to a worker thread. */
+export interface ImportContext extends Moment, Pick<Organisation, (typeof organisationLists)[number]> {
+  /** The user who imports. */
+  userId: string;
+  users: (Pick<User, 'id' | 'name' | 'email' | 'role'> & { hasAccess: boolean })[];
+  /** The records that a link field can refer to, by register name. */
+  links: Record<string, AliasedOption[]>;
+}
+
+/** What a field's declaration does not say about its columns. All vocabulary lists are comma-separated. */
+export interface FieldHints {
+  /** Synonyms of the label, best first. One that starts with `=` is generic, and must be the whole heading. */
+  headings?: string;
+  /** Words that disqualify a heading which only contains a synonym. */
+  excludedWords?: string;
+  /** Synonyms of each stored value. */
+  values?: Readonly<Record<string, string>>;
+  /** Disables partial and fuzzy matching of `values`, where a qualifier changes the meaning: "6 monthly". */
+  matchesExactly?: boolean;
+  /** The target is proposed only together with one of these. */
+  requiresOneOf?: readonly string[];
+  /** What the values of a text field usually look like. It decides between fields that share a heading. */
+  pattern?: RegExp;
+  /** Values that mean "no value" in this field only. */
+  blankPattern?: RegExp;
+  /** The value of a required field that the row does not give. */
+  getFallback?(context: ImportContext): Scalar;
+  /** Text that equals one of these but for case and punctuation takes its spelling. */
+  getSpellings?(context: ImportContext): readonly string[];
+  /** Maps text to a canonical name. The user can override each mapping with one of `getSpellings`. */
+  getCanonicalName?(text: string, context: ImportContext): string;
+  /** A code that Excel corrupts if it parses it as a number or date. */
+  isIdentifier?: boolean;
+  /** A date that cannot be in the future. */
+  isPast?: boolean;
+  /** The key of a date that this one cannot precede. */
+  notBefore?: string;
+  /** A yes-or-no column in which a date means yes. */
+  acceptsDate?: boolean;
+  /** Every column that matches is mapped to it, and their cells are concatenated. */
+  acceptsManyColumns?: boolean;
+}
+
+export interface Column {
+  index: number;
+  heading: string;
+  /** The lower cell of a two-row heading. */
+  subheading?: string;
+  /** Some of its non-blank values. */
+  samples: string[];
+}
+
+/** A target that is not in the register's declaration, such as the expiry date of one kind of credential. */
+export interface DynamicField {
+  key: string;
+  definition: Field;
+  hints: FieldHints;
+}
+
+/** One row while it is converted to a record. Keys are target keys. */
+export interface Draft {
+  readonly values: Record<string, unknown>;
+  /** Prefixes the row's entries in `otherColumns`. */
+  sourceLabel?: string;
+  hasColumn(key: string): boolean;
+  /** The cell's text, or the user's correction of it. */
+  getText(key: string): string;
+  /** Whether the value was rejected, even if the user has since chosen to clear it. */
+  isRejected(key: string): boolean;
+  /** Whether the value was rejected and still blocks the commit. */
+  hasProblem(key: string): boolean;
+  /** `cause` completes a sentence that starts with the quoted cell. */
+  rejectValue(key: string, cause: string): void;
+  addNotice(key: string, message: string): void;
+  /** Stores the cell in `otherColumns` too. */
+  keepSource(key: string): void;
+}
+
+export interface ImportProfile {
+  /** Words that a heading may add to any synonym: the "incident" of "Incident location". */
+  subjectWords?: string;
+  /** The fields that identify a record. They exclude those that change over its life, such as its status. */
+  identity: readonly string[];
+  hints: Readonly<Record<string, FieldHints>>;
+  /** Fields that a column can be mapped to, but that only `deriveValues` reads. They replace fields of the same name. */
+  virtualFields?: Fields;
+  omittedFields?: readonly string[];
+  /** Link fields to resolve. Other links are stored as text. */
+  linkedRegisters?: readonly string[];
+  dynamicFields?: {
+    /** Returns target keys by column index. */
+    proposeKeys(columns: readonly Column[], context: ImportContext): Map<number, string>;
+    list(columns: readonly Column[], context: ImportContext): DynamicField[];
+  };
+  /** Where a row has a value for `trigger` and none for `keys`, it takes `keys` from the row above. */
+  fillDown?: { trigger: string; keys: readonly string[] };
+  /** Whether a row is a record although `key` is its only value. */
+  isRecordOnItsOwn?(key: string, text: string): boolean;
+  deriveValues?(draft: Draft, context: ImportContext): void;
+  /** Applies the register's domain rules to a complete record. Throws a `Problem` to reject it. */
+  applyRules?(record: Record<string, unknown>, context: ImportContext): object;
+}

@@ -1,0 +1,134 @@
+import { complainantKinds, complaintStatuses, complaints } from '../../complaints/complaint';
+import * as field from '../../records/fields';
+import type { ImportProfile } from '../profile';
+import {
+  clearUnlessStatus,
+  closedAtHints,
+  closedFlagField,
+  closedFlagHints,
+  closedValues,
+  deriveNotes,
+  deriveStatus,
+  inProgressValues,
+  notesField,
+  statusHeadings,
+} from './shared';
+
+const afterReceipt = { isPast: true, notBefore: 'receivedAt', blankPattern: closedAtHints.blankPattern };
+
+export const complaintProfile: ImportProfile = {
+  subjectWords: 'complaint, feedback, grievance, concern, compliment',
+  identity: ['oldReference', 'receivedAt', 'summary', 'complainantName'],
+  omittedFields: ['reporterId'],
+  virtualFields: {
+    reportedAt: field.optional(complaints.own.reportedAt),
+    notes: notesField,
+    isClosed: closedFlagField,
+    isResolved: field.optional(field.yesNo('Resolved (yes or no)')),
+  },
+  hints: {
+    oldReference: { headings: 'complaint number, complaint id, complaint reference, =item, =entry' },
+    receivedAt: {
+      headings: `date received, date time received, complaint date, receipt date, date lodged, date raised, date made, feedback date,
+        when received, =received, =lodged, =raised, =date, =date time, =when, date reported, date submitted, date logged, date opened,
+        =opened, =submitted, =logged, =timestamp, =created, =created date`,
+      excludedWords: 'commission, ndis, response, outcome, closed, resolved, acknowledged, due',
+      isPast: true,
+    },
+    'receivedAt.time': { headings: 'time received, time lodged, =time' },
+    channel: {
+      headings: `channel, how received, received via, method, contact method, mode, how made, how lodged, how raised, how submitted, medium,
+        =via, =how, =received by, =format, =source, =contact type, =type, =origin`,
+      excludedWords: 'preferred, response, resolution, acknowledged',
+      values: {
+        verbal:
+          'verbally, face to face, f2f, spoken, oral, orally, conversation, meeting, walk in, visit, home visit, told staff, front desk',
+        written: `writing, letter, post, mail, form, complaint form, complaints form, feedback form, paper, note, feedback box, suggestion box,
+          web form, webform, online form, website form, survey, fax, card`,
+        email: 'emailed, emails',
+        phone: 'telephone, call, phone call, phoned, called, tel, ph, mobile, voicemail, voice mail, hotline',
+        other:
+          'social media, facebook, google review, sms, text, text message, website, web, online, portal, app, ndis commission, third party',
+      },
+      getFallback: () => 'other',
+    },
+    complainantKind: {
+      headings: `complainant type, complainant category, complainant role, relationship to participant, relationship, relation,
+        stakeholder type, source type, =source, =stakeholder, =role, =capacity, =complainant, =who complained, =raised by, =made by,
+        =lodged by, =received from, =from, =who`,
+      pattern:
+        /^(a |the )?(participant|client|resident|family|parent|mother|father|mum|dad|sister|brother|carer|advocate|guardian|nominee|worker|staff|support|provider|public|member|community|neighbour|anon|other)/i,
+      getSpellings: () => complainantKinds,
+    },
+    complainantName: {
+      headings: `complainant name, =complainant, person making, person complaining, =who complained, =raised by, =made by, =lodged by,
+        =submitted by, =received from, =from, =name, =full name, =contact name, =who`,
+    },
+    complainantContact: {
+      headings:
+        'contact details, complainant contact, =contact, =contact number, =phone, =phone number, =email, =email address, =phone email',
+      acceptsManyColumns: true,
+    },
+    summary: {
+      headings: `summary, description, =details, nature of complaint, complaint details, brief details, what happened, =what about,
+        =nature, =issue, issue raised, issue details, =complaint, =concern, =feedback, =what, =subject, =matter, =problem, =narrative, =message`,
+      excludedWords: 'outcome, action, resolution, investigation, response, contact, complainant',
+    },
+    outcomeSought: {
+      headings: `outcome sought, desired outcome, outcome requested, outcome wanted, expected outcome, preferred outcome, resolution sought,
+        desired resolution, requested resolution, remedy sought, action requested, what want, what wanted, would like, =request, =wants`,
+    },
+    acknowledgedAt: {
+      headings: 'date acknowledged, acknowledged sent, =acknowledged, first response date, initial response date',
+      excludedWords: 'due, within',
+      ...afterReceipt,
+    },
+    resolution: {
+      headings:
+        'resolution, outcome, outcome resolution, final outcome, how resolved, =result, =decision, =response, =remedy',
+      excludedWords: 'sought, desired, requested, wanted, expected, satisfied, days',
+    },
+    resolvedAt: {
+      headings: 'date resolved, resolution date, outcome date, =resolved',
+      excludedWords: 'target, expected, due',
+      ...afterReceipt,
+    },
+    closedAt: { ...closedAtHints, ...afterReceipt },
+    isClosed: { ...closedFlagHints, headings: '=closed, =closed out, =complete, =completed, =finalised' },
+    isResolved: { headings: '=resolved', values: { false: 'not yet, ongoing, in progress' } },
+    status: {
+      headings: statusHeadings,
+      values: {
+        received:
+          'open, opened, new, logged, lodged, submitted, registered, raised, not started, awaiting acknowledgement',
+        acknowledged: 'ack, ackd, acknowledgement sent, open acknowledged',
+        investigating: `${inProgressValues}, under investigation, investigation, being investigated, under review, in review, reviewing,
+          open investigating, open under investigation, escalated, being looked into`,
+        resolved: 'settled, fixed, addressed, actioned, sorted, rectified, solved',
+        closed: `${closedValues}, withdrawn, resolved and closed, resolved closed, closed resolved`,
+      },
+    },
+    notes: {
+      headings:
+        'investigation notes, action taken, =investigation, investigation details, findings, =action, steps taken, progress notes',
+      acceptsManyColumns: true,
+    },
+  },
+  deriveValues(draft, context) {
+    const { values } = draft;
+    deriveStatus(draft, complaintStatuses, 'received', {
+      isClosed: 'closed',
+      closedAt: 'closed',
+      isResolved: 'resolved',
+      resolvedAt: 'resolved',
+      acknowledgedAt: 'acknowledged',
+    });
+    if (values.status === 'resolved' && values.closedAt && !values.resolvedAt) {
+      Object.assign(values, { resolvedAt: values.closedAt, closedAt: null });
+    }
+    clearUnlessStatus(draft, 'closedAt', ['closed']);
+    clearUnlessStatus(draft, 'resolvedAt', ['resolved', 'closed']);
+    deriveNotes(draft, context);
+    values.reportedAt ??= values.receivedAt;
+  },
+};

@@ -1,0 +1,49 @@
+import type { ConflictInput } from '../../conflicts/inputs';
+import { checkedConflict } from '../../conflicts/rules';
+import type { ImportProfile } from '../profile';
+import { deriveFullName, namePartFields, namePartHints } from './names';
+import { closedAtHints, currentFlagField, currentFlagHints, reviewDateHints, warnOfMissingEnd } from './shared';
+
+export const conflictProfile: ImportProfile = {
+  subjectWords: 'conflict, interest, coi',
+  identity: ['oldReference', 'person', 'interest', 'declaredOn'],
+  virtualFields: { ...namePartFields, isCurrent: currentFlagField },
+  hints: {
+    ...namePartHints,
+    person: {
+      headings: `=name, full name, person declaring, person name, declared by, disclosed by, declarant, staff member, staff name,
+        employee name, board member, member name, =employee, =worker, =staff, =director, =individual, =who`,
+    },
+    interest: {
+      headings:
+        'description, nature of conflict, nature of interest, =details, =interest declared, =conflict, =interest, =nature, =declaration, =situation, =summary',
+      excludedWords: 'management, action',
+    },
+    kind: {
+      headings:
+        'actual perceived potential, actual perceived, actual potential, =type, =kind, =category, =classification, =nature',
+      values: { actual: 'real, existing', perceived: 'apparent, perception', potential: 'possible, future' },
+    },
+    management: {
+      headings:
+        'management, how managed, management plan, management strategy, mitigation, action taken, steps taken, controls, =action, =strategy, =resolution, =treatment',
+    },
+    declaredOn: {
+      headings:
+        'date declared, declaration date, date disclosed, disclosure date, date identified, date notified, date raised, date recorded, =date',
+      isPast: true,
+    },
+    reviewDate: reviewDateHints,
+    endedOn: {
+      ...closedAtHints,
+      headings: 'date ended, end date, date ceased, date closed, date resolved, =ceased, =closed',
+      notBefore: 'declaredOn',
+    },
+    isCurrent: currentFlagHints,
+  },
+  deriveValues(draft) {
+    deriveFullName(draft, 'person');
+    warnOfMissingEnd(draft, 'endedOn');
+  },
+  applyRules: (record, { today }) => checkedConflict(record as ConflictInput, today),
+};

@@ -1,0 +1,139 @@
+import * as field from '../../records/fields';
+import { credentialFields } from '../../workers/credentials';
+import { parseDateTime, resemblesDate } from '../dates';
+import { tokeniseHeading } from '../headings';
+import type { Column, DynamicField, FieldHints, ImportContext } from '../profile';
+import { getFraction, isPlaceholder, truncate } from '../text';
+import { findChecklistItem, findCredentialKind } from './credential-kinds';
+
+// Targets for a sheet with columns for each kind of credential, such as `credentials[First aid].expiresAt`.
+
+export const noExpiryPattern =
+  /^(no expiry( date)?|no exp\.?|(does not|doesn['’]?t) expire|never( expires)?|non[- ]?expiring|lifetime|life|permanent|indefinite|ongoing|perpetual|(once|one)[- ]off|once only)$/i;
+
+const completionHints: FieldHints = {
+  acceptsDate: true,
+  values: {
+    true: 'done, complete, completed, current, valid, cleared, clear, clearance, granted, approved, active, held, sighted, verified, signed, on file, received, passed, ok, compliant, expiring, expiring soon, due soon',
+    false:
+      'not done, not yet, not completed, not started, incomplete, outstanding, missing, to do, overdue, expired, not held, in progress, booked',
+  },
+};
+
+export const credentialParts = {
+  number: { definition: credentialFields.number, hints: { isIdentifier: true } },
+  issuedAt: { definition: credentialFields.issuedAt, hints: { isPast: true } },
+  expiresAt: { definition: credentialFields.expiresAt, hints: { blankPattern: noExpiryPattern } },
+  isHeld: { definition: field.optional(field.yesNo('Held (yes or no)')), hints: completionHints },
+} satisfies Record<string, Omit<DynamicField, 'key'>>;
+
+type CredentialPart = keyof typeof credentialParts;
+
+const getCredentialKey = (kind: string, part: string) => `credentials[${kind}].${part}`;
+const getChecklistKey = (item: string) => `checklist[${item}].done`;
+
+/** Splits `credentials[First aid].number` into its list and the name in brackets. */
+export function parseDynamicKey(key: string): { list: string; name: string } | undefined {
+  const start = key.indexOf('[');
+  return start < 0 ? undefined : { list: key.slice(0, start), name: key.slice(start + 1, key.lastIndexOf(']')) };
+}
+
+const expiryWords = /\b(expiry|expired|due|renewal|renew|refresher|until|valid to|end|next|recheck)\b/;
+const issueWords =
+  /\b(issued?|completed?|completion|obtained|attained|granted|done|start|from|last|conducted|trained|cleared)\b/;
+const unrelatedWords =
+  /\b(application|applied|state|class|type|provider|note|comment|day|link|file|copy|evidence|level|count|by|sighted|verified|verification|checked)\b/;
+
+function getCredentialPart({ heading, samples }: Column, today: string): CredentialPart | undefined {
+  const words = tokeniseHeading(heading).join(' ');
+  const values = samples.filter((text) => !isPlaceholder(text));
+  const dateFraction = getFraction(values, (text) => resemblesDate(text) || noExpiryPattern.test(text));
+  const hasDates = values.length === 0 || dateFraction >= 0.3;
+  if (expiryWords.test(words)) return hasDates ? 'expiresAt' : undefined;
+  const isNumeric = getFraction(values, (text) => /\d/.test(text)) >= 0.5;
+  if (unrelatedWords.test(words))
+    return /\b(sighted|verified|checked)$/.test(words) && !isNumeric ? 'isHeld' : undefined;
+  if (/\b(number|id|reference)\b/.test(words)) return 'number';
+  if (!hasDates) return isNumeric ? 'number' : 'isHeld';
+  const hasYesOrNo = values.some((text) => /^(y|n|yes|no|true|false|done|completed?|✓|✔)$/i.test(text));
+  const completionPart = hasYesOrNo ? 'isHeld' : 'issuedAt';
+  if (issueWords.test(words)) return completionPart;
+  const hasFutureDate = values.some((text) => (parseDateTime(text).value?.day ?? '') > today);
+  // Past dates under a bare heading are read as expired: that shows on the dashboard, and a wrong "never expires" would not.
+  return hasFutureDate || !/\b(date|orientation|module)\b/.test(words) ? 'expiresAt' : completionPart;
+}
+
+const partWords =
+  /\b(expiry|expires?|expiration|exp|due|renewal|refresher|valid (to|until)|date( of)?|issued?|completed|number|no)\b\.?|\(.*?\)|[#:?*]/gi;
+const nonCredentialWords =
+  /^(next|card|certificate|cert|document|check|credential|training|qualification|course|days?( \w+)?)$|\b(probation|contract|review|appraisal|supervision|leave|start|end|birth|employment|status)\b/i;
+
+/** The kind that a heading outside the vocabulary names: `Epilepsy training` in "Epilepsy training expiry". */
+function extractKind(heading: string): string | undefined {
+  const kind = heading
+    .replaceAll('_', ' ')
+    .replace(/([a-z])([A-Z])/g, '$1 $2')
+    .replace(partWords, ' ')
+    .replace(/\s+/g, ' ')
+    .replace(/^[\s/–-]+|[\s/–-]+$/g, '');
+  return kind.length > 2 && !nonCredentialWords.test(kind) ? truncate(kind, 100) : undefined;
+}
+
+function proposeCredentialKey(column: Column, context: ImportContext): string | undefined {
+  const words = tokeniseHeading(column.heading).join(' ');
+  const isExpiry = expiryWords.test(words);
+  const knownKind = findCredentialKind(column.heading, context);
+  const item = knownKind || isExpiry ? undefined : findChecklistItem(column.heading, context);
+  if (item) return /\bby\b/.test(words) ? undefined : getChecklistKey(item);
+
+  const part = getCredentialPart(column, context.today);
+  const isDatedTraining =
+    /\b(training|course|certificate|competency)\b/.test(words) && (part === 'issuedAt' || part === 'expiresAt');
+  const kind = knownKind ?? (isExpiry || isDatedTraining ? extractKind(column.heading) : undefined);
+  return kind && part && getCredentialKey(kind, part);
+}
+
+const barePartPattern = /^((expiry|date|issued?|number|card|certificate|valid|until|to|renewal|due|\d+) ?)+$/;
+
+/** A heading that names only a part, such as "Expiry", belongs to the credential in the column to its left. */
+export function proposeCredentialKeys(columns: readonly Column[], context: ImportContext): Map<number, string> {
+  const keys = new Map<number, string>();
+  for (const column of columns) {
+    const previous = parseDynamicKey(keys.get(column.index - 1) ?? '');
+    const isBarePart =
+      previous?.list === 'credentials' && barePartPattern.test(tokeniseHeading(column.heading).join(' '));
+    const part = isBarePart ? getCredentialPart(column, context.today) : undefined;
+    const key = previous && part ? getCredentialKey(previous.name, part) : proposeCredentialKey(column, context);
+    // In "First aid, Expiry", the first column can only be the issue date.
+    if (previous && part === 'expiresAt' && keys.get(column.index - 1) === key) {
+      keys.set(column.index - 1, getCredentialKey(previous.name, 'issuedAt'));
+    }
+    if (key) keys.set(column.index, key);
+  }
+  return keys;
+}
+
+/** Targets for the organisation's own lists, and for whatever the sheet's headings name. */
+export function listCredentialFields(columns: readonly Column[], context: ImportContext): DynamicField[] {
+  const proposed = [...proposeCredentialKeys(columns, context).values()].flatMap((key) => parseDynamicKey(key) ?? []);
+  const getProposedNames = (list: string) => proposed.filter((key) => key.list === list).map(({ name }) => name);
+  const otherKinds = columns
+    .filter(({ heading, samples }) => samples.some(resemblesDate) && !findCredentialKind(heading, context))
+    .flatMap(({ heading }) => extractKind(heading) ?? []);
+  const kinds = new Set([...context.credentialKinds, ...getProposedNames('credentials'), ...otherKinds]);
+  const items = new Set([...context.onboardingChecklist, ...getProposedNames('checklist')]);
+  return [
+    ...[...kinds].flatMap((kind) =>
+      Object.entries(credentialParts).map(([part, { definition, hints }]) => ({
+        key: getCredentialKey(kind, part),
+        definition: { ...definition, label: `${kind}: ${definition.label.toLowerCase()}` },
+        hints: part === 'expiresAt' ? { ...hints, notBefore: getCredentialKey(kind, 'issuedAt') } : hints,
+      })),
+    ),
+    ...[...items].map((item) => ({
+      key: getChecklistKey(item),
+      definition: field.optional(field.yesNo(`Checklist: ${item}`)),
+      hints: completionHints,
+    })),
+  ];
+}

@@ -1,0 +1,73 @@
+import { clearanceKind, keyOf } from '../../workers/kinds';
+import { tokeniseHeading } from '../headings';
+import type { ImportContext } from '../profile';
+
+type Vocabulary = readonly (readonly [name: string, pattern: RegExp])[];
+
+export const orientationKind = 'NDIS Worker Orientation Module';
+
+/** Patterns are tested in order against the tokens of a heading or cell, joined by spaces. */
+const credentialKinds: Vocabulary = [
+  [
+    orientationKind,
+    /\b(orientation module|(ndis|worker) orientation|quality safety you|ndis module|nwom)\b|^orientation( completed?| date| done)*$/,
+  ],
+  ['Working with Children Check', /\b(wwcc?|working with child(ren)?|blue card|ochre card|child(ren)? check)\b/],
+  ['Working with Vulnerable People registration', /\b(r?wwvp|rwvp|vulnerable (people|person))\b/],
+  [
+    clearanceKind,
+    /\b((ndis|worker|disability) (worker )?(screening|screen|check|clearance)|screening (check|clearance)|ndis ?ws?c|n?wsc|nwsd|yellow card)\b|^(screening|clearance|ndis)( (expiry|number|id|date|status|issued?|due))+$|^screening$/,
+  ],
+  ['International police check', /\b(international|overseas) (police|criminal)\b/],
+  ['Police check', /\b(police|criminal (history|record)|npc|ncchc|afp check|crim check)\b/],
+  ['Mental health first aid', /\b(mental health first aid|mhfa)\b/],
+  ['First aid', /\b(first ?aid|1 st aid|hltaid (3|11|12))\b|^fa\b/],
+  ['CPR', /\b(cpr|resuscitation|hltaid (1|9))\b/],
+  ['Driver licence', /\b(driver|driving|car) licence\b|^(licence|dl)( (expiry|number|date|due|sighted))*$/],
+  ['Vehicle insurance', /\b(car|vehicle|motor|comprehensive) insurance\b/],
+  ['Vehicle registration', /\b((car|vehicle) (registration|reg)|rego)\b/],
+  ['AHPRA registration', /\bahpra\b/],
+  ['Manual handling', /\bmanual (handling|task)\b/],
+  [
+    'Medication administration',
+    /^(assist with )?(medication|med)( (administration|admin|training|competency|management|assistance|expiry|date|due|completed))*$/,
+  ],
+  ['Food safety', /\bfood (safety|handling|handler)\b/],
+  ['Fire safety', /\bfire (safety|training|warden)\b/],
+  ['Visa', /\bvisa\b/],
+];
+
+/** Each pattern also matches the wording of the item in a new organisation's checklist. */
+const checklistItems: Vocabulary = [
+  [
+    'Identity and right to work checked',
+    /\b(100 (point|pt)|identity|right to work|work right|vevo|id (check|checked|sighted|verified)|proof id)\b/,
+  ],
+  ['References and qualifications checked', /\b(reference|referee) (qualification )?(check|checked)\b/],
+  ['Contract signed', /\b((contract|agreement) signed|signed contract|employment (contract|agreement))\b|^contract$/],
+  ['NDIS Code of Conduct read', /\b(code conduct|coc)\b/],
+  ['Infection control training completed', /\binfection (prevention|control)\b/],
+  ['Site induction completed', /\b(induction|inducted)\b/],
+];
+
+const joinTokens = (text: string) => tokeniseHeading(text).join(' ');
+
+/** Prefers the organisation's own name for whatever `text` refers to. */
+function findName(text: string, ownNames: readonly string[], vocabulary: Vocabulary): string | undefined {
+  const tokens = joinTokens(text);
+  const findEntry = (candidate: string) => vocabulary.find(([, pattern]) => pattern.test(candidate));
+  const entry = findEntry(tokens);
+  const sameKindNames = ownNames.filter((name) => findEntry(joinTokens(name)) === entry);
+  const [contained] = sameKindNames
+    .filter((name) => ` ${tokens} `.includes(` ${joinTokens(name)} `))
+    .sort((a, b) => b.length - a.length);
+  return contained ?? (entry && (sameKindNames[0] ?? entry[0]));
+}
+
+export const findCredentialKind = (text: string, context: ImportContext) =>
+  findName(text, context.credentialKinds, credentialKinds);
+
+export const findChecklistItem = (text: string, context: ImportContext) =>
+  findName(text, context.onboardingChecklist, checklistItems);
+
+export const isOrientation = (name: string) => keyOf(name).includes('orientation module');

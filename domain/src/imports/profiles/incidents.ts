@@ -1,0 +1,165 @@
+import { incidentStatuses, incidents } from '../../incidents/incident';
+import * as field from '../../records/fields';
+import type { ImportProfile } from '../profile';
+import {
+  clearUnlessStatus,
+  closedAtHints,
+  closedFlagField,
+  closedFlagHints,
+  closedValues,
+  deriveNotes,
+  deriveStatus,
+  inProgressValues,
+  notesField,
+  statusHeadings,
+} from './shared';
+
+export const isOpenReportable = ({ reportable, status }: Record<string, unknown>) =>
+  reportable === true && status !== 'closed';
+
+const externalParties =
+  'commission, ndis, ndia, nqsc, police, family, guardian, nominee, worksafe, safework, regulator, insurer';
+const laterEvents = `${externalParties}, reported, report, notified, notification, closed, review, aware, due, birth, entered, logged, completed, investigation, action`;
+
+export const incidentProfile: ImportProfile = {
+  subjectWords: 'incident, event, accident, occurrence, allegation',
+  identity: ['oldReference', 'occurredAt', 'description', 'peopleInvolved'],
+  // Setting `reporterId` from a name would give that user access to the record.
+  omittedFields: ['reporterId', 'reviewedBy'],
+  virtualFields: {
+    reportedAt: field.optional(incidents.own.reportedAt),
+    awareAt: field.optional(incidents.own.awareAt),
+    notes: notesField,
+    isClosed: closedFlagField,
+  },
+  hints: {
+    oldReference: {
+      headings: 'incident number, incident id, incident reference, ir number, =incident, =ir, =item, =entry',
+    },
+    occurredAt: {
+      headings: `incident date, incident date time, date occurred, date time occurred, event date, occurrence date, accident date,
+        date happened, when happen, when happened, when occur, when occurred, =occurred, =date time, =date, =when, =day, =doi`,
+      excludedWords: laterEvents,
+      isPast: true,
+    },
+    'occurredAt.time': {
+      headings:
+        'incident time, time occurred, event time, time happened, time happen, time occur, what time, approx time, approximate time, time of day, =time, =start time',
+      excludedWords: laterEvents,
+      blankPattern: /^(unknown|not (known|recorded))$/i,
+    },
+    location: {
+      headings: `location, where, place, site, venue, =address, =house, =home, =setting, =facility, =premises, =property,
+        =residence, =outlet, =service location, =sil house, =area, =room, =branch, =service, =program`,
+      excludedWords: 'injury, body, file, document, evidence, manager',
+      getSpellings: ({ sites }) => sites,
+    },
+    type: {
+      headings:
+        'incident type, =type, incident category, =category, classification, =nature, =kind, =class, what type, what kind, primary category, main category, type category',
+      excludedWords: 'reportable, risk, severity, sub',
+      getSpellings: ({ incidentTypes }) => incidentTypes,
+    },
+    description: {
+      headings: `description, what happened, what occurred, describe, =details, summary, narrative, circumstances, brief details,
+        full details, =account, =particulars, =overview, =incident, =event, =what, =issue, =report`,
+      excludedWords:
+        'injury, action, outcome, investigation, location, witness, damage, treatment, before, after, response',
+      getFallback: () => 'Not recorded',
+    },
+    peopleInvolved: {
+      headings: `people involved, person involved, who involved, participant involved, client involved, party involved,
+        individual involved, participant name, client name, resident name, person affected, affected participant,
+        impacted person, injured person, person with disability, participant initials, client initials, =participant,
+        =client, =resident, =customer, =consumer, =service user, =person supported, =involved, =initials, =people, =person,
+        =who, =name, =participant id, =client id`,
+      excludedWords: 'reporting, completing, notified, staff, worker',
+    },
+    immediateActions: {
+      headings: `immediate action, immediate action taken, immediate response, initial action, initial response, action taken,
+        first response, what done, =what you, straight away, immediately, staff response, steps taken, =action, =response, =first aid given, =treatment given`,
+      excludedWords: 'corrective, further, follow, prevent, preventive, manager',
+    },
+    reportable: {
+      headings: `reportable, ndis reportable, reportable to commission, reportable to ndis commission, notifiable,
+        notification required, commission report required, ndis report required, mandatory report, =ri, =report to commission,
+        =report to ndis, =report to ndis commission, =reported to ndis commission, =reported to commission, =reported to ndis,
+        =ndis commission notified, =commission notified, =ndis notified, =ndis commission, =nqsc`,
+      excludedWords: 'category, type, police, worksafe, safework, sure',
+      values: {
+        true: 'reportable, reportable incident, ndis reportable, notifiable, ri, 24 hours, 24 hour, 24 hr, 24 hrs, 5 days, 5 day, 5 business days',
+        false: 'not reportable, non reportable, nonreportable, not notifiable, internal, internal only, nr',
+      },
+    },
+    category: {
+      headings: '=reportable category, =reportable type, =ndis category, =commission category',
+      values: {
+        death: 'death',
+        'abuse-or-neglect': 'abuse, neglect',
+        'unlawful-contact-or-assault': 'assault, unlawful contact, unlawful physical contact, unlawful sexual contact',
+        'sexual-misconduct': 'sexual misconduct, grooming',
+        'unauthorised-restrictive-practice': 'restrictive practice, unauthorised restrictive practice, urp',
+      },
+    },
+    status: {
+      headings: `${statusHeadings}, investigation status`,
+      excludedWords: `${externalParties}, notification, reportable`,
+      values: {
+        reported:
+          'open, opened, new, logged, lodged, submitted, received, recorded, raised, not started, awaiting review, pending review',
+        under_investigation: `${inProgressValues}, investigating, investigation, being investigated, under review, in review, reviewing,
+          open under investigation, open investigating, follow up, monitoring, escalated, action required, actions pending, awaiting outcome`,
+        closed: `${closedValues}, resolved`,
+      },
+    },
+    reportedAt: {
+      headings: `date reported, date time reported, report date, date logged, date entered, date recorded, date submitted, date lodged,
+        =reported, =submitted, =logged, =timestamp, =completion time, =created, =created date, =date received`,
+      excludedWords: `${externalParties}, final, day, due`,
+      isPast: true,
+      notBefore: 'occurredAt',
+    },
+    'reportedAt.time': { headings: '=time reported, =report time, =time logged' },
+    awareAt: { headings: 'became aware, date aware, made aware, =aware', isPast: true, notBefore: 'occurredAt' },
+    closedAt: {
+      ...closedAtHints,
+      headings: `${closedAtHints.headings}, date resolved, resolution date`,
+      notBefore: 'occurredAt',
+    },
+    isClosed: closedFlagHints,
+    notes: {
+      headings:
+        'investigation notes, investigation details, investigation summary, =investigation, manager comments, manager notes, review notes',
+      acceptsManyColumns: true,
+    },
+    harm: { headings: '=anyone harmed, =harm, =harm caused' },
+    impact: {
+      headings:
+        '=impact, =harm, injury details, injury description, injury sustained, nature of injury, =injury, =injury type',
+    },
+    supportGiven: { headings: 'support provided, support given, support offered' },
+    remedialAction: {
+      headings: `corrective action, follow up action, further action, preventive action, preventative action, remedial action,
+        prevent recurrence, =follow up, lessons learned, =recommendations, =action taken`,
+    },
+    othersToNotify: {
+      headings: '=who notified, =people notified, =person notified, =party notified, =notifications, =others notified',
+    },
+    investigator: { headings: 'investigator, investigated by, investigating officer' },
+    outcome: { headings: 'outcome, investigation outcome, findings, =resolution, =result, root cause' },
+  },
+  deriveValues(draft, context) {
+    const { values } = draft;
+    deriveStatus(draft, incidentStatuses, 'reported', { isClosed: 'closed', closedAt: 'closed' });
+    clearUnlessStatus(draft, 'closedAt', ['closed']);
+    deriveNotes(draft, context);
+    values.reportedAt ??= values.occurredAt;
+    values.awareAt ??= values.reportedAt;
+    if (isOpenReportable(values)) {
+      draft.addNotice(
+        'reportable',
+        'This reportable incident is still open. No deadline is counted until a manager reviews it.',
+      );
+    }
+  },
+};

@@ -1,0 +1,29 @@
+import * as field from '../../records/fields';
+import type { Draft, FieldHints } from '../profile';
+import { truncate } from '../text';
+
+export const namePartFields = {
+  firstName: field.optional(field.text('First name')),
+  middleName: field.optional(field.text('Middle name')),
+  lastName: field.optional(field.text('Last name')),
+};
+
+export const otherPeopleWords =
+  'emergency, kin, nok, manager, supervisor, referee, preferred, previous, participant, client';
+
+export const namePartHints: Readonly<Record<string, FieldHints>> = {
+  firstName: {
+    headings: 'first name, given name, forename, christian name, =first, =given, =fname',
+    excludedWords: `${otherPeopleWords}, aid`,
+  },
+  lastName: { headings: 'last name, surname, family name, =last, =family, =lname', excludedWords: otherPeopleWords },
+};
+
+/** Joins name parts into `key`. Beside a surname column, a column headed "Name" can hold the first name alone. */
+export function deriveFullName({ values }: Draft, key: string): void {
+  const getPart = (name: string) => (/\p{L}/u.test(String(values[name] ?? '')) ? String(values[name]) : '');
+  const [full, first, middle, last] = [getPart(key), getPart('firstName'), getPart('middleName'), getPart('lastName')];
+  if (full && ((first && last) || full.includes(first || last))) return;
+  const parts = [first || full, middle, last || full].filter(Boolean);
+  if (parts.length > 0) values[key] = truncate(parts.join(' '), field.limits.text);
+}

@@ -1,0 +1,49 @@
+import { obligationStatuses } from '../../obligations/obligation';
+import { standardModules } from '../../standards/standards';
+import type { ImportProfile } from '../profile';
+import { copyIfMissing, deriveStatus, inProgressValues, ownerHints, reviewDateHints, statusHeadings } from './shared';
+
+export const obligationProfile: ImportProfile = {
+  subjectWords: 'obligation, compliance, ndis',
+  identity: ['oldReference', 'number', 'title', 'requirement'],
+  hints: {
+    module: {
+      headings: `module, practice standard module, =division, =category, =area, =domain, =framework, legislation, =act, =source,
+        =regulation, =instrument, =practice standard, =standard, =topic, =type, =regulator`,
+      getSpellings: () => standardModules.map(({ title }) => title),
+    },
+    number: {
+      headings:
+        'standard number, standard reference, clause, section number, indicator number, outcome number, =section, =standard, =indicator',
+      pattern: /^\S{0,8} ?\d\S*$/,
+      isIdentifier: true,
+    },
+    title: {
+      headings:
+        'title, =name, standard name, short name, =practice standard, =standard, =outcome, =topic, =subject, =obligation',
+    },
+    requirement: {
+      headings: `requirement, description, what required, what must, what need, =obligation, quality indicator, =indicator, =details,
+        =summary, =duty, =criteria, =criterion, =expectation, =condition, =item`,
+      excludedWords: 'evidence, action, gap, met',
+    },
+    status: {
+      headings: `${statusHeadings}, =compliant, =compliance, =met, =requirement met, self assessment, =assessment, =rating, =result, conformity, conformance, =in place`,
+      values: {
+        not_started:
+          'not yet started, to do, todo, not assessed, not yet assessed, not commenced, new, planned, yet to start',
+        in_progress: `${inProgressValues}, partial, partly, partially, partially met, partly met, part met, partially compliant,
+          partly compliant, working towards, under review, in development, developing, draft, amber`,
+        met: 'compliant, fully compliant, complies, yes, y, true, complete, completed, done, achieved, conforms, conforming, conformity, fully met, in place, ok, green',
+        not_met: `non compliant, noncompliant, not compliant, non compliance, no, n, false, unmet, gap, not achieved, fail, failed, breach,
+          non conformity, non conformance, non conforming, minor non conformity, major non conformity, nc, minor nc, major nc, red`,
+      },
+    },
+    ownerId: ownerHints,
+    reviewDate: reviewDateHints,
+  },
+  deriveValues(draft) {
+    deriveStatus(draft, obligationStatuses, 'not_started', {});
+    copyIfMissing(draft, 'requirement', 'title');
+  },
+};

@@ -1,0 +1,117 @@
+import * as field from '../../records/fields';
+import { ratingOf, riskLevels } from '../../risks/rating';
+import { riskStatuses } from '../../risks/risk';
+import type { Draft, ImportProfile } from '../profile';
+import { isBlank, normaliseText, quoteCell, splitList } from '../text';
+import {
+  clearUnlessStatus,
+  closedAtHints,
+  closedFlagField,
+  closedValues,
+  deriveStatus,
+  inProgressValues,
+  ownerHints,
+  reviewDateHints,
+  statusHeadings,
+} from './shared';
+
+/** Where a sheet rates a risk both before and after its controls, the rating with controls is preferred. */
+const qualifyHeadings = (names: string) =>
+  ['', 'current', 'residual', 'inherent', 'initial']
+    .flatMap((qualifier) => splitList(names).map((name) => `${name} ${qualifier}`))
+    .join();
+
+function deriveRating(draft: Draft): void {
+  const { likelihood, consequence } = draft.values;
+  const rating =
+    typeof likelihood === 'number' && typeof consequence === 'number' ? ratingOf({ likelihood, consequence }) : null;
+  for (const key of ['score', 'level']) {
+    const text = draft.getText(key);
+    const words = normaliseText(text)
+      .replace(/\b(moderate|med)\b/, 'medium')
+      .split(' ');
+    const isConsistent =
+      rating && words.every((word) => ['risk', String(rating.score), rating.level, rating.level[0]].includes(word));
+    if (isBlank(text) || isConsistent) continue;
+    draft.keepSource(key);
+    if (rating)
+      draft.addNotice(
+        key,
+        `${quoteCell(text)} is saved as ${rating.score} ${riskLevels[rating.level]}, from likelihood × consequence.`,
+      );
+  }
+  Object.assign(draft.values, rating ?? { score: null, level: null });
+}
+
+/** The sheet's own rating is only compared, so a formula error in it is no problem. */
+const comparedOnly = { excludedWords: 'target, control, likelihood, consequence, impact', blankPattern: /^(#|\d+$)/ };
+
+export const riskProfile: ImportProfile = {
+  subjectWords: 'risk, hazard',
+  identity: ['oldReference', 'title'],
+  virtualFields: {
+    score: field.optional(field.text('Score')),
+    level: field.optional(field.text('Level')),
+    isClosed: closedFlagField,
+  },
+  hints: {
+    oldReference: { headings: 'risk id, risk number, risk reference, =item, =risk' },
+    title: {
+      headings: `title, risk name, =risk, =hazard, risk description, risk statement, risk event, =identified risk, description,
+        what go wrong, what could happen, what can happen, =what risk, =details, =summary, =name, =issue, =threat, =scenario, =event`,
+      excludedWords: 'control, treatment, consequence, impact, owner, action, cause',
+    },
+    category: {
+      headings:
+        'category, =type, =area, =domain, =class, classification, =group, =theme, business area, =function, =department, =source',
+      getSpellings: ({ riskCategories }) => riskCategories,
+    },
+    likelihood: {
+      headings: `${qualifyHeadings('likelihood, probability, =l')}, how likely, chance, =frequency, =prob, =like`,
+      excludedWords: 'target',
+      values: {
+        1: 'very unlikely, highly unlikely, extremely unlikely, remote, improbable, very low, very rare, rarely, almost never',
+        2: 'low, seldom, not likely',
+        3: 'moderate, medium, med, occasional, occasionally, sometimes',
+        4: 'probable, high, often',
+        5: 'certain, very likely, highly likely, extremely likely, very high, frequent, expected, almost certainly, near certain',
+      },
+    },
+    consequence: {
+      headings: `${qualifyHeadings('consequence, =impact, =c')}, severity, impact rating, impact score, impact level, how bad, how serious, how severe, =s, =i, =cons`,
+      excludedWords: 'target',
+      values: {
+        1: 'negligible, minimal, trivial, very low, not significant',
+        2: 'low, marginal, slight',
+        3: 'medium, med, mod',
+        4: 'high, significant, serious',
+        5: 'catastrophic, extreme, critical, very high, fatal, disastrous',
+      },
+    },
+    score: { headings: `${qualifyHeadings('score')}, =l x c, =lxc, =total`, ...comparedOnly },
+    level: { headings: `${qualifyHeadings('rating, level')}, =residual, =inherent, =priority, =rank`, ...comparedOnly },
+    controls: {
+      headings: `existing controls, current controls, controls, controls in place, control measures, mitigation, mitigation strategy,
+        mitigating, safeguards, management strategy, how managed, how manage, =what place, treatment, =strategy, =management, =action`,
+      excludedWords: 'owner, before, after, adequacy, type',
+    },
+    ownerId: { ...ownerHints, excludedWords: 'control' },
+    reviewDate: reviewDateHints,
+    status: {
+      headings: statusHeadings,
+      excludedWords: 'treatment, action, control',
+      values: {
+        open: `${inProgressValues}, active, current, live, new, identified, monitor, monitoring, monitored, under review, accepted,
+          being treated, treating, managed, controlled, escalated, emerging, reopened, overdue`,
+        closed: `${closedValues}, retired, resolved, eliminated, inactive, removed, no longer applicable, no longer relevant`,
+      },
+    },
+    closedAt: { ...closedAtHints, headings: 'date closed, closure date, date retired, =closed' },
+    isClosed: { headings: '=closed, =retired' },
+  },
+  deriveValues(draft) {
+    deriveStatus(draft, riskStatuses, 'open', { isClosed: 'closed', closedAt: 'closed' });
+    clearUnlessStatus(draft, 'closedAt', ['closed']);
+    deriveRating(draft);
+  },
+};

@@ -1,0 +1,107 @@
+import * as field from '../../records/fields';
+import type { Draft, FieldHints, ImportContext } from '../profile';
+import { isBlank, quoteCell } from '../text';
+
+export const closedValues = `close, closed out, complete, completed, done, finalised, finalized, finished, signed off, archived,
+  concluded, no further action, nfa`;
+
+export const inProgressValues =
+  'in progress, progressing, in process, underway, under way, ongoing, on going, wip, started, commenced';
+
+export const ownerHints: FieldHints = {
+  headings: `owner, responsible person, responsible officer, responsible manager, responsible, responsibility, assigned to,
+    assignee, allocated to, accountable, accountability, by whom, by who, =assigned, =who, =lead, =manager, =officer,
+    managed by, owned by, action by, =person, =staff, =staff member, =delegate, custodian`,
+};
+
+export const reviewDateHints: FieldHints = {
+  headings: `next review date, next review, review due, review date, review by, to be reviewed, next due, next check,
+    next assessment, reassessment date, =review, =due date, =due`,
+  excludedWords: 'last, previous, prior, completed, frequency',
+};
+
+export const dueDateHints: FieldHints = {
+  headings: `due date, due, deadline, next due, target date, target completion, by when, complete by, required by, needed by,
+    expected completion, planned completion, proposed completion, scheduled date, =timeframe, =timeline, =target, =when,
+    =end date, =finish date`,
+  excludedWords: 'check, review, last',
+};
+
+export const closedAtHints: FieldHints = {
+  headings: `date closed, closure date, close date, close out date, closed out, date finalised, date completed,
+    completion date, sign off date, date signed off, =closed, =finalised, =completed`,
+  excludedWords: 'target, expected, due, form, report, planned',
+  blankPattern: /^(open|still open|ongoing|not yet|not closed|no)$/i,
+  isPast: true,
+};
+
+export const statusHeadings = 'status, current status, open closed, =stage, =state, =progress';
+
+/** A yes-or-no column such as "Closed?", which stands in for a status column. */
+export const closedFlagField = field.optional(field.yesNo('Finished (yes or no)'));
+
+export const closedFlagHints: FieldHints = {
+  headings: '=closed, =closed out, =complete, =completed, =done, =finalised, =finished, =resolved, =actioned',
+  values: { true: 'done, closed, complete, completed', false: 'not yet, open, ongoing, in progress' },
+};
+
+export const notesField = field.optional(field.longText('Investigation notes'));
+
+/**
+ * Sets a missing status to the first of `evidence` whose key has a value, or else to `initial`.
+ * Each entry of `evidence` is a target key and the status that it implies.
+ */
+export function deriveStatus(
+  draft: Draft,
+  labels: Readonly<Record<string, string>>,
+  initial: string,
+  evidence: Readonly<Record<string, string>>,
+): void {
+  if (draft.values.status || draft.isRejected('status')) return;
+  const status = Object.entries(evidence).find(([key]) => draft.values[key])?.[1] ?? initial;
+  draft.values.status = status;
+  if (draft.hasColumn('status'))
+    draft.addNotice('status', `No status is given, so it is saved as "${labels[status]}".`);
+}
+
+/** Moves the date `key` to `otherColumns` unless the record has one of `statuses`. */
+export function clearUnlessStatus(draft: Draft, key: string, statuses: readonly string[]): void {
+  const { status } = draft.values;
+  if (!draft.values[key] || !status || statuses.includes(status as string)) return;
+  draft.values[key] = null;
+  draft.keepSource(key);
+  draft.addNotice(key, `${quoteCell(draft.getText(key))} does not fit the status, so it is kept under Other columns.`);
+}
+
+/** Converts the text of `notes` to one note, written by the importing user. */
+export function deriveNotes({ values }: Draft, { now, userId }: ImportContext): void {
+  const text = (values.notes ?? '') as string;
+  values.notes = isBlank(text) ? [] : [{ at: now, userId, text }];
+}
+
+/** Uses the value of `sourceKey` for a required text field that has no column. */
+export function copyIfMissing(draft: Draft, key: string, sourceKey: string, transform = (text: string) => text): void {
+  const source = draft.values[sourceKey];
+  if (!draft.values[key] && !draft.isRejected(key) && typeof source === 'string') draft.values[key] = transform(source);
+}
+
+/** A status column in a register whose records have an end date instead of a status. */
+export const currentFlagField = field.optional(field.yesNo('Still current (yes or no)'));
+
+export const currentFlagHints: FieldHints = {
+  headings: '=employment status, =active, =status, =current, =currently employed, =active inactive',
+  values: {
+    true: 'active, current, open, ongoing, managed, monitoring, employed, on leave, leave, probation, onboarding, new',
+    false: 'inactive, left, resigned, terminated, former, ceased, exited, ended, closed, resolved, archived, finished',
+  },
+};
+
+export function warnOfMissingEnd(draft: Draft, endKey: string): void {
+  draft.keepSource('isCurrent');
+  if (draft.values.isCurrent === false && !draft.values[endKey]) {
+    draft.addNotice(
+      endKey,
+      `The row says ${quoteCell(draft.getText('isCurrent'))} but has no end date, so it counts as current until you give one.`,
+    );
+  }
+}

@@ -1,0 +1,79 @@
+import { taskStatuses } from '../../tasks/task';
+import type { ImportProfile } from '../profile';
+import {
+  clearUnlessStatus,
+  closedAtHints,
+  closedFlagField,
+  closedFlagHints,
+  closedValues,
+  deriveStatus,
+  dueDateHints,
+  inProgressValues,
+  ownerHints,
+  statusHeadings,
+} from './shared';
+
+export const taskProfile: ImportProfile = {
+  subjectWords: 'task, action, compliance',
+  identity: ['oldReference', 'title', 'dueDate'],
+  // Only the product raises a regulator's task, so one from an export is imported as an ordinary task.
+  omittedFields: [
+    'dueAt',
+    'linkedType',
+    'duty',
+    'working',
+    'noticeGivenAt',
+    'noticeGivenBy',
+    'noticeLate',
+    'commissionReference',
+  ],
+  virtualFields: { isClosed: closedFlagField },
+  hints: {
+    oldReference: { headings: 'task id, task number, action number, =item' },
+    title: {
+      headings: `title, task name, =task, =action, action item, action required, agreed action, =to, =todo, what needs, =what, =activity,
+        =subject, description, =item, =job, =name, =summary, =details, =requirement, =obligation, =reminder, =event`,
+    },
+    dueDate: { ...dueDateHints, headings: `${dueDateHints.headings}, =date, =by` },
+    assigneeId: { ...ownerHints, getFallback: ({ userId }) => userId },
+    status: {
+      headings: statusHeadings,
+      values: {
+        open: `${inProgressValues}, to do, todo, not started, not yet started, not done, not complete, not completed, incomplete, pending,
+          outstanding, overdue, due, due soon, new, active, scheduled, planned, upcoming, waiting, on hold, on track, blocked, deferred, booked`,
+        done: `${closedValues}, actioned, resolved, submitted, lodged, 100`,
+      },
+    },
+    repeat: {
+      headings: 'repeat, frequency, recurrence, recurring, recurs, how often, =cycle, =interval, =schedule',
+      values: {
+        none: 'no, n, never, once, once only, one off, once off, one time, single, ad hoc, adhoc, as needed, as required, no repeat',
+        weekly: 'every week, each week, once a week',
+        monthly: 'every month, each month, once a month, mthly',
+        quarterly:
+          'every quarter, each quarter, every 3 months, every three months, 3 monthly, three monthly, 3 months, qtrly, qtly',
+        yearly: 'annual, annually, every year, each year, once a year, every 12 months, 12 monthly, 12 months',
+      },
+      matchesExactly: true,
+    },
+    reminderDays: {
+      headings: 'reminder days, days before, =reminder, =remind, =remind me, days notice, lead time, alert days',
+    },
+    doneAt: {
+      ...closedAtHints,
+      headings: `date done, ${closedAtHints.headings}, =done`,
+      excludedWords: `${closedAtHints.excludedWords}, last`,
+    },
+    doneBy: { headings: '=completed by, =closed by' },
+    isClosed: closedFlagHints,
+  },
+  deriveValues(draft) {
+    deriveStatus(draft, taskStatuses, 'open', { isClosed: 'done', doneAt: 'done' });
+    clearUnlessStatus(draft, 'doneAt', ['done']);
+    clearUnlessStatus(draft, 'doneBy', ['done']);
+    const { status, repeat } = draft.values;
+    if (status === 'done' && repeat && repeat !== 'none') {
+      draft.addNotice('repeat', 'This repeating task is already done, so no next one is created.');
+    }
+  },
+};

@@ -1,0 +1,146 @@
+import * as field from '../../records/fields';
+import { credentialFields } from '../../workers/credentials';
+import { checklistFields } from '../../workers/onboarding';
+import type { ImportProfile } from '../profile';
+import { credentialParts, listCredentialFields, proposeCredentialKeys } from './credential-columns';
+import { findCredentialKind } from './credential-kinds';
+import { deriveChecklist, deriveCredentials } from './credentials';
+import { deriveFullName, namePartFields, namePartHints, otherPeopleWords } from './names';
+import { currentFlagField, currentFlagHints, warnOfMissingEnd } from './shared';
+
+const relabel = (label: string, definition: field.Field) => field.optional({ ...definition, label });
+
+const personNamePattern =
+  /^\p{Lu}[\p{L}'’.-]*\p{Ll},?( \p{L}[\p{L}'’.-]*){0,2} \p{Lu}[\p{L}'’.-]*$|^\p{Lo}+( \p{Lo}+)*$/u;
+const groupWords =
+  /\b(staff|team|workers?|volunteers?|casuals?|contractors?|employees?|management|managers?|office|house|region|services?|program|support|admin\w*|time|health|leaders?|starters?|north|south|east|west|street|road|centre)\b/i;
+const credentialWords =
+  'check, screening, certificate, course, training, licence, card, qualification, credential, document, visa';
+
+export const workerProfile: ImportProfile = {
+  subjectWords: 'worker, staff, employee, member, personnel',
+  identity: ['name', 'firstName', 'lastName', 'staffId'],
+  // Linking a user gives them access to the record, the percentage is computed, and `staffId` is the reference.
+  omittedFields: ['userId', 'onboardingPercentage', 'oldReference'],
+  virtualFields: {
+    ...namePartFields,
+    isCurrent: currentFlagField,
+    notRequired: field.optional(field.text('Not required', { max: 2000 })),
+    'credentials.kind': relabel('Credential in this row: kind', credentialFields.kind),
+    'credentials.number': relabel('Credential in this row: number', credentialFields.number),
+    'credentials.issuedAt': relabel('Credential in this row: issue date', credentialFields.issuedAt),
+    'credentials.expiresAt': relabel('Credential in this row: expiry date', credentialFields.expiresAt),
+    'credentials.isHeld': relabel('Credential in this row: held (yes or no)', credentialParts.isHeld.definition),
+    'checklist.item': relabel('Checklist item in this row', checklistFields.item),
+    'checklist.done': relabel('Checklist item in this row: done', checklistFields.done),
+    'checklist.doneAt': relabel('Checklist item in this row: date', checklistFields.doneAt),
+  },
+  hints: {
+    ...namePartHints,
+    name: {
+      headings: `full name, worker name, staff name, employee name, =name, =worker, =employee, =staff, =staff member, =team member,
+        legal name, =person, =person name, =support worker, =support worker name, =carer, =carer name, =display name, =volunteer, =contractor, =who`,
+      excludedWords: `${otherPeopleWords}, ${credentialWords}, first, last, given, family`,
+    },
+    staffId: {
+      headings:
+        'staff id, employee id, worker id, staff number, employee number, payroll number, payroll id, employee code, =id, =id number, =code, =payroll, =eid',
+      excludedWords: `${credentialWords}, ndis, phone, mobile, contact`,
+      isIdentifier: true,
+    },
+    position: {
+      headings: 'position, role, job title, position title, =job, designation, occupation, =title, =classification',
+      excludedWords: 'risk, assessed, description, key',
+    },
+    startDate: {
+      headings: `start date, employment start date, commencement date, date commenced, date started, hire date, date hired, date joined,
+        joining date, date employed, employment date, engagement date, employed since, first day, =commenced, =commencement, =started, =start, =hired, =joined`,
+      excludedWords: `${credentialWords}, exception, leave`,
+    },
+    endDate: {
+      headings: `=end date, employment end date, termination date, finish date, date left, leaving date, exit date, date ceased,
+        cessation date, separation date, resignation date, last day, =left, =terminated, =finished, =ceased`,
+      excludedWords: `${credentialWords}, probation`,
+      blankPattern: /^(current|ongoing|present|active|still employed)$/i,
+      notBefore: 'startDate',
+    },
+    email: {
+      headings: 'email, email address, work email',
+      excludedWords: otherPeopleWords,
+      blankPattern: /^(-|n\/?a|none|nil)$/i,
+    },
+    phone: {
+      headings: 'mobile, mobile number, phone, phone number, mobile phone, contact number, =contact',
+      excludedWords: otherPeopleWords,
+      isIdentifier: true,
+    },
+    dateOfBirth: { headings: 'date of birth, dob, =d o b, birthday, =born', isPast: true },
+    address: { headings: 'address, home address, residential address', excludedWords: `${otherPeopleWords}, email` },
+    suppliedBy: { headings: '=agency, =agency name, labour hire, =supplier, =contractor company' },
+    secondaryEmployment: { headings: 'secondary employment, other employment, other employer, second job' },
+    applicationNumber: {
+      headings: 'application number, application id, application reference',
+      excludedWords: 'wwcc, children, police',
+      isIdentifier: true,
+    },
+    appliedOn: { headings: 'application date, date applied', excludedWords: 'wwcc, children, police', isPast: true },
+    isCurrent: {
+      ...currentFlagHints,
+      headings: '=employment status, =active, =currently employed, =active inactive, =status',
+    },
+    'credentials.kind': {
+      headings: `credential type, credential name, qualification name, qualification type, check type, document type, document name,
+        certificate type, certificate name, training name, course name, compliance item, =credential, =qualification, =check,
+        =certificate, =certification, =training, =course, =requirement, =clearance type, =licence type, =check training,
+        =check certificate, =training course, =training module, =competency, =kind, =document, =type, =item`,
+      pattern: /check|aid|cpr|wwc|screening|licen[cs]e|cert|training|module|card|diploma/i,
+      getSpellings: ({ credentialKinds }) => credentialKinds,
+      getCanonicalName: (text, context) => findCredentialKind(text, context) ?? text.replace(/\s+/g, ' '),
+      requiresOneOf: ['credentials.expiresAt', 'credentials.issuedAt'],
+    },
+    'credentials.number': {
+      ...credentialParts.number.hints,
+      headings: `certificate number, credential number, document number, card number, check number, =licence number, =registration number,
+        =clearance number, =certificate id, =reference number, =number reference, =number, =reference`,
+      pattern: /\d{3}/,
+      requiresOneOf: ['credentials.kind'],
+    },
+    'credentials.issuedAt': {
+      ...credentialParts.issuedAt.hints,
+      headings:
+        'issue date, date issued, date completed, completion date, date obtained, date attained, valid from, =issued, =completed, =obtained, =training date, =date',
+      requiresOneOf: ['credentials.kind'],
+    },
+    'credentials.expiresAt': {
+      ...credentialParts.expiresAt.hints,
+      headings:
+        'expiry date, expiry, valid until, valid to, renewal date, renewal due, renew by, refresher due, next due, =due date, =due, =renewal',
+      notBefore: 'credentials.issuedAt',
+      requiresOneOf: ['credentials.kind'],
+    },
+    'credentials.isHeld': {
+      values: credentialParts.isHeld.hints.values,
+      headings: '=status, =held, =current',
+      requiresOneOf: ['credentials.kind'],
+    },
+    'checklist.item': {
+      headings: '=checklist item, =onboarding item, =onboarding step, =item',
+      requiresOneOf: ['checklist.done'],
+    },
+    'checklist.done': { headings: '=done', requiresOneOf: ['checklist.item'] },
+    'checklist.doneAt': { headings: '=done, =date done', isPast: true, requiresOneOf: ['checklist.item'] },
+  },
+  dynamicFields: { proposeKeys: proposeCredentialKeys, list: listCredentialFields },
+  fillDown: { trigger: 'credentials.kind', keys: ['name', 'firstName', 'middleName', 'lastName', 'staffId'] },
+  isRecordOnItsOwn: (key, text) =>
+    key === 'lastName' ||
+    (key === 'name' && text.length < 60 && personNamePattern.test(text) && !groupWords.test(text)),
+  deriveValues(draft, context) {
+    deriveFullName(draft, 'name');
+    warnOfMissingEnd(draft, 'endDate');
+    deriveCredentials(draft, context);
+    deriveChecklist(draft, context);
+    if (/^[2-478]\d{8}$/.test(String(draft.values.phone)))
+      draft.addNotice('phone', 'This number may have lost its leading zero.');
+  },
+};

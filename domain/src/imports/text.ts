@@ -1,0 +1,68 @@
+import { asText } from '../exports/csv';
+import { wordsIn } from '../records/words';
+
+/** Control characters other than tab and line feed, lone surrogates, and zero-width spaces. */
+const unstorableCharacters = /[^\P{Cc}\t\n]|\p{Cs}|[\u200b\u200e\u200f\u2060\ufeff]/gu;
+const needsCleaning = /[^ -~]/;
+
+/** Normalises whitespace, and removes the apostrophe or `="…"` that protects text from a spreadsheet program. */
+export function cleanCell(raw: string): string {
+  const text = needsCleaning.test(raw)
+    ? raw
+        .replace(/\r\n?|\v/g, '\n')
+        .replace(/[\u00a0\u202f]/g, ' ')
+        .replace(unstorableCharacters, '')
+        .normalize()
+        .trim()
+    : raw.trim();
+  if (text.startsWith("'") && (asText(text.slice(1)) === text || /^'\d[\d\s/.:-]*$/.test(text)))
+    return text.slice(1).trim();
+  return /^="[^"]*"$/.test(text) ? text.slice(2, -1) : text;
+}
+
+/** Lower-case words without accents or punctuation, for comparing values. */
+export const normaliseText = (text: string) => wordsIn(text.replace(/['’]/g, '')).join(' ');
+
+/** Splits a comma-separated vocabulary list. */
+export const splitList = (list = '') => list.split(',').flatMap((item) => item.trim() || []);
+
+export function truncate(text: string, maxLength: number): string {
+  if (text.length <= maxLength) return text;
+  return `${text
+    .slice(0, maxLength - 1)
+    .replace(/[\ud800-\udbff]$/, '')
+    .trimEnd()}…`;
+}
+
+export const quoteCell = (text: string) => `"${truncate(text, 60).replace(/\s+/g, ' ')}"`;
+
+export const isNotApplicable = (text: string) =>
+  /^(n[/\\. ]?a\.?|n\/r|not (applicable|required|needed|req'?d?\.?)|exempt|does ?n[o']t drive|non[- ]driver)( ?[-–(].*)?$/i.test(
+    text,
+  );
+
+export const isBlank = (text: string) => /^([-–—_.]*|nil|none|null|\(blank\))$/i.test(text) || isNotApplicable(text);
+
+export const isPlaceholder = (text: string) =>
+  /^(\?+|t\.?b\.?[acd]\.?|to be (confirmed|advised|determined)|pending|awaiting.*|applied( for)?|unknown|unsure|not sure)$/i.test(
+    text,
+  );
+
+export const isSpreadsheetError = (text: string) =>
+  /^(#{3,}|#(REF!|VALUE!|DIV\/0!|NAME\?|NUM!|NULL!|N\/A|SPILL!))$/.test(text);
+
+/** `A` for 0, `AA` for 26. */
+export const getColumnLetter = (index: number): string =>
+  (index >= 26 ? getColumnLetter(Math.floor(index / 26) - 1) : '') + String.fromCharCode(65 + (index % 26));
+
+/** The fraction of `items` that satisfy `predicate`, or 0 if there are none. */
+export const getFraction = <T>(items: readonly T[], predicate: (item: T) => boolean) =>
+  items.filter(predicate).length / (items.length || 1);
+
+export function memoise<T>(compute: (key: string) => T): (key: string) => T {
+  const cache = new Map<string, T>();
+  return (key) => {
+    if (!cache.has(key)) cache.set(key, compute(key));
+    return cache.get(key) as T;
+  };
+}

@@ -1,0 +1,73 @@
+import type { Sheet, SheetRow } from '@compliance/domain/imports/import';
+import type { Encoding } from '@compliance/domain/imports/settings';
+import { Problem } from '@compliance/domain/records/problem';
+import { CsvError, type Options, parse } from 'csv-parse/sync';
+import iconv from 'iconv-lite';
+import { chardet } from 'jschardet';
+import { appendRow, createFormatError } from './sheet-rows';
+
+/** The encodings that Excel saves, by the detector's names for them. */
+const detectedEncodings: Readonly<Record<string, Encoding>> = {
+  ascii: 'utf-8',
+  'utf-8': 'utf-8',
+  'utf-8-sig': 'utf-8',
+  'utf-16': 'utf-16',
+  'utf-16-le': 'utf-16',
+  'utf-16-be': 'utf-16',
+  cp1252: 'windows-1252',
+  'mac-roman': 'macintosh',
+};
+
+function detectEncoding(bytes: Buffer): Encoding {
+  const options = { includeEncodings: Object.keys(detectedEncodings), compatNames: false, maxBytes: bytes.length };
+  const encoding = detectedEncodings[chardet.detect(bytes, options).encoding ?? ''];
+  if (!encoding) throw createFormatError();
+  return encoding;
+}
+
+const delimiters = [',', ';', '\t', '|'];
+const sampleLength = 64 * 1024;
+
+const parserOptions: Options = {
+  record_delimiter: ['\r\n', '\n', '\r'],
+  relax_column_count: true,
+  relax_quotes: true,
+  ltrim: true,
+  max_record_size: 1024 * 1024,
+};
+
+/** Picks the delimiter that splits the most rows into one number of cells, which ignores title rows. */
+function selectDelimiter(text: string): string {
+  const scores = delimiters.map((delimiter) => {
+    const records = parse(text.slice(0, sampleLength), { ...parserOptions, delimiter, skip_records_with_error: true });
+    const rowCounts = new Map<number, number>();
+    for (const { length } of records) rowCounts.set(length, (rowCounts.get(length) ?? 0) + 1);
+    return Math.max(0, ...[...rowCounts].map(([width, rowCount]) => (width - 1) * rowCount ** 2));
+  });
+  return delimiters[scores.indexOf(Math.max(...scores))] ?? ',';
+}
+
+export function readCsv(bytes: Buffer, selectedEncoding: Encoding | null): { sheets: Sheet[]; encoding: Encoding } {
+  const encoding = selectedEncoding ?? detectEncoding(bytes);
+  const text = iconv.decode(bytes, encoding);
+  const rows: SheetRow[] = [];
+  let line = 0;
+  try {
+    parse(text, {
+      ...parserOptions,
+      delimiter: selectDelimiter(text),
+      on_record(cells) {
+        line += 1;
+        appendRow(rows, line, cells);
+        return null;
+      },
+    });
+  } catch (error) {
+    if (!(error instanceof CsvError)) throw error;
+    throw new Problem(
+      422,
+      `Row ${line + 1} has a quotation mark that is never closed, or holds more than 1 MB. Correct it, and try again.`,
+    );
+  }
+  return { sheets: [{ name: 'Sheet 1', isHidden: false, rows }], encoding };
+}

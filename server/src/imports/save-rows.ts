@@ -1,0 +1,93 @@
+import { setImmediate } from 'node:timers/promises';
+import type { PreviewRow } from '@compliance/domain/imports/import';
+import { WorkerMerger, type WorkerRecord } from '@compliance/domain/imports/worker-merger';
+import { and, isNot, notDeleted } from '@compliance/domain/records/filter';
+import { Problem } from '@compliance/domain/records/problem';
+import { type BaseRecord, formatReference, type Register, valueAt } from '@compliance/domain/records/register';
+import { workers } from '@compliance/domain/workers/worker';
+import type { Work } from '../context';
+import type { ReportProgress } from '../exports/runs';
+import { newId } from '../records/ids';
+import { type Change, newRecord, saveAll } from '../records/save';
+import { batchSize, readBatch } from './batches';
+import type { Import } from './tables';
+
+type ChangeBatches = AsyncGenerator<Change<BaseRecord>[]>;
+
+async function* readReadyRows({ batches }: Import, previewBytes: Uint8Array): AsyncGenerator<PreviewRow[]> {
+  for (const batch of batches) {
+    // Lets other requests run between batches.
+    await setImmediate();
+    yield readBatch(previewBytes, batch).filter(({ status }) => status === 'ready');
+  }
+}
+
+/** Rows are deduplicated again, as another import may have committed since the preview. */
+async function* createRecords(work: Work, register: Register, stored: Import, previewBytes: Uint8Array): ChangeBatches {
+  const { tx } = work;
+  const { own, referencePrefix } = register;
+  const imported = await tx.find(register, { where: and(isNot('importKey', null), notDeleted), fields: ['importKey'] });
+  const importedKeys = new Set(imported.map((record) => valueAt(record, 'importKey')));
+  const childFields = Object.keys(own).filter((name) => own[name]?.kind === 'rows');
+  const { ready: readyCount } = stored.summary.counts;
+  let nextNumber = referencePrefix && readyCount > 0 ? await tx.reserveReferences(register, readyCount) : 0;
+
+  function createChange({ record, line }: PreviewRow): Change<BaseRecord> {
+    if (referencePrefix) record.reference = formatReference(referencePrefix, nextNumber++);
+    for (const name of childFields)
+      record[name] = (record[name] as object[] | undefined)?.map((row) => ({ id: newId(), ...row }));
+    return { before: null, after: newRecord(work, register, record), particulars: { file: stored.fileName, line } };
+  }
+
+  for await (const rows of readReadyRows(stored, previewBytes)) {
+    yield rows.filter(({ record }) => !importedKeys.has(record.importKey)).map(createChange);
+  }
+}
+
+/** A worker's rows can be anywhere in the file, so all are merged before the first is saved. */
+async function* mergeWorkers(work: Work, stored: Import, previewBytes: Uint8Array): ChangeBatches {
+  const merger = new WorkerMerger(await work.tx.find(workers, { where: notDeleted }), stored.orgId, { ...work, newId });
+  for await (const rows of readReadyRows(stored, previewBytes)) {
+    for (const { record, line } of rows) {
+      try {
+        merger.mergeRow(record as WorkerRecord, line);
+      } catch (error) {
+        throw error instanceof Problem ? new Problem(409, `Row ${line}: ${error.message}`) : error;
+      }
+    }
+  }
+  const changes = merger.listChangedEntries().map(({ before, after, lines: [line = 0, ...otherLines] }) => ({
+    before,
+    after,
+    particulars: { file: stored.fileName, line, ...(otherLines.length > 0 && { otherLines: otherLines.map(String) }) },
+  }));
+  for (let start = 0; start < changes.length; start += batchSize) yield changes.slice(start, start + batchSize);
+}
+
+/** Saves the preview's ready rows in the transaction of `work`, and returns the number of records saved. */
+export async function saveRows(
+  work: Work,
+  register: Register,
+  stored: Import,
+  previewBytes: Uint8Array,
+  reportProgress: ReportProgress,
+): Promise<number> {
+  const batches =
+    register.name === workers.name
+      ? mergeWorkers(work, stored, previewBytes)
+      : createRecords(work, register, stored, previewBytes);
+  let savedCount = 0;
+  let previousSave: Promise<unknown> | undefined;
+  // Each batch is prepared while the database writes the previous one.
+  for await (const changes of batches) {
+    const currentSave = saveAll(work, register, changes);
+    // Its rejection is handled when it is awaited, in the next iteration or after the loop.
+    currentSave.catch(() => {});
+    await previousSave;
+    previousSave = currentSave;
+    reportProgress(savedCount / Math.max(1, stored.summary.recordCount));
+    savedCount += changes.length;
+  }
+  await previousSave;
+  return savedCount;
+}

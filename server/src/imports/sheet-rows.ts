@@ -1,0 +1,18 @@
+import { importLimits, limitMessages, type SheetRow } from '@compliance/domain/imports/import';
+import { cleanCell } from '@compliance/domain/imports/text';
+import { Problem } from '@compliance/domain/records/problem';
+
+/** Cleans a row and appends it to `rows` unless it is blank. Throws once a row or column limit is exceeded. */
+export function appendRow(rows: SheetRow[], line: number, rawCells: readonly (string | undefined)[]): void {
+  const cells = Array.from(rawCells, (text) => (text ? cleanCell(text) : ''));
+  cells.length = cells.findLastIndex(Boolean) + 1;
+  if (cells.length === 0) return;
+  if (cells.length > importLimits.maxColumnCount) throw new Problem(413, limitMessages.columnCount);
+  if (rows.push({ line, cells }) > importLimits.maxRowCount) throw new Problem(413, limitMessages.rowCount);
+}
+
+export const createFormatError = () =>
+  new Problem(
+    415,
+    'This file is not a spreadsheet that can be read. Save it from Excel as a workbook (.xlsx) or as CSV, and try again.',
+  );

@@ -1,0 +1,54 @@
+import { Readable } from 'node:stream';
+import { buffer } from 'node:stream/consumers';
+import { and, atMost, is } from '@compliance/domain/records/filter';
+import { notFound, Problem } from '@compliance/domain/records/problem';
+import { isId } from '@compliance/domain/records/schemas';
+import { asSystem, type Reading } from '../context';
+import type { Job } from '../jobs';
+import type { FileKey, FileStore } from '../ports/file-store';
+import { type Import, importCommits, imports } from './tables';
+
+/** How long an import is kept after its last change. */
+export const retentionHours = 24;
+
+export const getFileKey = (orgId: string, id: string): FileKey => ({ area: 'imports', orgId, id });
+
+export async function writeFile(files: FileStore, orgId: string, id: string, bytes: Uint8Array): Promise<void> {
+  const file = await files.receive(Readable.from([bytes]));
+  await file.keepAs(getFileKey(orgId, id)).finally(file.discard);
+}
+
+export async function readFile(files: FileStore, orgId: string, id: string): Promise<Buffer> {
+  const file = await files.open(getFileKey(orgId, id));
+  if (!file) throw new Problem(410, 'This file is no longer on the server. Choose it again.');
+  return buffer(file.bytes);
+}
+
+export async function removeFiles(files: FileStore, orgId: string, ids: readonly string[]): Promise<void> {
+  await Promise.all(ids.map((id) => files.remove(getFileKey(orgId, id))));
+}
+
+/** An import is visible only to the user who uploaded it. */
+export async function loadImport({ tx, viewer, now }: Reading, id: string, { lock = false } = {}): Promise<Import> {
+  const [stored] = isId(id) ? await tx.find(imports, { where: and(is('id', id), is('userId', viewer.id)), lock }) : [];
+  if (!stored || stored.expiresAt <= now) throw notFound();
+  return stored;
+}
+
+export const removeExpiredImports: Job = {
+  name: 'remove-expired-imports',
+  schedule: '25 * * * *',
+  async run(services) {
+    for (const orgId of await services.store.directory.organisationIds()) {
+      await asSystem(services, orgId, async ({ tx, now }) => {
+        for (const { id, previewId } of await tx.find(imports, {
+          where: atMost('expiresAt', now),
+          fields: ['previewId'],
+        })) {
+          await removeFiles(services.files, orgId, [id, previewId]);
+          await Promise.all([tx.remove(importCommits, is('importId', id)), tx.remove(imports, is('id', id))]);
+        }
+      });
+    }
+  },
+};

@@ -1,0 +1,118 @@
+import { buffer } from 'node:stream/consumers';
+import { importLimits, limitMessages, type Sheet, type SheetRow } from '@compliance/domain/imports/import';
+import { Problem } from '@compliance/domain/records/problem';
+import { type CellObject, CFB, type Range, read, SSF, type WorkBook, type WorkSheet } from '@e965/xlsx';
+import yauzl from 'yauzl';
+import { appendRow, createFormatError } from './sheet-rows';
+
+const maxEntryCount = 2000;
+
+const isZip = (bytes: Buffer) => bytes.toString('hex', 0, 4) === '504b0304';
+
+/** The container of `.xls` files, and of any workbook that has a password. */
+const isCompoundFile = (bytes: Buffer) => bytes.toString('hex', 0, 4) === 'd0cf11e0';
+
+export const isWorkbook = (bytes: Buffer) => isZip(bytes) || isCompoundFile(bytes);
+
+/** Counts the rows that end in a value, which rejects an oversized sheet long before the parser could. */
+function checkRowLimit(xml: Buffer): void {
+  const rowEnd = '</c></row>';
+  let rowCount = 0;
+  for (let offset = xml.indexOf(rowEnd); offset >= 0; offset = xml.indexOf(rowEnd, offset + 1)) rowCount += 1;
+  if (rowCount > importLimits.maxRowCount) throw new Problem(413, limitMessages.rowCount);
+}
+
+/**
+ * Returns the archive with its entries stored uncompressed. The workbook parser inflates without a bound, and
+ * outside the worker's heap limit, so it is only given bytes whose size has been verified.
+ */
+async function inflateArchive(bytes: Buffer): Promise<Buffer> {
+  const zip = await yauzl.fromBufferPromise(bytes, { validateEntrySizes: true });
+  if (zip.entryCount > maxEntryCount) throw createFormatError();
+  const archive = CFB.utils.cfb_new();
+  let unpackedBytes = 0;
+  for await (const entry of zip.eachEntry()) {
+    if (!/\.(xml|rels|bin)$/i.test(entry.fileName)) continue;
+    unpackedBytes += entry.uncompressedSize;
+    if (unpackedBytes > importLimits.maxUnpackedBytes) throw new Problem(413, limitMessages.unpackedSize);
+    const content = await buffer(await zip.openReadStreamPromise(entry));
+    checkRowLimit(content);
+    CFB.utils.cfb_add(archive, entry.fileName, content, { unsafe: true });
+  }
+  return CFB.write(archive, { fileType: 'zip', type: 'buffer' });
+}
+
+async function parseWorkbook(bytes: Buffer): Promise<WorkBook> {
+  try {
+    const options = { dense: true, cellNF: true, cellText: false, cellHTML: false, cellFormula: false };
+    return read(isZip(bytes) ? await inflateArchive(bytes) : bytes, options);
+  } catch (error) {
+    if (error instanceof Problem) throw error;
+    if (!/password/i.test(String(error))) throw createFormatError();
+    throw new Problem(415, 'This workbook has a password. Save a copy without one, and try again.');
+  }
+}
+
+/** A format that shows a date cell unambiguously, and no more precisely than the sheet does. */
+function getCanonicalFormat(serial: number, cellFormat: string, date1904: boolean): string {
+  const codes = cellFormat.replace(/"[^"]*"|\[(?![hms]+\])[^\]]*\]|\\./gi, '').toLowerCase();
+  const [hasDay, hasYear] = [codes.includes('d'), codes.includes('y')];
+  if (serial < 1 || (!hasDay && !hasYear && serial > 1000)) return 'hh:mm:ss';
+  // 9.30 typed into a time cell is 9.3 days, which the sheet shows as 7:12.
+  if (!hasDay && !hasYear) return 'General';
+  if (!hasDay && SSF.parse_date_code(serial, { date1904 })?.d === 1) return 'mmm-yyyy';
+  if (!Number.isInteger(serial)) return 'yyyy-mm-dd hh:mm:ss';
+  return hasYear ? 'yyyy-mm-dd' : 'd-mmm-yyyy';
+}
+
+function formatNumber(value: number, cellFormat: string, date1904: boolean): string {
+  // Excel keeps 15 significant digits, so a longer number has lost some.
+  if (Math.abs(value) >= 1e15) return value.toExponential().toUpperCase();
+  const plain = String(Number(value.toPrecision(15)));
+  if (cellFormat === 'General' || cellFormat === '@') return plain;
+  const format = SSF.is_date(cellFormat) ? getCanonicalFormat(value, cellFormat, date1904) : cellFormat;
+  try {
+    return SSF.format(format, value, { date1904 }) || plain;
+  } catch {
+    // The formatter throws on format codes that it does not implement.
+    return plain;
+  }
+}
+
+function formatCell({ t: type, v: value, z: cellFormat = 'General' }: CellObject, date1904: boolean): string {
+  if (type === 'e') return '#VALUE!';
+  if (type === 'b') return value ? 'TRUE' : 'FALSE';
+  return typeof value === 'number' ? formatNumber(value, String(cellFormat), date1904) : String(value ?? '');
+}
+
+/** Copies a vertically merged value into each other row of its range that has values of its own. */
+function fillMergedCells(grid: string[][], merges: readonly Range[]): void {
+  for (const { s: start, e: end } of merges) {
+    const text = grid[start.r]?.[start.c];
+    if (!text) continue;
+    for (const cells of grid.slice(start.r + 1, end.r + 1)) {
+      if (cells?.some(Boolean)) cells[start.c] ||= text;
+    }
+  }
+}
+
+function readRows(worksheet: WorkSheet, date1904: boolean): SheetRow[] {
+  // Both dimensions are sparse arrays, whose holes `map` and `forEach` skip.
+  const data: CellObject[][] = worksheet['!data'] ?? [];
+  const grid = data.map((cells) => cells.map((cell) => formatCell(cell, date1904)));
+  fillMergedCells(grid, worksheet['!merges'] ?? []);
+  const rows: SheetRow[] = [];
+  grid.forEach((cells, index) => {
+    appendRow(rows, index + 1, cells);
+  });
+  return rows;
+}
+
+export async function readWorkbook(bytes: Buffer): Promise<Sheet[]> {
+  const { SheetNames: names, Sheets: worksheets, Workbook: properties } = await parseWorkbook(bytes);
+  return names.map((name, index) => ({
+    name: name.trim(),
+    isHidden: Boolean(properties?.Sheets?.[index]?.Hidden),
+    rows: readRows(worksheets[name] ?? {}, Boolean(properties?.WBProps?.date1904)),
+  }));
+}

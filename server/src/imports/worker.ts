@@ -1,0 +1,74 @@
+import { hash, randomUUID } from 'node:crypto';
+import { createKeyDeduplicator, type Deduplicator, type ExistingRecord } from '@compliance/domain/imports/duplicates';
+import type { PreviewSummary } from '@compliance/domain/imports/import';
+import { createMapping, type Mapping } from '@compliance/domain/imports/mapping';
+import { buildPreview } from '@compliance/domain/imports/preview';
+import type { ImportContext } from '@compliance/domain/imports/profile';
+import { getImportableRegister } from '@compliance/domain/imports/registers';
+import type { ImportSettings } from '@compliance/domain/imports/settings';
+import { createWorkerDeduplicator, WorkerMerger } from '@compliance/domain/imports/worker-merger';
+import { Problem } from '@compliance/domain/records/problem';
+import { type Worker, workers } from '@compliance/domain/workers/worker';
+import { type BatchIndex, createBatchWriter } from './batches';
+import { readCsv } from './csv';
+import { isWorkbook, readWorkbook } from './workbook';
+
+// The entry point of the worker thread. It has no access to the database or the file store.
+
+export interface PreviewRequest {
+  fileBytes: Uint8Array;
+  orgId: string;
+  registerName: string;
+  settings: ImportSettings;
+  context: ImportContext;
+  /** Whole records for the workers register. */
+  existingRecords: ExistingRecord[];
+}
+
+export interface Preview {
+  summary: PreviewSummary;
+  bytes: Uint8Array;
+  batches: BatchIndex[];
+}
+
+/** An error loses its class between threads, so a `Problem` is returned as data. */
+export type PreviewResponse = { preview: Preview } | { problem: Pick<Problem, 'status' | 'message' | 'extras'> };
+
+function createDeduplicator(
+  { register, profile, context }: Mapping,
+  { existingRecords, orgId }: PreviewRequest,
+): Deduplicator {
+  if (register.name === workers.name) {
+    return createWorkerDeduplicator(
+      new WorkerMerger(existingRecords as Worker[], orgId, { ...context, newId: randomUUID }),
+    );
+  }
+  return createKeyDeduplicator(profile.identity, existingRecords, (text) =>
+    hash('sha256', text, 'base64url').slice(0, 22),
+  );
+}
+
+export async function createPreview(request: PreviewRequest): Promise<Preview> {
+  const { fileBytes, registerName, settings, context } = request;
+  const bytes = Buffer.from(fileBytes.buffer, fileBytes.byteOffset, fileBytes.byteLength);
+  if (bytes.length === 0) throw new Problem(422, 'This file is empty.');
+  const file = isWorkbook(bytes)
+    ? { sheets: await readWorkbook(bytes), encoding: null }
+    : readCsv(bytes, settings.encoding);
+  const sheets = file.sheets.filter(({ rows }) => rows.length > 0);
+
+  const mapping = createMapping(sheets, getImportableRegister(registerName), settings, context);
+  const writer = createBatchWriter();
+  const summary = buildPreview(mapping, file.encoding, createDeduplicator(mapping, request), writer.addRow);
+  const sheetSummaries = sheets.map(({ name, rows }) => ({ name, rowCount: rows.length }));
+  return { summary: { ...summary, sheets: sheetSummaries }, ...writer.closeFile() };
+}
+
+export default async function handlePreviewRequest(request: PreviewRequest): Promise<PreviewResponse> {
+  try {
+    return { preview: await createPreview(request) };
+  } catch (error) {
+    if (!(error instanceof Problem)) throw error;
+    return { problem: { status: error.status, message: error.message, extras: error.extras } };
+  }
+}
