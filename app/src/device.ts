@@ -13,6 +13,8 @@ export interface Device {
   sharing: Sharing;
   reminders: Reminders;
   connectivity: Connectivity;
+  /** Absent on a phone, which has its own screen lock and makes no requests in the background. */
+  inactivity?: Inactivity;
   crashReports: CrashReports;
   /** Absent on a phone. */
   shortcuts?: Shortcuts;
@@ -114,6 +116,11 @@ export interface Shortcuts {
 export interface Connectivity {
   /** Reports whether there is a network, at once and then on each change. */
   watch(listener: (connected: boolean) => void): () => void;
+}
+
+export interface Inactivity {
+  /** Reports that there has been no input for a sign-in's idle limit, which an open tab's polling would keep renewing. */
+  watch(listener: () => void): () => void;
 }
 
 /** Takes an error's type and stack and the screen's name. Never its message, which may quote a record. */

@@ -9,6 +9,7 @@ import { answerError, answerUnknownRoute } from './http/errors';
 import { requireCurrentApp, requireTls } from './http/gates';
 import { maxBodyBytes } from './http/guards';
 import { openApiRoute } from './http/openapi';
+import { createRefusalLogger } from './http/refusal-log';
 import { getRequestId, sendRequestId } from './http/request-ids';
 import { addRoutes, type Route } from './http/route';
 import { serveWebApp } from './http/web-app';
@@ -79,6 +80,7 @@ export async function buildServer(options: ServerOptions): Promise<Server> {
   http.addHook('onRequest', requireCurrentApp);
   addAdmissionControl(http, services, requestsPerMinute);
   http.addHook('onClose', () => closeThreadPool(services));
+  http.addHook('onResponse', createRefusalLogger(services));
 
   const featureRoutes = features.flatMap((feature) => feature.routes ?? []);
   const routes = [...featureRoutes, openApiRoute(featureRoutes)];

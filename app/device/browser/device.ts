@@ -2,6 +2,7 @@ import type { Device } from '../../src/device';
 import { browserConnectivity } from './connectivity';
 import { DatePicker } from './DatePicker';
 import { browserFiles } from './files';
+import { browserInactivity } from './inactivity';
 import { browserReminders } from './reminders';
 import { Sheet } from './Sheet';
 import { browserSharing } from './sharing';
@@ -20,6 +21,7 @@ export function createBrowserDevice(): Device {
     reminders: browserReminders(),
     connectivity: browserConnectivity,
     shortcuts: browserShortcuts,
+    inactivity: browserInactivity,
     // Crashlytics has no browser SDK, so an error goes to the browser's console and nowhere else.
     crashReports: { setScreen() {}, record: (error) => console.error(error) },
     exclusively: (name, work) => navigator.locks.request(name, work),

@@ -23,4 +23,10 @@ export const accountScreens: ScreenDeclaration[] = [
     access,
     load: async () => (await import('./ResetPassword')).ResetPassword,
   },
+  {
+    path: '/confirm-email',
+    title: 'Confirm your e-mail address',
+    access: 'anyone',
+    load: async () => (await import('./ConfirmEmail')).ConfirmEmail,
+  },
 ];

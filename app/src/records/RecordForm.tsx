@@ -32,7 +32,7 @@ interface RecordFormProps<R extends BaseRecord, T extends FieldValues> {
   start?: NoInfer<StartingValues<T>>;
   title?: string;
   submitLabel?: string;
-  savedMessage?: string;
+  savedMessage?: string | ((saved: R, values: T) => string | undefined);
   /** Where a new record is posted, if not to the register itself. */
   postTo?: string;
   /** Where changes are sent, and where Back leads, for a record that has no path of its own. */
@@ -120,7 +120,8 @@ function Editor<R extends BaseRecord, T extends FieldValues>({
       // A form that stays open must not conflict with its own save.
       if (base) startFrom(saved);
       await draft.clear();
-      toast(props.savedMessage ?? `${capitalised(register.noun.one)} saved.`);
+      const message = typeof props.savedMessage === 'function' ? props.savedMessage(saved, values) : props.savedMessage;
+      toast(message ?? `${capitalised(register.noun.one)} saved.`);
       if (props.onSaved) props.onSaved(saved);
       else if (base) router.back(back);
       else router.replace(`/${register.name}/${saved.id}`);

@@ -40,6 +40,7 @@ export const ownEntries: readonly SettingsEntry[] = [
     icon: MonitorSmartphone,
     hint: 'See your devices, and end a lost one',
   },
+  { path: '/settings/privacy', title: 'Privacy', icon: Lock, hint: 'What this app keeps, and where it goes' },
   {
     path: '/settings/deletion',
     title: 'Request deletion of my data',

@@ -21,4 +21,5 @@ export const settingsScreens: ScreenDeclaration[] = [
     load: async () => (await import('./Authenticator')).Authenticator,
   },
   { path: '/settings/sign-ins', title: 'Your sign-ins', access, load: async () => (await import('./SignIns')).SignIns },
+  { path: '/settings/privacy', title: 'Privacy', access, load: async () => (await import('./Privacy')).Privacy },
 ];

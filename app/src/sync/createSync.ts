@@ -120,10 +120,11 @@ export function createSync(device: Device, surroundings: Surroundings = realSurr
         outbox.start(),
         store.subscribe(react),
         device.connectivity.watch((connected) => dispatch(connectionChanged({ connected }))),
+        device.inactivity?.watch(() => void session.signOut().catch(device.crashReports.record)),
       ];
       void session.restore().then(contact.run);
       return () => {
-        for (const stop of stops) stop();
+        for (const stop of stops) stop?.();
         dispatch(api.util.resetApiState());
       };
     },

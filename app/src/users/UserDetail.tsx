@@ -1,5 +1,6 @@
 import { type ManagedUser, managedUsers } from '@compliance/domain/users/rules';
 import Pencil from 'lucide-react-native/icons/pencil';
+import { PendingEmailNotice } from '../accounts/PendingEmailNotice';
 import { SignInList } from '../accounts/SignInList';
 import { SensitiveButton } from '../accounts/sensitive';
 import { History, RecordFacts, WithRecord } from '../records';
@@ -19,6 +20,7 @@ export const UserDetail = () => (
       >
         <Columns side={<History recordId={user.id} />}>
           {user.active && !user.joinedAt && <InvitationNotice user={user} />}
+          {user.pendingEmail ? <PendingEmailNotice email={user.pendingEmail} /> : null}
           <RecordFacts
             register={managedUsers}
             record={user}

@@ -4,6 +4,7 @@ import { everyone, managers, personnel } from '../users/roles';
 import { documentsVisibleTo } from './visibility';
 
 export const maxFileBytes = 20 * 1024 * 1024;
+export const maxFileNameLength = 255;
 
 /** How long an upload that no record references is kept. It can be in an unsent draft. */
 export const unusedUploadRetentionDays = 180;
@@ -17,7 +18,7 @@ export const fileTypes = {
 
 export const documents = defineRegister(
   {
-    fileName: field.text('File name', { max: 255, search: true, sort: true }),
+    fileName: field.text('File name', { max: maxFileNameLength, search: true, sort: true }),
     mimeType: field.choice('File type', fileTypes),
     sizeBytes: field.integer('Size in bytes', { min: 1, max: maxFileBytes }),
     storageKey: field.id('Storage key', { internal: true }),

@@ -5,6 +5,9 @@ import { valueAt } from './register';
 const longestWord = 40;
 const mostSearchWords = 12;
 
+/** PostgreSQL refuses a `tsvector` over 1 MB, and one UTF-16 code unit takes up to three bytes. */
+const maxIndexedLength = 340_000;
+
 /** Put before each word of a restricted field, so that a staff member's search cannot meet it. */
 export const restrictedMark = '_';
 
@@ -42,11 +45,18 @@ function gatherAll(into: Set<string>, fields: Fields, row: object, mark: string)
   for (const [name, field] of Object.entries(fields)) gather(into, field, valueAt(row, name), mark);
 }
 
-/** The words by which a row is found. */
+/** The words by which a row is found: its distinct ones in order, up to `maxIndexedLength` characters in all. */
 export function wordsOf(fields: Fields, row: object): string[] {
   const words = new Set<string>();
   gatherAll(words, fields, row, '');
-  return [...words];
+  const indexed: string[] = [];
+  let length = 0;
+  for (const found of words) {
+    length += found.length;
+    if (length > maxIndexedLength) break;
+    indexed.push(found);
+  }
+  return indexed;
 }
 
 /** Rows in which every word typed begins some word. */

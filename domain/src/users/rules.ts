@@ -30,7 +30,11 @@ export interface Invitation {
 }
 
 /** A user as admins read them. `invitation` is null unless one can still be accepted. */
-export type ManagedUser = User & { invitation: Invitation | null };
+export type ManagedUser = User & {
+  invitation: Invitation | null;
+  /** A new address whose confirmation link has not been opened yet. */
+  pendingEmail: string | null;
+};
 
 export const managedUsers = users as Register as Register<ManagedUser>;
 

@@ -49,7 +49,7 @@ export class PostgresReader implements Reader {
       sort && after && `AND ${beyond(collection, sort, after, values)}`,
       sort && `ORDER BY ${sortKey(collection, sort)} ${direction}, t.id ${direction}`,
       limit !== undefined && `LIMIT ${Math.trunc(limit)}`,
-      lock && 'FOR NO KEY UPDATE OF t',
+      lock && (lock === 'shared' ? 'FOR SHARE OF t' : 'FOR NO KEY UPDATE OF t'),
     ]);
   }
 

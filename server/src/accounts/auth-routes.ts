@@ -15,6 +15,7 @@ import type { Services } from '../services';
 import { type Caller, callerOf } from './caller';
 import { holderOf } from './codes';
 import { type RefreshCookie, refreshCookie } from './cookie';
+import { confirmEmailChange } from './email-changes';
 import { acceptInvite } from './invitations';
 import { requestReset, resetPassword } from './password-changes';
 import { type Admission, refresh, signOut } from './refresh';
@@ -119,5 +120,20 @@ export const authRoutes: Route[] = [
     summary: 'Learn whom a reset code is for',
     body: codeInput,
     handle: ({ services, readBody }) => holderOf(services, 'reset', readBody().code),
+  }),
+  rawRoute({
+    ...open,
+    path: '/auth/confirm-email',
+    summary: 'Confirm a new e-mail address with the code that was sent to it',
+    body: codeInput,
+    handle: ({ services, request, readBody }) =>
+      confirmEmailChange(services, readBody().code, callerOf(request).address),
+  }),
+  rawRoute({
+    ...open,
+    path: '/auth/confirm-email/check',
+    summary: 'Learn which address a confirmation code is for',
+    body: codeInput,
+    handle: ({ services, readBody }) => holderOf(services, 'email', readBody().code),
   }),
 ];

@@ -14,7 +14,8 @@ import { actingAs, beforeSignIn, lockUser } from './work';
 /** The one-time codes that travel by e-mail. A code's id is its mail's, and using it removes it. */
 export const codes = defineTable('codes', {
   userId: field.id('User'),
-  purpose: field.choice('Purpose', { invitation: 'Invitation', reset: 'Password reset' }),
+  purpose: field.choice('Purpose', { invitation: 'Invitation', reset: 'Password reset', email: 'New e-mail address' }),
+  newEmail: field.optional(field.text('Address to confirm')),
   hash: field.text('Hash'),
   expiresAt: field.instant('Expires'),
 });
@@ -38,6 +39,15 @@ const purposes = {
       path: '/reset-password',
     },
   },
+  email: {
+    minutes: 24 * 60,
+    refusal: 'This link has expired or has already been used. Change the address again to get a new one.',
+    letter: {
+      subject: 'Confirm your new e-mail address',
+      text: 'Open this link to sign in with this address from now on. It works once, for 24 hours. If you did not expect it, you can ignore it.',
+      path: '/confirm-email',
+    },
+  },
 };
 
 type Purpose = keyof typeof purposes;
@@ -47,12 +57,21 @@ export const newCode = () => randomBytes(24).toString('hex');
 /** A code is too random to be found from its hash, so a quick one will do. */
 export const hashCode = (code: string) => hash('sha256', code);
 
-export async function mailCode(services: Services, work: Work, purpose: Purpose, userId: string): Promise<void> {
+/** Mails a new code to the user, or to the `newEmail` that it confirms. */
+export async function mailCode(
+  services: Services,
+  work: Work,
+  purpose: Purpose,
+  userId: string,
+  newEmail?: string,
+): Promise<void> {
   const { minutes, letter } = purposes[purpose];
   const code = newCode();
-  const id = await queueSealedMail(services, work, { userId, ...letter }, { code });
+  const id = await queueSealedMail(services, work, { userId, ...letter }, { code, to: newEmail });
   const expiresAt = addMinutes(work.now, minutes);
-  await work.tx.put(codes, [{ id, orgId: work.tx.orgId, userId, purpose, hash: hashCode(code), expiresAt }]);
+  await work.tx.put(codes, [
+    { id, orgId: work.tx.orgId, userId, purpose, newEmail: newEmail ?? null, hash: hashCode(code), expiresAt },
+  ]);
 }
 
 /** Removes codes with their mail, so that no dead link is sent later. */
@@ -70,7 +89,7 @@ export async function asHolderOf<T>(
   services: Services,
   purpose: Purpose,
   code: string,
-  run: (work: Work, user: User) => Promise<T>,
+  run: (work: Work, user: User, recipient: string) => Promise<T>,
 ): Promise<T> {
   const refusal = invalid('code', purposes[purpose].refusal);
   const orgId = await services.store.directory.organisationOfCode(hashCode(code), services.clock.now());
@@ -80,12 +99,12 @@ export async function asHolderOf<T>(
     const [found] = await work.tx.find(codes, { where });
     const user = found && (await lockUser(work, found.userId));
     if (!user || !hasAccess(user, work.today) || (await work.tx.count(codes, { where })) === 0) throw refusal;
-    return run(actingAs(work, user), user);
+    return run(actingAs(work, user), user, found.newEmail ?? user.email);
   });
 }
 
 /** Whom a good code was sent to. Asking does not spend it. */
 export const holderOf = (services: Services, purpose: Purpose, code: string): Promise<CodeHolder> =>
-  asHolderOf(services, purpose, code, async (work, { name, email, role, orgId }) => {
+  asHolderOf(services, purpose, code, async (work, { name, role, orgId }, email) => {
     return { name, email, role, orgId, organisationName: (await loadOrganisation(work)).name };
   });

@@ -17,6 +17,7 @@ import {
   removeAuthenticator,
   replaceRecoveryCodes,
 } from './authenticator';
+import { findPendingEmails } from './email-changes';
 import { changePassword, confirmPassword } from './password-changes';
 import { endSignIns, listSignIns, requireRecentPassword } from './sign-ins';
 import { lockUser } from './work';
@@ -36,17 +37,22 @@ export const ownRoutes: Route[] = [
     summary: 'The signed-in user and their organisation',
     roles,
     async handle(ctx) {
-      const [[user], organisation] = await Promise.all([
+      const [[user], organisation, pendingEmails] = await Promise.all([
         ctx.tx.find(users, { where: is('id', ctx.viewer.id) }),
         loadOrganisation(ctx),
+        findPendingEmails(ctx, [ctx.viewer.id]),
       ]);
-      return { user, organisation: redact(organisations, ctx.viewer, organisation) };
+      return {
+        user,
+        organisation: redact(organisations, ctx.viewer, organisation),
+        pendingEmail: pendingEmails.get(ctx.viewer.id) ?? null,
+      };
     },
   }),
   route({
     method: 'PATCH',
     path: '/me',
-    summary: 'Change your name, e-mail address or notifications',
+    summary: 'Change your name or notifications, or have a link sent that confirms a new e-mail address',
     roles,
     body: profileChanges,
     answers: { one: users },

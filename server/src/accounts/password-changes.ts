@@ -26,7 +26,8 @@ async function mailResetLinks(services: Services, email: string): Promise<void> 
   for (const { orgId, userId } of await services.store.directory.accountsOf(email)) {
     await beforeSignIn(services, orgId, async (work) => {
       if (!hasAccess(await lockUser(work, userId), work.today)) return;
-      const live = await work.tx.count(codes, { where: and(is('userId', userId), above('expiresAt', work.now)) });
+      const where = and(is('userId', userId), is('purpose', 'reset'), above('expiresAt', work.now));
+      const live = await work.tx.count(codes, { where });
       if (live < mostLiveResets) await mailCode(services, work, 'reset', userId);
     });
   }

@@ -1,3 +1,4 @@
+import { setTimeout } from 'node:timers/promises';
 import type { SignInInput } from '@compliance/domain/accounts/inputs';
 import { noAccessMessage, type SignInStep } from '@compliance/domain/accounts/sign-in';
 import { Problem } from '@compliance/domain/records/problem';
@@ -53,19 +54,25 @@ export async function admit(
   return outcome;
 }
 
-/** An unknown address, a disabled user and a wrong password each cost one query and one hash. */
-async function accountsOpenedBy({ store, clock }: Services, { email, password, orgId }: SignInInput) {
+/** Several times what one hash takes, so that a refusal's timing does not show how many accounts an address has. */
+export const minRefusalMs = 200;
+
+/** The accounts that the password opens. An unknown address and a disabled user cost a hash, like a wrong password. */
+async function findOpenedAccounts({ store, clock }: Services, { email, password, orgId }: SignInInput) {
+  const refusalDelay = setTimeout(minRefusalMs, undefined, { ref: false });
   const accounts = (await store.directory.accountsOf(email)).filter(
     (account) => (!orgId || account.orgId === orgId) && hasAccess(account, dayOf(clock.now(), account.timeZone)),
   );
   const hashes = accounts.length > 0 ? accounts.map(({ passwordHash }) => passwordHash) : [undefined];
   const fits = await Promise.all(hashes.map((hash) => passwordFits(hash, password)));
-  return fits.includes(true) ? accounts.filter((_, index) => fits[index]) : undefined;
+  if (fits.includes(true)) return accounts.filter((_, index) => fits[index]);
+  await refusalDelay;
+  return undefined;
 }
 
 export async function signIn(services: Services, input: SignInInput, caller: Caller): Promise<Admission> {
   const guesser = { email: input.email, address: caller.address };
-  const opened = (await guessPassword(services, guesser, () => accountsOpenedBy(services, input))) ?? [];
+  const opened = (await guessPassword(services, guesser, () => findOpenedAccounts(services, input))) ?? [];
   const [account] = opened;
   if (!account) throw noAccess();
   if (opened.length > 1) {

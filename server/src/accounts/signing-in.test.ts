@@ -11,6 +11,7 @@ import { describeApi } from '../../test/describe-api';
 import { startTestServer } from '../../test/server';
 import { asSystem } from '../context';
 import { codes } from './codes';
+import { minRefusalMs } from './sign-in';
 import { signIns } from './sign-ins';
 
 describeApi(
@@ -139,6 +140,13 @@ describeApi(
         t.clock.advance({ hours: idle - 1 });
         busy = await again(busy).expect(hours < absolute ? 200 : 401);
       }
+    });
+
+    test('a refusal is held back, so that its timing does not show how many accounts an address has', async () => {
+      const startMs = performance.now();
+      await signIn({ email: 'nobody@example.org', password: t.staff.password }).expect(401);
+      // A lower bound, which a slow machine cannot fail. Timers may fire a little early.
+      expect(performance.now() - startMs).toBeGreaterThan(minRefusalMs * 0.9);
     });
 
     test('an address gets ten guesses at an account, known or not, and shuts nobody else out', async () => {

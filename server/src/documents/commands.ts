@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { type Document, documents } from '@compliance/domain/documents/document';
+import { ensureExtension } from '@compliance/domain/documents/extensions';
 import { type DocumentInput, fileMessages, fileProblem, isAllowedType } from '@compliance/domain/documents/inputs';
 import { requirePermission } from '@compliance/domain/records/access';
 import { and, type Filter, is } from '@compliance/domain/records/filter';
@@ -71,5 +72,6 @@ export async function acceptBytes(
     throw invalid('sizeBytes', `The file was announced as ${before.sizeBytes} bytes, but ${sizeBytes} arrived.`);
   }
   await file.keepAs(fileKeyOf(before));
-  return save(ctx, documents, before, { ...before, mimeType, sha256, uploadedAt: ctx.now });
+  const fileName = ensureExtension(before.fileName, mimeType);
+  return save(ctx, documents, before, { ...before, fileName, mimeType, sha256, uploadedAt: ctx.now });
 }

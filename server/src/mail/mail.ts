@@ -31,7 +31,7 @@ export type Mail = RowOf<typeof mail>;
 interface Secrets {
   /** Goes into the link, the same on every try. */
   code?: string;
-  /** An address that is no longer the user's own. */
+  /** An address that is no longer, or not yet, the user's own. */
   to?: string;
 }
 

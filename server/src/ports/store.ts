@@ -36,8 +36,8 @@ export interface Query extends Selection {
   limit?: number;
   /** Reads only these fields, and the id. */
   fields?: readonly string[];
-  /** Keeps other transactions from changing the rows found until this one ends. */
-  lock?: boolean;
+  /** Keeps other transactions from changing the rows found until this one ends. Many can hold a `shared` lock at once. */
+  lock?: boolean | 'shared';
 }
 
 export interface Reader {

@@ -2,7 +2,7 @@ import { documents } from '@compliance/domain/documents/document';
 import { visible } from '@compliance/domain/records/access';
 import { link } from '@compliance/domain/records/fields';
 import { and, everything, notDeleted, oneOf } from '@compliance/domain/records/filter';
-import { invalid } from '@compliance/domain/records/problem';
+import { invalid, unavailable } from '@compliance/domain/records/problem';
 import { type PointingField, referencesIn } from '@compliance/domain/records/references';
 import { type BaseRecord, type Register, valueAt } from '@compliance/domain/records/register';
 import { unknownId } from '@compliance/domain/records/schemas';
@@ -22,17 +22,26 @@ interface Added {
   ids: Set<string>;
 }
 
-async function checkUsers(work: Work, name: string, field: PointingField & { kind: 'user' }, ids: string[]) {
-  const { tx, viewer, today } = work;
-  const { label, roles } = field;
-  const others = ids.filter((id) => id !== viewer?.id || (roles && !roles.includes(viewer.role)));
-  if (others.length === 0) return;
-  const found = await tx.find(users, { where: oneOf('id', others), fields: ['role', 'active', 'accessEndsOn'] });
-  if (found.length < others.length) throw invalid(name, unknownId(label));
-  if (roles && !found.every((user) => hasAccess(user, today) && roles.includes(user.role))) {
-    const names = roles.map((role) => roleNames[role].toLowerCase()).join(' or ');
-    throw invalid(name, `${label} must be an active ${names}.`);
-  }
+/**
+ * A field with `roles` names someone who must be able to act. Their row stays locked until the commit, so that disabling
+ * them either happens first and is seen here, or happens afterwards and hands this record over.
+ */
+async function checkUsers(
+  { tx, viewer, today }: Work,
+  { name, ids }: Added,
+  { label, roles }: PointingField & { kind: 'user' },
+  isChosenByServer: boolean,
+) {
+  const idsToCheck = [...ids].filter((id) => roles || id !== viewer?.id);
+  if (idsToCheck.length === 0) return;
+  const fields = ['role', 'active', 'accessEndsOn'];
+  const found = await tx.find(users, { where: oneOf('id', idsToCheck), fields, lock: roles && 'shared' });
+  if (found.length < idsToCheck.length) throw invalid(name, unknownId(label));
+  if (!roles || found.every((user) => hasAccess(user, today) && roles.includes(user.role))) return;
+  // The server chose this user a moment before they lost access. A retry chooses another, where a 400 would end it.
+  if (isChosenByServer) throw unavailable();
+  const names = roles.map((role) => roleNames[role].toLowerCase()).join(' or ');
+  throw invalid(name, `${label} must be an active ${names}.`);
 }
 
 async function checkRecords({ tx, viewer }: Work, name: string, field: PointingField, ids: string[]) {
@@ -76,9 +85,12 @@ export async function checkReferences(
       if (!held.has(name + id)) added.set(field, { name, ids: (added.get(field)?.ids ?? new Set<string>()).add(id) });
     }
   }
+  const isChosenByServer = versions.every(({ linkVouchedFor }) => linkVouchedFor);
   await Promise.all(
     [...added].map(([field, { name, ids }]) =>
-      field.kind === 'user' ? checkUsers(work, name, field, [...ids]) : checkRecords(work, name, field, [...ids]),
+      field.kind === 'user'
+        ? checkUsers(work, { name, ids }, field, isChosenByServer)
+        : checkRecords(work, name, field, [...ids]),
     ),
   );
 }

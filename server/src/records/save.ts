@@ -12,6 +12,7 @@ import type { Version } from '../ports/store';
 import { newId } from './ids';
 import { conflict } from './load';
 import { type CheckedVersion, checkReferences } from './references';
+import { reassignRevived } from './revival';
 
 export interface Change<R extends BaseRecord> extends CheckedVersion<R> {
   particulars?: Particulars;
@@ -29,7 +30,8 @@ export async function saveAll<R extends BaseRecord>(
 ): Promise<R[]> {
   const versions: CheckedVersion<R>[] = [];
   const happenings: Happening[] = [];
-  const saved = changes.map(({ before, after: edited, particulars = {}, linkVouchedFor }) => {
+  const reassigned = await reassignRevived<R, Change<R>>(work, register, changes);
+  const saved = reassigned.map(({ before, after: edited, particulars = {}, linkVouchedFor }) => {
     if (before && edited.updatedAt !== before.updatedAt) throw conflict(register, work.viewer, before);
     const diff = diffOf(register, before, edited);
     if (before && Object.keys(diff).length === 0) return before;

@@ -1,16 +1,15 @@
 import { requirePermission } from '@compliance/domain/records/access';
-import { and, is, isNot } from '@compliance/domain/records/filter';
+import { and, is } from '@compliance/domain/records/filter';
 import { matches } from '@compliance/domain/records/matching';
 import { forbidden, invalid } from '@compliance/domain/records/problem';
 import type { ProfileChanges, UserChanges } from '@compliance/domain/users/inputs';
 import { changeUser, workingAdmins } from '@compliance/domain/users/rules';
 import { hasAccess, type User, users } from '@compliance/domain/users/user';
-import { mailCode, withdrawCodes } from '../accounts/codes';
-import { securityNotice } from '../accounts/notices';
+import { withdrawCodes } from '../accounts/codes';
+import { startEmailChange } from '../accounts/email-changes';
 import { endSignIns, requireRecentPassword } from '../accounts/sign-ins';
 import { lockUser } from '../accounts/work';
 import type { Context } from '../context';
-import { queueMail, queueSealedMail } from '../mail/mail';
 import { conflict, loadToChange } from '../records/load';
 import { save } from '../records/save';
 import type { Services } from '../services';
@@ -41,22 +40,6 @@ export async function saveAccess(ctx: Context, before: User, edited: User, succe
   return after;
 }
 
-export const addressTaken = () => invalid('email', 'Someone in your organisation already has this e-mail address.');
-
-/** Links sent to the old address stop working. Both addresses are told, or the new one is invited. */
-async function moveAddress(services: Services, ctx: Context, before: User, after: User): Promise<void> {
-  const { id, email } = after;
-  if (email === before.email) return;
-  await requireRecentPassword(ctx);
-  if ((await ctx.tx.count(users, { where: and(is('email', email), isNot('id', id)) })) > 0) throw addressTaken();
-  await withdrawCodes(ctx, is('userId', id));
-  if (!after.active) return;
-  if (!after.joinedAt) return mailCode(services, ctx, 'invitation', id);
-  const notice = securityNotice(ctx, id, 'The e-mail address that you sign in with was changed');
-  await queueSealedMail(services, ctx, notice, { to: before.email });
-  await queueMail(ctx, notice);
-}
-
 export async function updateUser(
   services: Services,
   ctx: Context,
@@ -65,8 +48,7 @@ export async function updateUser(
 ): Promise<User> {
   await startManaging(ctx);
   const before = await loadToChange(ctx, users, id, { seen: changes.updatedAt });
-  const edited = changeUser(before, changes, ctx.today);
-  await moveAddress(services, ctx, before, edited);
+  const edited = await startEmailChange(services, ctx, before, changeUser(before, changes, ctx.today));
   return saveAccess(ctx, before, edited, successorId);
 }
 
@@ -74,7 +56,6 @@ export async function updateProfile(services: Services, ctx: Context, changes: P
   await ctx.tx.lock(users.name);
   const before = await lockUser(ctx, ctx.viewer.id);
   if (changes.updatedAt !== before.updatedAt) throw conflict(users, ctx.viewer, before);
-  const edited = changeUser(before, changes, ctx.today);
-  await moveAddress(services, ctx, before, edited);
+  const edited = await startEmailChange(services, ctx, before, changeUser(before, changes, ctx.today));
   return save(ctx, users, before, edited);
 }

@@ -5,12 +5,13 @@ import type { InvitationInput } from '@compliance/domain/users/inputs';
 import { type Invitation, type ManagedUser, requireEndDate, standingOf } from '@compliance/domain/users/rules';
 import { type User, users } from '@compliance/domain/users/user';
 import { codes, mailCode, withdrawCodes } from '../accounts/codes';
+import { addressTaken, findPendingEmails } from '../accounts/email-changes';
 import type { Context, Reading } from '../context';
 import { mail } from '../mail/mail';
 import { loadToChange } from '../records/load';
 import { newRecord, save } from '../records/save';
 import type { Services } from '../services';
-import { addressTaken, startManaging } from './commands';
+import { startManaging } from './commands';
 
 /** Only the newest invitation works. */
 async function sendInvitation(services: Services, ctx: Context, before: User | null, invited: User): Promise<User> {
@@ -37,14 +38,17 @@ export async function resendInvitation(services: Services, ctx: Context, id: str
   return sendInvitation(services, ctx, user, user);
 }
 
-export async function withInvitations({ tx, now }: Reading, found: User[]): Promise<ManagedUser[]> {
+export async function withInvitations(ctx: Reading, found: User[]): Promise<ManagedUser[]> {
+  const { tx, now } = ctx;
+  const userIds = found.map(({ id }) => id);
   const theirs = oneOf(
     'userId',
     found.filter(({ joinedAt }) => !joinedAt).map(({ id }) => id),
   );
-  const [live, letters] = await Promise.all([
+  const [live, letters, pendingEmails] = await Promise.all([
     tx.find(codes, { where: and(theirs, is('purpose', 'invitation'), above('expiresAt', now)) }),
     tx.find(mail, { where: theirs, fields: ['sentAt', 'failedAt'] }),
+    findPendingEmails(ctx, userIds),
   ]);
   const lettersById = new Map(letters.map((letter) => [letter.id, letter]));
   const invitations = new Map<string, Invitation>();
@@ -53,5 +57,9 @@ export async function withInvitations({ tx, now }: Reading, found: User[]): Prom
     const unsent = failedAt ? 'failed' : 'waiting';
     invitations.set(userId, { mail: sentAt ? 'sent' : unsent, sentAt, expiresAt });
   }
-  return found.map((user) => ({ ...user, invitation: invitations.get(user.id) ?? null }));
+  return found.map((user) => ({
+    ...user,
+    invitation: invitations.get(user.id) ?? null,
+    pendingEmail: pendingEmails.get(user.id) ?? null,
+  }));
 }
