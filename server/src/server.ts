@@ -1,5 +1,4 @@
 import cookie from '@fastify/cookie';
-import helmet from '@fastify/helmet';
 import fastify, { type FastifyInstance } from 'fastify';
 import { describeFailure } from './failure';
 import { features } from './features';
@@ -12,6 +11,7 @@ import { openApiRoute } from './http/openapi';
 import { createRefusalLogger } from './http/refusal-log';
 import { getRequestId, sendRequestId } from './http/request-ids';
 import { addRoutes, type Route } from './http/route';
+import { setSecurityHeaders } from './http/security-headers';
 import { serveWebApp } from './http/web-app';
 import { closeThreadPool } from './imports/thread-pool';
 import { type PhoneApps, servePhoneLinks } from './phone-links/routes';
@@ -58,22 +58,7 @@ export async function buildServer(options: ServerOptions): Promise<Server> {
   http.setNotFoundHandler(answerUnknownRoute);
 
   await http.register(cookie);
-  await http.register(helmet, {
-    contentSecurityPolicy: {
-      useDefaults: false,
-      directives: {
-        defaultSrc: ["'self'"],
-        // react-native-web writes its styles at run time.
-        styleSrc: ["'self'", "'unsafe-inline'"],
-        imgSrc: ["'self'", 'data:', 'blob:'],
-        objectSrc: ["'none'"],
-        baseUri: ["'none'"],
-        formAction: ["'self'"],
-        frameAncestors: ["'none'"],
-      },
-    },
-  });
-
+  http.addHook('onRequest', setSecurityHeaders);
   http.addHook('onRequest', sendRequestId);
   const drainRequests = enableDraining(http);
   if (trustedProxies) http.addHook('onRequest', requireTls);

@@ -15,8 +15,8 @@ export const deriveKey = (secretKey: string, purpose: string) =>
 export function createSigner({ secretKey, clock }: { secretKey: string; clock: Clock }): Signer {
   const codecFor = (key: Buffer) => ({
     sign: jwt.createSigner({ key, algorithm: 'HS256', noTimestamp: true }),
-    // Expiry is checked below, by the clock that was handed in.
-    verify: jwt.createVerifier({ key, algorithms: ['HS256'], ignoreExpiration: true }),
+    // The cache holds only signature validity. Expiry is checked on every call, against the injected clock.
+    verify: jwt.createVerifier({ key, algorithms: ['HS256'], ignoreExpiration: true, cache: true }),
   });
   const codecs = new Map<string, ReturnType<typeof codecFor>>();
   const codec = (purpose: string) => {

@@ -12,22 +12,25 @@ export interface Reference {
   restricted: boolean;
 }
 
-function* within(name: string, field: Field, value: unknown, outerRestricted: boolean): Generator<Reference> {
+function collectReferences(references: Reference[], name: string, field: Field, value: unknown, outerRestricted: boolean): void {
   const restricted = outerRestricted || field.restricted === true;
   if (value === null || value === undefined) return;
   if (field.kind === 'list') {
-    for (const item of value as unknown[]) yield* within(name, field.item, item, restricted);
+    for (const item of value as unknown[]) collectReferences(references, name, field.item, item, restricted);
   } else if (field.kind === 'rows') {
     for (const row of value as object[]) {
       for (const [child, childField] of Object.entries(field.fields)) {
-        yield* within(name, childField, valueAt(row, child), restricted);
+        collectReferences(references, name, childField, valueAt(row, child), restricted);
       }
     }
   } else if (field.kind === 'user' || field.kind === 'link' || field.kind === 'document') {
-    yield { name, field: field as PointingField, id: value as string, restricted };
+    references.push({ name, field: field as PointingField, id: value as string, restricted });
   }
 }
 
 /** Every user, document and linked record that the record names. */
-export const referencesIn = (fields: Fields, record: object): Reference[] =>
-  Object.entries(fields).flatMap(([name, field]) => [...within(name, field, valueAt(record, name), false)]);
+export function referencesIn(fields: Fields, record: object): Reference[] {
+  const references: Reference[] = [];
+  for (const name in fields) collectReferences(references, name, fields[name] as Field, valueAt(record, name), false);
+  return references;
+}

@@ -1,5 +1,6 @@
 import { unavailable } from '@compliance/domain/records/problem';
 import pg from 'pg';
+import { getPreparedName } from './prepared';
 
 /** Runs one statement and answers its rows. Statements sent together travel together. */
 export type Run = <R = Record<string, unknown>>(text: string, values?: readonly unknown[]) => Promise<R[]>;
@@ -13,20 +14,20 @@ const asOutage = (error: unknown) =>
     ? error
     : unavailable(error);
 
-const mostPrepared = 500;
-const preparedNames = new Map<string, string>();
-
-/** Lists can be filtered in endless ways, so only so many statements are kept prepared. */
-function nameFor(text: string): string | undefined {
-  if (!preparedNames.has(text) && preparedNames.size < mostPrepared) preparedNames.set(text, `s${preparedNames.size}`);
-  return preparedNames.get(text);
+/** Buffers the socket's writes, so that all statements issued in one tick are sent with one system call. */
+function corkUntilNextTick({ connection: { stream } }: pg.Client): void {
+  if (stream.writableCorked) return;
+  stream.cork();
+  process.nextTick(() => stream.uncork());
 }
 
 const runOn =
   (client: pg.PoolClient): Run =>
   async (text, values) => {
     try {
-      return (await client.query(values ? { name: nameFor(text), text, values: values as unknown[] } : { text })).rows;
+      corkUntilNextTick(client);
+      const statement = values ? { name: getPreparedName(text), text } : text;
+      return (await client.query(statement, values as unknown[])).rows;
     } catch (error) {
       throw asOutage(error);
     }
@@ -63,7 +64,10 @@ export async function withConnection<T>(
   }
 }
 
-/** Runs work in a transaction that can see one organisation. Its `finish` goes in the same round trip as the commit. */
+/**
+ * Runs work in a transaction that can see one organisation. If the work wrote anything, `finish` answers what is left to
+ * do, which goes in the same round trip as the commit.
+ */
 export async function inOrganisation<T>(
   run: Run,
   { orgId, mode = 'READ COMMITTED' }: { orgId: string; mode?: string },
@@ -80,10 +84,12 @@ export async function inOrganisation<T>(
     begun.catch(() => {});
     const work = start(whileOpen);
     const result = await work.result;
-    // After a failed statement that the work swallowed, COMMIT alone would roll back and report success.
-    const ending = [begun, work.finish?.(), run('SELECT; COMMIT')];
+    const finishing = work.finish?.();
     open = false;
-    await Promise.all(ending);
+    // After a failed statement that the work swallowed, COMMIT alone would roll back and report success.
+    if (finishing) await Promise.all([begun, finishing, run('SELECT; COMMIT')]);
+    // With nothing to keep there is nothing to wait for. The connection's next user queues behind this.
+    else run('COMMIT').catch(() => {});
     return result;
   } catch (error) {
     open = false;
