@@ -12,7 +12,13 @@ export interface Reference {
   restricted: boolean;
 }
 
-function collectReferences(references: Reference[], name: string, field: Field, value: unknown, outerRestricted: boolean): void {
+function collectReferences(
+  references: Reference[],
+  name: string,
+  field: Field,
+  value: unknown,
+  outerRestricted: boolean,
+): void {
   const restricted = outerRestricted || field.restricted === true;
   if (value === null || value === undefined) return;
   if (field.kind === 'list') {

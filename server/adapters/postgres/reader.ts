@@ -34,11 +34,11 @@ function beyond(collection: Collection, sort: Sort, [value, id]: Position, value
 export class PostgresReader implements Reader {
   constructor(
     readonly orgId: string,
-    protected readonly run: Run,
+    private readonly runQuery: Run,
   ) {}
 
   get queries(): Queries {
-    return namedQueries(this.run);
+    return namedQueries(this.runQuery);
   }
 
   find<R extends Row>(collection: Collection<R>, query: Query = {}): Promise<R[]> {
@@ -72,7 +72,7 @@ export class PostgresReader implements Reader {
   }
 
   async signedIn(signInId: string): Promise<SignedIn | undefined> {
-    const [found] = await this.run<SignedIn>(
+    const [found] = await this.runQuery<SignedIn>(
       `SELECT u.id, u.role, u.active, u.access_ends_on AS "accessEndsOn", u.auth_subject AS "authSubject",
               s.expires_at AS "expiresAt", (SELECT time_zone FROM organisation) AS "timeZone"
        FROM sign_ins s JOIN users u ON u.id = s.user_id WHERE s.id = $1`,
@@ -92,12 +92,12 @@ export class PostgresReader implements Reader {
     const filter = indexed ? and(await this.narrowToMatches(collection, search), where) : where;
     const values = new Values();
     const from = `FROM ${sourceOf(collection, asAt, values)} t WHERE ${conditionOf(collection, filter, values)}`;
-    return this.run<R>(`SELECT ${list} ${from} ${rest(values).filter(Boolean).join(' ')}`, values.list);
+    return this.runQuery<R>(`SELECT ${list} ${from} ${rest(values).filter(Boolean).join(' ')}`, values.list);
   }
 
   /** Row-level security keeps a query from using the word index, so a function of the owner's reads it. */
   private async narrowToMatches(collection: Collection, search: Filter & { op: 'words' }): Promise<Filter> {
-    const [found] = await this.run<{ ids: string }>(`SELECT array_to_string(search_ids($1, $2, $3), ',') AS ids`, [
+    const [found] = await this.runQuery<{ ids: string }>(`SELECT array_to_string(search_ids($1, $2, $3), ',') AS ids`, [
       namesOf(collection).table,
       textQuery(search),
       fewMatches + 1,

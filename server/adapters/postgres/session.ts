@@ -64,14 +64,11 @@ export async function withConnection<T>(
   }
 }
 
-/**
- * Runs work in a transaction that can see one organisation. If the work wrote anything, `finish` answers what is left to
- * do, which goes in the same round trip as the commit.
- */
+/** Runs work in a transaction that can see one organisation. Its `finish` goes in the same round trip as the commit. */
 export async function inOrganisation<T>(
   run: Run,
   { orgId, mode = 'READ COMMITTED' }: { orgId: string; mode?: string },
-  start: (run: Run) => { result: Promise<T>; finish?: () => Promise<unknown> | undefined },
+  start: (run: Run) => { result: Promise<T>; finish?: () => Promise<unknown> | undefined; hasOnlyRead?: () => boolean },
 ): Promise<T> {
   // When one branch of some work fails, another may still be running. By then the connection can be
   // another organisation's, so nothing more is let through.
@@ -86,10 +83,14 @@ export async function inOrganisation<T>(
     const result = await work.result;
     const finishing = work.finish?.();
     open = false;
-    // After a failed statement that the work swallowed, COMMIT alone would roll back and report success.
-    if (finishing) await Promise.all([begun, finishing, run('SELECT; COMMIT')]);
-    // With nothing to keep there is nothing to wait for. The connection's next user queues behind this.
-    else run('COMMIT').catch(() => {});
+    if (work.hasOnlyRead?.()) {
+      // A read's result does not depend on its commit. The connection's next statements are pipelined behind it.
+      run('COMMIT').catch(() => {});
+      await begun;
+    } else {
+      // After a failed statement that the work swallowed, COMMIT alone would roll back and report success.
+      await Promise.all([begun, finishing, run('SELECT; COMMIT')]);
+    }
     return result;
   } catch (error) {
     open = false;

@@ -50,7 +50,7 @@ export async function openPostgresStore(
             const [reserved] = await alone(pools.references)<{ first: number }>(reserve, [orgId, name, count]);
             return (reserved as { first: number }).first;
           });
-          return { result: work(tx), finish: () => tx?.linkLog() };
+          return { result: work(tx), finish: () => tx?.linkLog(), hasOnlyRead: () => !tx?.mayHaveWritten };
         });
         // The transaction has committed, so a failure here is not its failure. The next snapshot links what remains.
         if (tx?.hasBacklog) await linkBacklog(run, orgId).catch(() => {});

@@ -67,14 +67,21 @@ function keepPastOf(register: Register): string {
 export class PostgresTransaction extends PostgresReader implements Transaction {
   /** Whether `linkBacklog` must follow the commit. */
   hasBacklog = false;
+  /** False while the transaction has used only `PostgresReader`'s methods. */
+  mayHaveWritten = false;
   private readonly unlinked = { ids: [] as string[], digests: [] as string[] };
+
+  private readonly run: Run = (text, values) => {
+    this.mayHaveWritten = true;
+    return this.runStatement(text, values);
+  };
 
   constructor(
     orgId: string,
-    run: Run,
+    private readonly runStatement: Run,
     readonly reserveReferences: Transaction['reserveReferences'],
   ) {
-    super(orgId, run);
+    super(orgId, runStatement);
   }
 
   async put<R extends Row>(table: Table<R>, rows: readonly R[]): Promise<void> {
