@@ -3,6 +3,7 @@ import { readdir } from 'node:fs/promises';
 import { sep } from 'node:path';
 import { isId } from '@compliance/domain/records/schemas';
 import type pg from 'pg';
+import { withOwner } from '../adapters/postgres/connection';
 import { restoreDump } from '../adapters/postgres/dumps';
 import { migrate, prepareDatabase, withSchemaLock } from '../adapters/postgres/migrate';
 import { findPrimary } from '../adapters/postgres/primary';
@@ -57,6 +58,8 @@ export const restore: AdminCommand = {
       await owner.query('VACUUM ANALYZE');
     });
     await migrate(config);
+    // The backup can hold sign-ins that were ended after it was taken, such as that of a lost phone.
+    await withOwner(config, (owner) => owner.query('DELETE FROM sign_ins'));
     console.log(`Restored the backup of ${takenAt}.`);
     await verify.run(settings);
   },
