@@ -2,6 +2,7 @@ import { morningAfter, morningOf } from '@compliance/domain/deadlines/digest';
 import { dayOf } from '@compliance/domain/time/dates';
 import { asSystem, loadOrganisation, type Work } from '../context';
 import type { Job } from '../jobs';
+import type { Services } from '../services';
 import { mornings } from './alarms';
 import { sendDigests } from './digest';
 import { lockDeadlines } from './duty-tasks';
@@ -27,12 +28,11 @@ async function startTheDay(work: Work): Promise<void> {
   await raiseMonthlyReports(work, current, isDue ? dayOf(dueAt, timeZone) : today);
 }
 
-/** Visits each organisation once a day. Every Australian zone's morning begins on a quarter hour. */
-export const morningsJob: Job = {
-  name: 'mornings',
-  schedule: '*/15 * * * *',
-  async run(services) {
-    const orgIds = await services.store.directory.organisationsAwaitingMorning(services.clock.now());
-    await eachInTurn(orgIds, (orgId) => asSystem(services, orgId, startTheDay));
-  },
-};
+/** Sends the digests and raises the monthly tasks of each organisation whose morning is due. */
+export async function runDueMornings(services: Services): Promise<void> {
+  const orgIds = await services.store.directory.organisationsAwaitingMorning(services.clock.now());
+  await eachInTurn(orgIds, (orgId) => asSystem(services, orgId, startTheDay));
+}
+
+/** Every Australian zone's morning begins on a quarter hour. */
+export const morningsJob: Job = { name: 'mornings', schedule: '*/15 * * * *', run: runDueMornings };
