@@ -1,4 +1,5 @@
 import { importedFields } from '../imports/fields';
+import { derivedExclusions } from '../records/concerns';
 import * as field from '../records/fields';
 import { oneOf } from '../records/filter';
 import { defineRegister, type RowOf } from '../records/register';
@@ -63,6 +64,7 @@ export const complaints = defineRegister(
     referencePrefix: 'CMP',
     permissions: reportPermissions,
     visibleTo: reportsVisibleTo,
+    derived: [derivedExclusions],
     views: {
       open: () => oneOf('status', ['received', 'acknowledged', 'investigating', 'resolved']),
       counted: () => countsInStatistics,

@@ -11,6 +11,7 @@ const logged = pick(complaints.own, [
   'complainantContact',
   'summary',
   'outcomeSought',
+  'concernsUserIds',
   'documentIds',
 ]);
 

@@ -14,6 +14,7 @@ const reported = pick(incidents.own, [
   'immediateActions',
   'reportable',
   'reportableUnsure',
+  'concernsUserIds',
   'documentIds',
 ]);
 

@@ -1,6 +1,7 @@
 import { sources } from '../audit-log/entry';
 import { addMilliseconds, type Instant, type Period } from '../time/dates';
 import { everyone, managers, personnel, type Viewer } from '../users/roles';
+import { concernFields, omitHiddenReports } from './concerns';
 import * as field from './fields';
 import { and, atLeast, atMost, everything, type Filter, is, isNot, or } from './filter';
 import { type InputOf, input } from './input';
@@ -28,6 +29,7 @@ export const reportFields = {
   reporterId: field.optional(field.user('Reported by')),
   /** A record that was saved without being reported is an imported one: saving it raises no task, mail or escalation. */
   source: field.startingAs('import', field.choice('Came from', sources, { internal: true })),
+  ...concernFields,
   documentIds,
   notes: field.rows('Investigation notes', { ...written, text: noteText }, { restricted: true }),
   followUps: field.rows('Follow-ups', { ...written, text: followUpText, documentIds }),
@@ -84,7 +86,7 @@ export const reportPermissions = {
 } as const;
 
 export const reportsVisibleTo = (viewer: Viewer): Filter =>
-  viewer.role === 'staff' ? is('reporterId', viewer.id) : everything;
+  and(viewer.role === 'staff' ? is('reporterId', viewer.id) : everything, omitHiddenReports('id', viewer));
 
 /** In force from the time in the field `since`, which for an old record is long before it was entered, until closed. */
 export const reportsInForce =
@@ -119,6 +121,7 @@ export function correctedReportedAt({ reportedAt, clientNow }: Sending, received
 /** Why a manager corrects a report. It goes into the log entry. */
 export const reasonField = field.orEmpty(field.text('Reason', { max: 2000 }));
 
+export const concernsInput = input({ concernsUserIds: concernFields.concernsUserIds, reason: reasonField });
 export const noteInput = input({ text: noteText });
 export const followUpInput = input({ text: followUpText, documentIds, clientId: reportFields.clientId });
 export type FollowUpInput = InputOf<typeof followUpInput>;

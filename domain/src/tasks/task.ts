@@ -1,4 +1,5 @@
 import { importedFields } from '../imports/fields';
+import { omitHiddenReports } from '../records/concerns';
 import * as field from '../records/fields';
 import { and, atLeast, atMost, below, everything, type Filter, is, isNot, or } from '../records/filter';
 import { defineRegister, type RowOf } from '../records/register';
@@ -73,7 +74,8 @@ export const tasks = defineRegister(
     name: 'tasks',
     noun: { one: 'task', many: 'tasks' },
     permissions: { read: everyone, create: managers, update: managers, delete: managers, complete: personnel },
-    visibleTo: (viewer) => (viewer.role === 'staff' ? is('assigneeId', viewer.id) : everything),
+    visibleTo: (viewer) =>
+      and(viewer.role === 'staff' ? is('assigneeId', viewer.id) : everything, omitHiddenReports('linkedId', viewer)),
     views: { overdue, regulator: () => isNot('duty', null), mine: (_, viewer) => is('assigneeId', viewer.id) },
     inForce: ({ start, end }) => and(atMost('createdAt', end), or(is('status', 'open'), atLeast('doneAt', start))),
     defaultSort: 'dueDate',

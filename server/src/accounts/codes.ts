@@ -6,6 +6,7 @@ import { invalid } from '@compliance/domain/records/problem';
 import { defineTable } from '@compliance/domain/records/register';
 import { addMinutes } from '@compliance/domain/time/dates';
 import { hasAccess, type User } from '@compliance/domain/users/user';
+import { lockHandlers } from '../concerns/handlers';
 import { loadOrganisation, type Work } from '../context';
 import { mail, queueSealedMail } from '../mail/mail';
 import type { Services } from '../services';
@@ -95,6 +96,7 @@ export async function asHolderOf<T>(
   const orgId = await services.store.directory.organisationOfCode(hashCode(code), services.clock.now());
   if (!orgId) throw refusal;
   return beforeSignIn(services, orgId, async (work) => {
+    if (purpose === 'invitation') await lockHandlers(work);
     const where = and(is('hash', hashCode(code)), is('purpose', purpose));
     const [found] = await work.tx.find(codes, { where });
     const user = found && (await lockUser(work, found.userId));

@@ -1,7 +1,9 @@
 import type { AcceptInviteInput } from '@compliance/domain/accounts/inputs';
 import { is } from '@compliance/domain/records/filter';
 import { invalid } from '@compliance/domain/records/problem';
+import { isManager } from '@compliance/domain/users/roles';
 import { users } from '@compliance/domain/users/user';
+import { updateConcernedHandlers } from '../concerns/handlers';
 import { save } from '../records/save';
 import type { Services } from '../services';
 import type { Caller } from './caller';
@@ -19,7 +21,9 @@ export async function acceptInvite(services: Services, input: AcceptInviteInput,
   const joined = await asHolderOf(services, 'invitation', input.code, async (work, user) => {
     await withdrawCodes(work, is('userId', user.id));
     await keepPassword(work, user.id, passwordHash);
-    return save(work, users, user, { ...user, name: input.name || user.name, joinedAt: work.now });
+    const saved = await save(work, users, user, { ...user, name: input.name || user.name, joinedAt: work.now });
+    if (isManager(saved)) await updateConcernedHandlers(work);
+    return saved;
   });
   await trustAddress(services, { email, address: caller.address });
   return admit(services, { orgId: joined.orgId, userId: joined.id, passwordHash }, caller);

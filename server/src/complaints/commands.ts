@@ -2,9 +2,10 @@ import { type Complaint, complaints } from '@compliance/domain/complaints/compla
 import type { ComplaintChanges, ComplaintInput } from '@compliance/domain/complaints/inputs';
 import { changeComplaint } from '@compliance/domain/complaints/rules';
 import { requirePermission } from '@compliance/domain/records/access';
+import { findSentReport } from '../concerns/exclusions';
+import { lockHandlers } from '../concerns/handlers';
 import type { Context, Work } from '../context';
 import { loadToChange } from '../records/load';
-import { alreadySent } from '../records/once';
 import { announce, receive } from '../records/receive';
 import { authorOf, saveAsManager } from '../records/reports';
 import { newRecord } from '../records/save';
@@ -20,10 +21,11 @@ export async function receiveComplaint(work: Work, input: ComplaintInput): Promi
 
 export async function logComplaint(ctx: Context, input: ComplaintInput): Promise<Complaint> {
   requirePermission(ctx.viewer, 'create', complaints);
-  return (await alreadySent(ctx, complaints, 'reporterId', input.clientId)) ?? receiveComplaint(ctx, input);
+  return (await findSentReport(ctx, complaints, input.clientId)) ?? receiveComplaint(ctx, input);
 }
 
 export async function updateComplaint(ctx: Context, id: string, changes: ComplaintChanges): Promise<Complaint> {
+  if (changes.concernsUserIds) await lockHandlers(ctx);
   const before = await loadToChange(ctx, complaints, id, { seen: changes.updatedAt });
   return saveAsManager(ctx, complaints, before, changeComplaint(before, changes, authorOf(ctx)), changes.reason);
 }

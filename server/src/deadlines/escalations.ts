@@ -2,30 +2,26 @@ import { complaints } from '@compliance/domain/complaints/complaint';
 import { escalationHours } from '@compliance/domain/deadlines/countdown';
 import { incidents } from '@compliance/domain/incidents/incident';
 import { and, atMost, is } from '@compliance/domain/records/filter';
-import type { BaseRecord, Register } from '@compliance/domain/records/register';
+import type { Register } from '@compliance/domain/records/register';
 import type { Report } from '@compliance/domain/records/report';
 import { tasks } from '@compliance/domain/tasks/task';
 import { formatInstant } from '@compliance/domain/time/format';
 import { asSystem, type Work } from '../context';
 import type { Job } from '../jobs';
-import { queueMail } from '../mail/mail';
+import { type Letter, queueMail } from '../mail/mail';
 import { type Alarm, alarms, clearAlarm, setAlarm } from './alarms';
 import { nameDuty, openDuties } from './duty-tasks';
 import { eachInTurn } from './each-in-turn';
-import { loadOffice, type Office, officeFor, seniorsIn } from './handlers';
+import { loadOffice, type Office, omitExcludedManagers, seniorsIn } from './handlers';
 
 const alarmsAtOnce = 100;
 
-async function escalate(
+async function mailSeniors(
   work: Work,
   office: Office,
-  register: Register,
-  record: BaseRecord,
-  letter: { subject: string; text: string; once: string },
+  letter: Omit<Letter, 'userId'> & { once: string },
 ): Promise<void> {
-  const seniors = seniorsIn(await officeFor(work, office, register, record));
-  const path = `/${register.name}/${record.id}`;
-  await Promise.all(seniors.map(({ id }) => queueMail(work, { ...letter, userId: id, path })));
+  await Promise.all(seniorsIn(office).map(({ id }) => queueMail(work, { ...letter, userId: id })));
 }
 
 async function escalateReport(work: Work, office: Office, alarm: Alarm): Promise<void> {
@@ -33,7 +29,8 @@ async function escalateReport(work: Work, office: Office, alarm: Alarm): Promise
   const [report] = await work.tx.find(register, { where: is('id', alarm.id) });
   if (!report) return;
   const arrived = formatInstant(report.createdAt, work.timeZone);
-  await escalate(work, office, register, report, {
+  await mailSeniors(work, omitExcludedManagers(office, report), {
+    path: `/${register.name}/${report.id}`,
     subject: `Not taken up after ${escalationHours.unattended} hours: ${report.reference}`,
     text: `The ${register.noun.one} ${report.reference} arrived ${arrived}, and no manager has taken it up.`,
     once: `unattended/${report.id}`,
@@ -47,7 +44,8 @@ async function escalateDeadline(work: Work, office: Office, alarm: Alarm): Promi
   if (!passed) await setAlarm(work, tasks, task.id, task.dueAt);
   const [incident] = task.linkedId ? await work.tx.find(incidents, { where: is('id', task.linkedId) }) : [];
   const name = nameDuty(task, incident);
-  await escalate(work, office, incident ? incidents : tasks, incident ?? task, {
+  await mailSeniors(work, incident ? omitExcludedManagers(office, incident) : office, {
+    path: incident ? `/incidents/${incident.id}` : `/tasks/${task.id}`,
     subject: `${passed ? 'Deadline passed' : `Due within ${escalationHours.deadlineNear} hours`} – ${name}`,
     text: `"${name}" ${passed ? 'was' : 'is'} due ${formatInstant(task.dueAt, work.timeZone)}, and is not recorded as done.`,
     once: `${passed ? 'passed' : 'near'}/${task.id}/${task.dueAt}`,

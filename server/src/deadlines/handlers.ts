@@ -1,9 +1,7 @@
 import type { Organisation } from '@compliance/domain/organisation/organisation';
-import { visible } from '@compliance/domain/records/access';
-import { and, type Filter, is, oneOf } from '@compliance/domain/records/filter';
-import { matches } from '@compliance/domain/records/matching';
-import type { BaseRecord, Register } from '@compliance/domain/records/register';
-import { managers, type Viewer } from '@compliance/domain/users/roles';
+import { type Concerns, isExcluded } from '@compliance/domain/records/concerns';
+import { and, oneOf } from '@compliance/domain/records/filter';
+import { managers } from '@compliance/domain/users/roles';
 import { type User, users, withAccess } from '@compliance/domain/users/user';
 import { loadOrganisation, type Work } from '../context';
 
@@ -27,22 +25,13 @@ export async function loadOffice(work: Work): Promise<Office> {
   return { organisation, managers: found };
 }
 
-function readsOtherRows(filter: Filter): boolean {
-  if (filter.op === 'and' || filter.op === 'or') return filter.parts.some(readsOtherRows);
-  return filter.op === 'not' ? readsOtherRows(filter.part) : filter.op === 'related';
-}
+/** Removes the managers whom `report` excludes. `concernedHandlerId` guarantees that at least one remains. */
+export const omitExcludedManagers = (office: Office, report: Concerns): Office => ({
+  ...office,
+  managers: office.managers.filter(({ id }) => !isExcluded(report, id)),
+});
 
-async function canSee({ tx }: Work, register: Register, record: BaseRecord, viewer: Viewer): Promise<boolean> {
-  const filter = visible(register, viewer);
-  if (!readsOtherRows(filter)) return matches(register, record, filter);
-  return (await tx.count(register, { where: and(is('id', record.id), filter) })) > 0;
-}
-
-/** The office without the managers from whom this saved record is hidden. Work and mail about it go to no others. */
-export async function officeFor(work: Work, office: Office, register: Register, record: BaseRecord): Promise<Office> {
-  const sees = await Promise.all(office.managers.map((manager) => canSee(work, register, record, manager)));
-  return { ...office, managers: office.managers.filter((_, index) => sees[index]) };
-}
+export const getReportHandler = (office: Office, report: Concerns) => handlerIn(omitExcludedManagers(office, report));
 
 /**
  * Who work goes to: the incident contact, else a compliance manager, else an admin. Someone who has not yet
@@ -55,7 +44,7 @@ export function handlerIn({ organisation, managers: candidates }: Office): Manag
     joined.find((user) => user.role === 'compliance') ??
     joined[0] ??
     candidates[0];
-  if (!handler) throw new Error('Every record is visible to some manager');
+  if (!handler) throw new Error('office.managers is empty; expected at least one active admin');
   return handler;
 }
 

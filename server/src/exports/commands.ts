@@ -22,6 +22,7 @@ import { unknownId } from '@compliance/domain/records/schemas';
 import { addHours, momentAt } from '@compliance/domain/time/dates';
 import { users, withAccess } from '@compliance/domain/users/user';
 import { logEvent } from '../audit-log/log';
+import { hasLostReportAccess } from '../concerns/exclusions';
 import { asSystem, type Context, loadOrganisation } from '../context';
 import type { Job } from '../jobs';
 import type { FileKey } from '../ports/file-store';
@@ -103,7 +104,8 @@ export const presentExport = (ctx: Context, made: AuditExport): ShownExport => (
 });
 
 /** Whether something that its maker could see when it was made is hidden from them now. */
-async function sightHasNarrowed({ tx, viewer }: Context, made: AuditExport): Promise<boolean> {
+async function sightHasNarrowed(ctx: Context, made: AuditExport): Promise<boolean> {
+  const { tx, viewer } = ctx;
   const { role, takenAt } = made;
   if (role !== viewer.role || !takenAt) return true;
   for (const register of modules) {
@@ -118,7 +120,7 @@ async function sightHasNarrowed({ tx, viewer }: Context, made: AuditExport): Pro
     );
     if (hidden.length > 0 && (await tx.count(register, { where: wereSeen, asAt: takenAt })) > 0) return true;
   }
-  return false;
+  return hasLostReportAccess(ctx, takenAt);
 }
 
 /** The export, if this user may download it now. */

@@ -6,11 +6,12 @@ import { requirePermission } from '@compliance/domain/records/access';
 import { pick } from '@compliance/domain/records/input';
 import type { Task } from '@compliance/domain/tasks/task';
 import type { Instant } from '@compliance/domain/time/dates';
+import { findSentReport, hasExclusion } from '../concerns/exclusions';
+import { lockHandlers } from '../concerns/handlers';
 import type { Context, Work } from '../context';
 import { lockDeadlines } from '../deadlines/duty-tasks';
 import { placeOf } from '../deadlines/place';
 import { loadToChange } from '../records/load';
-import { alreadySent } from '../records/once';
 import { announce, receive } from '../records/receive';
 import { authorOf, saveAsManager } from '../records/reports';
 import { newRecord } from '../records/save';
@@ -40,11 +41,14 @@ export async function receiveIncident(work: Work, input: IncidentInput, awareAt?
 
 export async function reportIncident(ctx: Context, input: IncidentInput): Promise<Confirmed> {
   requirePermission(ctx.viewer, 'create', incidents);
-  const earlier = await alreadySent(ctx, incidents, 'reporterId', input.clientId);
-  return earlier ? confirmed(earlier, await dutyTasksOf(ctx, earlier)) : receiveIncident(ctx, input);
+  const earlier = await findSentReport(ctx, incidents, input.clientId);
+  if (!earlier) return receiveIncident(ctx, input);
+  const isHidden = await hasExclusion(ctx.tx, earlier.id, ctx.viewer.id);
+  return confirmed(earlier, isHidden ? [] : await dutyTasksOf(ctx, earlier));
 }
 
 export async function updateIncident(ctx: Context, id: string, changes: IncidentChanges): Promise<Incident> {
+  if (changes.concernsUserIds) await lockHandlers(ctx);
   if (isReview(changes) || deadlineFields.some((name) => name in changes)) await lockDeadlines(ctx);
   const before = await loadToChange(ctx, incidents, id, { seen: changes.updatedAt });
   const { reason } = changes;

@@ -7,7 +7,7 @@ import { formatInstant } from '@compliance/domain/time/format';
 import type { Work } from '../context';
 import { clearAlarm } from '../deadlines/alarms';
 import { nameDuty, saveDutyTask } from '../deadlines/duty-tasks';
-import { handlerIn, loadOffice, type Office, officeFor } from '../deadlines/handlers';
+import { getReportHandler, loadOffice, type Office } from '../deadlines/handlers';
 import { placeOf } from '../deadlines/place';
 import { queueMail } from '../mail/mail';
 import { newRecord, save, withReason } from '../records/save';
@@ -23,7 +23,7 @@ export async function raiseDutyTask(
   deadline: Deadline,
   withdrawn?: Task,
 ): Promise<Task> {
-  const { id: assigneeId } = handlerIn(office);
+  const { id: assigneeId } = getReportHandler(office, incident);
   const title = duties[deadline.duty];
   const values = { ...deadline, title, assigneeId, linkedType: 'incidents', linkedId: incident.id } as const;
   const raised = withdrawn
@@ -51,8 +51,7 @@ export async function keepDutyTasks(
   incident: Incident,
   { reason, givenToo }: { reason?: string; givenToo?: boolean } = {},
 ): Promise<void> {
-  const [wholeOffice, existing] = await Promise.all([loadOffice(work), dutyTasksOf(work, incident, true)]);
-  const office = await officeFor(work, wholeOffice, incidents, incident);
+  const [office, existing] = await Promise.all([loadOffice(work), dutyTasksOf(work, incident, true)]);
   const deadlines = deadlinesOf(incident, existing, placeOf(office.organisation, incident.state));
   for (const task of existing) {
     if (task.status === 'done' || task.deletedAt || deadlines.some(({ duty }) => duty === task.duty)) continue;

@@ -6,8 +6,8 @@ import {
   type ShownCheck,
   type ShownFinding,
 } from '@compliance/domain/integrity/check';
-import { visible } from '@compliance/domain/records/access';
-import { everything } from '@compliance/domain/records/filter';
+import { may } from '@compliance/domain/records/access';
+import { everything, is } from '@compliance/domain/records/filter';
 import { pick } from '@compliance/domain/records/input';
 import { capitalised } from '@compliance/domain/records/wording';
 import { registerNamed } from '@compliance/domain/registers';
@@ -35,7 +35,9 @@ async function presentFinding(
     const kind = capitalised(register.noun.one);
     const record = await findVisible(ctx, register, recordId);
     if (record) return [{ seq, problem, register: name, recordId, title: `${kind}: ${fullTitleOf(register, record)}` }];
-    if (visible(register, ctx.viewer) === everything) return [{ seq, problem, title: `${kind} that no longer exists` }];
+    const isMissing = (await ctx.tx.count(register, { where: is('id', recordId) })) === 0;
+    if (isMissing && may(ctx.viewer, 'read', register))
+      return [{ seq, problem, title: `${kind} that no longer exists` }];
   }
   return seq === undefined ? [] : [{ seq, problem }];
 }

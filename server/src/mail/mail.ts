@@ -1,8 +1,10 @@
 import * as field from '@compliance/domain/records/fields';
 import { and, below, is } from '@compliance/domain/records/filter';
 import { defineTable, type RowOf } from '@compliance/domain/records/register';
+import { isId } from '@compliance/domain/records/schemas';
 import { addHours } from '@compliance/domain/time/dates';
 import { users, withAccess } from '@compliance/domain/users/user';
+import { hasExclusion } from '../concerns/exclusions';
 import { asSystem, loadOrganisation, type Work } from '../context';
 import type { Feature } from '../feature';
 import { enqueue, type Job } from '../jobs';
@@ -43,6 +45,8 @@ async function compose({ publicUrl, secretKey }: Services, work: Work, mailId: s
   if (!waiting) return undefined;
   const [user] = await work.tx.find(users, { where: and(is('id', waiting.userId), withAccess(work.today)) });
   if (!user) return undefined;
+  const linkedId = waiting.path.split('/').find(isId);
+  if (linkedId && (await hasExclusion(work.tx, linkedId, user.id))) return undefined;
   const { name } = await loadOrganisation(work);
   const { code, to = user.email }: Secrets = waiting.sealed
     ? JSON.parse(unseal(secretKey, mailId, waiting.sealed))

@@ -1,4 +1,6 @@
+import { sameValue } from '@compliance/domain/audit-log/canonical';
 import { redact } from '@compliance/domain/records/access';
+import { requireOwnConcernKept } from '@compliance/domain/records/concerns';
 import { dismissalInput, dismissReport, reopeningInput } from '@compliance/domain/records/exceptions';
 import type { Register } from '@compliance/domain/records/register';
 import {
@@ -9,6 +11,7 @@ import {
   type Report,
   type Reports,
 } from '@compliance/domain/records/report';
+import { saveConcerns } from '../concerns/handlers';
 import type { Context } from '../context';
 import { clearAlarm } from '../deadlines/alarms';
 import { type Route, route } from '../http/route';
@@ -28,9 +31,12 @@ export async function saveAsManager<R extends Report>(
   after: NoInfer<R>,
   reason?: string,
 ): Promise<R> {
+  requireOwnConcernKept(before, after, ctx.viewer.id);
   const mayBeWaiting = before.steps.length === 0 && before.notes.length === 0;
   const [saved] = await Promise.all([
-    save<R>(ctx, register, before, after, withReason(reason)),
+    sameValue(before.concernsUserIds, after.concernsUserIds)
+      ? save<R>(ctx, register, before, after, withReason(reason))
+      : saveConcerns<R>(ctx, register, before, after, reason),
     mayBeWaiting && clearAlarm(ctx, before.id),
   ]);
   return saved;

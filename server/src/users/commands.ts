@@ -1,14 +1,17 @@
 import { requirePermission } from '@compliance/domain/records/access';
-import { and, is } from '@compliance/domain/records/filter';
+import { and, is, isNot } from '@compliance/domain/records/filter';
 import { matches } from '@compliance/domain/records/matching';
 import { forbidden, invalid } from '@compliance/domain/records/problem';
 import type { ProfileChanges, UserChanges } from '@compliance/domain/users/inputs';
+import { isManager } from '@compliance/domain/users/roles';
 import { changeUser, workingAdmins } from '@compliance/domain/users/rules';
 import { hasAccess, type User, users } from '@compliance/domain/users/user';
 import { withdrawCodes } from '../accounts/codes';
 import { startEmailChange } from '../accounts/email-changes';
 import { endSignIns, requireRecentPassword } from '../accounts/sign-ins';
 import { lockUser } from '../accounts/work';
+import { updateConcernedHandlers } from '../concerns/handlers';
+import { reassignTasksToHandlers } from '../concerns/tasks';
 import type { Context } from '../context';
 import { conflict, loadToChange } from '../records/load';
 import { save } from '../records/save';
@@ -33,7 +36,12 @@ export async function saveAccess(ctx: Context, before: User, edited: User, succe
     throw invalid(edited.active ? 'role' : 'active', 'This is the last admin. Make someone else an admin first.');
   }
   const after = await save(ctx, users, before, edited);
+  if (isManager(before) || isManager(after)) await updateConcernedHandlers(ctx);
   await handOver(ctx, after, successorId);
+  // Staff cannot read the incident, so a demoted manager can no longer give its notices.
+  if (isManager(before) && !isManager(after)) {
+    await reassignTasksToHandlers(ctx, and(is('assigneeId', after.id), isNot('duty', null)));
+  }
   if (!after.active) await withdrawCodes(ctx, is('userId', after.id));
   // Access that is given back starts with a new sign-in.
   if (!after.active || !hasAccess(before, ctx.today)) await endSignIns(ctx, after.id, { reason: 'Access has ended' });

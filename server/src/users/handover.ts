@@ -1,21 +1,25 @@
-import { and, is, isNot } from '@compliance/domain/records/filter';
+import { visible } from '@compliance/domain/records/access';
+import { matchHiddenReports } from '@compliance/domain/records/concerns';
+import { and, is, isNot, or } from '@compliance/domain/records/filter';
 import { invalid } from '@compliance/domain/records/problem';
 import { unknownId } from '@compliance/domain/records/schemas';
+import { tasks } from '@compliance/domain/tasks/task';
 import { successorId as successorField } from '@compliance/domain/users/inputs';
 import { type Holding, heldBy, type Responsibility, responsibilities } from '@compliance/domain/users/responsibilities';
 import { roleNames } from '@compliance/domain/users/roles';
 import { workingAdmins } from '@compliance/domain/users/rules';
 import { hasAccess, type User, users } from '@compliance/domain/users/user';
+import { reassignTasksToHandlers } from '../concerns/tasks';
 import type { Context } from '../context';
 import { queueMail } from '../mail/mail';
 import { inBatches } from '../records/list';
 import { saveAll, withReason } from '../records/save';
 
-export async function holdingsOf({ tx }: Context, userId: string): Promise<Holding[]> {
+export async function holdingsOf({ tx, viewer }: Context, userId: string): Promise<Holding[]> {
   const holdings = await Promise.all(
     responsibilities.map(async (responsibility) => {
       const { register, ...described } = responsibility;
-      const count = await tx.count(register, { where: heldBy(responsibility, userId) });
+      const count = await tx.count(register, { where: and(heldBy(responsibility, userId), visible(register, viewer)) });
       return { ...described, register: register.name, noun: register.noun, count };
     }),
   );
@@ -40,6 +44,11 @@ export async function handOver(ctx: Context, leaver: User, successorId?: string 
   const particulars = withReason(
     leaver.active ? 'Taken over after a change of role' : 'Taken over from a disabled user',
   );
+  if (lost.some(({ register }) => register.name === tasks.name)) {
+    // The successor gets no task that is hidden from them, or from the admin who chose them.
+    const hidden = or(matchHiddenReports('linkedId', successor.id), matchHiddenReports('linkedId', ctx.viewer.id));
+    await reassignTasksToHandlers(ctx, and(is('assigneeId', leaver.id), hidden));
+  }
   let moved = 0;
 
   for (const responsibility of lost) {

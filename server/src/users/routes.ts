@@ -81,12 +81,18 @@ export const usersFeature: Feature = {
     route({
       method: 'GET',
       path: '/people',
-      summary: "Every user's id, name, role and whether they are active, for pickers",
+      summary: "Every user's id, name and role, and whether they are active and have joined, for pickers",
       roles: everyone,
-      handle: async ({ tx }) => ({
-        items: await tx.find(users, { sort: { field: 'name' }, fields: ['name', 'role', 'active'] }),
-        nextCursor: null,
-      }),
+      async handle({ tx }) {
+        const people = await tx.find(users, {
+          sort: { field: 'name' },
+          fields: ['name', 'role', 'active', 'joinedAt'],
+        });
+        return {
+          items: people.map(({ joinedAt, ...person }) => ({ ...person, joined: joinedAt !== null })),
+          nextCursor: null,
+        };
+      },
     }),
   ],
 };

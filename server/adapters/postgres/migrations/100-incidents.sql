@@ -17,6 +17,8 @@ CALL create_register('incidents', $$
   description text NOT NULL,
   people_involved text NOT NULL,
   immediate_actions text NOT NULL,
+  concerns_user_ids uuid[] NOT NULL,
+  concerned_handler_id uuid,
   document_ids uuid[] NOT NULL,
   notes jsonb NOT NULL,
   follow_ups jsonb NOT NULL,
@@ -45,6 +47,7 @@ CALL create_register('incidents', $$
   final_report_due_on date,
 
   FOREIGN KEY (org_id, reviewed_by) REFERENCES users,
+  FOREIGN KEY (org_id, concerned_handler_id) REFERENCES users,
   FOREIGN KEY (org_id, reporter_id) REFERENCES users
 $$);
 CREATE UNIQUE INDEX ON incidents (org_id, reference COLLATE reading);

@@ -17,11 +17,14 @@ CALL create_register('complaints', $$
   summary text NOT NULL,
   outcome_sought text NOT NULL,
   resolution text,
+  concerns_user_ids uuid[] NOT NULL,
+  concerned_handler_id uuid,
   document_ids uuid[] NOT NULL,
   notes jsonb NOT NULL,
   follow_ups jsonb NOT NULL,
   steps jsonb NOT NULL,
   words tsvector NOT NULL,
+  FOREIGN KEY (org_id, concerned_handler_id) REFERENCES users,
   FOREIGN KEY (org_id, reporter_id) REFERENCES users
 $$);
 CREATE UNIQUE INDEX ON complaints (org_id, reference COLLATE reading);

@@ -52,7 +52,7 @@ function scope(pack: Pack): Content[] {
     ]),
     paragraph(
       `The pack holds ${which}. Each is as it stood when the pack was made, with its whole history and its files. ` +
-        'Deleted records are marked. A record that is hidden from the person who made the pack is not in it.',
+        'Deleted records are marked. The pack holds what its maker may see: an incident or complaint that concerns an admin is hidden from them, and nothing is hidden from auditors.',
     ),
   ];
 }
