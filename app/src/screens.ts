@@ -6,6 +6,7 @@ import { dashboardScreens } from './dashboard/screens';
 import { deadlineScreens } from './deadlines/screens';
 import { deletionScreens } from './deletion-requests/screens';
 import { exportScreens } from './exports/screens';
+import { importScreens } from './imports/screens';
 import { improvementScreens } from './improvements/screens';
 import { incidentScreens } from './incidents/screens';
 import { integrityScreens } from './integrity/screens';
@@ -50,6 +51,7 @@ export const screens: readonly ScreenDeclaration[] = [
   ...workerScreens,
   ...positionScreens,
   ...screeningScreens,
+  ...importScreens,
   ...exportScreens,
   ...integrityScreens,
   ...auditLogScreens,

@@ -86,7 +86,7 @@ export function buildWorkbook(sheets, { bookType = 'xlsx', date1904 = false } = 
 
 /** A CSV file as Excel would save it in a workbook, with date, time, number and boolean cells. */
 export function convertToWorkbook(csv) {
-  const delimiter = csv.includes(';;;') ? ';' : ',';
+  const delimiter = /\t|;(?=;;)/.exec(csv)?.[0] ?? ',';
   const rows = parse(csv, { delimiter, bom: true, relax_column_count: true, record_delimiter: ['\r\n', '\n'] });
   return buildWorkbook({ Register: { rows: rows.map((cells) => cells.map(createTypedCell)) } });
 }

@@ -6,6 +6,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactNode } from 'react';
 import { RecordDocuments } from '../documents/RecordDocuments';
+import { ImportedDetails } from '../imports/ImportedDetails';
 import { LinkedImprovements } from '../improvements/LinkedImprovements';
 import { hrefOf } from '../navigation';
 import { useSend, useSignedIn } from '../sync';
@@ -82,6 +83,7 @@ export function RecordLayout<R extends BaseRecord>({
       <DeletedNotice register={register} record={record} />
       <Columns side={side}>
         {parts.children}
+        <ImportedDetails record={record} />
         <Row wrap>
           {parts.tools}
           <PastDayButton />

@@ -5,9 +5,9 @@ import type { Column } from './profile';
 import type { Target } from './targets';
 import { getFraction, isPlaceholder } from './text';
 
-const minScore = 40;
+const minScore = 35;
 const dynamicScore = 85;
-const valuesOnlyScore = 41;
+const valuesOnlyScore = 36;
 
 const isYesOrNo = (text: string) => /^(y|n|yes|no|true|false)$/i.test(text);
 
@@ -38,22 +38,24 @@ function weightByValues(target: Target, { samples }: Column, { score, isCertain 
   const { pattern } = target.hints;
   const patternFit = pattern && getFraction(values, (text) => pattern.test(text.slice(0, 200)));
   if (target.key === 'sourceId' && patternFit !== 1) return 0;
-  // Any text fits a text field, so a typed field that fits equally well wins. A date and time goes to the date.
+  // Any text fits a text field, so a typed field that fits equally well wins.
   let specificity = target.definition.kind === 'text' || target.definition.kind === 'user' ? 0.92 : 1;
   if (patternFit !== undefined) specificity = 0.84 + 0.14 * patternFit;
   return score * (0.55 + 0.45 * Math.min(1, fit / 0.8)) * specificity;
 }
 
-/** Recognises a column by its values alone: a choice with distinctive values, or the date that every record needs. */
-function isRecognisedByValues(target: Target, { samples }: Column): boolean {
-  const isDate = target.type === 'instant' || target.type === 'date';
-  const isCandidate = target.key === 'status' || (target.isRequired && (isDate || target.definition.kind === 'choice'));
+/** Recognises a column by its values alone, such as a choice with distinctive values or the date that every record needs. */
+function isRecognisedByValues(target: Target, column: Column): boolean {
+  const { key, type, isRequired, definition, hints } = target;
+  const isMostly = (predicate: (text: string) => boolean) => getFraction(column.samples, predicate) >= 0.6;
+  if (hints.recogniseColumn) return hints.recogniseColumn(column);
+  if (isRequired && (type === 'instant' || type === 'date'))
+    return isMostly((text) => /\D/.test(text) && isDateText(text));
+  const hasNamedValues =
+    key === 'status' || (isRequired && (definition.kind === 'choice' || definition.kind === 'integer'));
   return (
-    isCandidate &&
-    getFraction(
-      samples,
-      (text) => !isYesOrNo(text) && /\D/.test(text) && (isDate ? isDateText(text) : fitsTarget(target, text)),
-    ) >= 0.8
+    hasNamedValues &&
+    isMostly((text) => !isYesOrNo(text) && !/^(\d+|low|medium|high)$/i.test(text) && fitsTarget(target, text))
   );
 }
 
@@ -68,6 +70,7 @@ interface Candidate {
   key: string;
   score: number;
   isShared?: boolean;
+  isWeak?: boolean;
 }
 
 function listCandidates(column: Column, { targets, matchHeading }: ColumnMatcher, dynamicKey?: string): Candidate[] {
@@ -78,6 +81,7 @@ function listCandidates(column: Column, { targets, matchHeading }: ColumnMatcher
       key: target.key,
       score: weightByValues(target, column, match),
       isShared: target.hints.acceptsManyColumns && match.score > 90,
+      isWeak: match.isWeak,
     })),
     ...(dynamicKey
       ? [{ index, key: dynamicKey, score: column.samples.length > 0 ? dynamicScore : dynamicScore * 0.7 }]
@@ -103,16 +107,19 @@ export interface ColumnProposal {
   keys: Map<number, string>;
   /** The indexes of the columns that were matched by their values alone. */
   inferredIndexes: number[];
+  /** The indexes of the columns that were matched by a weak synonym. */
+  weakIndexes: number[];
   score: number;
 }
 
 /** Assigns greedily. `candidates` are in descending order of score. */
 function assignCandidates(candidates: readonly Candidate[]): ColumnProposal {
-  const proposal: ColumnProposal = { keys: new Map(), inferredIndexes: [], score: 0 };
+  const proposal: ColumnProposal = { keys: new Map(), inferredIndexes: [], weakIndexes: [], score: 0 };
   const usedKeys = new Set<string>();
-  for (const { index, key, score, isShared } of candidates) {
+  for (const { index, key, score, isShared, isWeak } of candidates) {
     if (proposal.keys.has(index) || (usedKeys.has(key) && !isShared)) continue;
     proposal.keys.set(index, key);
+    if (isWeak) proposal.weakIndexes.push(index);
     if (score === valuesOnlyScore) proposal.inferredIndexes.push(index);
     else if (!usedKeys.has(key)) proposal.score += score;
     usedKeys.add(key);

@@ -50,6 +50,9 @@ export interface RowMessage extends FieldProblem {
   column: string | null;
 }
 
+/** The `target` of a problem with a row's cell count, which the setting `includedLines` accepts. */
+export const overflowTarget = 'cells';
+
 export interface PreviewRow {
   line: number;
   status: RowStatus;

@@ -88,7 +88,7 @@ function findBetterRegister({ sheet, proposal }: SheetMatch, register: Register,
   return best && best.score > Math.max(300, proposal.score * 1.5) ? best.other : undefined;
 }
 
-/** Throws unless the headings name at least two fields, one of which identifies a record. */
+/** Throws unless the headings name four fields, or two of which one identifies a record. */
 function requireRegister(match: SheetMatch, register: Register, matcher: ColumnMatcher, context: ImportContext): void {
   const { keys, inferredIndexes } = match.proposal;
   const { identity } = getProfile(register);
@@ -103,7 +103,8 @@ function requireRegister(match: SheetMatch, register: Register, matcher: ColumnM
       `This file looks like a register of ${better.noun.many}, not of ${many}. Import it as ${better.noun.many}.`,
     );
   }
-  if (namedKeys.length < 2 || !namedKeys.some((key) => key !== 'oldReference' && identity.includes(key))) {
+  const hasIdentity = namedKeys.some((key) => key !== 'oldReference' && identity.includes(key));
+  if (namedKeys.length < (hasIdentity ? 2 : 4)) {
     const examples = required.slice(0, 3).map(({ label }) => `"${label}"`);
     throw new Problem(
       422,
@@ -184,11 +185,11 @@ export function createMapping(
     }),
   );
   const columnNames = new Map(header.columns.map((column) => [column.index, getColumnName(column)]));
-  const notices = proposal.inferredIndexes
+  const notices = [...proposal.inferredIndexes, ...proposal.weakIndexes]
     .filter((index) => keysByColumn.has(index) && !settings.columns.some((override) => override.index === index))
     .map((index) => {
       const label = bindings.get(keysByColumn.get(index) ?? '')?.target.label;
-      return `The column "${columnNames.get(index)}" is matched to ${label} by its values alone. Check that this is right.`;
+      return `The column "${columnNames.get(index)}" is matched to ${label} as the closest fit. Check that this is right.`;
     });
   return {
     register,

@@ -24,7 +24,10 @@ export interface ImportContext extends Moment, Pick<Organisation, (typeof organi
 
 /** What a field's declaration does not say about its columns. All vocabulary lists are comma-separated. */
 export interface FieldHints {
-  /** Synonyms of the label, best first. One that starts with `=` is generic, and must be the whole heading. */
+  /**
+   * Synonyms of the label, best first. One that starts with `=` is generic, and must be the whole heading. One that
+   * starts with `~` is also weak: it applies only if no other column fits, and the user is asked to check it.
+   */
   headings?: string;
   /** Words that disqualify a heading which only contains a synonym. */
   excludedWords?: string;
@@ -36,6 +39,8 @@ export interface FieldHints {
   requiresOneOf?: readonly string[];
   /** What the values of a text field usually look like. It decides between fields that share a heading. */
   pattern?: RegExp;
+  /** Whether a column whose heading matches nothing holds this field, judging by its values. */
+  recogniseColumn?(column: Column): boolean;
   /** Values that mean "no value" in this field only. */
   blankPattern?: RegExp;
   /** The value of a required field that the row does not give. */

@@ -3,7 +3,7 @@ import { formatCount } from '../records/wording';
 import { createInstantConverter, type DateTimeParts } from './dates';
 import { RowDraft } from './draft';
 import { maxOtherColumnsLength } from './fields';
-import type { SheetRow } from './import';
+import { overflowTarget, type SheetRow } from './import';
 import type { Binding, Mapping } from './mapping';
 import { type Target, timeSuffix } from './targets';
 import { getFraction, quoteCell } from './text';
@@ -131,9 +131,9 @@ export function createRowParser(mapping: Mapping, { isDelimited }: { isDelimited
 
   return (row: SheetRow, corrections?: ReadonlyMap<string, string>): ParsedRow => {
     const draft = new RowDraft(mapping, row, corrections);
-    if (row.cells.slice(overflowIndex).some(Boolean) && !corrections && !settings.includedLines.includes(row.line)) {
+    if (row.cells.slice(overflowIndex).some(Boolean) && !settings.includedLines.includes(row.line)) {
       draft.addProblem(
-        'otherColumns',
+        overflowTarget,
         'This row has more cells than there are headings, so its values may be in the wrong columns.',
       );
     }

@@ -11,7 +11,7 @@ import {
   type OptionMatcher,
 } from './options';
 import type { DynamicField, FieldHints, ImportContext, ImportProfile } from './profile';
-import { memoise, splitList, truncate } from './text';
+import { getFraction, memoise, splitList, truncate } from './text';
 
 export interface Target extends TargetSummary, DynamicField {
   matchOption?: OptionMatcher;
@@ -28,9 +28,14 @@ const commonHints: Readonly<Record<string, FieldHints>> = {
     headings: `reference number, =reference, =id, =number, =id number, reference id, reference code, =record number,
       =register number, =report number, =case number, =log number, =item number, =entry number, =file number,
       =ticket number, =form number, =serial number, =tracking number, =report id, =case id, =ticket id, =record id,
-      =unique id, =response id, =submission id, =our reference, =internal reference, =identifier, =code, =ticket, =case`,
+      =unique id, =response id, =submission id, =our reference, =internal reference, =identifier, =code, =ticket, =case,
+      =reg number, =sr number, =internal id, =form id, =entry id, =uid, =seq, =sequence`,
     excludedWords: 'commission, ndis, police, participant, client, policy, standard, evidence, claim, related, linked',
     pattern: /^\S*\s?\d\S*$/,
+    recogniseColumn: ({ index, samples }) =>
+      index === 0 &&
+      new Set(samples).size === samples.length &&
+      getFraction(samples, (text) => /^[A-Z]{0,5}[-#]?\d{1,6}(-\d{1,6})?$/.test(text)) >= 0.8,
     isIdentifier: true,
   },
   sourceId: { pattern: /^[0-9a-f]{8}-[0-9a-f-]{27}$/ },

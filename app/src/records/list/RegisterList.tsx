@@ -2,6 +2,7 @@ import type { BaseRecord, Register } from '@compliance/domain/records/register';
 import { seesRestricted } from '@compliance/domain/users/roles';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
+import { ImportButton } from '../../imports/ImportButton';
 import { useSignedIn } from '../../sync';
 import { Button, Empty, type IconShape } from '../../ui';
 import { useCan } from '../changing';
@@ -44,6 +45,7 @@ export function RegisterList<R extends BaseRecord>({
         !asAt && (
           <>
             {props.actions}
+            <ImportButton register={register} label="Import" />
             {newButton('New', 'primary')}
           </>
         )
@@ -75,6 +77,7 @@ export function RegisterList<R extends BaseRecord>({
               <>
                 {newButton(`New ${register.noun.one}`, 'secondary')}
                 {empty.action}
+                <ImportButton register={register} label="Import a spreadsheet" />
               </>
             }
           />

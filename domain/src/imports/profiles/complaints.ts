@@ -1,15 +1,18 @@
 import { complainantKinds, complaintStatuses, complaints } from '../../complaints/complaint';
 import * as field from '../../records/fields';
 import type { ImportProfile } from '../profile';
+import { createNamePartHints, deriveFullName, namePartFields } from './names';
 import {
   clearUnlessStatus,
   closedAtHints,
   closedFlagField,
   closedFlagHints,
   closedValues,
+  createPatternHints,
   deriveNotes,
   deriveStatus,
   inProgressValues,
+  isProseColumn,
   notesField,
   statusHeadings,
 } from './shared';
@@ -22,11 +25,13 @@ export const complaintProfile: ImportProfile = {
   omittedFields: ['reporterId'],
   virtualFields: {
     reportedAt: field.optional(complaints.own.reportedAt),
+    ...namePartFields,
     notes: notesField,
     isClosed: closedFlagField,
     isResolved: field.optional(field.yesNo('Resolved (yes or no)')),
   },
   hints: {
+    ...createNamePartHints('complainant, contact'),
     oldReference: { headings: 'complaint number, complaint id, complaint reference, =item, =entry' },
     receivedAt: {
       headings: `date received, date time received, complaint date, receipt date, date lodged, date raised, date made, feedback date,
@@ -38,15 +43,16 @@ export const complaintProfile: ImportProfile = {
     'receivedAt.time': { headings: 'time received, time lodged, =time' },
     channel: {
       headings: `channel, how received, received via, method, contact method, mode, how made, how lodged, how raised, how submitted, medium,
-        =via, =how, =received by, =format, =source, =contact type, =type, =origin`,
+        =via, =how, =received by, =format, =source, =contact type, =type, =origin,
+        how told, how contacted, how came`,
       excludedWords: 'preferred, response, resolution, acknowledged',
       values: {
         verbal:
-          'verbally, face to face, f2f, spoken, oral, orally, conversation, meeting, walk in, visit, home visit, told staff, front desk',
+          'verbally, face to face, f2f, spoken, oral, orally, conversation, meeting, walk in, visit, home visit, told, front desk',
         written: `writing, letter, post, mail, form, complaint form, complaints form, feedback form, paper, note, feedback box, suggestion box,
           web form, webform, online form, website form, survey, fax, card`,
         email: 'emailed, emails',
-        phone: 'telephone, call, phone call, phoned, called, tel, ph, mobile, voicemail, voice mail, hotline',
+        phone: 'telephone, call, phone call, phoned, called, rang, tel, ph, mobile, voicemail, voice mail, hotline',
         other:
           'social media, facebook, google review, sms, text, text message, website, web, online, portal, app, ndis commission, third party',
       },
@@ -55,14 +61,17 @@ export const complaintProfile: ImportProfile = {
     complainantKind: {
       headings: `complainant type, complainant category, complainant role, relationship to participant, relationship, relation,
         stakeholder type, source type, =source, =stakeholder, =role, =capacity, =complainant, =who complained, =raised by, =made by,
-        =lodged by, =received from, =from, =who`,
-      pattern:
+        =lodged by, =received from, =from, =who,
+        =who raised, =who made`,
+      ...createPatternHints(
         /^(a |the )?(participant|client|resident|family|parent|mother|father|mum|dad|sister|brother|carer|advocate|guardian|nominee|worker|staff|support|provider|public|member|community|neighbour|anon|other)/i,
+      ),
       getSpellings: () => complainantKinds,
     },
     complainantName: {
       headings: `complainant name, =complainant, person making, person complaining, =who complained, =raised by, =made by, =lodged by,
-        =submitted by, =received from, =from, =name, =full name, =contact name, =who`,
+        =submitted by, =received from, =from, =name, =full name, =contact name, ~who,
+        =who raised, =who made`,
     },
     complainantContact: {
       headings:
@@ -71,12 +80,16 @@ export const complaintProfile: ImportProfile = {
     },
     summary: {
       headings: `summary, description, =details, nature of complaint, complaint details, brief details, what happened, =what about,
-        =nature, =issue, issue raised, issue details, =complaint, =concern, =feedback, =what, =subject, =matter, =problem, =narrative, =message`,
+        ~nature, =issue, issue raised, issue details, =complaint, =concern, =feedback, ~what, ~subject, =matter, =problem, =narrative, =message,
+        ~comments,
+        concern raised, outline, particulars`,
+      recogniseColumn: isProseColumn,
       excludedWords: 'outcome, action, resolution, investigation, response, contact, complainant',
     },
     outcomeSought: {
       headings: `outcome sought, desired outcome, outcome requested, outcome wanted, expected outcome, preferred outcome, resolution sought,
-        desired resolution, requested resolution, remedy sought, action requested, what want, what wanted, would like, =request, =wants`,
+        desired resolution, requested resolution, remedy sought, action requested, what want, what wanted, would like, =request, =wants,
+        preferred resolution, expected resolution, asked for, expectations, sought, desired, =remedy`,
     },
     acknowledgedAt: {
       headings: 'date acknowledged, acknowledged sent, =acknowledged, first response date, initial response date',
@@ -84,18 +97,19 @@ export const complaintProfile: ImportProfile = {
       ...afterReceipt,
     },
     resolution: {
-      headings:
-        'resolution, outcome, outcome resolution, final outcome, how resolved, =result, =decision, =response, =remedy',
-      excludedWords: 'sought, desired, requested, wanted, expected, satisfied, days',
+      headings: `resolution, outcome, outcome resolution, final outcome, how resolved, =result, =decision, =response,
+        resolution action taken, outcome action taken`,
+      excludedWords: 'sought, preferred, desired, requested, wanted, expected, satisfied, days',
     },
     resolvedAt: {
-      headings: 'date resolved, resolution date, outcome date, =resolved',
+      headings: `date resolved, resolution date, outcome date, =resolved,
+        date sorted, date fixed`,
       excludedWords: 'target, expected, due',
       ...afterReceipt,
     },
     closedAt: { ...closedAtHints, ...afterReceipt },
     isClosed: { ...closedFlagHints, headings: '=closed, =closed out, =complete, =completed, =finalised' },
-    isResolved: { headings: '=resolved', values: { false: 'not yet, ongoing, in progress' } },
+    isResolved: { headings: '=resolved, =sorted, =fixed', values: { false: 'not yet, ongoing, in progress' } },
     status: {
       headings: statusHeadings,
       values: {
@@ -109,8 +123,8 @@ export const complaintProfile: ImportProfile = {
       },
     },
     notes: {
-      headings:
-        'investigation notes, action taken, =investigation, investigation details, findings, =action, steps taken, progress notes',
+      headings: `investigation notes, action taken, =investigation, investigation details, findings, =action, steps taken, progress notes,
+        =what did`,
       acceptsManyColumns: true,
     },
   },
@@ -129,6 +143,7 @@ export const complaintProfile: ImportProfile = {
     clearUnlessStatus(draft, 'closedAt', ['closed']);
     clearUnlessStatus(draft, 'resolvedAt', ['resolved', 'closed']);
     deriveNotes(draft, context);
+    deriveFullName(draft, 'complainantName');
     values.reportedAt ??= values.receivedAt;
   },
 };

@@ -17,7 +17,7 @@ export const conflictProfile: ImportProfile = {
     interest: {
       headings:
         'description, nature of conflict, nature of interest, =details, =interest declared, =conflict, =interest, =nature, =declaration, =situation, =summary',
-      excludedWords: 'management, action',
+      excludedWords: 'management, action, steps',
     },
     kind: {
       headings:
@@ -25,8 +25,8 @@ export const conflictProfile: ImportProfile = {
       values: { actual: 'real, existing', perceived: 'apparent, perception', potential: 'possible, future' },
     },
     management: {
-      headings:
-        'management, how managed, management plan, management strategy, mitigation, action taken, steps taken, controls, =action, =strategy, =resolution, =treatment',
+      headings: `management, how managed, management plan, management strategy, mitigation, action taken, steps taken, controls, =action, =strategy, =resolution, =treatment,
+        dealing with, how handled`,
     },
     declaredOn: {
       headings:

@@ -44,6 +44,8 @@ const issueWords =
 const unrelatedWords =
   /\b(application|applied|state|class|type|provider|note|comment|day|link|file|copy|evidence|level|count|by|sighted|verified|verification|checked)\b/;
 
+const isFutureDate = (text: string, today: string) => /\D/.test(text) && (parseDateTime(text).value?.day ?? '') > today;
+
 function getCredentialPart({ heading, samples }: Column, today: string): CredentialPart | undefined {
   const words = tokeniseHeading(heading).join(' ');
   const values = samples.filter((text) => !isPlaceholder(text));
@@ -58,7 +60,7 @@ function getCredentialPart({ heading, samples }: Column, today: string): Credent
   const hasYesOrNo = values.some((text) => /^(y|n|yes|no|true|false|done|completed?|✓|✔)$/i.test(text));
   const completionPart = hasYesOrNo ? 'isHeld' : 'issuedAt';
   if (issueWords.test(words)) return completionPart;
-  const hasFutureDate = values.some((text) => (parseDateTime(text).value?.day ?? '') > today);
+  const hasFutureDate = values.some((text) => isFutureDate(text, today));
   // Past dates under a bare heading are read as expired: that shows on the dashboard, and a wrong "never expires" would not.
   return hasFutureDate || !/\b(date|orientation|module)\b/.test(words) ? 'expiresAt' : completionPart;
 }
@@ -66,7 +68,7 @@ function getCredentialPart({ heading, samples }: Column, today: string): Credent
 const partWords =
   /\b(expiry|expires?|expiration|exp|due|renewal|refresher|valid (to|until)|date( of)?|issued?|completed|number|no)\b\.?|\(.*?\)|[#:?*]/gi;
 const nonCredentialWords =
-  /^(next|card|certificate|cert|document|check|credential|training|qualification|course|days?( \w+)?)$|\b(probation|contract|review|appraisal|supervision|leave|start|end|birth|employment|status)\b/i;
+  /^(next|card|certificate|cert|document|check|credential|training|qualification|course|days?( \w+)?)$|\b(probation|anniversary|shift|meeting|contract|review|appraisal|supervision|leave|start|end|birth|employment|status)\b/i;
 
 /** The kind that a heading outside the vocabulary names: `Epilepsy training` in "Epilepsy training expiry". */
 function extractKind(heading: string): string | undefined {
@@ -89,7 +91,8 @@ function proposeCredentialKey(column: Column, context: ImportContext): string | 
   const part = getCredentialPart(column, context.today);
   const isDatedTraining =
     /\b(training|course|certificate|competency)\b/.test(words) && (part === 'issuedAt' || part === 'expiresAt');
-  const kind = knownKind ?? (isExpiry || isDatedTraining ? extractKind(column.heading) : undefined);
+  const hasFutureDates = getFraction(column.samples, (text) => isFutureDate(text, context.today)) > 0.5;
+  const kind = knownKind ?? (isExpiry || isDatedTraining || hasFutureDates ? extractKind(column.heading) : undefined);
   return kind && part && getCredentialKey(kind, part);
 }
 

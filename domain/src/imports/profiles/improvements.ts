@@ -41,12 +41,12 @@ export const improvementProfile: ImportProfile = {
     oldReference: { headings: '=item, =car number' },
     title: {
       headings: `title, opportunity, =improvement, issue identified, =issue, area for improvement, improvement identified, =finding,
-        description, what needs, =problem, =gap, =suggestion, =idea, =summary, =details, non conformance, =item, =name`,
+        description, what needs, =problem, =gap, =suggestion, =idea, =summary, =details, non conformance, =item, ~name`,
       excludedWords: 'action, source, how',
     },
     source: {
       headings:
-        'source, how identified, identified through, identified via, identified from, origin, trigger, came from, raised from, =type',
+        'source, how identified, identified through, identified via, identified from, origin, trigger, came from, raised from, ~type',
       values: {
         incident: 'incidents, incident report, incident review, near miss, accident',
         complaint: 'complaints, grievance',
@@ -71,7 +71,7 @@ export const improvementProfile: ImportProfile = {
     cause: { headings: 'root cause, cause, =why, =reason, contributing factors' },
     action: {
       headings:
-        'action, action required, action taken, corrective action, planned action, action plan, solution, =what, =strategy, =change made',
+        'action, action required, action taken, corrective action, planned action, action plan, solution, ~what, =strategy, =change made',
     },
     ownerId: ownerHints,
     dueDate: dueDateHints,

@@ -1,15 +1,20 @@
 import { incidentStatuses, incidents } from '../../incidents/incident';
 import * as field from '../../records/fields';
+import { parseTime } from '../dates';
 import type { ImportProfile } from '../profile';
+import { getFraction } from '../text';
+import { createNamePartHints, deriveFullName, namePartFields } from './names';
 import {
   clearUnlessStatus,
   closedAtHints,
   closedFlagField,
   closedFlagHints,
   closedValues,
+  createPatternHints,
   deriveNotes,
   deriveStatus,
   inProgressValues,
+  isProseColumn,
   notesField,
   statusHeadings,
 } from './shared';
@@ -29,40 +34,52 @@ export const incidentProfile: ImportProfile = {
   virtualFields: {
     reportedAt: field.optional(incidents.own.reportedAt),
     awareAt: field.optional(incidents.own.awareAt),
+    ...namePartFields,
     notes: notesField,
     isClosed: closedFlagField,
   },
   hints: {
+    ...createNamePartHints('participant, client, resident'),
     oldReference: {
       headings: 'incident number, incident id, incident reference, ir number, =incident, =ir, =item, =entry',
     },
     occurredAt: {
       headings: `incident date, incident date time, date occurred, date time occurred, event date, occurrence date, accident date,
-        date happened, when happen, when happened, when occur, when occurred, =occurred, =date time, =date, =when, =day, =doi`,
+        date happened, when happen, when happened, when occur, when occurred, =occurred, =date time, =date, =when, =day, =doi,
+        when take place`,
       excludedWords: laterEvents,
       isPast: true,
     },
     'occurredAt.time': {
-      headings:
-        'incident time, time occurred, event time, time happened, time happen, time occur, what time, approx time, approximate time, time of day, =time, =start time',
+      headings: `incident time, time occurred, event time, time happened, time happen, time occur, what time, approx time, approximate time, time of day, =time,
+        =occurred, =hour`,
+      recogniseColumn: ({ heading, samples }) =>
+        !/report|notif|end|finish|duration/i.test(heading) &&
+        getFraction(samples, (text) => /:|m$/i.test(text) && !parseTime(text).error) >= 0.6,
       excludedWords: laterEvents,
       blankPattern: /^(unknown|not (known|recorded))$/i,
     },
     location: {
       headings: `location, where, place, site, venue, =address, =house, =home, =setting, =facility, =premises, =property,
-        =residence, =outlet, =service location, =sil house, =area, =room, =branch, =service, =program`,
+        =residence, =outlet, =service location, =sil house, ~area, =room, ~branch, ~service, ~program,
+        =centre, =sil home, =group home, =office`,
       excludedWords: 'injury, body, file, document, evidence, manager',
       getSpellings: ({ sites }) => sites,
     },
     type: {
-      headings:
-        'incident type, =type, incident category, =category, classification, =nature, =kind, =class, what type, what kind, primary category, main category, type category',
+      headings: `incident type, =type, incident category, =category, classification, =nature, =kind, =class, what type, what kind, primary category, main category, type category,
+        =sort`,
+      ...createPatternHints(
+        /\b(injury|fall|illness|medication|behaviou?r|abuse|neglect|restrictive|missing|abscond|property|near miss|assault|seizure|vehicle)/i,
+      ),
       excludedWords: 'reportable, risk, severity, sub',
       getSpellings: ({ incidentTypes }) => incidentTypes,
     },
     description: {
       headings: `description, what happened, what occurred, describe, =details, summary, narrative, circumstances, brief details,
-        full details, =account, =particulars, =overview, =incident, =event, =what, =issue, =report`,
+        full details, =account, =particulars, =overview, =incident, =event, ~what, =issue, ~report,
+        ~notes, ~comments`,
+      recogniseColumn: isProseColumn,
       excludedWords:
         'injury, action, outcome, investigation, location, witness, damage, treatment, before, after, response',
       getFallback: () => 'Not recorded',
@@ -71,20 +88,25 @@ export const incidentProfile: ImportProfile = {
       headings: `people involved, person involved, who involved, participant involved, client involved, party involved,
         individual involved, participant name, client name, resident name, person affected, affected participant,
         impacted person, injured person, person with disability, participant initials, client initials, =participant,
-        =client, =resident, =customer, =consumer, =service user, =person supported, =involved, =initials, =people, =person,
-        =who, =name, =participant id, =client id`,
-      excludedWords: 'reporting, completing, notified, staff, worker',
+        =client, =resident, =customer, =consumer, =service user, =person supported, involved, =initials, =people, =person,
+        ~who, ~name, ~participant id, ~client id,
+        who affected, client affected, who hurt, who injured, participant concerned, participant code, client code,
+        impacted participant, impacted client, =ndis participant`,
+      excludedWords: 'reporting, completing, notified, police, vehicle, equipment',
     },
     immediateActions: {
       headings: `immediate action, immediate action taken, immediate response, initial action, initial response, action taken,
-        first response, what done, =what you, straight away, immediately, staff response, steps taken, =action, =response, =first aid given, =treatment given`,
+        first response, what done, =what did, =what did do, =what did staff do, straight away, immediately, staff response, steps taken, =action, =response, =first aid given, =treatment given,
+        action taken at the time, immediate, =first aid action, =staff action, =worker action`,
       excludedWords: 'corrective, further, follow, prevent, preventive, manager',
     },
     reportable: {
       headings: `reportable, ndis reportable, reportable to commission, reportable to ndis commission, notifiable,
         notification required, commission report required, ndis report required, mandatory report, =ri, =report to commission,
-        =report to ndis, =report to ndis commission, =reported to ndis commission, =reported to commission, =reported to ndis,
-        =ndis commission notified, =commission notified, =ndis notified, =ndis commission, =nqsc`,
+        =report to ndis, =report to ndis commission, ~reported to ndis commission, ~reported to commission, ~reported to ndis,
+        ~ndis commission notified, ~commission notified, ~ndis notified, ~ndis commission, ~nqsc,
+        need reported, must reported, require notification, need notified, commission notifiable,
+        required notify, =notify commission, =notify ndis commission, =notify ndis, ~ndis report, ~ndis`,
       excludedWords: 'category, type, police, worksafe, safework, sure',
       values: {
         true: 'reportable, reportable incident, ndis reportable, notifiable, ri, 24 hours, 24 hour, 24 hr, 24 hrs, 5 days, 5 day, 5 business days',
@@ -114,7 +136,8 @@ export const incidentProfile: ImportProfile = {
     },
     reportedAt: {
       headings: `date reported, date time reported, report date, date logged, date entered, date recorded, date submitted, date lodged,
-        =reported, =submitted, =logged, =timestamp, =completion time, =created, =created date, =date received`,
+        =reported, =submitted, =logged, =timestamp, =completion time, =created, =created date, =date received,
+        =entry date, date form received`,
       excludedWords: `${externalParties}, final, day, due`,
       isPast: true,
       notBefore: 'occurredAt',
@@ -153,6 +176,7 @@ export const incidentProfile: ImportProfile = {
     deriveStatus(draft, incidentStatuses, 'reported', { isClosed: 'closed', closedAt: 'closed' });
     clearUnlessStatus(draft, 'closedAt', ['closed']);
     deriveNotes(draft, context);
+    deriveFullName(draft, 'peopleInvolved');
     values.reportedAt ??= values.occurredAt;
     values.awareAt ??= values.reportedAt;
     if (isOpenReportable(values)) {

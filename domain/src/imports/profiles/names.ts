@@ -1,6 +1,6 @@
 import * as field from '../../records/fields';
 import type { Draft, FieldHints } from '../profile';
-import { truncate } from '../text';
+import { splitList, truncate } from '../text';
 
 export const namePartFields = {
   firstName: field.optional(field.text('First name')),
@@ -18,6 +18,18 @@ export const namePartHints: Readonly<Record<string, FieldHints>> = {
   },
   lastName: { headings: 'last name, surname, family name, =last, =family, =lname', excludedWords: otherPeopleWords },
 };
+
+/** Hints for the name parts of one kind of person, among several that a sheet names: "Client first name". */
+export function createNamePartHints(people: string): Record<string, FieldHints> {
+  const combine = (parts: string) =>
+    splitList(people)
+      .flatMap((person) => splitList(parts).map((part) => `${person} ${part}`))
+      .join();
+  return {
+    firstName: { headings: `${combine('first name, given name')}, =first name` },
+    lastName: { headings: `${combine('last name, surname, family name')}, =last name, =surname` },
+  };
+}
 
 /** Joins name parts into `key`. Beside a surname column, a column headed "Name" can hold the first name alone. */
 export function deriveFullName({ values }: Draft, key: string): void {

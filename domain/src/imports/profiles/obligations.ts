@@ -1,7 +1,15 @@
 import { obligationStatuses } from '../../obligations/obligation';
 import { standardModules } from '../../standards/standards';
 import type { ImportProfile } from '../profile';
-import { copyIfMissing, deriveStatus, inProgressValues, ownerHints, reviewDateHints, statusHeadings } from './shared';
+import {
+  copyIfMissing,
+  deriveStatus,
+  inProgressValues,
+  isProseColumn,
+  ownerHints,
+  reviewDateHints,
+  statusHeadings,
+} from './shared';
 
 export const obligationProfile: ImportProfile = {
   subjectWords: 'obligation, compliance, ndis',
@@ -9,7 +17,7 @@ export const obligationProfile: ImportProfile = {
   hints: {
     module: {
       headings: `module, practice standard module, =division, =category, =area, =domain, =framework, legislation, =act, =source,
-        =regulation, =instrument, =practice standard, =standard, =topic, =type, =regulator`,
+        =regulation, =instrument, =practice standard, =standard, ~topic, ~type, =regulator`,
       getSpellings: () => standardModules.map(({ title }) => title),
     },
     number: {
@@ -25,6 +33,7 @@ export const obligationProfile: ImportProfile = {
     requirement: {
       headings: `requirement, description, what required, what must, what need, =obligation, quality indicator, =indicator, =details,
         =summary, =duty, =criteria, =criterion, =expectation, =condition, =item`,
+      recogniseColumn: isProseColumn,
       excludedWords: 'evidence, action, gap, met',
     },
     status: {

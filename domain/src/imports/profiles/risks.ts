@@ -10,6 +10,7 @@ import {
   closedValues,
   deriveStatus,
   inProgressValues,
+  isProseColumn,
   ownerHints,
   reviewDateHints,
   statusHeadings,
@@ -17,7 +18,7 @@ import {
 
 /** Where a sheet rates a risk both before and after its controls, the rating with controls is preferred. */
 const qualifyHeadings = (names: string) =>
-  ['', 'current', 'residual', 'inherent', 'initial']
+  ['', ...splitList('current, residual, after controls, with controls, net, inherent, initial, before controls, gross')]
     .flatMap((qualifier) => splitList(names).map((name) => `${name} ${qualifier}`))
     .join();
 
@@ -58,16 +59,19 @@ export const riskProfile: ImportProfile = {
     oldReference: { headings: 'risk id, risk number, risk reference, =item, =risk' },
     title: {
       headings: `title, risk name, =risk, =hazard, risk description, risk statement, risk event, =identified risk, description,
-        what go wrong, what could happen, what can happen, =what risk, =details, =summary, =name, =issue, =threat, =scenario, =event`,
+        what go wrong, what could happen, what can happen, =what risk, =details, =summary, ~name, =issue, =threat, =scenario, =event,
+        =key risk, =potential risk`,
+      recogniseColumn: isProseColumn,
       excludedWords: 'control, treatment, consequence, impact, owner, action, cause',
     },
     category: {
-      headings:
-        'category, =type, =area, =domain, =class, classification, =group, =theme, business area, =function, =department, =source',
+      headings: `category, =type, =area, =domain, =class, classification, =group, =theme, business area, =function, ~department, ~source,
+        business unit`,
       getSpellings: ({ riskCategories }) => riskCategories,
     },
     likelihood: {
-      headings: `${qualifyHeadings('likelihood, probability, =l')}, how likely, chance, =frequency, =prob, =like`,
+      headings: `${qualifyHeadings('likelihood, probability, =l')}, how likely, chance, =frequency, =prob, =like,
+        =lhood, =lik`,
       excludedWords: 'target',
       values: {
         1: 'very unlikely, highly unlikely, extremely unlikely, remote, improbable, very low, very rare, rarely, almost never',
@@ -78,7 +82,8 @@ export const riskProfile: ImportProfile = {
       },
     },
     consequence: {
-      headings: `${qualifyHeadings('consequence, =impact, =c')}, severity, impact rating, impact score, impact level, how bad, how serious, how severe, =s, =i, =cons`,
+      headings: `${qualifyHeadings('consequence, =impact, =c')}, severity, impact rating, impact score, impact level, how bad, how serious, how severe, =s, =i, =cons,
+        =conseq, potential impact`,
       excludedWords: 'target',
       values: {
         1: 'negligible, minimal, trivial, very low, not significant',
@@ -92,8 +97,10 @@ export const riskProfile: ImportProfile = {
     level: { headings: `${qualifyHeadings('rating, level')}, =residual, =inherent, =priority, =rank`, ...comparedOnly },
     controls: {
       headings: `existing controls, current controls, controls, controls in place, control measures, mitigation, mitigation strategy,
-        mitigating, safeguards, management strategy, how managed, how manage, =what place, treatment, =strategy, =management, =action`,
-      excludedWords: 'owner, before, after, adequacy, type',
+        mitigating, safeguards, management strategy, how managed, how manage, =what place, treatment, =strategy, =management, ~action,
+        already doing, what doing, currently doing,
+        preventative measures, preventive measures`,
+      excludedWords: 'further, additional, proposed, owner, before, after, adequacy, type',
     },
     ownerId: { ...ownerHints, excludedWords: 'control' },
     reviewDate: reviewDateHints,

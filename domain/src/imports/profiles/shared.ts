@@ -1,6 +1,15 @@
 import * as field from '../../records/fields';
-import type { Draft, FieldHints, ImportContext } from '../profile';
-import { isBlank, quoteCell } from '../text';
+import type { Column, Draft, FieldHints, ImportContext } from '../profile';
+import { getFraction, isBlank, quoteCell } from '../text';
+
+export const isProseColumn = ({ samples }: Column) =>
+  getFraction(samples, (text) => text.split(' ', 5).length === 5) >= 0.6;
+
+/** Hints for a text field whose values identify it. */
+export const createPatternHints = (pattern: RegExp): FieldHints => ({
+  pattern,
+  recogniseColumn: ({ samples }) => getFraction(samples, (text) => text.length < 40 && pattern.test(text)) >= 0.6,
+});
 
 export const closedValues = `close, closed out, complete, completed, done, finalised, finalized, finished, signed off, archived,
   concluded, no further action, nfa`;
@@ -11,7 +20,7 @@ export const inProgressValues =
 export const ownerHints: FieldHints = {
   headings: `owner, responsible person, responsible officer, responsible manager, responsible, responsibility, assigned to,
     assignee, allocated to, accountable, accountability, by whom, by who, =assigned, =who, =lead, =manager, =officer,
-    managed by, owned by, action by, =person, =staff, =staff member, =delegate, custodian`,
+    managed by, owned by, action by, =person, =staff, =staff member, =delegate, person in charge, custodian`,
 };
 
 export const reviewDateHints: FieldHints = {
@@ -29,7 +38,7 @@ export const dueDateHints: FieldHints = {
 
 export const closedAtHints: FieldHints = {
   headings: `date closed, closure date, close date, close out date, closed out, date finalised, date completed,
-    completion date, sign off date, date signed off, =closed, =finalised, =completed`,
+    completion date, sign off date, date signed off, =closed, =closure, =finalised, =completed`,
   excludedWords: 'target, expected, due, form, report, planned',
   blankPattern: /^(open|still open|ongoing|not yet|not closed|no)$/i,
   isPast: true,

@@ -32,7 +32,8 @@ export const taskProfile: ImportProfile = {
     oldReference: { headings: 'task id, task number, action number, =item' },
     title: {
       headings: `title, task name, =task, =action, action item, action required, agreed action, =to, =todo, what needs, =what, =activity,
-        =subject, description, =item, =job, =name, =summary, =details, =requirement, =obligation, =reminder, =event`,
+        =subject, description, =item, =job, ~name, =summary, ~details, =requirement, =obligation, =reminder, =event,
+        =deliverable`,
     },
     dueDate: { ...dueDateHints, headings: `${dueDateHints.headings}, =date, =by` },
     assigneeId: { ...ownerHints, getFallback: ({ userId }) => userId },
@@ -47,7 +48,7 @@ export const taskProfile: ImportProfile = {
     repeat: {
       headings: 'repeat, frequency, recurrence, recurring, recurs, how often, =cycle, =interval, =schedule',
       values: {
-        none: 'no, n, never, once, once only, one off, once off, one time, single, ad hoc, adhoc, as needed, as required, no repeat',
+        none: 'no, n, false, never, once, once only, one off, once off, one time, single, ad hoc, adhoc, as needed, as required, no repeat',
         weekly: 'every week, each week, once a week',
         monthly: 'every month, each month, once a month, mthly',
         quarterly:

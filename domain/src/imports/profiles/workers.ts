@@ -2,11 +2,12 @@ import * as field from '../../records/fields';
 import { credentialFields } from '../../workers/credentials';
 import { checklistFields } from '../../workers/onboarding';
 import type { ImportProfile } from '../profile';
+import { getFraction } from '../text';
 import { credentialParts, listCredentialFields, proposeCredentialKeys } from './credential-columns';
 import { findCredentialKind } from './credential-kinds';
 import { deriveChecklist, deriveCredentials } from './credentials';
 import { deriveFullName, namePartFields, namePartHints, otherPeopleWords } from './names';
-import { currentFlagField, currentFlagHints, warnOfMissingEnd } from './shared';
+import { createPatternHints, currentFlagField, currentFlagHints, warnOfMissingEnd } from './shared';
 
 const relabel = (label: string, definition: field.Field) => field.optional({ ...definition, label });
 
@@ -14,6 +15,8 @@ const personNamePattern =
   /^\p{Lu}[\p{L}'’.-]*\p{Ll},?( \p{L}[\p{L}'’.-]*){0,2} \p{Lu}[\p{L}'’.-]*$|^\p{Lo}+( \p{Lo}+)*$/u;
 const groupWords =
   /\b(staff|team|workers?|volunteers?|casuals?|contractors?|employees?|management|managers?|office|house|region|services?|program|support|admin\w*|time|health|leaders?|starters?|north|south|east|west|street|road|centre)\b/i;
+const isPersonName = (text: string) => text.length < 60 && personNamePattern.test(text) && !groupWords.test(text);
+
 const credentialWords =
   'check, screening, certificate, course, training, licence, card, qualification, credential, document, visa';
 
@@ -40,6 +43,7 @@ export const workerProfile: ImportProfile = {
     name: {
       headings: `full name, worker name, staff name, employee name, =name, =worker, =employee, =staff, =staff member, =team member,
         legal name, =person, =person name, =support worker, =support worker name, =carer, =carer name, =display name, =volunteer, =contractor, =who`,
+      recogniseColumn: ({ index, samples }) => index <= 2 && getFraction(samples, isPersonName) >= 0.6,
       excludedWords: `${otherPeopleWords}, ${credentialWords}, first, last, given, family`,
     },
     staffId: {
@@ -49,12 +53,19 @@ export const workerProfile: ImportProfile = {
       isIdentifier: true,
     },
     position: {
-      headings: 'position, role, job title, position title, =job, designation, occupation, =title, =classification',
+      headings: `position, role, job title, position title, =job, designation, occupation, ~title, ~classification`,
+      ...createPatternHints(
+        /\b(worker|leader|manager|coordinator|nurse|driver|officer|assistant|director|therapist|volunteer|supervisor|dsw)\b/i,
+      ),
+      blankPattern: /^(mr|mrs|ms|miss|mx|dr)\.?$/i,
       excludedWords: 'risk, assessed, description, key',
     },
     startDate: {
       headings: `start date, employment start date, commencement date, date commenced, date started, hire date, date hired, date joined,
-        joining date, date employed, employment date, engagement date, employed since, first day, =commenced, =commencement, =started, =start, =hired, =joined`,
+        joining date, date employed, employment date, engagement date, employed since, first day, =commenced, =commencement, =started, =start, =hired, =joined,
+        date engaged,
+        employed from, =doh,
+        employment commenced, employment start`,
       excludedWords: `${credentialWords}, exception, leave`,
     },
     endDate: {
@@ -101,7 +112,8 @@ export const workerProfile: ImportProfile = {
     'credentials.number': {
       ...credentialParts.number.hints,
       headings: `certificate number, credential number, document number, card number, check number, =licence number, =registration number,
-        =clearance number, =certificate id, =reference number, =number reference, =number, =reference`,
+        =clearance number, =certificate id, =reference number, =number reference, =number, =reference,
+        document reference, certificate reference`,
       pattern: /\d{3}/,
       requiresOneOf: ['credentials.kind'],
     },
@@ -132,9 +144,7 @@ export const workerProfile: ImportProfile = {
   },
   dynamicFields: { proposeKeys: proposeCredentialKeys, list: listCredentialFields },
   fillDown: { trigger: 'credentials.kind', keys: ['name', 'firstName', 'middleName', 'lastName', 'staffId'] },
-  isRecordOnItsOwn: (key, text) =>
-    key === 'lastName' ||
-    (key === 'name' && text.length < 60 && personNamePattern.test(text) && !groupWords.test(text)),
+  isRecordOnItsOwn: (key, text) => key === 'lastName' || (key === 'name' && isPersonName(text)),
   deriveValues(draft, context) {
     deriveFullName(draft, 'name');
     warnOfMissingEnd(draft, 'endDate');
