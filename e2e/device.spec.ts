@@ -6,7 +6,7 @@ import { maxFileBytes } from '@compliance/domain/documents/document';
 import { addDays, atTime } from '@compliance/domain/time/dates';
 import { aTask, files, pdfOfSize } from '../server/test/samples';
 import { startTestServer } from '../server/test/server';
-import { attach, button, expect, heading, phone, signIn, tabTo, test } from './support';
+import { attach, button, expect, heading, phone, signIn, tabTo, test, writeTemporaryFile } from './support';
 
 test.use({ serviceWorkers: 'allow' });
 
@@ -74,9 +74,7 @@ test('a full disk refuses a file, and with room a 20 MB one arrives whole', asyn
   provider,
 }) => {
   const file = pdfOfSize(maxFileBytes);
-  // Playwright hands a large file over far faster by its path.
-  const path = test.info().outputPath(file.fileName);
-  await writeFile(path, file.bytes);
+  const path = await writeTemporaryFile(file);
   page.on('filechooser', (chooser) => chooser.setFiles(path));
   const devTools = await context.newCDPSession(page);
   await page.goto('/health');

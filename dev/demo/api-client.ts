@@ -1,3 +1,4 @@
+import { expiryOf } from '@compliance/domain/accounts/sign-in';
 import { addMinutes, type Instant } from '@compliance/domain/time/dates';
 import type { InjectOptions } from 'fastify';
 import type { Server } from '../../server/src/server';
@@ -41,17 +42,20 @@ export async function createApiClient<Credentials extends { email: string; passw
   const { clock } = server.services;
   const authenticate = (url: string, body: object) => sendRequest<Session>(server, { method: 'POST', url, body });
   let session = await authenticate(authPath, credentials);
-  let renewedAt = clock.now();
+  let startedAt = clock.now();
+  let renewedAt = startedAt;
 
   async function getAccessToken(): Promise<string> {
-    if (clock.now() > addMinutes(renewedAt, tokenRenewalMinutes)) {
-      const { email, password } = credentials;
-      // The refresh is refused once the session has passed its idle or absolute limit.
-      session = await authenticate('/auth/refresh', { refreshToken: session.refreshToken }).catch(() =>
-        authenticate('/auth/sign-in', { email, password }),
-      );
-      renewedAt = clock.now();
+    const now = clock.now();
+    if (now < addMinutes(renewedAt, tokenRenewalMinutes)) return session.accessToken;
+    const isSessionExpiring = addMinutes(now, 1) > expiryOf('app', startedAt, renewedAt);
+    if (isSessionExpiring) {
+      session = await authenticate('/auth/sign-in', { email: credentials.email, password: credentials.password });
+      startedAt = now;
+    } else {
+      session = await authenticate('/auth/refresh', { refreshToken: session.refreshToken });
     }
+    renewedAt = now;
     return session.accessToken;
   }
 

@@ -1,4 +1,7 @@
-import { expect } from '@playwright/test';
+import { randomUUID } from 'node:crypto';
+import { mkdir, writeFile } from 'node:fs/promises';
+import { join } from 'node:path';
+import { expect, test } from '@playwright/test';
 
 // Each takes a page, or a part of one such as `dialog(page, 'Filters')`.
 
@@ -21,13 +24,22 @@ export async function choose(within, label, option) {
   await dialog(pageOf(within), label).getByRole('option', { name: option }).first().click();
 }
 
-/** Chooses files, each `{ fileName, mimeType, bytes }`, through "Choose file". */
+/** Returns the file's path. Playwright passes a large file to the browser far faster by path than as a buffer. */
+export async function writeTemporaryFile({ fileName, bytes }) {
+  const directory = test.info().outputPath(randomUUID());
+  await mkdir(directory);
+  const path = join(directory, fileName);
+  await writeFile(path, bytes);
+  return path;
+}
+
+/** Chooses files, each `{ fileName, bytes }`, through "Choose file". */
 export async function attach(within, ...files) {
   const [chooser] = await Promise.all([
     pageOf(within).waitForEvent('filechooser'),
     button(within, 'Choose file').click(),
   ]);
-  await chooser.setFiles(files.map(({ fileName, mimeType, bytes }) => ({ name: fileName, mimeType, buffer: bytes })));
+  await chooser.setFiles(await Promise.all(files.map(writeTemporaryFile)));
 }
 
 /** Opens an entry of the menu, by way of More on a phone. */
