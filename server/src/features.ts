@@ -1,5 +1,6 @@
 import { accountsFeature } from './accounts/feature';
 import { auditLogFeature } from './audit-log/routes';
+import { complaintPageFeature } from './complaint-page/routes';
 import { complaintsFeature } from './complaints/routes';
 import { conflictsFeature } from './conflicts/routes';
 import { dashboardFeature } from './dashboard/routes';
@@ -31,6 +32,7 @@ import { workersFeature } from './workers/routes';
 export const features: readonly Feature[] = [
   accountsFeature,
   auditLogFeature,
+  complaintPageFeature,
   complaintsFeature,
   conflictsFeature,
   dashboardFeature,

@@ -4,6 +4,8 @@ import { SaveAsPdf } from '../exports/downloads';
 import { DraftForm, RecordFacts, RecordLayout, useCan, useChange, WithRecord } from '../records';
 import {
   Closing,
+  ConcernsButton,
+  ConcernsNotice,
   DismissedNotice,
   Exceptions,
   FollowUps,
@@ -13,6 +15,8 @@ import {
   StepButton,
 } from '../records/report';
 import { LongTextField, SheetButton, useAnnouncer } from '../ui';
+import { LateBadge } from './LateBadge';
+import { LinkedIncidents } from './LinkedIncidents';
 
 export const ComplaintDetail = () => (
   <WithRecord register={complaints}>{(complaint) => <Detail complaint={complaint} />}</WithRecord>
@@ -29,11 +33,17 @@ function Detail({ complaint }: { complaint: Complaint }) {
       tools={
         <>
           <SaveAsPdf register={complaints} record={complaint} />
+          <ConcernsButton {...shown} />
           <Exceptions {...shown} />
         </>
       }
       title={`Complaint ${complaint.reference}`}
-      badges={<StatusBadge {...shown} />}
+      badges={
+        <>
+          <StatusBadge {...shown} />
+          <LateBadge complaint={complaint} />
+        </>
+      }
       actions={can('update') && complaint.status !== 'closed' && <NextStep complaint={complaint} />}
       documents="documentIds"
       side={
@@ -45,6 +55,7 @@ function Detail({ complaint }: { complaint: Complaint }) {
       }
     >
       <DismissedNotice {...shown} />
+      <ConcernsNotice {...shown} />
       <RecordFacts
         register={complaints}
         record={complaint}
@@ -53,6 +64,8 @@ function Detail({ complaint }: { complaint: Complaint }) {
           'outcomeSought',
           Boolean(complaint.resolution) && 'resolution',
           'receivedAt',
+          Boolean(complaint.acknowledgeBy) && 'acknowledgeBy',
+          Boolean(complaint.resolveBy) && 'resolveBy',
           'channel',
           'complainantKind',
           'complainantName',
@@ -61,6 +74,7 @@ function Detail({ complaint }: { complaint: Complaint }) {
       />
       <FollowUps {...shown} />
       <Notes {...shown} />
+      <LinkedIncidents complaint={complaint} />
     </RecordLayout>
   );
 }

@@ -4,8 +4,22 @@ import { RegisterList, textFilter } from '../records';
 import { StatusBadge } from '../records/report/steps';
 import { UnsentReports } from '../reports/UnsentReports';
 import { useSignedIn } from '../sync';
+import { optionsOf, Row } from '../ui';
+import { LateBadge } from './LateBadge';
 
-const status = (complaint: Complaint) => <StatusBadge register={complaints} report={complaint} />;
+const renderStatus = (complaint: Complaint) => (
+  <Row wrap gap={4}>
+    <StatusBadge register={complaints} report={complaint} />
+    <LateBadge complaint={complaint} />
+  </Row>
+);
+
+const viewFilter = {
+  param: 'view',
+  label: 'Show',
+  anyLabel: 'All',
+  options: optionsOf({ open: 'Open', late: 'Late' }),
+};
 
 export function ComplaintList() {
   const staff = useSignedIn().user.role === 'staff';
@@ -16,18 +30,24 @@ export function ComplaintList() {
       subtitle={staff ? 'The complaints that you have logged.' : undefined}
       newWorksOffline
       above={<UnsentReports register="complaints" />}
-      filters={['status', 'channel', textFilter('complainantKind', 'Complainant kind', complainantKinds), 'receivedAt']}
+      filters={[
+        viewFilter,
+        'status',
+        'channel',
+        textFilter('complainantKind', 'Complainant kind', complainantKinds),
+        'receivedAt',
+      ]}
       columns={[
         { key: 'reference', width: 120 },
         { key: 'summary', flex: 3, cell: (complaint) => excerptOf(complaint) },
         { key: 'complainantKind', title: 'Complainant', flex: 2 },
         { key: 'receivedAt', flex: 1.6 },
-        { key: 'status', width: 136, cell: status },
+        { key: 'status', width: 176, cell: renderStatus },
       ]}
       item={(complaint, word) => ({
         title: complaints.titleOf(complaint),
         detail: `${complaint.complainantKind} · ${word('receivedAt')}`,
-        badges: status(complaint),
+        badges: renderStatus(complaint),
       })}
       empty={{
         icon: MessageSquareWarning,

@@ -18,6 +18,7 @@ const counts: readonly Count[] = [
   { key: 'overdueTasks', label: 'Overdue tasks', to: '/tasks?view=overdue', tone: 'danger' },
   { key: 'openIncidents', label: 'Open incidents', to: '/incidents?view=open' },
   { key: 'openComplaints', label: 'Open complaints', to: '/complaints?view=open' },
+  { key: 'lateComplaints', label: 'Late complaints', to: '/complaints?view=late', tone: 'danger', roles: overseers },
   { key: 'highRisks', label: 'High or extreme risks', to: '/risks?view=high', tone: 'warning', roles: overseers },
   {
     key: 'expiringCredentials',

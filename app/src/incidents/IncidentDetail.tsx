@@ -7,6 +7,8 @@ import { SaveAsPdf } from '../exports/downloads';
 import { RecordFacts, RecordLayout, useCan, WithRecord } from '../records';
 import {
   Closing,
+  ConcernsButton,
+  ConcernsNotice,
   DismissedNotice,
   Exceptions,
   FollowUps,
@@ -36,6 +38,7 @@ function Detail({ incident }: { incident: Incident }) {
       tools={
         <>
           <SaveAsPdf register={incidents} record={incident} />
+          <ConcernsButton {...shown} />
           <Exceptions {...shown} />
         </>
       }
@@ -50,6 +53,7 @@ function Detail({ incident }: { incident: Incident }) {
       side={<StatusTimeline report={incident} statuses={incidentStatuses} times={times} />}
     >
       <DismissedNotice {...shown} />
+      <ConcernsNotice {...shown} />
       {oversees && <IncidentDeadlines incident={incident} />}
       <Section title="The report">
         <RecordFacts
@@ -61,6 +65,7 @@ function Detail({ incident }: { incident: Incident }) {
             'occurredAt',
             'location',
             'peopleInvolved',
+            Boolean(incident.complaintId) && 'complaintId',
             incident.reportableUnsure
               ? { label: 'Reportable', value: 'Not sure. It counts as Yes until a manager decides.' }
               : 'reportable',

@@ -1,10 +1,10 @@
 import { type Role, roleNames } from '@compliance/domain/users/roles';
-import type { User } from '@compliance/domain/users/user';
+import type { Person } from '@compliance/domain/users/user';
 import { useMemo } from 'react';
 import { useGet } from '../sync';
 import { asField, type ControlProps, MultiSelectControl, SelectControl, Text } from '../ui';
 
-export type Person = Pick<User, 'id' | 'name' | 'role' | 'active'>;
+export type { Person };
 
 /** Everyone who has, or once had, an account in the organisation. */
 export function usePeople() {

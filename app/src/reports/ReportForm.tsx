@@ -1,6 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { nanoid } from '@reduxjs/toolkit';
 import { useEffect, useRef, useState } from 'react';
+import type { Person } from '../records/people';
 import {
   type Draft,
   type KeptFile,
@@ -14,6 +15,7 @@ import {
   waitAtMost,
 } from '../sync';
 import { ConfirmButton, Form, Loading, Notice, useInputForm } from '../ui';
+import { ConcernsQuestion } from './ConcernsQuestion';
 import type { OwnLists } from './IncidentQuestions';
 import { KeptAttachments } from './KeptAttachments';
 import { questionsFor } from './questions';
@@ -31,6 +33,7 @@ interface ReportFormProps {
   register: ReportRegister;
   authorId: string;
   lists: OwnLists;
+  people: readonly Person[];
   draftName: string;
   /** The report to start from, and to replace. */
   refused?: QueuedReport;
@@ -68,6 +71,7 @@ function OpenForm({
   register,
   authorId,
   lists,
+  people,
   refused,
   draft: { draft, save, clear, failed },
   onQueued,
@@ -131,6 +135,7 @@ function OpenForm({
         />
       )}
       <Fields lists={lists} />
+      <ConcernsQuestion people={people} />
       <KeptAttachments
         authorId={authorId}
         files={files}

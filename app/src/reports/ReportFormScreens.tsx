@@ -1,5 +1,7 @@
+import { isManager } from '@compliance/domain/users/roles';
 import { useState } from 'react';
 import { useRouteId, useRouter } from '../navigation';
+import { usePeople } from '../records/people';
 import { type QueuedReport, type ReportRegister, useOutbox, useSignedIn } from '../sync';
 import { Link, Loading, Notice, Screen } from '../ui';
 import { ReportForm } from './ReportForm';
@@ -8,6 +10,8 @@ import { reportWords } from './words';
 function OwnReport({ register, refused }: { register: ReportRegister; refused?: QueuedReport }) {
   const { user, organisation } = useSignedIn();
   const router = useRouter();
+  // A staff member who chose themself would lose access to their own report.
+  const people = usePeople().people.filter(({ id }) => id !== user.id || isManager(user));
   return (
     <Screen
       title={refused ? 'Edit your report' : reportWords[register].formTitle}
@@ -19,6 +23,7 @@ function OwnReport({ register, refused }: { register: ReportRegister; refused?: 
         register={register}
         authorId={user.id}
         lists={organisation}
+        people={people}
         draftName={refused ? `refused/${refused.clientId}` : register}
         refused={refused}
         onQueued={({ clientId }) => router[refused ? 'back' : 'replace'](`/outbox/${clientId}`)}

@@ -2,6 +2,7 @@ import { wordValue } from '@compliance/domain/records/wording';
 import { registerNamed } from '@compliance/domain/registers';
 import { formatInstant } from '@compliance/domain/time/format';
 import { useRouteId, useRouter } from '../navigation';
+import { usePeople } from '../records/people';
 import {
   type QueuedReport,
   type Receipt,
@@ -21,10 +22,12 @@ import { badgeOf, isUntold, reportWords } from './words';
 export function ReportStatus() {
   const id = useRouteId();
   const { ready, reports } = useOutbox();
-  const { timeZone, onCallPhone } = useSignedIn().organisation;
+  const { user, organisation } = useSignedIn();
+  const { timeZone, onCallPhone } = organisation;
   const report = reports.find(({ clientId }) => clientId === id);
   if (!report) return <Gone ready={ready} />;
   const { register, receipt, refusal } = report;
+  const concernsAuthor = [report.values.concernsUserIds].flat().includes(user.id);
   const { name, sentTitle } = reportWords[register];
   return (
     <Screen
@@ -47,7 +50,7 @@ export function ReportStatus() {
         ) : (
           <Button label="Done" kind={isUntold(report) && onCallPhone ? 'secondary' : 'primary'} to="/" />
         )}
-        {receipt && <Button label={`Open ${receipt.reference}`} to={`/${register}/${receipt.id}`} />}
+        {receipt && !concernsAuthor && <Button label={`Open ${receipt.reference}`} to={`/${register}/${receipt.id}`} />}
       </Row>
       <QueuedFiles report={report} />
       <Section title="What you wrote">
@@ -114,7 +117,7 @@ function Waiting({ clientId }: { clientId: string }) {
 }
 
 function Written({ report: { register, values } }: { report: QueuedReport }) {
-  const wording = { timeZone: useSignedIn().organisation.timeZone, nameOf: () => undefined };
+  const wording = { timeZone: useSignedIn().organisation.timeZone, nameOf: usePeople().nameOf };
   const facts = Object.entries(registerNamed(register)?.fields ?? {}).flatMap(([name, field]) => {
     const value =
       name === 'reportable' && values.reportableUnsure ? 'Not sure' : wordValue(field, values[name], wording);

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useRoute, useRouter } from '../navigation';
-import { type Author, type NewReport, type ReportRegister, signedOutDraft, useOutbox } from '../sync';
+import { type Author, type NewReport, type ReportRegister, signedOutDraft, useOutbox, useSavedManagers } from '../sync';
 import { Button, InTimeZone, Loading, Notice, optionsOf, RadiosControl, Screen } from '../ui';
 import { NobodyTold } from './NobodyTold';
 import { ReportForm } from './ReportForm';
@@ -14,6 +14,7 @@ export function WriteSignedOut() {
   const [queued, setQueued] = useState<NewReport>();
   const author = authors.length === 1 ? authors[0] : authors.find(({ id }) => id === query.author);
   const register = query.kind === 'complaints' ? 'complaints' : 'incidents';
+  const managers = useSavedManagers(author?.id);
   if (queued && author) return <Queued report={queued} author={author} />;
   return (
     <Screen title="Write a report" back="/sign-in" width="narrow">
@@ -45,6 +46,7 @@ export function WriteSignedOut() {
             register={register}
             authorId={author.id}
             lists={{ ...author.organisation, sites: [] }}
+            people={managers}
             draftName={signedOutDraft(register)}
             onQueued={setQueued}
           />

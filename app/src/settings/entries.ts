@@ -10,7 +10,9 @@ import List from 'lucide-react-native/icons/list';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import Lock from 'lucide-react-native/icons/lock';
 import MonitorSmartphone from 'lucide-react-native/icons/monitor-smartphone';
+import QrCode from 'lucide-react-native/icons/qr-code';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import Timer from 'lucide-react-native/icons/timer';
 import User from 'lucide-react-native/icons/user';
 import UserX from 'lucide-react-native/icons/user-x';
 import type { IconShape } from '../ui';
@@ -63,6 +65,20 @@ export const organisationEntries: readonly SettingsEntry[] = [
     roles: admins,
     icon: List,
     hint: 'The names that forms offer first',
+  },
+  {
+    path: '/settings/complaint-page',
+    title: 'Public complaint page',
+    roles: overseers,
+    icon: QrCode,
+    hint: 'Its link and QR poster',
+  },
+  {
+    path: '/settings/complaint-targets',
+    title: 'Complaint targets',
+    roles: admins,
+    icon: Timer,
+    hint: 'Days to acknowledge and to resolve',
   },
   {
     path: '/standards',

@@ -15,6 +15,7 @@ export type { Author } from './outbox/state';
 export { useDelay, useOutbox, useProgress } from './outbox/useOutbox';
 export { type Got, type Listed, type Reading, useGet, useList } from './reads';
 export { SyncProvider, useSync } from './SyncProvider';
+export { useSavedManagers } from './saved/useSavedManagers';
 export { succeeds } from './shelf';
 export type { Identity, SessionState } from './state';
 export { waitAtMost } from './surroundings';

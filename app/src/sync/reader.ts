@@ -1,8 +1,12 @@
+import type { Page } from '@compliance/domain/records/listing';
+import type { Person } from '@compliance/domain/users/user';
 import type { Context } from './context';
 import { hasStatus } from './http';
 import { backoffMs } from './retrying';
+import { saveManagers } from './saved/managers';
 import type { SavedData } from './saved/savedData';
 import type { Session } from './session';
+import { succeeds } from './shelf';
 
 export interface Question {
   url: string;
@@ -18,12 +22,13 @@ export type Reader = (question: Question) => Promise<unknown>;
 const mostRetries = 3;
 
 /** Reads from the server, waits out a busy one, and keeps saved data in step with what it says. */
-export function createReader({ surroundings }: Context, session: Session, saved: SavedData): Reader {
+export function createReader({ shelf, surroundings }: Context, session: Session, saved: SavedData): Reader {
   return async ({ url, userId, save }) => {
     for (let retries = 0; ; retries++) {
       try {
         const body = await session.request(userId, 'GET', url);
         if (userId && save) saved.remember(userId, url, body);
+        if (userId && url === '/people') void succeeds(saveManagers(shelf, userId, body as Page<Person>));
         return body;
       } catch (error) {
         // With parameters, it may be only the question that was refused, as for a day before the record was made.

@@ -1,7 +1,7 @@
 import { importedFields } from '../imports/fields';
 import { derivedExclusions } from '../records/concerns';
 import * as field from '../records/fields';
-import { oneOf } from '../records/filter';
+import { and, below, is, oneOf, or } from '../records/filter';
 import { defineRegister, type RowOf } from '../records/register';
 import {
   countsInStatistics,
@@ -10,6 +10,7 @@ import {
   reportsInForce,
   reportsVisibleTo,
 } from '../records/report';
+import type { Day } from '../time/dates';
 
 export const complaintStatuses = {
   received: 'Received',
@@ -20,6 +21,11 @@ export const complaintStatuses = {
 } as const;
 
 export type ComplaintStatus = keyof typeof complaintStatuses;
+
+export const unresolvedStatuses: readonly ComplaintStatus[] = ['received', 'acknowledged', 'investigating'];
+
+export const matchLateToAcknowledge = (today: Day) => and(is('status', 'received'), below('acknowledgeBy', today));
+export const matchLateToResolve = (today: Day) => and(oneOf('status', unresolvedStatuses), below('resolveBy', today));
 
 export const channels = {
   verbal: 'In person',
@@ -52,6 +58,8 @@ export const complaints = defineRegister(
     complainantContact: field.orEmpty(field.text("Complainant's contact details", { max: 500 })),
     summary: field.longText('Summary', { search: true }),
     outcomeSought: field.orEmpty(field.longText('Outcome sought', { search: true })),
+    acknowledgeBy: field.optional(field.date('Acknowledge by')),
+    resolveBy: field.optional(field.date('Resolve by')),
     acknowledgedAt: field.optional(field.instant('Acknowledged')),
     resolution: field.optional(field.longText('Resolution', { search: true, restricted: true })),
     resolvedAt: field.optional(field.instant('Resolved')),
@@ -67,6 +75,7 @@ export const complaints = defineRegister(
     derived: [derivedExclusions],
     views: {
       open: () => oneOf('status', ['received', 'acknowledged', 'investigating', 'resolved']),
+      late: ({ today }) => or(matchLateToAcknowledge(today), matchLateToResolve(today)),
       counted: () => countsInStatistics,
     },
     inForce: reportsInForce('receivedAt'),

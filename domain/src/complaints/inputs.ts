@@ -1,7 +1,7 @@
 import * as field from '../records/fields';
 import { changesInput, type InputOf, input, pick } from '../records/input';
 import { reasonField, sendingFields } from '../records/report';
-import { complaints } from './complaint';
+import { complainantKinds, complaints } from './complaint';
 
 const logged = pick(complaints.own, [
   'receivedAt',
@@ -26,3 +26,14 @@ export const complaintEdit = input(editable);
 
 export const complaintChanges = changesInput({ ...editable, status: complaints.own.status });
 export type ComplaintChanges = InputOf<typeof complaintChanges>;
+
+export const publicComplaintInput = input({
+  summary: field.longText('What happened', { max: 10_000 }),
+  outcomeSought: field.orEmpty(field.longText('What you would like us to do', { max: 2000 })),
+  complainantKind: field.optional(
+    field.choice('Who you are', Object.fromEntries(complainantKinds.map((kind) => [kind, kind]))),
+  ),
+  complainantName: field.orEmpty(field.text('Your name')),
+  complainantContact: field.orEmpty(field.text('How we can contact you', { max: 500 })),
+});
+export type PublicComplaintInput = InputOf<typeof publicComplaintInput>;

@@ -28,3 +28,7 @@ export const reopenComplaint = (complaint: Complaint, author: Author): Complaint
   ...reopenReport(complaintStatuses, complaint, author),
   resolvedAt: null,
 });
+
+/** The `awareAt` of a linked incident: `receivedAt`, or `reportedAt` if a mistyped `receivedAt` is later than that. */
+export const getAwareAt = ({ receivedAt, reportedAt }: Complaint) =>
+  receivedAt < reportedAt ? receivedAt : reportedAt;

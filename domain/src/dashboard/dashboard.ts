@@ -5,6 +5,8 @@ export interface DashboardCounts {
   overdueTasks: number;
   openIncidents: number;
   openComplaints: number;
+  /** Complaints past one of the organisation's targets. Omitted for staff. */
+  lateComplaints?: number;
   highRisks: number;
   expiringCredentials: number;
   expiredCredentials: number;

@@ -49,6 +49,7 @@ export const incidents = defineRegister(
     reportableUnsure: field.startingAs(false, field.yesNo('Not sure if reportable')),
     /** When the provider became aware. The regulator's clocks run from it. */
     awareAt: field.instant('Provider became aware'),
+    complaintId: field.optional(field.link('Raised from complaint', 'complaints', { restricted: true })),
     reviewedAt: field.optional(field.instant('First reviewed', { restricted: true })),
     reviewedBy: field.optional(field.user('First reviewed by', { restricted: true })),
     category: field.optional(field.choice('Reportable category', reportableCategories, { restricted: true })),

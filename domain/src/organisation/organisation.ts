@@ -1,3 +1,4 @@
+import { complaintSettingFields } from '../complaints/settings';
 import { holidayChanges } from '../deadlines/holidays';
 import * as field from '../records/fields';
 import { changesInput, type InputOf } from '../records/input';
@@ -22,6 +23,9 @@ export const organisations = defineRegister(
     holidayChanges,
     onCallPhone: field.orEmpty(field.text('On-call number', { max: 30 })),
     authenticatorRoles: field.list('Roles that need an authenticator app', field.choice('Role', roleNames), { max: 4 }),
+    ...complaintSettingFields,
+    /** The last segment of the public page's URL. Generated once, so printed posters stay valid. */
+    complaintPageCode: field.optional(field.text('Complaint page code', { internal: true })),
 
     sites: ownList('Sites', 'Site', []),
     incidentTypes: ownList('Incident types', 'Incident type', [
@@ -79,8 +83,8 @@ export const organisations = defineRegister(
 
 export type Organisation = RowOf<typeof organisations>;
 
-// Holidays have routes of their own.
-const { holidayChanges: _, ...settings } = organisations.own;
+// `holidayChanges` has its own routes, and the server sets `complaintPageCode`.
+const { holidayChanges: _holidayChanges, complaintPageCode: _complaintPageCode, ...settings } = organisations.own;
 
 export const organisationChanges = changesInput(settings);
 export type OrganisationChanges = InputOf<typeof organisationChanges>;

@@ -36,6 +36,9 @@ export const users = defineRegister(
 
 export type User = RowOf<typeof users>;
 
+/** An item of `GET /people`. */
+export type Person = Pick<User, 'id' | 'name' | 'role' | 'active'> & { joined: boolean };
+
 /** Users who are not disabled and whose access has not run out. */
 export const withAccess = (today: Day): Filter =>
   and(is('active', true), or(is('accessEndsOn', null), atLeast('accessEndsOn', today)));

@@ -1,4 +1,4 @@
-import type { Account, Directory, Tally } from '../../src/ports/directory';
+import type { Account, ComplaintPage, Directory, Tally } from '../../src/ports/directory';
 import type { Run } from './session';
 
 /** Each question is a function of the owner's, since the request role can see no organisation but the one it has set. */
@@ -18,6 +18,7 @@ export function postgresDirectory(run: Run): Directory {
     organisationsAwaitingMorning: (now) => answersOf('organisations_awaiting_morning', [now]),
     accountsOf: (email) => rowsOf<Account>('accounts_of', [email]),
     organisationOfCode: asking('organisation_of_code'),
+    findComplaintPage: async (code) => (await rowsOf<ComplaintPage>('find_complaint_page', [code]))[0],
     addSetUpCode: asking('add_set_up_code'),
     organisationToSetUp: asking('organisation_to_set_up'),
     tally: async (...values) => (await rowsOf<Tally>('tally', values))[0] as Tally,

@@ -4,16 +4,18 @@ import { changeComplaint } from '@compliance/domain/complaints/rules';
 import { requirePermission } from '@compliance/domain/records/access';
 import { findSentReport } from '../concerns/exclusions';
 import { lockHandlers } from '../concerns/handlers';
-import type { Context, Work } from '../context';
+import { type Context, loadOrganisation, type Work } from '../context';
 import { loadToChange } from '../records/load';
 import { announce, receive } from '../records/receive';
 import { authorOf, saveAsManager } from '../records/reports';
 import { newRecord } from '../records/save';
+import { copyAddedConcerns } from './linked-incidents';
+import { setTargetDates } from './targets';
 
 /** Takes in a new complaint, from a user or from the public. */
 export async function receiveComplaint(work: Work, input: ComplaintInput): Promise<Complaint> {
-  const { report, office } = await receive(work, complaints, input, (receipt) =>
-    newRecord(work, complaints, { ...input, ...receipt }),
+  const { report, office } = await receive(work, complaints, input, (receipt, organisation) =>
+    setTargetDates(newRecord(work, complaints, { ...input, ...receipt }), organisation),
   );
   await announce(work, office, complaints, report);
   return report;
@@ -27,5 +29,9 @@ export async function logComplaint(ctx: Context, input: ComplaintInput): Promise
 export async function updateComplaint(ctx: Context, id: string, changes: ComplaintChanges): Promise<Complaint> {
   if (changes.concernsUserIds) await lockHandlers(ctx);
   const before = await loadToChange(ctx, complaints, id, { seen: changes.updatedAt });
-  return saveAsManager(ctx, complaints, before, changeComplaint(before, changes, authorOf(ctx)), changes.reason);
+  let edited = changeComplaint(before, changes, authorOf(ctx));
+  if (edited.receivedAt !== before.receivedAt) edited = setTargetDates(edited, await loadOrganisation(ctx));
+  const after = await saveAsManager(ctx, complaints, before, edited, changes.reason);
+  await copyAddedConcerns(ctx, before, after);
+  return after;
 }

@@ -1,10 +1,14 @@
 import { complaints } from '@compliance/domain/complaints/complaint';
 import { complaintChanges, complaintInput } from '@compliance/domain/complaints/inputs';
 import { reopenComplaint } from '@compliance/domain/complaints/rules';
+import { incidents } from '@compliance/domain/incidents/incident';
+import { incidentInput } from '@compliance/domain/incidents/inputs';
 import type { Feature } from '../feature';
+import { route } from '../http/route';
 import { reportRoutes } from '../records/reports';
 import { registerRoutes } from '../records/routes';
 import { logComplaint, updateComplaint } from './commands';
+import { raiseLinkedIncident } from './linked-incidents';
 
 export const complaintsFeature: Feature = {
   routes: [
@@ -13,5 +17,15 @@ export const complaintsFeature: Feature = {
       update: { body: complaintChanges, command: updateComplaint },
     }),
     ...reportRoutes(complaints, reopenComplaint),
+    route({
+      method: 'POST',
+      path: '/complaints/:id/incidents',
+      summary: 'Raise a linked incident, whose clock starts when the complaint was received',
+      roles: complaints.permissions.update,
+      body: incidentInput,
+      status: 201,
+      answers: { one: incidents },
+      handle: (ctx, { params, body }) => raiseLinkedIncident(ctx, params.id, body),
+    }),
   ],
 };

@@ -43,7 +43,7 @@ describeApi('the dashboard', (t) => {
       expiringCredentials: 2,
       expiredCredentials: 1,
     };
-    expect(await t.auditor.read('/dashboard')).toEqual({ ...all, unclearedWorkers: 2 });
+    expect(await t.auditor.read('/dashboard')).toEqual({ ...all, lateComplaints: 0, unclearedWorkers: 2 });
     for (const [count, path] of Object.entries(lists))
       expect((await t.auditor.read(path)).items).toHaveLength(all[count]);
     expect(await t.staff.read('/dashboard')).toEqual({

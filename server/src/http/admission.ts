@@ -1,6 +1,7 @@
 import { Problem } from '@compliance/domain/records/problem';
 import type { FastifyInstance } from 'fastify';
 import { claimsOf } from '../accounts/authenticate';
+import { complaintPagePath } from '../complaint-page/address';
 import type { Services } from '../services';
 import { serviceBusy } from './errors';
 import { livenessPath, readinessPath } from './health';
@@ -49,9 +50,12 @@ export function addAdmissionControl(
     clearInterval(eventLoop.timer);
   });
 
-  http.addHook('onRequest', ({ headers, url }, _reply, done) => {
+  http.addHook('onRequest', (request, _reply, done) => {
+    const { headers, method, url } = request;
     // A load balancer that removed a busy server would overload the others.
     if (url === livenessPath || url === readinessPath) return done();
+    // A JSON error would replace the text that the sender typed. The route has its own rate limit.
+    if (method === 'POST' && request.routeOptions.url === complaintPagePath) return done();
 
     const subject = getTokenSubject(services, headers.authorization);
     const queueLimit = subject ? maxQueueLength.authenticated : maxQueueLength.anonymous;

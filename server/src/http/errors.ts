@@ -21,18 +21,26 @@ function asProblem(error: unknown): Problem {
   return new Problem(500, 'Something went wrong on the server.');
 }
 
-/** Answers any error as RFC 9457 problem details. */
-export function answerError(error: unknown, request: FastifyRequest, reply: FastifyReply): FastifyReply {
-  const { status, message, extras, cause } = asProblem(error);
+/** Logs a server error and sets the status and headers of `reply`. Returns the problem for the caller to send. */
+export function prepareErrorReply(error: unknown, request: FastifyRequest, reply: FastifyReply): Problem {
+  const problem = asProblem(error);
+  const { status, extras, cause } = problem;
   if (status >= 500 && error !== serviceBusy) {
     const failure = describeFailure(cause ?? error);
     request.log.error({ route: `${request.method} ${request.routeOptions.url}`, status, failure }, 'A request failed');
   }
   if (extras.retryAfterSeconds) reply.header('retry-after', extras.retryAfterSeconds);
   if (status === 401) reply.header('www-authenticate', 'Bearer');
+  reply.code(status).header('cache-control', 'no-store');
+  return problem;
+}
+
+/** Answers any error as RFC 9457 problem details. */
+export function answerError(error: unknown, request: FastifyRequest, reply: FastifyReply): FastifyReply {
+  const { status, message, extras } = prepareErrorReply(error, request, reply);
   const title = STATUS_CODES[status] ?? 'Error';
   const details: ProblemDetails = { type: 'about:blank', title, status, detail: message, ...extras };
-  return reply.code(status).header('cache-control', 'no-store').type('application/problem+json').send(details);
+  return reply.type('application/problem+json').send(details);
 }
 
 export const answerUnknownRoute = (request: FastifyRequest, reply: FastifyReply) =>

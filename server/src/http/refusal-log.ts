@@ -1,6 +1,7 @@
 import { createHmac } from 'node:crypto';
 import type { FastifyRequest, onResponseHookHandler } from 'fastify';
 import type { Claims } from '../accounts/authenticate';
+import { complaintPagePath } from '../complaint-page/address';
 import type { Services } from '../services';
 import { deriveKey } from '../signer';
 
@@ -12,6 +13,9 @@ function hashAccount({ secretKey }: Services, { routeOptions, body }: FastifyReq
   return hmac.update(email.trim().toLowerCase()).digest('hex').slice(0, 16);
 }
 
+/** An anonymous complainant's browser requests the complaint page, and unknown paths such as icons. */
+const mayBeComplainant = ({ routeOptions: { url } }: FastifyRequest) => url === undefined || url === complaintPagePath;
+
 /** Logs each 4xx response by its route's pattern. The URL, the body and the message can hold record content. */
 export function createRefusalLogger(services: Services): onResponseHookHandler {
   return (request, { statusCode: status }, done) => {
@@ -21,7 +25,7 @@ export function createRefusalLogger(services: Services): onResponseHookHandler {
       const entry = {
         route: `${request.method} ${request.routeOptions.url ?? '(unknown)'}`,
         status,
-        ip: request.ip,
+        ip: mayBeComplainant(request) ? undefined : request.ip,
         orgId: claims?.org,
         subject: claims?.sub,
         account: hashAccount(services, request),

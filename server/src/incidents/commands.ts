@@ -5,7 +5,6 @@ import { changeIncident, isReview } from '@compliance/domain/incidents/rules';
 import { requirePermission } from '@compliance/domain/records/access';
 import { pick } from '@compliance/domain/records/input';
 import type { Task } from '@compliance/domain/tasks/task';
-import type { Instant } from '@compliance/domain/time/dates';
 import { findSentReport, hasExclusion } from '../concerns/exclusions';
 import { lockHandlers } from '../concerns/handlers';
 import type { Context, Work } from '../context';
@@ -25,13 +24,17 @@ function confirmed(incident: Incident, dutyTasks: Task[]): Confirmed {
 }
 
 /**
- * Takes in a new incident, with its task and the one e-mail to its handler. `awareAt` is for one that the provider
- * knew of before it was reported, as from a complaint.
+ * Takes in a new incident, with its task and the one e-mail to its handler. `origin` is set for one that is raised
+ * from a complaint.
  */
-export async function receiveIncident(work: Work, input: IncidentInput, awareAt?: Instant): Promise<Confirmed> {
+export async function receiveIncident(
+  work: Work,
+  input: IncidentInput,
+  origin?: Pick<Incident, 'complaintId' | 'awareAt'>,
+): Promise<Confirmed> {
   const reportable = input.reportable || input.reportableUnsure === true;
   const { report: incident, office } = await receive(work, incidents, input, (receipt) =>
-    newRecord(work, incidents, { ...input, ...receipt, reportable, awareAt: awareAt ?? receipt.reportedAt }),
+    newRecord(work, incidents, { ...input, ...receipt, reportable, awareAt: receipt.reportedAt, ...origin }),
   );
   const [firstNotice] = deadlinesOf(incident, [], placeOf(office.organisation));
   if (firstNotice) return confirmed(incident, [await raiseDutyTask(work, office, incident, firstNotice)]);

@@ -6,6 +6,8 @@ import {
 } from '@compliance/domain/organisation/organisation';
 import { requirePeriodInOrder } from '@compliance/domain/standards/registration';
 import { requireRecentPassword } from '../accounts/sign-ins';
+import { assignPageCode } from '../complaint-page/address';
+import { updateComplaintTargets } from '../complaints/targets';
 import type { Context } from '../context';
 import { followOrganisation } from '../deadlines/follow-organisation';
 import { loadToChange } from '../records/load';
@@ -18,7 +20,8 @@ export async function saveOrganisation(
   edited: Organisation,
 ): Promise<Organisation> {
   requirePeriodInOrder(edited);
-  const after = await save(ctx, organisations, before, edited);
+  const after = await save(ctx, organisations, before, assignPageCode(edited));
+  await updateComplaintTargets(ctx, before, after);
   await followOrganisation(ctx, before, after);
   return after;
 }

@@ -9,6 +9,12 @@ export interface Account extends Pick<User, 'orgId' | 'active' | 'accessEndsOn'>
   passwordHash: string;
 }
 
+/** All that the public complaint page can read. */
+export interface ComplaintPage {
+  orgId: string;
+  organisationName: string;
+}
+
 export interface Tally {
   count: number;
   until: Instant;
@@ -28,6 +34,8 @@ export interface Directory {
   accountsOf(email: string): Promise<Account[]>;
   /** Whose invitation or reset code this is, while it lasts. */
   organisationOfCode(hash: string, now: Instant): Promise<string | null>;
+  /** Undefined if `code` is unknown or its page is disabled. */
+  findComplaintPage(code: string): Promise<ComplaintPage | undefined>;
 
   addSetUpCode(hash: string, orgId: string, expiresAt: Instant): Promise<void>;
   /** The id that a set-up code reserves, until it expires or that organisation exists. */

@@ -26,6 +26,12 @@ export function memoryDirectory(organisations) {
         }),
     organisationOfCode: async (hash, now) =>
       everyRow('codes').find((code) => code.hash === hash && code.expiresAt > now)?.orgId ?? null,
+    async findComplaintPage(code) {
+      const organisation = everyRow('organisation').find((row) => row.complaintPageCode === code);
+      return organisation?.complaintPageEnabled
+        ? { orgId: organisation.id, organisationName: organisation.name }
+        : undefined;
+    },
 
     addSetUpCode: async (hash, orgId, expiresAt) => void setUpCodes.set(hash, { orgId, expiresAt }),
     organisationToSetUp: async (hash, now) => (usable(setUpCodes.get(hash), now) ? setUpCodes.get(hash).orgId : null),

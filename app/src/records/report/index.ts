@@ -1,3 +1,4 @@
+export { ConcernsButton, ConcernsNotice } from './Concerns';
 export { DismissedNotice, Exceptions } from './Exceptions';
 export { StatusTimeline } from './StatusTimeline';
 export { Closing, StatusBadge, StepButton } from './steps';

@@ -22,7 +22,7 @@ const afterReceipt = { isPast: true, notBefore: 'receivedAt', blankPattern: clos
 export const complaintProfile: ImportProfile = {
   subjectWords: 'complaint, feedback, grievance, concern, compliment',
   identity: ['oldReference', 'receivedAt', 'summary', 'complainantName'],
-  omittedFields: ['reporterId'],
+  omittedFields: ['reporterId', 'concernsUserIds', 'concernedHandlerId', 'closedAs', 'acknowledgeBy', 'resolveBy'],
   virtualFields: {
     reportedAt: field.optional(complaints.own.reportedAt),
     ...namePartFields,

@@ -30,7 +30,7 @@ export const incidentProfile: ImportProfile = {
   subjectWords: 'incident, event, accident, occurrence, allegation',
   identity: ['oldReference', 'occurredAt', 'description', 'peopleInvolved'],
   // Setting `reporterId` from a name would give that user access to the record.
-  omittedFields: ['reporterId', 'reviewedBy'],
+  omittedFields: ['reporterId', 'reviewedBy', 'concernsUserIds', 'concernedHandlerId', 'closedAs', 'complaintId'],
   virtualFields: {
     reportedAt: field.optional(incidents.own.reportedAt),
     awareAt: field.optional(incidents.own.awareAt),

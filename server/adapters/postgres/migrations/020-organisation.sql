@@ -16,6 +16,10 @@ CALL create_register('organisation', $$
   holiday_changes jsonb NOT NULL,
   on_call_phone text NOT NULL,
   authenticator_roles text[] NOT NULL,
+  complaint_page_enabled boolean NOT NULL,
+  complaint_page_code text UNIQUE,
+  complaint_acknowledge_days integer,
+  complaint_resolve_days integer,
 
   sites text[] NOT NULL,
   incident_types text[] NOT NULL,

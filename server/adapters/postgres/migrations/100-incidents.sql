@@ -4,6 +4,7 @@ CALL create_register('incidents', $$
   aware_at timestamptz NOT NULL,
   closed_at timestamptz,
   reporter_id uuid,
+  complaint_id uuid,
   reportable boolean NOT NULL,
   reportable_unsure boolean NOT NULL,
   source text NOT NULL,

@@ -4,6 +4,8 @@ CALL create_register('complaints', $$
   acknowledged_at timestamptz,
   resolved_at timestamptz,
   closed_at timestamptz,
+  acknowledge_by date,
+  resolve_by date,
   reporter_id uuid,
   status text NOT NULL CHECK (status IN ('received', 'acknowledged', 'investigating', 'resolved', 'closed')),
   closed_as text CHECK (closed_as IS NULL OR status = 'closed'),

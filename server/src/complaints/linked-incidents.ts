@@ -1,0 +1,30 @@
+import { type Complaint, complaints } from '@compliance/domain/complaints/complaint';
+import { getAwareAt } from '@compliance/domain/complaints/rules';
+import { type Incident, incidents } from '@compliance/domain/incidents/incident';
+import type { IncidentInput } from '@compliance/domain/incidents/inputs';
+import { is } from '@compliance/domain/records/filter';
+import { findSentReport } from '../concerns/exclusions';
+import { lockHandlers, saveConcerns } from '../concerns/handlers';
+import type { Context } from '../context';
+import { receiveIncident } from '../incidents/commands';
+import { loadToChange } from '../records/load';
+
+/** Creates an incident whose `awareAt` is the complaint's `receivedAt`, and that concerns the same users. */
+export async function raiseLinkedIncident(ctx: Context, complaintId: string, input: IncidentInput): Promise<Incident> {
+  await lockHandlers(ctx);
+  const complaint = await loadToChange(ctx, complaints, complaintId);
+  const sentIncident = await findSentReport(ctx, incidents, input.clientId);
+  if (sentIncident) return sentIncident;
+  const concernsUserIds = [...complaint.concernsUserIds, ...(input.concernsUserIds ?? [])];
+  return receiveIncident(ctx, { ...input, concernsUserIds }, { complaintId, awareAt: getAwareAt(complaint) });
+}
+
+/** Linked incidents repeat the complaint's content, so users added to it are added to them. Needs `lockHandlers`. */
+export async function copyAddedConcerns(ctx: Context, before: Complaint, after: Complaint): Promise<void> {
+  const addedIds = after.concernsUserIds.filter((id) => !before.concernsUserIds.includes(id));
+  if (addedIds.length === 0) return;
+  for (const incident of await ctx.tx.find(incidents, { where: is('complaintId', after.id), lock: true })) {
+    const edited = { ...incident, concernsUserIds: [...incident.concernsUserIds, ...addedIds] };
+    await saveConcerns(ctx, incidents, incident, edited, 'Named in the complaint that it was raised from');
+  }
+}
