@@ -1,7 +1,18 @@
 import { documents } from '../documents/document';
 import { modules } from '../modules';
 import { visible } from '../records/access';
-import { and, everything, type Filter, isNot, not, nothing, oneOf, or, related } from '../records/filter';
+import {
+  and,
+  everything,
+  type Filter,
+  isNot,
+  matchSparseRelation,
+  not,
+  nothing,
+  oneOf,
+  or,
+  related,
+} from '../records/filter';
 import type { Register } from '../records/register';
 import { seesRestricted, type Viewer } from '../users/roles';
 import { changeActions } from './entry';
@@ -9,8 +20,11 @@ import { changeActions } from './entry';
 function omitHiddenEntries(register: Register, viewer: Viewer): Filter {
   const filter = visible(register, viewer);
   if (filter === everything) return filter;
-  // A negated rule hides few records, so an anti-join on those is cheaper than a join on all the others.
-  if (filter.op === 'not') return not(related('entityId', register, 'id', filter.part));
+  // A rule made of negations hides few records, so finding those is cheaper than joining all the others.
+  const conditions = filter.op === 'and' ? filter.parts : [filter];
+  if (conditions.every((condition) => condition.op === 'not')) {
+    return and(...conditions.map(({ part }) => not(matchSparseRelation('entityId', register, 'id', part))));
+  }
   return or(isNot('entity', register.name), related('entityId', register, 'id', filter));
 }
 

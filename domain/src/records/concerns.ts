@@ -1,6 +1,6 @@
 import { isManager, type Viewer } from '../users/roles';
 import * as field from './fields';
-import { everything, type Filter, is, not, related } from './filter';
+import { everything, type Filter, is, matchSparseRelation, not } from './filter';
 import { invalid } from './problem';
 import { type Derived, defineTable, type Row } from './register';
 
@@ -41,7 +41,7 @@ export const derivedExclusions: Derived<Row & Concerns> = {
 
 /** Matches rows whose `reportIdField` holds the id of a report that excludes `userId`. */
 export const matchHiddenReports = (reportIdField: string, userId: string): Filter =>
-  related(reportIdField, reportExclusions, 'recordId', is('userId', userId));
+  matchSparseRelation(reportIdField, reportExclusions, 'recordId', is('userId', userId));
 
 export const omitHiddenReports = (reportIdField: string, viewer: Viewer): Filter =>
   viewer.role === 'auditor' ? everything : not(matchHiddenReports(reportIdField, viewer.id));

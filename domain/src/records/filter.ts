@@ -15,7 +15,15 @@ export type Filter =
   | { op: 'in'; field: string; values: readonly Scalar[] }
   | { op: 'contains'; field: string; value: Scalar }
   | { op: 'words'; words: readonly string[]; restrictedToo: boolean }
-  | { op: 'related'; field: string; collection: Collection; on: string; where: Filter; asAt?: Instant };
+  | {
+      op: 'related';
+      field: string;
+      collection: Collection;
+      on: string;
+      where: Filter;
+      asAt?: Instant;
+      sparse?: boolean;
+    };
 
 export const everything: Filter = { op: 'and', parts: [] };
 export const nothing: Filter = { op: 'or', parts: [] };
@@ -62,6 +70,10 @@ export const related = (
   where: Filter = everything,
   asAt?: Instant,
 ): Filter => (where === nothing ? nothing : { op: 'related', field, collection, on, where, asAt });
+
+/** `related`, with a hint to the store that `where` matches few rows however large the collections grow. */
+export const matchSparseRelation = (field: string, collection: Collection, on: string, where: Filter): Filter =>
+  where === nothing ? nothing : { op: 'related', field, collection, on, where, sparse: true };
 
 export const notDeleted = is('deletedAt', null);
 

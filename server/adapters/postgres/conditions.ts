@@ -17,6 +17,15 @@ export class Values {
 export const textQuery = ({ words, restrictedToo }: Filter & { op: 'words' }) =>
   words.map((word) => (restrictedToo ? `('${word}':* | '${restrictedMark}${word}':*)` : `'${word}':*`)).join(' & ');
 
+function selectRelatedKeys(
+  { collection, on, where, asAt }: Filter & { op: 'related' },
+  values: Values,
+  alias: string,
+): string {
+  const source = sourceOf(collection, asAt, values);
+  return `SELECT ${alias}.${columnOf(collection, on)} FROM ${source} ${alias} WHERE ${conditionOf(collection, where, values, alias)}`;
+}
+
 /** A filter as SQL, over the collection's rows under the alias `t`. */
 export function conditionOf(collection: Collection, filter: Filter, values: Values, alias = 't'): string {
   const of = (part: Filter) => conditionOf(collection, part, values, alias);
@@ -27,6 +36,10 @@ export function conditionOf(collection: Collection, filter: Filter, values: Valu
     case 'or':
       return `(${filter.parts.map(of).join(' OR ') || 'false'})`;
     case 'not':
+      if (filter.part.op === 'related' && filter.part.sparse) {
+        // PostgreSQL hashes this subquery once. For NOT EXISTS on a near-empty table, it rescans for each outer row.
+        return `((${column(filter.part.field)} IN (${selectRelatedKeys(filter.part, values, `${alias}r`)})) IS NOT TRUE)`;
+      }
       // These two are never unknown, and the planner makes more of a plain NOT.
       return ['null', 'related'].includes(filter.part.op)
         ? `(NOT ${of(filter.part)})`
