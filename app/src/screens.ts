@@ -23,6 +23,7 @@ import { searchScreens } from './search/screens';
 import { settingsScreens } from './settings/screens';
 import { standardScreens } from './standards/screens';
 import { taskScreens } from './tasks/screens';
+import { trendScreens } from './trends/screens';
 import { userScreens } from './users/screens';
 import { workerScreens } from './workers/screens';
 
@@ -30,6 +31,7 @@ import { workerScreens } from './workers/screens';
 export const screens: readonly ScreenDeclaration[] = [
   // One line for each feature.
   ...accountScreens,
+  ...trendScreens,
   ...userScreens,
   ...settingsScreens,
   ...organisationScreens,

@@ -26,6 +26,7 @@ import { screeningFeature } from './screening/routes';
 import { searchFeature } from './search/routes';
 import { standardsFeature } from './standards/routes';
 import { tasksFeature } from './tasks/routes';
+import { trendsFeature } from './trends/routes';
 import { usersFeature } from './users/routes';
 import { workersFeature } from './workers/routes';
 
@@ -57,6 +58,7 @@ export const features: readonly Feature[] = [
   screeningFeature,
   searchFeature,
   tasksFeature,
+  trendsFeature,
   usersFeature,
   workersFeature,
 ];

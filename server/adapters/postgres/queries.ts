@@ -1,9 +1,12 @@
 import type { ChainHead } from '@compliance/domain/audit-log/chain';
 import type { Queries } from '../../src/ports/queries';
+import { createAggregateQueries } from './aggregates';
 import { namesOf } from './names';
 import type { Run } from './session';
 
 export const namedQueries = (run: Run): Queries => ({
+  ...createAggregateQueries(run),
+
   chainHead: async () => (await run<ChainHead>('SELECT seq, link FROM log_heads', []))[0],
 
   async searchWords(collection, ids) {

@@ -1,0 +1,45 @@
+import type { Aggregate, Group } from '@compliance/domain/trends/metrics';
+import type { AggregateQueries } from '../../src/ports/queries';
+import { conditionOf, Values } from './conditions';
+import { columnOf, namesOf } from './names';
+import type { Run } from './session';
+
+export const createAggregateQueries = (run: Run): AggregateQueries => ({
+  aggregateByPeriod(collection, { where, dateField, durationStartField, periods }) {
+    const values = new Values();
+    const date = `t.${columnOf(collection, dateField)}`;
+    // An imported date has no time of day, so a same-day duration can be negative.
+    const medianHours = durationStartField
+      ? `percentile_cont(0.5) WITHIN GROUP (
+           ORDER BY greatest(0, date_part('epoch', ${date} - t.${columnOf(collection, durationStartField)}))) / 3600`
+      : 'NULL';
+    const statement = `
+      SELECT aggregate.*
+      FROM unnest(${values.add(periods.map(({ start }) => start))}::timestamptz[],
+                  ${values.add(periods.map(({ end }) => end))}::timestamptz[])
+           WITH ORDINALITY AS period (start_at, end_at, ordinal),
+      LATERAL (
+        SELECT count(*), ${medianHours} AS "medianHours" FROM ${namesOf(collection).table} t
+        WHERE ${conditionOf(collection, where, values)} AND ${date} BETWEEN period.start_at AND period.end_at
+      ) aggregate
+      ORDER BY period.ordinal`;
+    return run<Aggregate>(statement, values.list);
+  },
+
+  countLargestGroups(collection, { where, dateField, groupField, period, previousStart, limit }) {
+    const values = new Values();
+    const date = `t.${columnOf(collection, dateField)}`;
+    const start = values.add(period.start);
+    const statement = `
+      SELECT t.${columnOf(collection, groupField)} AS value,
+             count(*) FILTER (WHERE ${date} >= ${start}) AS count,
+             count(*) FILTER (WHERE ${date} < ${start}) AS "previousCount"
+      FROM ${namesOf(collection).table} t
+      WHERE ${conditionOf(collection, where, values)}
+        AND ${date} BETWEEN ${values.add(previousStart)} AND ${values.add(period.end)}
+      GROUP BY value
+      ORDER BY count DESC, "previousCount" DESC, value
+      LIMIT ${Math.trunc(limit)}`;
+    return run<Group>(statement, values.list);
+  },
+});

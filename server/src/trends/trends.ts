@@ -1,0 +1,76 @@
+import { visible } from '@compliance/domain/records/access';
+import { and, type Filter, notDeleted } from '@compliance/domain/records/filter';
+import { type ListParams, readListParams } from '@compliance/domain/records/listing';
+import type { Register } from '@compliance/domain/records/register';
+import { periodOf } from '@compliance/domain/time/dates';
+import { type DateRange, getPreviousRange, splitIntoMonths } from '@compliance/domain/trends/date-range';
+import {
+  type Aggregate,
+  type Group,
+  type Metric,
+  maxGroupCount,
+  metrics,
+  type Series,
+  type Trends,
+  type TrendTopic,
+  trendTopics,
+} from '@compliance/domain/trends/metrics';
+import type { Reading } from '../context';
+
+/** The filter that the list route of `register` applies for `params` and the reading's viewer. */
+export const buildListFilter = (reading: Reading, register: Register, params: ListParams): Filter =>
+  and(visible(register, reading.viewer), notDeleted, readListParams(register, params, reading.viewer, reading).where);
+
+function buildPeriods(range: DateRange, timeZone: string) {
+  const toPeriod = ({ from, to }: DateRange) => periodOf(from, to, timeZone);
+  return {
+    current: toPeriod(range),
+    previous: toPeriod(getPreviousRange(range)),
+    months: splitIntoMonths(range).map(toPeriod),
+  };
+}
+
+type Periods = ReturnType<typeof buildPeriods>;
+
+async function loadSeries(reading: Reading, metric: Metric, periods: Periods): Promise<Series> {
+  const { register, params, dateField, durationStartField } = metric;
+  const aggregates = await reading.tx.queries.aggregateByPeriod(register, {
+    where: buildListFilter(reading, register, params),
+    dateField,
+    durationStartField,
+    periods: [periods.current, periods.previous, ...periods.months],
+  });
+  const [current, previous, ...monthly] = aggregates as [Aggregate, Aggregate, ...Aggregate[]];
+  const months = periods.months.map(({ from, to }, index) => ({ from, to, ...(monthly[index] as Aggregate) }));
+  return { current, previous, months };
+}
+
+const loadGroups = (reading: Reading, metric: Metric, groupField: string, periods: Periods): Promise<Group[]> =>
+  reading.tx.queries.countLargestGroups(metric.register, {
+    where: buildListFilter(reading, metric.register, metric.params),
+    dateField: metric.dateField,
+    groupField,
+    period: periods.current,
+    previousStart: periods.previous.start,
+    limit: maxGroupCount,
+  });
+
+/** Calls `load` for all `keys` concurrently, and returns the results by key. */
+export async function loadByKey<Key extends string, Value>(keys: readonly Key[], load: (key: Key) => Promise<Value>) {
+  const entries = await Promise.all(keys.map(async (key) => [key, await load(key)]));
+  return Object.fromEntries(entries) as Record<Key, Value>;
+}
+
+export async function loadTrends<Topic extends TrendTopic>(
+  reading: Reading,
+  topic: Topic,
+  range: DateRange,
+): Promise<Trends<Topic>> {
+  const { metricNames, groupFields } = trendTopics[topic];
+  const periods = buildPeriods(range, reading.timeZone);
+  const [series, groups] = await Promise.all([
+    loadByKey(metricNames, (name) => loadSeries(reading, metrics[name], periods)),
+    loadByKey(groupFields, (groupField) => loadGroups(reading, metrics[metricNames[0]], groupField, periods)),
+  ]);
+  return { range, previousRange: getPreviousRange(range), series, groups };
+}
