@@ -1,5 +1,6 @@
 import { accountScreens } from './accounts/screens';
 import { auditLogScreens } from './audit-log/screens';
+import { boardReportScreens } from './board-report/screens';
 import { complaintScreens } from './complaints/screens';
 import { conflictScreens } from './conflicts/screens';
 import { dashboardScreens } from './dashboard/screens';
@@ -38,6 +39,7 @@ export const screens: readonly ScreenDeclaration[] = [
   ...deletionScreens,
   ...reportScreens,
   ...incidentScreens,
+  ...boardReportScreens,
   ...complaintScreens,
   ...deadlineScreens,
   ...dashboardScreens,

@@ -1,5 +1,6 @@
 import { accountsFeature } from './accounts/feature';
 import { auditLogFeature } from './audit-log/routes';
+import { boardReportFeature } from './board-report/routes';
 import { complaintPageFeature } from './complaint-page/routes';
 import { complaintsFeature } from './complaints/routes';
 import { conflictsFeature } from './conflicts/routes';
@@ -34,6 +35,7 @@ export const features: readonly Feature[] = [
   accountsFeature,
   auditLogFeature,
   complaintPageFeature,
+  boardReportFeature,
   complaintsFeature,
   conflictsFeature,
   dashboardFeature,

@@ -3,13 +3,15 @@ import * as field from '../records/fields';
 import { and, atLeast, atMost, below, is, oneOf, or } from '../records/filter';
 import { defineRegister, type RowOf } from '../records/register';
 import { managers, overseers } from '../users/roles';
-import { consequences, likelihoods, riskLevels } from './rating';
+import { consequences, likelihoods, type RiskLevel, riskLevels } from './rating';
 
 export const riskStatuses = { open: 'Open', closed: 'Closed' } as const;
 
 export const openRisks = is('status', 'open');
 
-export const highRisks = and(openRisks, oneOf('level', ['high', 'extreme']));
+export const highRiskLevels: readonly RiskLevel[] = ['high', 'extreme'];
+
+export const highRisks = and(openRisks, oneOf('level', highRiskLevels));
 
 export const risks = defineRegister(
   {

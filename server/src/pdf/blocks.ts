@@ -29,6 +29,12 @@ export interface Box {
   height: number;
 }
 
+export interface TableColumn {
+  /** The column's share of the table's width, relative to the other columns. */
+  flex: number;
+  align?: TextStyle['align'];
+}
+
 /** What both a PDF and a web page can show. */
 export type Content =
   /** Level 1 is listed in the contents. */
@@ -36,8 +42,8 @@ export type Content =
   | { kind: 'text'; text: Cell; style?: Partial<TextStyle> }
   | { kind: 'notice'; tone: Tone; text: string }
   | { kind: 'facts'; facts: readonly (readonly [label: string, value: Cell])[] }
-  /** Columns take their widths from what they hold. The head is repeated on each page. */
-  | { kind: 'table'; head: readonly string[]; rows: readonly (readonly Cell[])[] };
+  /** Without `columns`, widths follow from the content. The head is repeated on each page. */
+  | { kind: 'table'; head: readonly string[]; rows: readonly (readonly Cell[])[]; columns?: readonly TableColumn[] };
 
 export type Block =
   | Content
@@ -46,9 +52,11 @@ export type Block =
   | { kind: 'contents' }
   | { kind: 'newPage' }
   /** Large numbers, side by side. */
-  | { kind: 'figures'; figures: readonly { label: string; value: string; colour?: Colour }[] }
+  | { kind: 'figures'; figures: readonly { label: Cell; value: string; colour?: Colour }[] }
   /** The full width stands for `outOf`, or else for the longest bar. */
   | { kind: 'bars'; outOf?: number; bars: readonly { label: string; count: number; colour?: Colour }[] }
+  /** A column chart. Each column has its count above it and its label below. */
+  | { kind: 'columns'; columns: readonly { label: Cell; count: number; colour: Colour }[] }
   /** Anything else, drawn with pdfkit inside the box. `alt` says what it shows. */
   | { kind: 'drawing'; height: number; alt: string; draw(doc: PDFKit.PDFDocument, box: Box): void };
 
@@ -61,10 +69,15 @@ export const heading = (level: 1 | 2 | 3, text: string, id?: string): Content =>
 export const paragraph = (text: Cell, style?: Partial<TextStyle>): Content => ({ kind: 'text', text, style });
 export const aside = (text: string): Content => paragraph({ text, colour: 'quiet' });
 export const notice = (tone: Tone, text: string): Content => ({ kind: 'notice', tone, text });
-export const table = (head: readonly string[], rows: readonly (readonly Cell[])[]): Content => ({
+export const table = (
+  head: readonly string[],
+  rows: readonly (readonly Cell[])[],
+  columns?: readonly TableColumn[],
+): Content => ({
   kind: 'table',
   head,
   rows,
+  columns,
 });
 export const facts = (list: readonly (readonly [string, Cell])[]): Content => ({ kind: 'facts', facts: list });
 export const newPage: Block = { kind: 'newPage' };

@@ -104,6 +104,29 @@ function drawBars(pages: Pages, { bars, outOf = 1 }: Of<'bars'>): void {
   }
 }
 
+const plotHeight = 64;
+
+/** Draws column by column, so that a screen reader gets each label and then its count. */
+function drawColumns(pages: Pages, { columns }: Of<'columns'>): void {
+  const maxCount = Math.max(1, ...columns.map(({ count }) => count));
+  const width = body.width / columns.length;
+  const lineHeight = 12;
+  pages.need(plotHeight + lineHeight * 4);
+  const axisY = pages.y + lineHeight + plotHeight;
+  pages.decorate((doc) => doc.rect(body.x, axisY, body.width, 0.5).fill(colours.quiet));
+  for (const [index, { label, count, colour }] of columns.entries()) {
+    const x = body.x + width * index;
+    const height = (plotHeight * count) / maxCount;
+    if (count > 0)
+      pages.decorate((doc) => doc.rect(x + width * 0.2, axisY - height, width * 0.6, height).fill(colours[colour]));
+    pages.y = axisY + 3;
+    pages.row([pages.column(label, { size: 7.5, colour: 'quiet', align: 'centre' }, { x, width })]);
+    pages.y = axisY - height - lineHeight;
+    pages.row([pages.column(formatCount(count), { size: 8, bold: true, align: 'centre' }, { x, width })]);
+  }
+  pages.y = axisY + lineHeight * 2;
+}
+
 function drawNotice(pages: Pages, { tone, text }: Of<'notice'>): void {
   pages.row([pages.column(text, textStyle, { x: body.x + 13, width: body.width - 23 })], {
     padding: 7,
@@ -132,11 +155,12 @@ export function* layOut(pages: Pages, blocks: readonly Block[], known: readonly 
   for (const block of blocks) {
     if (block.kind === 'heading') drawHeading(pages, block, chapters);
     else if (block.kind === 'text') pages.row([pages.column(block.text, { ...textStyle, ...block.style })]);
-    else if (block.kind === 'table') yield* drawTable(pages, block.head, block.rows);
+    else if (block.kind === 'table') yield* drawTable(pages, block);
     else if (block.kind === 'facts') yield* drawFacts(pages, block.facts);
     else if (block.kind === 'notice') drawNotice(pages, block);
     else if (block.kind === 'figures') drawFigures(pages, block);
     else if (block.kind === 'bars') drawBars(pages, block);
+    else if (block.kind === 'columns') drawColumns(pages, block);
     else if (block.kind === 'drawing') drawDrawing(pages, block);
     else if (block.kind === 'cover') drawCover(pages, block);
     else if (block.kind === 'contents') drawContents(pages, known);

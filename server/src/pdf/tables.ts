@@ -1,4 +1,4 @@
-import type { Box, Cell, TextStyle } from './blocks';
+import type { Block, Box, Cell, TextStyle } from './blocks';
 import { colours } from './colours';
 import { body, heightOf, keptTogether, type Pages } from './pages';
 
@@ -14,12 +14,20 @@ const ruleBelow = (doc: PDFKit.PDFDocument, { x, y, width, height }: Box) =>
 const panel = (doc: PDFKit.PDFDocument, { x, y, width, height }: Box) =>
   doc.rect(x, y, width, height).fill(colours.panel);
 
-function across(pages: Pages, widths: readonly number[], cells: readonly Cell[], style: TextStyle, tags: string[]) {
+type ColumnLayout = { width: number } & Pick<TextStyle, 'align'>;
+
+function layOutRow(
+  pages: Pages,
+  layout: readonly ColumnLayout[],
+  cells: readonly Cell[],
+  style: TextStyle,
+  tags: string[],
+) {
   let x = body.x;
-  return widths.map((width, index) => {
-    const place = { x: x + inset, width: width - inset * 2, tag: tags[index] ?? tags.at(-1) };
+  return layout.map(({ width, align }, index) => {
+    const position = { x: x + inset, width: width - inset * 2, tag: tags[index] ?? tags.at(-1) };
     x += width;
-    return pages.column(cells[index] ?? '', style, place);
+    return pages.column(cells[index] ?? '', { ...style, align }, position);
   });
 }
 
@@ -36,18 +44,34 @@ function shareOut(wanted: readonly number[]): number[] {
   return widths.map((width) => width + (left * width) / (body.width - left));
 }
 
-/** Pauses after each row, so that its caller can let other work run. */
-export function* drawTable(pages: Pages, head: readonly string[], rows: readonly (readonly Cell[])[]): Generator<void> {
-  const widthOf = (cell: Cell, style: TextStyle) =>
-    pages.column(cell, style).lines.reduce((most, line) => Math.max(most, line.width), 0) + inset * 2 + 1;
-  const wanted = head.map((label) => Math.max(widthOf(label.split(' '), headStyle), widthOf(label, headStyle) * 0.7));
+type TableBlock = Block & { kind: 'table' };
+
+/** Yields after each row, so that the caller can let other work run. */
+function* measureColumnWidths(pages: Pages, { head, rows, columns }: TableBlock): Generator<void, number[]> {
+  if (columns) {
+    const totalFlex = columns.reduce((sum, { flex }) => sum + flex, 0);
+    return columns.map(({ flex }) => (body.width * flex) / totalFlex);
+  }
+  const measureCell = (cell: Cell, style: TextStyle) =>
+    pages.column(cell, style).lines.reduce((max, line) => Math.max(max, line.width), 0) + inset * 2 + 1;
+  const preferredWidths = head.map((label) =>
+    Math.max(measureCell(label.split(' '), headStyle), measureCell(label, headStyle) * 0.7),
+  );
   for (const row of rows) {
-    for (const [index, cell] of row.entries()) wanted[index] = Math.max(wanted[index] ?? 0, widthOf(cell, cellStyle));
+    for (const [index, cell] of row.entries()) {
+      preferredWidths[index] = Math.max(preferredWidths[index] ?? 0, measureCell(cell, cellStyle));
+    }
     yield;
   }
-  const widths = shareOut(wanted);
-  const headColumns = across(pages, widths, head, headStyle, ['TH']);
-  const first = across(pages, widths, rows[0] ?? [], cellStyle, ['TD']);
+  return shareOut(preferredWidths);
+}
+
+export function* drawTable(pages: Pages, block: TableBlock): Generator<void> {
+  const { head, rows, columns } = block;
+  const widths = yield* measureColumnWidths(pages, block);
+  const layout = widths.map((width, index) => ({ width, align: columns?.[index]?.align }));
+  const headColumns = layOutRow(pages, layout, head, headStyle, ['TH']);
+  const first = layOutRow(pages, layout, rows[0] ?? [], cellStyle, ['TD']);
   pages.need(heightOf(headColumns, padding) + Math.min(heightOf(first, padding), keptTogether));
 
   const table = pages.element('Table');
@@ -59,7 +83,7 @@ export function* drawTable(pages: Pages, head: readonly string[], rows: readonly
   drawHead();
   for (const row of rows) {
     const within = pages.element('TR', table);
-    pages.row(across(pages, widths, row, cellStyle, ['TD']), {
+    pages.row(layOutRow(pages, layout, row, cellStyle, ['TD']), {
       padding,
       behind: ruleBelow,
       onNewPage: drawHead,
@@ -76,7 +100,10 @@ export function* drawFacts(pages: Pages, facts: readonly (readonly [string, Cell
   for (const [text, value] of facts) {
     const cells = [{ text, colour: 'quiet' } as const, value];
     const within = pages.element('TR', table);
-    const columns = across(pages, [labelWidth, body.width - labelWidth], cells, { size: 9 }, ['TH', 'TD']);
+    const columns = layOutRow(pages, [{ width: labelWidth }, { width: body.width - labelWidth }], cells, { size: 9 }, [
+      'TH',
+      'TD',
+    ]);
     pages.row(columns, { padding: 3, behind: ruleBelow, within });
     within?.end();
     yield;

@@ -2,7 +2,7 @@ import { visible } from '@compliance/domain/records/access';
 import { and, type Filter, notDeleted } from '@compliance/domain/records/filter';
 import { type ListParams, readListParams } from '@compliance/domain/records/listing';
 import type { Register } from '@compliance/domain/records/register';
-import { periodOf } from '@compliance/domain/time/dates';
+import { type Period, periodOf } from '@compliance/domain/time/dates';
 import { type DateRange, getPreviousRange, splitIntoMonths } from '@compliance/domain/trends/date-range';
 import {
   type Aggregate,
@@ -32,14 +32,15 @@ function buildPeriods(range: DateRange, timeZone: string) {
 
 type Periods = ReturnType<typeof buildPeriods>;
 
-async function loadSeries(reading: Reading, metric: Metric, periods: Periods): Promise<Series> {
+/** One aggregate per element of `periods`. */
+export function aggregateMetric(reading: Reading, metric: Metric, periods: readonly Period[]): Promise<Aggregate[]> {
   const { register, params, dateField, durationStartField } = metric;
-  const aggregates = await reading.tx.queries.aggregateByPeriod(register, {
-    where: buildListFilter(reading, register, params),
-    dateField,
-    durationStartField,
-    periods: [periods.current, periods.previous, ...periods.months],
-  });
+  const where = buildListFilter(reading, register, params);
+  return reading.tx.queries.aggregateByPeriod(register, { where, dateField, durationStartField, periods });
+}
+
+async function loadSeries(reading: Reading, metric: Metric, periods: Periods): Promise<Series> {
+  const aggregates = await aggregateMetric(reading, metric, [periods.current, periods.previous, ...periods.months]);
   const [current, previous, ...monthly] = aggregates as [Aggregate, Aggregate, ...Aggregate[]];
   const months = periods.months.map(({ from, to }, index) => ({ from, to, ...(monthly[index] as Aggregate) }));
   return { current, previous, months };
