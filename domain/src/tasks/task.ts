@@ -1,11 +1,26 @@
 import { importedFields } from '../imports/fields';
+import { incidents } from '../incidents/incident';
 import { omitHiddenReports } from '../records/concerns';
 import * as field from '../records/fields';
-import { and, atLeast, atMost, below, everything, type Filter, is, isNot, or } from '../records/filter';
+import {
+  and,
+  atLeast,
+  atMost,
+  below,
+  everything,
+  type Filter,
+  is,
+  isNot,
+  not,
+  nothing,
+  or,
+  related,
+} from '../records/filter';
 import { defineRegister, type RowOf } from '../records/register';
+import { countsInStatistics } from '../records/report';
 import { subjectNames } from '../subjects';
 import type { Moment } from '../time/dates';
-import { everyone, managers, personnel } from '../users/roles';
+import { everyone, managers, personnel, seesRestricted, type Viewer } from '../users/roles';
 
 export const taskStatuses = { open: 'Open', done: 'Done' } as const;
 
@@ -40,6 +55,14 @@ export const dutyReminderDays: Readonly<Record<Duty, number>> = {
 /** Open, and past its day or, where it has one, its instant. */
 export const overdue = ({ now, today }: Moment): Filter =>
   and(is('status', 'open'), atMost('dueDate', today), or(below('dueDate', today), atMost('dueAt', now)));
+
+/** Regulator tasks that are done or overdue, except those of an incident that was closed as duplicate or spam. */
+function matchCountedNotices(moment: Moment, viewer: Viewer): Filter {
+  // An incident's `closedAs` is a restricted field.
+  if (!seesRestricted(viewer)) return nothing;
+  const linkedToDismissedIncident = related('linkedId', incidents, 'id', not(countsInStatistics));
+  return and(isNot('duty', null), or(is('status', 'done'), overdue(moment)), not(linkedToDismissedIncident));
+}
 
 export const longestReminderDays = 60;
 
@@ -76,7 +99,12 @@ export const tasks = defineRegister(
     permissions: { read: everyone, create: managers, update: managers, delete: managers, complete: personnel },
     visibleTo: (viewer) =>
       and(viewer.role === 'staff' ? is('assigneeId', viewer.id) : everything, omitHiddenReports('linkedId', viewer)),
-    views: { overdue, regulator: () => isNot('duty', null), mine: (_, viewer) => is('assigneeId', viewer.id) },
+    views: {
+      overdue,
+      regulator: () => isNot('duty', null),
+      countedNotices: matchCountedNotices,
+      mine: (_, viewer) => is('assigneeId', viewer.id),
+    },
     inForce: ({ start, end }) => and(atMost('createdAt', end), or(is('status', 'open'), atLeast('doneAt', start))),
     defaultSort: 'dueDate',
     titleOf: (task) => task.title,
