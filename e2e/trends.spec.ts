@@ -12,10 +12,10 @@ test('a column, a bar and a table row each open their records', async ({ page, p
   const listedReferences = page.getByRole('table').getByRole('link');
   await signIn(page, admin, '/trends?from=2025-01-01&to=2025-12-31');
 
-  await page.getByRole('link', { name: 'March 2025: 2 incidents' }).click();
+  await page.getByRole('link', { name: '2 incidents, March 2025' }).click();
   await expect(listedReferences).toHaveText(['INC-0003', 'INC-0002']);
   await page.goBack();
-  await page.getByRole('link', { name: 'Slip, trip & fall: 1 incident. Up 1' }).click();
+  await page.getByRole('link', { name: 'Slip, trip & fall: Up 1, 1 incident' }).click();
   await expect(listedReferences).toHaveText(['INC-0002']);
   await page.goBack();
   await checkScreen(page, 'trends');

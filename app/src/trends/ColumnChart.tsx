@@ -11,7 +11,7 @@ export interface ChartColumn {
   segments: readonly { value: number; colour: Colour }[];
   /** Printed above the column. */
   valueLabel: string;
-  /** Follows the month in the link's accessible name. */
+  /** For the link's accessible name. It must start with `valueLabel` (WCAG 2.5.3). */
   description: string;
   href: string;
 }
@@ -41,27 +41,28 @@ export function ColumnChart({ label, columns }: { label: string; columns: readon
       <View role="list" aria-label={label} style={styles.list}>
         {columns.map(({ month, segments, valueLabel, description, href }, index) => {
           const axisLabel = formatAxisLabel(month, index);
+          const axisText = `${axisLabel.month} ${axisLabel.year}`.trim();
           return (
             <View
               key={month.from}
               {...browserProps({ role: 'listitem' })}
               style={[styles.item, { width: scaled(sizes.target * fontScale) }]}
             >
-              <Touch label={`${formatMonthRange(month)}: ${description}`} to={href} style={styles.link}>
-                <Text size="caption" bold colour={totals[index] ? 'ink' : 'quiet'} style={styles.label}>
-                  {valueLabel}
-                </Text>
-                <View style={styles.column}>
-                  {segments.map(({ value, colour }) => (
-                    <View key={colour} style={{ height: getHeight(value), backgroundColor: colourOf(theme, colour) }} />
-                  ))}
-                </View>
+              <Touch label={`${axisText}: ${description}, ${formatMonthRange(month)}`} to={href} style={styles.link}>
                 <View style={styles.axis}>
                   <Text size="caption" colour="quiet" style={styles.label}>
                     {/* The no-break space keeps every label two lines high. */}
                     {`${axisLabel.month}\n${axisLabel.year || '\u00a0'}`}
                   </Text>
                 </View>
+                <View style={styles.column}>
+                  {segments.map(({ value, colour }) => (
+                    <View key={colour} style={{ height: getHeight(value), backgroundColor: colourOf(theme, colour) }} />
+                  ))}
+                </View>
+                <Text size="caption" bold colour={totals[index] ? 'ink' : 'quiet'} style={styles.label}>
+                  {valueLabel}
+                </Text>
               </Touch>
             </View>
           );
@@ -76,7 +77,7 @@ const useStyles = makeStyles((theme) => ({
   content: { flexGrow: 1 },
   list: { flexGrow: 1, flexDirection: 'row' },
   item: { flexGrow: 1 },
-  link: { flexGrow: 1, justifyContent: 'flex-end', paddingVertical: 4 },
+  link: { flexGrow: 1, flexDirection: 'column-reverse', justifyContent: 'flex-start', paddingVertical: 4 },
   label: { textAlign: 'center', flexShrink: 0 },
   column: { alignSelf: 'center', width: '60%', maxWidth: 48, marginTop: 2, flexDirection: 'column-reverse' },
   axis: { paddingTop: 4, borderTopWidth: 1, borderColor: theme.edge },

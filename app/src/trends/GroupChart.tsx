@@ -54,7 +54,7 @@ export function GroupChart({ title, metric, groupField, groups, range, asTable }
           {rows.map(({ value, label, count, change, hasRisen, href }) => (
             <Touch
               key={value}
-              label={`${label}: ${counted(count, metric.register.noun)}. ${change}`}
+              label={`${label}: ${change}, ${counted(count, metric.register.noun)}`}
               to={href}
               style={styles.row}
             >

@@ -71,7 +71,7 @@ export function DurationChart(props: MonthlyChartProps & { definition: string })
       month,
       segments: [{ value, colour: 'info' as const }],
       valueLabel: month.count > 0 ? formatDecimal(value) : '–',
-      description: month.count > 0 ? `median ${formatDecimal(value)} ${unit.name}, ${recordCount}` : recordCount,
+      description: month.count > 0 ? `${formatDecimal(value)} ${unit.name}, the median of ${recordCount}` : recordCount,
       href: buildListHref(metric, month),
     };
   });

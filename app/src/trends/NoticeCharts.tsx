@@ -31,22 +31,26 @@ function Legend() {
 export function NoticeCharts({ trends: { range, series }, asTable }: { trends: Trends<'notices'>; asTable: boolean }) {
   const title = 'Notices on time';
   const getCount = (metricName: keyof typeof series, index: number) => series[metricName].months[index]?.count ?? 0;
-  const columns = series.noticesDue.months.map((month, index) => ({
-    index,
-    month,
-    segments: outcomes.map(({ metricName, tone }) => ({ value: getCount(metricName, index), colour: tone })),
-    valueLabel: formatShare(getCount('noticesOnTime', index), month.count),
-    description: outcomes
-      .map(({ metricName, label }) => `${getCount(metricName, index)} ${label.toLowerCase()}`)
-      .join(', '),
-    href: buildListHref(metrics.noticesDue, month),
-  }));
+  const columns = series.noticesDue.months.map((month, index) => {
+    const valueLabel = formatShare(getCount('noticesOnTime', index), month.count);
+    const outcomeCounts = outcomes.map(
+      ({ metricName, label }) => `${getCount(metricName, index)} ${label.toLowerCase()}`,
+    );
+    return {
+      index,
+      month,
+      segments: outcomes.map(({ metricName, tone }) => ({ value: getCount(metricName, index), colour: tone })),
+      valueLabel,
+      description: month.count > 0 ? [valueLabel, ...outcomeCounts].join(', ') : 'no notices',
+      href: buildListHref(metrics.noticesDue, month),
+    };
+  });
   const outcomeColumns = outcomes.map(({ metricName, label }) => ({
     key: metricName,
     title: label,
     flex: 0.85,
     alignEnd: true,
-    cell: ({ index }: { index: number }) => formatCount(getCount(metricName, index)),
+    cell: ({ index }: (typeof columns)[number]) => formatCount(getCount(metricName, index)),
   }));
 
   return (

@@ -39,7 +39,7 @@ function normaliseAndValidate<V extends Values>(input: V, today: Day): V {
 }
 
 /** Accepts any `status`, for historical records. `doneOn` and `checkedOn` get no default. */
-export function newImprovement(input: ImprovementInput, today: Day): Omit<Values, 'reference'> {
+export function buildImprovement(input: ImprovementInput, today: Day): Omit<Values, 'reference'> {
   const { reference: _, ...values } = normaliseAndValidate(
     withBlanks(improvements.own, { ...input, reference: '' }),
     today,

@@ -1,6 +1,6 @@
 import { type Improvement, improvements } from '@compliance/domain/improvements/improvement';
 import type { ImprovementChanges, ImprovementInput } from '@compliance/domain/improvements/inputs';
-import { changeImprovement, newImprovement } from '@compliance/domain/improvements/rules';
+import { buildImprovement, changeImprovement } from '@compliance/domain/improvements/rules';
 import { requirePermission } from '@compliance/domain/records/access';
 import type { Context } from '../context';
 import { loadToChange } from '../records/load';
@@ -8,7 +8,7 @@ import { create, nextReference, save } from '../records/save';
 
 export async function createImprovement(ctx: Context, input: ImprovementInput): Promise<Improvement> {
   requirePermission(ctx.viewer, 'create', improvements);
-  const values = newImprovement(input, ctx.today);
+  const values = buildImprovement(input, ctx.today);
   return create(ctx, improvements, { ...values, reference: await nextReference(ctx, improvements) });
 }
 

@@ -1,5 +1,5 @@
 import type { ConflictInput } from '../../conflicts/inputs';
-import { checkedConflict } from '../../conflicts/rules';
+import { validateConflict } from '../../conflicts/rules';
 import type { ImportProfile } from '../profile';
 import { deriveFullName, namePartFields, namePartHints } from './names';
 import { closedAtHints, currentFlagField, currentFlagHints, reviewDateHints, warnOfMissingEnd } from './shared';
@@ -45,5 +45,5 @@ export const conflictProfile: ImportProfile = {
     deriveFullName(draft, 'person');
     warnOfMissingEnd(draft, 'endedOn');
   },
-  applyRules: (record, { today }) => checkedConflict(record as ConflictInput, today),
+  applyRules: (record, { today }) => validateConflict(record as ConflictInput, today),
 };

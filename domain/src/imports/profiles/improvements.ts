@@ -1,6 +1,6 @@
 import { improvementStatuses } from '../../improvements/improvement';
 import type { ImprovementInput } from '../../improvements/inputs';
-import { newImprovement } from '../../improvements/rules';
+import { buildImprovement } from '../../improvements/rules';
 import { limits } from '../../records/fields';
 import type { Draft, ImportProfile } from '../profile';
 import { truncate } from '../text';
@@ -121,5 +121,5 @@ export const improvementProfile: ImportProfile = {
     clearUnlessStatus(draft, 'result', ['closed']);
     downgradeIncompleteFinding(draft);
   },
-  applyRules: (record, { today }) => newImprovement(record as ImprovementInput, today),
+  applyRules: (record, { today }) => buildImprovement(record as ImprovementInput, today),
 };
