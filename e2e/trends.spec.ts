@@ -15,7 +15,7 @@ test('a column, a bar and a table row each open their records', async ({ page, p
   await page.getByRole('link', { name: '2 incidents, March 2025' }).click();
   await expect(listedReferences).toHaveText(['INC-0003', 'INC-0002']);
   await page.goBack();
-  await page.getByRole('link', { name: 'Slip, trip & fall: Up 1, 1 incident' }).click();
+  await page.getByRole('link', { name: 'Slip, trip & fall, 1 incident' }).click();
   await expect(listedReferences).toHaveText(['INC-0002']);
   await page.goBack();
   await checkScreen(page, 'trends');

@@ -24,19 +24,21 @@ export function GroupChart({ title, metric, groupField, groups, range, asTable }
   if (groups.length === 0) return <Section title={title} hint="None in this period or the period before." />;
 
   const field = metric.register.fields[groupField];
+  // Without any earlier record, every group would show a meaningless rise.
+  const hasPrevious = groups.some(({ previousCount }) => previousCount > 0);
   const maxCount = Math.max(1, ...groups.map(({ count }) => count));
   const rows = (isExpanded ? groups : groups.slice(0, collapsedRowCount)).map(({ value, count, previousCount }) => ({
     value,
     count,
     label: (field?.kind === 'choice' && field.choices[value]) || value,
-    change: formatChange(count, previousCount),
+    change: hasPrevious ? formatChange(count, previousCount) : '',
     hasRisen: count > previousCount,
     href: buildListHref(metric, range, { [groupField]: value }),
   }));
   const expandLabel = groups.length < maxGroupCount ? `Show all ${groups.length}` : `Show the top ${maxGroupCount}`;
 
   return (
-    <Section title={title} hint="With the change from the period before.">
+    <Section title={title} hint={hasPrevious ? 'With the change from the period before.' : undefined}>
       {asTable ? (
         <Table
           label={title}
@@ -46,7 +48,7 @@ export function GroupChart({ title, metric, groupField, groups, range, asTable }
           columns={[
             { key: 'label', title: field?.label ?? '', flex: 1.3, cell: (row) => row.label },
             { key: 'count', title: 'Count', flex: 0.7, alignEnd: true, cell: (row) => formatCount(row.count) },
-            { key: 'change', title: 'Change', alignEnd: true, cell: (row) => row.change },
+            { key: 'change', title: 'Change', alignEnd: true, cell: (row) => row.change || '–' },
           ]}
         />
       ) : (
@@ -54,7 +56,7 @@ export function GroupChart({ title, metric, groupField, groups, range, asTable }
           {rows.map(({ value, label, count, change, hasRisen, href }) => (
             <Touch
               key={value}
-              label={`${label}: ${change}, ${counted(count, metric.register.noun)}`}
+              label={[label, change, counted(count, metric.register.noun)].filter(Boolean).join(', ')}
               to={href}
               style={styles.row}
             >

@@ -39,7 +39,7 @@ export function CountChart(props: MonthlyChartProps) {
   const { current, previous } = series;
   const columns = series.months.map((month) => ({
     month,
-    segments: [{ value: month.count, colour: 'accent' as const }],
+    segments: [{ value: month.count, fill: { colour: 'accent' } as const }],
     valueLabel: formatCount(month.count),
     description: counted(month.count, metric.register.noun),
     href: buildListHref(metric, month),
@@ -69,7 +69,7 @@ export function DurationChart(props: MonthlyChartProps & { definition: string })
     const recordCount = counted(month.count, metric.register.noun);
     return {
       month,
-      segments: [{ value, colour: 'info' as const }],
+      segments: [{ value, fill: { colour: 'info' } as const }],
       valueLabel: month.count > 0 ? formatDecimal(value) : '–',
       description: month.count > 0 ? `${formatDecimal(value)} ${unit.name}, the median of ${recordCount}` : recordCount,
       href: buildListHref(metric, month),

@@ -1,26 +1,24 @@
 import { formatCount } from '@compliance/domain/records/wording';
 import { computePercentage, formatMonthRange } from '@compliance/domain/trends/format';
 import { metrics, type Trends } from '@compliance/domain/trends/metrics';
-import { StyleSheet, View } from 'react-native';
-import { ListItem, Row, RuledList, Section, Table, Text, useTheme } from '../ui';
-import { ColumnChart } from './ColumnChart';
+import { ListItem, Row, RuledList, Section, Table, Text } from '../ui';
+import { ColumnChart, Swatch } from './ColumnChart';
 import { buildListHref } from './links';
 
 const outcomes = [
-  { metricName: 'noticesOnTime', label: 'On time', tone: 'success' },
-  { metricName: 'noticesLate', label: 'Late', tone: 'warning' },
-  { metricName: 'noticesOverdue', label: 'Overdue', tone: 'danger' },
+  { metricName: 'noticesOnTime', label: 'On time', fill: { colour: 'info' } },
+  { metricName: 'noticesLate', label: 'Late', fill: { colour: 'warning', isHollow: true } },
+  { metricName: 'noticesOverdue', label: 'Overdue', fill: { colour: 'danger' } },
 ] as const;
 
 const formatShare = (part: number, whole: number) => (whole > 0 ? `${computePercentage(part, whole)}%` : '–');
 
 function Legend() {
-  const theme = useTheme();
   return (
     <Row wrap gap={16}>
-      {outcomes.map(({ label, tone }) => (
+      {outcomes.map(({ label, fill }) => (
         <Row key={label}>
-          <View style={[styles.swatch, { backgroundColor: theme.tones[tone].text }]} />
+          <Swatch fill={fill} height={12} width={12} />
           <Text size="small">{label}</Text>
         </Row>
       ))}
@@ -39,7 +37,7 @@ export function NoticeCharts({ trends: { range, series }, asTable }: { trends: T
     return {
       index,
       month,
-      segments: outcomes.map(({ metricName, tone }) => ({ value: getCount(metricName, index), colour: tone })),
+      segments: outcomes.map(({ metricName, fill }) => ({ value: getCount(metricName, index), fill })),
       valueLabel,
       description: month.count > 0 ? [valueLabel, ...outcomeCounts].join(', ') : 'no notices',
       href: buildListHref(metrics.noticesDue, month),
@@ -57,7 +55,7 @@ export function NoticeCharts({ trends: { range, series }, asTable }: { trends: T
     <>
       <Section
         title={title}
-        hint="Notices and reports to the NDIS Commission, by the month in which they were due. One that is neither given nor due yet is not counted."
+        hint="Notices and reports to the NDIS Commission, by the month in which they were due, with the share on time. One that is neither given nor due yet is not counted."
       >
         {asTable ? (
           <Table
@@ -93,5 +91,3 @@ export function NoticeCharts({ trends: { range, series }, asTable }: { trends: T
     </>
   );
 }
-
-const styles = StyleSheet.create({ swatch: { width: 12, height: 12 } });

@@ -6,7 +6,7 @@ import TableIcon from 'lucide-react-native/icons/table';
 import type { ComponentType } from 'react';
 import { useRoute, useRouter } from '../navigation';
 import { useGet } from '../sync';
-import { Button, Empty, Loaded, optionsOf, Screen, Stack, Tabs, Text } from '../ui';
+import { Button, Empty, Loaded, optionsOf, Screen, Stack, Tabs, Text, useDesk } from '../ui';
 import { NoticeCharts } from './NoticeCharts';
 import { PeriodPicker, useDateRange } from './PeriodPicker';
 import { ComplaintCharts, IncidentCharts } from './ReportCharts';
@@ -16,6 +16,7 @@ const topicOptions = optionsOf<TrendTopic>({ incidents: 'Incidents', complaints:
 export function TrendsScreen() {
   const router = useRouter();
   const { query } = useRoute();
+  const isDesk = useDesk();
   const range = useDateRange('last12Months');
   const topic = topicOptions.find(({ value }) => value === query.tab)?.value ?? 'incidents';
   const asTable = query.display === 'tables';
@@ -28,6 +29,7 @@ export function TrendsScreen() {
           <Button
             label={asTable ? 'Show charts' : 'Show tables'}
             icon={asTable ? ChartColumn : TableIcon}
+            iconOnly={!isDesk}
             onPress={() => router.setQuery({ display: asTable ? null : 'tables' })}
           />
         </>

@@ -46,6 +46,24 @@ function defineTests(t) {
     expect(await readReport()).toContain('Other tasks 1 0 Up 1');
   });
 
+  test('names the figures that got worse, which a rise in reports is not', async () => {
+    setDate('2027-02-10');
+    await createRecord('incidents', anIncident({ occurredAt: t.clock.now() }));
+    await createRecord('risks', aRisk());
+    expect(await readReport()).toContain('Worse than before: open incidents, high or extreme risks.');
+  });
+
+  test('omits a report that is hidden from its maker', async () => {
+    setDate('2027-02-10');
+    await createRecord(
+      'incidents',
+      anIncident({ occurredAt: t.clock.now(), reportable: true, concernsUserIds: [t.admin.id] }),
+    );
+    const text = await readReport();
+    for (const label of ['Incidents', 'Open incidents', 'Overdue items'])
+      expect(text).toContain(`${label} 0 0 No change`);
+  });
+
   test('counts workers without a clearance', async () => {
     await createRecord('workers', aWorker());
     expect(await readReport()).toContain('without a clearance 1 1 No change');

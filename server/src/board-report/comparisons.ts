@@ -20,6 +20,7 @@ export interface Indicator<Source> {
 }
 
 const noValue: Phrase = { text: '–', colour: 'quiet' };
+const noChange: Phrase = { text: 'No change', colour: 'quiet' };
 
 /** Formats an indicator's current value, its previous value and the change between them. */
 export function compareIndicator<Source>(indicator: Indicator<Source>, sources: Comparison<Source | null>) {
@@ -28,12 +29,13 @@ export function compareIndicator<Source>(indicator: Indicator<Source>, sources: 
   const previous = sources.previous === null ? null : getValue(sources.previous);
   const toPhrase = (value: number | null): Phrase => (value === null ? noValue : { text: formatValue(value) });
   const values = { current: toPhrase(current), previous: toPhrase(previous) };
-  if (current === null || previous === null) return { ...values, change: null };
+  if (current === null || previous === null) return { ...values, change: null, isWorse: false };
+  if (values.current.text === values.previous.text) return { ...values, change: noChange, isWorse: false };
 
+  const isWorse = (current > previous ? 'higher' : 'lower') === worseWhen;
   const change: Phrase = { text: formatChange(current, previous, formatDifference), colour: 'ink' };
-  if (values.current.text === values.previous.text) change.colour = 'quiet';
-  else if (worseWhen) change.colour = (current > previous ? 'higher' : 'lower') === worseWhen ? 'danger' : 'success';
-  return { ...values, change };
+  if (worseWhen) change.colour = isWorse ? 'danger' : 'success';
+  return { ...values, change, isWorse };
 }
 
 const numberColumn: TableColumn = { flex: 1, align: 'right' };

@@ -32,13 +32,23 @@ function buildHistoryNotice({ historyStart, ranges, snapshots }: BoardReport): B
   return [notice('info', sentences.join(' '))];
 }
 
+function buildWorseningNotice({ activity, snapshots }: BoardReport): Block[] {
+  const worsened = [
+    ...Object.values(activityIndicators).filter((indicator) => compareIndicator(indicator, activity).isWorse),
+    ...Object.values(snapshotIndicators).filter((indicator) => compareIndicator(indicator, snapshots).isWorse),
+  ];
+  if (worsened.length === 0) return [];
+  return [notice('warning', `Worse than before: ${worsened.map(({ label }) => label.toLowerCase()).join(', ')}.`)];
+}
+
 const buildSummaryPage = (report: BoardReport): Block[] => [
-  paragraph(report.organisationName, { size: 12, bold: true, colour: 'accent' }),
   heading(1, `Board report: ${wordPeriod(report.ranges.current)}`),
+  paragraph(report.organisationName, { size: 12, bold: true, colour: 'accent' }),
   aside(`Compared with the period before, ${wordPeriod(report.ranges.previous)}.`),
   ...buildHistoryNotice(report),
   buildHeadlineFigures(report),
   heading(2, 'What changed'),
+  ...buildWorseningNotice(report),
   ...buildActivityTable(report, 'During the period', Object.values(activityIndicators)),
   ...buildSnapshotTable(report, 'At the end of the period', Object.values(snapshotIndicators)),
   newPage,
@@ -53,8 +63,7 @@ const buildMonthlyChart = ({ ranges }: BoardReport, months: readonly MonthlyCoun
     kind: 'columns',
     columns: months.map((monthlyCount, index) => {
       const { month, year } = formatAxisLabel(monthlyCount, index);
-      const colour = monthlyCount.to < ranges.current.from ? 'quiet' : 'accent';
-      return { label: [month, year], count: monthlyCount.count, colour };
+      return { label: [month, year], count: monthlyCount.count, isDimmed: monthlyCount.to < ranges.current.from };
     }),
   },
 ];

@@ -56,7 +56,7 @@ export type Block =
   /** The full width stands for `outOf`, or else for the longest bar. */
   | { kind: 'bars'; outOf?: number; bars: readonly { label: string; count: number; colour?: Colour }[] }
   /** A column chart. Each column has its count above it and its label below. */
-  | { kind: 'columns'; columns: readonly { label: Cell; count: number; colour: Colour }[] }
+  | { kind: 'columns'; columns: readonly { label: Cell; count: number; isDimmed?: boolean }[] }
   /** Anything else, drawn with pdfkit inside the box. `alt` says what it shows. */
   | { kind: 'drawing'; height: number; alt: string; draw(doc: PDFKit.PDFDocument, box: Box): void };
 

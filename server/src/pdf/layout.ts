@@ -106,6 +106,9 @@ function drawBars(pages: Pages, { bars, outOf = 1 }: Of<'bars'>): void {
 
 const plotHeight = 64;
 
+/** Light enough to differ from the accent colour in a greyscale print. */
+const dimmedColour = '#aeaaba';
+
 /** Draws column by column, so that a screen reader gets each label and then its count. */
 function drawColumns(pages: Pages, { columns }: Of<'columns'>): void {
   const maxCount = Math.max(1, ...columns.map(({ count }) => count));
@@ -114,11 +117,12 @@ function drawColumns(pages: Pages, { columns }: Of<'columns'>): void {
   pages.need(plotHeight + lineHeight * 4);
   const axisY = pages.y + lineHeight + plotHeight;
   pages.decorate((doc) => doc.rect(body.x, axisY, body.width, 0.5).fill(colours.quiet));
-  for (const [index, { label, count, colour }] of columns.entries()) {
+  for (const [index, { label, count, isDimmed }] of columns.entries()) {
     const x = body.x + width * index;
+    const fillColour = isDimmed ? dimmedColour : colours.accent;
     const height = (plotHeight * count) / maxCount;
     if (count > 0)
-      pages.decorate((doc) => doc.rect(x + width * 0.2, axisY - height, width * 0.6, height).fill(colours[colour]));
+      pages.decorate((doc) => doc.rect(x + width * 0.2, axisY - height, width * 0.6, height).fill(fillColour));
     pages.y = axisY + 3;
     pages.row([pages.column(label, { size: 7.5, colour: 'quiet', align: 'centre' }, { x, width })]);
     pages.y = axisY - height - lineHeight;

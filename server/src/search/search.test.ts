@@ -86,6 +86,11 @@ describeApi('search', (t) => {
     expect(await searchTitles((await t.provider()).admin, 'kitchen')).toEqual([]);
   });
 
+  test('omits a report that is hidden from the viewer, even by its reference', async () => {
+    await t.staff.create('/incidents', anIncident({ concernsUserIds: [t.admin.id] }));
+    for (const q of ['kitchen', 'INC-0001']) expect(await searchTitles(t.admin, q)).toEqual([]);
+  });
+
   test('omits registers that the role may not read', async () => {
     await t.admin.create('/risks', aRisk());
     expect(await searchTitles(t.staff, 'medication')).toEqual([]);

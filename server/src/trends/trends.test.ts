@@ -92,6 +92,13 @@ function defineTests(t) {
     await expectEmptyTrends(t.admin);
   });
 
+  test('omits reports that are hidden from the viewer, and their notices', async () => {
+    const concernsUserIds = [t.admin.id];
+    await giveNotice(await createIncident({ reportable: true, concernsUserIds }));
+    await acknowledge(await createComplaint({ concernsUserIds }));
+    await expectEmptyTrends(t.admin);
+  });
+
   test("omits another organisation's records", async () => {
     await giveNotice(await createIncident({ reportable: true }));
     await createComplaint();
