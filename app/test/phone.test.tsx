@@ -1,7 +1,7 @@
 import { addDays, atTime, dayOf } from '@compliance/domain/time/dates';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Platform } from 'react-native';
-import { aTask, files } from '../../server/test/samples';
+import { anIncident, aTask, files } from '../../server/test/samples';
 import { mayOpen } from '../src/navigation/catalogue';
 import { screens } from '../src/screens';
 import { followLink, press, returnToApp, seeHeading, signIn, startPhone, type, withProvider } from './phone';
@@ -106,6 +106,15 @@ test.each([
   await type('Password', 'wombat lantern orchard ferry');
   await press('button', 'Accept invitation');
   expect(await screen.findByText('More')).toBeOnTheScreen();
+});
+
+test('a column of a chart opens its records', async () => {
+  const { url, admin } = provider;
+  await admin.create('/incidents', anIncident({ occurredAt: '2025-03-20T09:00:00+11:00' }));
+  await startPhone(url, { link: `${url}/app/trends?from=2025-03-01&to=2025-04-30` });
+  await signIn(admin);
+  await press('link', /1 incident, March 2025/);
+  expect(await screen.findByText('INC-0001 Injury')).toBeOnTheScreen();
 });
 
 test('every screen that needs no record draws without a fault', async () => {

@@ -1,8 +1,9 @@
 import { importedFields } from '../imports/fields';
+import { matchHiddenReports } from '../records/concerns';
 import * as field from '../records/fields';
-import { and, atLeast, atMost, below, is, oneOf, or } from '../records/filter';
+import { and, atLeast, atMost, below, everything, type Filter, is, not, oneOf, or, related } from '../records/filter';
 import { defineRegister, type RowOf } from '../records/register';
-import { managers, overseers } from '../users/roles';
+import { managers, overseers, type Viewer } from '../users/roles';
 
 export const improvementStatuses = { open: 'Open', implemented: 'Awaiting check', closed: 'Closed' } as const;
 
@@ -42,6 +43,16 @@ const notClosed = oneOf('status', ['open', 'implemented']);
 /** A finding stays open until someone has checked what was done about it. */
 export const openFindings = and(is('source', 'audit'), notClosed);
 
+/** Matches improvements that are linked to a report which excludes `userId`. */
+export const matchHiddenImprovements = (userId: string): Filter =>
+  or(matchHiddenReports('incidentId', userId), matchHiddenReports('complaintId', userId));
+
+/** An improvement describes its linked report, so it is hidden with it. The current link applies to past versions too. */
+export function omitHiddenImprovements(improvementIdField: string, viewer: Viewer): Filter {
+  if (viewer.role === 'auditor') return everything;
+  return not(related(improvementIdField, improvements, 'id', matchHiddenImprovements(viewer.id)));
+}
+
 export const improvements = defineRegister(
   {
     reference: field.text('Reference', { search: true, sort: true }),
@@ -72,6 +83,7 @@ export const improvements = defineRegister(
     noun: { one: 'improvement', many: 'improvements' },
     referencePrefix: 'IMP',
     permissions: { read: overseers, create: managers, update: managers, delete: managers },
+    visibleTo: (viewer) => omitHiddenImprovements('id', viewer),
     views: {
       notClosed: () => notClosed,
       overdue: ({ today }) => and(toDo, below('dueDate', today)),

@@ -1,4 +1,5 @@
 import { importedFields } from '../imports/fields';
+import { omitHiddenImprovements } from '../improvements/improvement';
 import { incidents } from '../incidents/incident';
 import { omitHiddenReports } from '../records/concerns';
 import * as field from '../records/fields';
@@ -98,7 +99,11 @@ export const tasks = defineRegister(
     noun: { one: 'task', many: 'tasks' },
     permissions: { read: everyone, create: managers, update: managers, delete: managers, complete: personnel },
     visibleTo: (viewer) =>
-      and(viewer.role === 'staff' ? is('assigneeId', viewer.id) : everything, omitHiddenReports('linkedId', viewer)),
+      and(
+        viewer.role === 'staff' ? is('assigneeId', viewer.id) : everything,
+        omitHiddenReports('linkedId', viewer),
+        omitHiddenImprovements('linkedId', viewer),
+      ),
     views: {
       overdue,
       regulator: () => isNot('duty', null),

@@ -1,4 +1,5 @@
 import { complaints } from '@compliance/domain/complaints/complaint';
+import { improvements, matchHiddenImprovements } from '@compliance/domain/improvements/improvement';
 import { incidents } from '@compliance/domain/incidents/incident';
 import { visible } from '@compliance/domain/records/access';
 import { isExcluded, reportExclusions } from '@compliance/domain/records/concerns';
@@ -12,8 +13,13 @@ import { alreadySent } from '../records/once';
 
 export const reportRegisters: readonly Register<Report>[] = [complaints, incidents];
 
+/** Whether `recordId` is a report that excludes `userId`, or an improvement linked to one. */
 export async function hasExclusion(tx: Reader, recordId: string, userId: string): Promise<boolean> {
-  return (await tx.count(reportExclusions, { where: and(is('recordId', recordId), is('userId', userId)) })) > 0;
+  const [reportCount, improvementCount] = await Promise.all([
+    tx.count(reportExclusions, { where: and(is('recordId', recordId), is('userId', userId)) }),
+    tx.count(improvements, { where: and(is('id', recordId), matchHiddenImprovements(userId)) }),
+  ]);
+  return reportCount + improvementCount > 0;
 }
 
 /** Whether a report that the viewer could see at `since` is hidden from them now. */

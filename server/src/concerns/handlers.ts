@@ -4,9 +4,10 @@ import {
   reportExclusions,
   selectConcernedHandlerId,
 } from '@compliance/domain/records/concerns';
-import { and, is, isNot, oneOf, related } from '@compliance/domain/records/filter';
+import { and, is, isNot, oneOf, or, related } from '@compliance/domain/records/filter';
 import type { Register } from '@compliance/domain/records/register';
 import { isImported, type Report } from '@compliance/domain/records/report';
+import { responsibilities } from '@compliance/domain/users/responsibilities';
 import { users } from '@compliance/domain/users/user';
 import type { Work } from '../context';
 import { getReportHandler, loadOffice, type Office } from '../deadlines/handlers';
@@ -14,6 +15,7 @@ import { queueMail } from '../mail/mail';
 import { inBatches } from '../records/list';
 import { save, withReason } from '../records/save';
 import { reportRegisters } from './exclusions';
+import { reassignImprovementWork } from './improvements';
 import { reassignTasksToHandlers } from './tasks';
 
 /**
@@ -32,8 +34,12 @@ export function normaliseConcerns<R extends Concerns>(report: R, office: Office)
   };
 }
 
-const reassignExcludedUsersTasks = (work: Work, report: Report) =>
-  reassignTasksToHandlers(work, and(is('linkedId', report.id), oneOf('assigneeId', listExcludedUserIds(report))));
+async function reassignExcludedUsersWork(work: Work, report: Report): Promise<void> {
+  const userIds = listExcludedUserIds(report);
+  await reassignTasksToHandlers(work, and(is('linkedId', report.id), oneOf('assigneeId', userIds)));
+  const where = or(is('incidentId', report.id), is('complaintId', report.id));
+  await reassignImprovementWork(work, { where, userIds, responsibilities });
+}
 
 async function mailNewHandler(work: Work, office: Office, { name, noun }: Register, report: Report): Promise<void> {
   if (report.status === 'closed' || isImported(report)) return;
@@ -55,7 +61,7 @@ export async function saveConcerns<R extends Report>(
 ): Promise<R> {
   const office = await loadOffice(work);
   const after = await save<R>(work, register, before, normaliseConcerns(edited, office), withReason(reason));
-  await reassignExcludedUsersTasks(work, after);
+  await reassignExcludedUsersWork(work, after);
   if (getReportHandler(office, before).id !== getReportHandler(office, after).id) {
     await mailNewHandler(work, office, register, after);
   }
@@ -81,6 +87,6 @@ async function updateConcernedHandler(work: Work, office: Office, register: Regi
   if (edited.concernedHandlerId === before.concernedHandlerId) return;
   const reason = edited.concernedHandlerId ? 'No other manager is left' : 'Another manager can now handle it';
   const after = await save(work, register, before, edited, withReason(reason));
-  await reassignExcludedUsersTasks(work, after);
+  await reassignExcludedUsersWork(work, after);
   await mailNewHandler(work, office, register, after);
 }

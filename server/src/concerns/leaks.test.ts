@@ -116,12 +116,12 @@ describeApi(
     });
 
     test(
-      'is not named as the source of an improvement',
+      'hides an improvement raised from it',
       async () => {
         const { complaintId } = await createHiddenReports();
-        const improvement = await t.compliance.create('/improvements', anImprovement({ complaintId }));
+        const improvement = await t.compliance.create('/improvements', anImprovement({ complaintId, title: marker }));
         const responses = await walkGetRoutes(t, t.admin, { ids: [improvement.id] });
-        expect(findMatchingPaths(responses, new RegExp(`${marker}|CMP-0001`))).toEqual([]);
+        expect(findMatchingPaths(responses, new RegExp(`${marker}|CMP-0001|IMP-0001`))).toEqual([]);
       },
       walkTimeoutMs,
     );

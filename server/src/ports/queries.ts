@@ -25,7 +25,7 @@ export interface AggregateQueries {
   ): Promise<Group[]>;
 }
 
-/** Named queries where SQL earns its place. They are PostgreSQL's alone, and are tested against the rules. */
+/** Queries that `Reader` cannot express. The in-memory store implements only `AggregateQueries`. */
 export interface Queries extends AggregateQueries {
   /** Where the organisation's log ends. */
   chainHead(): Promise<ChainHead | undefined>;

@@ -1,3 +1,4 @@
+import { matchHiddenImprovements } from '@compliance/domain/improvements/improvement';
 import { visible } from '@compliance/domain/records/access';
 import { matchHiddenReports } from '@compliance/domain/records/concerns';
 import { and, is, isNot, or } from '@compliance/domain/records/filter';
@@ -9,6 +10,7 @@ import { type Holding, heldBy, type Responsibility, responsibilities } from '@co
 import { roleNames } from '@compliance/domain/users/roles';
 import { workingAdmins } from '@compliance/domain/users/rules';
 import { hasAccess, type User, users } from '@compliance/domain/users/user';
+import { reassignImprovementWork } from '../concerns/improvements';
 import { reassignTasksToHandlers } from '../concerns/tasks';
 import type { Context } from '../context';
 import { queueMail } from '../mail/mail';
@@ -49,6 +51,11 @@ export async function handOver(ctx: Context, leaver: User, successorId?: string 
     const hidden = or(matchHiddenReports('linkedId', successor.id), matchHiddenReports('linkedId', ctx.viewer.id));
     await reassignTasksToHandlers(ctx, and(is('assigneeId', leaver.id), hidden));
   }
+  await reassignImprovementWork(ctx, {
+    where: or(matchHiddenImprovements(successor.id), matchHiddenImprovements(ctx.viewer.id)),
+    userIds: [leaver.id],
+    responsibilities: lost,
+  });
   let moved = 0;
 
   for (const responsibility of lost) {

@@ -4,6 +4,7 @@ import { pick } from '@compliance/domain/records/input';
 import { comparePositions, matches, positionOf } from '@compliance/domain/records/matching';
 import { users } from '@compliance/domain/users/user';
 import { signIns } from '../../src/accounts/sign-ins';
+import { createAggregateQueries } from './aggregates';
 
 export const copy = (value) => JSON.parse(JSON.stringify(value));
 
@@ -18,8 +19,9 @@ export class MemoryReader {
     this.tables = tables;
   }
 
+  /** The other named queries exist only on PostgreSQL. */
   get queries() {
-    throw new Error("Named queries are PostgreSQL's alone");
+    return createAggregateQueries(this);
   }
 
   table({ name }) {
