@@ -36,7 +36,7 @@ function MonthlyTable({ title, metric, series }: MonthlyChartProps) {
 
 export function CountChart(props: MonthlyChartProps) {
   const { title, metric, series, asTable } = props;
-  const { current, previous } = series;
+  const { count, previousCount } = series;
   const columns = series.months.map((month) => ({
     month,
     segments: [{ value: month.count, fill: { colour: 'accent' } as const }],
@@ -44,19 +44,12 @@ export function CountChart(props: MonthlyChartProps) {
     description: counted(month.count, metric.register.noun),
     href: buildListHref(metric, month),
   }));
-  const hint = `${formatCount(current.count)} in this period, and ${formatCount(previous.count)} in the period before.`;
+  const hint = `${formatCount(count)} in this period, and ${formatCount(previousCount)} in the period before.`;
   return (
     <Section title={title} hint={hint}>
       {asTable ? <MonthlyTable {...props} /> : <ColumnChart label={title} columns={columns} />}
     </Section>
   );
-}
-
-function describeMedians({ current, previous }: Series): string {
-  if (current.medianHours === null) return 'None in this period.';
-  const comparison =
-    previous.medianHours === null ? '' : `, and ${formatDuration(previous.medianHours)} in the period before`;
-  return `${formatDuration(current.medianHours)} in this period${comparison}.`;
 }
 
 /** `definition` completes the sentence "Median days …". */
@@ -76,7 +69,7 @@ export function DurationChart(props: MonthlyChartProps & { definition: string })
     };
   });
   return (
-    <Section title={title} hint={`${describeMedians(series)} Median ${asTable ? 'time' : unit.name} ${definition}.`}>
+    <Section title={title} hint={`Median ${asTable ? 'time' : unit.name} ${definition}.`}>
       {asTable ? <MonthlyTable {...props} /> : <ColumnChart label={title} columns={columns} />}
     </Section>
   );

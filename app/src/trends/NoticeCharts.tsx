@@ -80,9 +80,9 @@ export function NoticeCharts({ trends: { range, series }, asTable }: { trends: T
           {outcomes.map(({ metricName, label }) => (
             <ListItem
               key={metricName}
-              title={`${formatCount(series[metricName].current.count)} ${label.toLowerCase()}`}
-              detail={`${formatCount(series[metricName].previous.count)} in the period before`}
-              aside={formatShare(series[metricName].current.count, series.noticesDue.current.count)}
+              title={`${formatCount(series[metricName].count)} ${label.toLowerCase()}`}
+              detail={`${formatCount(series[metricName].previousCount)} in the period before`}
+              aside={formatShare(series[metricName].count, series.noticesDue.count)}
               to={buildListHref(metrics[metricName], range)}
             />
           ))}

@@ -51,7 +51,7 @@ interface TopicPanelProps<Topic extends TrendTopic> {
 }
 
 const hasRecords = <Topic extends TrendTopic>({ series }: Trends<Topic>) =>
-  Object.values<Series>(series).some(({ current, previous }) => current.count + previous.count > 0);
+  Object.values<Series>(series).some(({ count, previousCount }) => count + previousCount > 0);
 
 function TopicPanel<Topic extends TrendTopic>({ topic, range, asTable, Charts }: TopicPanelProps<Topic>) {
   const trendsQuery = useGet<Trends<Topic>>(`/trends/${topic}`, { ...range });

@@ -70,12 +70,14 @@ export interface Aggregate {
   medianHours: number | null;
 }
 
-export interface Comparison<T = Aggregate> {
+export interface Comparison<T> {
   current: T;
   previous: T;
 }
 
-export interface Series extends Comparison {
+export interface Series {
+  count: number;
+  previousCount: number;
   months: (DateRange & Aggregate)[];
 }
 

@@ -26,20 +26,36 @@ export const createAggregateQueries = (run: Run): AggregateQueries => ({
     return run<Aggregate>(statement, values.list);
   },
 
-  countLargestGroups(collection, { where, dateField, groupField, period, previousStart, limit }) {
+  async countLargestGroups(collection, { where, dateField, groupFields, period, previousStart, limit }) {
+    if (groupFields.length === 0) return {};
     const values = new Values();
     const date = `t.${columnOf(collection, dateField)}`;
-    const start = values.add(period.start);
+    const groupColumns = groupFields.map((field) => columnOf(collection, field)).join(', ');
+    const groupLists = groupFields.map(
+      (field) => `to_json(array(
+        SELECT to_json(field_group) FROM (
+          SELECT ${columnOf(collection, field)} AS value,
+                 sum(current_count) AS count,
+                 sum(total_count - current_count) AS "previousCount"
+          FROM combinations GROUP BY value
+        ) field_group
+        ORDER BY count DESC, "previousCount" DESC, value
+        LIMIT ${Math.trunc(limit)}
+      )) AS "${field}"`,
+    );
+    // The table is scanned once, for all of `groupFields`.
     const statement = `
-      SELECT t.${columnOf(collection, groupField)} AS value,
-             count(*) FILTER (WHERE ${date} >= ${start}) AS count,
-             count(*) FILTER (WHERE ${date} < ${start}) AS "previousCount"
-      FROM ${namesOf(collection).table} t
-      WHERE ${conditionOf(collection, where, values)}
-        AND ${date} BETWEEN ${values.add(previousStart)} AND ${values.add(period.end)}
-      GROUP BY value
-      ORDER BY count DESC, "previousCount" DESC, value
-      LIMIT ${Math.trunc(limit)}`;
-    return run<Group>(statement, values.list);
+      WITH combinations AS MATERIALIZED (
+        SELECT ${groupColumns},
+               count(*) AS total_count,
+               count(*) FILTER (WHERE ${date} >= ${values.add(period.start)}) AS current_count
+        FROM ${namesOf(collection).table} t
+        WHERE ${conditionOf(collection, where, values)}
+          AND ${date} BETWEEN ${values.add(previousStart)} AND ${values.add(period.end)}
+        GROUP BY ${groupColumns}
+      )
+      SELECT ${groupLists.join(', ')}`;
+    const [groupsByField = {}] = await run<Record<string, Group[]>>(statement, values.list);
+    return groupsByField;
   },
 });

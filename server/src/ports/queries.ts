@@ -11,18 +11,18 @@ export interface AggregateQueries {
     collection: Collection,
     query: { where: Filter; dateField: string; durationStartField?: string; periods: readonly Period[] },
   ): Promise<Aggregate[]>;
-  /** Counts per value of `groupField`, in `period` and from `previousStart` up to `period`. */
+  /** Counts per value of each of `groupFields`, in `period` and from `previousStart` up to `period`. */
   countLargestGroups(
     collection: Collection,
     query: {
       where: Filter;
       dateField: string;
-      groupField: string;
+      groupFields: readonly string[];
       period: Period;
       previousStart: Instant;
       limit: number;
     },
-  ): Promise<Group[]>;
+  ): Promise<Record<string, Group[]>>;
 }
 
 /** Queries that `Reader` cannot express. The in-memory store implements only `AggregateQueries`. */

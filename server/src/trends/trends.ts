@@ -6,7 +6,7 @@ import { type Period, periodOf } from '@compliance/domain/time/dates';
 import { type DateRange, getPreviousRange, splitIntoMonths } from '@compliance/domain/trends/date-range';
 import {
   type Aggregate,
-  type Group,
+  buildListParams,
   type Metric,
   maxGroupCount,
   metrics,
@@ -40,17 +40,20 @@ export function aggregateMetric(reading: Reading, metric: Metric, periods: reado
 }
 
 async function loadSeries(reading: Reading, metric: Metric, periods: Periods): Promise<Series> {
-  const aggregates = await aggregateMetric(reading, metric, [periods.current, periods.previous, ...periods.months]);
-  const [current, previous, ...monthly] = aggregates as [Aggregate, Aggregate, ...Aggregate[]];
-  const months = periods.months.map(({ from, to }, index) => ({ from, to, ...(monthly[index] as Aggregate) }));
-  return { current, previous, months };
+  const previousFilter = buildListFilter(reading, metric.register, buildListParams(metric, periods.previous));
+  const [aggregates, previousCount] = await Promise.all([
+    aggregateMetric(reading, metric, periods.months),
+    reading.tx.count(metric.register, { where: previousFilter }),
+  ]);
+  const months = periods.months.map(({ from, to }, index) => ({ from, to, ...(aggregates[index] as Aggregate) }));
+  return { count: months.reduce((sum, { count }) => sum + count, 0), previousCount, months };
 }
 
-const loadGroups = (reading: Reading, metric: Metric, groupField: string, periods: Periods): Promise<Group[]> =>
+const loadGroups = (reading: Reading, metric: Metric, groupFields: readonly string[], periods: Periods) =>
   reading.tx.queries.countLargestGroups(metric.register, {
     where: buildListFilter(reading, metric.register, metric.params),
     dateField: metric.dateField,
-    groupField,
+    groupFields,
     period: periods.current,
     previousStart: periods.previous.start,
     limit: maxGroupCount,
@@ -71,7 +74,7 @@ export async function loadTrends<Topic extends TrendTopic>(
   const periods = buildPeriods(range, reading.timeZone);
   const [series, groups] = await Promise.all([
     loadByKey(metricNames, (name) => loadSeries(reading, metrics[name], periods)),
-    loadByKey(groupFields, (groupField) => loadGroups(reading, metrics[metricNames[0]], groupField, periods)),
+    loadGroups(reading, metrics[metricNames[0]], groupFields, periods),
   ]);
   return { range, previousRange: getPreviousRange(range), series, groups };
 }

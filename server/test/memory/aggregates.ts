@@ -15,15 +15,18 @@ export const createAggregateQueries = (reader) => ({
     });
   },
 
-  async countLargestGroups(collection, { where, dateField, groupField, period, previousStart, limit }) {
+  async countLargestGroups(collection, { where, dateField, groupFields, period, previousStart, limit }) {
     const rows = reader
       .select(collection, { where })
       .filter((row) => row[dateField] >= previousStart && row[dateField] <= period.end);
-    const groups = [...new Set(rows.map((row) => row[groupField]))].sort().map((value) => {
-      const groupRows = rows.filter((row) => row[groupField] === value);
-      const count = groupRows.filter((row) => row[dateField] >= period.start).length;
-      return { value, count, previousCount: groupRows.length - count };
-    });
-    return groups.sort((a, b) => b.count - a.count || b.previousCount - a.previousCount).slice(0, limit);
+    function countGroups(field) {
+      const groups = [...new Set(rows.map((row) => row[field]))].sort().map((value) => {
+        const groupRows = rows.filter((row) => row[field] === value);
+        const count = groupRows.filter((row) => row[dateField] >= period.start).length;
+        return { value, count, previousCount: groupRows.length - count };
+      });
+      return groups.sort((a, b) => b.count - a.count || b.previousCount - a.previousCount).slice(0, limit);
+    }
+    return Object.fromEntries(groupFields.map((field) => [field, countGroups(field)]));
   },
 });
