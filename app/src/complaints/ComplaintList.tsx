@@ -18,7 +18,7 @@ const viewFilter = {
   param: 'view',
   label: 'Show',
   anyLabel: 'All',
-  options: optionsOf({ open: 'Open', late: 'Late' }),
+  options: optionsOf({ open: 'Open', late: 'Late', counted: 'Not duplicate or spam' }),
 };
 
 export function ComplaintList() {

@@ -5,10 +5,17 @@ import { RegisterList, textFilter } from '../records';
 import { StatusBadge } from '../records/report/steps';
 import { UnsentReports } from '../reports/UnsentReports';
 import { useSignedIn } from '../sync';
-import { Button } from '../ui';
+import { Button, optionsOf } from '../ui';
 import { ReportableBadge } from './ReportableBadge';
 
 const status = (incident: Incident) => <StatusBadge register={incidents} report={incident} />;
+
+const viewFilter = {
+  param: 'view',
+  label: 'Show',
+  anyLabel: 'All',
+  options: optionsOf({ open: 'Open', counted: 'Not duplicate or spam' }),
+};
 
 export function IncidentList() {
   const { user, organisation } = useSignedIn();
@@ -22,6 +29,7 @@ export function IncidentList() {
       actions={!staff && <Button label="Deadlines" icon={AlarmClock} to="/tasks?view=regulator" />}
       above={<UnsentReports register="incidents" />}
       filters={[
+        viewFilter,
         'status',
         'reportable',
         textFilter('type', 'Type', organisation.incidentTypes),

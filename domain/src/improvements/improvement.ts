@@ -1,7 +1,19 @@
 import { importedFields } from '../imports/fields';
 import { matchHiddenReports } from '../records/concerns';
 import * as field from '../records/fields';
-import { and, atLeast, atMost, below, everything, type Filter, is, not, oneOf, or, related } from '../records/filter';
+import {
+  and,
+  atLeast,
+  atMost,
+  below,
+  everything,
+  type Filter,
+  is,
+  matchSparseRelation,
+  not,
+  oneOf,
+  or,
+} from '../records/filter';
 import { defineRegister, type RowOf } from '../records/register';
 import { managers, overseers, type Viewer } from '../users/roles';
 
@@ -50,7 +62,7 @@ export const matchHiddenImprovements = (userId: string): Filter =>
 /** An improvement describes its linked report, so it is hidden with it. The current link applies to past versions too. */
 export function omitHiddenImprovements(improvementIdField: string, viewer: Viewer): Filter {
   if (viewer.role === 'auditor') return everything;
-  return not(related(improvementIdField, improvements, 'id', matchHiddenImprovements(viewer.id)));
+  return not(matchSparseRelation(improvementIdField, improvements, 'id', matchHiddenImprovements(viewer.id)));
 }
 
 export const improvements = defineRegister(

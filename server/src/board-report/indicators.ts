@@ -58,6 +58,7 @@ const defineBacklog = (label: string, getValue: (snapshot: Snapshot) => number):
 const overdueCounts: readonly { label: string; name: CountName }[] = [
   { label: 'Notices to the NDIS Commission', name: 'overdueNotices' },
   { label: 'Other tasks', name: 'overdueTasks' },
+  { label: 'Complaints past a target', name: 'lateComplaints' },
   { label: 'Policy reviews', name: 'overduePolicyReviews' },
   { label: 'Obligation reviews', name: 'overdueObligationReviews' },
   { label: 'Risk reviews', name: 'overdueRiskReviews' },

@@ -28,15 +28,16 @@ interface CountedList {
 }
 
 /** `related` reads the current version, so a report that was dismissed after the snapshot's date is omitted too. */
-const defineOpenReports = (register: Register): CountedList => ({
+const defineReportList = (register: Register, view: string): CountedList => ({
   register,
-  params: { view: 'open' },
+  params: { view },
   filter: not(related('id', register, 'id', not(countsInStatistics))),
 });
 
 const countedLists = {
-  openIncidents: defineOpenReports(incidents),
-  openComplaints: defineOpenReports(complaints),
+  openIncidents: defineReportList(incidents, 'open'),
+  openComplaints: defineReportList(complaints, 'open'),
+  lateComplaints: defineReportList(complaints, 'late'),
   overdueTasks: { register: tasks, params: { view: 'overdue', duty: 'none' } },
   overdueNotices: { register: tasks, params: { view: 'countedNotices', status: 'open' } },
   overduePolicyReviews: { register: policies, params: { view: 'reviewOverdue' } },
