@@ -25,11 +25,17 @@ export type ApiClient = Awaited<ReturnType<typeof createApiClient>>;
 
 const tokenRenewalMinutes = 10;
 
-async function sendRequest<T>({ http }: Server, request: InjectOptions): Promise<T> {
+/** Throws on a 4xx or 5xx response. */
+export async function sendRequest({ http }: Server, request: InjectOptions) {
   const response = await http.inject(request);
   if (response.statusCode >= 400) {
     throw new Error(`${request.method} ${request.url} returned ${response.statusCode}: ${response.body}`);
   }
+  return response;
+}
+
+async function requestJson<T>(server: Server, request: InjectOptions): Promise<T> {
+  const response = await sendRequest(server, request);
   return response.body ? response.json() : (undefined as T);
 }
 
@@ -40,7 +46,7 @@ export async function createApiClient<Credentials extends { email: string; passw
   credentials: Credentials,
 ) {
   const { clock } = server.services;
-  const authenticate = (url: string, body: object) => sendRequest<Session>(server, { method: 'POST', url, body });
+  const authenticate = (url: string, body: object) => requestJson<Session>(server, { method: 'POST', url, body });
   let session = await authenticate(authPath, credentials);
   let startedAt = clock.now();
   let renewedAt = startedAt;
@@ -64,7 +70,7 @@ export async function createApiClient<Credentials extends { email: string; passw
       authorization: `Bearer ${await getAccessToken()}`,
       ...(Buffer.isBuffer(body) && { 'content-type': 'application/octet-stream' }),
     };
-    return sendRequest<T>(server, { method, url, body, headers });
+    return requestJson<T>(server, { method, url, body, headers });
   }
 
   return {

@@ -8,6 +8,7 @@ import { setUpOrganisation } from './organisation';
 import { scheduleConflicts, scheduleImprovements } from './oversight';
 import { schedulePolicies } from './policies';
 import { scheduleRisks } from './risks';
+import { scheduleSpecialCases } from './special-cases';
 import { scheduleTasks } from './tasks';
 import { createTimeline } from './timeline';
 import { scheduleWorkforce } from './workforce';
@@ -39,6 +40,7 @@ export async function seedDemo(storage: Pick<ServerOptions, 'store' | 'files' | 
     scheduleTasks(context);
     scheduleImprovements(context);
     scheduleConflicts(context);
+    scheduleSpecialCases(context);
     for (const client of Object.values(context.clients)) timeline.scheduleAt(endsAt, client.signOut);
   });
 
