@@ -38,5 +38,7 @@ test.each([
 });
 
 test('the demo passes the integrity check', async () => {
-  expect(await verify(storage, () => {})).toBe(true);
+  const outputLines = [];
+  await verify(storage, (line) => outputLines.push(line));
+  expect(outputLines).toEqual([expect.stringContaining('no problems found')]);
 });
