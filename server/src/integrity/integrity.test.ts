@@ -6,7 +6,7 @@ import { ZipFile } from 'yazl';
 import { describeApi } from '../../test/describe-api';
 import { makePack } from '../../test/packs';
 import { acknowledge, approvedPolicy } from '../../test/policies';
-import { anIncident, aTask, files } from '../../test/samples';
+import { aComplaint, anIncident, aTask, files } from '../../test/samples';
 import { aClearance, aWorker } from '../../test/workers';
 import { digestOf, linkAfter } from '../audit-log/log';
 import { verify } from './verify';
@@ -43,6 +43,11 @@ describeApi(
     }
     const shows = (words) => ({ sound: false, said: expect.stringContaining(words) });
     const sound = { sound: true, said: expect.stringContaining('no problems found') };
+
+    test('a complaint that is hidden from a manager is no finding', async () => {
+      await t.staff.create('/complaints', aComplaint({ concernsUserIds: [t.compliance.id] }));
+      expect(await verified()).toEqual(sound);
+    });
 
     async function rebuildChain() {
       const entries = await t.sql(

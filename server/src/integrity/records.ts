@@ -13,6 +13,7 @@ import {
   valueAt,
 } from '@compliance/domain/records/register';
 import { wordsOf } from '@compliance/domain/records/words';
+import { registers } from '@compliance/domain/registers';
 import { holdersAfter } from '../documents/holders';
 import { groupedBy, historiesOf } from '../exports/dossiers';
 import { inBatches } from '../records/list';
@@ -35,10 +36,18 @@ interface Dependant {
   expected(versions: BaseRecord[]): Row[];
 }
 
+/** Several registers can share a derived table. Matches the rows that belong to no record of the other registers. */
+function omitOtherRegistersRows(register: Register, table: Collection): Filter {
+  const otherRegisters = registers.filter(
+    (other) => other !== register && other.derived?.some((derived) => derived.table === table),
+  );
+  return and(...otherRegisters.map((other) => not(related('recordId', other, 'id'))));
+}
+
 const dependantsOf = (register: Register): Dependant[] => [
   ...(register.derived ?? []).map(({ table, rowsOf }) => ({
     table,
-    ours: everything,
+    ours: omitOtherRegistersRows(register, table),
     expected: (versions: BaseRecord[]) => versions.slice(-1).flatMap(rowsOf),
   })),
   {
