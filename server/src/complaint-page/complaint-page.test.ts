@@ -83,6 +83,13 @@ describeApi(
       expect(await listComplaints()).toEqual([]);
     });
 
+    test('returns the typed text when the server sheds load', async () => {
+      const spy = jest.spyOn(t.services.store, 'countWaitingRequests').mockReturnValue(Number.POSITIVE_INFINITY);
+      const response = await submitForm();
+      spy.mockRestore();
+      expect(response).toMatchObject({ status: 503, text: expect.stringContaining(summary) });
+    });
+
     test('rejects a body over the size limit', async () => {
       await submitForm({ summary: 'a'.repeat(maxFormBytes) }).expect(413, /too long to send/);
     });

@@ -9,6 +9,7 @@ import type { FastifyReply } from 'fastify';
 import { type Context, loadOrganisation } from '../context';
 import { offer } from '../exports/offers';
 import type { Feature } from '../feature';
+import { requireAnonymousCapacity } from '../http/admission';
 import { sendFile } from '../http/downloads';
 import { prepareErrorReply } from '../http/errors';
 import { type Exchange, rawRoute, route } from '../http/route';
@@ -48,6 +49,7 @@ async function submitForm(exchange: PageExchange) {
   const state: FormState = { values: { formId: randomUUID() } };
   try {
     state.values = await readFormBody(exchange, ['formId', ...Object.keys(publicComplaintInput.fields)]);
+    requireAnonymousCapacity(services);
     const { orgId, organisationName } = await loadPage(exchange);
     state.organisationName = organisationName;
     const { formId, ...answers } = state.values;

@@ -36,6 +36,10 @@ function getTokenSubject(services: Services, authorization: string | undefined):
   }
 }
 
+export function requireAnonymousCapacity({ store }: Services): void {
+  if (store.countWaitingRequests() >= maxQueueLength.anonymous) throw serviceBusy;
+}
+
 /** Before its body is read, rejects a request with 503 under overload, or with 429 past its user's rate limit. */
 export function addAdmissionControl(
   http: FastifyInstance,
@@ -54,7 +58,7 @@ export function addAdmissionControl(
     const { headers, method, url } = request;
     // A load balancer that removed a busy server would overload the others.
     if (url === livenessPath || url === readinessPath) return done();
-    // A JSON error would replace the text that the sender typed. The route has its own rate limit.
+    // A JSON error would replace the text that the sender typed. The route calls `requireAnonymousCapacity`.
     if (method === 'POST' && request.routeOptions.url === complaintPagePath) return done();
 
     const subject = getTokenSubject(services, headers.authorization);

@@ -1,7 +1,8 @@
 import { sameValue } from '@compliance/domain/audit-log/canonical';
 import { redact } from '@compliance/domain/records/access';
-import { requireOwnConcernKept } from '@compliance/domain/records/concerns';
+import { isExcluded, requireOwnConcernKept } from '@compliance/domain/records/concerns';
 import { dismissalInput, dismissReport, reopeningInput } from '@compliance/domain/records/exceptions';
+import { notFound } from '@compliance/domain/records/problem';
 import type { Register } from '@compliance/domain/records/register';
 import {
   type Author,
@@ -31,6 +32,8 @@ export async function saveAsManager<R extends Report>(
   after: NoInfer<R>,
   reason?: string,
 ): Promise<R> {
+  // The viewer may have been excluded while this transaction waited for the row lock.
+  if (isExcluded(before, ctx.viewer.id)) throw notFound();
   requireOwnConcernKept(before, after, ctx.viewer.id);
   const mayBeWaiting = before.steps.length === 0 && before.notes.length === 0;
   const [saved] = await Promise.all([
