@@ -11,6 +11,11 @@ import { createPreview } from '../src/imports/worker';
 
 export const readFixture = (fileName) => readFileSync(new URL(`../src/imports/fixtures/${fileName}`, import.meta.url));
 
+export const buildRisksCsv = (rowCount) =>
+  ['Risk,Likelihood,Consequence', ...Array.from({ length: rowCount }, (_, index) => `Hazard number ${index},2,3`)].join(
+    '\n',
+  );
+
 /** Returns supertest's request. */
 export const postImport = (user, register, content, fileName = `${register}.csv`) =>
   user.post('/imports').query({ register, fileName }).type('application/octet-stream').send(Buffer.from(content));
@@ -86,7 +91,7 @@ export function buildWorkbook(sheets, { bookType = 'xlsx', date1904 = false } = 
 
 /** A CSV file as Excel would save it in a workbook, with date, time, number and boolean cells. */
 export function convertToWorkbook(csv) {
-  const delimiter = /\t|;(?=;;)/.exec(csv)?.[0] ?? ',';
+  const delimiter = /[\t|]|;(?=;;)/.exec(csv)?.[0] ?? ',';
   const rows = parse(csv, { delimiter, bom: true, relax_column_count: true, record_delimiter: ['\r\n', '\n'] });
   return buildWorkbook({ Register: { rows: rows.map((cells) => cells.map(createTypedCell)) } });
 }

@@ -75,6 +75,7 @@ export function Overview({ editor }: { editor: ImportEditor }) {
   const isLegacyEncoding = encoding !== null && !encoding.startsWith('utf');
   const notices = [
     ...preview.notices,
+    ...(preview.childField ? [`These rows are added to ${register.noun.many} that you have already imported.`] : []),
     ...(isLegacyEncoding
       ? [
           `The file is read as saved by ${encodings[encoding]}. If letters such as é look wrong, change this under Columns.`,

@@ -3,7 +3,7 @@ import { formatCount } from '../records/wording';
 import { type DateTimeParts, getDateOrder, type ParseResult, parseDateTime, parseTime } from './dates';
 import type { ImportContext } from './profile';
 import type { Target } from './targets';
-import { isBlank, isPlaceholder, isSpreadsheetError, memoise, normaliseText, truncate } from './text';
+import { getFraction, isBlank, isPlaceholder, isSpreadsheetError, memoise, normaliseText, truncate } from './text';
 
 /** A null value means that the cell is blank. */
 export type CellResult = ParseResult<Scalar | DateTimeParts | null>;
@@ -29,20 +29,28 @@ export function parseInteger(text: string): number | undefined {
 /** A time cell can carry a date, such as the epoch that a spreadsheet library adds. */
 export const parseTimeCell = (text: string) => parseTime(text.replace(/^\d{1,4}[-/]\d\d?[-/]\d{2,4}[ T]/, ''));
 
+/** How strongly a column's unambiguous dates suggest that its ambiguous ones have the month first. */
+function assessMonthFirstEvidence(texts: readonly string[]): 'none' | 'weak' | 'strong' {
+  const orders = texts.filter((text) => !isBlank(text)).map(getDateOrder);
+  const countOrder = (expected: string) => orders.filter((order) => order === expected).length;
+  const monthFirstCount = countOrder('monthFirst');
+  if (monthFirstCount <= countOrder('dayFirst')) return 'none';
+  const hasOneFormat = getFraction(orders, Boolean) >= 0.7;
+  return monthFirstCount > 1 || hasOneFormat ? 'strong' : 'weak';
+}
+
 function createDateParser(
   { hints }: Target,
   { texts, monthFirst }: ColumnEvidence,
   { today }: ImportContext,
 ): CellParser {
-  const orders = texts.map(getDateOrder);
-  const monthFirstCount =
-    monthFirst || orders.includes('dayFirst') ? 0 : orders.filter((order) => order === 'monthFirst').length;
+  const suspicion = monthFirst ? 'none' : assessMonthFirstEvidence(texts);
   // A near-future year is more likely a typing error than a date a century ago, and must be reported as one.
   const maxYear = hints.isPast ? Number(today.slice(0, 4)) + 10 : undefined;
   return memoise((text): CellResult => {
     const result = parseDateTime(text, { monthFirst, maxYear });
-    if (result.error !== undefined || monthFirstCount === 0 || getDateOrder(text) !== 'ambiguous') return result;
-    if (monthFirstCount > 1)
+    if (result.error !== undefined || suspicion === 'none' || getDateOrder(text) !== 'ambiguous') return result;
+    if (suspicion === 'strong')
       return { error: 'could be either of two dates, as others in this column have the month first' };
     return { ...result, notice: 'is read day first, although another date in this column has the month first' };
   });

@@ -95,7 +95,8 @@ function listCandidates(column: Column, { targets, matchHeading }: ColumnMatcher
 /** The product's own CSVs use each field's label as its heading, so they need no synonyms. */
 function listExportCandidates(columns: readonly Column[], { targets }: ColumnMatcher): Candidate[] | undefined {
   const hasHeading = (text: string) => columns.some(({ heading }) => heading === text);
-  if (!hasHeading('Record ID') || !hasHeading('Last changed')) return undefined;
+  const isChildFile = targets.some(({ label }) => label === 'Row ID');
+  if (!hasHeading('Record ID') || !(isChildFile || hasHeading('Last changed'))) return undefined;
   return columns.flatMap(({ index, heading }) => {
     const key = heading === 'Reference' ? 'oldReference' : targets.find(({ label }) => label === heading)?.key;
     return key ? { index, key, score: 100 } : [];

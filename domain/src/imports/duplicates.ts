@@ -20,7 +20,10 @@ export interface Deduplicator {
 
 export type ExistingRecord = Pick<Row, 'id'> & Pick<ImportedValues, 'importKey' | 'oldReference'>;
 
-/** One record for each row, identified by a hash of its `identity` fields and its occurrence number in the file. */
+/**
+ * One record for each row, identified by its "Record ID" if it is from an export, and otherwise by a hash of its
+ * `identity` fields and its occurrence number in the file.
+ */
 export function createKeyDeduplicator(
   identity: readonly string[],
   existing: readonly ExistingRecord[],
@@ -35,6 +38,7 @@ export function createKeyDeduplicator(
 
   return {
     createKey({ draft, record }, line) {
+      if (draft.values.sourceId) return draft.values.sourceId as string;
       const parts = identity.map((key) => (draft.isRejected(key) ? draft.getText(key) : (record[key] ?? '')));
       const hash = computeHash(parts.join('\0').toLowerCase().replace(/\s+/g, ' '));
       const { count = 0, firstLine = line } = occurrences.get(hash) ?? {};
@@ -42,7 +46,7 @@ export function createKeyDeduplicator(
       if (count > 0) repeatedLines.set(line, firstLine);
       return `${hash}.${count}`;
     },
-    isImported: (key, { draft }) => existingKeys.has(key ?? '') || existingKeys.has(draft.getText('sourceId')),
+    isImported: (key) => existingKeys.has(key ?? ''),
     addRow({ draft, record }, line) {
       const reference = record.oldReference as string | null | undefined;
       if (repeatedLines.has(line)) {

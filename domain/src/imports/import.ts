@@ -22,6 +22,8 @@ export const limitMessages = {
 export interface SheetRow {
   line: number;
   cells: string[];
+  /** The columns whose value is repeated from a cell that is merged with a row above. */
+  mergedIndexes?: number[];
 }
 
 export interface Sheet {
@@ -115,6 +117,8 @@ export interface PreviewSummary {
   /** Null for a workbook. */
   encoding: Encoding | null;
   headerLine: number;
+  /** Set if the rows are appended to this field of existing records. */
+  childField?: string;
   columns: ColumnMatch[];
   targets: TargetSummary[];
   values: ValueMatch[];

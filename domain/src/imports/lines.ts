@@ -3,6 +3,8 @@ import type { SheetRow } from './import';
 import type { Mapping } from './mapping';
 import { getFraction, isBlank, isSpreadsheetError } from './text';
 
+const maxRowsPerRecord = 100;
+
 const totalPattern = /^(\S+ ){0,2}(sub-? ?)?totals?\b|^(count|number of|no\. of|sum|average|summary)\b/i;
 const footerPattern =
   /^(\*|#\s|(notes?|key|legend|nb|source|version)\b\s*(:|$|\d)|(prepared|reviewed|approved|checked|signed|printed|generated|exported|updated)( off)?( by| on| at|:)|last (updated|reviewed)|next review|page \d|end of (report|register|list)|confidential\b)/i;
@@ -20,13 +22,15 @@ function getTypicalFilledCount(rows: readonly SheetRow[]): number {
   return counts[Math.floor(counts.length * 0.75)] ?? 0;
 }
 
+const getIdentityIndexes = ({ profile, bindings }: Mapping) =>
+  profile.identity.flatMap((key) => (key === 'oldReference' ? [] : (bindings.get(key)?.columnIndexes ?? [])));
+
 /** Returns a function that gives the reason why a row below the header is not a record, or undefined if it is one. */
-export function createLineClassifier({ header, dataRows, bindings, keysByColumn, profile }: Mapping) {
+function createLineClassifier(mapping: Mapping) {
+  const { header, dataRows, bindings, keysByColumn, profile } = mapping;
   const typicalCount = getTypicalFilledCount(dataRows);
   const mapped = [...bindings.values()].filter(({ columnIndexes }) => columnIndexes.length > 0);
-  const identityIndexes = mapped
-    .filter(({ target: { key } }) => key !== 'oldReference' && profile.identity.includes(key))
-    .flatMap(({ columnIndexes }) => columnIndexes);
+  const identityIndexes = getIdentityIndexes(mapping);
   const headerCells = header.rows.map(({ cells }) => cells.map((text) => text.toLowerCase()));
 
   const isRepeatedHeader = (cells: string[], filledCount: number) =>
@@ -60,7 +64,7 @@ export function createLineClassifier({ header, dataRows, bindings, keysByColumn,
       return 'It holds instructions.';
 
     const isSparse = filled.length <= Math.max(1, typicalCount / 2);
-    const hasOnlyFigures = rest.every((text) => /\d/.test(text) && text.length < 30);
+    const hasOnlyFigures = filled.length < typicalCount && rest.every((text) => /\d/.test(text) && text.length < 30);
     const isTotal =
       /^(grand |sub-? ?)?totals?:?$/i.test(first) ||
       (totalPattern.test(first) && hasOnlyFigures && !hasTypedValue(cells));
@@ -80,7 +84,7 @@ export function createLineClassifier({ header, dataRows, bindings, keysByColumn,
 const isDittoMark = (text: string) => text.length <= 5 && /^(["”〃]|''|ditto)$/i.test(text);
 
 /** Returns a function that fills a row's ditto marks, and the profile's `fillDown` cells, from the previous record. */
-export function createRowFiller({ profile: { fillDown }, bindings }: Mapping) {
+function createRowFiller({ profile: { fillDown }, bindings }: Mapping) {
   const getIndexes = (keys: readonly string[]) => keys.flatMap((key) => bindings.get(key)?.columnIndexes ?? []);
   const triggerIndexes = getIndexes(fillDown ? [fillDown.trigger] : []);
   const inheritedIndexes = getIndexes(fillDown?.keys ?? []);
@@ -95,4 +99,67 @@ export function createRowFiller({ profile: { fillDown }, bindings }: Mapping) {
     });
     return { line: row.line, cells };
   };
+}
+
+/**
+ * Returns a predicate for a row that continues the record above it, such as a risk's second control: either its
+ * identifying cells are merged with that record's, or it has nothing but long text.
+ */
+function createContinuationTest(mapping: Mapping) {
+  const identityIndexes = getIdentityIndexes(mapping);
+  const longTextIndexes = [...mapping.bindings.values()]
+    .flatMap(({ target: { definition }, columnIndexes }) =>
+      definition.kind === 'text' && definition.long ? columnIndexes : [],
+    )
+    .filter((index) => !identityIndexes.includes(index));
+
+  return ({ cells, mergedIndexes = [] }: SheetRow) => {
+    if (mapping.profile.fillDown || identityIndexes.length === 0) return false;
+    return (
+      identityIndexes.every((index) => mergedIndexes.includes(index)) ||
+      cells.every((text, index) => !text || longTextIndexes.includes(index) || mergedIndexes.includes(index))
+    );
+  };
+}
+
+function joinRows(record: SheetRow, { cells, mergedIndexes = [] }: SheetRow): SheetRow {
+  const joinCells = (index: number) =>
+    [record.cells[index], !mergedIndexes.includes(index) && cells[index]].filter(Boolean).join('\n');
+  return {
+    line: record.line,
+    cells: Array.from({ length: Math.max(record.cells.length, cells.length) }, (_, index) => joinCells(index)),
+  };
+}
+
+export interface ClassifiedRow {
+  row: SheetRow;
+  /** Set if the row is not a record. */
+  reason?: string;
+}
+
+/** Classifies each row below the header, and completes the records that span several rows. */
+export function classifyRows(mapping: Mapping): ClassifiedRow[] {
+  const classifyLine = createLineClassifier(mapping);
+  const fillRow = createRowFiller(mapping);
+  const isContinuation = createContinuationTest(mapping);
+  const includedLines = new Set(mapping.settings.includedLines);
+  let lastRecord: ClassifiedRow | undefined;
+  let lastRecordEnd = 0;
+
+  return mapping.dataRows.map((source) => {
+    const isIncluded = includedLines.has(source.line);
+    const isAdjacent =
+      source.line === lastRecordEnd + 1 && source.line - (lastRecord?.row.line ?? 0) < maxRowsPerRecord;
+    if (lastRecord && isAdjacent && !isIncluded && isContinuation(source)) {
+      lastRecord.row = joinRows(lastRecord.row, source);
+      lastRecordEnd = source.line;
+      return { row: source, reason: `It continues row ${lastRecord.row.line}, and is joined to it.` };
+    }
+    const row = fillRow(source, lastRecord?.row);
+    const reason = isIncluded ? undefined : classifyLine(row);
+    if (reason) return { row: source, reason };
+    lastRecord = { row };
+    lastRecordEnd = source.line;
+    return lastRecord;
+  });
 }

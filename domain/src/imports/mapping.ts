@@ -1,6 +1,7 @@
 import { invalid, Problem } from '../records/problem';
 import type { Register } from '../records/register';
 import { type CellParser, createCellParser } from './cells';
+import { findChildProfile } from './child-rows';
 import { type ColumnMatcher, type ColumnProposal, proposeColumns } from './columns';
 import { findHeader, getColumnName, type Header } from './header';
 import { createHeadingMatcher } from './headings';
@@ -42,8 +43,11 @@ interface SheetMatch {
   proposal: ColumnProposal;
 }
 
-function createColumnMatcher(register: Register, context: ImportContext): ColumnMatcher {
-  const profile = getProfile(register);
+function createColumnMatcher(
+  register: Register,
+  context: ImportContext,
+  profile = getProfile(register),
+): ColumnMatcher {
   const targets = listTargets(register, profile, context);
   return {
     targets,
@@ -94,8 +98,8 @@ function requireRegister(match: SheetMatch, register: Register, matcher: ColumnM
   const { identity } = getProfile(register);
   const namedKeys = [...keys].flatMap(([index, key]) => (inferredIndexes.includes(index) ? [] : key));
   const required = matcher.targets.filter(({ isRequired }) => isRequired);
-  const isComplete = required.length > 1 && required.every(({ key }) => namedKeys.includes(key));
-  const better = isComplete ? undefined : findBetterRegister(match, register, context);
+  const isMostlyMatched = namedKeys.length >= match.header.columns.length * 0.7;
+  const better = isMostlyMatched ? undefined : findBetterRegister(match, register, context);
   const { many } = register.noun;
   if (better) {
     throw new Problem(
@@ -165,12 +169,14 @@ export function createMapping(
   settings: ImportSettings,
   context: ImportContext,
 ): Mapping {
-  const profile = getProfile(register);
-  const matcher = createColumnMatcher(register, context);
-  const match = matchSheet(selectSheet(sheets, register, matcher, settings.sheet), matcher, settings.headerLine);
-  const { sheet, header, dataRows, proposal } = match;
+  const sheet = selectSheet(sheets, register, createColumnMatcher(register, context), settings.sheet);
+  const profile = findChildProfile(register, getProfile(register), sheet) ?? getProfile(register);
+  const matcher = createColumnMatcher(register, context, profile);
+  const match = matchSheet(sheet, matcher, settings.headerLine);
+  const { header, dataRows, proposal } = match;
   // A user who selects the sheet or header can map its columns manually.
-  if (settings.sheet === null && settings.headerLine === null) requireRegister(match, register, matcher, context);
+  const isAutomatic = settings.sheet === null && settings.headerLine === null;
+  if (isAutomatic && !profile.childField) requireRegister(match, register, matcher, context);
   if (header.rows.length === 0) throw invalid('headerLine', 'This sheet ends before that row.');
 
   const dynamicFields = profile.dynamicFields?.list(header.columns, context) ?? [];

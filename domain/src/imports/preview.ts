@@ -3,7 +3,7 @@ import { Problem } from '../records/problem';
 import { getDateOrder } from './dates';
 import type { Deduplicator } from './duplicates';
 import { createRowCounts, type PreviewRow, type PreviewSummary, type SheetRow, type ValueMatch } from './import';
-import { createLineClassifier, createRowFiller } from './lines';
+import { classifyRows } from './lines';
 import type { Binding, Mapping } from './mapping';
 import { isOpenReportable } from './profiles/incidents';
 import { createRowParser, formatValue, getFallback, type ParsedRow } from './record';
@@ -20,8 +20,9 @@ function groupCorrections({ corrections }: ImportSettings): Map<number, Map<stri
   return byLine;
 }
 
-const createIgnoredRow = (row: SheetRow, reason: string): PreviewRow => ({
-  ...row,
+const createIgnoredRow = ({ line, cells }: SheetRow, reason: string): PreviewRow => ({
+  line,
+  cells,
   status: 'ignored',
   record: {},
   problems: [],
@@ -71,6 +72,7 @@ function describeMapping(mapping: Mapping, recordRows: readonly SheetRow[]) {
   const bindings = [...mapping.bindings.values()];
   return {
     sheet: sheet.name,
+    childField: mapping.profile.childField,
     headerLine: header.rows[0]?.line ?? 1,
     columns: header.columns.map(({ index, samples }) => {
       const field = keysByColumn.get(index) ?? null;
@@ -109,11 +111,11 @@ export function buildPreview(
   deduplicator: Deduplicator,
   emitRow: (row: PreviewRow) => void,
 ): Omit<PreviewSummary, 'sheets'> {
-  const { sheet, header, dataRows, settings } = mapping;
+  const { sheet, header, settings } = mapping;
   const parseRow = createRowParser(mapping, { isDelimited: encoding !== null });
-  const [classifyLine, fillRow] = [createLineClassifier(mapping), createRowFiller(mapping)];
   const corrections = groupCorrections(settings);
-  const [excludedLines, includedLines] = [new Set(settings.excludedLines), new Set(settings.includedLines)];
+  const includedLines = new Set(settings.includedLines);
+  const excludedLines = new Set(settings.excludedLines);
   const totals = { counts: createRowCounts(), clearableCount: 0, openReportableCount: 0 };
   const recordRows: SheetRow[] = [];
 
@@ -143,7 +145,15 @@ export function buildPreview(
     const isPending = outcome.status === 'ready' || outcome.status === 'invalid';
     if (isPending) totals.clearableCount += draft.clearableCount;
     if (isPending && isOpenReportable(record)) totals.openReportableCount += 1;
-    return { ...row, ...outcome, record, problems: draft.problems, notices: draft.notices };
+    return {
+      line: row.line,
+      cells: row.cells,
+      status: outcome.status,
+      reason: outcome.reason,
+      record,
+      problems: draft.problems,
+      notices: draft.notices,
+    };
   }
 
   function countAndEmit(row: PreviewRow): void {
@@ -154,11 +164,9 @@ export function buildPreview(
   for (const row of sheet.rows.slice(0, sheet.rows.indexOf(header.rows[0] as SheetRow))) {
     countAndEmit(createIgnoredRow(row, 'It is above the headings.'));
   }
-  for (const sourceRow of dataRows) {
-    const row = fillRow(sourceRow, recordRows.at(-1));
-    const reason = includedLines.has(row.line) ? undefined : classifyLine(row);
+  for (const { row, reason } of classifyRows(mapping)) {
     if (!reason) recordRows.push(row);
-    countAndEmit(reason ? createIgnoredRow(sourceRow, reason) : previewRecord(row));
+    countAndEmit(reason ? createIgnoredRow(row, reason) : previewRecord(row));
   }
   return {
     ...describeMapping(mapping, recordRows),

@@ -97,6 +97,8 @@ export interface Draft {
 }
 
 export interface ImportProfile {
+  /** Set if the rows are appended to this field of existing records. */
+  childField?: string;
   /** Words that a heading may add to any synonym: the "incident" of "Incident location". */
   subjectWords?: string;
   /** The fields that identify a record. They exclude those that change over its life, such as its status. */

@@ -174,7 +174,7 @@ export class WorkerMerger {
 /** A worker's `importKey` is the "Record ID" that links the CSVs of one export. */
 export function createWorkerDeduplicator(merger: WorkerMerger): Deduplicator {
   return {
-    createKey: ({ draft }) => draft.getText('sourceId') || null,
+    createKey: ({ draft }) => (draft.values.sourceId ?? null) as string | null,
     isImported: () => false,
     addRow({ draft, record }, line) {
       const { before, after, lines } = merger.mergeRow(record as WorkerRecord, line);

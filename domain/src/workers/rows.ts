@@ -24,6 +24,7 @@ export function withStableIds<F extends Fields>(
   const unclaimed = new Set(held);
   const claimed: (Stored<F> | undefined)[] = [];
   for (const signatureOf of [(row: Sent<F>) => row.id, ...signatures]) {
+    if (unclaimed.size === 0) break;
     const alike = new Map<unknown, Stored<F>[]>();
     for (const row of unclaimed) {
       const signature = signatureOf(row);

@@ -5,7 +5,7 @@ import { type PreviewRow, type RowPage, type RowView, rowViews } from '@complian
 // the batches that hold it.
 
 /** Also the number of records in one `saveAll`, and so the longest that a commit occupies the main thread. */
-export const batchSize = 250;
+export const batchSize = 100;
 
 /** Closes a batch of unusually long rows early. */
 const maxBatchLength = 1_000_000;

@@ -1,10 +1,12 @@
 import { setImmediate } from 'node:timers/promises';
+import type { Particulars } from '@compliance/domain/audit-log/entry';
 import type { PreviewRow } from '@compliance/domain/imports/import';
 import { WorkerMerger, type WorkerRecord } from '@compliance/domain/imports/worker-merger';
-import { and, isNot, notDeleted } from '@compliance/domain/records/filter';
+import { and, isNot, notDeleted, oneOf } from '@compliance/domain/records/filter';
 import { Problem } from '@compliance/domain/records/problem';
 import { type BaseRecord, formatReference, type Register, valueAt } from '@compliance/domain/records/register';
-import { workers } from '@compliance/domain/workers/worker';
+import { summarised } from '@compliance/domain/workers/rules';
+import { type Worker, workers } from '@compliance/domain/workers/worker';
 import type { Work } from '../context';
 import type { ReportProgress } from '../exports/runs';
 import { newId } from '../records/ids';
@@ -13,6 +15,12 @@ import { batchSize, readBatch } from './batches';
 import type { Import } from './tables';
 
 type ChangeBatches = AsyncGenerator<Change<BaseRecord>[]>;
+
+const buildParticulars = ({ fileName }: Import, [line = 0, ...otherLines]: readonly number[]): Particulars => ({
+  file: fileName,
+  line,
+  ...(otherLines.length > 0 && { otherLines: otherLines.map(String) }),
+});
 
 async function* readReadyRows({ batches }: Import, previewBytes: Uint8Array): AsyncGenerator<PreviewRow[]> {
   for (const batch of batches) {
@@ -36,7 +44,7 @@ async function* createRecords(work: Work, register: Register, stored: Import, pr
     if (referencePrefix) record.reference = formatReference(referencePrefix, nextNumber++);
     for (const name of childFields)
       record[name] = (record[name] as object[] | undefined)?.map((row) => ({ id: newId(), ...row }));
-    return { before: null, after: newRecord(work, register, record), particulars: { file: stored.fileName, line } };
+    return { before: null, after: newRecord(work, register, record), particulars: buildParticulars(stored, [line]) };
   }
 
   for await (const rows of readReadyRows(stored, previewBytes)) {
@@ -56,12 +64,58 @@ async function* mergeWorkers(work: Work, stored: Import, previewBytes: Uint8Arra
       }
     }
   }
-  const changes = merger.listChangedEntries().map(({ before, after, lines: [line = 0, ...otherLines] }) => ({
-    before,
-    after,
-    particulars: { file: stored.fileName, line, ...(otherLines.length > 0 && { otherLines: otherLines.map(String) }) },
-  }));
+  const changes = merger
+    .listChangedEntries()
+    .map(({ before, after, lines }) => ({ before, after, particulars: buildParticulars(stored, lines) }));
   for (let start = 0; start < changes.length; start += batchSize) yield changes.slice(start, start + batchSize);
+}
+
+async function* appendChildRows(
+  work: Work,
+  register: Register,
+  stored: Import,
+  previewBytes: Uint8Array,
+): ChangeBatches {
+  const { childField = '' } = stored.summary;
+  const getChildren = (record: object) => valueAt(record, childField) as { id: string }[];
+
+  function createChange(before: BaseRecord, rows: readonly PreviewRow[]): Change<BaseRecord>[] {
+    const children = new Map(getChildren(before).map((child) => [child.id, child]));
+    const lines: number[] = [];
+    for (const { record, line } of rows) {
+      const [child] = getChildren(record);
+      if (!child || children.has(child.id)) continue;
+      children.set(child.id, child);
+      lines.push(line);
+    }
+    const appended = { ...before, [childField]: [...children.values()] };
+    const after = register.name === workers.name ? summarised(appended as Worker) : appended;
+    return lines.length > 0 ? [{ before, after, particulars: buildParticulars(stored, lines) }] : [];
+  }
+
+  const rowsByParent = new Map<string, PreviewRow[]>();
+  for await (const rows of readReadyRows(stored, previewBytes)) {
+    for (const row of rows) {
+      const parentId = row.record.importKey as string;
+      if (!rowsByParent.has(parentId)) rowsByParent.set(parentId, []);
+      rowsByParent.get(parentId)?.push(row);
+    }
+  }
+  const parentIds = [...rowsByParent.keys()];
+  for (let start = 0; start < parentIds.length; start += batchSize) {
+    const parents = await work.tx.find(register, {
+      where: oneOf('id', parentIds.slice(start, start + batchSize)),
+      lock: true,
+    });
+    yield parents.flatMap((before) => createChange(before, rowsByParent.get(before.id) ?? []));
+  }
+}
+
+function generateChanges(work: Work, register: Register, stored: Import, previewBytes: Uint8Array): ChangeBatches {
+  if (stored.summary.childField) return appendChildRows(work, register, stored, previewBytes);
+  return register.name === workers.name
+    ? mergeWorkers(work, stored, previewBytes)
+    : createRecords(work, register, stored, previewBytes);
 }
 
 /** Saves the preview's ready rows in the transaction of `work`, and returns the number of records saved. */
@@ -72,14 +126,10 @@ export async function saveRows(
   previewBytes: Uint8Array,
   reportProgress: ReportProgress,
 ): Promise<number> {
-  const batches =
-    register.name === workers.name
-      ? mergeWorkers(work, stored, previewBytes)
-      : createRecords(work, register, stored, previewBytes);
   let savedCount = 0;
   let previousSave: Promise<unknown> | undefined;
   // Each batch is prepared while the database writes the previous one.
-  for await (const changes of batches) {
+  for await (const changes of generateChanges(work, register, stored, previewBytes)) {
     const currentSave = saveAll(work, register, changes);
     // Its rejection is handled when it is awaited, in the next iteration or after the loop.
     currentSave.catch(() => {});

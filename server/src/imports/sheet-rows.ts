@@ -3,12 +3,18 @@ import { cleanCell } from '@compliance/domain/imports/text';
 import { Problem } from '@compliance/domain/records/problem';
 
 /** Cleans a row and appends it to `rows` unless it is blank. Throws once a row or column limit is exceeded. */
-export function appendRow(rows: SheetRow[], line: number, rawCells: readonly (string | undefined)[]): void {
+export function appendRow(
+  rows: SheetRow[],
+  line: number,
+  rawCells: readonly (string | undefined)[],
+  mergedIndexes?: number[],
+): void {
   const cells = Array.from(rawCells, (text) => (text ? cleanCell(text) : ''));
   cells.length = cells.findLastIndex(Boolean) + 1;
   if (cells.length === 0) return;
   if (cells.length > importLimits.maxColumnCount) throw new Problem(413, limitMessages.columnCount);
-  if (rows.push({ line, cells }) > importLimits.maxRowCount) throw new Problem(413, limitMessages.rowCount);
+  if (rows.push({ line, cells, mergedIndexes }) > importLimits.maxRowCount)
+    throw new Problem(413, limitMessages.rowCount);
 }
 
 export const createFormatError = () =>

@@ -13,24 +13,27 @@ const idleTimeoutMs = 60_000;
 
 const pools = new WeakMap<Services, Piscina<PreviewRequest, PreviewResponse>>();
 
-function getPool(services: Services) {
+function createPool(services: Services) {
   const { importWorkerUrl = new URL('import-worker.js', import.meta.url) } = services;
-  const pool =
-    pools.get(services) ??
-    new Piscina<PreviewRequest, PreviewResponse>({
-      filename: importWorkerUrl.href,
-      minThreads: 0,
-      maxThreads: maxThreadCount,
-      idleTimeout: idleTimeoutMs,
-      resourceLimits: { maxOldGenerationSizeMb: maxHeapMegabytes, maxYoungGenerationSizeMb: 96 },
-    });
+  const pool = new Piscina<PreviewRequest, PreviewResponse>({
+    filename: importWorkerUrl.href,
+    minThreads: 0,
+    maxThreads: maxThreadCount,
+    idleTimeout: idleTimeoutMs,
+    resourceLimits: { maxOldGenerationSizeMb: maxHeapMegabytes },
+  });
+  // A thread that fails outside a task, as while it starts, would otherwise end the process. This fails its queue instead.
+  pool.on('error', () => {
+    if (pools.get(services) === pool) pools.delete(services);
+    void pool.destroy();
+  });
   pools.set(services, pool);
   return pool;
 }
 
 /** Parses and matches a file in a worker thread, under a heap limit and a timeout. */
 export async function runPreview(services: Services, request: PreviewRequest): Promise<Preview> {
-  const pool = getPool(services);
+  const pool = pools.get(services) ?? createPool(services);
   if (pool.queueSize >= maxQueueSize) throw unavailable();
   const response = await pool
     .run(request, { signal: AbortSignal.timeout(timeoutMs) })

@@ -85,25 +85,29 @@ function formatCell({ t: type, v: value, z: cellFormat = 'General' }: CellObject
   return typeof value === 'number' ? formatNumber(value, String(cellFormat), date1904) : String(value ?? '');
 }
 
-/** Copies a vertically merged value into each other row of its range that has values of its own. */
-function fillMergedCells(grid: string[][], merges: readonly Range[]): void {
+/** Copies each vertically merged value into the other non-blank rows of its range. Returns the filled columns by row. */
+function fillMergedCells(grid: string[][], merges: readonly Range[]): Map<number, number[]> {
+  const filledColumns = new Map<number, number[]>();
   for (const { s: start, e: end } of merges) {
     const text = grid[start.r]?.[start.c];
-    if (!text) continue;
-    for (const cells of grid.slice(start.r + 1, end.r + 1)) {
-      if (cells?.some(Boolean)) cells[start.c] ||= text;
+    for (let rowIndex = start.r + 1; text && rowIndex <= Math.min(end.r, grid.length); rowIndex++) {
+      const cells = grid[rowIndex];
+      if (!cells?.some(Boolean) || cells[start.c]) continue;
+      cells[start.c] = text;
+      filledColumns.set(rowIndex, [...(filledColumns.get(rowIndex) ?? []), start.c]);
     }
   }
+  return filledColumns;
 }
 
 function readRows(worksheet: WorkSheet, date1904: boolean): SheetRow[] {
   // Both dimensions are sparse arrays, whose holes `map` and `forEach` skip.
   const data: CellObject[][] = worksheet['!data'] ?? [];
   const grid = data.map((cells) => cells.map((cell) => formatCell(cell, date1904)));
-  fillMergedCells(grid, worksheet['!merges'] ?? []);
+  const mergedIndexes = fillMergedCells(grid, worksheet['!merges'] ?? []);
   const rows: SheetRow[] = [];
   grid.forEach((cells, index) => {
-    appendRow(rows, index + 1, cells);
+    appendRow(rows, index + 1, cells, mergedIndexes.get(index));
   });
   return rows;
 }

@@ -1,4 +1,5 @@
 import { hash, randomUUID } from 'node:crypto';
+import { createChildDeduplicator } from '@compliance/domain/imports/child-rows';
 import { createKeyDeduplicator, type Deduplicator, type ExistingRecord } from '@compliance/domain/imports/duplicates';
 import type { PreviewSummary } from '@compliance/domain/imports/import';
 import { createMapping, type Mapping } from '@compliance/domain/imports/mapping';
@@ -38,6 +39,7 @@ function createDeduplicator(
   { register, profile, context }: Mapping,
   { existingRecords, orgId }: PreviewRequest,
 ): Deduplicator {
+  if (profile.childField) return createChildDeduplicator(register, existingRecords);
   if (register.name === workers.name) {
     return createWorkerDeduplicator(
       new WorkerMerger(existingRecords as Worker[], orgId, { ...context, newId: randomUUID }),

@@ -1,0 +1,143 @@
+import { previewFile, readFixture } from '../../test/imports';
+
+const baseColumns = {
+  incidents: { Date: '5/3/2026', Description: 'A fall', Reportable: 'No' },
+  complaints: { Received: '5/3/2026', Summary: 'A late shift' },
+  risks: { Risk: 'Fire', Likelihood: '1', Consequence: '2' },
+  tasks: { Task: 'Fire drill', Due: '5/3/2027' },
+  obligations: { Module: 'Core', Requirement: 'Keep records' },
+  workers: { Name: 'Lee Voss', Role: 'Driver' },
+};
+
+/** Previews one valid row with `columns` added or replaced. */
+async function previewRow(register, columns, settings) {
+  const cells = { ...baseColumns[register], ...columns };
+  const csv = [Object.keys(cells), Object.values(cells)].map((row) => row.map((text) => `"${text}"`).join()).join('\n');
+  return (await previewFile(register, csv, settings)).rows[0];
+}
+
+const buildIncidentsCsv = (dates) =>
+  ['Date,Description,Reportable', ...dates.map((date) => `${date},A fall,No`)].join('\n');
+
+test.each([
+  ['incidents', 'Reportable', '✓', { reportable: true }],
+  ['incidents', 'Reportable', 'Not reportable', { reportable: false }],
+  [
+    'incidents',
+    'Reportable',
+    'Yes - notified 6/3',
+    { reportable: true, otherColumns: 'Reportable: Yes - notified 6/3' },
+  ],
+  ['incidents', 'Status', 'Under investigaton', { status: 'under_investigation' }],
+  ['incidents', 'Loaction', 'Unit 2', { location: 'Unit 2' }],
+  ['incidents', 'Weather', 'Wet', { otherColumns: 'Weather: Wet' }],
+  ['complaints', 'Channel', 'By phone', { channel: 'phone' }],
+  ['risks', 'Likelihood', 'A - Almost Certain', { likelihood: 5 }],
+  ['risks', 'Likelihood', 'Likely (4)', { likelihood: 4 }],
+  ['risks', 'Likelihood', 'Very unlikely', { likelihood: 1 }],
+  ['risks', 'Owner', 'Sam Okoro', { ownerId: null, otherColumns: 'Owner: Sam Okoro' }],
+  ['obligations', 'Status', 'Partially compliant', { status: 'in_progress' }],
+  ['tasks', 'Reminder', '2 weeks', { reminderDays: 14 }],
+])('%s: %s "%s" is read without a problem', async (register, heading, text, record) => {
+  expect(await previewRow(register, { [heading]: text })).toMatchObject({ record, problems: [] });
+});
+
+test.each([
+  ['incidents', 'Reportable', '', 'The cell is blank'],
+  ['incidents', 'Reportable', 'N/A', 'gives no value'],
+  ['incidents', 'Reportable', 'No?', 'is neither yes nor no'],
+  ['incidents', 'Reportable', 'No idea', 'is neither yes nor no'],
+  ['incidents', 'Status', 'Not closed', 'is not one of'],
+  ['incidents', 'Incident date', '5/3/2028', 'is in the future'],
+  ['incidents', 'Date closed', '4/3/2026', 'is earlier than'],
+  ['incidents', 'Incident no.', '26-Jan', 'Excel has turned into a date'],
+  ['complaints', 'Channel', 'Phone / email', 'could mean E-mail or Phone'],
+  ['risks', 'Likelihood', '1 - Almost certain', 'could mean 1 Rare or 5 Almost certain'],
+  ['risks', 'Likelihood', '2.5', 'is not one of'],
+  ['risks', 'Review date', '#######', 'is an error'],
+  ['tasks', 'Frequency', 'Bi-monthly', 'is not one of'],
+  ['workers', 'WWCC number', '1.23457E+11', 'its digits are lost'],
+])('%s: %s "%s" is a problem', async (register, heading, text, cause) => {
+  const { problems } = await previewRow(register, { [heading]: text });
+  expect(problems).toMatchObject([
+    { column: heading, message: expect.stringMatching(`^Row 2, ${heading}: .*${cause}`) },
+  ]);
+});
+
+describe('a column with month-first dates', () => {
+  const listStatuses = async (dates) =>
+    (await previewFile('incidents', buildIncidentsCsv(dates))).rows.map(({ status }) => status);
+
+  test('has a problem only at that date if the rest are day first', async () => {
+    expect(await listStatuses(['25/3/2026', '3/4/2026', '4/25/2026'])).toEqual(['ready', 'ready', 'invalid']);
+  });
+
+  test('has a problem at each ambiguous date if none is day first', async () => {
+    expect(await listStatuses(['3/25/2026', '3/4/2026', '4/25/2026'])).toEqual(['invalid', 'invalid', 'invalid']);
+  });
+
+  test('can be read month first', async () => {
+    const { rows } = await previewFile('incidents', buildIncidentsCsv(['6/2/2026 10:00']), { monthFirstColumns: [0] });
+    expect(rows[0].record.occurredAt).toBe('2026-06-02T00:00:00.000Z');
+  });
+});
+
+test('a number shorter than its zero-padded column is a problem', async () => {
+  const { rows } = await previewFile('workers', 'Name,Staff ID\nLee Voss,0041\nRui Tanaka,0042\nAna Petrakis,43');
+  expect(rows[2].problems).toMatchObject([{ field: 'staffId', message: expect.stringContaining('leading zeros') }]);
+});
+
+test('a row with more cells than headings is a problem', async () => {
+  const { rows } = await previewFile('tasks', 'Due,Task\n1/3/27,Drill\n2/3/27,Audit\n3/3/27,Test, then tag');
+  expect(rows.map(({ status }) => status)).toEqual(['ready', 'ready', 'invalid']);
+});
+
+test('a record that begins with the word "Total" is not taken for a total', async () => {
+  expect(await previewRow('risks', { Risk: 'Total loss of power' })).toMatchObject({ status: 'ready' });
+});
+
+test('open reportable incidents are counted', async () => {
+  expect(await previewFile('incidents', readFixture('incidents-office-register.csv'))).toMatchObject({
+    openReportableCount: 2,
+  });
+});
+
+test('one staff ID under two names is a problem', async () => {
+  const { rows } = await previewFile('workers', 'Name,Staff ID\nLee Voss,41\nRui Tanaka,41');
+  expect(rows[1].problems).toMatchObject([{ field: 'staffId' }]);
+});
+
+describe('settings', () => {
+  test('a column can be mapped to another field', async () => {
+    const { record } = await previewRow('risks', { Bucket: 'Sites' }, { columns: [{ index: 3, field: 'category' }] });
+    expect(record).toMatchObject({ category: 'Sites', otherColumns: null });
+  });
+
+  test('blank cells can be given a value', async () => {
+    const row = await previewRow(
+      'incidents',
+      { Reportable: '' },
+      { values: [{ field: 'reportable', text: '', value: false }] },
+    );
+    expect(row).toMatchObject({ status: 'ready', record: { reportable: false } });
+  });
+
+  test('a cleared value keeps its text', async () => {
+    const row = await previewRow('risks', { 'Review date': 'TBC' }, { clearInvalidValues: true });
+    expect(row).toMatchObject({ status: 'ready', record: { reviewDate: null, otherColumns: 'Review date: TBC' } });
+  });
+
+  test.each([
+    { 'NDIS check no.': '0091', 'NDIS check expiry': 'TBC' },
+    { 'NDIS check status': 'Suspended', 'NDIS check expiry': '1/1/2030' },
+  ])('clearing a value of %j records no credential', async (columns) =>
+    expect((await previewRow('workers', columns, { clearInvalidValues: true })).record.credentials).toEqual([]),
+  );
+
+  test('an ignored line can be included', async () => {
+    const { rowCount } = await previewFile('risks', 'Risk,Likelihood,Consequence\nFire,1,2\nFlood', {
+      includedLines: [3],
+    });
+    expect(rowCount).toBe(2);
+  });
+});
