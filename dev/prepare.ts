@@ -1,5 +1,6 @@
 import { exitWithReason } from '../server/exit';
-import { devDatabaseUrl, ensureDatabase } from './database';
+import { devDatabaseUrl, ensureDatabase, migrateDatabase } from './database';
 
-// Runs before the watcher starts, so that a PostgreSQL which needs mending ends the command.
+// Runs before the watcher starts, so that a database error ends the command.
 await ensureDatabase(devDatabaseUrl).catch(exitWithReason);
+await migrateDatabase(devDatabaseUrl).catch(exitWithReason);

@@ -55,8 +55,19 @@ const revokePublicPrivileges = `DO $$ BEGIN
   ALTER DEFAULT PRIVILEGES REVOKE EXECUTE ON ROUTINES FROM PUBLIC;
 END $$`;
 
-/** Sets the roles and privileges that lie outside the schema. */
+/** A cluster created in the C locale, as on a minimal Debian system, defaults to SQL_ASCII. */
+async function requireUtf8(owner: pg.Client): Promise<void> {
+  const [{ server_encoding: encoding }] = (await owner.query('SHOW server_encoding')).rows;
+  if (encoding !== 'UTF8') {
+    throw new Error(
+      `The database's encoding is ${encoding}, not UTF8. Create it with: createdb --template=template0 --encoding=UTF8 --locale=C NAME`,
+    );
+  }
+}
+
+/** Checks the encoding, and sets the roles and privileges that lie outside the schema. */
 export async function prepareDatabase(owner: pg.Client): Promise<void> {
+  await requireUtf8(owner);
   await joinRequestRole(owner);
   await owner.query(revokePublicPrivileges);
 }
