@@ -32,10 +32,12 @@ async function openVolume(filesDir: string, store: Store): Promise<FileStore> {
   return volumeFileStore(filesDir);
 }
 
-/** Opens the production adapters and migrates the database. With `readOnly`, it changes neither database nor volume. */
-export async function openParts(settings: Settings, { readOnly = false } = {}): Promise<Parts> {
-  const store = await openPostgresStore(settings.databaseUrl, { readOnly }).catch(rethrowForSetting('DATABASE_URL'));
-  const files = readOnly
+/** Opens the production adapters. Unless `skipSetup` is set, it migrates the database and prepares the volume. */
+export async function openParts(settings: Settings, { skipSetup = false } = {}): Promise<Parts> {
+  const store = await openPostgresStore(settings.databaseUrl, { skipMigrations: skipSetup }).catch(
+    rethrowForSetting('DATABASE_URL'),
+  );
+  const files = skipSetup
     ? createFileStore(settings.filesDir)
     : await openVolume(settings.filesDir, store).catch(rethrowForSetting('FILES_DIR'));
   return {

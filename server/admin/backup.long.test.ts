@@ -107,6 +107,17 @@ describe('a backup taken during writes', () => {
   });
 });
 
+test('a backup taken while log entries wait to be linked restores and verifies', async () => {
+  // Moves the last entry to the backlog, where those of a large import are just after its commit.
+  await source.queryAsOwner(`
+    WITH entry AS (DELETE FROM log_chain WHERE seq = (SELECT seq FROM log_heads) RETURNING *)
+    INSERT INTO log_backlog (id, org_id, ids, digests) SELECT id, org_id, ARRAY[id], ARRAY[digest] FROM entry;
+    UPDATE log_heads SET (seq, link) = (SELECT seq, link FROM log_chain ORDER BY seq DESC LIMIT 1)`);
+  const directory = join(target.directory, 'backup');
+  await source.runAdmin(['backup', directory]);
+  expect(await target.runAdmin(['restore', directory])).toMatchObject({ exitCode: 0 });
+});
+
 describe('restore refuses', () => {
   test('a database that is not empty', async () => {
     expectFailure(await source.runAdmin(['restore', backupDirectory]), 'is not empty');

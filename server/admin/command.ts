@@ -17,7 +17,7 @@ export const resolvePathArgument = (path: string) => resolve(process.env.INIT_CW
 export async function withServices<T>(
   settings: Settings,
   work: (services: Services) => Promise<T>,
-  options?: { readOnly: boolean },
+  options?: { skipSetup: boolean },
 ): Promise<T> {
   const parts = await openParts(settings, options);
   return work(servicesFrom(parts)).finally(() => parts.store.close());

@@ -7,7 +7,7 @@ export const verify: AdminCommand = {
   async run(settings, file) {
     const path = file && resolvePathArgument(file);
     const sound = await withServices(settings, (services) => verifyAll(services, console.log, path), {
-      readOnly: true,
+      skipSetup: true,
     });
     if (!sound) process.exitCode = 1;
   },

@@ -105,10 +105,3 @@ export async function trackPrimary(databaseUrl: string) {
   };
   return { poolConfig, getClientConfig: () => primaryConfig };
 }
-
-/** Like `trackPrimary`, but PostgreSQL rejects every write, and `databaseUrl` may name a standby as its only host. */
-export async function configureReadOnly(databaseUrl: string): ReturnType<typeof trackPrimary> {
-  const config = await findPrimary(databaseUrl);
-  const poolConfig = { ...config, options: `${config.options ?? ''} -c default_transaction_read_only=on` };
-  return { poolConfig, getClientConfig: () => poolConfig };
-}

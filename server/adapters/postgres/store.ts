@@ -5,20 +5,20 @@ import { postgresDirectory } from './directory';
 import { jobsAtOnce, runJobs } from './jobs';
 import { linkBacklog, withLinkedSnapshot } from './log-backlog';
 import { migrate } from './migrate';
-import { configureReadOnly, trackPrimary } from './primary';
+import { trackPrimary } from './primary';
 import { countJobs } from './queue-maintenance';
 import { PostgresReader } from './reader';
 import { requireCurrentSchema } from './schema-version';
 import { inOrganisation, type Run, withConnection } from './session';
 import { PostgresTransaction } from './transaction';
 
-/** Migrates the database at `databaseUrl`, and returns its store. With `readOnly`, nothing is migrated or written. */
+/** Migrates the database at `databaseUrl`, and returns its store. With `skipMigrations`, it must already be current. */
 export async function openPostgresStore(
   databaseUrl: string,
-  { limitMs = 10_000, readOnly = false } = {},
+  { limitMs = 10_000, skipMigrations = false } = {},
 ): Promise<Store> {
-  const { poolConfig, getClientConfig } = await (readOnly ? configureReadOnly(databaseUrl) : trackPrimary(databaseUrl));
-  if (readOnly) await withOwner(getClientConfig(), requireCurrentSchema);
+  const { poolConfig, getClientConfig } = await trackPrimary(databaseUrl);
+  if (skipMigrations) await withOwner(getClientConfig(), requireCurrentSchema);
   else await migrate(getClientConfig());
 
   const poolAsRequestRole = (max: number, settings: Record<string, string> = {}) =>
