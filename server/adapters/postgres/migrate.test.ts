@@ -1,3 +1,4 @@
+import { dropDatabase, siblingUrl } from '../../../dev/database';
 import { createTestDatabase } from '../../test/stores';
 import { connectionConfig, withOwner } from './connection';
 import { migrate } from './migrate';
@@ -29,3 +30,12 @@ test('refuses to migrate while an older server is running', () =>
     await markSchemaInUse(olderServerSession);
     await expect(migrate(config)).rejects.toThrow('a server of an older version is using it');
   }));
+
+test('refuses a database that is not UTF8', async () => {
+  const name = `${config.database}_ascii`;
+  await withOwner(config, (owner) =>
+    owner.query(`CREATE DATABASE ${name} TEMPLATE template0 ENCODING 'SQL_ASCII' LOCALE 'C'`),
+  );
+  const migration = migrate({ ...config, database: name }).finally(() => dropDatabase(siblingUrl(name)));
+  await expect(migration).rejects.toThrow('encoding is SQL_ASCII, not UTF8');
+});
