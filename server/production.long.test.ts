@@ -51,9 +51,9 @@ async function whileServing(settings, check) {
   const closed = once(server, 'close');
   try {
     const [line] = await Promise.race([once(server.stdout, 'data'), closed]);
-    await check(JSON.parse(line).msg.split(' on ')[1]);
+    await check(JSON.parse(line).msg.split(' on ')[1], server);
   } finally {
-    process.kill(-server.pid);
+    if (server.exitCode !== 0) process.kill(-server.pid);
     await closed;
   }
 }
@@ -88,6 +88,13 @@ test('behind a proxy, answers only what reached that proxy over TLS', () =>
     await supertest(url).get('/openapi.json').expect(403);
     await supertest(url).get('/openapi.json').set('x-forwarded-proto', 'https').expect(200);
     await supertest(url).get('/health').expect(200);
+  }));
+
+test('SIGTERM to `npm start` stops the server', () =>
+  whileServing({}, async (url, npmProcess) => {
+    npmProcess.kill('SIGTERM');
+    await once(npmProcess, 'exit');
+    await expect(supertest(url).get('/health')).rejects.toThrow('ECONNREFUSED');
   }));
 
 test('does not start without TLS', () => {

@@ -43,23 +43,27 @@ async function waitForMessages(user, subjectPrefix) {
 }
 
 describe('jobs', () => {
-  test('a job locked by a killed server is taken over by the other', async () => {
-    const { mailServer } = deployment;
-    await secondServer.stop('SIGKILL');
-    mailServer.isStalling = true;
-    const user = await supertest(firstServer.url)
-      .post('/users')
-      .set('x-forwarded-proto', 'https')
-      .auth(provider.admin.token(), { type: 'bearer' })
-      .send({ email: anEmail(), role: 'staff' });
-    const stalledMessage = await waitUntil(() => mailServer.stalledMessages[0]);
-    mailServer.isStalling = false;
-    await secondServer.start();
+  // SIGSTOP leaves the connections open and silent, like the loss of a machine.
+  test.each(['SIGKILL', 'SIGSTOP'])(
+    'a job locked by a server that gets %s is taken over by the other',
+    async (signal) => {
+      const { mailServer } = deployment;
+      await secondServer.stop('SIGKILL');
+      mailServer.isStalling = true;
+      const user = await supertest(firstServer.url)
+        .post('/users')
+        .set('x-forwarded-proto', 'https')
+        .auth(provider.admin.token(), { type: 'bearer' })
+        .send({ email: anEmail(), role: 'staff' });
+      const stalledMessage = await waitUntil(() => mailServer.stalledMessages[0]);
+      mailServer.isStalling = false;
+      await secondServer.start();
 
-    await firstServer.stop('SIGKILL');
+      firstServer.child.kill(signal);
 
-    expect(await waitForMessages(user.body, 'Your invitation')).toEqual([stalledMessage]);
-  });
+      expect(await waitForMessages(user.body, 'Your invitation')).toEqual([stalledMessage]);
+    },
+  );
 
   test('an escalation is sent once', async () => {
     const awareAt = addHours(new Date().toISOString(), -30);

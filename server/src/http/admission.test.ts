@@ -1,5 +1,6 @@
 import { setImmediate } from 'node:timers/promises';
 import { describeApi } from '../../test/describe-api';
+import { waitUntil } from '../../test/wait';
 import { createRateLimiter } from './rate-limit';
 
 const requestsPerMinute = 20;
@@ -41,6 +42,19 @@ describeApi(
     test('a full connection queue gives 503 with Retry-After', async () => {
       setQueueLength(500);
       await t.staff.get('/tasks').expect(503).expect('retry-after', '5');
+    });
+
+    test('sustained event-loop delay gives 503', async () => {
+      let elapsedMs = performance.now();
+      jest.spyOn(performance, 'now').mockImplementation(() => {
+        elapsedMs += 1500;
+        return elapsedMs;
+      });
+      const getRejection = async () => (await t.staff.get('/tasks')).error;
+      expect(await waitUntil(getRejection, { timeoutMs: Number.POSITIVE_INFINITY })).toMatchObject({ status: 503 });
+
+      jest.restoreAllMocks();
+      await waitUntil(async () => (await t.staff.get('/tasks')).ok);
     });
 
     test('anonymous requests are shed before authenticated ones', async () => {
