@@ -1,14 +1,31 @@
 import { availableParallelism } from 'node:os';
 
+const testFiles = {
+  testMatch: ['**/*.test.ts'],
+  testPathIgnorePatterns: ['/node_modules/', '\\.long\\.test\\.ts$'],
+};
+
+/** Jest's default runner, which loads every module again for each test file. */
 export const onNode = {
+  ...testFiles,
   testEnvironment: 'node',
   transform: {
     '\\.[cm]?[jt]sx?$': ['@swc/jest', { jsc: { target: 'es2022', transform: { react: { runtime: 'automatic' } } } }],
   },
   // Several libraries ship nothing but ES modules.
   transformIgnorePatterns: [],
-  testPathIgnorePatterns: ['/node_modules/', '\\.long\\.test\\.ts$'],
   resolver: '<rootDir>/server/test/resolver.cjs',
+};
+
+/**
+ * Loads native ES modules once for each worker, which saves two CPU seconds a server test file. The files of a worker
+ * therefore share module state, and this runner ignores `testTimeout`: the test helpers time out by themselves.
+ */
+const onLightRunner = {
+  ...testFiles,
+  runner: 'jest-light-runner',
+  transform: {},
+  setupFiles: ['<rootDir>/server/test/register-tsx.js'],
 };
 
 // Neither an organisation's zone nor UTC, so that nothing can lean on the server's own.
@@ -19,8 +36,8 @@ export default {
   maxWorkers: Math.min(3, availableParallelism()),
   testTimeout: 60_000,
   projects: [
-    { ...onNode, displayName: 'domain', roots: ['<rootDir>/domain'], testMatch: ['**/*.test.ts'] },
-    { ...onNode, displayName: 'server', roots: ['<rootDir>/server', '<rootDir>/dev'], testMatch: ['**/*.test.ts'] },
-    { ...onNode, displayName: 'app', roots: ['<rootDir>/app'], testMatch: ['**/*.test.ts'] },
+    { ...onLightRunner, displayName: 'domain', roots: ['<rootDir>/domain'] },
+    { ...onLightRunner, displayName: 'server', roots: ['<rootDir>/server', '<rootDir>/dev'] },
+    { ...onNode, displayName: 'app', roots: ['<rootDir>/app'] },
   ],
 };

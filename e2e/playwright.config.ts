@@ -1,5 +1,5 @@
 import { defineConfig } from '@playwright/test';
-import { findChromium } from './support/chromium';
+import { getLaunchOptions } from './support/chromium';
 import { desk } from './support/sizes';
 
 export default defineConfig({
@@ -12,7 +12,7 @@ export default defineConfig({
   timeout: 180_000,
   expect: { timeout: 15_000, toPass: { timeout: 20_000 } },
   use: {
-    launchOptions: { executablePath: findChromium() },
+    launchOptions: getLaunchOptions(),
     viewport: desk,
     locale: 'en-AU',
     // For most of the day it is still yesterday here, which shows up any use of the device's own zone.

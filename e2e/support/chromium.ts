@@ -18,3 +18,30 @@ export function findChromium(): string {
   if (!found) throw new Error('Chromium was not found. Install it, or set CHROMIUM_PATH to its program.');
   return found;
 }
+
+const disabledFeatures = [
+  // Each new context would render the address bar's popups, at about one CPU second a context.
+  'WebUIOmniboxPopup',
+  'WebUIOmniboxAimPopup',
+  'PreloadTopChromeWebUI',
+  'SpareRendererForSitePerProcess',
+  // Chromium reads only the last --disable-features, so these repeat Playwright's defaults.
+  'AimEnabled',
+  'AvoidCorsURLLoaderRestartOnRedirect',
+  'AvoidUnnecessaryBeforeUnloadCheckSync',
+  'DestroyProfileOnBrowserClose',
+  'HttpsFirstBalancedModeAutoEnable',
+  'HttpsUpgrades',
+  'LensOverlay',
+  'MediaRouter',
+  'NetworkTimeServiceQuerying',
+  'OptimizationHints',
+  'PaintHolding',
+  'PreconnectToSearch',
+];
+
+export const getLaunchOptions = () => ({
+  executablePath: findChromium(),
+  // Without a GPU, software compositing costs far less CPU time than emulating one.
+  args: ['--disable-gpu', '--disable-software-rasterizer', `--disable-features=${disabledFeatures.join(',')}`],
+});

@@ -1,13 +1,15 @@
 import supertest from 'supertest';
 import { files } from './samples';
 
+const requestTimeoutMs = 120_000;
+
 /**
  * Calls the API with the token that `token()` gives, if any. `get`, `post`, `put`, `patch` and `delete` answer
  * supertest's request. `read`, `create`, `change` and `upload` expect success, and answer the body.
  */
 export function apiClient(url, token = () => undefined) {
   const call = (method) => (path, body) => {
-    const request = supertest(url)[method](path.replace(url, ''));
+    const request = supertest(url)[method](path.replace(url, '')).timeout(requestTimeoutMs);
     const accessToken = token();
     if (accessToken) request.auth(accessToken, { type: 'bearer' });
     return body === undefined ? request : request.send(body);

@@ -17,6 +17,8 @@ const never = '2999-01-01T00:00:00.000Z';
 /** Every user made here can sign in with it. */
 export const testPassword = 'wattle kettle harbour lantern';
 
+const testPasswordHash = hashPassword(testPassword);
+
 /**
  * A new organisation with a signed-in user in each role. Each is an API client with its user's `id`, `name`,
  * `email` and `password`, and stays signed in however far the clock is moved. They are made through the save
@@ -30,7 +32,7 @@ export async function createProvider(services, values = {}) {
     return save(work, organisations, null, newRecord(work, organisations, settings, orgId));
   });
 
-  const testHash = await hashPassword(testPassword);
+  const testHash = await testPasswordHash;
   const addUser = (role, more = {}) =>
     asSystem(services, orgId, async (work) => {
       const authSubject = randomUUID();

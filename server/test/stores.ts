@@ -1,9 +1,9 @@
 import { randomBytes } from 'node:crypto';
-import { setTimeout } from 'node:timers/promises';
 import { dropDatabase, ensureDatabase, siblingUrl } from '../../dev/database';
 import { connectionConfig, createPool, withOwner } from '../adapters/postgres/connection';
 import { openPostgresStore } from '../adapters/postgres/store';
 import { memoryStore } from './memory/store';
+import { waitUntil } from './wait';
 
 export const bothStores = ['memory', 'postgres'];
 
@@ -39,7 +39,7 @@ export async function openTestStore(kind) {
     sql,
     databaseUrl: database.url,
     async settle() {
-      while ((await sql(busy)).length > 0) await setTimeout(10);
+      await waitUntil(async () => (await sql(busy)).length === 0, { intervalMs: 10, timeoutMs: 600_000 });
     },
     async hurry() {
       await sql('SELECT graphile_worker.reschedule_jobs(array(SELECT id FROM graphile_worker.jobs), run_at => now())');
