@@ -146,7 +146,8 @@ export function createCellParser(target: Target, evidence: ColumnEvidence, conte
   // In prose, "None" and "N/A" are answers.
   const isProse = target.type === 'text' && !target.hints.isIdentifier;
   return (text) => {
-    if (text === '' || (!isProse && isBlank(text)) || target.hints.blankPattern?.test(text)) return blank;
+    if (text === '' || text === 'NULL' || (!isProse && isBlank(text)) || target.hints.blankPattern?.test(text))
+      return blank;
     return isSpreadsheetError(text)
       ? { error: 'is an error that the spreadsheet shows in place of a value' }
       : parseValue(text);

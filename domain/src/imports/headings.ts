@@ -10,6 +10,8 @@ const weakScore = 56;
 /** For a required field whose generic synonym has an unknown qualifier: "Lodgement date". */
 const lastResortScore = 46;
 const fillerPenalty = 3;
+/** Ranks "Employee number" as that synonym, above the generic "number" with a subject word. */
+const subjectPenalty = 7;
 
 const stopWords = new Set(
   splitList(
@@ -20,7 +22,7 @@ const stopWords = new Set(
 /** Words that a heading can add to a synonym without changing its meaning, as when it is worded as a question. */
 const fillerWords = new Set(
   splitList(`did, do, doe, what, which, you, us, they, them, their, our, about, tell, enter, select, provide, give, roughly,
-    approx, approximate, exact, brief, short, detailed, full, main, primary, overall, case, ticket, record, if, known`),
+    approx, approximate, exact, brief, short, detailed, full, main, primary, overall, case, ticket, record, if, known, text`),
 );
 
 const abbreviations = new Map(
@@ -172,7 +174,13 @@ function scoreSynonym(
 
   const added = tokens.filter((token) => !synonym.tokens.includes(token) && !subjectTokens.has(token));
   const unknown = added.filter((token) => !fillerWords.has(token) && !singleWords.has(token));
-  if (unknown.length === 0) return { ...exact, score: exact.score - added.length * fillerPenalty };
+  if (unknown.length === 0) {
+    const isQualifiedBySubject = isGeneric && tokens.length > synonym.tokens.length + added.length;
+    return {
+      ...exact,
+      score: exact.score - added.length * fillerPenalty - (isQualifiedBySubject ? subjectPenalty : 0),
+    };
+  }
 
   // "Taken by" names a person, but "taken by the board" does not.
   if (unknown.some((token) => excludedWords.has(token) && (token !== 'by' || tokens.at(-1) === 'by'))) return undefined;

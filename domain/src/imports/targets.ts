@@ -28,8 +28,8 @@ const commonHints: Readonly<Record<string, FieldHints>> = {
     headings: `reference number, =reference, =id, =number, =id number, reference id, reference code, =record number,
       =register number, =report number, =case number, =log number, =item number, =entry number, =file number,
       =ticket number, =form number, =serial number, =tracking number, =report id, =case id, =ticket id, =record id,
-      =unique id, =response id, =submission id, =our reference, =internal reference, =identifier, =code, =ticket, =case,
-      =reg number, =sr number, =internal id, =form id, =entry id, =uid, =seq, =sequence`,
+      =unique id, =response id, =submission id, =our reference, =internal reference, =identifier, =code, =ticket,
+      =case, =reg number, =sr number, =internal id, =form id, =entry id, =uid, =seq, =sequence`,
     excludedWords: 'commission, ndis, police, participant, client, policy, standard, evidence, claim, related, linked',
     pattern: /^\S*\s?\d\S*$/,
     recogniseColumn: ({ index, samples }) =>

@@ -11,8 +11,8 @@ export const conflictProfile: ImportProfile = {
   hints: {
     ...namePartHints,
     person: {
-      headings: `=name, full name, person declaring, person name, declared by, disclosed by, declarant, staff member, staff name,
-        employee name, board member, member name, =employee, =worker, =staff, =director, =individual, =who`,
+      headings: `=name, full name, person declaring, person name, declared by, disclosed by, declarant, staff member,
+        staff name, employee name, board member, member name, =employee, =worker, =staff, =director, =individual, =who`,
     },
     interest: {
       headings:
@@ -25,8 +25,8 @@ export const conflictProfile: ImportProfile = {
       values: { actual: 'real, existing', perceived: 'apparent, perception', potential: 'possible, future' },
     },
     management: {
-      headings: `management, how managed, management plan, management strategy, mitigation, action taken, steps taken, controls, =action, =strategy, =resolution, =treatment,
-        dealing with, how handled`,
+      headings: `management, how managed, management plan, management strategy, mitigation, action taken, steps taken,
+        controls, =action, =strategy, =resolution, =treatment, dealing with, how handled`,
     },
     declaredOn: {
       headings:

@@ -40,8 +40,9 @@ export const improvementProfile: ImportProfile = {
   hints: {
     oldReference: { headings: '=item, =car number' },
     title: {
-      headings: `title, opportunity, =improvement, issue identified, =issue, area for improvement, improvement identified, =finding,
-        description, what needs, =problem, =gap, =suggestion, =idea, =summary, =details, non conformance, =item, ~name`,
+      headings: `title, opportunity, =improvement, issue identified, =issue, area for improvement,
+        improvement identified, =finding, description, what needs, =problem, =gap, =suggestion, =idea, =summary,
+        =details, non conformance, =item, ~name`,
       excludedWords: 'action, source, how',
     },
     source: {
@@ -101,7 +102,8 @@ export const improvementProfile: ImportProfile = {
     status: {
       headings: statusHeadings,
       values: {
-        open: `${inProgressValues}, new, not started, planned, identified, pending, overdue, on hold, on track, to do, active`,
+        open: `${inProgressValues}, new, not started, planned, identified, pending, overdue, on hold, on track, to do,
+          active`,
         implemented:
           'actioned, awaiting review, awaiting verification, pending review, under review, monitoring, to be verified',
         closed: `${closedValues}, verified, evaluated, resolved`,

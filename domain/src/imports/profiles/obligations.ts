@@ -16,8 +16,8 @@ export const obligationProfile: ImportProfile = {
   identity: ['oldReference', 'number', 'title', 'requirement'],
   hints: {
     module: {
-      headings: `module, practice standard module, =division, =category, =area, =domain, =framework, legislation, =act, =source,
-        =regulation, =instrument, =practice standard, =standard, ~topic, ~type, =regulator`,
+      headings: `module, practice standard module, =division, =category, =area, =domain, =framework, legislation, =act,
+        =source, =regulation, =instrument, =practice standard, =standard, ~topic, ~type, =regulator`,
       getSpellings: () => standardModules.map(({ title }) => title),
     },
     number: {
@@ -31,21 +31,24 @@ export const obligationProfile: ImportProfile = {
         'title, =name, standard name, short name, =practice standard, =standard, =outcome, =topic, =subject, =obligation',
     },
     requirement: {
-      headings: `requirement, description, what required, what must, what need, =obligation, quality indicator, =indicator, =details,
-        =summary, =duty, =criteria, =criterion, =expectation, =condition, =item`,
+      headings: `requirement, description, what required, what must, what need, =obligation, quality indicator,
+        =indicator, =details, =summary, =duty, =criteria, =criterion, =expectation, =condition, =item`,
       recogniseColumn: isProseColumn,
       excludedWords: 'evidence, action, gap, met',
     },
     status: {
-      headings: `${statusHeadings}, =compliant, =compliance, =met, =requirement met, self assessment, =assessment, =rating, =result, conformity, conformance, =in place`,
+      headings: `${statusHeadings}, =compliant, =compliance, =met, =requirement met, self assessment, =assessment,
+        =rating, =result, conformity, conformance, =in place`,
       values: {
         not_started:
           'not yet started, to do, todo, not assessed, not yet assessed, not commenced, new, planned, yet to start',
-        in_progress: `${inProgressValues}, partial, partly, partially, partially met, partly met, part met, partially compliant,
-          partly compliant, working towards, under review, in development, developing, draft, amber`,
+        in_progress: `${inProgressValues}, partial, partly, partially, partially met, partly met, part met,
+          partially compliant, partly compliant, working towards, under review, in development, developing, draft,
+          amber`,
         met: 'compliant, fully compliant, complies, yes, y, true, complete, completed, done, achieved, conforms, conforming, conformity, fully met, in place, ok, green',
-        not_met: `non compliant, noncompliant, not compliant, non compliance, no, n, false, unmet, gap, not achieved, fail, failed, breach,
-          non conformity, non conformance, non conforming, minor non conformity, major non conformity, nc, minor nc, major nc, red`,
+        not_met: `non compliant, noncompliant, not compliant, non compliance, no, n, false, unmet, gap, not achieved,
+          fail, failed, breach, non conformity, non conformance, non conforming, minor non conformity,
+          major non conformity, nc, minor nc, major nc, red`,
       },
     },
     ownerId: ownerHints,

@@ -58,15 +58,15 @@ export const riskProfile: ImportProfile = {
   hints: {
     oldReference: { headings: 'risk id, risk number, risk reference, =item, =risk' },
     title: {
-      headings: `title, risk name, =risk, =hazard, risk description, risk statement, risk event, =identified risk, description,
-        what go wrong, what could happen, what can happen, =what risk, =details, =summary, ~name, =issue, =threat, =scenario, =event,
-        =key risk, =potential risk`,
+      headings: `title, risk name, =risk, =hazard, risk description, risk statement, risk event, =identified risk,
+        description, what go wrong, what could happen, what can happen, =what risk, =details, =summary, ~name, =issue,
+        =threat, =scenario, =event, =key risk, =potential risk`,
       recogniseColumn: isProseColumn,
       excludedWords: 'control, treatment, consequence, impact, owner, action, cause',
     },
     category: {
-      headings: `category, =type, =area, =domain, =class, classification, =group, =theme, business area, =function, ~department, ~source,
-        business unit`,
+      headings: `category, =type, =area, =domain, =class, classification, =group, =theme, business area, =function,
+        ~department, ~source, business unit`,
       getSpellings: ({ riskCategories }) => riskCategories,
     },
     likelihood: {
@@ -82,8 +82,8 @@ export const riskProfile: ImportProfile = {
       },
     },
     consequence: {
-      headings: `${qualifyHeadings('consequence, =impact, =c')}, severity, impact rating, impact score, impact level, how bad, how serious, how severe, =s, =i, =cons,
-        =conseq, potential impact`,
+      headings: `${qualifyHeadings('consequence, =impact, =c')}, severity, impact rating, impact score, impact level,
+        how bad, how serious, how severe, =s, =i, =cons, =conseq, potential impact`,
       excludedWords: 'target',
       values: {
         1: 'negligible, minimal, trivial, very low, not significant',
@@ -96,10 +96,10 @@ export const riskProfile: ImportProfile = {
     score: { headings: `${qualifyHeadings('score')}, =l x c, =lxc, =total`, ...comparedOnly },
     level: { headings: `${qualifyHeadings('rating, level')}, =residual, =inherent, =priority, =rank`, ...comparedOnly },
     controls: {
-      headings: `existing controls, current controls, controls, controls in place, control measures, mitigation, mitigation strategy,
-        mitigating, safeguards, management strategy, how managed, how manage, =what place, treatment, =strategy, =management, ~action,
-        already doing, what doing, currently doing,
-        preventative measures, preventive measures`,
+      headings: `existing controls, current controls, controls, controls in place, control measures, mitigation,
+        mitigation strategy, mitigating, safeguards, management strategy, how managed, how manage, =what place,
+        treatment, =strategy, =management, ~action, already doing, what doing, currently doing, preventative measures,
+        preventive measures`,
       excludedWords: 'further, additional, proposed, owner, before, after, adequacy, type',
     },
     ownerId: { ...ownerHints, excludedWords: 'control' },
@@ -108,9 +108,10 @@ export const riskProfile: ImportProfile = {
       headings: statusHeadings,
       excludedWords: 'treatment, action, control',
       values: {
-        open: `${inProgressValues}, active, current, live, new, identified, monitor, monitoring, monitored, under review, accepted,
-          being treated, treating, managed, controlled, escalated, emerging, reopened, overdue`,
-        closed: `${closedValues}, retired, resolved, eliminated, inactive, removed, no longer applicable, no longer relevant`,
+        open: `${inProgressValues}, active, current, live, new, identified, monitor, monitoring, monitored,
+          under review, accepted, being treated, treating, managed, controlled, escalated, emerging, reopened, overdue`,
+        closed: `${closedValues}, retired, resolved, eliminated, inactive, removed, no longer applicable,
+          no longer relevant`,
       },
     },
     closedAt: { ...closedAtHints, headings: 'date closed, closure date, date retired, =closed' },

@@ -3,7 +3,7 @@ import type { Column, Draft, FieldHints, ImportContext } from '../profile';
 import { getFraction, isBlank, quoteCell } from '../text';
 
 export const isProseColumn = ({ samples }: Column) =>
-  getFraction(samples, (text) => text.split(' ', 5).length === 5) >= 0.6;
+  getFraction(samples, (text) => text.split(' ', 4).length === 4) >= 0.6;
 
 /** Hints for a text field whose values identify it. */
 export const createPatternHints = (pattern: RegExp): FieldHints => ({
@@ -18,9 +18,10 @@ export const inProgressValues =
   'in progress, progressing, in process, underway, under way, ongoing, on going, wip, started, commenced';
 
 export const ownerHints: FieldHints = {
-  headings: `owner, responsible person, responsible officer, responsible manager, responsible, responsibility, assigned to,
-    assignee, allocated to, accountable, accountability, by whom, by who, =assigned, =who, =lead, =manager, =officer,
-    managed by, owned by, action by, =person, =staff, =staff member, =delegate, person in charge, custodian`,
+  headings: `owner, responsible person, responsible officer, responsible manager, responsible, responsibility,
+    assigned to, assignee, allocated to, accountable, accountability, by whom, by who, =assigned, =who, =lead,
+    =manager, =officer, managed by, owned by, action by, =person, =staff, =staff member, =delegate, person in charge,
+    custodian`,
 };
 
 export const reviewDateHints: FieldHints = {
@@ -30,9 +31,9 @@ export const reviewDateHints: FieldHints = {
 };
 
 export const dueDateHints: FieldHints = {
-  headings: `due date, due, deadline, next due, target date, target completion, by when, complete by, required by, needed by,
-    expected completion, planned completion, proposed completion, scheduled date, =timeframe, =timeline, =target, =when,
-    =end date, =finish date`,
+  headings: `due date, due, deadline, next due, target date, target completion, by when, complete by, required by,
+    needed by, expected completion, planned completion, proposed completion, scheduled date, =timeframe, =timeline,
+    =target, =when, =end date, =finish date`,
   excludedWords: 'check, review, last',
 };
 

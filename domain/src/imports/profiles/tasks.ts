@@ -9,6 +9,7 @@ import {
   deriveStatus,
   dueDateHints,
   inProgressValues,
+  isProseColumn,
   ownerHints,
   statusHeadings,
 } from './shared';
@@ -31,17 +32,19 @@ export const taskProfile: ImportProfile = {
   hints: {
     oldReference: { headings: 'task id, task number, action number, =item' },
     title: {
-      headings: `title, task name, =task, =action, action item, action required, agreed action, =to, =todo, what needs, =what, =activity,
-        =subject, description, =item, =job, ~name, =summary, ~details, =requirement, =obligation, =reminder, =event,
-        =deliverable`,
+      headings: `title, task name, =task, =action, action item, action required, agreed action, =to, =todo, what needs,
+        =what, =activity, =subject, description, =item, =job, ~name, =summary, ~details, =requirement, =obligation,
+        =reminder, =event, =deliverable, action arising`,
+      recogniseColumn: isProseColumn,
     },
     dueDate: { ...dueDateHints, headings: `${dueDateHints.headings}, =date, =by` },
     assigneeId: { ...ownerHints, getFallback: ({ userId }) => userId },
     status: {
       headings: statusHeadings,
       values: {
-        open: `${inProgressValues}, to do, todo, not started, not yet started, not done, not complete, not completed, incomplete, pending,
-          outstanding, overdue, due, due soon, new, active, scheduled, planned, upcoming, waiting, on hold, on track, blocked, deferred, booked`,
+        open: `${inProgressValues}, to do, todo, not started, not yet started, not done, not complete, not completed,
+          incomplete, pending, outstanding, overdue, due, due soon, new, active, scheduled, planned, upcoming, waiting,
+          on hold, on track, blocked, deferred, booked, carried over, carried forward`,
         done: `${closedValues}, actioned, resolved, submitted, lodged, 100`,
       },
     },
