@@ -1,6 +1,6 @@
 import { parseInteger, parseTimeCell } from './cells';
 import { isDateText, resemblesDate } from './dates';
-import type { HeadingMatch, HeadingMatcher } from './headings';
+import { type HeadingMatch, type HeadingMatcher, hasExcludedWord } from './headings';
 import type { Column } from './profile';
 import type { Target } from './targets';
 import { getFraction, isPlaceholder } from './text';
@@ -47,7 +47,9 @@ function weightByValues(target: Target, { samples }: Column, { score, isCertain 
 /** Recognises a column by its values alone, such as a choice with distinctive values or the date that every record needs. */
 function isRecognisedByValues(target: Target, column: Column): boolean {
   const { key, type, isRequired, definition, hints } = target;
+  if (column.samples.length === 0) return false;
   const isMostly = (predicate: (text: string) => boolean) => getFraction(column.samples, predicate) >= 0.6;
+  if (hasExcludedWord(column.heading, target)) return false;
   if (hints.recogniseColumn) return hints.recogniseColumn(column);
   if (isRequired && (type === 'instant' || type === 'date'))
     return isMostly((text) => /\D/.test(text) && isDateText(text));

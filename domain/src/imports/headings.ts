@@ -137,6 +137,13 @@ function listHeadingForms({ heading, subheading }: Pick<Column, 'heading' | 'sub
   ];
 }
 
+const listExcludedWords = ({ hints }: Target) => splitList(hints.excludedWords).flatMap(tokeniseHeading);
+
+export function hasExcludedWord(heading: string, target: Target): boolean {
+  const tokens = tokeniseHeading(heading);
+  return listExcludedWords(target).some((word) => tokens.includes(word));
+}
+
 interface TargetVocabulary {
   target: Target;
   synonyms: Synonym[];
@@ -146,17 +153,14 @@ interface TargetVocabulary {
 }
 
 function createVocabulary(target: Target): TargetVocabulary {
-  const { type, definition, hints } = target;
+  const { type, definition } = target;
   const synonyms = listSynonyms(target);
   const acceptsAnyText = type === 'text' || definition.kind === 'user' || definition.kind === 'link';
   return {
     target,
     synonyms,
     singleWords: new Set(synonyms.flatMap(({ tokens }) => (tokens.length === 1 ? tokens : []))),
-    excludedWords: new Set([
-      ...splitList(hints.excludedWords).flatMap(tokeniseHeading),
-      ...(acceptsAnyText ? propertyWords : []),
-    ]),
+    excludedWords: new Set([...listExcludedWords(target), ...(acceptsAnyText ? propertyWords : [])]),
   };
 }
 

@@ -37,6 +37,8 @@ test.each([
   ['risks', 'Likelihood', 'Very unlikely', { likelihood: 1 }],
   ['risks', 'Owner', 'Sam Okoro', { ownerId: null, otherColumns: 'Owner: Sam Okoro' }],
   ['obligations', 'Status', 'Partially compliant', { status: 'in_progress' }],
+  ['risks', 'Treatment status', 'Completed', { status: 'open' }],
+  ['workers', 'WWCC required?', 'Yes', { credentials: [] }],
   ['tasks', 'Reminder', '2 weeks', { reminderDays: 14 }],
 ])('%s: %s "%s" is read without a problem', async (register, heading, text, record) => {
   expect(await previewRow(register, { [heading]: text })).toMatchObject({ record, problems: [] });

@@ -65,6 +65,7 @@ export const complaintProfile: ImportProfile = {
       ...createPatternHints(
         /^(a |the )?(participant|client|resident|family|parent|mother|father|mum|dad|sister|brother|carer|advocate|guardian|nominee|worker|staff|support|provider|public|member|community|neighbour|anon|other)/i,
       ),
+      excludedWords: 'category, about, against',
       getSpellings: () => complainantKinds,
     },
     complainantName: {

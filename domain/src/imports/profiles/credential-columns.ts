@@ -14,7 +14,9 @@ export const noExpiryPattern =
 const completionHints: FieldHints = {
   acceptsDate: true,
   values: {
-    true: 'done, complete, completed, current, valid, cleared, clear, clearance, granted, approved, active, held, sighted, verified, signed, on file, received, passed, ok, compliant, expiring, expiring soon, due soon',
+    true: `done, complete, completed, current, valid, cleared, clear, clearance, granted, approved, active, held, sighted,
+      verified, signed, on file, received, passed, ok, compliant, expiring, expiring soon, expires soon,
+      due soon, no disclosable outcomes, no disclosable court outcomes, ndco`,
     false:
       'not done, not yet, not completed, not started, incomplete, outstanding, missing, to do, overdue, expired, not held, in progress, booked',
   },
@@ -42,7 +44,7 @@ const expiryWords = /\b(expiry|expired|due|renewal|renew|refresher|until|valid t
 const issueWords =
   /\b(issued?|completed?|completion|obtained|attained|granted|done|start|from|last|conducted|trained|cleared)\b/;
 const unrelatedWords =
-  /\b(application|applied|state|class|type|provider|note|comment|day|link|file|copy|evidence|level|count|by|sighted|verified|verification|checked)\b/;
+  /\b(application|applied|required|needed|visa status|state|class|type|provider|note|comment|day|link|file|copy|evidence|level|count|by|sighted|verified|verification|checked)\b/;
 
 const isFutureDate = (text: string, today: string) => /\D/.test(text) && (parseDateTime(text).value?.day ?? '') > today;
 
