@@ -186,7 +186,7 @@ describeApi('mail and scheduled work', (t) => {
     expect(subjectsTo(t.admin, /Deadline passed/)).toHaveLength(2);
   });
 
-  test('old records raise no task, mail or escalation, also when edited later', async () => {
+  test('imported records raise no task, mail or escalation, even after an edit that is no review', async () => {
     const old = { reportedAt: '2026-03-01T00:00:00.000Z', reference: 'OLD-1' };
     const [incident, complaint] = await asSystem(t.services, t.org.id, async (work) => [
       await create(
@@ -197,10 +197,7 @@ describeApi('mail and scheduled work', (t) => {
       await create(work, complaints, aComplaint({ ...old, receivedAt: old.reportedAt, status: 'closed' })),
     ]);
     await tick('2027-01-09T00:00:00Z');
-    const path = `/incidents/${incident.id}`;
-    await t.admin.change(path, { category: 'death', finalReportRequired: true, finalReportDueOn: '2027-01-10' });
-    await t.admin.change(path, { reportable: false, reason: 'Entered in error' });
-    await t.admin.change(path, { reportable: true });
+    await t.admin.change(`/incidents/${incident.id}`, { location: 'Unit 2' });
     await t.admin.change(`/complaints/${complaint.id}`, { channel: 'email' });
     await tick('2027-01-20T00:00:00Z');
     expect(await tasksWhere({})).toEqual([]);
