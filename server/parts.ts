@@ -11,7 +11,7 @@ import type { FileStore } from './src/ports/file-store';
 import type { Store } from './src/ports/store';
 import type { Parts } from './src/services';
 
-const rethrowForSetting = (setting: string) => (error: Error & { code?: string }) => {
+export const rethrowForSetting = (setting: string) => (error: Error & { code?: string }) => {
   throw new Error(`${setting} cannot be used: ${error.message || error.code}`);
 };
 

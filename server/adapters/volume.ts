@@ -6,11 +6,11 @@ import { unavailable } from '@compliance/domain/records/problem';
 import { isId } from '@compliance/domain/records/schemas';
 import type { FileKey, FileStore } from '../src/ports/file-store';
 
-const codeOf = (error: unknown) => (error as NodeJS.ErrnoException).code ?? '';
+const getErrorCode = (error: unknown) => (error as NodeJS.ErrnoException).code ?? '';
 
 /** Maps the errors of a full, failing or unmounted volume to a 503, so that the client retries. */
-const asOutage = (error: unknown) =>
-  ['ENOSPC', 'EDQUOT', 'EIO', 'EROFS', 'ESTALE', 'ENOENT'].includes(codeOf(error)) ? unavailable(error) : error;
+const mapVolumeError = (error: unknown) =>
+  ['ENOSPC', 'EDQUOT', 'EIO', 'EROFS', 'ESTALE', 'ENOENT'].includes(getErrorCode(error)) ? unavailable(error) : error;
 
 /** Makes the entries of the directory at `path` durable. */
 export async function syncDirectory(path: string): Promise<void> {
@@ -19,7 +19,7 @@ export async function syncDirectory(path: string): Promise<void> {
 }
 
 function ignoreMissingFile(error: unknown): undefined {
-  if (codeOf(error) !== 'ENOENT') throw asOutage(error);
+  if (getErrorCode(error) !== 'ENOENT') throw mapVolumeError(error);
 }
 
 const largeReads = { highWaterMark: 256 * 1024 };
@@ -47,20 +47,20 @@ export function createFileStore(root: string): FileStore {
         await writeFile(path, bytes, { flag: 'wx', mode: 0o600, flush: true });
       } catch (error) {
         await discard();
-        throw asOutage(error);
+        throw mapVolumeError(error);
       }
       return {
         read: () => createReadStream(path, largeReads),
         discard,
         async keepAs(key) {
-          const folder = dirname(pathOf(key));
+          const directory = dirname(pathOf(key));
           try {
-            await mkdir(folder, { recursive: true, mode: 0o700 });
+            await mkdir(directory, { recursive: true, mode: 0o700 });
             await rename(path, pathOf(key));
-            // A name is durable once the folder that holds it is, and any of these may be new.
-            await Promise.all([folder, dirname(folder), root].map(syncDirectory));
+            // A name is durable once the directory that holds it is, and any of these may be new.
+            await Promise.all([directory, dirname(directory), root].map(syncDirectory));
           } catch (error) {
-            throw asOutage(error);
+            throw mapVolumeError(error);
           }
         },
       };

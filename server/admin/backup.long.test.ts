@@ -149,6 +149,14 @@ describe('backup', () => {
     expectFailure(await source.runAdmin(['backup', backupDirectory]), 'is not empty');
   });
 
+  test('names DATABASE_URL if it cannot connect', async () => {
+    const settings = { DATABASE_URL: `${source.env.DATABASE_URL}_absent` };
+    expectFailure(
+      await source.runAdmin(['backup', join(target.directory, 'backup')], settings),
+      'DATABASE_URL cannot be used',
+    );
+  });
+
   test('names a file that is missing from the volume', async () => {
     await rm(join(source.env.FILES_DIR, 'documents', provider.id, document.storageKey));
     expectFailure(await source.runAdmin(['backup', join(target.directory, 'backup')]), `${document.id}: missing`);

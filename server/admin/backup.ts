@@ -3,13 +3,12 @@ import type { Document } from '@compliance/domain/documents/document';
 import type pg from 'pg';
 import { withOwner } from '../adapters/postgres/connection';
 import { dumpDatabase } from '../adapters/postgres/dumps';
-import { findPrimary } from '../adapters/postgres/primary';
 import { listAppliedMigrations } from '../adapters/postgres/schema-version';
 import { systemClock } from '../adapters/system-clock';
 import { createFileStore, volumeFileStore } from '../adapters/volume';
 import { fileKeyOf } from '../src/documents/commands';
 import { copyFiles, getBackupPaths, writeManifest } from './backup-directory';
-import { type AdminCommand, resolvePathArgument } from './command';
+import { type AdminCommand, locateDatabase, resolvePathArgument } from './command';
 
 type StoredFile = Pick<Document, 'id' | 'orgId' | 'storageKey' | 'sha256'> & { isDeleted: boolean };
 
@@ -43,12 +42,13 @@ export const backup: AdminCommand = {
   async run({ databaseUrl, filesDir }, directoryArgument) {
     const directory = resolvePathArgument(directoryArgument);
     const paths = getBackupPaths(directory);
+    const config = await locateDatabase(databaseUrl);
     await mkdir(directory, { recursive: true, mode: 0o700 });
     if ((await readdir(directory)).length > 0) {
       throw new Error(`${directory} is not empty. Give each backup a new directory.`);
     }
 
-    const { takenAt, migrations, files } = await dumpSnapshot(await findPrimary(databaseUrl), paths.dump);
+    const { takenAt, migrations, files } = await dumpSnapshot(config, paths.dump);
     const hashes = await copyFiles(createFileStore(filesDir), await volumeFileStore(paths.files), files.map(fileKeyOf));
     await writeManifest(directory, takenAt, migrations);
 

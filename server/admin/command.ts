@@ -1,5 +1,8 @@
 import { resolve } from 'node:path';
-import { openParts } from '../parts';
+import type pg from 'pg';
+import { withOwner } from '../adapters/postgres/connection';
+import { findPrimary } from '../adapters/postgres/primary';
+import { openParts, rethrowForSetting } from '../parts';
 import type { Settings } from '../settings';
 import { type Services, servicesFrom } from '../src/services';
 
@@ -13,6 +16,14 @@ export interface AdminCommand {
 
 /** Resolves `path` against the caller's working directory, which npm passes in `INIT_CWD`. */
 export const resolvePathArgument = (path: string) => resolve(process.env.INIT_CWD ?? '', path);
+
+/** Returns the config of the primary in `databaseUrl`, after checking that it accepts a connection. */
+export async function locateDatabase(databaseUrl: string): Promise<pg.ClientConfig> {
+  const rethrow = rethrowForSetting('DATABASE_URL');
+  const config = await findPrimary(databaseUrl).catch(rethrow);
+  await withOwner(config, async () => {}).catch(rethrow);
+  return config;
+}
 
 export async function withServices<T>(
   settings: Settings,

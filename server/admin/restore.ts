@@ -6,12 +6,11 @@ import type pg from 'pg';
 import { withOwner } from '../adapters/postgres/connection';
 import { restoreDump } from '../adapters/postgres/dumps';
 import { migrate, prepareDatabase, withSchemaLock } from '../adapters/postgres/migrate';
-import { findPrimary } from '../adapters/postgres/primary';
 import { hasUnknownMigration } from '../adapters/postgres/schema-version';
 import { createFileStore, volumeFileStore } from '../adapters/volume';
 import type { FileKey } from '../src/ports/file-store';
 import { backupFormat, copyFiles, getBackupPaths, hashDump, readManifest } from './backup-directory';
-import { type AdminCommand, resolvePathArgument } from './command';
+import { type AdminCommand, locateDatabase, resolvePathArgument } from './command';
 import { verify } from './verify';
 
 async function requireEmptyDatabase(owner: pg.Client): Promise<void> {
@@ -46,7 +45,7 @@ export const restore: AdminCommand = {
       throw new Error(`${paths.dump} is corrupt: its SHA-256 differs from dumpSha256 in backup.json.`);
     }
 
-    const config = await findPrimary(settings.databaseUrl);
+    const config = await locateDatabase(settings.databaseUrl);
     await withSchemaLock(config, async (owner) => {
       await requireEmptyDatabase(owner);
       await prepareDatabase(owner);

@@ -25,8 +25,9 @@ const createOnceCheck =
 async function checkDownloads({ deployment, provider, workload }) {
   const violations = [];
   for (const { id, sha256 } of workload.acknowledged.uploads) {
-    const bytes = await deployment.downloadDocument(provider.compliance, id);
-    if (hash('sha256', bytes) !== sha256) violations.push(`Document ${id} differs from its upload`);
+    const bytes = await deployment.downloadDocument(provider.compliance, id).catch(() => undefined);
+    if (!bytes) violations.push(`Document ${id} cannot be downloaded`);
+    else if (hash('sha256', bytes) !== sha256) violations.push(`Document ${id} differs from its upload`);
   }
   return violations;
 }

@@ -45,6 +45,11 @@ async function buildAuditPack(deployment, { id: orgId, admin }) {
   return join(deployment.env.FILES_DIR, 'exports', orgId, id);
 }
 
+/** Makes the queued job due, and any authenticator code unused, whatever the clock of the machine that opens the sample. */
+const resetTimers = (deployment) =>
+  deployment.queryAsOwner(`UPDATE authenticators SET last_step = 0;
+    SELECT graphile_worker.reschedule_jobs(array(SELECT id FROM graphile_worker.jobs), run_at => '2000-01-01')`);
+
 async function writeSample(deployment) {
   await deployment.startServers(1);
   const provider = await deployment.createProvider();
@@ -62,6 +67,9 @@ async function writeSample(deployment) {
     unsentMailReference: reference,
     recordsByPath: await readRecords(deployment, provider),
   };
+  await deployment.servers[0].stop('SIGTERM');
+  await resetTimers(deployment);
+
   await rm(outputDirectory, { recursive: true, force: true });
   const { exitCode, output } = await deployment.runAdmin(['backup', outputDirectory]);
   if (exitCode !== 0) throw new Error(output);
