@@ -50,7 +50,9 @@ export async function buildServer(options: ServerOptions): Promise<Server> {
     requestTimeout: 15 * 60_000,
     // At `info`, fastify would log each URL, and a URL can hold a search.
     logger: { level: 'warn', stream: logTo, serializers: { err: describeFailure as never } },
-    frameworkErrors: answerError,
+    // A malformed URL is refused before any hook runs.
+    frameworkErrors: (error, request, reply) =>
+      setSecurityHeaders(request, reply, () => answerError(error, request, reply)),
     genReqId: getRequestId,
     return503OnClosing: false,
   });

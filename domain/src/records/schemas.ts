@@ -59,6 +59,8 @@ export function integerSchema(label: string, min: number, max: number) {
 export const listSchema = <T>(label: string, item: Schema<T>, max: number) =>
   array(item)
     .typeError(`${label} must be a list.`)
+    // yup checks every item of a list that is too long. One past `max` is enough to refuse it.
+    .transform((value: unknown) => (Array.isArray(value) && value.length > max ? value.slice(0, max + 1) : value))
     .max(max, `${label} can hold at most ${max} items.`)
     .required(missing(label)) as Schema<T[]>;
 

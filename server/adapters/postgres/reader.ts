@@ -10,6 +10,8 @@ import type { Run } from './session';
 /** Past this many matches a word is common, and walking the list in its own order finds a page sooner. */
 const fewMatches = 1000;
 
+const lockModes = { shared: 'KEY SHARE', true: 'NO KEY UPDATE', exclusive: 'UPDATE' };
+
 const selectList = (collection: Collection, fields: readonly string[]) =>
   fields.map((field) => `t.${columnOf(collection, field)} AS "${field}"`).join(', ');
 
@@ -49,7 +51,7 @@ export class PostgresReader implements Reader {
       sort && after && `AND ${beyond(collection, sort, after, values)}`,
       sort && `ORDER BY ${sortKey(collection, sort)} ${direction}, t.id ${direction}`,
       limit !== undefined && `LIMIT ${Math.trunc(limit)}`,
-      lock && (lock === 'shared' ? 'FOR SHARE OF t' : 'FOR NO KEY UPDATE OF t'),
+      lock && `FOR ${lockModes[`${lock}`]} OF t`,
     ]);
   }
 

@@ -14,8 +14,12 @@ import { trustAddress } from './throttle';
 
 export const addressTaken = () => invalid('email', 'Someone in your organisation already has this e-mail address.');
 
-async function requireUnusedEmail({ tx }: Work, userId: string, email: string): Promise<void> {
-  if ((await tx.count(users, { where: and(is('email', email), isNot('id', userId)) })) > 0) throw addressTaken();
+/** Held by whatever gives a user an address, so that two transactions cannot both find it unused. */
+export const lockEmail = ({ tx }: Work, email: string) => tx.lock(`email/${email}`);
+
+async function requireUnusedEmail(work: Work, userId: string, email: string): Promise<void> {
+  await lockEmail(work, email);
+  if ((await work.tx.count(users, { where: and(is('email', email), isNot('id', userId)) })) > 0) throw addressTaken();
 }
 
 /**

@@ -113,6 +113,13 @@ describeApi(
       await accept({ ...invited, code: codeIn(failed) }).expect(200);
     });
 
+    test("inviting another organisation's user looks like inviting a stranger", async () => {
+      const { email } = (await t.provider()).auditor;
+      const [known, stranger] = [await invite({ email }), await invite()];
+      const { id, authSubject, code } = known;
+      expect(known).toEqual({ ...stranger, id, authSubject, code, email, name: email.split('@')[0] });
+    });
+
     test('one address joins two organisations, each with its own password', async () => {
       const elsewhere = await t.provider();
       const { email } = elsewhere.auditor;

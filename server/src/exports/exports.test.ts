@@ -87,7 +87,7 @@ describeApi('an audit export', (t) => {
         expect(pack.text(path ? posix.join(page, '..', path) : page)).toContain(anchor && `id="${anchor}"`);
       }
     }
-    expect(pack.csv('file-index')[0].Path).toBe('data/files/0001-con.png');
+    expect(pack.csv('file-index')[0].Path).toBe('data/files/0001-con-exe.png');
     expect(pack.csv('incidents')[0]).toMatchObject({ Type: script, 'What happened': "'=1+1" });
   });
 

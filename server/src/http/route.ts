@@ -7,7 +7,7 @@ import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import { asSignedIn, claimsOf } from '../accounts/authenticate';
 import type { Context } from '../context';
 import type { Services } from '../services';
-import { requireStorable } from './guards';
+import { addJsonParser, requireStorable } from './guards';
 
 export type QueryParams = Readonly<Record<string, string | string[] | undefined>>;
 
@@ -75,7 +75,6 @@ export const route = <Path extends string, Body = undefined>(
 
 function readBody({ body: schema, serverKept = [] }: Route, sent: unknown): unknown {
   if (!schema) return undefined;
-  requireStorable(sent);
   if (sent && typeof sent === 'object') {
     for (const name of serverKept) if (name in sent) Reflect.deleteProperty(sent, name);
   }
@@ -110,6 +109,7 @@ function add(http: FastifyInstance, services: Services, definition: Route): void
 }
 
 export async function addRoutes(http: FastifyInstance, services: Services, routes: readonly Route[]): Promise<void> {
+  addJsonParser(http);
   for (const definition of routes) if (!definition.takesBytes) add(http, services, definition);
   await http.register(async (unparsed) => {
     unparsed.removeAllContentTypeParsers();

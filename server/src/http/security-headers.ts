@@ -1,4 +1,4 @@
-import type { onRequestHookHandler } from 'fastify';
+import type { FastifyReply, FastifyRequest } from 'fastify';
 import helmet from 'helmet';
 
 // Built once. Fastify's plugin for helmet would build it again for every request.
@@ -18,5 +18,5 @@ const setHeaders = helmet({
   },
 });
 
-export const setSecurityHeaders: onRequestHookHandler = (request, reply, done) =>
+export const setSecurityHeaders = (request: FastifyRequest, reply: FastifyReply, done: () => void) =>
   setHeaders(request.raw, reply.raw, () => done());

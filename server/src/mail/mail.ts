@@ -47,7 +47,8 @@ async function compose({ publicUrl, secretKey }: Services, work: Work, mailId: s
   if (!user) return undefined;
   const linkedId = waiting.path.split('/').find(isId);
   if (linkedId && (await hasExclusion(work.tx, linkedId, user.id))) return undefined;
-  const { name } = await loadOrganisation(work);
+  // On one line, so that a name cannot add paragraphs of its own to the product's mail.
+  const name = (await loadOrganisation(work)).name.replace(/[\s\p{Cc}]+/gu, ' ');
   const { code, to = user.email }: Secrets = waiting.sealed
     ? JSON.parse(unseal(secretKey, mailId, waiting.sealed))
     : {};

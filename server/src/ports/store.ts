@@ -36,8 +36,11 @@ export interface Query extends Selection {
   limit?: number;
   /** Reads only these fields, and the id. */
   fields?: readonly string[];
-  /** Keeps other transactions from changing the rows found until this one ends. Many can hold a `shared` lock at once. */
-  lock?: boolean | 'shared';
+  /**
+   * `true` keeps other transactions from changing the rows found until this one ends. `shared` conflicts only with
+   * `exclusive`, which conflicts with every lock.
+   */
+  lock?: boolean | 'shared' | 'exclusive';
 }
 
 export interface Reader {

@@ -35,6 +35,8 @@ export async function saveAccess(ctx: Context, before: User, edited: User, succe
   if (stepsDown && (await ctx.tx.count(users, { where: workingAdmins })) === 1) {
     throw invalid(edited.active ? 'role' : 'active', 'This is the last admin. Make someone else an admin first.');
   }
+  // Waits for transactions that are giving this user work, so that the handover finds it.
+  await ctx.tx.find(users, { where: is('id', before.id), fields: [], lock: 'exclusive' });
   const after = await save(ctx, users, before, edited);
   if (isManager(before) || isManager(after)) await updateConcernedHandlers(ctx);
   await handOver(ctx, after, successorId);

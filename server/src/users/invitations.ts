@@ -5,7 +5,7 @@ import type { InvitationInput } from '@compliance/domain/users/inputs';
 import { type Invitation, type ManagedUser, requireEndDate, standingOf } from '@compliance/domain/users/rules';
 import { type User, users } from '@compliance/domain/users/user';
 import { codes, mailCode, withdrawCodes } from '../accounts/codes';
-import { addressTaken, findPendingEmails } from '../accounts/email-changes';
+import { addressTaken, findPendingEmails, lockEmail } from '../accounts/email-changes';
 import type { Context, Reading } from '../context';
 import { mail } from '../mail/mail';
 import { loadToChange } from '../records/load';
@@ -25,6 +25,7 @@ async function sendInvitation(services: Services, ctx: Context, before: User | n
 export async function inviteUser(services: Services, ctx: Context, input: InvitationInput): Promise<User> {
   await startManaging(ctx);
   const values = { accessEndsOn: null, ...input, name: input.name || input.email.replace(/@.*/, '') };
+  await lockEmail(ctx, input.email);
   const [before = null] = await ctx.tx.find(users, { where: is('email', input.email), lock: true });
   if (before && standingOf(before, ctx.today) !== 'cancelled') throw addressTaken();
   const invited = before ? { ...before, ...values } : newRecord(ctx, users, { ...values, authSubject: randomUUID() });
