@@ -1,0 +1,3 @@
+import { describeFuzzing } from './describe-fuzzing';
+
+describeFuzzing({ seed: 1, requestsPerRoute: 3 });
