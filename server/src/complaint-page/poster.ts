@@ -8,7 +8,7 @@ function buildQrCode(url: string): Block {
   const { data: rows, size: moduleCount } = encode(url, { ecc: 'Q', border: 4 });
   return {
     kind: 'drawing',
-    height: 290,
+    height: 300,
     alt: `QR code for ${url}`,
     draw(doc, { x, y, width, height }) {
       doc.translate(x + (width - height) / 2, y).scale(height / moduleCount);
@@ -34,7 +34,10 @@ export function buildPoster(organisationName: string, url: string): Block[] {
     buildQrCode(url),
     paragraph("Point your phone's camera at the code, or go to", { align, size: 16 }),
     paragraph(url.replace(/^https:\/\//, ''), { align, size: 16, bold: true, colour: 'accent' }),
-    paragraph(['You can also tell the NDIS Commission:', `${phone} · TTY ${tty} · ${website}`], { align, size: 16 }),
+    paragraph(['', 'You can also tell the NDIS Commission:', `${phone} · TTY ${tty} · ${website}`], {
+      align,
+      size: 16,
+    }),
     paragraph('If someone is in danger now, call 000.', { align, size: 16, bold: true }),
   ];
 }
