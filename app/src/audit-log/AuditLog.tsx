@@ -22,6 +22,8 @@ export function AuditLog() {
     <ListScreen<LogEntry>
       register={log}
       title="Audit log"
+      // Counting would apply the visibility rules to every entry, and a log can have millions.
+      params={{ count: 'capped' }}
       subtitle="Who changed what, and when. Nobody can edit or remove an entry."
       filters={[
         { param: 'userId', label: 'Person', options: people.map(({ id, name }) => ({ value: id, label: name })) },

@@ -1,5 +1,5 @@
 import { modules } from '../modules';
-import { visible } from '../records/access';
+import { matchVisibleTarget } from '../records/access';
 import { and, everything, type Filter, is, not, or, related } from '../records/filter';
 import { seesRestricted, type Viewer } from '../users/roles';
 import { documentHolders } from './holders';
@@ -7,7 +7,7 @@ import { documentHolders } from './holders';
 /** A document is visible to whoever can see a record that holds it, and to its uploader until then. */
 export function documentsVisibleTo(viewer: Viewer): Filter {
   const inVisibleRecord = modules.map((register) =>
-    and(is('register', register.name), related('recordId', register, 'id', visible(register, viewer))),
+    and(is('register', register.name), matchVisibleTarget('recordId', register, viewer)),
   );
   const inVisibleField = seesRestricted(viewer) ? everything : and(is('current', true), is('restricted', false));
   const held = (where?: Filter) => related('id', documentHolders, 'documentId', where);

@@ -1,9 +1,10 @@
 import type { Scalar } from '../records/filter';
+import { memoise } from '../records/memoise';
 import { formatCount } from '../records/wording';
 import { type DateTimeParts, getDateOrder, type ParseResult, parseDateTime, parseTime } from './dates';
 import type { ImportContext } from './profile';
 import type { Target } from './targets';
-import { getFraction, isBlank, isPlaceholder, isSpreadsheetError, memoise, normaliseText, truncate } from './text';
+import { getFraction, isBlank, isPlaceholder, isSpreadsheetError, normaliseText, truncate } from './text';
 
 /** A null value means that the cell is blank. */
 export type CellResult = ParseResult<Scalar | DateTimeParts | null>;

@@ -1,6 +1,6 @@
 import { Info } from 'luxon';
+import { memoise } from '../records/memoise';
 import { addDays, addMilliseconds, atTime, type Day, type Instant, isDay, startOfDay } from '../time/dates';
-import { memoise } from './text';
 
 /** `error` and `notice` complete a sentence that starts with the quoted cell. */
 export type ParseResult<T> = { value: T; notice?: string; error?: undefined } | { error: string; value?: undefined };

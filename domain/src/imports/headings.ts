@@ -1,7 +1,8 @@
 import { distance } from 'fastest-levenshtein';
+import { memoise } from '../records/memoise';
 import type { Column } from './profile';
 import type { Target } from './targets';
-import { memoise, normaliseText, splitList } from './text';
+import { normaliseText, splitList } from './text';
 
 const maxHeadingLength = 250;
 

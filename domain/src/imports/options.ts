@@ -1,7 +1,8 @@
 import { distance } from 'fastest-levenshtein';
 import type { Scalar } from '../records/filter';
+import { memoise } from '../records/memoise';
 import type { ValueOption } from './import';
-import { memoise, normaliseText, splitList } from './text';
+import { normaliseText, splitList } from './text';
 
 export interface AliasedOption extends ValueOption {
   aliases: readonly string[];

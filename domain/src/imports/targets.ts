@@ -1,4 +1,5 @@
 import * as field from '../records/fields';
+import { memoise } from '../records/memoise';
 import type { Register } from '../records/register';
 import { isDateText } from './dates';
 import type { TargetSummary } from './import';
@@ -11,7 +12,7 @@ import {
   type OptionMatcher,
 } from './options';
 import type { DynamicField, FieldHints, ImportContext, ImportProfile } from './profile';
-import { getFraction, memoise, splitList, truncate } from './text';
+import { getFraction, splitList, truncate } from './text';
 
 export interface Target extends TargetSummary, DynamicField {
   matchOption?: OptionMatcher;

@@ -58,11 +58,3 @@ export const getColumnLetter = (index: number): string =>
 /** The fraction of `items` that satisfy `predicate`, or 0 if there are none. */
 export const getFraction = <T>(items: readonly T[], predicate: (item: T) => boolean) =>
   items.filter(predicate).length / (items.length || 1);
-
-export function memoise<T>(compute: (key: string) => T): (key: string) => T {
-  const cache = new Map<string, T>();
-  return (key) => {
-    if (!cache.has(key)) cache.set(key, compute(key));
-    return cache.get(key) as T;
-  };
-}

@@ -1,8 +1,8 @@
 import { seesRestricted, type Viewer } from '../users/roles';
 import type { Fields } from './fields';
-import { and, everything, type Filter, notDeleted, nothing } from './filter';
+import { and, everything, type Filter, matchSparseRelation, not, notDeleted, nothing, related } from './filter';
 import { forbidden } from './problem';
-import type { Collection, RegisterRules } from './register';
+import type { Collection, Register, RegisterRules } from './register';
 
 type Permitting<A extends string> = { permissions: Readonly<Record<A, readonly Viewer['role'][]>> };
 
@@ -23,6 +23,17 @@ export function visible(
 ): Filter {
   if (!may(viewer, 'read', register)) return nothing;
   return and(seesRestricted(viewer) ? everything : notDeleted, register.visibleTo?.(viewer) ?? everything);
+}
+
+/** Matches rows whose `idField` names a record that `viewer` can see. The record must exist in `register`. */
+export function matchVisibleTarget(idField: string, register: Register, viewer: Viewer): Filter {
+  const filter = visible(register, viewer);
+  // A rule made of negations hides few records, so finding those is cheaper than joining all the others.
+  const conditions = filter.op === 'and' ? filter.parts : [filter];
+  if (conditions.every((condition) => condition.op === 'not')) {
+    return and(...conditions.map(({ part }) => not(matchSparseRelation(idField, register, 'id', part))));
+  }
+  return related(idField, register, 'id', filter);
 }
 
 /** The fields that exist for this viewer. */

@@ -12,9 +12,11 @@ import { searchFor } from './words';
 export interface Page<T> {
   items: T[];
   nextCursor: string | null;
-  /** The length of the whole list, when asked for with `count=true`. */
+  /** The length of the whole list, when asked for with `count=true`, or with `count=capped` up to `countCap`. */
   total?: number;
 }
+
+export const countCap = 1000;
 
 export type ListParams = Readonly<Record<string, string | string[] | undefined>>;
 

@@ -1,6 +1,7 @@
 import * as field from '../records/fields';
 import { and, atLeast, atMost, below, everything, type Filter, is, or } from '../records/filter';
 import type { Listable } from '../records/listing';
+import { memoise } from '../records/memoise';
 import { defineTable, type RowOf } from '../records/register';
 import { addDays, type Day } from '../time/dates';
 import type { Viewer } from '../users/roles';
@@ -20,7 +21,10 @@ export type Credential = field.ValuesOf<typeof credentialFields> & { id: string 
 
 export const expiringWithinDays = 30;
 
-export const lastExpiringDay = (today: Day) => addDays(today, expiringWithinDays);
+const maxCachedDays = 100;
+
+// Memoised, because it is needed for each credential of each worker.
+export const lastExpiringDay = memoise((today: Day) => addDays(today, expiringWithinDays), maxCachedDays);
 
 export function expiryState(expiresAt: Day | null, today: Day): 'current' | 'expiring' | 'expired' {
   if (expiresAt === null || expiresAt > lastExpiringDay(today)) return 'current';

@@ -1,3 +1,5 @@
+import { memoise } from '../records/memoise';
+
 /** Names that differ only in letter case or spacing have one key. */
 export const keyOf = (name: string) => name.normalize('NFC').trim().replace(/\s+/g, ' ').toLowerCase();
 
@@ -9,10 +11,13 @@ export const clearanceKey = keyOf(clearanceKind);
 const clearanceNames =
   /^(ndis (worker )?(check|clearance)|(ndis worker|ndis|worker) screening( check| clearance)?|screening (check|clearance)|ndiswc)$/;
 
-export function kindKeyOf(kind: string): string {
+const maxCachedKinds = 1000;
+
+// Memoised, because screening a past day asks for the same few kinds several times for each credential.
+export const kindKeyOf = memoise((kind) => {
   const key = keyOf(kind);
   return clearanceNames.test(key) ? clearanceKey : key;
-}
+}, maxCachedKinds);
 
 export const isClearance = (kind: string) => kindKeyOf(kind) === clearanceKey;
 

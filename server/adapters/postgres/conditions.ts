@@ -26,10 +26,18 @@ function selectRelatedKeys(
   return `SELECT ${alias}.${columnOf(collection, on)} FROM ${source} ${alias} WHERE ${conditionOf(collection, where, values, alias)}`;
 }
 
+export function buildSortKey(collection: Collection, field: string, alias = 't'): string {
+  const column = `${alias}.${columnOf(collection, field)}`;
+  return collection.fields[field]?.kind === 'text' ? `${column} COLLATE reading` : column;
+}
+
 /** A filter as SQL, over the collection's rows under the alias `t`. */
 export function conditionOf(collection: Collection, filter: Filter, values: Values, alias = 't'): string {
   const of = (part: Filter) => conditionOf(collection, part, values, alias);
   const column = (field: string) => `${alias}.${columnOf(collection, field)}`;
+  // Equality is the same in every deterministic collation. Naming the sort's collation lets it use the sort's index.
+  const getEqualityKey = (field: string) =>
+    collection.fields[field]?.sort ? buildSortKey(collection, field, alias) : column(field);
   switch (filter.op) {
     case 'and':
       return `(${filter.parts.map(of).join(' AND ') || 'true'})`;
@@ -46,8 +54,10 @@ export function conditionOf(collection: Collection, filter: Filter, values: Valu
         : `((${of(filter.part)}) IS NOT TRUE)`;
     case 'null':
       return `${column(filter.field)} IS NULL`;
+    case '=':
+      return `${getEqualityKey(filter.field)} = ${values.add(filter.value)}`;
     case 'in':
-      return `${column(filter.field)} = ANY(${values.add(filter.values)})`;
+      return `${getEqualityKey(filter.field)} = ANY(${values.add(filter.values)})`;
     case 'contains':
       return `${values.add(filter.value)} = ANY(${column(filter.field)})`;
     case 'words':
@@ -63,20 +73,35 @@ export function conditionOf(collection: Collection, filter: Filter, values: Valu
   }
 }
 
-/** The collection's rows today, or a register's as they stood at an instant. */
-export function sourceOf(collection: Collection, asAt: Instant | undefined, values: Values): string {
+export const matchVersionAt = (placeholder: string) => `updated_at <= ${placeholder} AND held_until > ${placeholder}`;
+
+/** Returns a SELECT on the register's current rows, and one with the same columns on its past versions. */
+function listVersionSelects(collection: Collection): string[] {
   const { table, searched } = namesOf(collection);
-  if (!asAt) return table;
-  const at = values.add(asAt);
   const fields = Object.entries(collection.fields);
   const columns = fields.map(([name, { personal }]) => ({ name: columnOf(collection, name), personal }));
   if (searched) columns.push({ name: 'words', personal: columns.some(({ personal }) => personal) });
   // A past version holds nothing personal, so it shows today's.
   const past = columns.map(({ name, personal }) =>
-    personal ? `(SELECT l.${name} FROM ${table} l WHERE l.id = p.id)` : name,
+    personal ? `(SELECT l.${name} FROM ${table} l WHERE l.id = p.id) AS ${name}` : name,
   );
-  return `(SELECT * FROM (
-    SELECT ${columns.map(({ name }) => name)}, 'infinity'::timestamptz AS held_until FROM ${table}
-    UNION ALL SELECT ${past}, held_until FROM ${table}_past p
-  ) versions WHERE updated_at <= ${at} AND held_until > ${at})`;
+  return [
+    `SELECT ${columns.map(({ name }) => name)}, 'infinity'::timestamptz AS held_until FROM ${table}`,
+    `SELECT ${past}, held_until FROM ${table}_past p`,
+  ];
+}
+
+const filterVersions = (select: string, placeholder: string) =>
+  `(SELECT * FROM (${select}) versions WHERE ${matchVersionAt(placeholder)})`;
+
+/** Returns the two disjoint parts of `sourceOf(collection, asAt)`. */
+export function listVersionSources(collection: Collection, asAt: Instant, values: Values): string[] {
+  const placeholder = values.add(asAt);
+  return listVersionSelects(collection).map((select) => filterVersions(select, placeholder));
+}
+
+/** The collection's rows today, or a register's as they stood at an instant. */
+export function sourceOf(collection: Collection, asAt: Instant | undefined, values: Values): string {
+  if (!asAt) return namesOf(collection).table;
+  return filterVersions(listVersionSelects(collection).join(' UNION ALL '), values.add(asAt));
 }

@@ -1,39 +1,19 @@
-import { and, everything, type Filter, oneOf, type Position, type Sort } from '@compliance/domain/records/filter';
+import { and, everything, nothing, oneOf } from '@compliance/domain/records/filter';
 import type { Collection, Row } from '@compliance/domain/records/register';
 import type { Queries } from '../../src/ports/queries';
 import type { Query, Reader, Selection, SignedIn } from '../../src/ports/store';
-import { conditionOf, sourceOf, textQuery, Values } from './conditions';
-import { columnOf, namesOf } from './names';
+import { textQuery, Values } from './conditions';
+import { namesOf } from './names';
 import { namedQueries } from './queries';
 import type { Run } from './session';
-
-/** Past this many matches a word is common, and walking the list in its own order finds a page sooner. */
-const fewMatches = 1000;
-
-const lockModes = { shared: 'KEY SHARE', true: 'NO KEY UPDATE', exclusive: 'UPDATE' };
-
-const selectList = (collection: Collection, fields: readonly string[]) =>
-  fields.map((field) => `t.${columnOf(collection, field)} AS "${field}"`).join(', ');
-
-function sortKey(collection: Collection, { field }: Sort): string {
-  const column = `t.${columnOf(collection, field)}`;
-  return collection.fields[field]?.kind === 'text' ? `${column} COLLATE reading` : column;
-}
-
-function beyond(collection: Collection, sort: Sort, [value, id]: Position, values: Values): string {
-  const key = sortKey(collection, sort);
-  const past = sort.descending ? '<' : '>';
-  if (value === null) {
-    const amongNulls = `${key} IS NULL AND t.id ${past} ${values.add(id)}`;
-    return sort.descending ? `(${amongNulls} OR ${key} IS NOT NULL)` : amongNulls;
-  }
-  const amongValues = `(${key}, t.id) ${past} (${values.add(value)}, ${values.add(id)})`;
-  const nullsFollow = !sort.descending && collection.fields[sort.field]?.blank === null;
-  return nullsFollow ? `(${amongValues} OR ${key} IS NULL)` : amongValues;
-}
+import { buildCountStatement, buildFindStatement, listConjuncts } from './statements';
+import { findCandidateIds } from './word-index';
 
 /** Reads one organisation's rows. No statement names the organisation: row-level security adds it. */
 export class PostgresReader implements Reader {
+  /** The last search that the word index could not narrow, so that its count does not ask again. */
+  private lastCommonSearch?: string;
+
   constructor(
     readonly orgId: string,
     private readonly runQuery: Run,
@@ -44,19 +24,11 @@ export class PostgresReader implements Reader {
   }
 
   find<R extends Row>(collection: Collection<R>, query: Query = {}): Promise<R[]> {
-    const { sort, after, limit, fields, lock } = query;
-    const names = fields ? [...new Set(['id', ...fields])] : Object.keys(collection.fields);
-    const direction = sort?.descending ? 'DESC' : 'ASC';
-    return this.select(collection, query, selectList(collection, names), (values) => [
-      sort && after && `AND ${beyond(collection, sort, after, values)}`,
-      sort && `ORDER BY ${sortKey(collection, sort)} ${direction}, t.id ${direction}`,
-      limit !== undefined && `LIMIT ${Math.trunc(limit)}`,
-      lock && `FOR ${lockModes[`${lock}`]} OF t`,
-    ]);
+    return this.select(collection, query, (narrowed, values) => buildFindStatement(collection, narrowed, values));
   }
 
   async count(collection: Collection, selection: Selection = {}): Promise<number> {
-    const [row] = await this.select<{ count: number }>(collection, selection, 'count(*)', () => []);
+    const [row] = await this.countBy(collection, [], selection);
     return row?.count ?? 0;
   }
 
@@ -65,11 +37,8 @@ export class PostgresReader implements Reader {
     fields: readonly K[],
     selection: Selection = {},
   ) {
-    return this.select<Pick<R, K> & { count: number }>(
-      collection,
-      selection,
-      `${selectList(collection, fields)}, count(*)`,
-      () => [`GROUP BY ${fields.map((_, index) => index + 1)}`],
+    return this.select<Pick<R, K> & { count: number }>(collection, selection, (narrowed, values) =>
+      buildCountStatement(collection, fields, narrowed, values),
     );
   }
 
@@ -83,28 +52,22 @@ export class PostgresReader implements Reader {
     return found;
   }
 
+  /** Without a search, the statement is sent before the first `await`, so calls keep their order. */
   private async select<R>(
     collection: Collection,
-    { where = everything, asAt }: Selection,
-    list: string,
-    rest: (values: Values) => (string | false | undefined)[],
+    query: Query,
+    buildStatement: (query: Query, values: Values) => string,
   ): Promise<R[]> {
-    const search = (where.op === 'and' ? where.parts : [where]).find((part) => part.op === 'words');
-    const indexed = search && !asAt && namesOf(collection).searched;
-    const filter = indexed ? and(await this.narrowToMatches(collection, search), where) : where;
+    let { where = everything } = query;
+    const search = listConjuncts(where).find((filter) => filter.op === 'words');
+    const searchKey = search && `${collection.name} ${textQuery(search)}`;
+    if (search && namesOf(collection).searched && searchKey !== this.lastCommonSearch) {
+      const ids = await findCandidateIds(this.runQuery, collection, search, query.asAt);
+      if (ids) where = and(oneOf('id', ids), where);
+      else this.lastCommonSearch = searchKey;
+    }
+    if (where === nothing) return [];
     const values = new Values();
-    const from = `FROM ${sourceOf(collection, asAt, values)} t WHERE ${conditionOf(collection, filter, values)}`;
-    return this.runQuery<R>(`SELECT ${list} ${from} ${rest(values).filter(Boolean).join(' ')}`, values.list);
-  }
-
-  /** Row-level security keeps a query from using the word index, so a function of the owner's reads it. */
-  private async narrowToMatches(collection: Collection, search: Filter & { op: 'words' }): Promise<Filter> {
-    const [found] = await this.runQuery<{ ids: string }>(`SELECT array_to_string(search_ids($1, $2, $3), ',') AS ids`, [
-      namesOf(collection).table,
-      textQuery(search),
-      fewMatches + 1,
-    ]);
-    const ids = found?.ids ? found.ids.split(',') : [];
-    return ids.length > fewMatches ? everything : oneOf('id', ids);
+    return this.runQuery<R>(buildStatement({ ...query, where }, values), values.list);
   }
 }

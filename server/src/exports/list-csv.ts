@@ -1,6 +1,5 @@
 import { PassThrough } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
-import { setImmediate } from 'node:timers/promises';
 import { csvHeadOf, csvRowsOf, readable, registerColumns } from '@compliance/domain/exports/columns';
 import { modules } from '@compliance/domain/modules';
 import { and } from '@compliance/domain/records/filter';
@@ -14,6 +13,7 @@ import { sendFile } from '../http/downloads';
 import type { Exchange, QueryParams } from '../http/route';
 import { describeListParams, inBatches } from '../records/list';
 import { asAtParam, readingAsAt } from '../records/load';
+import { prefetchItems } from '../records/prefetch';
 import { listedRecords } from '../records/routes';
 import { namerFor } from './names';
 import { offer } from './offers';
@@ -37,18 +37,18 @@ async function* csvOf(register: Register, { reading, where, sort }: ReturnType<t
   const [columns, namer] = [registerColumns(register), await namerFor(reading)];
   const fields = [...readable(register.fields).map(([name]) => name), 'createdAt', 'updatedAt', sort.field];
   yield csvHeadOf(columns);
-  const batches = inBatches(reading.tx, register, { where, sort, fields, asAt: reading.asAt, limit: 500 });
-  for (let batch = await batches.next(); !batch.done;) {
-    const records = batch.value;
-    const naming = await namer(register.own, records);
-    // The database reads the next batch while this one is written out.
-    const [next, text] = await Promise.all([
-      batches.next(),
-      setImmediate().then(() => csvRowsOf(columns, records, naming)),
-    ]);
-    yield text;
-    batch = next;
+  async function* readNamedBatches() {
+    for await (const records of inBatches(reading.tx, register, {
+      where,
+      sort,
+      fields,
+      asAt: reading.asAt,
+      limit: 500,
+    })) {
+      yield { records, naming: await namer(register.own, records) };
+    }
   }
+  for await (const { records, naming } of prefetchItems(readNamedBatches())) yield csvRowsOf(columns, records, naming);
 }
 
 async function sendCsv(register: Register, { asUser, query, reply, services }: Exchange<'/:id'>) {

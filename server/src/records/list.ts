@@ -1,6 +1,6 @@
 import { visibleFields } from '@compliance/domain/records/access';
 import { and, type Filter, type Position, type Sort } from '@compliance/domain/records/filter';
-import { type Listable, type Page, readListParams } from '@compliance/domain/records/listing';
+import { countCap, type Listable, type Page, readListParams } from '@compliance/domain/records/listing';
 import { positionOf } from '@compliance/domain/records/matching';
 import { invalid } from '@compliance/domain/records/problem';
 import type { Collection, Row } from '@compliance/domain/records/register';
@@ -67,6 +67,18 @@ export const listPage = <R extends Row>(
   listing: Listable,
 ) => pageOf(ctx, storedRows(ctx, collection), params, within, listing);
 
+function readCountMode(value: QueryParams[string]) {
+  const mode = (['true', 'false', 'capped'] as const).find((name) => name === (value || 'false'));
+  if (!mode) throw invalid('count', 'count must be true, false or capped.');
+  return mode;
+}
+
+/** Returns undefined if more than `countCap` rows match, without reading the rest of them. */
+async function countUpToCap(rows: RowSource<unknown>, where: Filter, sort: Sort): Promise<number | undefined> {
+  const { length } = await rows.find({ where, sort, fields: [], limit: countCap + 1 });
+  return length > countCap ? undefined : length;
+}
+
 /** One page of the rows `within` a filter, as the query parameters ask. */
 export async function pageOf<R extends Pick<Row, 'id'>>(
   ctx: Reading,
@@ -80,15 +92,15 @@ export async function pageOf<R extends Pick<Row, 'id'>>(
   const limit = readLimit(givenLimit);
   const after = cursor ? readCursor(listing, sort, String(cursor)) : undefined;
   const fields = givenFields ? readFieldNames(ctx, listing, String(givenFields), sort) : undefined;
-  const counted = readFlag('count', count);
+  const countMode = readCountMode(count);
 
-  const [found, total] = await Promise.all([
-    rows.find({ where, sort, after, fields, limit: limit + 1 }),
-    counted ? rows.count({ where }) : undefined,
-  ]);
+  const found = await rows.find({ where, sort, after, fields, limit: limit + 1 });
   const items = found.slice(0, limit);
   const last = found.length > limit && items.at(-1);
-  return { items, nextCursor: last ? writeCursor(positionOf(last, sort)) : null, total };
+  const page = { items, nextCursor: last ? writeCursor(positionOf(last, sort)) : null };
+  if (countMode === 'false') return page;
+  if (!after && !last) return { ...page, total: items.length };
+  return { ...page, total: await (countMode === 'capped' ? countUpToCap(rows, where, sort) : rows.count({ where })) };
 }
 
 /** Every row that a query finds, a batch at a time, so that memory does not grow with the register. */
@@ -115,7 +127,7 @@ export function describeListParams({ fields, views }: Listable): Record<string, 
     sort: `One of ${sortable.join(', ')}, with "-" in front for descending order.`,
     limit: `The length of a page, from 1 to ${maxLimit}. ${usualLimit} if left out.`,
     cursor: 'The nextCursor of the page before.',
-    count: 'true adds total, the length of the whole list.',
+    count: `true adds total, the length of the whole list. capped adds it only if it is at most ${countCap}.`,
     fields: 'The fields to send, separated by commas. All if left out.',
     ...(views && { view: `A named list: ${Object.keys(views).join(', ')}.` }),
   };

@@ -1,5 +1,9 @@
+import { countCap } from '@compliance/domain/records/listing';
+import { tasks } from '@compliance/domain/tasks/task';
 import { describeApi } from '../../test/describe-api';
 import { anIncident, aTask } from '../../test/samples';
+import { asSystem } from '../context';
+import { newRecord, saveAll } from './save';
 
 describeApi('every register', (t) => {
   test('answers a stale change with 409 and the current record', async () => {
@@ -32,6 +36,32 @@ describeApi('every register', (t) => {
 
     await t.compliance.create(`/tasks/${id}/restore`);
     expect((await t.staff.read('/tasks')).items).toMatchObject([{ id, deletedAt: null }]);
+  });
+
+  test.each([
+    [countCap, countCap],
+    [countCap + 1, undefined],
+  ])('count=capped on %i records gives the total %s', async (recordCount, expectedTotal) => {
+    await asSystem(t.services, t.org.id, (work) => {
+      const createChange = () => ({ before: null, after: newRecord(work, tasks, aTask(t.staff)) });
+      return saveAll(work, tasks, Array.from({ length: recordCount }, createChange));
+    });
+    expect((await t.admin.read('/tasks', { count: 'capped' })).total).toBe(expectedTotal);
+  });
+
+  test('the total on a last page counts the whole list', async () => {
+    await Promise.all([1, 2, 3].map(() => t.admin.create('/tasks', aTask(t.staff))));
+    const { nextCursor } = await t.admin.read('/tasks', { limit: 2 });
+    expect(await t.admin.read('/tasks', { cursor: nextCursor, count: true })).toMatchObject({ total: 3 });
+  });
+
+  test.each([
+    ['hoist', 1],
+    ['vehicle', 0],
+  ])('a search of a past instant for "%s" uses the words of that instant', async (q, expectedCount) => {
+    const task = await t.admin.create('/tasks', { ...aTask(t.staff), title: 'Service the hoist' });
+    await t.admin.change(`/tasks/${task.id}`, { title: 'Inspect the vehicle' });
+    expect((await t.admin.read('/tasks', { q, asAt: task.updatedAt })).items).toHaveLength(expectedCount);
   });
 
   test('pages, sorts, filters and searches a list', async () => {

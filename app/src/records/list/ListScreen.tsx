@@ -1,4 +1,5 @@
 import { visibleFields } from '@compliance/domain/records/access';
+import { countCap } from '@compliance/domain/records/listing';
 import type { Collection, Row as StoredRow } from '@compliance/domain/records/register';
 import { counted } from '@compliance/domain/records/wording';
 import SearchX from 'lucide-react-native/icons/search-x';
@@ -86,8 +87,12 @@ export function ListScreen<R extends StoredRow>({ register, own = {}, linkOf, gr
   const sort = query.sort ?? props.params?.sort ?? register.defaultSort;
   const sortOf = useColumnSorts(fields, sort, (next) => setQuery({ sort: next }));
 
-  const list = useList<R>(`/${register.name}`, { ...props.params, ...query });
-  const total = list.total === undefined ? '' : counted(list.total, register.noun);
+  // An exact count of a common word's matches would read every one of them.
+  const params: Query = { ...(query.q && { count: 'capped' }), ...props.params, ...query };
+  const list = useList<R>(`/${register.name}`, params);
+  const exceedsCap = params.count === 'capped' && list.items.length > 0;
+  const unknownTotal = exceedsCap ? `More than ${counted(countCap, register.noun)}` : '';
+  const total = list.total === undefined ? unknownTotal : counted(list.total, register.noun);
   const found = narrowing.length > 0 && total && `${total} found`;
   useEffect(() => announce(found || ''), [announce, found]);
 

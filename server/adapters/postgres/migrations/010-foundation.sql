@@ -11,6 +11,9 @@ BEGIN
   EXECUTE format('ALTER TABLE %I ENABLE ROW LEVEL SECURITY', name);
   EXECUTE format('CREATE POLICY one_organisation ON %I USING (org_id = (SELECT current_org()))', name);
   EXECUTE format('GRANT %s ON %I TO compliance_request', privileges, name);
+  -- The planner cannot see which organisation a statement is for, and by default assumes an average one. This makes
+  -- it assume the largest, whose best index plan is also cheap for a small one.
+  EXECUTE format('ALTER TABLE %I ALTER org_id SET (n_distinct = 1)', name);
 END $$;
 
 -- Working rows with no history.
@@ -30,6 +33,7 @@ BEGIN
        updated_at timestamptz NOT NULL, deleted_at timestamptz, %s, PRIMARY KEY (org_id, id))', name, columns);
   EXECUTE format(
     'CREATE TABLE %I (held_until timestamptz NOT NULL, LIKE %I, PRIMARY KEY (org_id, id, updated_at))', name || '_past', name);
+  EXECUTE format('CREATE INDEX ON %I (org_id, held_until, updated_at)', name || '_past');
   CALL open_to_requests(name, 'SELECT, INSERT, UPDATE');
   CALL open_to_requests(name || '_past', 'SELECT, INSERT');
 END $$;

@@ -14,10 +14,13 @@ CREATE TABLE audit_log (
   PRIMARY KEY (org_id, id),
   FOREIGN KEY (org_id, user_id) REFERENCES users DEFERRABLE INITIALLY DEFERRED
 );
-CREATE INDEX ON audit_log (org_id, at, id);
+CREATE INDEX ON audit_log (org_id, at, id, action, source);
+-- The rare actions and sources, which a scan in time order would take long to find.
+CREATE INDEX ON audit_log (org_id, action, at, id) WHERE action NOT IN ('create', 'update', 'status_change');
+CREATE INDEX ON audit_log (org_id, source, at, id) WHERE source <> 'user';
 CREATE INDEX ON audit_log (org_id, entity_id, at, id);
-CREATE INDEX ON audit_log (org_id, entity, at, id);
-CREATE INDEX ON audit_log (org_id, user_id, at, id);
+CREATE INDEX ON audit_log (org_id, entity, at, id, action);
+CREATE INDEX ON audit_log (org_id, user_id, at, id, action, entity);
 CALL open_to_requests('audit_log', 'SELECT, INSERT');
 
 CREATE TABLE log_chain (

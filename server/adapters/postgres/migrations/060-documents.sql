@@ -14,6 +14,8 @@ CALL create_register('documents', $$
   FOREIGN KEY (org_id, uploaded_by) REFERENCES users
 $$);
 CREATE INDEX ON documents (org_id, created_at, id);
+CREATE INDEX ON documents (org_id, updated_at, id);
+CREATE INDEX ON documents (org_id, file_name COLLATE reading, id);
 CREATE INDEX ON documents (org_id, expires_at, id) WHERE expires_at IS NOT NULL;
 CREATE INDEX ON documents USING gin (words);
 

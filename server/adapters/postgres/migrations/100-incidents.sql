@@ -53,18 +53,25 @@ CALL create_register('incidents', $$
 $$);
 CREATE UNIQUE INDEX ON incidents (org_id, reference COLLATE reading);
 CREATE UNIQUE INDEX ON incidents (org_id, client_id, reporter_id) WHERE client_id IS NOT NULL;
-CREATE INDEX ON incidents (org_id, occurred_at, id);
+
+-- One index for each sort. The columns after id let a scan skip rows that a filter excludes without reading the table.
+CREATE INDEX ON incidents (org_id, status, id, occurred_at, reported_at, updated_at);
+CREATE INDEX ON incidents (org_id, location COLLATE reading, id, occurred_at, reported_at, updated_at);
+CREATE INDEX ON incidents (org_id, type COLLATE reading, id, occurred_at, reported_at, updated_at);
+CREATE INDEX ON incidents (org_id, reported_at, id, occurred_at, updated_at);
+CREATE INDEX ON incidents (org_id, created_at, id, occurred_at, reported_at, updated_at);
+CREATE INDEX ON incidents (org_id, updated_at, id, occurred_at, reported_at);
+-- The default sort's index holds the short columns, so that a count under any of their filters is an index-only scan.
+CREATE INDEX ON incidents (
+  org_id, occurred_at, id, reported_at, aware_at, closed_at, reviewed_at, created_at, updated_at, final_report_due_on,
+  reportable, reportable_unsure, harm, unwitnessed, findings_shared, final_report_required, deadlines_enabled,
+  status, closed_as, source, category, state
+) INCLUDE (type, location) WHERE deleted_at IS NULL;
+CREATE INDEX ON incidents (org_id, occurred_at, id) WHERE deleted_at IS NOT NULL;
+
 CREATE INDEX ON incidents (org_id, status, occurred_at, id) WHERE deleted_at IS NULL;
 CREATE INDEX ON incidents (org_id, reporter_id, occurred_at, id) WHERE deleted_at IS NULL;
-CREATE INDEX ON incidents (org_id, status, id);
-CREATE INDEX ON incidents (org_id, location COLLATE reading, id);
-CREATE INDEX ON incidents (org_id, type COLLATE reading, id);
-CREATE INDEX ON incidents (org_id, reported_at, id);
-CREATE INDEX ON incidents (org_id, created_at, id);
-CREATE INDEX ON incidents (org_id, updated_at, id);
 CREATE INDEX ON incidents (org_id, closed_as, id) WHERE closed_as IS NOT NULL;
-CREATE INDEX ON incidents USING gin (words);
 CREATE INDEX ON incidents (org_id, occurred_at, id) WHERE reportable_unsure;
 CREATE INDEX ON incidents (org_id, category) WHERE category IS NOT NULL;
--- A filter compares text in the database's own collation, so it cannot use the indexes that sort.
-CREATE INDEX ON incidents (org_id, type, location, reportable) WHERE deleted_at IS NULL;
+CREATE INDEX ON incidents USING gin (words);

@@ -27,11 +27,17 @@ $$);
 CREATE UNIQUE INDEX ON tasks (org_id, linked_id, duty) WHERE linked_id IS NOT NULL;
 CREATE UNIQUE INDEX ON tasks (org_id, report_month) WHERE report_month IS NOT NULL;
 CREATE INDEX ON tasks (org_id, status, due_date, id) WHERE duty IS NOT NULL AND deleted_at IS NULL;
-CREATE INDEX ON tasks (org_id, due_date, id);
-CREATE INDEX ON tasks (org_id, status, due_date, id) INCLUDE (due_at) WHERE deleted_at IS NULL;
+CREATE INDEX ON tasks (org_id, status, due_date, id) INCLUDE (due_at, linked_id) WHERE deleted_at IS NULL;
 CREATE INDEX ON tasks (org_id, assignee_id, status, due_date, id);
-CREATE INDEX ON tasks (org_id, status, id);
-CREATE INDEX ON tasks (org_id, title COLLATE reading, id);
-CREATE INDEX ON tasks (org_id, created_at, id);
-CREATE INDEX ON tasks (org_id, updated_at, id);
 CREATE INDEX ON tasks USING gin (words);
+
+-- One index for each sort, with filter columns after id, as for incidents.
+CREATE INDEX ON tasks (org_id, status, id, due_date, updated_at);
+CREATE INDEX ON tasks (org_id, title COLLATE reading, id, due_date, updated_at);
+CREATE INDEX ON tasks (org_id, created_at, id, due_date, updated_at);
+CREATE INDEX ON tasks (org_id, updated_at, id, due_date);
+CREATE INDEX ON tasks (
+  org_id, due_date, id, reminder_days, created_at, updated_at, assignee_id, status, repeat, done_at, done_by, due_at,
+  linked_type, linked_id, duty, notice_given_at, notice_late, report_month
+) WHERE deleted_at IS NULL;
+CREATE INDEX ON tasks (org_id, due_date, id) WHERE deleted_at IS NOT NULL;

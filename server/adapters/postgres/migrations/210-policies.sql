@@ -46,3 +46,6 @@ $$);
 CREATE UNIQUE INDEX ON acknowledgements (org_id, policy_id, user_id) INCLUDE (ack_at);
 CREATE INDEX ON acknowledgements (org_id, user_id, policy_id) INCLUDE (ack_at);
 CREATE INDEX ON acknowledgements (org_id, ack_at, id);
+CREATE INDEX ON acknowledgements (org_id, version, id) WHERE deleted_at IS NULL;
+CREATE INDEX ON acknowledgements (org_id, created_at, id);
+CREATE INDEX ON acknowledgements (org_id, updated_at, id);
