@@ -1,7 +1,7 @@
 import { Link, Screen, Section, Text } from '../ui';
 
 export const Privacy = () => (
-  <Screen title="Privacy" subtitle="What this app keeps, and where it goes." width="form">
+  <Screen title="Privacy" subtitle="What this app keeps, and where it goes." back="/settings" width="form">
     <Section title="On your organisation's server">
       <Text>
         Your name and e-mail address, what you write and attach, and a log of your changes, sign-ins and downloads.
