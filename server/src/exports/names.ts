@@ -34,16 +34,18 @@ function gather(wanted: Map<Register, Set<string>>, fields: Fields, rows: readon
 /** Answers the names of all that some rows point to. */
 export type Namer = (fields: Fields, rows: readonly object[]) => Promise<Naming>;
 
-/** Names only what the reader can see today and, of that, only what `discloses` allows. */
-export async function namerFor({ tx, viewer, timeZone }: Reading, discloses = (_id: string) => true): Promise<Namer> {
+type GetTitle = (register: Register, record: BaseRecord) => string | undefined;
+
+/** Names only what the reader can see today. `getTitle` can shorten or withhold a record's name. */
+export async function namerFor({ tx, viewer, timeZone }: Reading, getTitle: GetTitle = fullTitleOf): Promise<Namer> {
   const people = new Map((await tx.find(users, { fields: ['name'] })).map(({ id, name }) => [id, name]));
   return async (fields, rows) => {
-    const [wanted, titles] = [new Map<Register, Set<string>>(), new Map<string, string>()];
+    const [wanted, titles] = [new Map<Register, Set<string>>(), new Map<string, string | undefined>()];
     gather(wanted, fields, rows);
     await Promise.all(
       [...wanted].map(async ([register, ids]) => {
-        const where = and(oneOf('id', [...ids].filter(discloses)), visible(register, viewer));
-        for (const record of await tx.find(register, { where })) titles.set(record.id, fullTitleOf(register, record));
+        const where = and(oneOf('id', [...ids]), visible(register, viewer));
+        for (const record of await tx.find(register, { where })) titles.set(record.id, getTitle(register, record));
       }),
     );
     return { timeZone, nameOf: (id) => people.get(id) ?? titles.get(id) };

@@ -3,8 +3,8 @@ import { describeApi } from '../../test/describe-api';
 import { makePack } from '../../test/packs';
 import { textOf } from '../../test/pdf';
 import { acknowledge, approvedPolicy } from '../../test/policies';
-import { anIncident, aTask, files } from '../../test/samples';
-import { aClearance, aWorker } from '../../test/workers';
+import { aComplaint, anIncident, aTask, files } from '../../test/samples';
+import { aClearance, aRiskAssessedPosition, aWorker } from '../../test/workers';
 
 const column = (pack, name, heading) =>
   pack
@@ -92,5 +92,38 @@ describeApi('the scope of an audit export', (t) => {
     const midTerm = await makePack(t, t.auditor, { standardIds: midTermStandardIds });
     expect(midTerm.csv('obligations')).toHaveLength(9);
     expect(midTerm.csv('risks')).toHaveLength(1);
+  });
+
+  test('includes the role list with a standard that the workforce serves', async () => {
+    await t.admin.create('/positions', aRiskAssessedPosition());
+
+    const pack = await makePack(t, t.auditor, { standardIds: midTermStandardIds });
+
+    expect(column(pack, 'positions', 'Title')).toEqual(['Support worker']);
+  });
+
+  test('includes the monthly reports with a standard on restrictive practices', async () => {
+    await t.admin.create('/standards/load', { registrationGroups: ['0107'], restrictivePractices: true });
+    await t.admin.create('/tasks', aTask(t.admin));
+    const [{ standardId }] = (await t.admin.read('/obligations', { number: 'M2A.5' })).items;
+
+    const pack = await makePack(t, t.auditor, { standardIds: [standardId] });
+
+    expect(column(pack, 'tasks', 'Title')).toEqual([
+      'Report restrictive practices for December 2026',
+      'Report restrictive practices for January 2027',
+    ]);
+  });
+
+  test('gives only the reference of a linked record whose module was not chosen', async () => {
+    const complaint = await t.staff.create('/complaints', aComplaint());
+    const worker = await t.admin.create('/workers', aWorker());
+    await t.admin.create('/tasks', aTask(t.admin, { linkedType: 'complaints', linkedId: complaint.id }));
+    await t.admin.create('/tasks', aTask(t.admin, { linkedType: 'workers', linkedId: worker.id }));
+
+    const pack = await makePack(t, t.auditor, { modules: ['tasks'] });
+
+    expect(column(pack, 'tasks', 'Linked record')).toEqual(['CMP-0001', 'Not shown']);
+    expect(pack.everything()).not.toMatch(/afternoon visit|Marnie/);
   });
 });

@@ -1,10 +1,11 @@
 import { registers } from '@compliance/domain/registers';
 import { wallClockOf } from '@compliance/domain/time/dates';
-import { namerFor } from '../names';
+import { fullTitleOf, namerFor } from '../names';
 import { Bag } from './bag';
 import { writeFiles } from './files';
 import { writeIndex, writeReport } from './front';
 import { startLog } from './log';
+import { getExcludedTitle } from './narrowing';
 import { type Commission, type Pack, recordsLikeOneFile } from './pack';
 import { type Written, writeRegister } from './registers';
 import { writeStandards } from './standards';
@@ -42,10 +43,10 @@ export async function buildPack(commission: Commission) {
   const recordCount = [...survey.parts.values()].reduce((sum, ids) => sum + ids.length, survey.pageOf.size);
   const work = recordCount + survey.documentIds.length * recordsLikeOneFile;
   const [filePaths, faults]: [Pack['filePaths'], Pack['faults']] = [new Map(), new Map()];
-  // A sample discloses its own records and no others, not even by name.
-  const discloses = (id: string) =>
-    order.recordIds.length === 0 || survey.pageOf.has(id) || filePaths.has(id) || faults.has(id);
-  const namer = await namerFor(reading, discloses);
+  const isInPack = (id: string) => survey.pageOf.has(id) || filePaths.has(id) || faults.has(id);
+  const namer = await namerFor(reading, (register, record) =>
+    isInPack(record.id) ? fullTitleOf(register, record) : getExcludedTitle(order, register, record),
+  );
   let done = 0;
 
   const bag = new Bag(files, wallClockOf(reading.now, reading.timeZone));
