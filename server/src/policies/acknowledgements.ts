@@ -21,7 +21,7 @@ export async function withOwnAcknowledgement(ctx: Reading, versions: Policy[]): 
   const ids = versions.map(({ id }) => id);
   const [own, waiting] = await Promise.all([
     ownAcknowledgements(ctx, ids),
-    ctx.tx.find(policies, { where: and(oneOf('id', ids), toRead(ctx, ctx.viewer)), fields: [] }),
+    ctx.tx.find(policies, { where: and(oneOf('id', ids), toRead(ctx, ctx.viewer)), fields: [], asAt: ctx.asAt }),
   ]);
   const unread = new Set(waiting.map(({ id }) => id));
   const times = new Map(own.map(({ policyId, ackAt }) => [policyId, ackAt]));

@@ -8,6 +8,7 @@ import { unknownId } from '@compliance/domain/records/schemas';
 import type { Context } from '../context';
 import { conflict, loadToChange } from '../records/load';
 import { save, saveAll, withReason } from '../records/save';
+import { queueApprovalMail } from './approval-mail';
 
 /** Edits, submits, sends back, approves or archives a version. Approving archives the one that was in force. */
 export async function updatePolicy(ctx: Context, id: string, changes: PolicyChanges): Promise<Policy> {
@@ -20,7 +21,15 @@ export async function updatePolicy(ctx: Context, id: string, changes: PolicyChan
     const reason = `Replaced by version ${after.version}`;
     if (replaced) await save(ctx, policies, replaced, archived(replaced, ctx.now), withReason(reason));
   }
-  return save(ctx, policies, before, after, withReason(after.status === 'archived' ? changes.comment : ''));
+  const saved = await save(
+    ctx,
+    policies,
+    before,
+    after,
+    withReason(after.status === 'archived' ? changes.comment : ''),
+  );
+  if (saved.status !== before.status) await queueApprovalMail(ctx, saved);
+  return saved;
 }
 
 /** A director's word that these drafts were in force before they were entered. All or nothing. */

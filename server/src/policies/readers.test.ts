@@ -89,6 +89,8 @@ describeApi('who reads a policy', (t) => {
   test('a reminder goes to the rest once a day, with a link and no content', async () => {
     await t.org.addUser('staff', { joinedAt: null });
     const policy = await approvedPolicy(t);
+    await t.settle();
+    t.mail.messages = [];
     await acknowledge(t.admin, policy);
     const remind = () => t.compliance.create(`/policies/${policy.id}/reminders`);
 
@@ -126,5 +128,13 @@ describeApi('who reads a policy', (t) => {
 
     expect(await standingOf(first)).toEqual({ Casey: false, Dana: true, Sam: true });
     expect(await standingOf(second)).toEqual({ Casey: false, Dana: false, Lee: false, Sam: false });
+  });
+
+  test('a version that has since been archived is still "to read" on a past day', async () => {
+    const { id } = await approvedPolicy(t);
+    noonOn('2027-02-01');
+    await t.admin.change(`/policies/${id}`, { status: 'archived' });
+
+    expect(await t.admin.read(`/policies/${id}`, { asAt: '2027-01-31' })).toMatchObject({ toRead: true });
   });
 });
