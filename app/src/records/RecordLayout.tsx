@@ -31,7 +31,7 @@ interface RecordLayoutProps<R extends BaseRecord> extends Shown<R> {
   actions?: ReactNode;
   /** Lesser actions that change nothing, under the content: "Save as PDF". */
   tools?: ReactNode;
-  /** False where this record cannot be edited or deleted, though the role could. */
+  /** False where this record cannot be edited, or deleted and restored, though the role could. */
   editable?: boolean;
   deletable?: boolean;
   /** The field whose documents go alongside, where managers can add more. */
@@ -80,7 +80,7 @@ export function RecordLayout<R extends BaseRecord>({
       }
     >
       <PastDayNotice />
-      <DeletedNotice register={register} record={record} />
+      <DeletedNotice register={register} record={record} restorable={deletable} />
       <Columns side={side}>
         {parts.children}
         <ImportedDetails record={record} />
@@ -117,7 +117,7 @@ function DeleteButton<R extends BaseRecord>({ register: { name, noun }, record }
   );
 }
 
-function DeletedNotice<R extends BaseRecord>({ register, record }: Shown<R>) {
+function DeletedNotice<R extends BaseRecord>({ register, record, restorable }: Shown<R> & { restorable: boolean }) {
   const [send, can] = [useSend(), useCan(register)];
   const { toast } = useAnnouncer();
   const { timeZone } = useSignedIn().organisation;
@@ -131,7 +131,7 @@ function DeletedNotice<R extends BaseRecord>({ register, record }: Shown<R>) {
       tone="warning"
       icon={Trash}
       title={`This ${register.noun.one} was deleted on ${formatInstant(record.deletedAt, timeZone)}.`}
-      actions={can('delete') && <Button label="Restore" icon={Undo2} needsConnection onPress={restore} />}
+      actions={restorable && can('delete') && <Button label="Restore" icon={Undo2} needsConnection onPress={restore} />}
     />
   );
 }

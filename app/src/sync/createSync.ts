@@ -3,6 +3,7 @@ import type { Device } from '../device';
 import { api, refreshShown } from './api';
 import type { Context } from './context';
 import { createHttp, hasStatus, type Method } from './http';
+import { createIdempotentSender } from './idempotency';
 import { createOutbox } from './outbox/outbox';
 import { outboxSlice } from './outbox/state';
 import { createReader, type Reader } from './reader';
@@ -52,6 +53,7 @@ export function createSync(device: Device, surroundings: Surroundings = realSurr
   const read: Reader = createReader(context, session, saved);
   const contact = persistently(context, session.check);
   const outbox = createOutbox(context, session);
+  const sendWithKey = createIdempotentSender(surroundings);
 
   /** Catches up with the server: on reconnecting, and on coming to the foreground. */
   function wake() {
@@ -102,8 +104,10 @@ export function createSync(device: Device, surroundings: Surroundings = realSurr
     /** An online-only request. Throws a `Problem`. */
     async send<T = unknown>(method: Method, path: string, body?: unknown): Promise<T> {
       const userId = getState().session.user?.id ?? null;
+      const request = (idempotencyKey?: string) => session.request<T>(userId, method, path, body, idempotencyKey);
       try {
-        const reply = await session.request<T>(userId, method, path, body);
+        const isAuthenticatedPost = userId && method === 'POST';
+        const reply = await (isAuthenticatedPost ? sendWithKey(JSON.stringify([path, body]), request) : request());
         if (userId && method === 'DELETE') saved.forget(userId, path);
         if (userId && method !== 'GET') await showWrite(path);
         return reply;

@@ -65,7 +65,13 @@ export function createHttp({ device, surroundings, dispatch, getState }: Context
     ...(contentType && { 'content-type': contentType }),
   });
 
-  async function exchange(method: Method, url: string, body: unknown, token?: string): Promise<Reply | null> {
+  async function exchange(
+    method: Method,
+    url: string,
+    body: unknown,
+    token?: string,
+    idempotencyKey?: string,
+  ): Promise<Reply | null> {
     const abort = new AbortController();
     const callOff = surroundings.later(
       patienceMs[method === 'GET' || url.startsWith('/auth/') ? 'quick' : 'slow'],
@@ -74,7 +80,10 @@ export function createHttp({ device, surroundings, dispatch, getState }: Context
     try {
       const response = await surroundings.fetch(device.serverUrl + url, {
         method,
-        headers: headersFor(token, body === undefined ? undefined : 'application/json'),
+        headers: {
+          ...headersFor(token, body === undefined ? undefined : 'application/json'),
+          ...(idempotencyKey && { 'idempotency-key': idempotencyKey }),
+        },
         body: JSON.stringify(body),
         signal: abort.signal,
       });
@@ -91,10 +100,10 @@ export function createHttp({ device, surroundings, dispatch, getState }: Context
   }
 
   return {
-    async request<T>(method: Method, url: string, body?: unknown, token?: string): Promise<T> {
+    async request<T>(method: Method, url: string, body?: unknown, token?: string, idempotencyKey?: string): Promise<T> {
       requireNetwork();
       try {
-        const answer = bodyOf(await exchange(method, url, body, token));
+        const answer = bodyOf(await exchange(method, url, body, token, idempotencyKey));
         dispatch(connectionChanged({ reachable: true, ...(token && { tooOld: false }) }));
         return answer as T;
       } catch (error) {

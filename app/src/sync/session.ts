@@ -116,10 +116,10 @@ export function createSession(context: Context, http: Http, saved: SavedData) {
   }
 
   /** With no user, the request is made as a member of the public. */
-  const request = <T>(userId: string | null, method: Method, url: string, body?: unknown) =>
+  const request = <T>(userId: string | null, method: Method, url: string, body?: unknown, idempotencyKey?: string) =>
     userId === null
       ? http.request<T>(method, url, body)
-      : withToken(userId, (token) => http.request<T>(method, url, body, token));
+      : withToken(userId, (token) => http.request<T>(method, url, body, token, idempotencyKey));
 
   async function identify(userId: string): Promise<Identity> {
     const reply = await request(userId, 'GET', '/me');

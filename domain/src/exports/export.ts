@@ -3,6 +3,7 @@ import * as field from '../records/fields';
 import { type InputOf, input } from '../records/input';
 import { invalid } from '../records/problem';
 import { defineTable, type RowOf } from '../records/register';
+import { acceptRegisterAliases } from '../records/register-aliases';
 import { capitalised, counted } from '../records/wording';
 import { standardWithId } from '../standards/standards';
 import { formatDay } from '../time/format';
@@ -32,7 +33,10 @@ export interface FileProblem {
 export const scopeFields = {
   from: field.date('From'),
   to: field.date('To'),
-  modules: field.startingAs(Object.keys(moduleNames), field.list('Modules', field.choice('Module', moduleNames))),
+  modules: field.startingAs(
+    Object.keys(moduleNames),
+    field.list('Modules', acceptRegisterAliases(modules, field.choice('Module', moduleNames))),
+  ),
   /** When there are any, the export holds only what bears on these Practice Standards. */
   standardIds: field.list('Standards', field.text('Standard')),
   /** When there are any, the export holds only these records. */

@@ -5,6 +5,7 @@ import { tasks } from './task';
 const editable = pick(tasks.own, [
   'title',
   'dueDate',
+  'dueAt',
   'assigneeId',
   'linkedType',
   'linkedId',

@@ -19,7 +19,7 @@ const completing = new Set<string>(['updatedAt', 'status', ...noticeFields]);
 export const actionFor = (changes: TaskChanges) =>
   changes.status === 'done' && Object.keys(changes).every((name) => completing.has(name)) ? 'complete' : 'update';
 
-const setByTheDeadline = ['title', 'dueDate', 'linkedType', 'linkedId', 'repeat'] as const;
+const setByTheDeadline = ['title', 'dueDate', 'dueAt', 'linkedType', 'linkedId', 'repeat'] as const;
 
 const followsItsSource =
   "This task follows a regulator's deadline. To move or withdraw it, correct the record that raised it.";
@@ -29,6 +29,15 @@ export const isDeletable = ({ duty }: Pick<Task, 'duty'>) => !duty || duty === '
 
 export function requireDeletable(task: Task): void {
   if (!isDeletable(task)) throw invalid('id', followsItsSource);
+}
+
+/** Restoring a withdrawn task directly would leave a deadline that its incident does not have. */
+export function requireRestorable(task: Task): void {
+  if (isDeletable(task)) return;
+  throw invalid(
+    'id',
+    "This task follows a regulator's deadline. To bring it back, correct the incident that raised it.",
+  );
 }
 
 /** Lateness is stored, so that lists and counts can filter by it. */

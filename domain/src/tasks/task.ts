@@ -18,8 +18,9 @@ import {
   related,
 } from '../records/filter';
 import { defineRegister, type RowOf } from '../records/register';
+import { acceptRegisterAliases } from '../records/register-aliases';
 import { countsInStatistics } from '../records/report';
-import { subjectNames } from '../subjects';
+import { subjectNames, subjects } from '../subjects';
 import type { Moment } from '../time/dates';
 import { everyone, managers, personnel, seesRestricted, type Viewer } from '../users/roles';
 
@@ -75,7 +76,7 @@ export const tasks = defineRegister(
     /** A deadline to the minute, whose day is `dueDate`. */
     dueAt: field.optional(field.instant('Deadline')),
     assigneeId: field.user('Assignee', { roles: personnel }),
-    linkedType: field.optional(field.choice('Linked register', subjectNames)),
+    linkedType: field.optional(acceptRegisterAliases(subjects, field.choice('Linked register', subjectNames))),
     linkedId: field.optional(field.linkInto('Linked record', 'linkedType')),
     repeat: field.startingAs('none', field.choice('Repeat', repeats)),
     /** The day of the month that a series returns to after a short month. */

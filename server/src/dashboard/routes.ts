@@ -1,6 +1,7 @@
 import { everyone } from '@compliance/domain/users/roles';
 import type { Feature } from '../feature';
 import { route } from '../http/route';
+import { asAtParam, readingAsAt } from '../records/load';
 import { dashboardCounts } from './counts';
 import { keyDates } from './key-dates';
 
@@ -11,7 +12,8 @@ export const dashboardFeature: Feature = {
       path: '/dashboard',
       summary: 'The counts of what is overdue, open, rated high, expiring and expired',
       roles: everyone,
-      handle: dashboardCounts,
+      query: asAtParam,
+      handle: (ctx, { query }) => dashboardCounts(readingAsAt(ctx, query.asAt)),
     }),
     route({
       method: 'GET',

@@ -2,7 +2,7 @@ import { escalationHours } from '@compliance/domain/deadlines/countdown';
 import { and, is, isNot, notDeleted } from '@compliance/domain/records/filter';
 import { withLateness } from '@compliance/domain/tasks/rules';
 import { type Task, tasks } from '@compliance/domain/tasks/task';
-import { addHours } from '@compliance/domain/time/dates';
+import { addHours, type Instant } from '@compliance/domain/time/dates';
 import type { Work } from '../context';
 import { saveAll, withReason } from '../records/save';
 import { setAlarm } from './alarms';
@@ -15,6 +15,9 @@ export const openDuties = and(is('status', 'open'), isNot('duty', null), notDele
  */
 export const lockDeadlines = ({ tx }: Work) => tx.lock('deadlines');
 
+export const setDeadlineAlarm = (work: Work, taskId: string, dueAt: Instant) =>
+  setAlarm(work, tasks, taskId, addHours(dueAt, -escalationHours.deadlineNear));
+
 /** Saves a task that is raised, moved or brought back, and sets the alarm for its deadline. */
 export async function saveDutyTask(work: Work, before: Task | null, after: Task, reason?: string): Promise<Task> {
   const { id, status, dueAt } = after;
@@ -23,7 +26,7 @@ export async function saveDutyTask(work: Work, before: Task | null, after: Task,
     saveAll(work, tasks, [
       { before, after: withLateness(after), particulars: withReason(reason), linkVouchedFor: true },
     ]),
-    newDeadline && setAlarm(work, tasks, id, addHours(newDeadline, -escalationHours.deadlineNear)),
+    newDeadline && setDeadlineAlarm(work, id, newDeadline),
   ]);
   return saved as Task;
 }

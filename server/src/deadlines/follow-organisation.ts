@@ -40,7 +40,7 @@ export async function followOrganisation(work: Work, before: Organisation, after
   await lockDeadlines(work);
   await raiseMonthlyReports(work, after, work.today);
   if (!reason) return;
-  for await (const open of inBatches(work.tx, tasks, { where: openDuties, limit: 200 })) {
+  for await (const open of inBatches(work.tx, tasks, { where: openDuties, limit: 200, lock: true })) {
     await moveDeadlines(work, after, open, reason);
   }
 }

@@ -203,4 +203,27 @@ describeApi('mail and scheduled work', (t) => {
     expect(await tasksWhere({})).toEqual([]);
     expect([t.admin, t.compliance].flatMap((user) => subjectsTo(user))).toEqual([]);
   });
+
+  test('a monthly task that is restored after its alarm fell due still escalates', async () => {
+    await t.admin.change('/organisation', { restrictivePractices: true });
+    const [december] = await tasksWhere({ duty: 'monthly_report' });
+    await t.admin.delete(`/tasks/${december.id}`).expect(200);
+    await tick('2027-01-08T21:00:00+11:00');
+
+    await t.admin.create(`/tasks/${december.id}/restore`);
+    await tick('2027-01-09T00:00:00+11:00');
+
+    expect(subjectsTo(t.admin, /Deadline passed/)).toHaveLength(1);
+  });
+
+  test("a follow-up is mailed once to the report's handler", async () => {
+    const path = `/incidents/${(await report()).id}/follow-ups`;
+    const followUp = { text: 'Now in hospital.', clientId: 'a' };
+
+    await t.staff.create(path, followUp);
+    await t.staff.create(path, followUp);
+    await t.settle();
+
+    expect(subjectsTo(t.compliance, /Follow-up/)).toEqual(['Follow-up added: INC-0001']);
+  });
 });

@@ -5,6 +5,7 @@ import { eachInTurn } from '../deadlines/each-in-turn';
 import type { Feature } from '../feature';
 import type { Job } from '../jobs';
 import { removeOldMail } from '../mail/mail';
+import { removeExpiredIdempotencyKeys } from '../records/idempotency';
 import { clearUnusedUploads } from './unused-uploads';
 
 /** The code that creates a working file also removes it. These limits catch the files of a server that was killed. */
@@ -24,6 +25,7 @@ const housekeepingJob: Job = {
     }
     await eachInTurn(await store.directory.organisationIds(), async (orgId) => {
       await asSystem(services, orgId, removeOldMail);
+      await asSystem(services, orgId, removeExpiredIdempotencyKeys);
       await asSystem(services, orgId, (work) => clearUnusedUploads(work, files));
     });
   },

@@ -46,6 +46,8 @@ export function addJsonParser(http: FastifyInstance): void {
   const parseJson = http.getDefaultJsonParser('error', 'error');
   http.removeAllContentTypeParsers();
   http.addContentTypeParser('application/json', { parseAs: 'string' }, (request, text: string, done) => {
+    // Many clients set this content type on every request, including a DELETE that has no body.
+    if (text === '') return done(null, undefined);
     if (text.length > maxValues && countValues(text) > maxValues) return done(invalid('', tooManyValues));
     parseJson(request, text, (parseError, body) => {
       if (parseError) return done(parseError);

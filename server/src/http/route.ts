@@ -41,8 +41,8 @@ interface Asked<Path> {
 export interface Exchange<Path = string, Body = unknown> extends Asked<Path> {
   request: FastifyRequest;
   reply: FastifyReply;
-  /** Checks the JSON body, and answers it in its stored form. */
-  readBody(): Body;
+  /** Validates `rawBody`, by default the request's JSON body, and returns it in its stored form. */
+  readBody(rawBody?: unknown): Body;
   /** The unread body of a route that `takesBytes`. */
   bytes: Readable;
   /** One transaction as the signed-in user, once their sign-in and role are checked. */
@@ -64,13 +64,18 @@ export const rawRoute = <Path extends string, Body = undefined>(definition: Rout
 export const route = <Path extends string, Body = undefined>(
   definition: Description<Path, Body> & {
     roles: readonly Role[];
-    handle(ctx: Context, asked: Asked<Path> & { body: Body }): Promise<unknown>;
+    /** Rewrites the JSON body before it is validated. */
+    prepareBody?(ctx: Context, rawBody: unknown, params: Asked<Path>['params']): Promise<unknown>;
+    handle(ctx: Context, asked: Asked<Path> & { body: Body; request: FastifyRequest }): Promise<unknown>;
   },
 ) =>
   rawRoute<Path, Body>({
     ...definition,
-    handle: ({ asUser, readBody, params, query, services }) =>
-      asUser((ctx) => definition.handle(ctx, { params, query, services, body: readBody() })),
+    handle: ({ asUser, readBody, request, params, query, services }) =>
+      asUser(async (ctx) => {
+        const rawBody = definition.prepareBody ? await definition.prepareBody(ctx, request.body, params) : request.body;
+        return definition.handle(ctx, { request, params, query, services, body: readBody(rawBody) });
+      }),
   });
 
 function readBody({ body: schema, serverKept = [] }: Route, sent: unknown): unknown {
@@ -97,7 +102,7 @@ function add(http: FastifyInstance, services: Services, definition: Route): void
         params: request.params as Record<string, string>,
         query: request.query as QueryParams,
         bytes: request.raw,
-        readBody: () => readBody(definition, request.body),
+        readBody: (rawBody = request.body) => readBody(definition, rawBody),
         asUser: (work) =>
           asSignedIn(services, claimsOf(services, request.headers.authorization), (ctx) => {
             if (roles !== 'anyone' && !roles.includes(ctx.viewer.role)) throw forbidden();

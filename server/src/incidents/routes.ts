@@ -10,7 +10,7 @@ export const incidentsFeature: Feature = {
   routes: [
     ...registerRoutes(incidents, {
       create: { body: incidentInput, command: reportIncident },
-      update: { body: incidentChanges, command: updateIncident },
+      update: { body: incidentChanges, command: updateIncident, ignoredFields: ['notifyTask'] },
     }),
     ...reportRoutes(incidents, reopenIncident),
   ],

@@ -3,6 +3,8 @@ import { redact } from '@compliance/domain/records/access';
 import { loadOrganisation } from '../context';
 import type { Feature } from '../feature';
 import { route } from '../http/route';
+import { extractChanges } from '../records/extract-changes';
+import { asAtParam, load, readingAsAt } from '../records/load';
 import { updateOrganisation } from './commands';
 
 const answers = { one: organisations };
@@ -15,7 +17,11 @@ export const organisationFeature: Feature = {
       summary: "Read the organisation's settings",
       roles: organisations.permissions.read,
       answers,
-      handle: async (ctx) => redact(organisations, ctx.viewer, await loadOrganisation(ctx)),
+      query: asAtParam,
+      async handle(ctx, { query }) {
+        const organisation = await load(readingAsAt(ctx, query.asAt), organisations, ctx.tx.orgId);
+        return redact(organisations, ctx.viewer, organisation);
+      },
     }),
     route({
       method: 'PATCH',
@@ -23,6 +29,12 @@ export const organisationFeature: Feature = {
       summary: "Change the organisation's settings",
       roles: organisations.permissions.update,
       body: organisationChanges,
+      prepareBody: (ctx, rawBody) =>
+        extractChanges(ctx.viewer, rawBody, {
+          register: organisations,
+          schema: organisationChanges,
+          loadCurrent: () => loadOrganisation(ctx),
+        }),
       answers,
       handle: (ctx, { body }) => updateOrganisation(ctx, body),
     }),

@@ -9,6 +9,7 @@ import { type Policy, policies } from '@compliance/domain/policies/policy';
 import type { Context } from '../context';
 import type { Feature } from '../feature';
 import { route } from '../http/route';
+import { runOnce } from '../records/idempotency';
 import { registerRoutes } from '../records/routes';
 import { withOwnAcknowledgement } from './acknowledgements';
 import { confirmPolicies, updatePolicy } from './approval';
@@ -38,10 +39,13 @@ export const policiesFeature: Feature = {
       summary: 'Start the next version of a policy, as a draft',
       roles: permissions.create,
       body: versionInput,
+      serverKept: Object.keys(policies.fields).filter((name) => !(name in versionInput.fields)),
       status: 201,
       answers: { one: policies },
-      handle: async (ctx, { params, body }) =>
-        (await withOwnAcknowledgement(ctx, [await startVersion(ctx, params.id, body)]))[0],
+      async handle(ctx, { params, body, request }) {
+        const draft = await runOnce(ctx, request, policies, () => startVersion(ctx, params.id, body));
+        return (await withOwnAcknowledgement(ctx, [draft]))[0];
+      },
     }),
     route({
       method: 'POST',

@@ -15,7 +15,8 @@ export const asAtParam = { asAt: 'A date or an instant. Answers as things stood 
 export function readingAsAt(ctx: Reading, given: QueryParams[string]): Reading {
   if (!given) return ctx;
   if (!seesRestricted(ctx.viewer)) throw forbidden();
-  const text = String(given);
+  // An unescaped `+` in an offset arrives as a space.
+  const text = String(given).replace(' ', '+');
   const at = isDay(text) ? endOfDay(text, ctx.timeZone) : parseInstant(text);
   if (!at) throw invalid('asAt', 'asAt must be a date, or a date and time with its time zone.');
   const moment = momentAt(at, ctx.timeZone);

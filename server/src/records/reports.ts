@@ -15,7 +15,10 @@ import {
 import { saveConcerns } from '../concerns/handlers';
 import type { Context } from '../context';
 import { clearAlarm } from '../deadlines/alarms';
+import { getReportHandler, loadOffice } from '../deadlines/handlers';
 import { type Route, route } from '../http/route';
+import { queueMail } from '../mail/mail';
+import { runOnce } from './idempotency';
 import { idFor, newId } from './ids';
 import { loadToChange } from './load';
 import { save, withReason } from './save';
@@ -70,7 +73,19 @@ export async function addFollowUp<R extends Report>(
   const followUp = { ...writtenNow(ctx), text, documentIds };
   if (clientId) followUp.id = idFor(ctx.viewer.id, clientId);
   if (before.followUps.some((earlier) => earlier.id === followUp.id)) return before;
+  await notifyHandlerOfFollowUp(ctx, register, before);
   return save<R>(ctx, register, before, { ...before, followUps: [...before.followUps, followUp] });
+}
+
+async function notifyHandlerOfFollowUp(ctx: Context, { name, noun }: Register, report: Report): Promise<void> {
+  const handler = getReportHandler(await loadOffice(ctx), report);
+  if (handler.id === ctx.viewer.id) return;
+  await queueMail(ctx, {
+    userId: handler.id,
+    subject: `Follow-up added: ${report.reference}`,
+    text: `A follow-up has been added to the ${noun.one} ${report.reference}.`,
+    path: `/${name}/${report.id}`,
+  });
 }
 
 /** The routes that incidents and complaints have beyond those of every register. */
@@ -108,8 +123,10 @@ export function reportRoutes<R extends Report>(
       summary: `Add an investigation note to one ${noun.one}`,
       roles: permissions.update,
       body: noteInput,
-      handle: async (ctx, { params, body }) =>
-        redact(register, ctx.viewer, await addNote(ctx, register, params.id, body.text)),
+      async handle(ctx, { params, body, request }) {
+        const report = await runOnce<R>(ctx, request, register, () => addNote(ctx, register, params.id, body.text));
+        return redact(register, ctx.viewer, report);
+      },
     }),
     route({
       ...adding,

@@ -8,6 +8,8 @@ import type { Context, Reading } from '../context';
 import { type QueryParams, type Route, route } from '../http/route';
 import type { Services } from '../services';
 import { setDeleted } from './commands';
+import { extractChanges } from './extract-changes';
+import { runOnce } from './idempotency';
 import { describeListParams, listPage, readFlag } from './list';
 import { asAtParam, load, readingAsAt } from './load';
 
@@ -18,6 +20,8 @@ interface Options<R, New, Changes> {
     command(ctx: Context, id: string, body: Changes, services: Services): Promise<R>;
     /** Where some changes are open to more roles than `update` is. The command tells them apart. */
     roles?: readonly Role[];
+    /** Fields that only the response to `POST` has, and that a client may send back. */
+    ignoredFields?: readonly string[];
   };
   /** The register's own rules on deleting and restoring. They throw to refuse. */
   allowDelete?(record: R, ctx: Context): void | Promise<void>;
@@ -91,7 +95,10 @@ export function registerRoutes<R extends BaseRecord, New, Changes>(
         serverKept: Object.keys(register.fields).filter((field) => !(field in create.body.fields)),
         status: 201,
         answers,
-        handle: (ctx, { body, services }) => answer(ctx, create.command(ctx, body, services)),
+        handle(ctx, { body, request, services }) {
+          const created = runOnce(ctx, request, register, () => create.command(ctx, body, services));
+          return answer(ctx, created);
+        },
       }),
     );
   }
@@ -103,6 +110,13 @@ export function registerRoutes<R extends BaseRecord, New, Changes>(
         summary: `Change one ${noun.one}`,
         roles: update.roles ?? permissions.update,
         body: update.body,
+        serverKept: update.ignoredFields,
+        prepareBody: (ctx, rawBody, { id }) =>
+          extractChanges(ctx.viewer, rawBody, {
+            register,
+            schema: update.body,
+            loadCurrent: () => answer(ctx, load(ctx, register, id)),
+          }),
         answers,
         handle: (ctx, { params, body, services }) => answer(ctx, update.command(ctx, params.id, body, services)),
       }),

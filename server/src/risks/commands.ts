@@ -9,7 +9,8 @@ import { create, nextReference, save } from '../records/save';
 
 export async function createRisk(ctx: Context, input: RiskInput): Promise<Risk> {
   requirePermission(ctx.viewer, 'create', risks);
-  return create(ctx, risks, { ...input, ...ratingOf(input), reference: await nextReference(ctx, risks) });
+  const closedAt = input.status === 'closed' ? ctx.now : null;
+  return create(ctx, risks, { ...input, ...ratingOf(input), closedAt, reference: await nextReference(ctx, risks) });
 }
 
 export async function updateRisk(ctx: Context, id: string, changes: RiskChanges): Promise<Risk> {

@@ -55,4 +55,8 @@ describeApi('risks', (t) => {
     await t.staff.get('/risks/heat-map').expect(403);
     await t.auditor.post('/risks', values).expect(403);
   });
+
+  test('a risk that is created closed has a closedAt', async () => {
+    expect(await t.admin.create('/risks', aRisk({ status: 'closed' }))).toMatchObject({ closedAt: t.clock.now() });
+  });
 });

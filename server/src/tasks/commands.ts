@@ -1,17 +1,19 @@
 import { requirePermission } from '@compliance/domain/records/access';
+import { alignDueFields, moveDueAt, requireDueAtOnDueDate } from '@compliance/domain/tasks/due-at';
 import type { TaskChanges, TaskInput } from '@compliance/domain/tasks/inputs';
-import { actionFor, changeTask, nextOccurrence } from '@compliance/domain/tasks/rules';
+import { actionFor, changeTask, nextOccurrence, requireRestorable } from '@compliance/domain/tasks/rules';
 import { type Task, tasks } from '@compliance/domain/tasks/task';
 import { lockHandlers } from '../concerns/handlers';
 import { requireAssigneeNotExcluded } from '../concerns/tasks';
 import type { Context } from '../context';
-import { lockDeadlines } from '../deadlines/duty-tasks';
+import { lockDeadlines, setDeadlineAlarm } from '../deadlines/duty-tasks';
 import { followNotice } from '../incidents/duties';
 import { findVisible, loadToChange } from '../records/load';
 import { create, newRecord, save, saveAll, withReason } from '../records/save';
 
 export async function createTask(ctx: Context, input: TaskInput): Promise<Task> {
   requirePermission(ctx.viewer, 'create', tasks);
+  requireDueAtOnDueDate(input, ctx.timeZone);
   if (input.linkedId) await lockHandlers(ctx);
   const task = await create(ctx, tasks, input);
   await requireAssigneeNotExcluded(ctx, task);
@@ -29,13 +31,25 @@ export async function updateTask(ctx: Context, id: string, changes: TaskChanges)
   if (changesAssignment) await lockHandlers(ctx);
   if (await recordsNotice(ctx, id, changes)) await lockDeadlines(ctx);
   const before = await loadToChange(ctx, tasks, id, { action: actionFor(changes), seen: changes.updatedAt });
-  const edited = changeTask(before, changes, ctx.viewer, ctx.now);
+  const edited = alignDueFields(before, changeTask(before, changes, ctx.viewer, ctx.now), ctx.timeZone);
   const after = await save(ctx, tasks, before, edited, withReason(changes.reason));
   if (changesAssignment) await requireAssigneeNotExcluded(ctx, after);
   if (after.linkedId && after.noticeGivenAt !== before.noticeGivenAt) {
     await followNotice(ctx, after.linkedId, changes.reason);
   }
-  const next = after.status !== before.status && nextOccurrence(after);
-  if (next) await saveAll(ctx, tasks, [{ before: null, after: newRecord(ctx, tasks, next), linkVouchedFor: true }]);
+  if (after.status !== before.status) await createNextOccurrence(ctx, after);
   return after;
+}
+
+async function createNextOccurrence(ctx: Context, task: Task): Promise<void> {
+  const values = nextOccurrence(task);
+  if (!values) return;
+  const next = newRecord(ctx, tasks, { ...values, dueAt: moveDueAt(task.dueAt, values.dueDate, ctx.timeZone) });
+  await saveAll(ctx, tasks, [{ before: null, after: next, linkVouchedFor: true }]);
+}
+
+/** An alarm that fell due while the task was deleted has been cleared, so restoring sets it again. */
+export async function prepareRestore(task: Task, ctx: Context): Promise<void> {
+  requireRestorable(task);
+  if (task.duty && task.dueAt) await setDeadlineAlarm(ctx, task.id, task.dueAt);
 }

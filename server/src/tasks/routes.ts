@@ -3,12 +3,13 @@ import { requireDeletable } from '@compliance/domain/tasks/rules';
 import { tasks } from '@compliance/domain/tasks/task';
 import type { Feature } from '../feature';
 import { registerRoutes } from '../records/routes';
-import { createTask, updateTask } from './commands';
+import { createTask, prepareRestore, updateTask } from './commands';
 
 export const tasksFeature: Feature = {
   routes: registerRoutes(tasks, {
     create: { body: taskInput, command: createTask },
     update: { body: taskChanges, command: updateTask, roles: tasks.permissions.complete },
     allowDelete: requireDeletable,
+    allowRestore: prepareRestore,
   }),
 };

@@ -65,4 +65,12 @@ describeApi('tasks', (t) => {
     await expect(add({ linkedType: 'incidents' })).rejects.toThrow('Choose the linked record');
     await expect(add({ reminderDays: 61 })).rejects.toThrow('from 0 to 60');
   });
+
+  test("a withdrawn regulator's task cannot be restored directly", async () => {
+    const incident = await t.staff.create('/incidents', anIncident({ reportable: true }));
+    await t.admin.change(`/incidents/${incident.id}`, { reportable: false, reason: 'No injury.' });
+    const [withdrawn] = await list({ deleted: true });
+
+    await t.admin.post(`/tasks/${withdrawn.id}/restore`).expect(400);
+  });
 });

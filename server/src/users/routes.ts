@@ -7,7 +7,7 @@ import { forgiveCodeGuesses } from '../accounts/throttle';
 import type { Context } from '../context';
 import type { Feature } from '../feature';
 import { rawRoute, route } from '../http/route';
-import { load, loadToChange } from '../records/load';
+import { asAtParam, load, loadToChange, readingAsAt } from '../records/load';
 import { registerRoutes } from '../records/routes';
 import { startManaging, updateUser } from './commands';
 import { holdingsOf } from './handover';
@@ -83,8 +83,10 @@ export const usersFeature: Feature = {
       path: '/people',
       summary: "Every user's id, name and role, and whether they are active and have joined, for pickers",
       roles: everyone,
-      async handle({ tx }) {
-        const people = await tx.find(users, {
+      query: asAtParam,
+      async handle(ctx, { query }) {
+        const people = await ctx.tx.find(users, {
+          asAt: readingAsAt(ctx, query.asAt).asAt,
           sort: { field: 'name' },
           fields: ['name', 'role', 'active', 'joinedAt'],
         });

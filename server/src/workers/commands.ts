@@ -1,15 +1,13 @@
-import { documents } from '@compliance/domain/documents/document';
 import { requirePermission } from '@compliance/domain/records/access';
 import { and, is, notDeleted } from '@compliance/domain/records/filter';
 import { invalid } from '@compliance/domain/records/problem';
-import { handIn } from '@compliance/domain/workers/hand-ins';
-import type { HandInInput, WorkerChanges, WorkerInput } from '@compliance/domain/workers/inputs';
+import type { WorkerChanges, WorkerInput } from '@compliance/domain/workers/inputs';
 import type { Occasion } from '@compliance/domain/workers/rows';
 import { changeWorker, newWorker, summarised } from '@compliance/domain/workers/rules';
 import { type Worker, workers } from '@compliance/domain/workers/worker';
 import { type Context, loadOrganisation } from '../context';
 import { newId } from '../records/ids';
-import { findVisible, loadToChange } from '../records/load';
+import { loadToChange } from '../records/load';
 import { create, save } from '../records/save';
 
 /** A user has one worker record. */
@@ -44,11 +42,4 @@ export async function amendWorker(
 ): Promise<Worker> {
   const before = await loadToChange(ctx, workers, id, { action });
   return save(ctx, workers, before, summarised(rule(before, { ...ctx, newId })));
-}
-
-export async function handInCertificate(ctx: Context, id: string, input: HandInInput): Promise<Worker> {
-  const worker = await amendWorker(ctx, id, (before, occasion) => handIn(before, input, occasion), 'handIn');
-  const copy = await findVisible(ctx, documents, input.documentId);
-  if (!copy?.uploadedAt) throw invalid('documentId', 'The copy of the certificate has not finished uploading.');
-  return worker;
 }

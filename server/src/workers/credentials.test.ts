@@ -89,6 +89,24 @@ describeApi('credentials', (t) => {
       expect([await kinds('expired'), await waiting()]).toEqual([['CPR'], []]);
     });
 
+    test('the compliance manager is mailed once, even if the request is repeated', async () => {
+      const { path, sent } = await handIn();
+      await t.staff.create(path, sent);
+      await t.settle();
+
+      expect(t.mail.messages).toMatchObject([
+        { to: t.compliance.email, subject: 'A certificate is waiting to be checked' },
+      ]);
+    });
+
+    test('the worker is mailed when it is declined', async () => {
+      const { handInPath } = await handIn();
+      await t.compliance.create(`${handInPath}/decline`, { reason: 'The photo is blurred.' });
+      await t.settle();
+
+      expect(t.mail.to(t.staff)).toMatchObject([{ subject: 'Your certificate was declined' }]);
+    });
+
     test("it needs an uploaded copy, and is for one's own record", async () => {
       const { path, sent } = await handIn();
       const { fileName, mimeType } = files.pdf;

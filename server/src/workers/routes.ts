@@ -2,7 +2,7 @@ import { redact } from '@compliance/domain/records/access';
 import { barInput, liftInput } from '@compliance/domain/screening/inputs';
 import { imposeBar, liftBar } from '@compliance/domain/screening/rules';
 import { countedCredentials, credentialListing } from '@compliance/domain/workers/credentials';
-import { acceptHandIn, declineHandIn } from '@compliance/domain/workers/hand-ins';
+import { acceptHandIn } from '@compliance/domain/workers/hand-ins';
 import {
   acceptInput,
   credentialInput,
@@ -17,12 +17,14 @@ import { type Worker, workers } from '@compliance/domain/workers/worker';
 import type { Context } from '../context';
 import type { Feature } from '../feature';
 import { route } from '../http/route';
+import { runOnce } from '../records/idempotency';
 import { describeListParams } from '../records/list';
 import { asAtParam, readingAsAt } from '../records/load';
 import { registerRoutes } from '../records/routes';
 import { withScreening } from '../screening/circumstances';
-import { amendWorker, createWorker, handInCertificate, requireUserUnlinked, updateWorker } from './commands';
+import { amendWorker, createWorker, requireUserUnlinked, updateWorker } from './commands';
 import { listCredentials } from './credentials';
+import { declineCertificate, handInCertificate } from './hand-ins';
 
 async function answer(ctx: Context, saved: Promise<Worker>) {
   return (await withScreening(ctx, [await saved])).map((worker) => redact(workers, ctx.viewer, worker))[0];
@@ -55,7 +57,10 @@ export const workersFeature: Feature = {
       summary: 'Add or renew a credential, keeping those held',
       body: credentialInput,
       status: 201,
-      handle: (ctx, { params, body }) => amend(ctx, params.id, (worker, at) => addCredential(worker, body, at)),
+      handle(ctx, { params, body, request }) {
+        const addRow = () => amendWorker(ctx, params.id, (worker, at) => addCredential(worker, body, at));
+        return answer(ctx, runOnce(ctx, request, workers, addRow));
+      },
     }),
     route({
       ...byManager,
@@ -89,8 +94,7 @@ export const workersFeature: Feature = {
       path: '/workers/:id/hand-ins/:handInId/decline',
       summary: 'Decline a certificate, with a reason for the worker',
       body: declineInput,
-      handle: (ctx, { params, body }) =>
-        amend(ctx, params.id, (worker, at) => declineHandIn(worker, params.handInId, body.reason, at)),
+      handle: (ctx, { params, body }) => answer(ctx, declineCertificate(ctx, params.id, params.handInId, body.reason)),
     }),
     route({
       ...byManager,
@@ -98,7 +102,10 @@ export const workersFeature: Feature = {
       summary: 'Record an interim bar, suspension, revocation or exclusion',
       body: barInput,
       status: 201,
-      handle: (ctx, { params, body }) => amend(ctx, params.id, (worker, at) => imposeBar(worker, body, at)),
+      handle(ctx, { params, body, request }) {
+        const addRow = () => amendWorker(ctx, params.id, (worker, at) => imposeBar(worker, body, at));
+        return answer(ctx, runOnce(ctx, request, workers, addRow));
+      },
     }),
     route({
       ...byManager,
