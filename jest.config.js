@@ -37,7 +37,13 @@ export default {
   testTimeout: 60_000,
   projects: [
     { ...onLightRunner, displayName: 'domain', roots: ['<rootDir>/domain'] },
-    { ...onLightRunner, displayName: 'server', roots: ['<rootDir>/server', '<rootDir>/dev'] },
+    {
+      ...onLightRunner,
+      displayName: 'server',
+      roots: ['<rootDir>/server', '<rootDir>/dev'],
+      globalSetup: '<rootDir>/server/test/global-setup.js',
+      globalTeardown: '<rootDir>/server/test/global-teardown.js',
+    },
     { ...onNode, displayName: 'app', roots: ['<rootDir>/app'] },
   ],
 };

@@ -29,14 +29,14 @@ async function withExplainedErrors(url: string, callback: (config: pg.ClientConf
   }
 }
 
-/** Creates the database at `url` unless it exists. */
-export const ensureDatabase = (url: string) =>
+/** Creates the database at `url` as a copy of `template`, unless it exists. */
+export const ensureDatabase = (url: string, template = 'template0') =>
   withExplainedErrors(url, async (config) => {
     try {
       await withOwner(config, async () => {});
     } catch (error) {
       if (getErrorCode(error) !== '3D000') throw error;
-      await onServer(url, (name) => `CREATE DATABASE ${name} TEMPLATE template0 ENCODING 'UTF8' LOCALE 'C'`);
+      await onServer(url, (name) => `CREATE DATABASE ${name} TEMPLATE ${template} ENCODING 'UTF8' LOCALE 'C'`);
     }
   });
 

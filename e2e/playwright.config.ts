@@ -12,7 +12,8 @@ export default defineConfig({
   timeout: 180_000,
   expect: { timeout: 15_000, toPass: { timeout: 20_000 } },
   use: {
-    launchOptions: getLaunchOptions(),
+    // A test's page closes before V8's top compiler tier or parallel garbage collection repays its CPU time.
+    launchOptions: getLaunchOptions(['--js-flags=--no-turbofan --single-threaded-gc --min-semi-space-size=16']),
     viewport: desk,
     locale: 'en-AU',
     // For most of the day it is still yesterday here, which shows up any use of the device's own zone.

@@ -1,7 +1,10 @@
+import { readFileSync } from 'node:fs';
+import { createRequire } from 'node:module';
 import { join } from 'node:path';
 import { expect } from '@playwright/test';
-import axe from 'axe-core';
 import { desk, phone, smallestPhone } from './sizes';
+
+const axeSource = readFileSync(createRequire(import.meta.url).resolve('axe-core/axe.min.js'), 'utf8');
 
 const everyRule = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa', 'best-practice'];
 
@@ -18,6 +21,7 @@ const violations = (page, runOnly) =>
     const results = await window.axe.run({
       runOnly: only,
       resultTypes: ['violations'],
+      selectors: false,
       iframes: false,
       preload: false,
     });
@@ -59,31 +63,39 @@ async function screenshot(page, size, path) {
   await page.screenshot({ path });
 }
 
+/** Ordered so that each pass changes either the width or the colour scheme, since each change re-renders the app. */
+const passes = [
+  { layout: 'desk', size: desk, screenshotSize: desk, colorScheme: 'light' },
+  { layout: 'desk', size: desk, screenshotSize: desk, colorScheme: 'dark' },
+  { layout: 'phone', size: smallestPhone, screenshotSize: phone, colorScheme: 'dark' },
+  { layout: 'phone', size: smallestPhone, screenshotSize: phone, colorScheme: 'light' },
+];
+
+const findFaults = async (page, colorScheme) =>
+  colorScheme === 'dark'
+    ? violations(page, colourRules)
+    : [...(await violations(page, everyRule)), ...(await overflowing(page))];
+
 /**
  * Checks the screen in view with axe at a desk and on the smallest phone, light and dark, and that nothing
  * overflows. With SCREENSHOTS_DIR set, it also saves `NAME-desk-light.png` and the other three there.
  */
 export async function checkScreen(page, name) {
-  const [before, folder] = [page.viewportSize(), process.env.SCREENSHOTS_DIR];
+  const initialSize = page.viewportSize();
+  const screenshotDirectory = process.env.SCREENSHOTS_DIR;
   // axe stays in the page from one screen to the next.
-  if (!(await page.evaluate(() => 'axe' in window))) await page.evaluate(`${axe.source};0`);
-  const found = [];
-  for (const [width, size, pictured] of [
-    ['desk', desk, desk],
-    ['phone', smallestPhone, phone],
-  ]) {
-    for (const [colorScheme, rules] of [
-      ['dark', colourRules],
-      ['light', everyRule],
-    ]) {
-      await Promise.all([page.setViewportSize(size), page.emulateMedia({ colorScheme })]);
-      await settle(page);
-      const faults = [...(await violations(page, rules)), ...(rules === everyRule ? await overflowing(page) : [])];
-      found.push(...faults.map((fault) => `${width}, ${colorScheme}: ${fault}`));
-      if (folder) await screenshot(page, pictured, join(folder, `${name}-${width}-${colorScheme}.png`));
+  if (!(await page.evaluate(() => 'axe' in window))) await page.evaluate(`${axeSource};0`);
+  const faults = [];
+  const orderedPasses = initialSize.width < desk.width ? passes.toReversed() : passes;
+  for (const { layout, size, screenshotSize, colorScheme } of orderedPasses) {
+    await Promise.all([page.setViewportSize(size), page.emulateMedia({ colorScheme })]);
+    await settle(page);
+    faults.push(...(await findFaults(page, colorScheme)).map((fault) => `${layout}, ${colorScheme}: ${fault}`));
+    if (screenshotDirectory) {
+      await screenshot(page, screenshotSize, join(screenshotDirectory, `${name}-${layout}-${colorScheme}.png`));
     }
   }
-  await page.setViewportSize(before);
+  await page.setViewportSize(initialSize);
   await settle(page);
-  expect.soft(found, `The screen "${name}"`).toEqual([]);
+  expect.soft(faults, `The screen "${name}"`).toEqual([]);
 }

@@ -40,8 +40,13 @@ const disabledFeatures = [
   'PreconnectToSearch',
 ];
 
-export const getLaunchOptions = () => ({
+export const getLaunchOptions = (extraArguments: readonly string[] = []) => ({
   executablePath: findChromium(),
   // Without a GPU, software compositing costs far less CPU time than emulating one.
-  args: ['--disable-gpu', '--disable-software-rasterizer', `--disable-features=${disabledFeatures.join(',')}`],
+  args: [
+    '--disable-gpu',
+    '--disable-software-rasterizer',
+    `--disable-features=${disabledFeatures.join(',')}`,
+    ...extraArguments,
+  ],
 });

@@ -7,9 +7,10 @@ import { waitUntil } from './wait';
 
 export const bothStores = ['memory', 'postgres'];
 
-export async function createTestDatabase() {
+/** Creates an empty database, or a copy of the one named `template`. */
+export async function createTestDatabase(template) {
   const url = siblingUrl(`ndis_compliance_test_${randomBytes(6).toString('hex')}`);
-  await ensureDatabase(url);
+  await ensureDatabase(url, template);
   // Neither an organisation's zone nor the server's, with dates spelled another way.
   const config = connectionConfig(url);
   await withOwner(config, (client) =>
@@ -28,7 +29,7 @@ export async function openTestStore(kind) {
     const store = memoryStore();
     return { store, settle: () => store.jobs.settle(), hurry: async () => store.jobs.hurry(), close: store.close };
   }
-  const database = await createTestDatabase();
+  const database = await createTestDatabase(process.env.TEST_TEMPLATE_DATABASE);
   const store = await openPostgresStore(database.url);
   const owner = createPool({ ...connectionConfig(database.url), max: 2 });
   const sql = async (text, values) => (await owner.query(text, values)).rows;

@@ -1,0 +1,3 @@
+import './register-tsx.js';
+
+export default async () => (await import('./template-database.ts')).dropTemplateDatabase();
