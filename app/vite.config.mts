@@ -10,6 +10,12 @@ const reactNativeWeb = dirname(createRequire(import.meta.url).resolve('react-nat
 // React Native libraries keep their browser code in `.web.*` files.
 const extensions = ['.web.tsx', '.web.ts', '.web.mjs', '.web.js', '.tsx', '.ts', '.mjs', '.js', '.json'];
 
+/** Each group includes its modules' static imports. Two large chunks compress and load faster than one a screen. */
+const chunkGroups = [
+  { name: 'sign-in', test: /app\/(browser|src\/accounts\/SignIn)\.tsx$/, priority: 1 },
+  { name: 'screens', test: /app\/src\// },
+];
+
 const installable = () =>
   VitePWA({
     strategies: 'injectManifest',
@@ -42,7 +48,11 @@ export default defineConfig(({ mode }) => ({
   define: { __DEV__: JSON.stringify(mode !== 'production'), global: 'globalThis' },
   resolve: { alias: [{ find: /^react-native$/, replacement: reactNativeWeb }], extensions },
   optimizeDeps: { rolldownOptions: { resolve: { extensions } } },
-  // The content security policy refuses `data:` fonts.
-  build: { assetsInlineLimit: 0, chunkSizeWarningLimit: 1100 },
+  build: {
+    // The content security policy refuses `data:` fonts.
+    assetsInlineLimit: 0,
+    chunkSizeWarningLimit: 1200,
+    rolldownOptions: { output: { codeSplitting: { groups: chunkGroups } } },
+  },
   server: { watch: { ignored: ['**/android/**', '**/ios/**'] } },
 }));

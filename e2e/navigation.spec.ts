@@ -52,7 +52,7 @@ test('an unknown address, a closed screen, a hidden record and a screen that fai
   await page.goto(`/app/tasks/${hidden.id}`);
   await expect(page.getByRole('alert')).toHaveText('This record does not exist, or you do not have access to it.');
 
-  await page.route('**/assets/TaskList-*', (route) => route.abort());
+  await page.route('**/assets/screens-*', (route) => route.abort());
   await page.goto('/app/tasks');
   await expect(heading(page, 'Something went wrong')).toBeVisible();
   await page.unrouteAll();

@@ -88,11 +88,11 @@ test('a list is searched, filtered, sorted and paged through its address, and Ba
       expect(await link(page, titleOf(number)).count()).toBe(1);
     }).toPass({ intervals: [50] });
 
-  await scrollTo(70);
-  await link(page, titleOf(70)).click();
-  await expect(heading(page, titleOf(70))).toBeVisible();
+  await scrollTo(350);
+  await link(page, titleOf(350)).click();
+  await expect(heading(page, titleOf(350))).toBeVisible();
   await page.goBack();
-  await expect(link(page, titleOf(70))).toBeInViewport();
+  await expect(link(page, titleOf(350))).toBeInViewport();
   await scrollTo(400);
   const drawn = await titles(page).allTextContents();
   expect(drawn.length).toBeLessThan(300);

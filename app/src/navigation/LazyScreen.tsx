@@ -1,23 +1,34 @@
-import { type ComponentType, useEffect, useState } from 'react';
+import { type ComponentType, memo, useEffect, useState } from 'react';
 import { Loading } from '../ui';
 import type { ScreenDeclaration } from './declaration';
 
-const loaded = new Map<ScreenDeclaration, ComponentType>();
+const loadedComponents = new Map<ScreenDeclaration, ComponentType>();
+
+async function loadScreen(screen: ScreenDeclaration): Promise<void> {
+  const component = await screen.load();
+  if (!loadedComponents.has(screen)) loadedComponents.set(screen, component);
+}
+
+/** Loads the code of `screens`, one screen a task, so that each renders at once when it is opened. */
+export async function preloadScreens(screens: readonly ScreenDeclaration[]): Promise<void> {
+  for (const screen of screens) {
+    await new Promise((resolve) => setTimeout(resolve));
+    // Opening the screen loads it again, and reports the error.
+    await loadScreen(screen).catch(() => {});
+  }
+}
 
 /** `Suspense` would hold its fallback for 300 ms, however soon the screen's code arrived. */
-export function LazyScreen({ screen }: { screen: ScreenDeclaration }) {
+export const LazyScreen = memo(function LazyScreen({ screen }: { screen: ScreenDeclaration }) {
   const [outcome, setOutcome] = useState<{ error?: unknown }>();
-  const Content = loaded.get(screen);
+  const Content = loadedComponents.get(screen);
   useEffect(() => {
     if (Content) return;
-    screen.load().then(
-      (component) => {
-        loaded.set(screen, component);
-        setOutcome({});
-      },
+    loadScreen(screen).then(
+      () => setOutcome({}),
       (error: unknown) => setOutcome({ error }),
     );
   }, [screen, Content]);
   if (outcome?.error) throw outcome.error;
   return Content ? <Content /> : <Loading />;
-}
+});

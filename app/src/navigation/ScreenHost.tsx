@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SearchShortcut } from '../search/SearchShortcut';
 import { useDevice, useSession } from '../sync';
+import { OpeningProvider } from '../ui';
 import { useAddressFragment } from './address';
 import { ConnectionBar } from './ConnectionBar';
 import { mayOpen, needsSignIn, screenAt } from './catalogue';
@@ -33,6 +34,8 @@ function contentAt(path: string, role: Role | undefined): { title: string; conte
   return { title: screen.title, content: path === paths.signIn ? <GoHome /> : <SignOutFirst /> };
 }
 
+export const getScreenTitle = (href: string, role: Role | undefined) => contentAt(placeOf(href).path, role).title;
+
 /** Work that ends after its screen was left, such as a slow save, must not move the screen now in view. */
 function whileFocused(router: Router, isFocused: () => boolean): Router {
   const guard =
@@ -61,9 +64,8 @@ export function ScreenHost({ route: { key, params }, navigation, focused }: Stac
   const { title, content } = contentAt(route.path, user?.role);
 
   useEffect(() => {
-    navigation.setOptions({ title });
     if (focused) crashReports.setScreen(title);
-  }, [navigation, crashReports, title, focused]);
+  }, [crashReports, title, focused]);
 
   return (
     <RouterContext value={router}>
@@ -73,7 +75,7 @@ export function ScreenHost({ route: { key, params }, navigation, focused }: Stac
         <View role="main" style={{ flex: 1, paddingBottom: user ? 0 : insets.bottom }}>
           <ConnectionBar />
           <ErrorBoundary key={route.path + fragment} crashReports={crashReports}>
-            {content}
+            <OpeningProvider>{content}</OpeningProvider>
           </ErrorBoundary>
         </View>
       </RouteContext>

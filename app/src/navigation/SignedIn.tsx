@@ -1,9 +1,11 @@
 import type { Role } from '@compliance/domain/users/roles';
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import { useCallback } from 'react';
+import { useCallback, useEffect } from 'react';
+import { PeopleProvider } from '../records/PeopleProvider';
 import { useDesk } from '../ui';
-import { mayOpen, screenAt, tabsFor } from './catalogue';
+import { listOpenableScreens, mayOpen, screenAt, tabsFor } from './catalogue';
 import { placeOf } from './href';
+import { preloadScreens } from './LazyScreen';
 import { OpenableContext } from './router';
 import { ScreenStack } from './ScreenStack';
 import { Sidebar } from './Sidebar';
@@ -15,6 +17,7 @@ const Tabs = createBottomTabNavigator();
 /** One navigator serves both widths, so that turning a tablet loses neither the place nor what was typed. */
 export function SignedIn({ role }: { role: Role }) {
   const desk = useDesk();
+  useEffect(() => void preloadScreens(listOpenableScreens(role)), [role]);
   const openable = useCallback(
     (path: string) => {
       const screen = screenAt(path);
@@ -24,19 +27,21 @@ export function SignedIn({ role }: { role: Role }) {
   );
   return (
     <OpenableContext value={openable}>
-      <Tabs.Navigator
-        screenOptions={{ headerShown: false, tabBarPosition: desk ? 'left' : 'bottom' }}
-        tabBar={(props) => {
-          const { path } = placeOf(hrefIn(props.state));
-          return desk ? <Sidebar path={path} /> : <TabBar {...props} path={path} />;
-        }}
-      >
-        {tabsFor(role).map((tab) => (
-          <Tabs.Screen key={tab} name={tab}>
-            {() => <ScreenStack first={tab} />}
-          </Tabs.Screen>
-        ))}
-      </Tabs.Navigator>
+      <PeopleProvider>
+        <Tabs.Navigator
+          screenOptions={{ headerShown: false, tabBarPosition: desk ? 'left' : 'bottom' }}
+          tabBar={(props) => {
+            const { path } = placeOf(hrefIn(props.state));
+            return desk ? <Sidebar path={path} /> : <TabBar {...props} path={path} />;
+          }}
+        >
+          {tabsFor(role).map((tab) => (
+            <Tabs.Screen key={tab} name={tab}>
+              {() => <ScreenStack first={tab} />}
+            </Tabs.Screen>
+          ))}
+        </Tabs.Navigator>
+      </PeopleProvider>
     </OpenableContext>
   );
 }

@@ -17,6 +17,8 @@ export const needsSignIn = (path: string) => typeof screenAt(path)?.access !== '
 export const mayOpen = ({ access }: ScreenDeclaration, role: Role) =>
   typeof access === 'string' ? access === 'anyone' : access.includes(role);
 
+export const listOpenableScreens = (role: Role) => screens.filter((screen) => mayOpen(screen, role));
+
 export interface MenuItem {
   path: string;
   label: string;

@@ -1,21 +1,11 @@
 import { type Role, roleNames } from '@compliance/domain/users/roles';
 import type { Person } from '@compliance/domain/users/user';
-import { useMemo } from 'react';
-import { useGet } from '../sync';
 import { asField, type ControlProps, MultiSelectControl, SelectControl, Text } from '../ui';
+import { usePeople } from './PeopleProvider';
 
 export type { Person };
 
-/** Everyone who has, or once had, an account in the organisation. */
-export function usePeople() {
-  const { data, loading } = useGet<{ items: Person[] }>('/people');
-  return useMemo(() => {
-    const people = data?.items ?? [];
-    const names = new Map(people.map(({ id, name }) => [id, name]));
-    const nameOf = (id: string | null | undefined) => (id ? (names.get(id) ?? (loading ? '…' : 'A user')) : '');
-    return { people, nameOf, loading };
-  }, [data, loading]);
-}
+export { usePeople };
 
 export const PersonName = ({ id }: { id: string | null }) => <Text>{usePeople().nameOf(id)}</Text>;
 

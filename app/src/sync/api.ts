@@ -19,6 +19,14 @@ const baseQuery: BaseQueryFn<Question, unknown, Failure> = async (question, { ex
 /** A long scroll must not push the top of its own list off the device. */
 const mostPagesSaved = 4;
 
+const longScrollPageSize = 250;
+
+/** Pages after the saved ones are larger, unless `url` sets a limit, because a refresh reads every page again. */
+function buildPageUrl(url: string, cursor: string, pageIndex: number): string {
+  const isLongScroll = pageIndex >= mostPagesSaved && !/[?&]limit=/.test(url);
+  return urlOf(url, { cursor, limit: isLongScroll ? longScrollPageSize : undefined });
+}
+
 /**
  * Every read. One write can change any count, list or history, so all reads share one tag, and whatever is on
  * screen is read again after each write.
@@ -34,9 +42,11 @@ export const api = createApi({
         initialPageParam: { cursor: null, index: 0 },
         getNextPageParam: ({ nextCursor: cursor }, pages) => (cursor ? { cursor, index: pages.length } : null),
       },
+      // In seconds: long enough to read a record and come Back to the same row.
+      keepUnusedDataFor: 600,
       query: ({ queryArg, pageParam: { cursor, index } }) => ({
         ...queryArg,
-        url: cursor ? urlOf(queryArg.url, { cursor }) : firstPageUrl(queryArg.url),
+        url: cursor ? buildPageUrl(queryArg.url, cursor, index) : firstPageUrl(queryArg.url),
         save: index < mostPagesSaved,
       }),
       providesTags: ['shown'],

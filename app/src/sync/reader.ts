@@ -26,8 +26,8 @@ export function createReader({ shelf, surroundings }: Context, session: Session,
   return async ({ url, userId, save }) => {
     for (let retries = 0; ; retries++) {
       try {
-        const body = await session.request(userId, 'GET', url);
-        if (userId && save) saved.remember(userId, url, body);
+        const response = await session.request(userId, 'GET', url);
+        const body = userId && save ? saved.remember(userId, url, response) : response;
         if (userId && url === '/people') void succeeds(saveManagers(shelf, userId, body as Page<Person>));
         return body;
       } catch (error) {

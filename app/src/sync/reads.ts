@@ -4,6 +4,7 @@ import { momentAt } from '@compliance/domain/time/dates';
 import type { SerializedError } from '@reduxjs/toolkit';
 import { skipToken } from '@reduxjs/toolkit/query';
 import { useCallback, useMemo, useRef } from 'react';
+import { shallowEqual } from 'react-redux';
 import { api, type Failure, firstPageUrl } from './api';
 import { useOnline, useSession } from './hooks';
 import { type Params, urlOf } from './http';
@@ -14,10 +15,6 @@ import { type Answer, sectionOf } from './saved/state';
 export interface Reading {
   /** There is nothing to show yet. */
   loading: boolean;
-  /** Something is shown, and a newer answer is on its way. */
-  refreshing: boolean;
-  /** What is shown comes from the device, and may be out of date. */
-  saved: boolean;
   /** Why there is nothing to show. */
   error: Problem | undefined;
   refetch(): void;
@@ -31,57 +28,67 @@ export interface Listed<T> extends Reading {
   items: T[];
   total: number | undefined;
   hasMore: boolean;
+  /** Something is shown, and a newer answer is on its way. */
+  refreshing: boolean;
+  /** What is shown comes from the device, and may be out of date. */
+  saved: boolean;
   loadingMore: boolean;
   loadMore(): void;
 }
 
 function useQuestion(url: string | null, save: boolean) {
   const { status, user } = useSession();
-  if (url === null || status === 'starting') return skipToken;
-  return { url, userId: user?.id ?? null, role: user?.role ?? null, save };
+  const [userId, role] = [user?.id ?? null, user?.role ?? null];
+  return useMemo(
+    () => (url === null || status === 'starting' ? skipToken : { url, userId, role, save }),
+    [url, status, userId, role, save],
+  );
 }
 
-interface Query {
-  error?: Failure | SerializedError;
-  isFetching: boolean;
-  isUninitialized: boolean;
-  refetch(): unknown;
-}
+type QueryError = Failure | SerializedError | undefined;
 
-function useOutcome({ error, isUninitialized, refetch }: Query) {
-  const problem = useMemo(() => {
+const useProblem = (error: QueryError) =>
+  useMemo(() => {
     if (!error) return undefined;
     if (!('status' in error)) return new Problem(500, 'Something went wrong. Try again.');
     return error.status === 0 ? notSaved() : new Problem(error.status, error.message, error.extras);
   }, [error]);
-  return {
-    problem,
-    /** An earlier answer stands in for a server that cannot answer, but never for one that has said no. */
-    refused: problem !== undefined && [400, 403, 404].includes(problem.status),
-    refetch: useCallback(() => void (isUninitialized || refetch()), [isUninitialized, refetch]),
-  };
-}
 
-function progressOf(wanted: boolean, shown: boolean, { isFetching }: Query, problem: Problem | undefined) {
-  const error = shown || isFetching ? undefined : problem;
-  return { loading: wanted && !shown && !error, refreshing: shown && isFetching, error };
-}
+/** An earlier answer stands in for a server that cannot answer, but never for one that has refused. */
+const isRefusal = (error: QueryError) =>
+  error !== undefined && 'status' in error && [400, 403, 404].includes(error.status);
+
+/** RTK Query throws if a skipped query is refetched. */
+const useRefetch = (isSkipped: boolean, refetch: () => unknown) =>
+  useCallback(() => void (isSkipped || refetch()), [isSkipped, refetch]);
 
 const answerTo = (answers: Answer[] | undefined, url: string) => answers?.find((answer) => answer.url === url)?.body;
 
-/** Reads one thing. Saved data shows at once, until the server answers. A null path reads nothing. */
+/**
+ * Reads one thing. Saved data shows at once, until the server answers. A null path reads nothing. A refresh that
+ * returns the same data does not render the caller again.
+ */
 export function useGet<T>(
   path: string | null,
   params?: Params,
   { pollMs = 0, save = true }: { pollMs?: number; save?: boolean } = {},
 ): Got<T> {
   const url = path === null ? null : urlOf(path, params);
-  const query = api.useGetQuery(useQuestion(url, save), { pollingInterval: pollMs });
-  const { problem, refused, refetch } = useOutcome(query);
-  const kept = useSyncState(({ saved }) => (url && save ? answerTo(saved.sections[sectionOf(url)], url) : undefined));
-  const data = (refused || url === null ? undefined : (query.currentData ?? kept)) as T | undefined;
-  const saved = data !== undefined && (query.currentData === undefined || problem !== undefined);
-  return { data, saved, refetch, ...progressOf(url !== null, data !== undefined, query, problem) };
+  const question = useQuestion(url, save);
+  const subscription = api.endpoints.get.useQuerySubscription(question, { pollingInterval: pollMs });
+  const selectEntry = useMemo(() => api.endpoints.get.select(question), [question]);
+  const { data, queryError } = useSyncState((state) => {
+    const entry = selectEntry(state);
+    const savedBody = url && save ? answerTo(state.saved.sections[sectionOf(url)], url) : undefined;
+    const body = isRefusal(entry.error) ? undefined : (entry.data ?? savedBody);
+    return {
+      data: body as T | undefined,
+      queryError: body === undefined && !entry.isLoading ? entry.error : undefined,
+    };
+  }, shallowEqual);
+  const error = useProblem(queryError);
+  const refetch = useRefetch(question === skipToken, subscription.refetch);
+  return { data, error, refetch, loading: url !== null && data === undefined && !error };
 }
 
 function joined<T>(pages: Page<T>[]): Page<T> {
@@ -109,7 +116,9 @@ export function useList<T>(path: string | null, params: Params = {}): Listed<T> 
   const url = path === null ? null : urlOf(path, params);
   const query = api.useListInfiniteQuery(useQuestion(url, true));
   const { currentData, hasNextPage, isFetching, fetchNextPage } = query;
-  const { problem, refused, refetch } = useOutcome(query);
+  const problem = useProblem(query.error);
+  const refused = isRefusal(query.error);
+  const refetch = useRefetch(query.isUninitialized, query.refetch);
   const answers = useSyncState(({ saved }) => (url && !currentData ? saved.sections[sectionOf(url)] : undefined));
   const unanswered = !online || problem !== undefined;
 
@@ -128,6 +137,7 @@ export function useList<T>(path: string | null, params: Params = {}): Listed<T> 
   if (page || (problem && !isFetching)) last.current = { path, user, page };
   const shown = page ?? (last.current.path === path && last.current.user === user ? last.current.page : undefined);
 
+  const error = shown || isFetching ? undefined : problem;
   const hasMore = online && currentData !== undefined && hasNextPage;
   return {
     items: shown?.items ?? noItems,
@@ -137,6 +147,8 @@ export function useList<T>(path: string | null, params: Params = {}): Listed<T> 
     loadMore: useCallback(() => void (hasMore && !isFetching && fetchNextPage()), [hasMore, isFetching, fetchNextPage]),
     saved: page !== undefined && (currentData === undefined || problem !== undefined),
     refetch,
-    ...progressOf(url !== null, shown !== undefined, query, problem),
+    error,
+    loading: url !== null && !shown && !error,
+    refreshing: shown !== undefined && isFetching,
   };
 }

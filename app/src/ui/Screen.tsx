@@ -5,6 +5,7 @@ import { useRouter } from '../navigation/router';
 import { browserProps, moveFocus } from './access';
 import { Button } from './Button';
 import { Row, Stack } from './layout';
+import { PendingContent, useIsOpening } from './opening';
 import { asText, Heading } from './Text';
 import { sizes, useDesk, useGutter } from './theme';
 
@@ -56,6 +57,7 @@ interface ScreenProps extends ScreenHeaderProps {
 
 export function Screen({ width = 'page', scroll = true, children, ...header }: ScreenProps) {
   const [desk, gutter] = [useDesk(), useGutter()];
+  const isOpening = useIsOpening();
   const padding = { paddingHorizontal: gutter, paddingTop: desk ? 24 : 16 };
   const content = (
     <Stack
@@ -64,7 +66,7 @@ export function Screen({ width = 'page', scroll = true, children, ...header }: S
       style={[styles.content, { maxWidth: widths[width] }, width === 'narrow' && styles.centred]}
     >
       <ScreenHeader {...header} />
-      {children}
+      {isOpening ? <PendingContent /> : children}
     </Stack>
   );
   if (!scroll) return <View style={[styles.fill, padding]}>{content}</View>;

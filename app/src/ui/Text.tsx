@@ -1,7 +1,7 @@
 import { createContext, type ReactNode, type Ref, useContext } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps, StyleSheet, type TextInstance } from 'react-native';
 import { browserProps } from './access';
-import { type Colour, colourOf, fonts, typeScale, useTheme } from './theme';
+import { type Colour, fonts, makeStyles, typeScale } from './theme';
 
 interface Look {
   size: keyof typeof typeScale;
@@ -19,9 +19,9 @@ const LookContext = createContext(usual);
 export function Text({ size, colour, bold, style, children, ...props }: TextProps) {
   const outer = useContext(LookContext);
   const look = { size: size ?? outer.size, colour: colour ?? outer.colour, bold: bold ?? outer.bold };
-  const color = colourOf(useTheme(), look.colour);
+  const colourStyle = useColourStyles()[look.colour];
   return (
-    <NativeText {...props} style={[styles[look.size], look.bold ? styles.bold : styles.regular, { color }, style]}>
+    <NativeText {...props} style={[styles[look.size], look.bold ? styles.bold : styles.regular, colourStyle, style]}>
       {typeof children === 'string' ? children : <LookContext value={look}>{children}</LookContext>}
     </NativeText>
   );
@@ -50,6 +50,18 @@ export function asText(content: ReactNode, props?: TextProps): ReactNode {
 
 /** Words for screen readers alone. */
 export const Unseen = (props: TextProps) => <Text {...props} style={styles.unseen} />;
+
+const useColourStyles = makeStyles(({ ink, quiet, accent, onAccent, tones }) => ({
+  ink: { color: ink },
+  quiet: { color: quiet },
+  accent: { color: accent },
+  onAccent: { color: onAccent },
+  danger: { color: tones.danger.text },
+  warning: { color: tones.warning.text },
+  success: { color: tones.success.text },
+  info: { color: tones.info.text },
+  neutral: { color: tones.neutral.text },
+}));
 
 const styles = StyleSheet.create({
   ...typeScale,

@@ -18,6 +18,7 @@ export { Icon, type IconShape } from './Icon';
 export { InlineLink, Link, ListItem, type ListItemProps } from './Link';
 export { Columns, Grid, Row, Rule, RuledList, Section, Stack } from './layout';
 export { Badge, Notice } from './Notice';
+export { OpeningProvider, PendingContent, useIsOpening } from './opening';
 export { type Option, optionsOf, toggled, yesOrNo } from './options';
 export { Progress } from './Progress';
 export { useRoom } from './room';

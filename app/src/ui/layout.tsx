@@ -1,5 +1,5 @@
 import { Children, isValidElement, type ReactNode } from 'react';
-import { StyleSheet, View, type ViewProps, type ViewStyle } from 'react-native';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 import { browserProps } from './access';
 import { useRoom } from './room';
 import { Heading, Text } from './Text';
@@ -7,17 +7,32 @@ import { makeStyles, type Space, spaces } from './theme';
 
 interface StackProps extends ViewProps {
   gap?: Space;
-  align?: ViewStyle['alignItems'];
+  align?: keyof typeof alignments;
   /** Takes the room that its row has left. */
   grow?: boolean;
 }
 
 const gaps = StyleSheet.create(Object.fromEntries(spaces.map((gap) => [gap, { rowGap: gap, columnGap: gap }])));
 
+const alignments = StyleSheet.create({
+  'flex-start': { alignItems: 'flex-start' },
+  'flex-end': { alignItems: 'flex-end' },
+  center: { alignItems: 'center' },
+  stretch: { alignItems: 'stretch' },
+  baseline: { alignItems: 'baseline' },
+});
+
+const justifications = StyleSheet.create({
+  'flex-start': { justifyContent: 'flex-start' },
+  'flex-end': { justifyContent: 'flex-end' },
+  center: { justifyContent: 'center' },
+  'space-between': { justifyContent: 'space-between' },
+});
+
 /** One thing under another. */
 export function Stack({ gap = 16, align, grow, style, ...props }: StackProps) {
   const styles = useStyles();
-  return <View {...props} style={[gaps[gap], align && { alignItems: align }, grow && styles.grow, style]} />;
+  return <View {...props} style={[gaps[gap], align && alignments[align], grow && styles.grow, style]} />;
 }
 
 /** Things side by side. */
@@ -28,14 +43,14 @@ export function Row({
   justify,
   style,
   ...props
-}: StackProps & { wrap?: boolean; justify?: ViewStyle['justifyContent'] }) {
+}: StackProps & { wrap?: boolean; justify?: keyof typeof justifications }) {
   const styles = useStyles();
   return (
     <Stack
       {...props}
       gap={gap}
       align={align}
-      style={[styles.row, wrap && styles.wrap, justify && { justifyContent: justify }, style]}
+      style={[styles.row, wrap && styles.wrap, justify && justifications[justify], style]}
     />
   );
 }

@@ -18,6 +18,7 @@ import {
   type ListItemProps,
   Loading,
   leastWidthOf,
+  PendingContent,
   Row,
   Rule,
   ScreenHeader,
@@ -36,6 +37,7 @@ import type { Filtering } from './FilterControls';
 import { filterOn, type ListFilter, wordFilter } from './filters';
 import { type Groups, inGroups } from './groups';
 import { sortOptions, useColumnSorts } from './sorting';
+import { useIsListOpening } from './useScrollState';
 
 /** A column whose key names a field takes its title, words and sorting from that field, unless it gives its own. */
 export type ListColumn<R> = Partial<Omit<Column<R>, 'cell'>> & {
@@ -140,9 +142,8 @@ export function ListScreen<R extends StoredRow>({ register, own = {}, linkOf, gr
       />
     ));
 
-  const header = (
-    <Stack gap={desk ? 16 : 12}>
-      <ScreenHeader title={props.title} subtitle={props.subtitle} back={props.back} actions={props.actions} />
+  const controls = (
+    <>
       {props.above}
       <Stack gap={4}>
         <FilterBar
@@ -172,8 +173,17 @@ export function ListScreen<R extends StoredRow>({ register, own = {}, linkOf, gr
         </Row>
         {(!tabular || list.items.length === 0) && <Rule />}
       </Stack>
+    </>
+  );
+
+  const isOpening = useIsListOpening();
+  const header = (
+    <Stack gap={desk ? 16 : 12}>
+      <ScreenHeader title={props.title} subtitle={props.subtitle} back={props.back} actions={props.actions} />
+      {isOpening ? <PendingContent /> : controls}
     </Stack>
   );
+  if (isOpening) return <EndlessList<R> header={header} items={[]} render={render} />;
 
   function footer() {
     if (list.loading || list.loadingMore) return <Loading />;
@@ -200,7 +210,6 @@ export function ListScreen<R extends StoredRow>({ register, own = {}, linkOf, gr
           : undefined
       }
       items={rows}
-      keyOf={idOf}
       render={render}
       headingOf={(row) => headings.get(row)}
       // The end is reported once, so not while a refresh would keep the next page from being asked for.
@@ -209,5 +218,3 @@ export function ListScreen<R extends StoredRow>({ register, own = {}, linkOf, gr
     />
   );
 }
-
-const idOf = ({ id }: StoredRow) => id;

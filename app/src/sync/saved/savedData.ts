@@ -1,4 +1,5 @@
 import type { Instant } from '@compliance/domain/time/dates';
+import { copyWithStructuralSharing } from '@reduxjs/toolkit/query';
 import type { Context } from '../context';
 import { succeeds } from '../shelf';
 import { connectionChanged } from '../state';
@@ -12,6 +13,8 @@ export const savedLimits = { answers: 150, characters: 500_000 };
 export const savedPrefix = 'saved/';
 const sectionPrefix = `${savedPrefix}answers/`;
 const syncedKey = `${savedPrefix}synced-at`;
+
+const truncateToMinute = (instant: Instant) => instant.slice(0, '2027-01-31T04:15'.length);
 
 const isSearch = ({ url }: Answer) => /[?&]q=/.test(url);
 
@@ -41,6 +44,14 @@ export function createSavedData({ shelf, surroundings, dispatch, getState }: Con
     if (write) void succeeds(shelf.write(owner, sectionPrefix + section, answers));
   }
 
+  /** Writes at most once a minute, which is the precision that the app shows. */
+  function recordSyncTime(owner: string) {
+    const lastSyncAt = surroundings.now();
+    if (getState().connection.lastSyncAt?.startsWith(truncateToMinute(lastSyncAt))) return;
+    dispatch(connectionChanged({ lastSyncAt }));
+    void succeeds(shelf.write(owner, syncedKey, lastSyncAt));
+  }
+
   return {
     async open(owner: string) {
       const read = <T>(key: string) => shelf.read<T>(owner, key).catch(() => null);
@@ -60,18 +71,17 @@ export function createSavedData({ shelf, surroundings, dispatch, getState }: Con
       await succeeds(shelf.removeAll(owner, savedPrefix));
     },
 
-    remember(owner: string, url: string, body: unknown) {
+    /** Saves a response. Returns it with each unchanged part taken from the saved copy, to avoid re-rendering. */
+    remember(owner: string, url: string, response: unknown): unknown {
       const answers = answersBeside(owner, url);
-      if (!answers) return;
-      const text = JSON.stringify(body);
-      const before = answers.find((answer) => answer.url === url);
-      const others = answers.filter((answer) => answer !== before);
-      replace(owner, url, [{ url, body, size: text.length }, ...others], {
-        write: text !== JSON.stringify(before?.body),
-      });
-      const lastSyncAt = surroundings.now();
-      dispatch(connectionChanged({ lastSyncAt }));
-      void succeeds(shelf.write(owner, syncedKey, lastSyncAt));
+      if (!answers) return response;
+      const previous = answers.find((answer) => answer.url === url);
+      const others = answers.filter((answer) => answer !== previous);
+      const body: unknown = copyWithStructuralSharing(previous?.body, response);
+      const current = previous && previous.body === body ? previous : { url, body, size: JSON.stringify(body).length };
+      replace(owner, url, [current, ...others], { write: current !== previous });
+      recordSyncTime(owner);
+      return body;
     },
 
     /** Drops what has been deleted or closed to the user: its answers, those beneath it, and its row in lists. */
