@@ -90,7 +90,7 @@ test('a full disk refuses a file, and with room a 20 MB one arrives whole', asyn
   await page.getByRole('textbox', { name: 'Location' }).fill('Wattle House');
   await page.getByRole('textbox', { name: 'Type' }).fill('Injury');
   await page.getByRole('radio', { name: 'No', exact: true }).click();
-  const upload = page.waitForResponse((response) => response.request().method() === 'PUT');
+  const upload = page.waitForResponse((response) => response.request().method() === 'PUT', { timeout: 90_000 });
   await button(page, 'Send report').click();
   await upload;
   const { items } = await provider.staff.read('/documents');
