@@ -68,6 +68,44 @@ body {
   color: var(--quiet);
 }
 
+.day-first-input {
+  position: relative;
+  width: 11rem;
+  max-width: 100%;
+}
+
+.day-first-input .date-picker {
+  width: 100%;
+  padding-right: 44px;
+}
+
+.day-first-input .date-picker::placeholder {
+  color: var(--quiet);
+}
+
+/* Invisible, but laid out over the text input, because the browser anchors its calendar to it. */
+.day-first-input [type="date"] {
+  position: absolute;
+  inset: 0;
+  box-sizing: border-box;
+  width: 100%;
+  opacity: 0;
+  pointer-events: none;
+}
+
+.day-first-input button {
+  position: absolute;
+  inset: 0 0 0 auto;
+  display: grid;
+  place-items: center;
+  width: 44px;
+  padding: 0;
+  border: 0;
+  border-radius: 6px;
+  background: none;
+  cursor: pointer;
+}
+
 .sheet {
   box-sizing: border-box;
   width: 100%;

@@ -64,7 +64,7 @@ function parseThreeParts([first = '', second = '', third = '']: string[], option
   return { error: 'is not a day in the calendar' };
 }
 
-function parseDay(text: string, options: DateOptions): ParseResult<Day> {
+export function parseDay(text: string, options: DateOptions): ParseResult<Day> {
   const parts = splitDate(text);
   const [first = '', second = ''] = parts;
   if (parts.length === 3) return parseThreeParts(parts, options);

@@ -7,7 +7,7 @@ import { useHost } from '../host';
 import { Text } from '../Text';
 import { type ControlProps, Labelled, useLabelling } from './Labelled';
 
-/** A browser set to American English puts the month first, so the date is also written out. */
+/** In a browser the date is also written out, to confirm how the typed text was read. */
 function Pickers({
   ref,
   day,
