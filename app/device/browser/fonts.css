@@ -35,3 +35,23 @@
   src: url("@fontsource/atkinson-hyperlegible-next/files/atkinson-hyperlegible-next-latin-ext-700-normal.woff2");
   unicode-range: U+0100-0130, U+0132-0151, U+0154-02BA, U+1E00-1E9F, U+1EF2-1EFF;
 }
+
+/* Atkinson Hyperlegible Next lacks these Vietnamese letters. `size-adjust` matches Noto Sans to its x-height. */
+
+@font-face {
+  font-family: "AtkinsonHyperlegibleNext-Regular";
+  font-weight: 1 1000;
+  font-display: swap;
+  src: url("@fontsource/noto-sans/files/noto-sans-vietnamese-400-normal.woff2");
+  size-adjust: 93%;
+  unicode-range: U+0128-0129, U+0168-0169, U+01A0-01A1, U+01AF-01B0, U+1EA0-1EF9;
+}
+
+@font-face {
+  font-family: "AtkinsonHyperlegibleNext-Bold";
+  font-weight: 1 1000;
+  font-display: swap;
+  src: url("@fontsource/noto-sans/files/noto-sans-vietnamese-700-normal.woff2");
+  size-adjust: 93%;
+  unicode-range: U+0128-0129, U+0168-0169, U+01A0-01A1, U+01AF-01B0, U+1EA0-1EF9;
+}
