@@ -26,17 +26,15 @@ test('the dashboard shows each role what waits for it', async ({ page, pageAs, p
   await signIn(page, compliance);
   await expect(page.getByRole('list', { name: 'Waiting for you' }).getByRole('listitem')).toContainText([
     'INC-0001',
-    'Notify regulator',
     'To acknowledge',
     'Privacy policy',
   ]);
   await expect(page.getByRole('list', { name: 'Key dates' }).getByRole('listitem')).toContainText([
-    'Notify regulator',
     'Bushfire',
     'CPR',
     'Privacy policy',
   ]);
-  await expect(page.getByText('This app is for record-keeping only.')).toBeVisible();
+  await expect(page.getByText('This app is for record-keeping only.')).toBeInViewport();
   await checkScreen(page, 'dashboard');
 
   const staffPage = await pageAs(staff, '/', { viewport: phone });
@@ -44,4 +42,30 @@ test('the dashboard shows each role what waits for it', async ({ page, pageAs, p
   await expect(link(staffPage, '0 Expired credentials')).toBeVisible();
   await expect(staffPage.getByRole('main')).not.toContainText(/Notify regulator|Bushfire/);
   await checkScreen(staffPage, 'dashboard-staff');
+});
+
+test('a regulator deadline names its incident and counts down', async ({ page, provider: { admin, staff } }) => {
+  await staff.create('/incidents', anIncident({ reportable: true }));
+  await signIn(page, admin);
+  await expect(page.getByRole('list', { name: 'Due to the NDIS Commission' })).toContainText(
+    /Notify regulator: INC-0001.* left/,
+  );
+});
+
+test('a task that waits for the user is not repeated among the key dates', async ({ page, provider, today }) => {
+  const { admin, staff } = provider;
+  const dueDate = addDays(today, 3);
+  await admin.create('/tasks', aTask(admin, { title: 'Book the hoist service', dueDate }));
+  await admin.create('/tasks', aTask(staff, { title: 'Restock the van', dueDate }));
+  await signIn(page, admin);
+  await expect(page.getByRole('list', { name: 'Waiting for you' })).toContainText('Book the hoist service');
+  await expect(page.getByRole('list', { name: 'Key dates' }).getByRole('listitem')).toHaveText([/Restock the van/]);
+});
+
+test("a director's whole menu fits a 1280 × 720 window", async ({ page, provider }) => {
+  await page.setViewportSize({ width: 1280, height: 720 });
+  await signIn(page, provider.admin);
+  for (const label of ['Dashboard', 'Integrity', 'Settings']) {
+    await expect(link(page, label)).toBeInViewport({ ratio: 1 });
+  }
 });

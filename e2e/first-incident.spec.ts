@@ -52,7 +52,7 @@ async function reportIncident(page) {
 }
 
 async function notifyRegulator(page) {
-  await page.getByRole('list', { name: 'Waiting for you' }).getByRole('link', { name: 'Notify regulator' }).click();
+  await page.getByRole('list', { name: 'Due to the NDIS Commission' }).getByRole('link').click();
   await button(page, 'Mark done').click();
   await button(dialog(page, 'Record the notice'), 'Mark done').click();
   await expect(page.getByText('Done on time')).toBeVisible();

@@ -2,7 +2,7 @@ import type { DashboardCounts } from '@compliance/domain/dashboard/dashboard';
 import { everyone, overseers, type Role } from '@compliance/domain/users/roles';
 import { useWindowDimensions, View } from 'react-native';
 import { useGet, useSignedIn } from '../sync';
-import { browserProps, Loaded, makeStyles, scaled, Text, type Tone, Touch } from '../ui';
+import { browserProps, Loaded, makeStyles, scaled, Text, type Tone, Touch, useRoom } from '../ui';
 
 interface Count {
   key: keyof DashboardCounts;
@@ -36,21 +36,24 @@ const counts: readonly Count[] = [
   },
 ];
 
+/** From this window width, each number sits beside its label, in rows of equal length. */
+const inlineLayoutMinWidth = 1100;
+const maxCountsPerRow = 5;
+
 export function Counts() {
   const [styles, { user }, { fontScale }] = [useStyles(), useSignedIn(), useWindowDimensions()];
   const shown = counts.filter(({ roles = everyone }) => roles.includes(user.role));
+  const isInline = useRoom() >= inlineLayoutMinWidth;
+  const columnCount = Math.ceil(shown.length / Math.ceil(shown.length / maxCountsPerRow));
+  const flexBasis = isInline ? (`${100 / columnCount}%` as const) : scaled(132 * fontScale);
   return (
     <Loaded query={useGet<DashboardCounts>('/dashboard')}>
       {(values) => (
         <View role="list" aria-label="Counts" style={styles.table}>
           {shown.map(({ key, label, to, tone }) => (
-            <View
-              key={key}
-              {...browserProps({ role: 'listitem' })}
-              style={[styles.cell, { flexBasis: scaled(132 * fontScale) }]}
-            >
-              <Touch label={`${values[key]} ${label}`} to={to} style={styles.count}>
-                <Text size="count" bold colour={values[key] ? (tone ?? 'ink') : 'quiet'}>
+            <View key={key} {...browserProps({ role: 'listitem' })} style={[styles.cell, { flexBasis }]}>
+              <Touch label={`${values[key]} ${label}`} to={to} style={[styles.count, isInline && styles.inline]}>
+                <Text size="count" bold colour={values[key] ? (tone ?? 'ink') : 'quiet'} style={styles.number}>
                   {(values[key] ?? 0).toLocaleString('en-AU')}
                 </Text>
                 <Text size="small">{label}</Text>
@@ -67,4 +70,6 @@ const useStyles = makeStyles((theme) => ({
   table: { flexDirection: 'row', flexWrap: 'wrap', borderTopWidth: 1, borderLeftWidth: 1, borderColor: theme.rule },
   cell: { flexGrow: 1, flexShrink: 1, borderRightWidth: 1, borderBottomWidth: 1, borderColor: theme.rule },
   count: { flexGrow: 1, justifyContent: 'flex-start', gap: 4, padding: 12 },
+  inline: { flexDirection: 'row', alignItems: 'center', gap: 12, paddingHorizontal: 16 },
+  number: { flexShrink: 0, minWidth: scaled(22) },
 }));

@@ -8,15 +8,24 @@ import { FirstSteps } from '../readiness/FirstSteps';
 import { useMoment } from '../records/moment';
 import { UnsentReports } from '../reports/UnsentReports';
 import { useSignedIn } from '../sync';
-import { Button, Grid, Notice, Screen, Text, useDesk } from '../ui';
+import { Button, Grid, Notice, Screen, scaled, sizes, Text, useDesk, useRoom } from '../ui';
 import { Counts } from './Counts';
+import { Deadlines, useDeadlines } from './Deadlines';
 import { KeyDateList } from './KeyDateList';
-import { Waiting } from './Waiting';
+import { PinnedDisclaimer } from './PinnedDisclaimer';
+import { useQueues, Waiting } from './Waiting';
 
 export function Dashboard() {
   const [{ user, organisation }, { today }] = [useSignedIn(), useMoment()];
   const [isStaff, worksHere] = [user.role === 'staff', may(user, 'create', incidents)];
   const large = !useDesk() || isStaff;
+  const canPinDisclaimer = useRoom() >= sizes.desk;
+  const deadlines = useDeadlines();
+  const queues = useQueues();
+  const shownTaskPaths = [
+    ...deadlines.items.map(({ id }) => `/tasks/${id}`),
+    ...queues.flatMap(({ rows }) => rows.map(({ to }) => to)).filter((path) => path.startsWith('/tasks/')),
+  ];
   const reporting = [
     <Button
       key="incident"
@@ -29,27 +38,33 @@ export function Dashboard() {
     <Button key="complaint" label="Log a complaint" to="/complaints/new" icon={MessageSquare} large={large} />,
   ];
   return (
-    <Screen
-      title="Dashboard"
-      subtitle={`${organisation.name} · ${formatWeekday(today)}`}
-      actions={worksHere && !large && reporting}
-    >
-      {worksHere && large && (
-        <Grid min={260} gap={12}>
-          {reporting}
+    <>
+      <Screen
+        title="Dashboard"
+        subtitle={`${organisation.name} · ${formatWeekday(today)}`}
+        actions={worksHere && !large && reporting}
+      >
+        {worksHere && large && (
+          <Grid min={260} gap={12}>
+            {reporting}
+          </Grid>
+        )}
+        <UnsentReports />
+        {(!isStaff || deadlines.items.length > 0) && <Deadlines {...deadlines} />}
+        <FirstSteps />
+        {!isStaff && <Counts />}
+        <Grid min={scaled(340)} gap={32}>
+          {worksHere && <Waiting queues={queues} />}
+          <KeyDateList omittedPaths={shownTaskPaths} />
         </Grid>
-      )}
-      <UnsentReports />
-      <FirstSteps />
-      {!isStaff && <Counts />}
-      <Grid min={340} gap={32}>
-        {worksHere && <Waiting />}
-        <KeyDateList />
-      </Grid>
-      {isStaff && <Counts />}
-      <Notice tone="neutral">
-        <Text size="small">{disclaimer}</Text>
-      </Notice>
-    </Screen>
+        {isStaff && <Counts />}
+        {!canPinDisclaimer && (
+          <Notice tone="neutral">
+            <Text size="small">{disclaimer}</Text>
+          </Notice>
+        )}
+      </Screen>
+      {canPinDisclaimer && <PinnedDisclaimer />}
+    </>
   );
 }

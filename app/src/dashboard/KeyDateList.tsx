@@ -5,9 +5,10 @@ import { formatNearDay, formatWeekday } from '@compliance/domain/time/format';
 import { useState } from 'react';
 import { useMoment } from '../records/moment';
 import { useGet } from '../sync';
-import { Button, ListItem, Loaded, RuledList, Section, Text } from '../ui';
+import { Button, Loaded, RuledList, Section, Text } from '../ui';
+import { DashboardRow } from './DashboardRow';
 
-const shownAtFirst = 8;
+const collapsedRowCount = 6;
 
 function wordDay(day: Day, today: Day): string {
   const ahead = daysBetween(today, day);
@@ -19,41 +20,48 @@ function Dates({ label, dates }: { label: string; dates: KeyDate[] }) {
   return (
     <RuledList label={label}>
       {dates.map(({ day, what, title, path }) => (
-        <ListItem key={path + title + day} title={title} detail={what} aside={wordDay(day, today)} to={path} />
+        <DashboardRow key={path + title + day} title={title} detail={what} date={wordDay(day, today)} to={path} />
       ))}
     </RuledList>
   );
 }
 
-export function KeyDateList() {
-  const [all, setAll] = useState(false);
+/** `omittedPaths` are those of the tasks that the dashboard already shows elsewhere. */
+export function KeyDateList({ omittedPaths }: { omittedPaths: readonly string[] }) {
   return (
     <Section title={`Next ${keyDateDays} days`}>
       <Loaded query={useGet<KeyDates>('/dashboard/key-dates')}>
-        {({ items, more, later }) => (
-          <>
-            {items.length === 0 && <Text colour="quiet">No reviews, expiries or tasks fall in these days.</Text>}
-            <Dates label="Key dates" dates={all ? items : items.slice(0, shownAtFirst)} />
-            {all && more && (
-              <Text size="small" colour="quiet">
-                These are the soonest {items.length}. Each register's list has the rest.
-              </Text>
-            )}
-            {items.length > shownAtFirst && (
-              <Button
-                label={all ? 'Show fewer' : `Show ${items.length - shownAtFirst} more`}
-                kind="plain"
-                onPress={() => setAll(!all)}
-              />
-            )}
-            {later.length > 0 && (
-              <Section title="Further ahead" level={3}>
-                <Dates label="Further ahead" dates={later} />
-              </Section>
-            )}
-          </>
+        {(keyDates) => (
+          <ExpandableDates {...keyDates} items={keyDates.items.filter(({ path }) => !omittedPaths.includes(path))} />
         )}
       </Loaded>
     </Section>
+  );
+}
+
+function ExpandableDates({ items, more, later }: KeyDates) {
+  const [isExpanded, setExpanded] = useState(false);
+  return (
+    <>
+      {items.length === 0 && <Text colour="quiet">No reviews, expiries or other tasks fall in these days.</Text>}
+      <Dates label="Key dates" dates={isExpanded ? items : items.slice(0, collapsedRowCount)} />
+      {isExpanded && more && (
+        <Text size="small" colour="quiet">
+          These are the soonest {items.length}. Each register's list has the rest.
+        </Text>
+      )}
+      {items.length > collapsedRowCount && (
+        <Button
+          label={isExpanded ? 'Show fewer' : `Show ${items.length - collapsedRowCount} more`}
+          kind="plain"
+          onPress={() => setExpanded(!isExpanded)}
+        />
+      )}
+      {later.length > 0 && (
+        <Section title="Further ahead" level={3}>
+          <Dates label="Further ahead" dates={later} />
+        </Section>
+      )}
+    </>
   );
 }

@@ -1,89 +1,138 @@
 import { complaints } from '@compliance/domain/complaints/complaint';
+import { deletionRequests } from '@compliance/domain/deletion-requests/deletion-request';
 import { incidents } from '@compliance/domain/incidents/incident';
 import { policies } from '@compliance/domain/policies/policy';
 import { may } from '@compliance/domain/records/access';
 import type { Page } from '@compliance/domain/records/listing';
 import type { BaseRecord, Register } from '@compliance/domain/records/register';
-import { tasks } from '@compliance/domain/tasks/task';
+import { repeats, tasks } from '@compliance/domain/tasks/task';
 import { workers } from '@compliance/domain/workers/worker';
 import { hrefOf } from '../navigation';
 import { useMoment } from '../records/moment';
+import { usePeople } from '../records/people';
 import { useGet, useSignedIn } from '../sync';
 import { DueBadge } from '../tasks/DueBadge';
-import { Badge, Failed, Link, ListItem, type ListItemProps, Loading, RuledList, Section, Text } from '../ui';
+import { Badge, Failed, Link, Loading, RuledList, Section, Text } from '../ui';
+import { DashboardRow, type DashboardRowProps } from './DashboardRow';
 
-const mostOfEach = 5;
+const maxRowsPerQueue = 5;
 
-interface Queue<R> {
-  wanted: boolean;
+interface QueueOptions<R> {
+  enabled: boolean;
   params: Record<string, string>;
-  /** Finishes "See all 12 …". */
-  all: string;
-  item(record: R): Partial<ListItemProps>;
+  /** Completes "See all 12 …". */
+  linkSuffix: string;
+  describeRecord(record: R): Pick<DashboardRowProps, 'detail' | 'badge'> & { title?: string };
 }
 
-/** The first few of one list, and a link to the rest. */
-function useQueue<R extends BaseRecord>(register: Register<R>, { wanted, params, all, item }: Queue<R>) {
+/** The first rows of one filtered list, and a link to the whole list if it has more. */
+function useQueue<R extends BaseRecord>(register: Register<R>, options: QueueOptions<R>) {
+  const { enabled, params, linkSuffix, describeRecord } = options;
   const path = `/${register.name}`;
-  const query = useGet<Page<R>>(wanted ? path : null, { ...params, limit: mostOfEach, count: true });
-  const { items = [], total = 0 } = query.data ?? {};
-  const lines = items.map((record) => (
-    <ListItem key={record.id} title={register.titleOf(record)} to={`${path}/${record.id}`} {...item(record)} />
-  ));
-  if (total > items.length) lines.push(<Link key={all} label={`See all ${total} ${all}`} to={hrefOf(path, params)} />);
-  return { ...query, pending: wanted && !query.data && !query.error, lines };
+  const { data, error, refetch } = useGet<Page<R>>(enabled ? path : null, {
+    ...params,
+    limit: maxRowsPerQueue,
+    count: true,
+  });
+  const { items = [], total = 0 } = data ?? {};
+  return {
+    rows: items.map((record) => ({
+      title: register.titleOf(record),
+      to: `${path}/${record.id}`,
+      ...describeRecord(record),
+    })),
+    link: total > items.length ? { label: `See all ${total} ${linkSuffix}`, to: hrefOf(path, params) } : undefined,
+    isLoading: enabled && !data && !error,
+    error,
+    refetch,
+  };
 }
 
-/** What this user is asked to do next. */
-export function Waiting() {
+type Queue = ReturnType<typeof useQueue>;
+
+/** What this user is asked to do next. Regulator tasks are left to `Deadlines`. */
+export function useQueues(): Queue[] {
   const [{ user }, moment] = [useSignedIn(), useMoment()];
-  const queues = [
+  const { nameOf } = usePeople();
+  return [
     useQueue(incidents, {
-      wanted: may(user, 'update', incidents),
+      enabled: may(user, 'update', incidents),
       params: { status: 'reported' },
-      all: 'new incidents',
-      item: ({ location }) => ({ detail: location, badges: <Badge label="To investigate" tone="warning" /> }),
-    }),
-    useQueue(tasks, {
-      wanted: true,
-      params: { status: 'open', assigneeId: user.id },
-      all: 'of your tasks',
-      item: (task) => ({ badges: <DueBadge task={task} moment={moment} /> }),
+      linkSuffix: 'new incidents',
+      describeRecord: ({ location }) => ({
+        detail: `Incident · ${location}`,
+        badge: <Badge label="To investigate" tone="warning" />,
+      }),
     }),
     useQueue(complaints, {
-      wanted: may(user, 'update', complaints),
+      enabled: may(user, 'update', complaints),
       params: { status: 'received' },
-      all: 'new complaints',
-      item: () => ({ badges: <Badge label="To acknowledge" tone="warning" /> }),
+      linkSuffix: 'new complaints',
+      describeRecord: () => ({ detail: 'Complaint', badge: <Badge label="To acknowledge" tone="warning" /> }),
+    }),
+    useQueue(tasks, {
+      enabled: may(user, 'complete', tasks),
+      params: { status: 'open', assigneeId: user.id, duty: 'none' },
+      linkSuffix: 'of your tasks',
+      describeRecord: (task) => ({
+        detail: task.repeat === 'none' ? 'Task' : `${repeats[task.repeat]} task`,
+        badge: <DueBadge task={task} moment={moment} />,
+      }),
     }),
     useQueue(policies, {
-      wanted: may(user, 'approve', policies),
+      enabled: may(user, 'approve', policies),
       params: { view: 'toApprove' },
-      all: 'policies to approve',
-      item: ({ version }) => ({ badges: <Badge label={`Approve version ${version}`} tone="info" /> }),
+      linkSuffix: 'policies to approve',
+      describeRecord: ({ version }) => ({
+        detail: 'Policy',
+        badge: <Badge label={`Approve version ${version}`} tone="info" />,
+      }),
     }),
     useQueue(policies, {
-      wanted: true,
+      enabled: may(user, 'acknowledge', policies),
       params: { view: 'toRead' },
-      all: 'policies to read',
-      item: () => ({ badges: <Badge label="Policy to read" tone="info" /> }),
+      linkSuffix: 'policies to read',
+      describeRecord: () => ({ detail: 'Policy', badge: <Badge label="To read" tone="info" /> }),
     }),
     useQueue(workers, {
-      wanted: may(user, 'update', workers),
+      enabled: may(user, 'update', workers),
       params: { view: 'waiting' },
-      all: 'workers with certificates to check',
-      item: () => ({ badges: <Badge label="Certificate to check" tone="info" /> }),
+      linkSuffix: 'workers with certificates to check',
+      describeRecord: () => ({ detail: 'Worker', badge: <Badge label="Certificate to check" tone="info" /> }),
+    }),
+    useQueue(deletionRequests, {
+      enabled: may(user, 'update', deletionRequests),
+      params: { status: 'pending' },
+      linkSuffix: 'deletion requests',
+      describeRecord: ({ userId }) => ({
+        detail: nameOf(userId) ?? '',
+        badge: <Badge label="To decide" tone="info" />,
+      }),
     }),
   ];
-  const lines = queues.flatMap((queue) => queue.lines);
-  const failed = queues.filter(({ error }) => error);
-  const pending = queues.some((queue) => queue.pending);
+}
+
+export function Waiting({ queues }: { queues: Queue[] }) {
+  const failedQueues = queues.filter(({ error }) => error);
+  const isLoading = queues.some((queue) => queue.isLoading);
+  const isEmpty = !isLoading && failedQueues.length === 0 && queues.every(({ rows }) => rows.length === 0);
   return (
     <Section title="Waiting for you">
       {/* All at once, so that nothing moves under a finger that is about to press. */}
-      {pending ? <Loading /> : <RuledList label="Waiting for you">{lines}</RuledList>}
-      {failed[0] && <Failed error={failed[0].error} onRetry={() => failed.map(({ refetch }) => refetch())} />}
-      {!pending && !failed[0] && lines.length === 0 && <Text colour="quiet">Nothing is waiting for you.</Text>}
+      {isLoading ? (
+        <Loading />
+      ) : (
+        <RuledList label="Waiting for you">
+          {queues.flatMap(({ rows, link }) => [
+            ...rows.map((row) => <DashboardRow key={row.to} {...row} />),
+            link && <Link key={link.to} size="small" {...link} />,
+          ])}
+        </RuledList>
+      )}
+      {failedQueues[0] && (
+        <Failed error={failedQueues[0].error} onRetry={() => failedQueues.map(({ refetch }) => refetch())} />
+      )}
+      {isEmpty && <Text colour="quiet">Nothing is waiting for you.</Text>}
     </Section>
   );
 }

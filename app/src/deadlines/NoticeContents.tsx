@@ -1,14 +1,16 @@
 import { law } from '@compliance/domain/deadlines/law';
 import { type NoticeField, noticeContents, noticeNames, noticesOwed } from '@compliance/domain/deadlines/notices';
 import { type Incident, incidents } from '@compliance/domain/incidents/incident';
+import type { Task } from '@compliance/domain/tasks/task';
 import { formatDay } from '@compliance/domain/time/format';
 import Check from 'lucide-react-native/icons/check';
 import Copy from 'lucide-react-native/icons/copy';
 import { useState } from 'react';
 import { useRoute, useRouter } from '../navigation';
 import { useWording, WithRecord } from '../records';
-import { useDevice, useSignedIn } from '../sync';
+import { useDevice, useList, useSignedIn } from '../sync';
 import { Badge, Button, Row, RuledList, Screen, Stack, Tabs, Text, useAnnouncer } from '../ui';
+import { RecordNotice } from './RecordNotice';
 
 export const NoticeContents = () => (
   <WithRecord register={incidents}>{(incident) => <Contents incident={incident} />}</WithRecord>
@@ -19,13 +21,20 @@ function Contents({ incident }: { incident: Incident }) {
   const owed = noticesOwed(incident);
   const kind = owed.find((name) => name === query.kind) ?? 'notify';
   const path = `/incidents/${incident.id}`;
+  const dutyTasks = useList<Task>('/tasks', { linkedId: incident.id, view: 'regulator' }).items;
+  const openTask = dutyTasks.find(({ duty, status }) => duty === kind && status === 'open');
   return (
     <Screen
       title="Notice contents"
       subtitle={incidents.titleOf(incident)}
       back={path}
       width="form"
-      actions={<Button label="Review" to={`${path}/review`} needsConnection />}
+      actions={
+        <>
+          {openTask && <RecordNotice task={openTask} kind="primary" />}
+          <Button label="Review" to={`${path}/review`} needsConnection />
+        </>
+      }
     >
       <Text>Copy each answer into the NDIS Commission's portal, then mark the task done. The app sends nothing.</Text>
       {owed.length > 1 && (

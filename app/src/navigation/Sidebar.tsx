@@ -1,10 +1,11 @@
 import { roleNames } from '@compliance/domain/users/roles';
 import { NavigationContainerRefContext } from '@react-navigation/native';
-import { memo, useContext, useState } from 'react';
+import { Fragment, memo, useContext, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSignedIn } from '../sync';
-import { Icon, inBrowser, makeStyles, scaled, sizes, Text, Touch } from '../ui';
+import { Icon, inBrowser, makeStyles, Row, scaled, sizes, Text, Touch } from '../ui';
 import { currentPlaceProps } from '../ui/access';
+import { denseTargetHeight, isTouchDevice } from '../ui/pointer';
 import { currentItem, grouped, type MenuItem, menuFor } from './catalogue';
 import { stateAt } from './stack';
 
@@ -41,8 +42,8 @@ const Item = memo(function Item({ path, label, icon, here }: MenuItem & { here: 
       style={[styles.item, here && styles.here]}
       activeStyle={here ? styles.here : styles.active}
     >
-      <Icon icon={icon} colour={here ? 'accent' : 'quiet'} />
-      <Text bold={here} colour={here ? 'accent' : 'ink'}>
+      <Icon icon={icon} size={18} colour={here ? 'accent' : 'quiet'} />
+      <Text size="small" bold={here} colour={here ? 'accent' : 'ink'}>
         {label}
       </Text>
     </Touch>
@@ -54,29 +55,33 @@ export function Sidebar({ path }: { path: string }) {
   const { user, organisation } = useSignedIn();
   const menu = menuFor(user.role);
   const current = currentItem(menu, path);
+  const renderItem = (item: MenuItem) => <Item key={item.path} {...item} here={item === current} />;
+  const footerItems = menu.filter(({ group }) => group === 'manage');
+  const groups = grouped(menu).filter(({ name }) => name !== 'manage');
   return (
     <View role="navigation" aria-label="Main" style={styles.sidebar}>
       {inBrowser && <SkipLink />}
       <View style={styles.identity}>
-        <Text bold numberOfLines={2}>
+        <Text size="small" bold numberOfLines={2}>
           {organisation.name}
         </Text>
-        <Text size="caption" colour="quiet">{`${user.name}\n${roleNames[user.role]}`}</Text>
+        <Text size="caption" colour="quiet">{`${user.name} · ${roleNames[user.role]}`}</Text>
       </View>
       <ScrollView contentContainerStyle={styles.menu}>
-        {grouped(menu).map(({ name, heading, items }) => (
-          <View key={name}>
+        {groups.map(({ name, heading, items }) => (
+          <Fragment key={name}>
             {heading && (
               <Text size="caption" bold colour="quiet" style={styles.heading}>
                 {heading}
               </Text>
             )}
-            {items.map((item) => (
-              <Item key={item.path} {...item} here={item === current} />
-            ))}
-          </View>
+            {items.map(renderItem)}
+          </Fragment>
         ))}
       </ScrollView>
+      <Row wrap gap={0} align="stretch" style={styles.footer}>
+        {footerItems.map(renderItem)}
+      </Row>
     </View>
   );
 }
@@ -89,15 +94,28 @@ const useStyles = makeStyles((theme) => ({
     borderColor: theme.rule,
     backgroundColor: theme.panel,
   },
-  identity: { paddingHorizontal: 20, paddingVertical: 16, borderBottomWidth: 1, borderColor: theme.rule },
-  menu: { gap: 8, padding: 8, paddingBottom: 24 },
-  heading: { paddingHorizontal: 12, paddingVertical: 4 },
+  identity: { paddingLeft: 16, paddingRight: 8, paddingVertical: 8, borderBottomWidth: 1, borderColor: theme.rule },
+  menu: { flexGrow: 1, paddingHorizontal: 8, paddingVertical: 4 },
+  heading: { paddingHorizontal: 8, paddingTop: 8, flexShrink: 0 },
+  footer: {
+    minHeight: sizes.footer,
+    alignContent: 'stretch',
+    flexShrink: 0,
+    paddingHorizontal: 8,
+    paddingVertical: 4,
+    borderTopWidth: 1,
+    borderColor: theme.rule,
+  },
+  // With a mouse, the items share the window's height, so that the whole menu fits on a laptop.
   item: {
+    flexGrow: isTouchDevice ? 0 : 1,
+    minHeight: scaled(denseTargetHeight),
+    maxHeight: isTouchDevice ? undefined : scaled(sizes.target),
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'flex-start',
-    gap: 12,
-    paddingHorizontal: 12,
+    gap: 8,
+    paddingHorizontal: 8,
     borderRadius: sizes.corner,
   },
   here: { backgroundColor: theme.accentWash },

@@ -1,3 +1,4 @@
+import { incidents } from '@compliance/domain/incidents/incident';
 import { counted } from '@compliance/domain/records/wording';
 import { registerNamed } from '@compliance/domain/registers';
 import { noticeFields } from '@compliance/domain/tasks/inputs';
@@ -5,6 +6,7 @@ import { isDeletable } from '@compliance/domain/tasks/rules';
 import { type Task, tasks } from '@compliance/domain/tasks/task';
 import { Countdown } from '../deadlines/Countdown';
 import { DutyActions } from '../deadlines/DutyActions';
+import { useDutyIncident } from '../deadlines/useDutyIncident';
 import { RecordFacts, RecordLayout, RecordLink, useMoment, WithRecord } from '../records';
 import { DueBadge } from './DueBadge';
 import { MarkDone } from './MarkDone';
@@ -16,11 +18,13 @@ const wordReminder = (days: number) =>
 
 function Detail({ task }: { task: Task }) {
   const linked = task.linkedType && registerNamed(task.linkedType);
+  const incident = useDutyIncident(task);
   const done = task.status === 'done';
   return (
     <RecordLayout
       register={tasks}
       record={task}
+      subtitle={incident && incidents.titleOf(incident)}
       badges={
         <>
           <DueBadge task={task} moment={useMoment()} />

@@ -1,11 +1,12 @@
 import { groupOf, taskGroups } from '@compliance/domain/tasks/groups';
-import { repeats, tasks } from '@compliance/domain/tasks/task';
+import { repeats, type Task, tasks } from '@compliance/domain/tasks/task';
 import { isManager } from '@compliance/domain/users/roles';
 import ListChecks from 'lucide-react-native/icons/list-checks';
+import { useDutyIncident } from '../deadlines/useDutyIncident';
 import { useRoute, useRouter } from '../navigation';
 import { RegisterList, useCan, useMoment } from '../records';
 import { useSignedIn } from '../sync';
-import { optionsOf, Tabs } from '../ui';
+import { optionsOf, Tabs, Text } from '../ui';
 import { DueBadge } from './DueBadge';
 import { MarkDone } from './MarkDone';
 
@@ -17,6 +18,16 @@ const statusFilter = {
   anyLabel: 'Open',
   options: optionsOf({ done: 'Done', 'open,done': 'Open or done' }),
 };
+
+/** Regulator tasks share their titles, so the incident's reference tells them apart. */
+function DutyTitle({ task }: { task: Task }) {
+  const incident = useDutyIncident(task);
+  return (
+    <Text bold colour="accent">
+      {incident ? `${task.title}: ${incident.reference}` : task.title}
+    </Text>
+  );
+}
 
 export function TaskList() {
   const [router, { query }, { user }, moment, can] = [
@@ -49,11 +60,11 @@ export function TaskList() {
       filters={[statusFilter, !mine && 'assigneeId', 'dueDate', 'linkedType']}
       groups={inGroups ? { names: taskGroups, of: (task) => groupOf(task, moment) } : undefined}
       columns={[
-        { key: 'title', flex: 3 },
-        { key: 'dueDate', flex: 2, cell: (task) => <DueBadge task={task} moment={moment} /> },
-        !mine && { key: 'assigneeId', flex: 1.5 },
-        { key: 'linkedType', title: 'Linked to' },
-        { key: 'repeat', cell: (task) => task.repeat !== 'none' && repeats[task.repeat] },
+        { key: 'title', flex: 2.5, cell: (task) => (task.duty ? <DutyTitle task={task} /> : task.title) },
+        { key: 'dueDate', width: 196, cell: (task) => <DueBadge task={task} moment={moment} /> },
+        !mine && { key: 'assigneeId', flex: 1.3 },
+        { key: 'linkedType', title: 'Linked to', width: 116 },
+        { key: 'repeat', width: 92, cell: (task) => task.repeat !== 'none' && repeats[task.repeat] },
         can('complete') && {
           key: 'done',
           title: 'Action',
