@@ -25,9 +25,12 @@ export type ApiClient = Awaited<ReturnType<typeof createApiClient>>;
 
 const tokenRenewalMinutes = 10;
 
+/** The history of sign-ins shows this as "Chrome on Windows". */
+const userAgent = 'Mozilla/5.0 (Windows NT 10.0) Chrome/140.0';
+
 /** Throws on a 4xx or 5xx response. */
 export async function sendRequest({ http }: Server, request: InjectOptions) {
-  const response = await http.inject(request);
+  const response = await http.inject({ ...request, headers: { 'user-agent': userAgent, ...request.headers } });
   if (response.statusCode >= 400) {
     throw new Error(`${request.method} ${request.url} returned ${response.statusCode}: ${response.body}`);
   }
