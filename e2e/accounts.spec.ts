@@ -247,6 +247,7 @@ test('an admin edits the organisation, disables a manager and completes a deleti
   await checkScreen(page, 'user-disable');
   await button(page.getByRole('dialog'), 'Disable').click();
   await field(dialog(page, 'Confirm that it is you'), 'Password').fill(admin.password);
+  await checkScreen(page, 'password-prompt');
   await button(page, 'Continue').click();
   await expect(button(page, 'Enable')).toBeVisible();
   expect((await admin.read(`/tasks/${task.id}`)).assigneeId).toBe(staff.id);

@@ -66,7 +66,7 @@ test('an open audit finding is a gap in readiness, which an auditor can follow',
   await checkScreen(page, 'improvements');
 
   const auditor = await pageAs(provider.auditor, '/readiness');
-  await auditor.getByRole('link', { name: 'Audit finding open: IMP-0001, minor non-conformity' }).click();
+  await auditor.getByRole('link', { name: 'Audit finding open IMP-0001, minor non-conformity' }).click();
   await expect(heading(auditor, 'Lock the records room')).toBeVisible();
   await expect(button(auditor, 'Mark action done')).toBeHidden();
 });

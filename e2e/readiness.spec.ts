@@ -15,6 +15,8 @@ import {
   toast,
 } from './support';
 
+const getGapLink = (page, name) => page.getByRole('link', { name });
+
 test('a director loads the standards, and mends the gaps of one from the readiness view', async ({
   page,
   provider,
@@ -55,15 +57,15 @@ test('a director loads the standards, and mends the gaps of one from the readine
   await checkScreen(page, 'readiness');
 
   await button(page, 'Show only these').click();
-  await link(page, 'No owner').click();
+  await getGapLink(page, 'No owner').click();
   await choose(page, 'Owner', provider.compliance.name);
   await button(page, 'Save').click();
   await expect(heading(page, 'Audit readiness')).toBeVisible();
-  await expect(link(page, 'No owner')).toHaveCount(0);
-  await link(page, 'No evidence').click();
+  await expect(getGapLink(page, 'No owner')).toHaveCount(0);
+  await getGapLink(page, 'No evidence').click();
   await attach(page, files.pdf);
   await expect(page.getByText('No evidence', { exact: true })).toHaveCount(0);
-  await link(page, 'Policy unread: Privacy policy is acknowledged by 0 of 3').click();
+  await getGapLink(page, 'Policy unread Privacy policy is acknowledged by 0 of 3').click();
   await expect(button(page, 'Remind the rest')).toBeVisible();
   await button(page, 'Unlink: 1.3 Privacy and dignity').click();
   await expect(page.getByText('No linked obligations.')).toBeVisible();
@@ -74,7 +76,7 @@ test('a director loads the standards, and mends the gaps of one from the readine
   await choose(page, 'Owner', provider.compliance.name);
   await button(page, 'Assign 25 obligations').click();
   await expect(toast(page)).toContainText('25 obligations assigned.');
-  await expect(link(page, 'No owner')).toHaveCount(0);
+  await expect(getGapLink(page, 'No owner')).toHaveCount(0);
 
   await openMenu(page, 'Dashboard');
   await expect(page.getByText('4 of 5 done')).toBeVisible();

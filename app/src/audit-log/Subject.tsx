@@ -1,11 +1,13 @@
 import type { LogEntry } from '@compliance/domain/audit-log/entry';
 import { organisations } from '@compliance/domain/organisation/organisation';
+import { type Acknowledgement, acknowledgements } from '@compliance/domain/policies/acknowledgement';
+import { policies } from '@compliance/domain/policies/policy';
 import type { BaseRecord } from '@compliance/domain/records/register';
 import { capitalised } from '@compliance/domain/records/wording';
 import { registerNamed } from '@compliance/domain/registers';
 import { users } from '@compliance/domain/users/user';
 import { useHasScreen } from '../navigation';
-import { usePeople, useRecordsById } from '../records';
+import { RecordLink, usePeople, useRecordsById } from '../records';
 import { useGet } from '../sync';
 import { InlineLink, Text } from '../ui';
 
@@ -28,6 +30,17 @@ export function Subject({ entry, entries }: { entry: LogEntry; entries: readonly
   const neighbours = useRecordsById(titled ? register : undefined, ids).data?.items;
   const listed = neighbours?.find(({ id }) => id === entityId);
   const record = useGet<BaseRecord>(neighbours && !listed ? path : null).data ?? listed;
+
+  if (record && entity === acknowledgements.name) {
+    const { policyId, version } = record as Acknowledgement;
+    return (
+      <Text>
+        <Text colour="quiet">Acknowledgement: </Text>
+        <RecordLink register={policies} id={policyId} />
+        {`, version ${version}`}
+      </Text>
+    );
+  }
 
   const title = entity === users.name ? nameOf(entityId) : record && register?.titleOf(record);
   return (

@@ -105,7 +105,7 @@ export function ExportForm() {
           ))}
         </Grid>
       ) : (
-        <CheckboxesField name="modules" label="Modules" options={optionsOf(moduleNames)} />
+        <CheckboxesField name="modules" label="Modules" options={optionsOf(moduleNames)} inColumns />
       )}
     </Form>
   );

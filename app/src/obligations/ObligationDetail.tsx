@@ -6,7 +6,7 @@ import { GapList } from '../readiness/GapList';
 import { RecordFacts, RecordLayout, useAsAt, useCan, useChange, WithRecord } from '../records';
 import { AboutStandard } from '../standards/AboutStandard';
 import { useGet } from '../sync';
-import { Form, Loaded, Notice, optionsOf, RadiosField, SheetButton, useAnnouncer, useInputForm } from '../ui';
+import { Form, Loaded, optionsOf, RadiosField, Section, SheetButton, useAnnouncer, useInputForm } from '../ui';
 import { LinkedPolicies, LinkedRisks } from './links';
 import { ObligationStatus } from './ObligationStatus';
 
@@ -34,9 +34,9 @@ function Detail({ obligation }: { obligation: Obligation }) {
     >
       <RecordFacts register={obligations} record={obligation} items={['requirement', 'ownerId', 'reviewDate']} />
       {gaps.length > 0 && (
-        <Notice tone="warning" title="Gaps in the records">
+        <Section title="Gaps in the records">
           <GapList gaps={gaps} />
-        </Notice>
+        </Section>
       )}
       <RecordDocuments register={obligations} record={obligation} field="evidenceIds" existing expiry />
       <Loaded query={readiness}>

@@ -23,7 +23,7 @@ export function ModuleSection({ module, shown }: { module: ModuleReadiness; show
     >
       <RuledList label={module.module}>
         {shown.slice(0, length).map(({ id, title, status, flagged, gaps }) => (
-          <Stack key={id} gap={0}>
+          <Stack key={id} gap={0} style={gaps.length > 0 && { paddingBottom: 12 }}>
             <Touch label={null} to={pathOf(obligations, id)} style={{ paddingVertical: 8 }}>
               <Row justify="space-between">
                 <Text bold style={{ flex: 1 }}>

@@ -3,7 +3,7 @@ import { organisations } from '@compliance/domain/organisation/organisation';
 import { gapKinds } from '@compliance/domain/readiness/gaps';
 import type { ObligationReadiness, Readiness } from '@compliance/domain/readiness/readiness';
 import { counted, formatCount } from '@compliance/domain/records/wording';
-import { groupsOf, wordGroup } from '@compliance/domain/standards/groups';
+import { groupsOf } from '@compliance/domain/standards/groups';
 import Gauge from 'lucide-react-native/icons/gauge';
 import { useRoute, useRouter } from '../navigation';
 import { PastDayButton, PastDayNotice, useAsAt, useCan } from '../records';
@@ -24,6 +24,7 @@ import {
   Section,
   SelectControl,
   Stack,
+  scaled,
   Text,
 } from '../ui';
 import { AssignOwner } from './AssignOwner';
@@ -136,11 +137,18 @@ function Assessment({ readiness }: { readiness: Readiness }) {
 
 function Registration() {
   const [{ organisation }, can] = [useSignedIn(), useCan(organisations)];
+  const groups = groupsOf(organisation);
   return (
     <Section title="Registration">
-      <Text size="small">
-        {groupsOf(organisation).map(wordGroup).join('\n') || 'No registration groups are recorded.'}
-      </Text>
+      {groups.length === 0 && <Text size="small">No registration groups are recorded.</Text>}
+      {groups.map(({ code, name }) => (
+        <Row key={code} align="flex-start">
+          <Text size="small" bold style={{ flexShrink: 0, minWidth: scaled(36) }}>
+            {code}
+          </Text>
+          <Text size="small">{name}</Text>
+        </Row>
+      ))}
       <RegistrationDates registration={organisation} />
       {!(organisation.registrationStartsOn && organisation.registrationEndsOn) && (
         <Text size="small" colour="quiet">

@@ -8,8 +8,11 @@ import { useRoute, useRouter } from '../navigation';
 import { useAsAt } from '../records';
 import { useGet } from '../sync';
 import { browserProps, Icon, inBrowser, Row, Stack, scaled, Text, Touch, useDesk, useTheme } from '../ui';
+import { denseTargetHeight } from '../ui/pointer';
 import { levelTones } from './badges';
 import { consequenceSteps, likelihoodSteps } from './scales';
+
+const axesCaption = 'Likelihood (rows) by consequence (columns)';
 
 /** The open risks by likelihood and consequence. It starts folded on a phone, where it would hide the list. */
 export function HeatMap() {
@@ -22,18 +25,19 @@ export function HeatMap() {
   const side = { width: scaled(desk ? 112 : 12) };
   const axis = { size: 'caption', colour: 'quiet' } as const;
   return (
-    <View style={styles.map}>
-      <Touch label={null} aria-expanded={open} onPress={() => setOpen(!open)} style={styles.toggle}>
-        <Icon icon={open ? ChevronDown : ChevronRight} colour="accent" />
-        <Text bold colour="accent">
-          Heat map of open risks
-        </Text>
-      </Touch>
+    <View>
+      <Row wrap gap={0} justify="space-between">
+        <Touch label={null} aria-expanded={open} onPress={() => setOpen(!open)} style={styles.toggle}>
+          <Icon icon={open ? ChevronDown : ChevronRight} colour="accent" />
+          <Text bold colour="accent">
+            Heat map of open risks
+          </Text>
+        </Touch>
+        {open && desk && <Text {...axis}>{axesCaption}</Text>}
+      </Row>
       {open && (
         <Stack gap={4} role="group" aria-label="Heat map">
-          <Text {...axis} bold>
-            Likelihood
-          </Text>
+          {!desk && <Text {...axis}>{axesCaption}</Text>}
           {[...likelihoodSteps].reverse().map(({ value: likelihood, label }) => (
             <Row key={likelihood} gap={4} align="stretch">
               <Text {...axis} style={[side, styles.middle]}>
@@ -52,9 +56,6 @@ export function HeatMap() {
               </Text>
             ))}
           </Row>
-          <Text {...axis} bold style={[styles.centred, { marginLeft: side.width }]}>
-            Consequence
-          </Text>
         </Stack>
       )}
     </View>
@@ -90,10 +91,20 @@ function Square({ likelihood, consequence, count }: HeatMapCell) {
 }
 
 const styles = StyleSheet.create({
-  map: { maxWidth: 640 },
   toggle: { flexDirection: 'row', alignItems: 'center', alignSelf: 'flex-start', gap: 4, paddingRight: 8 },
   middle: { alignSelf: 'center' },
-  centred: { textAlign: 'center' },
   step: { flex: 1, textAlign: 'center' },
-  square: { flex: 1, minHeight: 44, alignItems: 'center', borderRadius: 4, borderWidth: 2, borderColor: 'transparent' },
+  square: {
+    flex: 1,
+    minHeight: scaled(denseTargetHeight),
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: 4,
+    alignContent: 'center',
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: 4,
+    borderWidth: 2,
+    borderColor: 'transparent',
+  },
 });

@@ -34,14 +34,14 @@ export function RiskList() {
         'reviewDate',
       ]}
       columns={[
-        { key: 'title', flex: 3 },
+        { key: 'title', flex: 2.6 },
         { key: 'reference', width: 116 },
         { key: 'score', title: 'Rating', width: 120, cell: (risk) => <RatingBadge {...risk} /> },
-        { key: 'category', flex: 1.8 },
-        { key: 'ownerId', flex: 1.8 },
+        { key: 'category', flex: 1.9 },
+        { key: 'ownerId', flex: 1.6 },
         {
           key: 'reviewDate',
-          flex: 1.8,
+          width: 128,
           cell: (risk) => <ReviewDate day={risk.reviewDate} today={today} live={risk.status === 'open'} />,
         },
         { key: 'status', width: 92 },

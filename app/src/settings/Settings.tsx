@@ -2,36 +2,39 @@ import { roleNames } from '@compliance/domain/users/roles';
 import { ReminderPermission } from '../reminders/ReminderPermission';
 import { SignOutButton } from '../reports/SignOutButton';
 import { type Identity, useOnline, useSend, useSignedIn } from '../sync';
-import { ListItem, RuledList, Screen, Section, SwitchControl, useAction } from '../ui';
+import { Grid, ListItem, RuledList, Screen, Section, Stack, SwitchControl, scaled, useAction } from '../ui';
 import { organisationEntries, ownEntries, type SettingsEntry } from './entries';
 
 export function Settings() {
   const { user, organisation } = useSignedIn();
+  const isPermitted = ({ roles }: SettingsEntry) => roles?.includes(user.role) ?? true;
+  const permittedEntries = organisationEntries.filter(isPermitted);
   return (
     <Screen
       title="Settings"
       subtitle={`${user.name}, ${roleNames[user.role]}`}
       actions={<SignOutButton />}
-      width="form"
+      width={permittedEntries.length > 0 ? 'page' : 'form'}
     >
-      <Entries title="Your account" entries={ownEntries} />
-      <Notifications />
-      <Entries title={organisation.name} entries={organisationEntries} />
+      <Grid min={scaled(400)} gap={32}>
+        <Stack gap={24}>
+          <Entries title="Your account" entries={ownEntries.filter(isPermitted)} />
+          <Notifications />
+        </Stack>
+        {permittedEntries.length > 0 && <Entries title={organisation.name} entries={permittedEntries} />}
+      </Grid>
     </Screen>
   );
 }
 
 function Entries({ title, entries }: { title: string; entries: readonly SettingsEntry[] }) {
-  const { role } = useSignedIn().user;
-  const items = entries
-    .filter(({ roles }) => roles?.includes(role) ?? true)
-    .map((entry) => (
-      <ListItem key={entry.path} title={entry.title} detail={entry.hint} icon={entry.icon} to={entry.path} />
-    ));
-  if (items.length === 0) return null;
   return (
     <Section title={title}>
-      <RuledList>{items}</RuledList>
+      <RuledList>
+        {entries.map((entry) => (
+          <ListItem key={entry.path} title={entry.title} detail={entry.hint} icon={entry.icon} to={entry.path} />
+        ))}
+      </RuledList>
     </Section>
   );
 }

@@ -1,12 +1,14 @@
 import { wordPeriod } from '@compliance/domain/exports/export';
+import { dayOf } from '@compliance/domain/time/dates';
+import { formatDay } from '@compliance/domain/time/format';
 import type { DateRange } from '@compliance/domain/trends/date-range';
 import type { Series, Trends, TrendTopic } from '@compliance/domain/trends/metrics';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import TableIcon from 'lucide-react-native/icons/table';
 import type { ComponentType } from 'react';
 import { useRoute, useRouter } from '../navigation';
-import { useGet } from '../sync';
-import { Button, Empty, Loaded, optionsOf, Screen, Stack, Tabs, Text, useDesk } from '../ui';
+import { useGet, useSignedIn } from '../sync';
+import { Button, Empty, Loaded, Notice, optionsOf, Screen, Stack, Tabs, Text, useDesk } from '../ui';
 import { NoticeCharts } from './NoticeCharts';
 import { PeriodPicker, useDateRange } from './PeriodPicker';
 import { ComplaintCharts, IncidentCharts } from './ReportCharts';
@@ -60,6 +62,7 @@ function TopicPanel<Topic extends TrendTopic>({ topic, range, asTable, Charts }:
       {(trends) =>
         hasRecords(trends) ? (
           <Stack gap={32}>
+            <IncompleteComparisonNotice previousRange={trends.previousRange} />
             <Charts trends={trends} asTable={asTable} />
             <Text size="small" colour="quiet">
               {`Each bar and row opens its records. The period before is ${wordPeriod(trends.previousRange)}. Records closed as duplicate or spam are left out.`}
@@ -74,5 +77,19 @@ function TopicPanel<Topic extends TrendTopic>({ topic, range, asTable, Charts }:
         )
       }
     </Loaded>
+  );
+}
+
+/** In an organisation's first year, every count rises only because earlier records were kept elsewhere. */
+function IncompleteComparisonNotice({ previousRange }: { previousRange: DateRange }) {
+  const { createdAt, timeZone } = useSignedIn().organisation;
+  const setUpDay = dayOf(createdAt, timeZone);
+  if (previousRange.from >= setUpDay) return null;
+  return (
+    <Notice tone="neutral">
+      <Text size="small">
+        {`You began using this app on ${formatDay(setUpDay)}. Before that day, only records that were imported or entered later are counted.`}
+      </Text>
+    </Notice>
   );
 }

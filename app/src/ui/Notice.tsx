@@ -7,7 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import { Icon, type IconShape } from './Icon';
 import { Row, Stack } from './layout';
 import { asText, Text } from './Text';
-import { type Tone, useTheme } from './theme';
+import { scaled, type Tone, useDesk, useTheme } from './theme';
 
 export const toneIcons: Readonly<Record<Tone, IconShape>> = {
   danger: CircleAlert,
@@ -29,23 +29,23 @@ interface NoticeProps {
 
 export function Notice({ tone = 'info', title, icon, urgent, actions, children }: NoticeProps) {
   const { text, wash } = useTheme().tones[tone];
+  // A notice of one sentence has its actions beside it, where they fit.
+  const hasInlineActions = useDesk() && Boolean(actions) && !(title && children);
   return (
     <View
       role={urgent ? 'alert' : undefined}
       aria-live={urgent ? 'assertive' : undefined}
-      style={[styles.notice, { backgroundColor: wash, borderColor: text }]}
+      style={[styles.notice, hasInlineActions && styles.inlineNotice, { backgroundColor: wash, borderColor: text }]}
     >
       <View style={styles.icon}>
         <Icon icon={icon ?? toneIcons[tone]} colour={tone} />
       </View>
-      <Stack gap={4} grow>
-        {asText(title, { bold: true })}
-        {asText(children)}
-        {actions ? (
-          <Row wrap style={styles.actions}>
-            {actions}
-          </Row>
-        ) : null}
+      <Stack gap={8} grow style={hasInlineActions && styles.inlineBody}>
+        <Stack gap={4} style={hasInlineActions && styles.inlineText}>
+          {asText(title, { bold: true })}
+          {asText(children)}
+        </Stack>
+        {actions ? <Row wrap>{actions}</Row> : null}
       </Stack>
     </View>
   );
@@ -68,7 +68,9 @@ export function Badge({ label, tone = 'neutral', icon }: { label: string; tone?:
 const styles = StyleSheet.create({
   notice: { flexDirection: 'row', gap: 12, padding: 12, borderLeftWidth: 4 },
   icon: { paddingTop: 2 },
-  actions: { marginTop: 4 },
+  inlineNotice: { alignItems: 'center', paddingVertical: 8 },
+  inlineBody: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
+  inlineText: { flexBasis: scaled(280), flexGrow: 1, flexShrink: 1 },
   badgePlace: { flexDirection: 'row', maxWidth: '100%' },
   badge: {
     flexDirection: 'row',

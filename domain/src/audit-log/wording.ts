@@ -45,9 +45,11 @@ function wordRowChange(label: string, fields: Fields, { from, to }: RowChange, w
   if (!from || !to) return [`${label}: ${to ? 'added' : 'removed'} (${wordRow(fields, to ?? from ?? {}, wording)})`];
   const shown = Object.entries(fields).filter(([, field]) => !field.internal);
   const rowName = shown.map(([name, field]) => wordValue(field, from[name], wording)).find(Boolean);
-  return shown
-    .flatMap(([name, field]) => (sameValue(from[name], to[name]) ? [] : wordMove(field, from[name], to[name], wording)))
-    .map((move) => `${label}${rowName ? ` (${rowName})` : ''}: ${move}`);
+  const fieldChanges = shown.flatMap(([name, field]) =>
+    sameValue(from[name], to[name]) ? [] : wordMove(field, from[name], to[name], wording),
+  );
+  if (fieldChanges.length === 0) return [];
+  return [`${label}${rowName ? ` (${rowName})` : ''}: ${fieldChanges.join('; ')}`];
 }
 
 function wordChange(field: Field, change: FieldChange, wording: Wording): string[] {

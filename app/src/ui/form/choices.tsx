@@ -7,7 +7,7 @@ import { Stack } from '../layout';
 import { type Option, toggled } from '../options';
 import { asText, Text } from '../Text';
 import { Touch, type TouchProps } from '../Touch';
-import { makeStyles, sizes } from '../theme';
+import { makeStyles, scaled, sizes } from '../theme';
 import { type ControlProps, Labelled, useLabelling } from './Labelled';
 
 type Scalar = string | number | boolean;
@@ -19,10 +19,10 @@ interface ChoiceProps extends TouchProps {
   checked: boolean;
 }
 
-function Choice({ label, hint, checked, role, ...props }: ChoiceProps) {
+function Choice({ label, hint, checked, role, style, ...props }: ChoiceProps) {
   const styles = useStyles();
   return (
-    <Touch label={null} role={role} aria-checked={checked} {...props} style={styles.choice}>
+    <Touch label={null} role={role} aria-checked={checked} {...props} style={[styles.choice, style]}>
       <View style={[styles.mark, styles[role], checked && styles[`${role}On`]]}>
         {role === 'checkbox' && checked && <Icon icon={Check} colour="onAccent" size={18} />}
         {role === 'switch' && <View style={[styles.knob, checked && styles.knobOn]} />}
@@ -74,10 +74,10 @@ export function RadiosControl<V extends Scalar>({ options, inline, ref, ...props
 /** Any number of a few options, all in sight. */
 export function CheckboxesControl<V extends Scalar>({
   options,
-  inline,
+  inColumns,
   ref,
   ...props
-}: ControlProps<readonly V[], V[]> & Choices<V>) {
+}: ControlProps<readonly V[], V[]> & { options: readonly Option<V>[]; inColumns?: boolean }) {
   const styles = useStyles();
   const { name, frame, control } = useLabelling(props);
   const keys = useArrowKeys(options.length);
@@ -85,7 +85,7 @@ export function CheckboxesControl<V extends Scalar>({
   useImperativeHandle(ref, () => ({ focus: () => keys.focus(0) }));
   return (
     <Labelled {...frame}>
-      <View role="group" aria-label={name} {...control} style={inline && styles.inline}>
+      <View role="group" aria-label={name} {...control} style={inColumns && styles.inline}>
         {options.map(({ value, label, hint }, index) => (
           <Choice
             key={String(value)}
@@ -93,6 +93,7 @@ export function CheckboxesControl<V extends Scalar>({
             label={label}
             hint={hint}
             checked={values.includes(value)}
+            style={inColumns && styles.column}
             disabled={props.disabled}
             {...keys.item(index)}
             onPress={() => props.onChange(toggled(values, value))}
@@ -139,6 +140,7 @@ export const SwitchControl = (props: ControlProps<boolean>) => <OnOrOff role="sw
 
 const useStyles = makeStyles((theme) => ({
   inline: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 24 },
+  column: { width: scaled(190) },
   choice: {
     flexDirection: 'row',
     justifyContent: 'flex-start',
