@@ -13,7 +13,7 @@ import { hrefOf } from '../navigation';
 import { useMoment } from '../records/moment';
 import { usePeople } from '../records/people';
 import { useGet } from '../sync';
-import { browserProps, Icon, Link, Row, Section, Stack, scaled, Text, Touch, useTheme } from '../ui';
+import { browserProps, Failed, Icon, Link, Row, Section, Stack, scaled, Text, Touch, useTheme } from '../ui';
 
 const title = 'Due to the NDIS Commission';
 const filter = { view: 'regulator', status: 'open' };
@@ -87,5 +87,5 @@ function Deadline({ task }: { task: Task }) {
 const styles = StyleSheet.create({
   deadline: { padding: 12, borderLeftWidth: 4 },
   active: { opacity: 0.85 },
-  description: { flexBasis: scaled(280), flexGrow: 1, flexShrink: 1 },
+  description: { flexBasis: scaled(280), flexGrow: 1, flexShrink: 1, paddingRight: 12 },
 });

@@ -22,7 +22,7 @@ function Contents({ incident }: { incident: Incident }) {
   const kind = owed.find((name) => name === query.kind) ?? 'notify';
   const path = `/incidents/${incident.id}`;
   const dutyTasks = useList<Task>('/tasks', { linkedId: incident.id, view: 'regulator' }).items;
-  const openTask = dutyTasks.find(({ duty, status }) => duty === kind && status === 'open');
+  const task = dutyTasks.find(({ duty }) => duty === kind);
   return (
     <Screen
       title="Notice contents"
@@ -31,7 +31,7 @@ function Contents({ incident }: { incident: Incident }) {
       width="form"
       actions={
         <>
-          {openTask && <RecordNotice task={openTask} kind="primary" />}
+          {task && <RecordNotice task={task} kind={task.status === 'open' ? 'primary' : 'secondary'} />}
           <Button label="Review" to={`${path}/review`} needsConnection />
         </>
       }
