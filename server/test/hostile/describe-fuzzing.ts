@@ -2,6 +2,8 @@ import { startTestServer } from '../server';
 import { runBackgroundWork, sendGeneratedRequests } from './fuzz';
 
 export function describeFuzzing({ seed, requestsPerRoute, onResult }) {
+  const timeoutMs = requestsPerRoute * 120_000;
+
   describe(`${requestsPerRoute} generated requests for each route, seed ${seed}`, () => {
     let server;
     let org;
@@ -12,7 +14,7 @@ export function describeFuzzing({ seed, requestsPerRoute, onResult }) {
       org = await server.provider();
       result = await sendGeneratedRequests(server, org, { seed, requestsPerRoute });
       onResult?.(result);
-    }, requestsPerRoute * 120_000);
+    }, timeoutMs);
 
     afterAll(() => server.close());
 
@@ -24,8 +26,12 @@ export function describeFuzzing({ seed, requestsPerRoute, onResult }) {
       expect(result.statusCounts[201]).toBeGreaterThan(requestsPerRoute * 5);
     });
 
-    test('jobs, an export and an integrity check succeed on what was stored', async () => {
-      expect(await runBackgroundWork(server, org)).toEqual({ findings: [], loggedErrors: [] });
-    }, 600_000);
+    test(
+      'jobs, an export and an integrity check succeed on what was stored',
+      async () => {
+        expect(await runBackgroundWork(server, org)).toEqual({ findings: [], loggedErrors: [] });
+      },
+      timeoutMs,
+    );
   });
 }
