@@ -2,13 +2,16 @@ import { DocumentDirectoryPath, mkdir } from '@dr.pogodin/react-native-fs';
 import { ACCESSIBLE, getGenericPassword, STORAGE_TYPE, setGenericPassword } from 'react-native-keychain';
 import { createMMKV, deleteMMKV, type MMKV } from 'react-native-mmkv';
 import type { Owner, SecureStorage } from '../../src/device';
+import { savedPrefix } from '../../src/sync/saved/savedData';
 import { oneAtATime } from '../oneAtATime';
+import { type FileStore, openFileStore } from './fileStore';
 import { randomId, randomKey } from './random';
 
 /**
- * The stored form, whose version starts every name. An owner has a key in the keychain and two stores under it:
- * `texts`, and `files`, which holds the key of each kept file. A file is a store of its own, so that keeping
- * one never rewrites the others.
+ * The stored form, whose version starts every name. An owner has a key in the keychain and three stores under it:
+ * `texts`, `cache` for saved server responses, and `files`, which holds the key of each kept file. A file is a store
+ * of its own. MMKV compacts a store by re-encrypting it in place, and a process killed meanwhile can lose the whole
+ * store, so the large values are kept out of `texts`, which holds the queue.
  */
 const nameOf = (...parts: string[]) => ['v1', ...parts].join('.');
 
@@ -31,7 +34,7 @@ async function keyOf(owner: Owner): Promise<string> {
   return key;
 }
 
-const opened = new Map<Owner, { texts: MMKV; files: MMKV }>();
+const opened = new Map<Owner, { texts: MMKV; cache: MMKV; files: FileStore }>();
 const inTurn = oneAtATime();
 
 const storesOf = (owner: Owner) =>
@@ -41,40 +44,39 @@ const storesOf = (owner: Owner) =>
     // This is MMKV's own folder. On Android the manifest turns backups off.
     await mkdir(`${DocumentDirectoryPath}/mmkv`, { NSURLIsExcludedFromBackupKey: true });
     const key = await keyOf(owner);
-    const stores = { texts: open(nameOf(owner, 'texts'), key), files: open(nameOf(owner, 'files'), key) };
+    const files = openFileStore({
+      index: open(nameOf(owner, 'files'), key),
+      openInstance: (fileId, encryptionKey) => open(nameOf(owner, fileId), encryptionKey),
+      deleteInstance: (fileId) => deleteMMKV(nameOf(owner, fileId)),
+    });
+    const stores = { texts: open(nameOf(owner, 'texts'), key), cache: open(nameOf(owner, 'cache'), key), files };
     opened.set(owner, stores);
     return stores;
   });
 
+async function getStoreForKey(owner: Owner, key: string): Promise<MMKV> {
+  const { texts, cache } = await storesOf(owner);
+  return key.startsWith(savedPrefix) ? cache : texts;
+}
+
 export const nativeStorage: SecureStorage = {
-  read: async (owner, key) => (await storesOf(owner)).texts.getString(key) ?? null,
-  write: async (owner, key, value) => (await storesOf(owner)).texts.set(key, value),
-  remove: async (owner, key) => void (await storesOf(owner)).texts.remove(key),
-  keys: async (owner) => (await storesOf(owner)).texts.getAllKeys(),
+  read: async (owner, key) => (await getStoreForKey(owner, key)).getString(key) ?? null,
+  write: async (owner, key, value) => (await getStoreForKey(owner, key)).set(key, value),
+  remove: async (owner, key) => void (await getStoreForKey(owner, key)).remove(key),
+  async keys(owner) {
+    const { texts, cache } = await storesOf(owner);
+    return [...texts.getAllKeys(), ...cache.getAllKeys()];
+  },
 };
 
-export async function discardFile(owner: Owner, id: string) {
-  const { files } = await storesOf(owner);
-  deleteMMKV(nameOf(owner, id));
-  files.remove(id);
-}
+export const discardFile = async (owner: Owner, id: string) => (await storesOf(owner)).files.discardFile(id);
 
 export async function keepFile(owner: Owner, bytes: ArrayBuffer): Promise<string> {
-  const [id, key] = [randomId(), randomKey()];
-  // Listed first, so that a file which a crash cuts short can still be found and discarded.
-  (await storesOf(owner)).files.set(id, key);
-  try {
-    open(nameOf(owner, id), key).set('bytes', bytes);
-    return id;
-  } catch (error) {
-    await discardFile(owner, id);
-    throw error;
-  }
+  const id = randomId();
+  (await storesOf(owner)).files.writeFile(id, randomKey(), bytes);
+  return id;
 }
 
-export async function readKeptFile(owner: Owner, id: string): Promise<ArrayBuffer | undefined> {
-  const key = (await storesOf(owner)).files.getString(id);
-  return key === undefined ? undefined : open(nameOf(owner, id), key).getBuffer('bytes');
-}
+export const readKeptFile = async (owner: Owner, id: string) => (await storesOf(owner)).files.readFile(id);
 
-export const keptFiles = async (owner: Owner) => (await storesOf(owner)).files.getAllKeys();
+export const keptFiles = async (owner: Owner) => (await storesOf(owner)).files.listFileIds();
