@@ -1,8 +1,14 @@
-import BottomSheet, { type BottomSheetBackgroundProps, BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import BottomSheet, {
+  type BottomSheetBackgroundProps,
+  BottomSheetScrollView,
+  type BottomSheetScrollViewMethods,
+} from '@gorhom/bottom-sheet';
+import { useRef } from 'react';
 import { KeyboardAvoidingView, Modal, Pressable, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { SheetProps } from '../../src/device';
+import { FocusScrollArea } from '../../src/ui/focus';
 import { makeStyles, sizes } from '../../src/ui/theme';
 
 // The library's own handle and background tell screen readers that they are sliders.
@@ -13,6 +19,7 @@ const Background = ({ style }: BottomSheetBackgroundProps) => <View style={[styl
 export function Sheet({ label, open, onClose, children }: SheetProps) {
   const styles = useStyles();
   const { top, bottom, left, right } = useSafeAreaInsets();
+  const scrollViewRef = useRef<BottomSheetScrollViewMethods>(null);
   if (!open) return null;
   return (
     <Modal
@@ -37,12 +44,12 @@ export function Sheet({ label, open, onClose, children }: SheetProps) {
             handleComponent={Handle}
             backgroundComponent={Background}
           >
-            <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+            <BottomSheetScrollView ref={scrollViewRef} keyboardShouldPersistTaps="handled">
               <View
                 onAccessibilityEscape={onClose}
                 style={{ paddingBottom: bottom, paddingLeft: left, paddingRight: right }}
               >
-                {children}
+                <FocusScrollArea scrollViewRef={scrollViewRef}>{children}</FocusScrollArea>
               </View>
             </BottomSheetScrollView>
           </BottomSheet>

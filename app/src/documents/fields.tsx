@@ -1,6 +1,6 @@
-import { type ReactNode, useImperativeHandle, useRef } from 'react';
-import { type HostInstance, View } from 'react-native';
-import { asField, browserProps, type ControlProps, Labelled, moveFocus, useLabelling } from '../ui';
+import { type ReactNode, useRef } from 'react';
+import { View } from 'react-native';
+import { asField, browserProps, type ControlProps, Labelled, useFocusHandle, useLabelling } from '../ui';
 import { type AttachmentOptions, Attachments, fileRules } from './Attachments';
 
 function Group({
@@ -10,8 +10,7 @@ function Group({
   ...labelling
 }: Omit<ControlProps<never>, 'value' | 'onChange'> & { children: ReactNode }) {
   const { name, frame, control } = useLabelling({ ...labelling, hint });
-  const group = useRef<HostInstance>(null);
-  useImperativeHandle(ref, () => ({ focus: () => moveFocus(group.current) }), []);
+  const group = useFocusHandle(ref);
   return (
     <Labelled {...frame}>
       <View ref={group} role="group" aria-label={name} {...control} {...browserProps({ tabIndex: -1 })}>

@@ -1,4 +1,5 @@
 import { type Incident, incidents } from '@compliance/domain/incidents/incident';
+import { formatExcerpt } from '@compliance/domain/records/excerpt';
 import AlarmClock from 'lucide-react-native/icons/alarm-clock';
 import Siren from 'lucide-react-native/icons/siren';
 import { RegisterList, textFilter } from '../records';
@@ -50,6 +51,7 @@ export function IncidentList() {
       ]}
       item={(incident, word) => ({
         title: incidents.titleOf(incident),
+        excerpt: formatExcerpt(incident.description),
         detail: `${incident.location} · ${word('occurredAt')}`,
         badges: (
           <>

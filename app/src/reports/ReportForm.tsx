@@ -84,6 +84,8 @@ function OpenForm({
   const start = draft ?? refused;
   const form = useInputForm(input, { ...blank(surroundings.now()), ...start?.values });
   const finished = useRef(false);
+  // The form stays on screen briefly after Send, when its files already belong to the queue.
+  const isQueued = useRef(false);
   const [files, setFiles] = useState<KeptFile[]>(start?.files ?? []);
   const [firstFiles] = useState(files);
   // A form that has only been looked at leaves no draft.
@@ -95,7 +97,8 @@ function OpenForm({
     return form.watch((_, { name }) => name && saveDraft()).unsubscribe;
   }, [form, clientId, files, begun, save]);
 
-  function remove({ keptId }: KeptFile) {
+  function removeFile({ keptId }: KeptFile) {
+    if (isQueued.current) return;
     setFiles((all) => all.filter((file) => file.keptId !== keptId));
     // A refused report keeps its own files until its replacement is stored.
     if (!refused?.files.some((file) => file.keptId === keptId)) void succeeds(device.files.discard(authorId, keptId));
@@ -104,6 +107,7 @@ function OpenForm({
   async function send(values: NewReport['values']) {
     const report = { clientId, register, values, files };
     await outbox.add(authorId, report);
+    isQueued.current = true;
     finished.current = true;
     await clear();
     await waitAtMost(surroundings, briefWaitMs, outbox.tried());
@@ -113,7 +117,7 @@ function OpenForm({
   async function discard() {
     finished.current = true;
     await clear();
-    files.forEach(remove);
+    files.forEach(removeFile);
     onDiscarded();
   }
 
@@ -140,7 +144,7 @@ function OpenForm({
         authorId={authorId}
         files={files}
         onAdd={(file) => setFiles((others) => [...others, file])}
-        onRemove={remove}
+        onRemove={removeFile}
       />
       {failed && (
         <Notice urgent tone="warning" title="This draft is not saved">

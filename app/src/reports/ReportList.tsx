@@ -1,7 +1,7 @@
 import { formatInstant } from '@compliance/domain/time/format';
 import { type QueuedReport, useSignedIn } from '../sync';
 import { Badge, ListItem, RuledList, Text } from '../ui';
-import { badgeOf, excerptOf, isUntold, reportWords } from './words';
+import { badgeOf, getReportExcerpt, isUntold, reportWords } from './words';
 
 export function ReportList({ reports }: { reports: readonly QueuedReport[] }) {
   const { timeZone } = useSignedIn().organisation;
@@ -12,12 +12,8 @@ export function ReportList({ reports }: { reports: readonly QueuedReport[] }) {
           key={report.clientId}
           to={`/outbox/${report.clientId}`}
           title={`${report.receipt?.reference ?? reportWords[report.register].name} · ${formatInstant(report.reportedAt, timeZone)}`}
-          detail={
-            <>
-              <Text colour="quiet">{excerptOf(report)}</Text>
-              {report.refusal && <Text colour="danger">{report.refusal.message}</Text>}
-            </>
-          }
+          excerpt={getReportExcerpt(report)}
+          detail={report.refusal && <Text colour="danger">{report.refusal.message}</Text>}
           badges={
             <>
               <Badge {...badgeOf(report)} />

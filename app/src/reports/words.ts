@@ -1,3 +1,4 @@
+import { formatExcerpt } from '@compliance/domain/records/excerpt';
 import { type QueuedReport, type ReportRegister, stageOf } from '../sync';
 import type { Tone } from '../ui';
 
@@ -37,12 +38,8 @@ export function badgeOf(report: QueuedReport): { label: string; tone: Tone } {
     : { label: 'Sending files', tone: 'info' };
 }
 
-const longestExcerpt = 90;
-
-export function excerptOf({ register, values }: QueuedReport): string {
-  const letters = [...String(values[reportWords[register].story] ?? '').replace(/\s+/g, ' ')];
-  return letters.slice(0, longestExcerpt).join('') + (letters.length > longestExcerpt ? '…' : '');
-}
+export const getReportExcerpt = ({ register, values }: QueuedReport) =>
+  formatExcerpt(String(values[reportWords[register].story] ?? ''));
 
 /** A reportable incident of which the organisation knows nothing yet. */
 export const isUntold = ({ values, receipt }: Pick<QueuedReport, 'values' | 'receipt'>) =>

@@ -53,7 +53,7 @@ export function ScreeningGrid() {
     <ListScreen<ScreeningRow>
       register={grid}
       title="Screening"
-      actions={<Button label="Positions" to={hrefOf('/positions', { asAt })} />}
+      mainAction={<Button label="Positions" to={hrefOf('/positions', { asAt })} />}
       above={
         <>
           <PastDayNotice>

@@ -30,6 +30,8 @@ export function Link({ label, to, ...look }: LinkProps) {
 
 export interface ListItemProps {
   title: string;
+  /** Free text under the title, truncated to two lines. */
+  excerpt?: string;
   /** A quieter line under the title. */
   detail?: ReactNode;
   /** Badges, under the words. */
@@ -44,13 +46,18 @@ export interface ListItemProps {
 }
 
 /** One line of a `RuledList`. */
-export function ListItem({ title, detail, badges, icon, aside, action, to, onPress }: ListItemProps) {
+export function ListItem({ title, excerpt, detail, badges, icon, aside, action, to, onPress }: ListItemProps) {
   const content = (
     <Row gap={12} style={styles.item}>
       {icon && <Icon icon={icon} colour="quiet" />}
       <Stack gap={4} grow>
         <Stack gap={0}>
           <Text bold>{title}</Text>
+          {excerpt ? (
+            <Text size="small" numberOfLines={2}>
+              {excerpt}
+            </Text>
+          ) : null}
           <SmallText>{asText(detail, { colour: 'quiet' })}</SmallText>
         </Stack>
         {badges ? (

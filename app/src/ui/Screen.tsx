@@ -1,9 +1,10 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import { type ReactNode, useEffect, useRef } from 'react';
+import { type ComponentRef, type ReactNode, useEffect, useRef } from 'react';
 import { ScrollView, StyleSheet, type TextInstance, View } from 'react-native';
 import { useRouter } from '../navigation/router';
 import { browserProps, moveFocus } from './access';
 import { Button } from './Button';
+import { FocusScrollArea } from './focus';
 import { Row, Stack } from './layout';
 import { PendingContent, useIsOpening } from './opening';
 import { asText, Heading } from './Text';
@@ -17,13 +18,18 @@ export interface ScreenHeaderProps {
   /** Shows Back. It leads to this path when the screen was opened directly. */
   back?: string;
   actions?: ReactNode;
+  /** One short button. It follows `actions` at a desk, and stays on the title's row on a phone. */
+  mainAction?: ReactNode;
 }
 
 /** A screen's title takes the focus when the screen opens, so that screen readers start there. */
-export function ScreenHeader({ title, subtitle, badges, back, actions }: ScreenHeaderProps) {
+export function ScreenHeader({ title, subtitle, badges, back, actions, mainAction }: ScreenHeaderProps) {
   const router = useRouter();
+  const isDesk = useDesk();
   const heading = useRef<TextInstance>(null);
   useEffect(() => moveFocus(heading.current, { preventScroll: true }), []);
+  const titleAction = !isDesk && mainAction;
+  const lastAction = isDesk && mainAction;
   return (
     <View>
       {back !== undefined && (
@@ -32,14 +38,22 @@ export function ScreenHeader({ title, subtitle, badges, back, actions }: ScreenH
         </View>
       )}
       <Row wrap gap={12} align="flex-start" justify="space-between">
-        <Stack gap={4} style={styles.words}>
-          <Heading level={1} ref={heading} {...browserProps({ tabIndex: -1 })} style={styles.title}>
-            {title}
-          </Heading>
+        <Stack gap={4} style={titleAction ? styles.content : styles.words}>
+          <Row wrap justify="space-between">
+            <Heading level={1} ref={heading} {...browserProps({ tabIndex: -1 })} style={styles.title}>
+              {title}
+            </Heading>
+            {titleAction}
+          </Row>
           {asText(subtitle, { colour: 'quiet' })}
           {badges ? <Row wrap>{badges}</Row> : null}
         </Stack>
-        {actions ? <Row wrap>{actions}</Row> : null}
+        {actions || lastAction ? (
+          <Row wrap>
+            {actions}
+            {lastAction}
+          </Row>
+        ) : null}
       </Row>
     </View>
   );
@@ -58,6 +72,7 @@ interface ScreenProps extends ScreenHeaderProps {
 export function Screen({ width = 'page', scroll = true, children, ...header }: ScreenProps) {
   const [desk, gutter] = [useDesk(), useGutter()];
   const isOpening = useIsOpening();
+  const scrollViewRef = useRef<ComponentRef<typeof ScrollView>>(null);
   const padding = { paddingHorizontal: gutter, paddingTop: desk ? 24 : 16 };
   const content = (
     <Stack
@@ -72,11 +87,12 @@ export function Screen({ width = 'page', scroll = true, children, ...header }: S
   if (!scroll) return <View style={[styles.fill, padding]}>{content}</View>;
   return (
     <ScrollView
+      ref={scrollViewRef}
       automaticallyAdjustKeyboardInsets
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[padding, styles.end]}
     >
-      {content}
+      <FocusScrollArea scrollViewRef={scrollViewRef}>{content}</FocusScrollArea>
     </ScrollView>
   );
 }

@@ -17,7 +17,8 @@ const steps: Readonly<Record<string, number>> = { ArrowDown: 1, ArrowRight: 1, A
 /** Lets the arrow keys move round a group. Spread `item(index)` on each member. */
 export function useArrowKeys(count: number, onArrive?: (index: number) => void) {
   const members = useRef<(HostInstance | null)[]>([]);
-  const focus = (index: number) => moveFocus(members.current[index]);
+  const getMember = (index: number) => members.current[index];
+  const focus = (index: number) => moveFocus(getMember(index));
   const item = (index: number) => {
     const onKeyDown: ViewProps['onKeyDown'] = (event) => {
       const step = steps[event.nativeEvent.key];
@@ -34,7 +35,7 @@ export function useArrowKeys(count: number, onArrive?: (index: number) => void) 
   };
   // Tab stops once in the group. On Android a negative index would hide the others from a keyboard.
   const tabIndex = (isStop: boolean): 0 | -1 => (isStop || !inBrowser ? 0 : -1);
-  return { item, focus, tabIndex };
+  return { item, focus, getMember, tabIndex };
 }
 
 /** Marks the link of a menu that leads to the place in view. */

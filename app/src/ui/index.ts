@@ -1,8 +1,9 @@
-export { browserProps, inBrowser, moveFocus, useArrowKeys } from './access';
+export { browserProps, inBrowser, useArrowKeys } from './access';
 export { useAnnouncer } from './announcements';
 export { Button, type ButtonProps, useAction } from './Button';
 export { Chip } from './Chip';
 export { type Fact, Facts } from './Facts';
+export { useFocusHandle } from './focus';
 export * from './form/choices';
 export * from './form/dates';
 export { Form, type FormProps, type StartingValues, useInputForm } from './form/Form';

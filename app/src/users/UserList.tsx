@@ -8,7 +8,7 @@ export const UserList = () => (
   <ListScreen
     register={managedUsers}
     title="Users & roles"
-    actions={<Button label="Invite" kind="primary" icon={UserPlus} to="/users/new" needsConnection />}
+    mainAction={<Button label="Invite" kind="primary" icon={UserPlus} to="/users/new" needsConnection />}
     linkOf={({ id }) => `/users/${id}`}
     filters={['role', 'active', 'hasAuthenticator']}
     columns={[

@@ -1,5 +1,6 @@
 import { importedFields } from '../imports/fields';
 import { derivedExclusions } from '../records/concerns';
+import { formatExcerpt } from '../records/excerpt';
 import * as field from '../records/fields';
 import { and, below, is, oneOf, or } from '../records/filter';
 import { defineRegister, type RowOf } from '../records/register';
@@ -35,14 +36,7 @@ export const channels = {
   other: 'Other',
 } as const;
 
-const excerptLength = 80;
-
-/** The start of a summary, on one line and cut between words. */
-export function excerptOf({ summary }: { summary: string }): string {
-  const letters = [...summary.slice(0, excerptLength * 2 + 1)];
-  const line = letters.slice(0, excerptLength).join('').replace(/\s+/g, ' ');
-  return letters.length > excerptLength ? `${line.replace(/ \S*$/, '')}…` : line;
-}
+export const excerptOf = ({ summary }: { summary: string }) => formatExcerpt(summary);
 
 const { reference, ...sharedFields } = reportFields;
 

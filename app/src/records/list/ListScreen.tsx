@@ -52,6 +52,7 @@ export interface ListScreenProps<R extends StoredRow> {
   back?: string;
   /** Buttons beside the title. */
   actions?: ReactNode;
+  mainAction?: ReactNode;
   /** Between the title and the filters: tabs, a notice, a chart. */
   above?: ReactNode;
   /** Beside the total. */
@@ -179,7 +180,13 @@ export function ListScreen<R extends StoredRow>({ register, own = {}, linkOf, gr
   const isOpening = useIsListOpening();
   const header = (
     <Stack gap={desk ? 16 : 12}>
-      <ScreenHeader title={props.title} subtitle={props.subtitle} back={props.back} actions={props.actions} />
+      <ScreenHeader
+        title={props.title}
+        subtitle={props.subtitle}
+        back={props.back}
+        actions={props.actions}
+        mainAction={props.mainAction}
+      />
       {isOpening ? <PendingContent /> : controls}
     </Stack>
   );

@@ -4,7 +4,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { ImportButton } from '../../imports/ImportButton';
 import { useSignedIn } from '../../sync';
-import { Button, Empty, type IconShape } from '../../ui';
+import { Button, Empty, type IconShape, useDesk } from '../../ui';
 import { useCan } from '../changing';
 import { useAsAt, useRecordPath } from '../moment';
 import { PastDayButton, PastDayNotice } from '../PastDay';
@@ -32,6 +32,7 @@ export function RegisterList<R extends BaseRecord>({
   ...props
 }: RegisterListProps<R>) {
   const [asAt, can, pathOf, { user }] = [useAsAt(), useCan(register), useRecordPath(), useSignedIn()];
+  const isDesk = useDesk();
   const newButton = (label: string, kind: 'primary' | 'secondary') =>
     can('create') && (
       <Button label={label} kind={kind} icon={Plus} to={`/${register.name}/new`} needsConnection={!newWorksOffline} />
@@ -42,21 +43,29 @@ export function RegisterList<R extends BaseRecord>({
       {...props}
       register={register}
       actions={
-        !asAt && (
+        !asAt &&
+        (isDesk ? (
           <>
             {props.actions}
             <ImportButton register={register} label="Import" />
-            {newButton('New', 'primary')}
           </>
-        )
+        ) : (
+          props.actions
+        ))
       }
+      mainAction={!asAt && newButton('New', 'primary')}
       above={
         <>
           <PastDayNotice />
           {props.above}
         </>
       }
-      tools={<PastDayButton />}
+      tools={
+        <>
+          {!asAt && !isDesk && <ImportButton register={register} label="Import" kind="plain" iconOnly />}
+          <PastDayButton />
+        </>
+      }
       filters={[
         ...(props.filters ?? []),
         seesRestricted(user) && register.permissions.delete.length > 0 && deletedFilter,

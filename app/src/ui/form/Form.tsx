@@ -13,10 +13,11 @@ import {
   useFormContext,
   useFormState,
 } from 'react-hook-form';
-import { type HostInstance, StyleSheet, View } from 'react-native';
+import { type HostInstance, Keyboard, StyleSheet, View } from 'react-native';
 import type { Schema } from 'yup';
-import { browserProps, moveFocus } from '../access';
+import { browserProps, inBrowser } from '../access';
 import { Button } from '../Button';
+import { useMoveFocus } from '../focus';
 import { offlineReason, useExplain, useHost } from '../host';
 import { Stack } from '../layout';
 import { Notice } from '../Notice';
@@ -99,6 +100,8 @@ export function Form<T extends FieldValues>({
   async function submit() {
     if (blocked || sending.current) return;
     sending.current = true;
+    // The on-screen keyboard would cover the error summary or the toast.
+    if (!inBrowser) Keyboard.dismiss();
     await form
       .handleSubmit(send)()
       .finally(() => {
@@ -136,13 +139,14 @@ function ErrorSummary() {
   const { setFocus } = useFormContext();
   const { errors, submitCount } = useFormState();
   const summary = useRef<HostInstance>(null);
+  const moveFocus = useMoveFocus();
   useEffect(() => {
     if (submitCount > 0) moveFocus(summary.current);
-  }, [submitCount]);
+  }, [submitCount, moveFocus]);
   const problems = problemsIn(errors);
   if (problems.length === 0) return null;
   return (
-    <View ref={summary} {...browserProps({ tabIndex: -1 })}>
+    <View ref={summary} collapsable={false} {...browserProps({ tabIndex: -1 })}>
       <Notice urgent tone="danger" title="There is a problem">
         <View>
           {problems.map(({ field, message }) =>

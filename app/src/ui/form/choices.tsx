@@ -1,7 +1,8 @@
 import Check from 'lucide-react-native/icons/check';
-import { useImperativeHandle, useRef } from 'react';
-import { type HostInstance, View } from 'react-native';
-import { moveFocus, useArrowKeys } from '../access';
+import { useImperativeHandle } from 'react';
+import { View } from 'react-native';
+import { useArrowKeys } from '../access';
+import { useFocusHandle, useMoveFocus } from '../focus';
 import { Icon } from '../Icon';
 import { Stack } from '../layout';
 import { type Option, toggled } from '../options';
@@ -49,7 +50,8 @@ export function RadiosControl<V extends Scalar>({ options, inline, ref, ...props
   const keys = useArrowKeys(options.length, (index) => options[index] && props.onChange(options[index].value));
   const chosen = options.findIndex((option) => option.value === props.value);
   const stop = Math.max(0, chosen);
-  useImperativeHandle(ref, () => ({ focus: () => keys.focus(stop) }));
+  const moveFocus = useMoveFocus();
+  useImperativeHandle(ref, () => ({ focus: () => moveFocus(keys.getMember(stop)) }));
   return (
     <Labelled {...frame}>
       <View role="radiogroup" aria-label={name} {...control} style={inline && styles.inline}>
@@ -82,7 +84,8 @@ export function CheckboxesControl<V extends Scalar>({
   const { name, frame, control } = useLabelling(props);
   const keys = useArrowKeys(options.length);
   const values = props.value ?? [];
-  useImperativeHandle(ref, () => ({ focus: () => keys.focus(0) }));
+  const moveFocus = useMoveFocus();
+  useImperativeHandle(ref, () => ({ focus: () => moveFocus(keys.getMember(0)) }));
   return (
     <Labelled {...frame}>
       <View role="group" aria-label={name} {...control} style={inColumns && styles.inline}>
@@ -115,8 +118,7 @@ function OnOrOff({
   ref,
 }: ControlProps<boolean> & { role: 'checkbox' | 'switch' }) {
   const { frame, control } = useLabelling({ label, error, labelHidden: true });
-  const choice = useRef<HostInstance>(null);
-  useImperativeHandle(ref, () => ({ focus: () => moveFocus(choice.current) }), []);
+  const choice = useFocusHandle(ref);
   return (
     <Labelled {...frame}>
       <Choice

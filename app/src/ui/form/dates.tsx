@@ -1,8 +1,9 @@
 import { atTime, clockTimeOf, type Day, dayOf, type Instant, isDay, parseInstant } from '@compliance/domain/time/dates';
 import { formatWeekday } from '@compliance/domain/time/format';
-import { type ReactNode, useImperativeHandle, useRef, useState } from 'react';
-import { type HostInstance, StyleSheet, View } from 'react-native';
-import { browserProps, inBrowser, moveFocus } from '../access';
+import { type ReactNode, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { browserProps, inBrowser } from '../access';
+import { useFocusHandle } from '../focus';
 import { useHost } from '../host';
 import { Text } from '../Text';
 import { type ControlProps, Labelled, useLabelling } from './Labelled';
@@ -13,10 +14,9 @@ function Pickers({
   day,
   children,
 }: Pick<ControlProps<never>, 'ref'> & { day: Day | null | undefined; children: ReactNode }) {
-  const row = useRef<HostInstance>(null);
-  useImperativeHandle(ref, () => ({ focus: () => moveFocus(row.current) }), []);
+  const row = useFocusHandle(ref);
   return (
-    <View ref={row} {...browserProps({ tabIndex: -1 })} style={styles.row}>
+    <View ref={row} collapsable={false} {...browserProps({ tabIndex: -1 })} style={styles.row}>
       {children}
       {inBrowser && day && isDay(day) ? <Text colour="quiet">{formatWeekday(day)}</Text> : null}
     </View>

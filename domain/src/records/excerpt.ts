@@ -1,0 +1,8 @@
+const maxExcerptLength = 80;
+
+/** Returns the start of `text` on one line, truncated between words. */
+export function formatExcerpt(text: string): string {
+  const characters = [...text.slice(0, maxExcerptLength * 2 + 1)];
+  const line = characters.slice(0, maxExcerptLength).join('').replace(/\s+/g, ' ');
+  return characters.length > maxExcerptLength ? `${line.replace(/ \S*$/, '')}…` : line;
+}
