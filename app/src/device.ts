@@ -69,12 +69,20 @@ export interface PickOptions {
   multiple: boolean;
 }
 
+export interface ImagePreview {
+  uri: string;
+  /** Frees the memory behind `uri`. */
+  release(): void;
+}
+
 export interface Files {
   /** The sources that this device can offer. */
   sources: readonly FileSource[];
   pick(source: FileSource, options: PickOptions): Promise<PickResult>;
   /** Sends a kept file's bytes as the request's body. Rejects when no reply came, or the file is not among `kept`. */
   upload(owner: Owner, keptId: string, request: UploadRequest): Promise<UploadReply>;
+  /** Decrypts a kept image for an `<Image>`. Resolves to null when `keptId` is not among `kept`. */
+  openPreview(owner: Owner, keptId: string, mimeType: string): Promise<ImagePreview | null>;
   discard(owner: Owner, keptId: string): Promise<void>;
   /** The ids of all the owner's kept files. */
   kept(owner: Owner): Promise<string[]>;

@@ -77,6 +77,8 @@ export function createTestDevice({
         onProgress?.(1);
         return { status: reply.status, body: await reply.text() };
       },
+      openPreview: async (owner, keptId) =>
+        shelfOf(disk.files, owner).has(keptId) ? { uri: `memory:${keptId}`, release() {} } : null,
       discard: async (owner, keptId) => void shelfOf(disk.files, owner).delete(keptId),
       kept: async (owner) => [...shelfOf(disk.files, owner).keys()],
     },

@@ -125,6 +125,23 @@ test('a form that fails validation scrolls to its error summary', async () => {
   await waitFor(() => expect(ScrollView.prototype.scrollTo).toHaveBeenCalledWith({ y: 136 }));
 });
 
+test('the error summary lists the blank fields in the order of the form', async () => {
+  await startPhone(provider.url, { link: `${provider.url}/app/incidents/new` });
+  await signIn(provider.staff);
+  await press('button', 'Send report');
+  const [firstError, secondError] = await screen.findAllByRole('button', { name: /^(Say|Choose) .*\.$/ });
+  expect(firstError).toHaveTextContent('Say what happened.');
+  expect(secondError).toHaveTextContent('Choose or type the location.');
+});
+
+test('an attached photo shows a thumbnail', async () => {
+  const phone = await startPhone(provider.url, { link: `${provider.url}/app/incidents/new` });
+  await signIn(provider.staff);
+  phone.willPick([files.png]);
+  await press('button', 'Take photo');
+  await waitFor(() => expect(screen.container.queryAll(({ type }) => type === 'Image')).toHaveLength(1));
+});
+
 test('the dashboard leads back to a draft that was left unsent', async () => {
   await startPhone(provider.url);
   await signIn(provider.staff);

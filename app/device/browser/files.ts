@@ -42,6 +42,12 @@ export function browserFiles(vault: Vault): Files {
       return files.length > 0 ? { outcome: 'picked', files: files.map(picked) } : { outcome: 'cancelled' };
     },
     upload: async (owner, keptId, request) => sendBytes(await vault.read('files', owner, keptId), request),
+    async openPreview(owner, keptId, mimeType) {
+      const bytes = await vault.read('files', owner, keptId);
+      if (!bytes) return null;
+      const uri = URL.createObjectURL(new Blob([bytes], { type: mimeType }));
+      return { uri, release: () => URL.revokeObjectURL(uri) };
+    },
     discard: (owner, keptId) => vault.remove('files', owner, keptId),
     kept: (owner) => vault.names('files', owner),
   };

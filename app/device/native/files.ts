@@ -1,6 +1,6 @@
 import { readFile } from '@dr.pogodin/react-native-fs';
 import { errorCodes, isErrorWithCode, isKnownType, pick } from '@react-native-documents/picker';
-import { toByteArray } from 'base64-js';
+import { fromByteArray, toByteArray } from 'base64-js';
 import { Platform } from 'react-native';
 import { type Asset, type ImagePickerResponse, launchCamera, launchImageLibrary } from 'react-native-image-picker';
 import { PERMISSIONS, RESULTS, request } from 'react-native-permissions';
@@ -73,6 +73,11 @@ export const nativeFiles: Files = {
   sources: ['camera', 'photos', 'files'],
   pick: (source, options) => pickers[source](options),
   upload: async (owner, keptId, upload) => sendBytes(await readKeptFile(owner, keptId), upload),
+  // A data URI, so that no decrypted copy is written to disk.
+  async openPreview(owner, keptId, mimeType) {
+    const bytes = await readKeptFile(owner, keptId);
+    return bytes ? { uri: `data:${mimeType};base64,${fromByteArray(new Uint8Array(bytes))}`, release() {} } : null;
+  },
   discard: discardFile,
   kept: keptFiles,
 };

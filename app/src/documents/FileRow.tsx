@@ -9,6 +9,7 @@ import { Button, ListItem, Progress, Stack, Text } from '../ui';
 
 interface FileRowProps {
   file: FileFacts;
+  thumbnailUri?: string;
   /** Said after the size. */
   detail?: string;
   badges?: ReactNode;
@@ -23,7 +24,18 @@ interface FileRowProps {
 }
 
 /** One file in a `RuledList`, whether stored, on its way or refused. */
-export function FileRow({ file, detail, badges, progress, error, actions, onOpen, onRetry, onRemove }: FileRowProps) {
+export function FileRow({
+  file,
+  thumbnailUri,
+  detail,
+  badges,
+  progress,
+  error,
+  actions,
+  onOpen,
+  onRetry,
+  onRemove,
+}: FileRowProps) {
   const { fileName, mimeType, sizeBytes } = file;
   const remove = onRemove && (
     <Button label="Remove" about={fileName} kind="plain" icon={X} iconOnly onPress={onRemove} />
@@ -33,6 +45,7 @@ export function FileRow({ file, detail, badges, progress, error, actions, onOpen
       <ListItem
         title={fileName}
         icon={mimeType.startsWith('image/') ? FileImage : FileText}
+        thumbnailUri={thumbnailUri}
         detail={[formatBytes(sizeBytes), detail].filter(Boolean).join(' · ')}
         badges={badges}
         onPress={onOpen}

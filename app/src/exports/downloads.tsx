@@ -6,7 +6,7 @@ import FileDown from 'lucide-react-native/icons/file-down';
 import type { RemoteFile } from '../device';
 import { useAsAt, useMoment } from '../records/moment';
 import { type Params, urlOf, useDevice, useSend, useSignedIn } from '../sync';
-import { Button, useDesk } from '../ui';
+import { Button } from '../ui';
 
 /** Hands over the file at `path`: through the share sheet on a phone, and as a download in a browser. */
 export function useDownload() {
@@ -26,14 +26,14 @@ export function SaveAsPdf<R extends BaseRecord>({ register, record }: { register
   const [download, asAt] = [useDownload(), useAsAt()];
   const file = { fileName: `${register.titleOf(record)}.pdf`, mimeType: 'application/pdf' };
   const save = () => download(`/${register.name}/${record.id}/pdf`, { asAt }, file);
-  return <Button label="Save as PDF" kind="plain" icon={FileDown} needsConnection onPress={save} />;
+  return <Button label="Save as PDF" kind="plain" icon={FileDown} compact needsConnection onPress={save} />;
 }
 
 /** The whole of a list, under the search, filters and sort that it was asked with. */
 export function ExportCsv({ register: { name }, asked }: { register: { name: string }; asked: Params }) {
-  const [download, desk, { today }, { user }] = [useDownload(), useDesk(), useMoment(), useSignedIn()];
+  const [download, { today }, { user }] = [useDownload(), useMoment(), useSignedIn()];
   if (!seesRestricted(user) || !modules.some((module) => module.name === name)) return null;
   const { fields: _fields, limit: _limit, ...filters } = asked;
   const save = () => download(`/${name}.csv`, filters, { fileName: `${name}-${today}.csv`, mimeType: 'text/csv' });
-  return <Button label="Export CSV" kind="plain" icon={Download} iconOnly={!desk} needsConnection onPress={save} />;
+  return <Button label="Export CSV" kind="plain" icon={Download} compact needsConnection onPress={save} />;
 }

@@ -6,7 +6,7 @@ import { hrefOf } from '../navigation';
 import { useSignedIn } from '../sync';
 import { Button, type ButtonProps } from '../ui';
 
-interface ImportButtonProps extends Pick<ButtonProps, 'label' | 'kind' | 'iconOnly'> {
+interface ImportButtonProps extends Pick<ButtonProps, 'label' | 'kind' | 'compact'> {
   register: Pick<Register, 'name' | 'own'>;
 }
 

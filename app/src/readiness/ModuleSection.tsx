@@ -5,7 +5,7 @@ import Check from 'lucide-react-native/icons/check';
 import { useState } from 'react';
 import { ObligationStatus } from '../obligations/ObligationStatus';
 import { useRecordPath } from '../records';
-import { Badge, Button, Row, RuledList, Section, Stack, Text, Touch } from '../ui';
+import { Badge, Button, Row, RuledList, Section, Stack, Text, Touch, useIsNarrow } from '../ui';
 import { GapList } from './GapList';
 
 /** More than the largest module of the Practice Standards, so only a provider's own long lists are cut short. */
@@ -13,6 +13,7 @@ const pageLength = 30;
 
 export function ModuleSection({ module, shown }: { module: ModuleReadiness; shown: ObligationReadiness[] }) {
   const pathOf = useRecordPath();
+  const isNarrow = useIsNarrow();
   const [length, setLength] = useState(pageLength);
   if (shown.length === 0) return null;
   const { total, withGaps, met } = module;
@@ -25,11 +26,11 @@ export function ModuleSection({ module, shown }: { module: ModuleReadiness; show
         {shown.slice(0, length).map(({ id, title, status, flagged, gaps }) => (
           <Stack key={id} gap={0} style={gaps.length > 0 && { paddingBottom: 12 }}>
             <Touch label={null} to={pathOf(obligations, id)} style={{ paddingVertical: 8 }}>
-              <Row justify="space-between">
-                <Text bold style={{ flex: 1 }}>
+              <Row wrap={isNarrow} justify="space-between">
+                <Text bold style={isNarrow ? { width: '100%' } : { flex: 1 }}>
                   {title}
                 </Text>
-                <Row wrap gap={4} justify="flex-end" style={{ maxWidth: '40%' }}>
+                <Row wrap gap={4} justify="flex-end" style={!isNarrow && { maxWidth: '40%' }}>
                   {gaps.length === 0 && <Badge label="No gaps" tone="success" icon={Check} />}
                   <ObligationStatus status={status} flagged={flagged} />
                 </Row>

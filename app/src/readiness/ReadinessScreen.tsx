@@ -43,7 +43,7 @@ export function ReadinessScreen() {
     <Screen
       title="Audit readiness"
       subtitle="Gaps worked out from your records. Having none does not mean that you comply."
-      actions={<PastDayButton />}
+      mainAction={<PastDayButton />}
     >
       <PastDayNotice />
       <Columns side={!asAt && <Registration />}>

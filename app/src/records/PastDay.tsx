@@ -33,7 +33,7 @@ function PastDayForm({ onDone }: { onDone(): void }) {
 export function PastDayButton() {
   if (!seesRestricted(useSignedIn().user)) return null;
   return (
-    <SheetButton label="Past day" title="View a past day" kind="plain" icon={CalendarClock} needsConnection>
+    <SheetButton label="Past day" title="View a past day" kind="plain" icon={CalendarClock} compact needsConnection>
       {(close) => <PastDayForm onDone={close} />}
     </SheetButton>
   );

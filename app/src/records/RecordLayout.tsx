@@ -64,6 +64,13 @@ export function RecordLayout<R extends BaseRecord>({
       <History recordId={record.id} />
     </>
   );
+  const tools = (
+    <Row wrap>
+      {parts.tools}
+      <PastDayButton />
+      {deletable && can('delete') && <DeleteButton register={register} record={record} />}
+    </Row>
+  );
   return (
     <Screen
       title={parts.title ?? register.titleOf(record)}
@@ -81,14 +88,9 @@ export function RecordLayout<R extends BaseRecord>({
     >
       <PastDayNotice />
       <DeletedNotice register={register} record={record} restorable={deletable} />
-      <Columns side={side}>
+      <Columns side={side} footer={tools}>
         {parts.children}
         <ImportedDetails record={record} />
-        <Row wrap>
-          {parts.tools}
-          <PastDayButton />
-          {deletable && can('delete') && <DeleteButton register={register} record={record} />}
-        </Row>
       </Columns>
     </Screen>
   );
@@ -106,6 +108,7 @@ function DeleteButton<R extends BaseRecord>({ register: { name, noun }, record }
       label="Delete"
       kind="plain"
       icon={Trash}
+      compact
       title={`Delete this ${noun.one}?`}
       confirmLabel={`Delete ${noun.one}`}
       destructive

@@ -1,18 +1,20 @@
 import { channels, complainantKinds } from '@compliance/domain/complaints/complaint';
+import type { ReactNode } from 'react';
 import { DateTimeField, LongTextField, optionsOf, RadiosField, SuggestField, TextField } from '../ui';
 
-export function ComplaintQuestions() {
+export function ComplaintQuestions({ attachments }: { attachments?: ReactNode }) {
   return (
     <>
       <LongTextField name="summary" label="Summary" hint="What the complaint is about, in their words where you can." />
-      <LongTextField name="outcomeSought" label="Outcome sought" hint="What they would like to happen." optional />
-      <RadiosField name="channel" label="Channel" hint="How it reached you." options={optionsOf(channels)} inline />
-      <SuggestField
-        name="complainantKind"
-        label="Complainant kind"
-        hint="Who made it."
-        suggestions={complainantKinds}
+      <LongTextField
+        name="outcomeSought"
+        label="Outcome sought"
+        hint="What they would like to happen."
+        lines={2}
+        optional
       />
+      <RadiosField name="channel" label="How it reached you" options={optionsOf(channels)} inline />
+      <SuggestField name="complainantKind" label="Who made it" suggestions={complainantKinds} />
       <TextField
         name="complainantName"
         label="Complainant's name"
@@ -22,6 +24,7 @@ export function ComplaintQuestions() {
       />
       <TextField name="complainantContact" label="Complainant's contact details" autoComplete="off" optional />
       <DateTimeField name="receivedAt" label="Received" />
+      {attachments}
     </>
   );
 }

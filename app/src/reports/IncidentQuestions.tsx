@@ -1,8 +1,11 @@
 import { reportableCategories } from '@compliance/domain/incidents/incident';
 import type { Organisation } from '@compliance/domain/organisation/organisation';
+import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import {
+  asField,
   browserProps,
+  type ControlProps,
   DateTimeField,
   LongTextField,
   optionsOf,
@@ -16,14 +19,21 @@ import {
 
 export type OwnLists = Pick<Organisation, 'sites' | 'incidentTypes'>;
 
-export function IncidentQuestions({ lists }: { lists: OwnLists }) {
+export function IncidentQuestions({ lists, attachments }: { lists: OwnLists; attachments?: ReactNode }) {
   return (
     <>
       <LongTextField name="description" label="What happened" />
       <SuggestField name="location" label="Location" suggestions={lists.sites} />
-      <LongTextField name="immediateActions" label="Immediate actions" hint="What you did straight away." optional />
+      <LongTextField
+        name="immediateActions"
+        label="Immediate actions"
+        hint="What you did straight away."
+        lines={2}
+        optional
+      />
+      {attachments}
       <SuggestField name="type" label="Type" suggestions={lists.incidentTypes} />
-      <Reportable />
+      <ReportableField name="reportable" />
       <DateTimeField name="occurredAt" label="Date and time" />
       <TextField name="peopleInvolved" label="People involved" hint="Use initials only, such as R.V." optional />
     </>
@@ -34,10 +44,9 @@ const question = 'Is it reportable?';
 const answers = optionsOf({ yes: 'Yes', no: 'No', unsure: 'Not sure' });
 
 /** Has no default, since the product never decides. "Not sure" counts as reportable until a manager does. */
-function Reportable() {
-  const { field: reportable, fieldState } = useController({ name: 'reportable' });
+function ReportableControl({ value, onChange, error, ref }: Omit<ControlProps<boolean>, 'label'>) {
   const { field: unsure } = useController({ name: 'reportableUnsure' });
-  const answer = unsure.value ? 'unsure' : reportable.value ? 'yes' : 'no';
+  const answer = unsure.value ? 'unsure' : value ? 'yes' : 'no';
   return (
     <Stack gap={4}>
       <Text bold>{question}</Text>
@@ -53,19 +62,21 @@ function Reportable() {
         ))}
       </Stack>
       <RadiosControl
-        ref={reportable.ref}
+        ref={ref}
         inline
         label={question}
         labelHidden
         hint="Not sure counts as Yes until a manager decides."
-        error={fieldState.error && 'Choose Yes, No or Not sure.'}
+        error={error}
         options={answers}
-        value={typeof reportable.value === 'boolean' ? answer : null}
+        value={typeof value === 'boolean' ? answer : null}
         onChange={(chosen) => {
           unsure.onChange(chosen === 'unsure');
-          reportable.onChange(chosen !== 'no');
+          onChange(chosen !== 'no');
         }}
       />
     </Stack>
   );
 }
+
+const ReportableField = asField(ReportableControl);

@@ -4,6 +4,22 @@ import type { FileFacts, PickedFile } from '../device';
 import { FileRow, FileSourceButtons, fileRules } from '../documents';
 import { type KeptFile, keepFile } from '../sync';
 import { Labelled, RuledList, Stack, useAnnouncer, useExplain, useFormHold, useLabelling } from '../ui';
+import { usePreviewUri } from './usePreviewUri';
+
+/** Bounds the memory that previews hold. Later files show an icon. */
+const maxThumbnailCount = 10;
+
+interface KeptFileRowProps {
+  authorId: string;
+  file: KeptFile;
+  hasThumbnail: boolean;
+  onRemove(): void;
+}
+
+function KeptFileRow({ authorId, file, hasThumbnail, onRemove }: KeptFileRowProps) {
+  const thumbnailUri = usePreviewUri(authorId, hasThumbnail ? file : undefined);
+  return <FileRow file={file} thumbnailUri={thumbnailUri} onRemove={onRemove} />;
+}
 
 interface KeptAttachmentsProps {
   authorId: string;
@@ -45,8 +61,14 @@ export function KeptAttachments({ authorId, files, onAdd, onRemove }: KeptAttach
     <Labelled {...frame}>
       <Stack gap={8} role="group" aria-label={name} {...control}>
         <RuledList label="Files">
-          {files.map((file) => (
-            <FileRow key={file.keptId} file={file} onRemove={() => onRemove(file)} />
+          {files.map((file, index) => (
+            <KeptFileRow
+              key={file.keptId}
+              authorId={authorId}
+              file={file}
+              hasThumbnail={index < maxThumbnailCount}
+              onRemove={() => onRemove(file)}
+            />
           ))}
           {turnedAway.map(({ place, file, error }) => (
             <FileRow

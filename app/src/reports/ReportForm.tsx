@@ -78,11 +78,11 @@ function OpenForm({
   onDiscarded,
 }: ReportFormProps & { draft: Draft<ReportDraft>; onDiscarded(): void }) {
   const { device, outbox, surroundings } = useSync();
-  const { input, blank, Fields } = questionsFor[register];
+  const { input, blank, blankMessages, Fields } = questionsFor[register];
   // Each opening takes a new id, so that two tabs which start from one draft cannot swallow each other's report.
   const [clientId] = useState(() => refused?.clientId ?? `r${nanoid()}`);
   const start = draft ?? refused;
-  const form = useInputForm(input, { ...blank(surroundings.now()), ...start?.values });
+  const form = useInputForm(input, { ...blank(surroundings.now()), ...start?.values }, blankMessages);
   const finished = useRef(false);
   // The form stays on screen briefly after Send, when its files already belong to the queue.
   const isQueued = useRef(false);
@@ -121,6 +121,15 @@ function OpenForm({
     onDiscarded();
   }
 
+  const attachments = (
+    <KeptAttachments
+      authorId={authorId}
+      files={files}
+      onAdd={(file) => setFiles((others) => [...others, file])}
+      onRemove={removeFile}
+    />
+  );
+
   return (
     <Form form={form} submitLabel={reportWords[register].sendLabel} onSubmit={send} worksOffline>
       {refused?.refusal && (
@@ -138,14 +147,8 @@ function OpenForm({
           }
         />
       )}
-      <Fields lists={lists} />
+      <Fields lists={lists} attachments={attachments} />
       <ConcernsQuestion people={people} />
-      <KeptAttachments
-        authorId={authorId}
-        files={files}
-        onAdd={(file) => setFiles((others) => [...others, file])}
-        onRemove={removeFile}
-      />
       {failed && (
         <Notice urgent tone="warning" title="This draft is not saved">
           The device has no room. Free some space before you leave this screen.

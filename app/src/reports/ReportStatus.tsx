@@ -13,7 +13,7 @@ import {
   useSignedIn,
   useSync,
 } from '../sync';
-import { Button, ConfirmButton, Empty, Facts, Loading, Notice, Row, Screen, Section, Text } from '../ui';
+import { Button, ConfirmButton, Empty, Facts, Grid, Loading, Notice, Screen, Section, Text } from '../ui';
 import { NobodyTold } from './NobodyTold';
 import { QueuedFiles } from './QueuedFiles';
 import { badgeOf, isUntold, reportWords } from './words';
@@ -21,6 +21,7 @@ import { badgeOf, isUntold, reportWords } from './words';
 /** What has become of one report. It follows the report live, from "Queued" to its reference. */
 export function ReportStatus() {
   const id = useRouteId();
+  const router = useRouter();
   const { ready, reports } = useOutbox();
   const { user, organisation } = useSignedIn();
   const { timeZone, onCallPhone } = organisation;
@@ -44,14 +45,22 @@ export function ReportStatus() {
         </Notice>
       )}
       {stageOf(report) === 'queued' && <Waiting clientId={id} />}
-      <Row wrap>
+      <Grid min={160} gap={8}>
         {refusal ? (
-          <Button label="Edit report" kind="primary" to={`/outbox/${id}/edit`} />
+          <Button label="Edit report" kind="primary" large to={`/outbox/${id}/edit`} />
         ) : (
-          <Button label="Done" kind={isUntold(report) && onCallPhone ? 'secondary' : 'primary'} to="/" />
+          <Button
+            label="Done"
+            kind={isUntold(report) && onCallPhone ? 'secondary' : 'primary'}
+            large
+            to="/"
+            onPress={() => router.back('/')}
+          />
         )}
-        {receipt && !concernsAuthor && <Button label={`Open ${receipt.reference}`} to={`/${register}/${receipt.id}`} />}
-      </Row>
+        {receipt && !concernsAuthor && (
+          <Button label={`Open ${receipt.reference}`} large to={`/${register}/${receipt.id}`} />
+        )}
+      </Grid>
       <QueuedFiles report={report} />
       <Section title="What you wrote">
         <Written report={report} />

@@ -1,7 +1,7 @@
 import { complaintInput } from '@compliance/domain/complaints/inputs';
 import { incidentInput } from '@compliance/domain/incidents/inputs';
 import type { Instant } from '@compliance/domain/time/dates';
-import type { ComponentType } from 'react';
+import type { ComponentType, ReactNode } from 'react';
 import type { Schema } from 'yup';
 import type { ReportRegister } from '../sync';
 import { ComplaintQuestions } from './ComplaintQuestions';
@@ -13,10 +13,31 @@ interface Questions {
   input: Schema<Values>;
   /** The answers that a new form starts with. */
   blank(now: Instant): Values;
-  Fields: ComponentType<{ lists: OwnLists }>;
+  /** The message for each required field that is left blank. */
+  blankMessages: Record<string, string>;
+  Fields: ComponentType<{ lists: OwnLists; attachments: ReactNode }>;
 }
 
 export const questionsFor: Readonly<Record<ReportRegister, Questions>> = {
-  incidents: { input: incidentInput, blank: (occurredAt) => ({ occurredAt }), Fields: IncidentQuestions },
-  complaints: { input: complaintInput, blank: (receivedAt) => ({ receivedAt }), Fields: ComplaintQuestions },
+  incidents: {
+    input: incidentInput,
+    blank: (occurredAt) => ({ occurredAt }),
+    blankMessages: {
+      description: 'Say what happened.',
+      location: 'Choose or type the location.',
+      type: 'Choose the type of incident.',
+      reportable: 'Say whether it is reportable, or choose Not sure.',
+    },
+    Fields: IncidentQuestions,
+  },
+  complaints: {
+    input: complaintInput,
+    blank: (receivedAt) => ({ receivedAt }),
+    blankMessages: {
+      summary: 'Say what the complaint is about.',
+      channel: 'Choose how it reached you.',
+      complainantKind: 'Choose who made it.',
+    },
+    Fields: ComplaintQuestions,
+  },
 };

@@ -13,7 +13,7 @@ export function Settings() {
     <Screen
       title="Settings"
       subtitle={`${user.name}, ${roleNames[user.role]}`}
-      actions={<SignOutButton />}
+      mainAction={<SignOutButton />}
       width={permittedEntries.length > 0 ? 'page' : 'form'}
     >
       <Grid min={scaled(400)} gap={32}>

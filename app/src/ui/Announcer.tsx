@@ -1,6 +1,6 @@
 import X from 'lucide-react-native/icons/x';
 import { type ReactNode, useEffect, useMemo, useState } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { AccessibilityInfo, Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { browserProps, inBrowser } from './access';
 import { type Announcements, AnnouncementsContext } from './announcements';
@@ -21,6 +21,8 @@ export function Announcer({ children }: { children: ReactNode }) {
   const announcements = useMemo<Announcements>(
     () => ({
       toast(message, tone = 'success') {
+        // The on-screen keyboard covers a toast.
+        if (!inBrowser && tone !== 'success') Keyboard.dismiss();
         setShown({ message, tone });
         AccessibilityInfo.announceForAccessibility(message);
       },

@@ -6,7 +6,7 @@ import { offlineReason, useExplain, useHost } from './host';
 import { Icon, type IconShape } from './Icon';
 import { Text } from './Text';
 import { Touch } from './Touch';
-import { colourOf, makeStyles, sizes, useTheme } from './theme';
+import { colourOf, makeStyles, sizes, useDesk, useTheme } from './theme';
 
 const colours = { primary: 'onAccent', secondary: 'ink', danger: 'danger', plain: 'accent' } as const;
 
@@ -17,6 +17,8 @@ export interface ButtonProps {
   kind?: keyof typeof colours;
   icon?: IconShape;
   iconOnly?: boolean;
+  /** Omits `icon` on a phone, so that several buttons fit in one row. */
+  compact?: boolean;
   /** Fills its width, and is taller. */
   large?: boolean;
   /** Makes it a link. */
@@ -36,12 +38,14 @@ export function Button({
   kind = 'secondary',
   icon,
   iconOnly,
+  compact,
   large,
   to,
   onPress,
   ...state
 }: ButtonProps) {
   const [styles, theme] = [useStyles(), useTheme()];
+  const isDesk = useDesk();
   const { offline } = useHost();
   const { toast } = useAnnouncer();
   const [run, running] = useAction(onPress);
@@ -69,7 +73,7 @@ export function Button({
       {busy ? (
         <ActivityIndicator aria-hidden color={colourOf(theme, colour)} />
       ) : (
-        icon && <Icon icon={icon} colour={colour} />
+        icon && (isDesk || !compact) && <Icon icon={icon} colour={colour} />
       )}
       {!iconOnly && (
         <Text bold colour={colour} style={styles.label}>

@@ -1,10 +1,12 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { Image, StyleSheet } from 'react-native';
 import { Icon, type IconShape } from './Icon';
 import { Row, Stack } from './layout';
+import { useIsNarrow } from './room';
 import { asText, SmallText, Text, type TextProps } from './Text';
 import { Touch, useLinkProps } from './Touch';
+import { sizes } from './theme';
 
 type LinkProps = Pick<TextProps, 'size' | 'bold' | 'colour'> & { label: string; to: string };
 
@@ -37,6 +39,8 @@ export interface ListItemProps {
   /** Badges, under the words. */
   badges?: ReactNode;
   icon?: IconShape;
+  /** Replaces `icon`. */
+  thumbnailUri?: string;
   /** A short value or badge at the end of the line. */
   aside?: ReactNode;
   /** A button of its own, outside the area that opens the item. */
@@ -46,10 +50,27 @@ export interface ListItemProps {
 }
 
 /** One line of a `RuledList`. */
-export function ListItem({ title, excerpt, detail, badges, icon, aside, action, to, onPress }: ListItemProps) {
+export function ListItem({
+  title,
+  excerpt,
+  detail,
+  badges,
+  icon,
+  thumbnailUri,
+  aside,
+  action,
+  to,
+  onPress,
+}: ListItemProps) {
+  const isNarrow = useIsNarrow();
+  const asideContent = aside ? asText(aside, { size: 'small', colour: 'quiet' }) : null;
   const content = (
     <Row gap={12} style={styles.item}>
-      {icon && <Icon icon={icon} colour="quiet" />}
+      {thumbnailUri ? (
+        <Image aria-hidden source={{ uri: thumbnailUri }} resizeMethod="resize" style={styles.thumbnail} />
+      ) : (
+        icon && <Icon icon={icon} colour="quiet" />
+      )}
       <Stack gap={4} grow>
         <Stack gap={0}>
           <Text bold>{title}</Text>
@@ -60,13 +81,14 @@ export function ListItem({ title, excerpt, detail, badges, icon, aside, action, 
           ) : null}
           <SmallText>{asText(detail, { colour: 'quiet' })}</SmallText>
         </Stack>
+        {isNarrow && asideContent}
         {badges ? (
           <Row wrap gap={4}>
             {badges}
           </Row>
         ) : null}
       </Stack>
-      {aside ? <Stack style={styles.aside}>{asText(aside, { size: 'small', colour: 'quiet' })}</Stack> : null}
+      {!isNarrow && asideContent && <Stack style={styles.aside}>{asideContent}</Stack>}
       {to !== undefined && !action && <Icon icon={ChevronRight} colour="quiet" />}
     </Row>
   );
@@ -90,5 +112,6 @@ const styles = StyleSheet.create({
   underlined: { textDecorationLine: 'underline' },
   alone: { alignSelf: 'flex-start', maxWidth: '100%' },
   item: { paddingVertical: 12 },
+  thumbnail: { width: 56, height: 56, borderRadius: sizes.corner },
   aside: { maxWidth: '45%' },
 });

@@ -7,6 +7,7 @@ import { Button } from './Button';
 import { FocusScrollArea } from './focus';
 import { Row, Stack } from './layout';
 import { PendingContent, useIsOpening } from './opening';
+import { useIsNarrow } from './room';
 import { asText, Heading } from './Text';
 import { sizes, useDesk, useGutter } from './theme';
 
@@ -26,6 +27,7 @@ export interface ScreenHeaderProps {
 export function ScreenHeader({ title, subtitle, badges, back, actions, mainAction }: ScreenHeaderProps) {
   const router = useRouter();
   const isDesk = useDesk();
+  const isNarrow = useIsNarrow();
   const heading = useRef<TextInstance>(null);
   useEffect(() => moveFocus(heading.current, { preventScroll: true }), []);
   const titleAction = !isDesk && mainAction;
@@ -39,8 +41,14 @@ export function ScreenHeader({ title, subtitle, badges, back, actions, mainActio
       )}
       <Row wrap gap={12} align="flex-start" justify="space-between">
         <Stack gap={4} style={titleAction ? styles.content : styles.words}>
-          <Row wrap justify="space-between">
-            <Heading level={1} ref={heading} {...browserProps({ tabIndex: -1 })} style={styles.title}>
+          <Row wrap={isNarrow} justify="space-between">
+            <Heading
+              level={1}
+              size={isNarrow ? 'section' : 'title'}
+              ref={heading}
+              {...browserProps({ tabIndex: -1 })}
+              style={styles.title}
+            >
               {title}
             </Heading>
             {titleAction}

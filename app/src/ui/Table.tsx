@@ -2,7 +2,7 @@ import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import ChevronsUpDown from 'lucide-react-native/icons/chevrons-up-down';
 import type { ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useRouter } from '../navigation/router';
 import { browserProps } from './access';
 import { Icon } from './Icon';
@@ -130,12 +130,13 @@ export const leastWidthOf = <R,>(columns: readonly Column<R>[]) =>
 
 /** A short table, shown whole. Where it is too wide for the screen it scrolls sideways. */
 export function Table<R>({ label, columns, rows, keyOf, linkOf }: TableProps<R>) {
+  const { fontScale } = useWindowDimensions();
   return (
     <ScrollView
       horizontal
       {...browserProps({ tabIndex: 0 })}
       style={useStyles().scroller}
-      contentContainerStyle={{ width: '100%', minWidth: scaled(leastWidthOf(columns)) }}
+      contentContainerStyle={{ width: '100%', minWidth: scaled(leastWidthOf(columns) * fontScale) }}
     >
       <View role="table" aria-label={label} style={{ flex: 1 }}>
         <TableHead columns={columns} />

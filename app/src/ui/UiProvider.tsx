@@ -2,17 +2,19 @@ import { type ReactNode, useMemo } from 'react';
 import { useColorScheme } from 'react-native';
 import { Announcer } from './Announcer';
 import { type Host, HostContext, useHost } from './host';
-import { useRoom } from './room';
+import { NarrowContext, useRoom } from './room';
 import { DeskContext, darkTheme, lightTheme, sizes, ThemeContext } from './theme';
 
 export function UiProvider({ host, children }: { host: Host; children: ReactNode }) {
   const theme = useColorScheme() === 'dark' ? darkTheme : lightTheme;
-  const desk = useRoom() >= sizes.desk;
+  const room = useRoom();
   return (
     <HostContext value={host}>
       <ThemeContext value={theme}>
-        <DeskContext value={desk}>
-          <Announcer>{children}</Announcer>
+        <DeskContext value={room >= sizes.desk}>
+          <NarrowContext value={room < sizes.narrow}>
+            <Announcer>{children}</Announcer>
+          </NarrowContext>
         </DeskContext>
       </ThemeContext>
     </HostContext>

@@ -22,7 +22,7 @@ export { Badge, Notice } from './Notice';
 export { OpeningProvider, PendingContent, useIsOpening } from './opening';
 export { type Option, optionsOf, toggled, yesOrNo } from './options';
 export { Progress } from './Progress';
-export { useRoom } from './room';
+export { useIsNarrow, useRoom } from './room';
 export { Screen, ScreenHeader } from './Screen';
 export { Confirmation, ConfirmButton, Sheet, SheetButton } from './Sheet';
 export { Empty, Failed, Loaded, Loading } from './states';

@@ -1,7 +1,7 @@
 import { Children, isValidElement, type ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import { browserProps } from './access';
-import { useRoom } from './room';
+import { useIsNarrow, useRoom } from './room';
 import { Heading, Text } from './Text';
 import { makeStyles, type Space, spaces } from './theme';
 
@@ -68,12 +68,13 @@ interface SectionProps {
 
 export function Section({ title, hint, action, level, children }: SectionProps) {
   const styles = useStyles();
+  const isNarrow = useIsNarrow();
   return (
     <Stack gap={12}>
       <Stack gap={4}>
-        <Row justify="space-between">
+        <Row wrap={isNarrow} justify="space-between">
           <Heading level={level}>{title}</Heading>
-          {action ? <View style={styles.action}>{action}</View> : null}
+          {action ? <View style={!isNarrow && styles.action}>{action}</View> : null}
         </Row>
         {hint ? (
           <Text size="small" colour="quiet">
@@ -119,20 +120,25 @@ export function Grid({ min, gap = 16, children }: { min: number; gap?: Space; ch
 
 const roomForTwoColumns = 1120;
 
-/** Main content with a narrower column beside it, or under it where there is no room. */
-export function Columns({ side, children }: { side: ReactNode; children: ReactNode }) {
+/**
+ * Main content with a narrower column beside it, or under it where there is no room. `footer` ends the main column, or
+ * the whole stack.
+ */
+export function Columns({ side, footer, children }: { side: ReactNode; footer?: ReactNode; children: ReactNode }) {
   const styles = useStyles();
   const beside = useRoom() >= roomForTwoColumns;
   return (
     <Stack gap={32} style={beside && styles.row}>
       <Stack gap={32} grow={beside}>
         {children}
+        {beside && footer}
       </Stack>
       {side ? (
         <Stack gap={32} style={beside && styles.side}>
           {side}
         </Stack>
       ) : null}
+      {!beside && footer}
     </Stack>
   );
 }

@@ -1,3 +1,4 @@
+import { createContext, useContext } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { inBrowser } from './access';
 
@@ -8,3 +9,8 @@ export function useRoom(): number {
   const { width, fontScale } = useWindowDimensions();
   return width / (inBrowser ? browserTextScale : fontScale);
 }
+
+export const NarrowContext = createContext(false);
+
+/** Whether large text leaves a phone too little width for two things side by side. */
+export const useIsNarrow = () => useContext(NarrowContext);

@@ -78,7 +78,16 @@ export const spaces = [0, 4, 8, 12, 16, 24, 32, 48] as const;
 
 export type Space = (typeof spaces)[number];
 
-export const sizes = { target: 44, corner: 6, sidebar: 248, footer: 53, form: 640, desk: 900, page: 1280 } as const;
+export const sizes = {
+  target: 44,
+  corner: 6,
+  sidebar: 248,
+  footer: 53,
+  narrow: 260,
+  form: 640,
+  desk: 900,
+  page: 1280,
+} as const;
 
 export const ThemeContext = createContext(lightTheme);
 export const useTheme = () => useContext(ThemeContext);

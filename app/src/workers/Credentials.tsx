@@ -74,7 +74,7 @@ function CredentialRow({ worker, kind, state, held }: CredentialRowProps) {
   const renewable = state !== undefined && state !== 'not_required' && can('handIn');
   return (
     <Row wrap style={{ paddingVertical: 8, rowGap: 0, minHeight: 60 }}>
-      <Stack gap={0} style={{ flexGrow: 1, flexShrink: 1, flexBasis: 160 }}>
+      <Stack gap={0} style={{ flexGrow: 1, flexShrink: 1, flexBasis: 200 }}>
         <Row wrap style={{ rowGap: 0 }}>
           <Text bold>{kind}</Text>
           {state ? <StateBadge state={state} /> : <Badge label="Replaced" />}

@@ -160,14 +160,14 @@ export function ListScreen<R extends StoredRow>({ register, own = {}, linkOf, gr
             {chosen}
           </Row>
         )}
-        <Row justify="space-between" align="flex-start">
+        <Row wrap={!desk} gap={0} justify="space-between" align="flex-start">
           <Row wrap style={{ minHeight: 44, rowGap: 0, alignContent: 'center' }}>
             <Text size="small" colour="quiet">
               {total}
             </Text>
             {desk && chosen}
           </Row>
-          <Row gap={0}>
+          <Row wrap={!desk} gap={0}>
             {list.items.length > 0 && <ExportCsv register={register} asked={{ ...props.params, ...query }} />}
             {props.tools}
           </Row>

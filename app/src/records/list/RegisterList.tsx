@@ -62,7 +62,7 @@ export function RegisterList<R extends BaseRecord>({
       }
       tools={
         <>
-          {!asAt && !isDesk && <ImportButton register={register} label="Import" kind="plain" iconOnly />}
+          {!asAt && !isDesk && <ImportButton register={register} label="Import" kind="plain" compact />}
           <PastDayButton />
         </>
       }

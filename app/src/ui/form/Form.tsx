@@ -25,7 +25,7 @@ import { Text } from '../Text';
 import { Touch } from '../Touch';
 import { sizes, useDesk } from '../theme';
 import { problemsIn } from './problems';
-import { HoldsContext, SubmitContext } from './submit';
+import { FieldNamesContext, HoldsContext, SubmitContext } from './submit';
 
 /** A form may start with blanks that its rules would refuse. */
 export type StartingValues<T> = { [K in keyof T]?: T[K] | null };
@@ -36,10 +36,14 @@ const fieldProblemsOf = (error: unknown): FieldProblem[] =>
     message,
   }));
 
-/** A form that is checked by the same input, in the same way, as the route that takes it. */
+/**
+ * A form that is validated by the same `input`, in the same way, as the route that takes it. `blankMessages` replaces,
+ * by field name, the message for a required field that has no value.
+ */
 export function useInputForm<T extends FieldValues>(
   input: Schema<T>,
   start: NoInfer<StartingValues<T>>,
+  blankMessages: Readonly<Record<string, string>> = {},
 ): UseFormReturn<T> {
   return useForm<T>({
     defaultValues: start as DefaultValues<T>,
@@ -50,7 +54,10 @@ export function useInputForm<T extends FieldValues>(
       } catch (error) {
         if (!(error instanceof Problem)) throw error;
         const errors: FieldErrors<T> = {};
-        for (const { field, message } of fieldProblemsOf(error)) set(errors, field, { type: 'input', message });
+        for (const { field, message } of fieldProblemsOf(error)) {
+          const isBlank = (values[field] ?? '') === '';
+          set(errors, field, { type: 'input', message: (isBlank && blankMessages[field]) || message });
+        }
         return { values: {}, errors };
       }
     },
@@ -84,6 +91,7 @@ export function Form<T extends FieldValues>({
   const { isSubmitting } = useFormState({ control: form.control });
   const sending = useRef(false);
   const [holds] = useState(() => new Set<{ reason: string }>());
+  const [fieldNames] = useState(() => new Set<string>());
 
   async function send(values: T) {
     try {
@@ -113,8 +121,10 @@ export function Form<T extends FieldValues>({
     <FormProvider {...form}>
       <SubmitContext value={submit}>
         <Stack gap={24} style={styles.form}>
-          <ErrorSummary />
-          <HoldsContext value={holds}>{children}</HoldsContext>
+          <ErrorSummary fieldNames={fieldNames} />
+          <FieldNamesContext value={fieldNames}>
+            <HoldsContext value={holds}>{children}</HoldsContext>
+          </FieldNamesContext>
           {blocked && <Notice tone="warning">{offlineReason}</Notice>}
           <Stack gap={desk ? 16 : 8} style={desk && styles.buttons}>
             <Button
@@ -135,7 +145,7 @@ export function Form<T extends FieldValues>({
 }
 
 /** Takes the focus after each failed attempt. Each line leads to its field. */
-function ErrorSummary() {
+function ErrorSummary({ fieldNames }: { fieldNames: ReadonlySet<string> }) {
   const { setFocus } = useFormContext();
   const { errors, submitCount } = useFormState();
   const summary = useRef<HostInstance>(null);
@@ -143,7 +153,8 @@ function ErrorSummary() {
   useEffect(() => {
     if (submitCount > 0) moveFocus(summary.current);
   }, [submitCount, moveFocus]);
-  const problems = problemsIn(errors);
+  const fieldOrder = [...fieldNames];
+  const problems = problemsIn(errors).sort((a, b) => fieldOrder.indexOf(a.field) - fieldOrder.indexOf(b.field));
   if (problems.length === 0) return null;
   return (
     <View ref={summary} collapsable={false} {...browserProps({ tabIndex: -1 })}>

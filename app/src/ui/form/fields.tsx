@@ -1,16 +1,19 @@
-import type { ComponentType } from 'react';
+import { type ComponentType, useContext, useEffect } from 'react';
 import { useController } from 'react-hook-form';
 import { CheckboxControl, CheckboxesControl, RadiosControl, SwitchControl } from './choices';
 import { DateControl, DateTimeControl } from './dates';
 import { problemsIn } from './problems';
 import { SuggestControl } from './SuggestControl';
 import { MultiSelectControl, SelectControl } from './selects';
+import { FieldNamesContext } from './submit';
 import { EmailControl, LongTextControl, NumberControl, PasswordControl, TextControl } from './text';
 
 /** Binds a control to the value called `name` in the `Form` around it. */
 export function asField<P extends object>(Control: ComponentType<P>) {
   return function Field({ name, ...props }: Omit<P, 'value' | 'onChange' | 'error' | 'ref'> & { name: string }) {
     const { field, fieldState } = useController({ name });
+    const fieldNames = useContext(FieldNamesContext);
+    useEffect(() => void fieldNames?.add(name), [fieldNames, name]);
     const error = problemsIn(fieldState.error)[0]?.message;
     return <Control {...({ ...props, value: field.value, onChange: field.onChange, ref: field.ref, error } as P)} />;
   };
