@@ -26,7 +26,7 @@ export const questionsFor: Readonly<Record<ReportRegister, Questions>> = {
       description: 'Say what happened.',
       location: 'Choose or type the location.',
       type: 'Choose the type of incident.',
-      reportable: 'Say whether it is reportable, or choose Not sure.',
+      reportable: 'Say whether it is reportable.',
     },
     Fields: IncidentQuestions,
   },
