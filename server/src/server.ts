@@ -13,7 +13,7 @@ import { getRequestId, sendRequestId } from './http/request-ids';
 import { addRoutes, type Route } from './http/route';
 import { setSecurityHeaders } from './http/security-headers';
 import { serveWebApp } from './http/web-app';
-import { closeThreadPool } from './imports/thread-pool';
+import { closeParserPool } from './imports/parser-pool';
 import { type PhoneApps, servePhoneLinks } from './phone-links/routes';
 import { type Parts, type Services, servicesFrom } from './services';
 
@@ -66,7 +66,7 @@ export async function buildServer(options: ServerOptions): Promise<Server> {
   if (trustedProxies) http.addHook('onRequest', requireTls);
   http.addHook('onRequest', requireCurrentApp);
   addAdmissionControl(http, services, requestsPerMinute);
-  http.addHook('onClose', () => closeThreadPool(services));
+  http.addHook('onClose', () => closeParserPool(services));
   http.addHook('onResponse', createRefusalLogger(services));
 
   const featureRoutes = features.flatMap((feature) => feature.routes ?? []);

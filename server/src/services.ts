@@ -13,7 +13,7 @@ export interface Parts {
   /** The origin that people reach the server at, with no trailing slash. */
   publicUrl: string;
   secretKey: string;
-  /** The module that import worker threads load. An entry that runs from TypeScript source must provide it. */
+  /** The module that the importer's parser processes load. An entry that runs from TypeScript source must provide it. */
   importWorkerUrl?: URL;
 }
 

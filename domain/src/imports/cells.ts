@@ -2,7 +2,7 @@ import type { Scalar } from '../records/filter';
 import { memoise } from '../records/memoise';
 import { formatCount } from '../records/wording';
 import { type DateTimeParts, getDateOrder, type ParseResult, parseDateTime, parseTime } from './dates';
-import type { ImportContext } from './profile';
+import type { FieldHints, ImportContext } from './profile';
 import type { Target } from './targets';
 import { getFraction, isBlank, isPlaceholder, isSpreadsheetError, normaliseText, truncate } from './text';
 
@@ -30,6 +30,9 @@ export function parseInteger(text: string): number | undefined {
 /** A time cell can carry a date, such as the epoch that a spreadsheet library adds. */
 export const parseTimeCell = (text: string) => parseTime(text.replace(/^\d{1,4}[-/]\d\d?[-/]\d{2,4}[ T]/, ''));
 
+export const removeDatePrefix = (text: string, { datePrefix }: FieldHints) =>
+  datePrefix ? text.replace(datePrefix, '') : text;
+
 /** How strongly a column's unambiguous dates suggest that its ambiguous ones have the month first. */
 function assessMonthFirstEvidence(texts: readonly string[]): 'none' | 'weak' | 'strong' {
   const orders = texts.filter((text) => !isBlank(text)).map(getDateOrder);
@@ -45,10 +48,11 @@ function createDateParser(
   { texts, monthFirst }: ColumnEvidence,
   { today }: ImportContext,
 ): CellParser {
-  const suspicion = monthFirst ? 'none' : assessMonthFirstEvidence(texts);
+  const suspicion = monthFirst ? 'none' : assessMonthFirstEvidence(texts.map((cell) => removeDatePrefix(cell, hints)));
   // A near-future year is more likely a typing error than a date a century ago, and must be reported as one.
   const maxYear = hints.isPast ? Number(today.slice(0, 4)) + 10 : undefined;
-  return memoise((text): CellResult => {
+  return memoise((cell): CellResult => {
+    const text = removeDatePrefix(cell, hints);
     const result = parseDateTime(text, { monthFirst, maxYear });
     if (result.error !== undefined || suspicion === 'none' || getDateOrder(text) !== 'ambiguous') return result;
     if (suspicion === 'strong')

@@ -1,4 +1,4 @@
-import { parseInteger, parseTimeCell } from './cells';
+import { parseInteger, parseTimeCell, removeDatePrefix } from './cells';
 import { isDateText, resemblesDate } from './dates';
 import { type HeadingMatch, type HeadingMatcher, hasExcludedWord } from './headings';
 import type { Column } from './profile';
@@ -8,6 +8,10 @@ import { getFraction, isPlaceholder } from './text';
 const minScore = 35;
 const dynamicScore = 85;
 const valuesOnlyScore = 36;
+const respondentScore = 37;
+const tieBreakScore = 0.01;
+/** An unused column that reaches this fraction of the used column's score is pointed out to the user. */
+const minAlternativeRatio = 0.85;
 
 const isYesOrNo = (text: string) => /^(y|n|yes|no|true|false)$/i.test(text);
 
@@ -16,7 +20,7 @@ function fitsTarget(target: Target, text: string): boolean {
   switch (target.type) {
     case 'date':
     case 'instant':
-      return resemblesDate(text) && !/^\d\d?\.\d\d?$/.test(text);
+      return resemblesDate(removeDatePrefix(text, target.hints)) && !/^\d\d?\.\d\d?$/.test(text);
     case 'time':
       return !parseTimeCell(text).error;
     case 'integer':
@@ -94,6 +98,37 @@ function listCandidates(column: Column, { targets, matchHeading }: ColumnMatcher
   ];
 }
 
+/** Microsoft Forms starts each export with these columns, which describe the response and not its subject. */
+const formMetadataHeadings = ['Start time', 'Completion time', 'Email', 'Name'];
+
+function listFormMetadataCandidates(column: Column, matcher: ColumnMatcher): Candidate[] {
+  if (column.heading === 'Start time') return [];
+  if (column.heading === 'Completion time') return listCandidates({ ...column, heading: 'Timestamp' }, matcher);
+  return listCandidates(column, matcher).map(({ index, key, score }) => ({
+    index,
+    key,
+    score: Math.min(score, respondentScore),
+    isWeak: true,
+  }));
+}
+
+function findFormMetadata(columns: readonly Column[]): readonly Column[] {
+  const start = columns.findIndex(({ heading }) => heading === formMetadataHeadings[0]);
+  const isForm = start >= 0 && formMetadataHeadings.every((text, offset) => columns[start + offset]?.heading === text);
+  return isForm ? columns.slice(start, start + formMetadataHeadings.length) : [];
+}
+
+/** Sorts by descending score, breaking ties by each target's `followsKey` and then by column order. */
+function rankCandidates(candidates: readonly Candidate[], targets: readonly Target[]): Candidate[] {
+  const ranked = [...candidates].sort((a, b) => b.score - a.score);
+  const getRankScore = ({ key, index, score }: Candidate) => {
+    const followsKey = targets.find((target) => target.key === key)?.hints.followsKey;
+    const preceding = ranked.find((candidate) => candidate.key === followsKey);
+    return preceding && index > preceding.index ? score + tieBreakScore : score;
+  };
+  return [...ranked].sort((a, b) => getRankScore(b) - getRankScore(a));
+}
+
 /** The product's own CSVs use each field's label as its heading, so they need no synonyms. */
 function listExportCandidates(columns: readonly Column[], { targets }: ColumnMatcher): Candidate[] | undefined {
   const hasHeading = (text: string) => columns.some(({ heading }) => heading === text);
@@ -112,6 +147,8 @@ export interface ColumnProposal {
   inferredIndexes: number[];
   /** The indexes of the columns that were matched by a weak synonym. */
   weakIndexes: number[];
+  /** For a column that gives a required target, the index of an unused column that fits it almost as well. */
+  alternativeIndexes?: Map<number, number>;
   score: number;
 }
 
@@ -145,13 +182,31 @@ function assignWithRequirements(candidates: readonly Candidate[], targets: reado
     : proposal;
 }
 
+function findAlternatives(candidates: readonly Candidate[], { keys }: ColumnProposal, targets: readonly Target[]) {
+  const alternativeIndexes = new Map<number, number>();
+  const typedKeys = targets.filter(({ isRequired, type }) => isRequired && type !== 'text').map(({ key }) => key);
+  for (const used of candidates.filter(({ index, key }) => keys.get(index) === key && typedKeys.includes(key))) {
+    const alternative = candidates.find(
+      ({ index, key, score }) => key === used.key && !keys.has(index) && score >= used.score * minAlternativeRatio,
+    );
+    if (alternative && used.score > valuesOnlyScore) alternativeIndexes.set(used.index, alternative.index);
+  }
+  return alternativeIndexes;
+}
+
 export function proposeColumns(columns: readonly Column[], matcher: ColumnMatcher): ColumnProposal {
   const exportCandidates = listExportCandidates(columns, matcher);
   if (exportCandidates) return assignCandidates(exportCandidates);
   const dynamicKeys = matcher.proposeDynamicKeys(columns);
+  const formMetadata = findFormMetadata(columns);
   const candidates = columns
-    .flatMap((column) => listCandidates(column, matcher, dynamicKeys.get(column.index)))
-    .filter(({ score }) => score >= minScore)
-    .sort((a, b) => b.score - a.score);
-  return assignWithRequirements(candidates, matcher.targets);
+    .flatMap((column) =>
+      formMetadata.includes(column)
+        ? listFormMetadataCandidates(column, matcher)
+        : listCandidates(column, matcher, dynamicKeys.get(column.index)),
+    )
+    .filter(({ score }) => score >= minScore);
+  const ranked = rankCandidates(candidates, matcher.targets);
+  const proposal = assignWithRequirements(ranked, matcher.targets);
+  return { ...proposal, alternativeIndexes: findAlternatives(ranked, proposal, matcher.targets) };
 }

@@ -116,7 +116,7 @@ const zoneOffsets: Readonly<Record<string, string>> = {
 
 const meridiemSource = String.raw` ?[ap]\.?m\.?`;
 const timeSource = String.raw`\d{1,2}[:.]\d\d(?::\d\d(?:\.\d+)?)?(?:${meridiemSource}| ?hrs?)?|\d{1,4}${meridiemSource}|\d{4} ?(?:hrs?)?|noon|midday|midnight`;
-const zoneSource = String.raw`${Object.keys(zoneOffsets).join('|')}|[+-](?:0\d|1[0-4])(?::?[0-5]\d)?`;
+const zoneSource = String.raw`${Object.keys(zoneOffsets).join('|')}|[+-](?:0\d|1[0-4])(?::?[0-5]\d)?|(?:gmt|utc)[+-](?:0?\d|1[0-4])(?::?[0-5]\d)?`;
 const separatorSource = String.raw`[\s,@–-]*\s(?:(?:at|on|approx\.?|about|around) )*`;
 const dateThenTime = new RegExp(
   `^(?<date>.+?\\d)(?:T|${separatorSource})(?<time>${timeSource}) ?(?<zone>${zoneSource})?$`,
@@ -124,8 +124,10 @@ const dateThenTime = new RegExp(
 );
 const timeThenDate = new RegExp(`^(?<time>${timeSource})${separatorSource}(?<date>.{6,})$`, 'i');
 
-const parseOffset = (zone: string) =>
-  zoneOffsets[zone.toLowerCase()] ?? `${zone.slice(0, 3)}:${zone.length > 3 ? zone.slice(-2) : '00'}`;
+function parseOffset(zone: string): string {
+  const [, sign, hours = '', minutes = '00'] = /([+-])(\d\d??):?(\d\d)?$/.exec(zone) ?? [];
+  return zoneOffsets[zone.toLowerCase()] ?? `${sign}${padNumber(hours)}:${minutes}`;
+}
 
 /** Excel's serial numbers from 1954 to 2064, which remain when a date cell loses its format. */
 const serialPattern = /^[2-5]\d{4}(\.\d+)?$/;
@@ -138,7 +140,7 @@ function parseSerial(serial: number): ParseResult<DateTimeParts> {
 
 /** Parses a date, with a time of day and a zone if it has them. */
 export function parseDateTime(text: string, options: DateOptions = {}): ParseResult<DateTimeParts> {
-  if (text.length > maxTextLength) return notADate;
+  if (text.length > maxTextLength || !/\d/.test(text)) return notADate;
   if (serialPattern.test(text)) return parseSerial(Number(text));
   const hasTime = splitDate(text).length > 3;
   const groups = hasTime ? (dateThenTime.exec(text) ?? timeThenDate.exec(text))?.groups : undefined;

@@ -1,12 +1,12 @@
 import { type ColumnMatcher, proposeColumns } from './columns';
 import { isDateText } from './dates';
+import { maxHeadingLength } from './heading-tokens';
 import type { SheetRow } from './import';
 import type { Column } from './profile';
 import { getColumnLetter, isBlank, truncate } from './text';
 
 const maxHeaderSearchRows = 40;
 const maxSampleRows = 200;
-const maxHeadingLength = 250;
 
 export interface Header {
   /** One row, or a row of groups and a row of subheadings. */

@@ -1,102 +1,29 @@
 import { distance } from 'fastest-levenshtein';
 import { memoise } from '../records/memoise';
+import {
+  fillerWords,
+  getCanonicalWord,
+  listCanonicalTokens,
+  maxHeadingLength,
+  tokeniseHeading,
+} from './heading-tokens';
 import type { Column } from './profile';
 import type { Target } from './targets';
-import { normaliseText, splitList } from './text';
-
-const maxHeadingLength = 250;
+import { splitList } from './text';
 
 /** A weak synonym ranks below a heading of which a specific synonym makes up half. */
 const weakScore = 56;
 /** For a required field whose generic synonym has an unknown qualifier: "Lodgement date". */
 const lastResortScore = 46;
+const keywordScore = 44;
 const fillerPenalty = 3;
 /** Ranks "Employee number" as that synonym, above the generic "number" with a subject word. */
 const subjectPenalty = 7;
-
-const stopWords = new Set(
-  splitList(
-    'of, the, a, an, for, is, was, were, are, be, been, has, have, this, it, on, in, at, and, or, s, please, your, we, will, any',
-  ),
-);
-
-/** Words that a heading can add to a synonym without changing its meaning, as when it is worded as a question. */
-const fillerWords = new Set(
-  splitList(`did, do, doe, what, which, you, us, they, them, their, our, about, tell, enter, select, provide, give, roughly,
-    approx, approximate, exact, brief, short, detailed, full, main, primary, overall, case, ticket, record, if, known, text`),
-);
-
-const abbreviations = new Map(
-  Object.entries({
-    no: 'number',
-    num: 'number',
-    nbr: 'number',
-    nr: 'number',
-    ref: 'reference',
-    desc: 'description',
-    descr: 'description',
-    dt: 'date',
-    dte: 'date',
-    exp: 'expiry',
-    expire: 'expiry',
-    expiring: 'expiry',
-    expiration: 'expiry',
-    inc: 'incident',
-    recd: 'received',
-    rcvd: 'received',
-    recvd: 'received',
-    ack: 'acknowledged',
-    ackd: 'acknowledged',
-    acknowledgement: 'acknowledged',
-    acknowledgment: 'acknowledged',
-    cat: 'category',
-    categorie: 'category',
-    loc: 'location',
-    resp: 'responsible',
-    mgr: 'manager',
-    mgmt: 'management',
-    emp: 'employee',
-    cert: 'certificate',
-    license: 'licence',
-    lic: 'licence',
-    ph: 'phone',
-    tel: 'phone',
-    telephone: 'phone',
-    mob: 'mobile',
-    freq: 'frequency',
-    strategie: 'strategy',
-    partie: 'party',
-    injurie: 'injury',
-    activitie: 'activity',
-    ppt: 'participant',
-    doc: 'document',
-    org: 'organisation',
-    organization: 'organisation',
-    finalized: 'finalised',
-    std: 'standard',
-  }),
-);
 
 /** Words that make a heading name a property of the field, not the field: "Outcome date", "Owner ID". */
 const propertyWords = splitList(
   'date, time, by, id, number, count, status, required, due, rating, effectiveness, attached, link, signature',
 );
-
-export function tokeniseHeading(heading: string): string[] {
-  const spaced = heading
-    .slice(0, maxHeadingLength)
-    .replace(/\b(y(es)? ?(\/|or) ?no?|dd\W?mm\W?yy(yy)?|hh:mm|am\/pm|24 ?hr?|1 ?(-|–|to) ?5)\b/gi, ' ')
-    .replace(/\be-mail/gi, 'email')
-    .replace(/([a-z]{2}|Of|On|To|By|At|Is)([A-Z])/g, '$1 $2')
-    .replace(/([A-Z]{2})([A-Z][a-z]{2}|No\b)/g, '$1 $2')
-    .replace(/datetime/gi, 'date time')
-    .replace(/[#№]/g, ' number ');
-  return normaliseText(spaced)
-    .split(' ')
-    .filter((word) => word && !stopWords.has(word))
-    .map((word) => word.replace(/(?<=\w\w[^siu])s$/, ''))
-    .map((word) => abbreviations.get(word) ?? word);
-}
 
 interface Synonym {
   tokens: string[];
@@ -115,7 +42,7 @@ export interface HeadingMatch {
 function listSynonyms({ key, label, hints }: Target): Synonym[] {
   return [...splitList(hints.headings), `=${label}`, `=${key}`]
     .map((text) => ({
-      tokens: [...new Set(tokeniseHeading(text))],
+      tokens: listCanonicalTokens(text),
       isGeneric: /^[=~]/.test(text),
       isWeak: text.startsWith('~'),
     }))
@@ -138,10 +65,10 @@ function listHeadingForms({ heading, subheading }: Pick<Column, 'heading' | 'sub
   ];
 }
 
-const listExcludedWords = ({ hints }: Target) => splitList(hints.excludedWords).flatMap(tokeniseHeading);
+const listExcludedWords = ({ hints }: Target) => splitList(hints.excludedWords).flatMap(listCanonicalTokens);
 
 export function hasExcludedWord(heading: string, target: Target): boolean {
-  const tokens = tokeniseHeading(heading);
+  const tokens = listCanonicalTokens(heading);
   return listExcludedWords(target).some((word) => tokens.includes(word));
 }
 
@@ -150,6 +77,7 @@ interface TargetVocabulary {
   synonyms: Synonym[];
   /** The one-word synonyms. A heading can combine them: "Site / Venue". */
   singleWords: Set<string>;
+  keywordGroups: string[][];
   excludedWords: Set<string>;
 }
 
@@ -161,6 +89,7 @@ function createVocabulary(target: Target): TargetVocabulary {
     target,
     synonyms,
     singleWords: new Set(synonyms.flatMap(({ tokens }) => (tokens.length === 1 ? tokens : []))),
+    keywordGroups: splitList(target.hints.keywords).map(listCanonicalTokens),
     excludedWords: new Set([...listExcludedWords(target), ...(acceptsAnyText ? propertyWords : [])]),
   };
 }
@@ -178,7 +107,8 @@ function scoreSynonym(
   if (!synonym.tokens.every((token) => tokens.includes(token))) return undefined;
 
   const added = tokens.filter((token) => !synonym.tokens.includes(token) && !subjectTokens.has(token));
-  const unknown = added.filter((token) => !fillerWords.has(token) && !singleWords.has(token));
+  const isFiller = (token: string) => fillerWords.has(token) && !excludedWords.has(token);
+  const unknown = added.filter((token) => !isFiller(token) && !singleWords.has(token));
   if (unknown.length === 0) {
     const isQualifiedBySubject = isGeneric && tokens.length > synonym.tokens.length + added.length;
     return {
@@ -195,43 +125,91 @@ function scoreSynonym(
     return isLastResort && !isSubjectOnly ? { score: lastResortScore, isCertain: false, isWeak: true } : undefined;
   }
   const coverage = synonym.tokens.length / (synonym.tokens.length + unknown.length);
-  return coverage < 0.15 ? undefined : { score: 40 + 40 * coverage, isCertain: false };
+  if (coverage < 0.15) return undefined;
+  // Misplaced text is obvious in the preview, and a misplaced date or choice is not.
+  return { score: 40 + 40 * coverage, isCertain: false, isWeak: target.type !== 'text' };
 }
+
+function scoreKeywords(tokens: string[], { keywordGroups, excludedWords }: TargetVocabulary): HeadingMatch[] {
+  const rank = keywordGroups.findIndex((group) => group.every((word) => tokens.includes(word)));
+  if (rank < 0 || tokens.some((token) => excludedWords.has(token))) return [];
+  return [{ score: keywordScore - rank * 0.1, isCertain: false, isWeak: true }];
+}
+
+/** In a column of dates, "When resolved" and "Resolved time" both mean "Date resolved". */
+const replaceDateWords = (tokens: string[]) => [
+  ...new Set(tokens.map((token) => (['when', 'time', 'timestamp'].includes(token) ? 'date' : token))),
+];
+
+/** The first of two subjects in one heading: "Client initials" in "Client initials & NDIS no.". */
+const getFirstSubject = (heading: string) => /^(.+?)(?: and |[&/+,])/i.exec(heading.slice(0, maxHeadingLength))?.[1];
 
 const sortLetters = (word: string) => [...word].sort().join('');
 
 /** One wrong letter, or two transposed. A different last letter is a different word: "reporter", "reported". */
 const isTypoOf = (token: string, word: string) =>
-  word.at(-1) === token.at(-1) && distance(word, token) <= (sortLetters(word) === sortLetters(token) ? 2 : 1);
+  Math.abs(word.length - token.length) <= 1 &&
+  word.at(-1) === token.at(-1) &&
+  distance(word, token) <= (sortLetters(word) === sortLetters(token) ? 2 : 1);
 
 /** Returns a function that scores how well a column's heading names each of `targets`. */
 export function createHeadingMatcher(targets: readonly Target[], subjectWords = '') {
-  const subjectTokens = new Set(tokeniseHeading(subjectWords));
+  const subjectTokens = new Set(listCanonicalTokens(subjectWords));
   const vocabularies = targets.map(createVocabulary);
-  const knownWords = [
-    ...new Set([...subjectTokens, ...vocabularies.flatMap(({ synonyms }) => synonyms.flatMap(({ tokens }) => tokens))]),
+  const phrases = [
+    subjectWords,
+    ...targets.flatMap(({ key, label, hints }) => [
+      key,
+      label,
+      ...splitList(hints.headings),
+      ...splitList(hints.keywords),
+    ]),
   ];
+  const knownWords = [...new Set(phrases.flatMap(tokeniseHeading))];
   const correctTypo = memoise((token) =>
     token.length < 6 || knownWords.includes(token)
       ? token
       : (knownWords.find((word) => isTypoOf(token, word)) ?? token),
   );
+  const listTokens = (text: string) => [...new Set(tokeniseHeading(text).map(correctTypo).map(getCanonicalWord))];
+
+  function scoreSynonyms(tokens: string[], vocabulary: TargetVocabulary, penalty: number): HeadingMatch[] {
+    const matches: HeadingMatch[] = [];
+    if (tokens.length === 0) return matches;
+    vocabulary.synonyms.forEach((synonym, rank) => {
+      const match = scoreSynonym(tokens, synonym, vocabulary, subjectTokens);
+      if (match) matches.push({ ...match, score: match.score - penalty - Math.min(3, rank * 0.1) });
+    });
+    return matches;
+  }
 
   return (column: Pick<Column, 'heading' | 'subheading'>): Map<Target, HeadingMatch> => {
-    const matches = new Map<Target, HeadingMatch>();
-    for (const [formIndex, form] of listHeadingForms(column).entries()) {
-      const tokens = [...new Set(tokeniseHeading(form).map(correctTypo))];
-      if (tokens.length === 0) continue;
-      for (const vocabulary of vocabularies) {
-        for (const [rank, synonym] of vocabulary.synonyms.entries()) {
-          const match = scoreSynonym(tokens, synonym, vocabulary, subjectTokens);
-          if (!match) continue;
-          const score = match.score - formIndex - Math.min(3, rank * 0.1);
-          if (score > (matches.get(vocabulary.target)?.score ?? 0)) matches.set(vocabulary.target, { ...match, score });
-        }
+    const forms = listHeadingForms(column).map(listTokens);
+    const [allTokens = []] = forms;
+    const firstSubjectTokens = listTokens(getFirstSubject(column.heading) ?? '');
+
+    function listMatches(vocabulary: TargetVocabulary): HeadingMatch[] {
+      const { target } = vocabulary;
+      const matches = forms.flatMap((tokens, formIndex) => scoreSynonyms(tokens, vocabulary, formIndex));
+      if ((target.type === 'date' || target.type === 'instant') && allTokens.length > 1) {
+        const dateMatches = scoreSynonyms(replaceDateWords(allTokens), vocabulary, forms.length);
+        matches.push(...dateMatches.map((match) => ({ ...match, isCertain: false })));
       }
+      if (target.type === 'text') {
+        const subjectMatches = scoreSynonyms(firstSubjectTokens, vocabulary, 100 - weakScore).filter(
+          ({ isCertain }) => isCertain || !hasExcludedWord(column.heading, target),
+        );
+        matches.push(...subjectMatches.map((match) => ({ ...match, isCertain: false, isWeak: true })));
+      }
+      return [...matches, ...scoreKeywords(allTokens, vocabulary)];
     }
-    return matches;
+
+    const bestMatches = new Map<Target, HeadingMatch>();
+    for (const vocabulary of vocabularies) {
+      const [best] = listMatches(vocabulary).sort((a, b) => b.score - a.score);
+      if (best) bestMatches.set(vocabulary.target, best);
+    }
+    return bestMatches;
   };
 }
 

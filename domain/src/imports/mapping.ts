@@ -33,7 +33,7 @@ export interface Mapping {
   columnNames: Map<number, string>;
   keysByColumn: Map<number, string>;
   bindings: Map<string, Binding>;
-  notices: string[];
+  proposal: ColumnProposal;
 }
 
 interface SheetMatch {
@@ -191,12 +191,6 @@ export function createMapping(
     }),
   );
   const columnNames = new Map(header.columns.map((column) => [column.index, getColumnName(column)]));
-  const notices = [...proposal.inferredIndexes, ...proposal.weakIndexes]
-    .filter((index) => keysByColumn.has(index) && !settings.columns.some((override) => override.index === index))
-    .map((index) => {
-      const label = bindings.get(keysByColumn.get(index) ?? '')?.target.label;
-      return `The column "${columnNames.get(index)}" is matched to ${label} as the closest fit. Check that this is right.`;
-    });
   return {
     register,
     profile,
@@ -208,6 +202,6 @@ export function createMapping(
     columnNames,
     keysByColumn,
     bindings,
-    notices,
+    proposal,
   };
 }

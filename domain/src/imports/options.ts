@@ -6,6 +6,7 @@ import { normaliseText, splitList } from './text';
 
 export interface AliasedOption extends ValueOption {
   aliases: readonly string[];
+  pattern?: RegExp;
 }
 
 /** Returns the values that a cell can stand for: none if it is unknown, several if it is ambiguous. */
@@ -47,7 +48,7 @@ export function createNameMatcher(options: readonly AliasedOption[]): OptionMatc
   );
 }
 
-/** Matches the whole cell, then its punctuated segments (`4 - Likely`), then, if `isFuzzy`, typos and phrases within it. */
+/** Matches the whole cell, then its punctuated segments (`4 - Likely`), then, if `isFuzzy`, typos, phrases and patterns. */
 export function createOptionMatcher(options: readonly AliasedOption[], { isFuzzy = true } = {}): OptionMatcher {
   const index = indexOptions(options);
   const findValues = (predicate: (key: string) => boolean) =>
@@ -68,8 +69,11 @@ export function createOptionMatcher(options: readonly AliasedOption[], { isFuzzy
     if (bySegment.length > 0) return bySegment;
 
     const byTypo = findValues((key) => key.length >= 6 && key[0] === normalised[0] && distance(key, normalised) <= 1);
-    if (byTypo.length > 0 || negation.test(normalised)) return byTypo;
-    return findValues((key) => key.length > 3 && ` ${normalised} `.includes(` ${key} `));
+    if (byTypo.length > 0) return byTypo;
+
+    const byPhrase = findValues((key) => key.length > 3 && ` ${normalised} `.includes(` ${key} `));
+    if (byPhrase.length > 0 && !negation.test(normalised)) return byPhrase;
+    return options.filter(({ pattern }) => pattern?.test(normalised)).map(({ value }) => value);
   });
 }
 

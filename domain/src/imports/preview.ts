@@ -5,8 +5,9 @@ import type { Deduplicator } from './duplicates';
 import { createRowCounts, type PreviewRow, type PreviewSummary, type SheetRow, type ValueMatch } from './import';
 import { classifyRows } from './lines';
 import type { Binding, Mapping } from './mapping';
+import { listMappingNotices } from './mapping-notices';
 import { isOpenReportable } from './profiles/incidents';
-import { createRowParser, formatValue, getFallback, type ParsedRow } from './record';
+import { createRowParser, getFallback, type ParsedRow } from './record';
 import type { Encoding, ImportSettings } from './settings';
 import { truncate } from './text';
 
@@ -54,19 +55,6 @@ function listValueMatches(
     .slice(0, maxValuesPerField);
 }
 
-function listFallbackNotices(mapping: Mapping): string[] {
-  return [...mapping.bindings.values()].flatMap(({ target, columnIndexes, parseCell }) => {
-    if (columnIndexes.length > 0 || parseCell('').value !== null) return [];
-    if (target.key === 'status') {
-      return `No column gives the status, so rows are saved as ${formatValue(target, target.definition.blank)} unless another column shows a later step.`;
-    }
-    const fallback = target.isRequired ? getFallback(target, mapping) : undefined;
-    return fallback === undefined
-      ? []
-      : `No column gives ${target.label}, so it is saved as ${formatValue(target, fallback)}.`;
-  });
-}
-
 function describeMapping(mapping: Mapping, recordRows: readonly SheetRow[]) {
   const { sheet, header, columnNames, keysByColumn } = mapping;
   const bindings = [...mapping.bindings.values()];
@@ -88,7 +76,7 @@ function describeMapping(mapping: Mapping, recordRows: readonly SheetRow[]) {
     }),
     targets: bindings.map(({ target }) => pick(target, ['key', 'label', 'type', 'isRequired', 'options'])),
     values: bindings.flatMap((binding) => listValueMatches(binding, recordRows, mapping)),
-    notices: [...mapping.notices, ...listFallbackNotices(mapping)],
+    notices: listMappingNotices(mapping),
   };
 }
 

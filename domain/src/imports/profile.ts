@@ -13,13 +13,15 @@ export const organisationLists = [
   'onboardingChecklist',
 ] as const;
 
-/** The organisation's data that matching depends on. It is plain data, so that it can be sent to a worker thread. */
+/** The organisation's data that matching depends on. It is plain data, so that it can be sent to the parser process. */
 export interface ImportContext extends Moment, Pick<Organisation, (typeof organisationLists)[number]> {
   /** The user who imports. */
   userId: string;
   users: (Pick<User, 'id' | 'name' | 'email' | 'role'> & { hasAccess: boolean })[];
   /** The records that a link field can refer to, by register name. */
   links: Record<string, AliasedOption[]>;
+  /** Set if the file is the product's own export. Maps `<register>/<exported record ID>` to the record's id here. */
+  idsByExportedId?: ReadonlyMap<string, string>;
 }
 
 /** What a field's declaration does not say about its columns. All vocabulary lists are comma-separated. */
@@ -29,10 +31,21 @@ export interface FieldHints {
    * starts with `~` is also weak: it applies only if no other column fits, and the user is asked to check it.
    */
   headings?: string;
-  /** Words that disqualify a heading which only contains a synonym. */
+  /**
+   * Groups of words, best first, that suggest the field anywhere in a heading of any length. They rank below every
+   * synonym, the column's values must fit, and the user is asked to check the match.
+   */
+  keywords?: string;
+  /** Words that disqualify a heading which only contains a synonym or keyword. */
   excludedWords?: string;
   /** Synonyms of each stored value. */
   values?: Readonly<Record<string, string>>;
+  /** Patterns for each stored value, tested against the normalised text of a cell that matches none of `values`. */
+  valuePatterns?: Readonly<Record<string, RegExp>>;
+  /** Words that can precede the date in a cell without changing its meaning: the "Exp" of "Exp 12/3/28". */
+  datePrefix?: RegExp;
+  /** Of columns that match equally well, the first one to the right of this target's column is used. */
+  followsKey?: string;
   /** Disables partial and fuzzy matching of `values`, where a qualifier changes the meaning: "6 monthly". */
   matchesExactly?: boolean;
   /** The target is proposed only together with one of these. */
@@ -109,9 +122,13 @@ export interface ImportProfile {
   omittedFields?: readonly string[];
   /** Link fields to resolve. Other links are stored as text. */
   linkedRegisters?: readonly string[];
+  /** The registers whose records `idsByExportedId` must hold. */
+  restoredLinkRegisters?: readonly string[];
   dynamicFields?: {
     /** Returns target keys by column index. */
     proposeKeys(columns: readonly Column[], context: ImportContext): Map<number, string>;
+    /** Whether `key` was proposed without a word of `heading` to confirm it. */
+    isAssumed(heading: string, key: string): boolean;
     list(columns: readonly Column[], context: ImportContext): DynamicField[];
   };
   /** Where a row has a value for `trigger` and none for `keys`, it takes `keys` from the row above. */

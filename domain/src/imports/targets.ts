@@ -36,7 +36,7 @@ const commonHints: Readonly<Record<string, FieldHints>> = {
     recogniseColumn: ({ index, samples }) =>
       index === 0 &&
       new Set(samples).size === samples.length &&
-      getFraction(samples, (text) => /^[A-Z]{0,5}[-#]?\d{1,6}(-\d{1,6})?$/.test(text)) >= 0.8,
+      getFraction(samples, (text) => /^([A-Z]{1,5}[-#_ /]?){0,2}#?\d{1,8}([-/]\d{1,6})?$/.test(text)) >= 0.8,
     isIdentifier: true,
   },
   sourceId: { pattern: /^[0-9a-f]{8}-[0-9a-f-]{27}$/ },
@@ -52,6 +52,7 @@ function listOptions({ definition, hints }: DynamicField, context: ImportContext
     value,
     label,
     aliases: [...aliases, ...splitList(hints.values?.[String(value)])],
+    pattern: hints.valuePatterns?.[String(value)],
   });
   switch (definition.kind) {
     case 'boolean':

@@ -27,6 +27,8 @@ const housekeepingJob: Job = {
       await asSystem(services, orgId, removeOldMail);
       await asSystem(services, orgId, removeExpiredIdempotencyKeys);
       await asSystem(services, orgId, (work) => clearUnusedUploads(work, files));
+      // Opening a snapshot links any log entries that a killed server committed but did not link.
+      await store.snapshot(orgId, async () => {});
     });
   },
 };

@@ -2,17 +2,23 @@ import type { ExistingRecord } from '@compliance/domain/imports/duplicates';
 import { type ImportContext, organisationLists } from '@compliance/domain/imports/profile';
 import { getProfile } from '@compliance/domain/imports/profiles/index';
 import { visible } from '@compliance/domain/records/access';
-import { and, notDeleted } from '@compliance/domain/records/filter';
+import { and, everything, type Filter, isNot, notDeleted } from '@compliance/domain/records/filter';
 import { pick } from '@compliance/domain/records/input';
 import { type Register, valueAt } from '@compliance/domain/records/register';
+import { isId } from '@compliance/domain/records/schemas';
 import { registerNamed } from '@compliance/domain/registers';
 import { hasAccess, users } from '@compliance/domain/users/user';
 import { workers } from '@compliance/domain/workers/worker';
 import { loadOrganisation, type Reading } from '../context';
+import { inBatches } from '../records/list';
+
+export const readBatchSize = 5000;
+
+const listRegisters = (names: readonly string[] = []) => names.flatMap((name) => registerNamed(name) ?? []);
 
 async function loadLinkOptions({ tx, viewer }: Reading, register: Register): Promise<ImportContext['links']> {
   const links: ImportContext['links'] = {};
-  for (const linked of getProfile(register).linkedRegisters?.flatMap((name) => registerNamed(name) ?? []) ?? []) {
+  for (const linked of listRegisters(getProfile(register).linkedRegisters)) {
     const records = await tx.find(linked, { where: and(notDeleted, visible(linked, viewer)), limit: 1000 });
     links[linked.name] = records.map((record) => ({
       value: record.id,
@@ -44,9 +50,35 @@ export async function loadImportContext(reading: Reading, register: Register): P
   };
 }
 
-/** The records against which rows are deduplicated. Deleted ones are omitted, so that a mistaken import can be redone. */
-export async function loadExistingRecords({ tx, viewer }: Reading, register: Register): Promise<ExistingRecord[]> {
+/** Reads in batches, so that a large register does not block the event loop. Omits deleted and hidden records. */
+async function loadRecords({ tx, viewer }: Reading, register: Register, filter: Filter): Promise<ExistingRecord[]> {
   const fields = register.name === workers.name ? undefined : ['importKey', 'oldReference'];
-  const records = await tx.find(register, { where: and(notDeleted, visible(register, viewer)), fields });
-  return records as unknown as ExistingRecord[];
+  const where = and(filter, notDeleted, visible(register, viewer));
+  const records: unknown[] = [];
+  for await (const batch of inBatches(tx, register, { where, fields, limit: readBatchSize })) records.push(...batch);
+  return records as ExistingRecord[];
+}
+
+/**
+ * The records against which rows are deduplicated. Deleted ones are omitted, so that a mistaken import can be redone.
+ * Only a worker, or a row of the product's own export, can equal a record that was not imported.
+ */
+export function loadExistingRecords(
+  reading: Reading,
+  register: Register,
+  isExport: boolean,
+): Promise<ExistingRecord[]> {
+  const includesEntered = isExport || register.name === workers.name;
+  return loadRecords(reading, register, includesEntered ? everything : isNot('importKey', null));
+}
+
+export async function loadIdsByExportedId(reading: Reading, register: Register): Promise<Map<string, string>> {
+  const ids = new Map<string, string>();
+  for (const linked of listRegisters(getProfile(register).restoredLinkRegisters)) {
+    for (const { id, importKey } of await loadRecords(reading, linked, everything)) {
+      ids.set(`${linked.name}/${id}`, id);
+      if (isId(importKey)) ids.set(`${linked.name}/${importKey}`, id);
+    }
+  }
+  return ids;
 }

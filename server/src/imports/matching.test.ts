@@ -39,6 +39,18 @@ test.each([
   ['obligations', 'Status', 'Partially compliant', { status: 'in_progress' }],
   ['risks', 'Treatment status', 'Completed', { status: 'open' }],
   ['workers', 'WWCC required?', 'Yes', { credentials: [] }],
+  ['incidents', 'Status', 'Awaiting police report', { status: 'under_investigation' }],
+  ['incidents', 'Timestamp', '2026/03/06 9:12:44 AM GMT+11', { reportedAt: '2026-03-05T22:12:44.000Z' }],
+  ['incidents', 'Corrective action completion date', '9/3/2026', { status: 'reported' }],
+  ['complaints', 'Acknowledged?', 'Yes - 6/3/26', { acknowledgedAt: '2026-03-05T13:00:00.000Z' }],
+  ['complaints', 'Users it concerns', 'Dana Whitlock; Sam Okoro', { concernsUserIds: ['dana', 'sam'] }],
+  ['complaints', 'Complaint against', 'Dana Whitlock (CEO)', { concernsUserIds: ['dana'] }],
+  [
+    'workers',
+    'W.W.C.C.',
+    'Exp 12/3/28',
+    { credentials: [{ kind: 'Working with Children Check', expiresAt: '2028-03-12' }] },
+  ],
   ['tasks', 'Reminder', '2 weeks', { reminderDays: 14 }],
 ])('%s: %s "%s" is read without a problem', async (register, heading, text, record) => {
   expect(await previewRow(register, { [heading]: text })).toMatchObject({ record, problems: [] });
@@ -64,6 +76,24 @@ test.each([
   expect(problems).toMatchObject([
     { column: heading, message: expect.stringMatching(`^Row 2, ${heading}: .*${cause}`) },
   ]);
+});
+
+test.each(['Reportable to WorkSafe', 'Family notification required'])(
+  '"%s" does not give reportable',
+  async (heading) => {
+    const { rows } = await previewFile('incidents', `Date,Description,${heading}\n5/3/2026,A fall,No`);
+    expect(rows[0].problems).toMatchObject([{ field: 'reportable' }]);
+  },
+);
+
+test('an unused column that fits a required field is pointed out', async () => {
+  const { notices } = await previewFile('risks', 'Risk,Likelihood,Consequence,Residual likelihood\nFire,3,2,1');
+  expect(notices).toContainEqual(expect.stringContaining('"Likelihood" (column B), not "Residual likelihood"'));
+});
+
+test('an unknown name among the users whom a report concerns cannot be cleared in bulk', async () => {
+  const row = await previewRow('complaints', { 'Users it concerns': 'Lee Voss' }, { clearInvalidValues: true });
+  expect(row.problems).toMatchObject([{ field: 'concernsUserIds' }]);
 });
 
 describe('a column with month-first dates', () => {

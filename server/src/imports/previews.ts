@@ -8,37 +8,52 @@ import {
 } from '@compliance/domain/imports/settings';
 import { Problem } from '@compliance/domain/records/problem';
 import { addHours } from '@compliance/domain/time/dates';
-import type { Context } from '../context';
+import type { Context, Reading } from '../context';
 import type { Exchange } from '../http/route';
 import type { ReceivedFile } from '../ports/file-store';
 import { newId } from '../records/ids';
 import { getImportState } from './commit';
 import { loadExistingRecords, loadImportContext } from './load-context';
+import { runPreview } from './parser-pool';
 import { getFileKey, loadImport, readFile, removeFiles, retentionHours, writeFile } from './storage';
 import { type Import, imports } from './tables';
-import { runPreview } from './thread-pool';
+import type { Preview, PreviewRequest } from './worker';
 
 type Session = Pick<Exchange, 'asUser' | 'services'>;
 
-/** Builds a preview and stores its file. No transaction is open while the worker thread runs. */
+async function loadPreviewInputs(reading: Reading, registerName: string, isExport: boolean) {
+  const register = getImportableRegister(registerName);
+  const [context, existingRecords, idsByExportedId] = await Promise.all([
+    loadImportContext(reading, register),
+    loadExistingRecords(reading, register, isExport),
+    isExport ? loadIdsByExportedId(reading, register) : undefined,
+  ]);
+  return { orgId: reading.tx.orgId, context: { ...context, idsByExportedId }, existingRecords };
+}
+
+type PreviewSource = Pick<PreviewRequest, 'registerName' | 'fileBytes' | 'settings'>;
+
+/** An export refers to records by id, so their ids are loaded only once the file has proved to be one. */
+async function parseFile(
+  session: Session,
+  source: PreviewSource,
+  isExport = false,
+): Promise<Preview & Pick<PreviewRequest, 'orgId' | 'context'>> {
+  const inputs = await session.asUser((ctx) => loadPreviewInputs(ctx, source.registerName, isExport));
+  const preview = await runPreview(session.services, { ...source, ...inputs });
+  if (preview === 'needsRecordIds') return parseFile(session, source, true);
+  return { ...preview, orgId: inputs.orgId, context: inputs.context };
+}
+
+/** Builds a preview and stores its file. No transaction is open while the parser process runs. */
 async function generatePreview(
-  { asUser, services }: Session,
+  session: Session,
   registerName: string,
   fileBytes: Uint8Array,
   settings: ImportSettings,
 ) {
-  const register = getImportableRegister(registerName);
-  const [orgId, context, existingRecords] = await asUser((ctx) =>
-    Promise.all([ctx.tx.orgId, loadImportContext(ctx, register), loadExistingRecords(ctx, register)]),
-  );
-  const { summary, batches, bytes } = await runPreview(services, {
-    fileBytes,
-    orgId,
-    registerName,
-    settings,
-    context,
-    existingRecords,
-  });
+  const { services } = session;
+  const { orgId, context, summary, batches, bytes } = await parseFile(session, { registerName, fileBytes, settings });
   const previewId = newId();
   await writeFile(services.files, orgId, previewId, bytes);
   return {

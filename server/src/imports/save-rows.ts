@@ -2,16 +2,20 @@ import { setImmediate } from 'node:timers/promises';
 import type { Particulars } from '@compliance/domain/audit-log/entry';
 import type { PreviewRow } from '@compliance/domain/imports/import';
 import { WorkerMerger, type WorkerRecord } from '@compliance/domain/imports/worker-merger';
+import type { Concerns } from '@compliance/domain/records/concerns';
 import { and, isNot, notDeleted, oneOf } from '@compliance/domain/records/filter';
 import { Problem } from '@compliance/domain/records/problem';
 import { type BaseRecord, formatReference, type Register, valueAt } from '@compliance/domain/records/register';
 import { summarised } from '@compliance/domain/workers/rules';
 import { type Worker, workers } from '@compliance/domain/workers/worker';
+import { lockHandlers, updateConcernedHandlers } from '../concerns/handlers';
 import type { Work } from '../context';
 import type { ReportProgress } from '../exports/runs';
 import { newId } from '../records/ids';
+import { inBatches } from '../records/list';
 import { type Change, newRecord, saveAll } from '../records/save';
 import { batchSize, readBatch } from './batches';
+import { readBatchSize } from './load-context';
 import type { Import } from './tables';
 
 type ChangeBatches = AsyncGenerator<Change<BaseRecord>[]>;
@@ -30,12 +34,20 @@ async function* readReadyRows({ batches }: Import, previewBytes: Uint8Array): As
   }
 }
 
+async function loadImportKeys({ tx }: Work, register: Register): Promise<Set<unknown>> {
+  const keys = new Set<unknown>();
+  const query = { where: and(isNot('importKey', null), notDeleted), fields: ['importKey'], limit: readBatchSize };
+  for await (const records of inBatches(tx, register, query)) {
+    for (const record of records) keys.add(valueAt(record, 'importKey'));
+  }
+  return keys;
+}
+
 /** Rows are deduplicated again, as another import may have committed since the preview. */
 async function* createRecords(work: Work, register: Register, stored: Import, previewBytes: Uint8Array): ChangeBatches {
   const { tx } = work;
   const { own, referencePrefix } = register;
-  const imported = await tx.find(register, { where: and(isNot('importKey', null), notDeleted), fields: ['importKey'] });
-  const importedKeys = new Set(imported.map((record) => valueAt(record, 'importKey')));
+  const importedKeys = await loadImportKeys(work, register);
   const childFields = Object.keys(own).filter((name) => own[name]?.kind === 'rows');
   const { ready: readyCount } = stored.summary.counts;
   let nextNumber = referencePrefix && readyCount > 0 ? await tx.reserveReferences(register, readyCount) : 0;
@@ -118,6 +130,8 @@ function generateChanges(work: Work, register: Register, stored: Import, preview
     : createRecords(work, register, stored, previewBytes);
 }
 
+const concernsUsers = ({ after }: Change<BaseRecord>) => Boolean((after as Partial<Concerns>).concernsUserIds?.length);
+
 /** Saves the preview's ready rows in the transaction of `work`, and returns the number of records saved. */
 export async function saveRows(
   work: Work,
@@ -127,6 +141,7 @@ export async function saveRows(
   reportProgress: ReportProgress,
 ): Promise<number> {
   let savedCount = 0;
+  let hasConcerns = false;
   let previousSave: Promise<unknown> | undefined;
   // Each batch is prepared while the database writes the previous one.
   for await (const changes of generateChanges(work, register, stored, previewBytes)) {
@@ -137,7 +152,13 @@ export async function saveRows(
     previousSave = currentSave;
     reportProgress(savedCount / Math.max(1, stored.summary.recordCount));
     savedCount += changes.length;
+    hasConcerns ||= changes.some(concernsUsers);
   }
   await previousSave;
+  if (hasConcerns) {
+    // Locked last, as other writes of the organisation wait for this lock until the commit.
+    await lockHandlers(work);
+    await updateConcernedHandlers(work);
+  }
   return savedCount;
 }

@@ -14,7 +14,7 @@ import { type BatchIndex, createBatchWriter } from './batches';
 import { readCsv } from './csv';
 import { isWorkbook, readWorkbook } from './workbook';
 
-// The entry point of the worker thread. It has no access to the database or the file store.
+// The entry point of the parser process. It has no connection to the database, and none of the server's settings.
 
 export interface PreviewRequest {
   fileBytes: Uint8Array;
@@ -32,8 +32,11 @@ export interface Preview {
   batches: BatchIndex[];
 }
 
-/** An error loses its class between threads, so a `Problem` is returned as data. */
-export type PreviewResponse = { preview: Preview } | { problem: Pick<Problem, 'status' | 'message' | 'extras'> };
+/** `needsRecordIds` means that the file is an export, and the request must be repeated with `idsByExportedId`. */
+export type PreviewResult = Preview | 'needsRecordIds';
+
+/** An error loses its class between processes, so a `Problem` is returned as data. */
+export type PreviewResponse = { preview: PreviewResult } | { problem: Pick<Problem, 'status' | 'message' | 'extras'> };
 
 function createDeduplicator(
   { register, profile, context }: Mapping,
@@ -50,7 +53,7 @@ function createDeduplicator(
   );
 }
 
-export async function createPreview(request: PreviewRequest): Promise<Preview> {
+export async function createPreview(request: PreviewRequest): Promise<PreviewResult> {
   const { fileBytes, registerName, settings, context } = request;
   const bytes = Buffer.from(fileBytes.buffer, fileBytes.byteOffset, fileBytes.byteLength);
   if (bytes.length === 0) throw new Problem(422, 'This file is empty.');
@@ -60,6 +63,9 @@ export async function createPreview(request: PreviewRequest): Promise<Preview> {
   const sheets = file.sheets.filter(({ rows }) => rows.length > 0);
 
   const mapping = createMapping(sheets, getImportableRegister(registerName), settings, context);
+  const isExport = [...mapping.keysByColumn.values()].includes('sourceId');
+  if (isExport && !context.idsByExportedId) return 'needsRecordIds';
+
   const writer = createBatchWriter();
   const summary = buildPreview(mapping, file.encoding, createDeduplicator(mapping, request), writer.addRow);
   const sheetSummaries = sheets.map(({ name, rows }) => ({ name, rowCount: rows.length }));

@@ -1,8 +1,10 @@
 import { complainantKinds, complaintStatuses, complaints } from '../../complaints/complaint';
 import * as field from '../../records/fields';
-import type { ImportProfile } from '../profile';
+import type { Draft, ImportProfile } from '../profile';
+import { concernColumnFields, concernColumnHints, deriveConcerns } from './concerns';
 import { createNamePartHints, deriveFullName, namePartFields } from './names';
 import {
+  awaitingReviewPattern,
   clearUnlessStatus,
   closedAtHints,
   closedFlagField,
@@ -15,29 +17,49 @@ import {
   isProseColumn,
   notesField,
   statusHeadings,
+  statusKeywords,
+  stepDatePrefix,
+  waitingPattern,
 } from './shared';
 
-const afterReceipt = { isPast: true, notBefore: 'receivedAt', blankPattern: closedAtHints.blankPattern };
+const afterReceipt = {
+  isPast: true,
+  notBefore: 'receivedAt',
+  blankPattern: closedAtHints.blankPattern,
+  datePrefix: stepDatePrefix,
+};
+
+/** "Open" does not name a step, so an acknowledgement date decides it. */
+function refineOpenStatus(draft: Draft): void {
+  const { values } = draft;
+  if (values.status !== 'received' || !values.acknowledgedAt || !/^open/i.test(draft.getText('status'))) return;
+  values.status = 'acknowledged';
+  draft.addNotice('status', 'It is open and has been acknowledged, so it is saved as "Acknowledged".');
+}
 
 export const complaintProfile: ImportProfile = {
   subjectWords: 'complaint, feedback, grievance, concern, compliment',
   identity: ['oldReference', 'receivedAt', 'summary', 'complainantName'],
-  omittedFields: ['reporterId', 'concernsUserIds', 'concernedHandlerId', 'closedAs', 'acknowledgeBy', 'resolveBy'],
+  omittedFields: ['reporterId', 'concernedHandlerId', 'closedAs', 'acknowledgeBy', 'resolveBy'],
   virtualFields: {
     reportedAt: field.optional(complaints.own.reportedAt),
     ...namePartFields,
+    ...concernColumnFields,
     notes: notesField,
     isClosed: closedFlagField,
     isResolved: field.optional(field.yesNo('Resolved (yes or no)')),
   },
   hints: {
+    ...concernColumnHints,
     ...createNamePartHints('complainant, contact'),
     oldReference: { headings: 'complaint number, complaint id, complaint reference, =item, =entry' },
     receivedAt: {
       headings: `date received, date time received, complaint date, receipt date, date lodged, date raised, date made,
         feedback date, when received, =received, =lodged, =raised, =date, =date time, =when, date reported,
-        date submitted, date logged, date opened, =opened, =submitted, =logged, =timestamp, =created, =created date`,
-      excludedWords: 'commission, ndis, response, outcome, closed, resolved, acknowledged, due',
+        date submitted, date logged, date opened, =opened, =submitted, =logged, ~timestamp, =created, =created date`,
+      keywords: 'received, lodged, raised, made, complained, complaint, first contact',
+      excludedWords:
+        'commission, ndis, response, outcome, closed, resolved, acknowledged, due, occurred, event, incident, birth, dob, modified, updated',
       isPast: true,
     },
     'receivedAt.time': { headings: 'time received, time lodged, =time' },
@@ -45,6 +67,7 @@ export const complaintProfile: ImportProfile = {
       headings: `channel, how received, received via, method, contact method, mode, how made, how lodged, how raised,
         how submitted, medium, =via, =how, =received by, =format, =source, =contact type, =type, =origin, how told,
         how contacted, how came`,
+      keywords: 'via, how, way, source',
       excludedWords: 'preferred, response, resolution, acknowledged',
       values: {
         verbal:
@@ -60,28 +83,36 @@ export const complaintProfile: ImportProfile = {
     },
     complainantKind: {
       headings: `complainant type, complainant category, complainant role, relationship to participant, relationship,
-        relation, stakeholder type, source type, =source, =stakeholder, =role, =capacity, =complainant,
+        relation, stakeholder type, source type, =contact type, =type, =source, =stakeholder, =role, =capacity, =complainant,
         =who complained, =raised by, =made by, =lodged by, =received from, =from, =who, =who raised, =who made`,
       ...createPatternHints(
-        /^(a |the )?(participant|client|resident|family|parent|mother|father|mum|dad|sister|brother|carer|advocate|guardian|nominee|worker|staff|support|provider|public|member|community|neighbour|anon|other)/i,
+        /^(a |the )?(participant|client|resident|family|parent|mother|father|mum|dad|sister|brother|carer|advocate|guardian|nominee|worker|staff|support|provider|public|member|community|neighbour|self|relative|friend|plan manager|anon|other)/i,
       ),
-      excludedWords: 'category, about, against',
+      keywords: 'connection, role, capacity, complainant who',
+      excludedWords: 'category, about, against, staff, handler',
       getSpellings: () => complainantKinds,
     },
     complainantName: {
       headings: `complainant name, =complainant, person making, person complaining, =who complained, =raised by,
         =made by, =lodged by, =submitted by, =received from, =from, =name, =full name, =contact name, ~who,
-        =who raised, =who made`,
+        =who raised, =who made, person raised, person lodged, ~participant name, ~participant`,
+      keywords: 'complainant, name person, who complaining, who gave',
+      excludedWords:
+        'staff, about, against, responsible, received, handling, satisfied, satisfaction, advised, informed, form',
     },
     complainantContact: {
       headings:
-        'contact details, complainant contact, =contact, =contact number, =phone, =phone number, =email, =email address, =phone email',
+        'contact details, complainant contact, =contact, =contact number, =phone, phone number, =email, =email address, =phone email',
+      keywords: 'phone, mobile, email, how contact, reach',
+      excludedWords: 'staff, agent, manager, method',
+      pattern: /@|\d{3}/,
       acceptsManyColumns: true,
     },
     summary: {
       headings: `summary, description, =details, nature of complaint, complaint details, brief details, what happened,
         =what about, ~nature, =issue, issue raised, issue details, =complaint, =concern, =feedback, ~what, ~subject,
-        =matter, =problem, =narrative, =message, ~comments, concern raised, outline, particulars`,
+        =matter, =problem, =narrative, =message, ~comments, concern raised, outline, particulars, =like to tell, what went wrong`,
+      keywords: 'tell us, unhappy, issue, problem, allegation',
       recogniseColumn: isProseColumn,
       excludedWords: 'outcome, action, resolution, investigation, response, contact, complainant',
     },
@@ -89,21 +120,27 @@ export const complaintProfile: ImportProfile = {
       headings: `outcome sought, desired outcome, outcome requested, outcome wanted, expected outcome,
         preferred outcome, resolution sought, desired resolution, requested resolution, remedy sought,
         action requested, what want, what wanted, would like, =request, =wants, preferred resolution,
-        expected resolution, asked for, expectations, sought, desired, =remedy, requested remedy`,
+        expected resolution, asked for, expectations, sought, desired, =remedy, requested remedy, =like us to do,
+        =like to occur, =want to occur`,
+      keywords: 'want, hoping, put right, suggested',
+      excludedWords: 'tell, contacted, anonymous, advocate',
     },
     acknowledgedAt: {
       headings: 'date acknowledged, acknowledged sent, =acknowledged, first response date, initial response date',
-      excludedWords: 'due, within',
+      keywords: 'acknowledged, replied, reply, responded, first response, complainant contacted',
+      excludedWords: 'due, by, target, deadline, final, outcome',
       ...afterReceipt,
     },
     resolution: {
       headings: `resolution, outcome, outcome resolution, final outcome, how resolved, =result, =decision, =response,
         resolution action taken, outcome action taken`,
+      keywords: 'resolved, fixed, solution, result, how ended',
       excludedWords: 'sought, preferred, desired, requested, wanted, expected, satisfied, days',
     },
     resolvedAt: {
       headings: 'date resolved, resolution date, outcome date, =resolved, date sorted, date fixed',
-      excludedWords: 'target, expected, due',
+      keywords: 'resolved, resolution',
+      excludedWords: 'target, expected, due, deadline, planned, proposed, estimated, by',
       ...afterReceipt,
     },
     closedAt: { ...closedAtHints, ...afterReceipt },
@@ -111,12 +148,14 @@ export const complaintProfile: ImportProfile = {
     isResolved: { headings: '=resolved, =sorted, =fixed', values: { false: 'not yet, ongoing, in progress' } },
     status: {
       headings: statusHeadings,
+      keywords: statusKeywords,
+      valuePatterns: { received: awaitingReviewPattern, investigating: waitingPattern },
       values: {
         received:
-          'open, opened, new, logged, lodged, submitted, registered, raised, not started, awaiting acknowledgement',
+          'open, opened, new, logged, lodged, submitted, registered, raised, not started, awaiting acknowledgement, pending acknowledgement, unresolved, outstanding, active',
         acknowledged: 'ack, ackd, acknowledgement sent, open acknowledged',
         investigating: `${inProgressValues}, under investigation, investigation, being investigated, under review,
-          in review, reviewing, open investigating, open under investigation, escalated, being looked into`,
+          in review, reviewing, open investigating, open under investigation, escalated, looked into, looking into`,
         resolved: 'settled, fixed, addressed, actioned, sorted, rectified, solved',
         closed: `${closedValues}, withdrawn, resolved and closed, resolved closed, closed resolved`,
       },
@@ -136,12 +175,14 @@ export const complaintProfile: ImportProfile = {
       resolvedAt: 'resolved',
       acknowledgedAt: 'acknowledged',
     });
+    refineOpenStatus(draft);
     if (values.status === 'resolved' && values.closedAt && !values.resolvedAt) {
       Object.assign(values, { resolvedAt: values.closedAt, closedAt: null });
     }
     clearUnlessStatus(draft, 'closedAt', ['closed']);
     clearUnlessStatus(draft, 'resolvedAt', ['resolved', 'closed']);
     deriveNotes(draft, context);
+    deriveConcerns(draft, context);
     deriveFullName(draft, 'complainantName');
     values.reportedAt ??= values.receivedAt;
   },

@@ -1,7 +1,7 @@
 import * as field from '../../records/fields';
 import { credentialFields } from '../../workers/credentials';
 import { parseDateTime, resemblesDate } from '../dates';
-import { tokeniseHeading } from '../headings';
+import { tokeniseHeading } from '../heading-tokens';
 import type { Column, DynamicField, FieldHints, ImportContext } from '../profile';
 import { getFraction, isPlaceholder, truncate } from '../text';
 import { findChecklistItem, findCredentialKind } from './credential-kinds';
@@ -10,6 +10,9 @@ import { findChecklistItem, findCredentialKind } from './credential-kinds';
 
 export const noExpiryPattern =
   /^(no expiry( date)?|no exp\.?|(does not|doesn['’]?t) expire|never( expires)?|non[- ]?expiring|lifetime|life|permanent|indefinite|ongoing|perpetual|(once|one)[- ]off|once only)$/i;
+
+const expiryPrefix =
+  /^((yes|y|current|valid)\b[\s,:(–-]*)?(exp(iry|ires|ired|iring)?|due|to|until|till)\b[\s.:(–-]*(on )?(?=\d)/i;
 
 const completionHints: FieldHints = {
   acceptsDate: true,
@@ -25,7 +28,10 @@ const completionHints: FieldHints = {
 export const credentialParts = {
   number: { definition: credentialFields.number, hints: { isIdentifier: true } },
   issuedAt: { definition: credentialFields.issuedAt, hints: { isPast: true } },
-  expiresAt: { definition: credentialFields.expiresAt, hints: { blankPattern: noExpiryPattern } },
+  expiresAt: {
+    definition: credentialFields.expiresAt,
+    hints: { blankPattern: noExpiryPattern, datePrefix: expiryPrefix },
+  },
   isHeld: { definition: field.optional(field.yesNo('Held (yes or no)')), hints: completionHints },
 } satisfies Record<string, Omit<DynamicField, 'key'>>;
 
@@ -46,14 +52,21 @@ const issueWords =
 const unrelatedWords =
   /\b(application|applied|required|needed|visa status|state|class|type|provider|note|comment|day|link|file|copy|evidence|level|count|by|sighted|verified|verification|checked)\b/;
 
+export const isAssumedExpiry = (heading: string, key: string) =>
+  key.endsWith('].expiresAt') && !expiryWords.test(tokeniseHeading(heading).join(' '));
+
 const isFutureDate = (text: string, today: string) => /\D/.test(text) && (parseDateTime(text).value?.day ?? '') > today;
 
 function getCredentialPart({ heading, samples }: Column, today: string): CredentialPart | undefined {
   const words = tokeniseHeading(heading).join(' ');
   const values = samples.filter((text) => !isPlaceholder(text));
-  const dateFraction = getFraction(values, (text) => resemblesDate(text) || noExpiryPattern.test(text));
+  const dateFraction = getFraction(
+    values,
+    (text) => resemblesDate(text.replace(expiryPrefix, '')) || noExpiryPattern.test(text),
+  );
   const hasDates = values.length === 0 || dateFraction >= 0.3;
   if (expiryWords.test(words)) return hasDates ? 'expiresAt' : undefined;
+  if (hasDates && values.some((text) => expiryPrefix.test(text)) && !issueWords.test(words)) return 'expiresAt';
   const isNumeric = getFraction(values, (text) => /\d/.test(text)) >= 0.5;
   if (unrelatedWords.test(words))
     return /\b(sighted|verified|checked)$/.test(words) && !isNumeric ? 'isHeld' : undefined;
@@ -98,7 +111,8 @@ function proposeCredentialKey(column: Column, context: ImportContext): string | 
   return kind && part && getCredentialKey(kind, part);
 }
 
-const barePartPattern = /^((expiry|date|issued?|number|card|certificate|valid|until|to|renewal|due|\d+) ?)+$/;
+const barePartPattern =
+  /^((expiry|date|issued?|number|card|certificate|valid|until|to|renewal|refresher|due|obtained|attained|completed|completion|granted|reference|\d+) ?)+$/;
 
 /** A heading that names only a part, such as "Expiry", belongs to the credential in the column to its left. */
 export function proposeCredentialKeys(columns: readonly Column[], context: ImportContext): Map<number, string> {

@@ -1,5 +1,5 @@
 import { clearanceKind, keyOf } from '../../workers/kinds';
-import { tokeniseHeading } from '../headings';
+import { tokeniseHeading } from '../heading-tokens';
 import type { ImportContext } from '../profile';
 
 type Vocabulary = readonly (readonly [name: string, pattern: RegExp])[];
@@ -12,18 +12,21 @@ const credentialKinds: Vocabulary = [
     orientationKind,
     /\b(orientation module|(ndis|worker) orientation|quality safety you|ndis module|nwom)\b|^orientation( completed?| date| done)*$/,
   ],
-  ['Working with Children Check', /\b(wwcc?|working with child(ren)?|blue card|ochre card|child(ren)? check)\b/],
+  ['Working with Children Check', /\b(wwcc?|working w(ith)? child(ren)?|blue card|ochre card|child(ren)? check)\b/],
   ['Working with Vulnerable People registration', /\b(r?wwvp|rwvp|vulnerable (people|person))\b/],
   [
     clearanceKind,
-    /\b((ndis|worker|disability) (worker )?(screening|screen|check|clearance)|screening (check|clearance)|ndis ?w(s|c|sc)|n?wsc|nwsd|yellow card)\b|^(screening|clearance|ndis( worker)?)( (expiry|number|id|date|status|outcome|result|issued?|due))+$|^screening$/,
+    /\b((ndis|worker|disability) (worker )?(screening|screen|check|clearance|card)|screening (check|clearance)|ndis ?w(s|c|sc)|n?wsc|nwsd|yellow card)\b|^(screening|clearance|ndis( worker)?)( (expiry|number|id|reference|date|status|outcome|result|issued?|renewal|due|valid|until|to))+$|^screening$/,
   ],
   ['International police check', /\b(international|overseas) (police|criminal)\b/],
   ['Police check', /\b(police|criminal (history|record)|npc|ncchc|afp check|crim check)\b/],
   ['Mental health first aid', /\b(mental health first aid|mhfa)\b/],
   ['First aid', /\b(first ?aid|1 st aid|hltaid (3|11|12))\b|^fa\b/],
   ['CPR', /\b(cpr|resuscitation|hltaid (1|9))\b/],
-  ['Driver licence', /\b(driver|driving|car) licence\b|^(licence|dl)( (expiry|number|date|due|sighted))*$/],
+  [
+    'Driver licence',
+    /\b(driver|driving|car) licence\b|^(licence|dl)( (expiry|number|date|renewal|due|valid|until|to|sighted))*$/,
+  ],
   ['Vehicle insurance', /\b(car|vehicle|motor|comprehensive) insurance\b/],
   ['Vehicle registration', /\b((car|vehicle) (registration|reg)|rego)\b/],
   ['AHPRA registration', /\bahpra\b/],

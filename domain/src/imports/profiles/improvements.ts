@@ -1,9 +1,10 @@
 import { improvementStatuses } from '../../improvements/improvement';
 import type { ImprovementInput } from '../../improvements/inputs';
 import { buildImprovement } from '../../improvements/rules';
-import { limits } from '../../records/fields';
+import * as field from '../../records/fields';
 import type { Draft, ImportProfile } from '../profile';
 import { truncate } from '../text';
+import { restoreLink } from './concerns';
 import {
   clearUnlessStatus,
   closedAtHints,
@@ -35,7 +36,12 @@ function downgradeIncompleteFinding(draft: Draft): void {
 export const improvementProfile: ImportProfile = {
   subjectWords: 'improvement, continuous, quality, ci, cqi, qi',
   identity: ['oldReference', 'title', 'action'],
-  virtualFields: { isClosed: closedFlagField },
+  virtualFields: {
+    isClosed: closedFlagField,
+    incidentId: field.optional(field.text('Incident ID')),
+    complaintId: field.optional(field.text('Complaint ID')),
+  },
+  restoredLinkRegisters: ['incidents', 'complaints'],
   linkedRegisters: ['obligations'],
   hints: {
     oldReference: { headings: '=item, =car number' },
@@ -110,9 +116,13 @@ export const improvementProfile: ImportProfile = {
       },
     },
     isClosed: closedFlagHints,
+    incidentId: { requiresOneOf: ['sourceId'] },
+    complaintId: { requiresOneOf: ['sourceId'] },
   },
-  deriveValues(draft) {
-    copyIfMissing(draft, 'title', 'action', (text) => truncate(text, limits.text));
+  deriveValues(draft, context) {
+    restoreLink(draft, 'incidentId', 'incidents', context);
+    restoreLink(draft, 'complaintId', 'complaints', context);
+    copyIfMissing(draft, 'title', 'action', (text) => truncate(text, field.limits.text));
     deriveStatus(draft, improvementStatuses, 'open', {
       isClosed: 'closed',
       checkedOn: 'closed',

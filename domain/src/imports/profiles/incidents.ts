@@ -3,8 +3,10 @@ import * as field from '../../records/fields';
 import { parseTime } from '../dates';
 import type { ImportProfile } from '../profile';
 import { getFraction } from '../text';
+import { concernColumnFields, concernColumnHints, deriveConcerns } from './concerns';
 import { createNamePartHints, deriveFullName, namePartFields } from './names';
 import {
+  awaitingReviewPattern,
   clearUnlessStatus,
   closedAtHints,
   closedFlagField,
@@ -17,6 +19,8 @@ import {
   isProseColumn,
   notesField,
   statusHeadings,
+  statusKeywords,
+  waitingPattern,
 } from './shared';
 
 export const isOpenReportable = ({ reportable, status }: Record<string, unknown>) =>
@@ -24,34 +28,37 @@ export const isOpenReportable = ({ reportable, status }: Record<string, unknown>
 
 const externalParties =
   'commission, ndis, ndia, nqsc, police, family, guardian, nominee, worksafe, safework, regulator, insurer';
-const laterEvents = `${externalParties}, reported, report, notified, notification, closed, review, aware, due, birth, entered, logged, completed, investigation, action`;
+const laterEvents = `${externalParties}, reported, report, notified, notification, closed, review, aware, due, birth, entered, logged, completed, investigation, action, dob, modified, updated, created, submitted, informed, told, called, arrived`;
 
 export const incidentProfile: ImportProfile = {
-  subjectWords: 'incident, event, accident, occurrence, allegation',
+  subjectWords: 'incident, event, accident, occurrence, occurred, allegation',
   identity: ['oldReference', 'occurredAt', 'description', 'peopleInvolved'],
   // Setting `reporterId` from a name would give that user access to the record.
-  omittedFields: ['reporterId', 'reviewedBy', 'concernsUserIds', 'concernedHandlerId', 'closedAs', 'complaintId'],
+  omittedFields: ['reporterId', 'reviewedBy', 'concernedHandlerId', 'closedAs', 'complaintId'],
   virtualFields: {
     reportedAt: field.optional(incidents.own.reportedAt),
     awareAt: field.optional(incidents.own.awareAt),
     ...namePartFields,
+    ...concernColumnFields,
     notes: notesField,
     isClosed: closedFlagField,
   },
   hints: {
+    ...concernColumnHints,
     ...createNamePartHints('participant, client, resident'),
     oldReference: {
       headings: 'incident number, incident id, incident reference, ir number, =incident, =ir, =item, =entry',
     },
     occurredAt: {
       headings: `incident date, incident date time, date occurred, date time occurred, event date, occurrence date,
-        accident date, date happened, when happen, when happened, when occur, when occurred, =occurred, =date time,
-        =date, =when, =day, =doi, when take place`,
+        accident date, when occurred, =occurred, =date time,
+        =date, =when, =day, =doi`,
+      keywords: 'occurred, incident, event, accident',
       excludedWords: laterEvents,
       isPast: true,
     },
     'occurredAt.time': {
-      headings: `incident time, time occurred, event time, time happened, time happen, time occur, what time,
+      headings: `incident time, time occurred, event time, what time,
         approx time, approximate time, time of day, =time, =occurred, =hour`,
       recogniseColumn: ({ heading, samples }) =>
         !/report|notif|end|finish|duration/i.test(heading) &&
@@ -63,6 +70,7 @@ export const incidentProfile: ImportProfile = {
       headings: `location, where, place, site, venue, =address, =house, =home, =setting, =facility, =premises,
         =property, =residence, =outlet, =service location, =sil house, ~area, =room, ~branch, ~service, ~program,
         =centre, =sil home, =group home, =office`,
+      keywords: 'house, address, suburb, area, program',
       excludedWords: 'injury, body, file, document, evidence, manager',
       getSpellings: ({ sites }) => sites,
     },
@@ -72,32 +80,37 @@ export const incidentProfile: ImportProfile = {
       ...createPatternHints(
         /\b(injury|fall|illness|medication|behaviou?r|abuse|neglect|restrictive|missing|abscond|property|near miss|assault|seizure|vehicle)/i,
       ),
-      excludedWords: 'reportable, risk, severity, sub',
+      keywords: 'type, category, kind, nature, best describe',
+      excludedWords: 'reportable, risk, severity, sub, secondary, service, support, shift, person, funding',
       getSpellings: ({ incidentTypes }) => incidentTypes,
     },
     description: {
-      headings: `description, what happened, what occurred, describe, =details, summary, narrative, circumstances,
+      headings: `description, what occurred, description what occurred, =details, summary, narrative, circumstances,
         brief details, full details, =account, =particulars, =overview, =incident, =event, ~what, =issue, ~report,
-        ~notes, ~comments`,
+        ~notes, ~comments, occurred before during after`,
+      keywords: 'account, sequence event, explain, what saw, what observed, story',
       recogniseColumn: isProseColumn,
       excludedWords:
-        'injury, action, outcome, investigation, location, witness, damage, treatment, before, after, response',
+        'injury, action, outcome, investigation, location, witness, damage, treatment, before, after, response, best',
       getFallback: () => 'Not recorded',
     },
     peopleInvolved: {
       headings: `people involved, person involved, who involved, participant involved, client involved, party involved,
         individual involved, participant name, client name, resident name, person affected, affected participant,
         impacted person, injured person, person with disability, participant initials, client initials, =participant,
-        =client, =resident, =customer, =consumer, =service user, =person supported, involved, =initials, =people,
+        =client, =resident, =customer, =consumer, =service user, =person supported, involved, =initials, =people, =individual,
         =person, ~who, ~name, ~participant id, ~client id, who affected, client affected, who hurt, who injured,
         participant concerned, participant code, client code, impacted participant, impacted client, =ndis participant`,
-      excludedWords: 'reporting, completing, notified, police, vehicle, equipment',
+      keywords: 'affected, which participant, who participant, name person',
+      excludedWords:
+        'reporting, completing, filling, notified, police, vehicle, equipment, body, witness, form, report, area',
     },
     immediateActions: {
       headings: `immediate action, immediate action taken, immediate response, initial action, initial response,
         action taken, first response, what done, =what did, =what did do, =what did staff do, straight away,
         immediately, staff response, steps taken, =action, =response, =first aid given, =treatment given,
         action taken at the time, immediate, =first aid action, =staff action, =worker action`,
+      keywords: 'what did, respond, responded, response, intervention, first aid, treatment, how managed, how handled',
       excludedWords: 'corrective, further, follow, prevent, preventive, manager',
     },
     reportable: {
@@ -108,14 +121,17 @@ export const incidentProfile: ImportProfile = {
         ~ndis commission, ~nqsc, need reported, must reported, require notification, need notified,
         commission notifiable, required notify, =notify commission, =notify ndis commission, =notify ndis,
         ~ndis report, ~ndis`,
-      excludedWords: 'category, type, police, worksafe, safework, sure',
+      keywords: 'commission, ndis, nqsc, qsc, external report',
+      excludedWords:
+        'participant, funded, plan, family, guardian, manager, insurer, breach, workcover, category, type, police, worksafe, safework, sure',
       values: {
-        true: 'reportable, reportable incident, ndis reportable, notifiable, ri, 24 hours, 24 hour, 24 hr, 24 hrs, 5 days, 5 day, 5 business days',
+        true: 'reportable, reportable incident, ndis reportable, notifiable, ri, 24 hours, 24 hour, 24 hr, 24 hrs, 5 days, 5 day, 5 business days, reported, notified',
         false: 'not reportable, non reportable, nonreportable, not notifiable, internal, internal only, nr',
       },
     },
     category: {
       headings: '=reportable category, =reportable type, =ndis category, =commission category',
+      blankPattern: /^(no|(not|non)[- ]?reportable)$/i,
       values: {
         death: 'death',
         'abuse-or-neglect': 'abuse, neglect',
@@ -126,13 +142,15 @@ export const incidentProfile: ImportProfile = {
     },
     status: {
       headings: `${statusHeadings}, investigation status`,
-      excludedWords: `${externalParties}, notification, reportable`,
+      keywords: statusKeywords,
+      excludedWords: `${externalParties}, notification, reportable, action`,
+      valuePatterns: { reported: awaitingReviewPattern, under_investigation: waitingPattern },
       values: {
         reported:
-          'open, opened, new, logged, lodged, submitted, received, recorded, raised, not started, awaiting review, pending review',
+          'open, opened, new, logged, lodged, submitted, received, recorded, raised, not started, unresolved, outstanding, active',
         under_investigation: `${inProgressValues}, investigating, investigation, being investigated, under review,
           in review, reviewing, open under investigation, open investigating, follow up, monitoring, escalated,
-          action required, actions pending, awaiting outcome`,
+          action required, actions pending, actions outstanding, looking into, looked into`,
         closed: `${closedValues}, resolved`,
       },
     },
@@ -149,6 +167,7 @@ export const incidentProfile: ImportProfile = {
     closedAt: {
       ...closedAtHints,
       headings: `${closedAtHints.headings}, date resolved, resolution date`,
+      excludedWords: `${closedAtHints.excludedWords}, investigation, action, notification`,
       notBefore: 'occurredAt',
     },
     isClosed: closedFlagHints,
@@ -178,7 +197,9 @@ export const incidentProfile: ImportProfile = {
     deriveStatus(draft, incidentStatuses, 'reported', { isClosed: 'closed', closedAt: 'closed' });
     clearUnlessStatus(draft, 'closedAt', ['closed']);
     deriveNotes(draft, context);
+    deriveConcerns(draft, context);
     deriveFullName(draft, 'peopleInvolved');
+    if (values.category && !draft.hasColumn('reportable')) values.reportable ??= true;
     values.reportedAt ??= values.occurredAt;
     values.awareAt ??= values.reportedAt;
     if (isOpenReportable(values)) {

@@ -14,6 +14,7 @@ import {
   ownerHints,
   reviewDateHints,
   statusHeadings,
+  statusKeywords,
 } from './shared';
 
 /** Where a sheet rates a risk both before and after its controls, the rating with controls is preferred. */
@@ -45,7 +46,11 @@ function deriveRating(draft: Draft): void {
 }
 
 /** The sheet's own rating is only compared, so a formula error in it is no problem. */
-const comparedOnly = { excludedWords: 'target, control, likelihood, consequence, impact', blankPattern: /^(#|\d+$)/ };
+const comparedOnly = {
+  followsKey: 'controls',
+  excludedWords: 'target, control, likelihood, consequence, impact',
+  blankPattern: /^(#|\d+$)/,
+};
 
 export const riskProfile: ImportProfile = {
   subjectWords: 'risk, hazard',
@@ -54,6 +59,7 @@ export const riskProfile: ImportProfile = {
     score: field.optional(field.text('Score')),
     level: field.optional(field.text('Level')),
     isClosed: closedFlagField,
+    isOpen: field.optional(field.yesNo('Still open (yes or no)')),
   },
   hints: {
     oldReference: { headings: 'risk id, risk number, risk reference, =item, =risk' },
@@ -67,16 +73,19 @@ export const riskProfile: ImportProfile = {
     category: {
       headings: `category, =type, =area, =domain, =class, classification, =group, =theme, business area, =function,
         ~department, ~source, business unit`,
+      keywords: 'area, function, domain, kind',
       getSpellings: ({ riskCategories }) => riskCategories,
     },
     likelihood: {
       headings: `${qualifyHeadings('likelihood, probability, =l')}, how likely, chance, =frequency, =prob, =like,
-        =lhood, =lik`,
+        =lhood, =lik, =p`,
+      keywords: 'likely, how often',
+      followsKey: 'controls',
       excludedWords: 'target',
       values: {
         1: 'very unlikely, highly unlikely, extremely unlikely, remote, improbable, very low, very rare, rarely, almost never',
         2: 'low, seldom, not likely',
-        3: 'moderate, medium, med, occasional, occasionally, sometimes',
+        3: 'moderate, medium, med, occasional, occasionally, sometimes, could happen, might happen, may happen, could occur, might occur, may occur, moderately likely, somewhat likely',
         4: 'probable, high, often',
         5: 'certain, very likely, highly likely, extremely likely, very high, frequent, expected, almost certainly, near certain',
       },
@@ -84,6 +93,8 @@ export const riskProfile: ImportProfile = {
     consequence: {
       headings: `${qualifyHeadings('consequence, =impact, =c')}, severity, impact rating, impact score, impact level,
         how bad, how serious, how severe, =s, =i, =cons, =conseq, potential impact`,
+      keywords: 'impact, harm, seriousness, effect',
+      followsKey: 'controls',
       excludedWords: 'target',
       values: {
         1: 'negligible, minimal, trivial, very low, not significant',
@@ -97,15 +108,17 @@ export const riskProfile: ImportProfile = {
     level: { headings: `${qualifyHeadings('rating, level')}, =residual, =inherent, =priority, =rank`, ...comparedOnly },
     controls: {
       headings: `existing controls, current controls, controls, controls in place, control measures, mitigation,
-        mitigation strategy, mitigating, safeguards, management strategy, how managed, how manage, =what place,
+        mitigation strategy, safeguards, management strategy, how managed, =what place,
         treatment, =strategy, =management, ~action, already doing, what doing, currently doing, preventative measures,
         preventive measures`,
-      excludedWords: 'further, additional, proposed, owner, before, after, adequacy, type',
+      keywords: 'managed, reduce, minimise, prevent, precaution, measure',
+      excludedWords: 'further, additional, proposed, else, owner, before, after, adequacy, type',
     },
     ownerId: { ...ownerHints, excludedWords: 'control' },
     reviewDate: reviewDateHints,
     status: {
       headings: statusHeadings,
+      keywords: statusKeywords,
       excludedWords: 'treatment, action, control',
       values: {
         open: `${inProgressValues}, active, current, live, new, identified, monitor, monitoring, monitored,
@@ -116,8 +129,10 @@ export const riskProfile: ImportProfile = {
     },
     closedAt: { ...closedAtHints, headings: 'date closed, closure date, date retired, =closed' },
     isClosed: { headings: '=closed, =retired' },
+    isOpen: { headings: '=open, =active, =still open, =still active' },
   },
   deriveValues(draft) {
+    draft.values.isClosed ??= draft.values.isOpen === false;
     deriveStatus(draft, riskStatuses, 'open', { isClosed: 'closed', closedAt: 'closed' });
     clearUnlessStatus(draft, 'closedAt', ['closed']);
     deriveRating(draft);

@@ -17,35 +17,53 @@ export const closedValues = `close, closed out, complete, completed, done, final
 export const inProgressValues =
   'in progress, progressing, in process, underway, under way, ongoing, on going, wip, started, commenced';
 
+/** A status such as "Awaiting manager review", which no one has acted on yet. */
+export const awaitingReviewPattern =
+  /^(pending|draft)$|^(awaiting|pending|waiting|needs?|for|to be|not yet)\b.*\b(review(ed)?|triaged?|assess(ment|ed)|allocat(ion|ed))$/;
+
+/** A status such as "Waiting on family", for work that has begun and is not finished. */
+export const waitingPattern =
+  /^(awaiting|pending(?= )|waiting|with|referred|on hold|ready|re ?opened)\b(?!.*\b(review(ed)?|triaged?|assess(ment|ed)|allocat(ion|ed))$)/;
+
+/** The "Yes - " of "Yes - 5/2/26", in a column for the date of a step. */
+export const stepDatePrefix = /^(yes|y|sent|done|closed|completed?|resolved|acknowledged)\b[\s,:(–-]*(on )?(?=\d)/i;
+
 export const ownerHints: FieldHints = {
   headings: `owner, responsible person, responsible officer, responsible manager, responsible, responsibility,
     assigned to, assignee, allocated to, accountable, accountability, by whom, by who, =assigned, =who, =lead,
     =manager, =officer, managed by, owned by, action by, =person, =staff, =staff member, =delegate, person in charge,
     custodian`,
+  keywords: 'owns, in charge, who manage, who look after, sponsor',
 };
 
 export const reviewDateHints: FieldHints = {
   headings: `next review date, next review, review due, review date, review by, to be reviewed, next due, next check,
     next assessment, reassessment date, =review, =due date, =due`,
-  excludedWords: 'last, previous, prior, completed, frequency',
+  keywords: 'review, next, reassess, revisit, recheck, check again, look again',
+  excludedWords: 'last, previous, prior, completed, frequency, recent',
 };
 
 export const dueDateHints: FieldHints = {
   headings: `due date, due, deadline, next due, target date, target completion, by when, complete by, required by,
     needed by, expected completion, planned completion, proposed completion, scheduled date, =timeframe, =timeline,
     =target, =when, =end date, =finish date`,
-  excludedWords: 'check, review, last',
+  keywords: 'target, finish, expected',
+  excludedWords: 'check, review, last, actual',
 };
 
 export const closedAtHints: FieldHints = {
   headings: `date closed, closure date, close date, close out date, closed out, date finalised, date completed,
     completion date, sign off date, date signed off, =closed, =closure, =finalised, =completed`,
-  excludedWords: 'target, expected, due, form, report, planned',
+  keywords: 'closed, signed off, sign off',
+  datePrefix: stepDatePrefix,
+  excludedWords: 'target, expected, due, form, report, planned, proposed, estimated, deadline',
   blankPattern: /^(open|still open|ongoing|not yet|not closed|no)$/i,
   isPast: true,
 };
 
-export const statusHeadings = 'status, current status, open closed, =stage, =state, =progress';
+export const statusHeadings = 'status, current status, open closed, =stage, =state, =progress, =where up to';
+
+export const statusKeywords = 'stage, state, progress, workflow';
 
 /** A yes-or-no column such as "Closed?", which stands in for a status column. */
 export const closedFlagField = field.optional(field.yesNo('Finished (yes or no)'));

@@ -1,5 +1,7 @@
+import * as field from '../../records/fields';
 import { taskStatuses } from '../../tasks/task';
-import type { ImportProfile } from '../profile';
+import type { Draft, ImportContext, ImportProfile } from '../profile';
+import { restoreLink } from './concerns';
 import {
   clearUnlessStatus,
   closedAtHints,
@@ -14,21 +16,27 @@ import {
   statusHeadings,
 } from './shared';
 
+/** The registers whose records can hide a task. */
+const restoredLinkRegisters = ['incidents', 'complaints', 'improvements'];
+
+function deriveLink(draft: Draft, context: ImportContext): void {
+  const { values } = draft;
+  const registerName = restoredLinkRegisters.find((name) => name === values.linkedType);
+  if (registerName) restoreLink(draft, 'linkedId', registerName, context);
+  if (registerName && values.linkedId) return;
+  for (const key of ['linkedType', 'linkedId']) {
+    values[key] = null;
+    draft.keepSource(key);
+  }
+}
+
 export const taskProfile: ImportProfile = {
   subjectWords: 'task, action, compliance',
   identity: ['oldReference', 'title', 'dueDate'],
   // Only the product raises a regulator's task, so one from an export is imported as an ordinary task.
-  omittedFields: [
-    'dueAt',
-    'linkedType',
-    'duty',
-    'working',
-    'noticeGivenAt',
-    'noticeGivenBy',
-    'noticeLate',
-    'commissionReference',
-  ],
-  virtualFields: { isClosed: closedFlagField },
+  omittedFields: ['dueAt', 'duty', 'working', 'noticeGivenAt', 'noticeGivenBy', 'noticeLate', 'commissionReference'],
+  virtualFields: { isClosed: closedFlagField, linkedId: field.optional(field.text('Linked record ID')) },
+  restoredLinkRegisters,
   hints: {
     oldReference: { headings: 'task id, task number, action number, =item' },
     title: {
@@ -40,7 +48,8 @@ export const taskProfile: ImportProfile = {
     dueDate: { ...dueDateHints, headings: `${dueDateHints.headings}, =date, =by` },
     assigneeId: { ...ownerHints, getFallback: ({ userId }) => userId },
     status: {
-      headings: statusHeadings,
+      headings: `${statusHeadings}, ~complete, ~percent complete`,
+      valuePatterns: { open: /^\d\d?$|^(awaiting|waiting|pending)\b/ },
       values: {
         open: `${inProgressValues}, to do, todo, not started, not yet started, not done, not complete, not completed,
           incomplete, pending, outstanding, overdue, due, due soon, new, active, scheduled, planned, upcoming, waiting,
@@ -65,13 +74,16 @@ export const taskProfile: ImportProfile = {
     },
     doneAt: {
       ...closedAtHints,
-      headings: `date done, ${closedAtHints.headings}, =done`,
+      headings: `date done, date actioned, date finished, ${closedAtHints.headings}, =done`,
       excludedWords: `${closedAtHints.excludedWords}, last`,
     },
     doneBy: { headings: '=completed by, =closed by' },
     isClosed: closedFlagHints,
+    linkedType: { requiresOneOf: ['sourceId'] },
+    linkedId: { requiresOneOf: ['sourceId'] },
   },
-  deriveValues(draft) {
+  deriveValues(draft, context) {
+    deriveLink(draft, context);
     deriveStatus(draft, taskStatuses, 'open', { isClosed: 'done', doneAt: 'done' });
     clearUnlessStatus(draft, 'doneAt', ['done']);
     clearUnlessStatus(draft, 'doneBy', ['done']);

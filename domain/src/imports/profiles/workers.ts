@@ -3,7 +3,7 @@ import { credentialFields } from '../../workers/credentials';
 import { checklistFields } from '../../workers/onboarding';
 import type { ImportProfile } from '../profile';
 import { getFraction } from '../text';
-import { credentialParts, listCredentialFields, proposeCredentialKeys } from './credential-columns';
+import { credentialParts, isAssumedExpiry, listCredentialFields, proposeCredentialKeys } from './credential-columns';
 import { findCredentialKind } from './credential-kinds';
 import { deriveChecklist, deriveCredentials } from './credentials';
 import { deriveFullName, namePartFields, namePartHints, otherPeopleWords } from './names';
@@ -20,8 +20,12 @@ const isPersonName = (text: string) => text.length < 60 && personNamePattern.tes
 const credentialWords =
   'check, screening, certificate, course, training, licence, card, qualification, credential, document, visa';
 
+/** Matches the name of a credential, but not the name of a file that holds one. */
+const credentialNamePattern =
+  /(check|aid|cpr|wwc|screening|licen[cs]e|cert|training|module|card|diploma)(?!.*\.\w{3,4}$)/i;
+
 export const workerProfile: ImportProfile = {
-  subjectWords: 'worker, staff, employee, member, personnel',
+  subjectWords: 'worker, staff, employee, member, personnel, learner, team, user',
   identity: ['name', 'firstName', 'lastName', 'staffId'],
   // Linking a user gives them access to the record, the percentage is computed, and `staffId` is the reference.
   omittedFields: ['userId', 'onboardingPercentage', 'oldReference'],
@@ -49,7 +53,7 @@ export const workerProfile: ImportProfile = {
     },
     staffId: {
       headings:
-        'staff id, employee id, worker id, staff number, employee number, payroll number, payroll id, employee code, =id, =id number, =code, =payroll, =eid',
+        'staff id, employee id, worker id, staff number, employee number, payroll number, payroll id, personnel number, worker number, employee code, =id, =id number, =code, =payroll, =eid',
       excludedWords: `${credentialWords}, ndis, phone, mobile, contact`,
       isIdentifier: true,
     },
@@ -59,13 +63,14 @@ export const workerProfile: ImportProfile = {
         /\b(worker|leader|manager|coordinator|nurse|driver|officer|assistant|director|therapist|volunteer|supervisor|dsw)\b/i,
       ),
       blankPattern: /^(mr|mrs|ms|miss|mx|dr)\.?$/i,
-      excludedWords: 'risk, assessed, description, key',
+      excludedWords: 'description, key',
     },
     startDate: {
       headings: `start date, employment start date, commencement date, date commenced, date started, hire date,
         date hired, date joined, joining date, date employed, employment date, engagement date, employed since,
-        first day, =commenced, =commencement, =started, =start, =hired, =joined, date engaged, employed from, =doh,
+        first day, =commenced, =commencement, =started, =start, =hired, =joined, date engaged, employed from, =doh, =doj,
         employment commenced, employment start`,
+      keywords: 'start, started, commenced, commencement, joined, hired, engaged, appointed, onboarded',
       excludedWords: `${credentialWords}, exception, leave`,
     },
     endDate: {
@@ -86,7 +91,7 @@ export const workerProfile: ImportProfile = {
       excludedWords: otherPeopleWords,
       isIdentifier: true,
     },
-    dateOfBirth: { headings: 'date of birth, dob, =d o b, birthday, =born', isPast: true },
+    dateOfBirth: { headings: 'date of birth, dob, birthday, =born', isPast: true },
     address: { headings: 'address, home address, residential address', excludedWords: `${otherPeopleWords}, email` },
     suppliedBy: { headings: '=agency, =agency name, labour hire, =supplier, =contractor company' },
     secondaryEmployment: { headings: 'secondary employment, other employment, other employer, second job' },
@@ -105,8 +110,12 @@ export const workerProfile: ImportProfile = {
         document name, certificate type, certificate name, training name, course name, compliance item, =credential,
         =qualification, =check, =certificate, =certification, =training, =course, =requirement, =clearance type,
         =licence type, =check training, =check certificate, =training course, =training module, =competency, =kind,
-        =document, =type, =item`,
-      pattern: /check|aid|cpr|wwc|screening|licen[cs]e|cert|training|module|card|diploma/i,
+        =document, =type, =item, document category, course title, =category`,
+      keywords: 'credential, qualification, course, training, certificate, competency, module, skill',
+      excludedWords: 'provider, file, result, outcome',
+      pattern: credentialNamePattern,
+      recogniseColumn: ({ samples }) =>
+        getFraction(samples, (text) => text.length < 80 && credentialNamePattern.test(text)) >= 0.6,
       getSpellings: ({ credentialKinds }) => credentialKinds,
       getCanonicalName: (text, context) => findCredentialKind(text, context) ?? text.replace(/\s+/g, ' '),
       requiresOneOf: ['credentials.expiresAt', 'credentials.issuedAt'],
@@ -144,7 +153,7 @@ export const workerProfile: ImportProfile = {
     'checklist.done': { headings: '=done', requiresOneOf: ['checklist.item'] },
     'checklist.doneAt': { headings: '=done, =date done', isPast: true, requiresOneOf: ['checklist.item'] },
   },
-  dynamicFields: { proposeKeys: proposeCredentialKeys, list: listCredentialFields },
+  dynamicFields: { proposeKeys: proposeCredentialKeys, isAssumed: isAssumedExpiry, list: listCredentialFields },
   fillDown: { trigger: 'credentials.kind', keys: ['name', 'firstName', 'middleName', 'lastName', 'staffId'] },
   isRecordOnItsOwn: (key, text) => key === 'lastName' || (key === 'name' && isPersonName(text)),
   deriveValues(draft, context) {

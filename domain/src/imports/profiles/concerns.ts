@@ -1,0 +1,76 @@
+import { concernFields } from '../../records/concerns';
+import * as field from '../../records/fields';
+import type { Draft, FieldHints, ImportContext } from '../profile';
+import { normaliseText, quoteCell } from '../text';
+
+// An imported report must be hidden from the users whom it is about, as one that is entered here is.
+
+/** The first two are columns of the product's own export, which separates their items with semicolons. */
+export const concernColumnFields = {
+  concernsUserIds: field.optional(field.longText(concernFields.concernsUserIds.label)),
+  exportedUserIds: field.optional(field.longText(`${concernFields.concernsUserIds.label} ID`)),
+  subjectName: field.optional(field.longText('Person it is about')),
+};
+
+export const concernColumnHints: Readonly<Record<string, FieldHints>> = {
+  exportedUserIds: { requiresOneOf: ['sourceId'] },
+  subjectName: {
+    headings: `subject of allegation, alleged perpetrator, complaint against, made against, person complained about,
+      staff concerned, worker concerned, =against, =who about, =respondent`,
+  },
+};
+
+type ImportUser = ImportContext['users'][number];
+
+const splitItems = (text: string) => text.split(';').flatMap((item) => item.trim() || []);
+
+const findUsersByName = (users: readonly ImportUser[], text: string) =>
+  users.filter(({ name, email }) => [name, email].map(normaliseText).includes(normaliseText(text)));
+
+/** A name that matches no single user is a problem that `clearInvalidValues` does not clear. */
+function readExportedUsers(draft: Draft, users: readonly ImportUser[]): ImportUser[] {
+  const exportedIds = splitItems(draft.getText('exportedUserIds'));
+  return splitItems(draft.getText('concernsUserIds')).flatMap((name) => {
+    const namesakes = findUsersByName(users, name);
+    if (namesakes.length === 1) return namesakes;
+    const identified = namesakes.filter(({ id }) => exportedIds.includes(id));
+    if (identified.length === 0) {
+      const cause = namesakes.length === 0 ? 'is not a user here' : 'is the name of several users';
+      draft.addProblem(
+        'concernsUserIds',
+        `${quoteCell(name)} ${cause}, and the record must be hidden from them. Type their name or e-mail address as it is here, or take the name out if they have no account.`,
+      );
+    }
+    return identified;
+  });
+}
+
+function readSubjectUsers(draft: Draft, users: readonly ImportUser[]): ImportUser[] {
+  if (!draft.values.subjectName) return [];
+  const words = ` ${normaliseText(draft.getText('subjectName'))} `;
+  const named = users.filter(({ name }) => words.includes(` ${normaliseText(name)} `));
+  draft.keepSource('subjectName');
+  for (const { name } of named) draft.addNotice('subjectName', `It names ${name}, so it will be hidden from them.`);
+  return named;
+}
+
+export function deriveConcerns(draft: Draft, { users }: ImportContext): void {
+  if (!draft.values.concernsUserIds && !draft.values.subjectName) return;
+  const concerned = [...readExportedUsers(draft, users), ...readSubjectUsers(draft, users)];
+  draft.values.concernsUserIds = [...new Set(concerned.map(({ id }) => id))];
+}
+
+/**
+ * Replaces the exported record ID in `key` with the id of the record that was imported from it. A task or improvement
+ * is hidden through this link, so one that cannot be restored is a problem.
+ */
+export function restoreLink(draft: Draft, key: string, registerName: string, context: ImportContext): void {
+  const exportedId = draft.values[key] as string | null | undefined;
+  if (!exportedId) return;
+  draft.values[key] = context.idsByExportedId?.get(`${registerName}/${exportedId}`) ?? null;
+  if (draft.values[key]) return;
+  draft.addProblem(
+    key,
+    `The linked record is not here, and it decides who can see this one. Import the export's file of ${registerName} first, or clear this value.`,
+  );
+}
