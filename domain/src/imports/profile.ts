@@ -104,6 +104,8 @@ export interface Draft {
   hasProblem(key: string): boolean;
   /** `cause` completes a sentence that starts with the quoted cell. */
   rejectValue(key: string, cause: string): void;
+  /** Unlike a rejected optional value, this problem cannot be cleared in bulk. */
+  addProblem(key: string, message: string): void;
   addNotice(key: string, message: string): void;
   /** Stores the cell in `otherColumns` too. */
   keepSource(key: string): void;

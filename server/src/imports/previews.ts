@@ -13,7 +13,7 @@ import type { Exchange } from '../http/route';
 import type { ReceivedFile } from '../ports/file-store';
 import { newId } from '../records/ids';
 import { getImportState } from './commit';
-import { loadExistingRecords, loadImportContext } from './load-context';
+import { loadExistingRecords, loadIdsByExportedId, loadImportContext } from './load-context';
 import { runPreview } from './parser-pool';
 import { getFileKey, loadImport, readFile, removeFiles, retentionHours, writeFile } from './storage';
 import { type Import, imports } from './tables';

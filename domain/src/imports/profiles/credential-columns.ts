@@ -3,7 +3,7 @@ import { credentialFields } from '../../workers/credentials';
 import { parseDateTime, resemblesDate } from '../dates';
 import { tokeniseHeading } from '../heading-tokens';
 import type { Column, DynamicField, FieldHints, ImportContext } from '../profile';
-import { getFraction, isPlaceholder, truncate } from '../text';
+import { getFraction, isPlaceholder, splitList, truncate } from '../text';
 import { findChecklistItem, findCredentialKind } from './credential-kinds';
 
 // Targets for a sheet with columns for each kind of credential, such as `credentials[First aid].expiresAt`.
@@ -85,6 +85,17 @@ const partWords =
 const nonCredentialWords =
   /^(next|card|certificate|cert|document|check|credential|training|qualification|course|days?( \w+)?)$|\b(probation|anniversary|shift|meeting|contract|review|appraisal|supervision|leave|start|end|birth|employment|status)\b/i;
 
+const partOnlyWords = new Set(
+  splitList(`expiry, date, issue, issued, number, id, reference, valid, from, until, to, next, renewal, refresher, due,
+    obtained, attained, completed, completion, granted, card, certificate, clearance, check`),
+);
+
+/** Whether a heading names a part of a credential but no kind: "Date clearance expires". */
+function isPartOnly(heading: string): boolean {
+  const tokens = tokeniseHeading(heading);
+  return tokens.length > 0 && tokens.every((token) => partOnlyWords.has(token) || /^\d+$/.test(token));
+}
+
 /** The kind that a heading outside the vocabulary names: `Epilepsy training` in "Epilepsy training expiry". */
 function extractKind(heading: string): string | undefined {
   const kind = heading
@@ -93,7 +104,7 @@ function extractKind(heading: string): string | undefined {
     .replace(partWords, ' ')
     .replace(/\s+/g, ' ')
     .replace(/^[\s/–-]+|[\s/–-]+$/g, '');
-  return kind.length > 2 && !nonCredentialWords.test(kind) ? truncate(kind, 100) : undefined;
+  return kind.length > 2 && !isPartOnly(heading) && !nonCredentialWords.test(kind) ? truncate(kind, 100) : undefined;
 }
 
 function proposeCredentialKey(column: Column, context: ImportContext): string | undefined {
@@ -111,16 +122,12 @@ function proposeCredentialKey(column: Column, context: ImportContext): string | 
   return kind && part && getCredentialKey(kind, part);
 }
 
-const barePartPattern =
-  /^((expiry|date|issued?|number|card|certificate|valid|until|to|renewal|refresher|due|obtained|attained|completed|completion|granted|reference|\d+) ?)+$/;
-
 /** A heading that names only a part, such as "Expiry", belongs to the credential in the column to its left. */
 export function proposeCredentialKeys(columns: readonly Column[], context: ImportContext): Map<number, string> {
   const keys = new Map<number, string>();
   for (const column of columns) {
     const previous = parseDynamicKey(keys.get(column.index - 1) ?? '');
-    const isBarePart =
-      previous?.list === 'credentials' && barePartPattern.test(tokeniseHeading(column.heading).join(' '));
+    const isBarePart = previous?.list === 'credentials' && isPartOnly(column.heading);
     const part = isBarePart ? getCredentialPart(column, context.today) : undefined;
     const key = previous && part ? getCredentialKey(previous.name, part) : proposeCredentialKey(column, context);
     // In "First aid, Expiry", the first column can only be the issue date.

@@ -16,7 +16,7 @@ const credentialKinds: Vocabulary = [
   ['Working with Vulnerable People registration', /\b(r?wwvp|rwvp|vulnerable (people|person))\b/],
   [
     clearanceKind,
-    /\b((ndis|worker|disability) (worker )?(screening|screen|check|clearance|card)|screening (check|clearance)|ndis ?w(s|c|sc)|n?wsc|nwsd|yellow card)\b|^(screening|clearance|ndis( worker)?)( (expiry|number|id|reference|date|status|outcome|result|issued?|renewal|due|valid|until|to))+$|^screening$/,
+    /\b((ndis|worker|disability) (worker )?(screening|screen|check|clearance|card)|screening (check|clearance)|ndis ?w(s|c|sc)|n?wsc|nwsd|yellow card)\b|^(date )?(screening|clearance|ndis( worker)?)( (expiry|number|id|reference|date|status|outcome|result|granted|issued?|renewal|due|valid|until|to))+$|^screening$/,
   ],
   ['International police check', /\b(international|overseas) (police|criminal)\b/],
   ['Police check', /\b(police|criminal (history|record)|npc|ncchc|afp check|crim check)\b/],
