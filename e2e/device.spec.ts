@@ -188,3 +188,9 @@ test("a sheet takes focus and gives it back, and text follows the browser's size
   await (await context.newCDPSession(page)).send('Page.setFontSizes', { fontSizes: { standard: 32 } });
   await expect(heading(page, 'Tasks')).toHaveCSS('font-size', '56px');
 });
+
+test('the app works when the browser reports no network but the server is reachable', async ({ page, provider }) => {
+  await page.addInitScript(() => Object.defineProperty(navigator, 'onLine', { value: false }));
+  await signIn(page, provider.admin, '/risks');
+  await expect(page.getByText('No risks yet')).toBeVisible();
+});

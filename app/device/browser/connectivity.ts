@@ -1,11 +1,24 @@
 import type { Connectivity } from '../../src/device';
 
+const isServerReachable = (signal: AbortSignal) =>
+  fetch('/health', { signal }).then(
+    (response) => response.ok,
+    () => false,
+  );
+
 export const browserConnectivity: Connectivity = {
   watch(listener) {
-    const watching = new AbortController();
-    const report = () => listener(navigator.onLine);
-    for (const change of ['online', 'offline']) window.addEventListener(change, report, { signal: watching.signal });
-    report();
-    return () => watching.abort();
+    const controller = new AbortController();
+    const { signal } = controller;
+    const reportStatus = () => listener(navigator.onLine);
+    for (const eventName of ['online', 'offline']) window.addEventListener(eventName, reportStatus, { signal });
+    reportStatus();
+    // `navigator.onLine` is also false on a machine with only a loopback interface, where a local server is reachable.
+    if (!navigator.onLine) {
+      void isServerReachable(signal).then((isReachable) => {
+        if (isReachable) listener(true);
+      });
+    }
+    return () => controller.abort();
   },
 };
