@@ -1,7 +1,6 @@
 import { atMost } from '@compliance/domain/records/filter';
-import { asSystem } from '../context';
 import type { Feature } from '../feature';
-import type { Job } from '../jobs';
+import { type Job, runInEachOrganisation } from '../jobs';
 import { authRoutes } from './auth-routes';
 import { withdrawCodes } from './codes';
 import { ownRoutes } from './own-routes';
@@ -12,15 +11,12 @@ const sweepAccounts: Job = {
   name: 'sweep-accounts',
   schedule: '17 * * * *',
   async run(services) {
-    const { directory } = services.store;
-    await directory.sweep(services.clock.now());
-    for (const orgId of await directory.organisationIds()) {
-      await asSystem(services, orgId, async (work) => {
-        const expired = atMost('expiresAt', work.now);
-        await withdrawCodes(work, expired);
-        await work.tx.remove(signIns, expired);
-      });
-    }
+    await services.store.directory.sweep(services.clock.now());
+    await runInEachOrganisation(services, async (work) => {
+      const expired = atMost('expiresAt', work.now);
+      await withdrawCodes(work, expired);
+      await work.tx.remove(signIns, expired);
+    });
   },
 };
 

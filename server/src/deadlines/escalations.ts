@@ -7,11 +7,10 @@ import type { Report } from '@compliance/domain/records/report';
 import { tasks } from '@compliance/domain/tasks/task';
 import { formatInstant } from '@compliance/domain/time/format';
 import { asSystem, type Work } from '../context';
-import type { Job } from '../jobs';
+import { type Job, visitOrganisations } from '../jobs';
 import { type Letter, queueMail } from '../mail/mail';
 import { type Alarm, alarms, clearAlarm, setAlarm } from './alarms';
 import { nameDuty, openDuties } from './duty-tasks';
-import { eachInTurn } from './each-in-turn';
 import { loadOffice, type Office, omitExcludedManagers, seniorsIn } from './handlers';
 
 const alarmsAtOnce = 100;
@@ -72,8 +71,11 @@ export const escalationsJob: Job = {
   name: 'escalations',
   schedule: '* * * * *',
   async run(services) {
-    await eachInTurn(await services.store.directory.organisationsWithAlarms(services.clock.now()), async (orgId) => {
-      while (await asSystem(services, orgId, ringAlarms));
-    });
+    await visitOrganisations(
+      await services.store.directory.organisationsWithAlarms(services.clock.now()),
+      async (orgId) => {
+        while (await asSystem(services, orgId, ringAlarms));
+      },
+    );
   },
 };

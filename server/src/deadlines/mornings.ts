@@ -1,12 +1,11 @@
 import { morningAfter, morningOf } from '@compliance/domain/deadlines/digest';
 import { dayOf } from '@compliance/domain/time/dates';
 import { asSystem, loadOrganisation, type Work } from '../context';
-import type { Job } from '../jobs';
+import { type Job, visitOrganisations } from '../jobs';
 import type { Services } from '../services';
 import { mornings } from './alarms';
 import { sendDigests } from './digest';
 import { lockDeadlines } from './duty-tasks';
-import { eachInTurn } from './each-in-turn';
 import { raiseMonthlyReports } from './monthly-reports';
 
 async function startTheDay(work: Work): Promise<void> {
@@ -31,7 +30,7 @@ async function startTheDay(work: Work): Promise<void> {
 /** Sends the digests and raises the monthly tasks of each organisation whose morning is due. */
 export async function runDueMornings(services: Services): Promise<void> {
   const orgIds = await services.store.directory.organisationsAwaitingMorning(services.clock.now());
-  await eachInTurn(orgIds, (orgId) => asSystem(services, orgId, startTheDay));
+  await visitOrganisations(orgIds, (orgId) => asSystem(services, orgId, startTheDay));
 }
 
 /** Every Australian zone's morning begins on a quarter hour. */

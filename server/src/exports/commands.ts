@@ -24,9 +24,9 @@ import { users, withAccess } from '@compliance/domain/users/user';
 import { logEvent } from '../audit-log/log';
 import { hasLostReportAccess } from '../concerns/exclusions';
 import { asSystem, type Context, loadOrganisation } from '../context';
-import type { Job } from '../jobs';
+import { type Job, runInEachOrganisation } from '../jobs';
 import type { FileKey } from '../ports/file-store';
-import { defineRuns, loadRun } from './runs';
+import { defineRuns, loadRun } from '../runs';
 
 export const packKeyOf = ({ orgId, id }: AuditExport): FileKey => ({ area: 'exports', orgId, id });
 
@@ -64,16 +64,14 @@ const removeExpired: Job = {
   name: 'remove-expired-exports',
   schedule: '20 * * * *',
   async run(services) {
-    for (const orgId of await services.store.directory.organisationIds()) {
-      await asSystem(services, orgId, async ({ tx, now }) => {
-        for (const old of await tx.find(auditExports, {
-          where: and(is('status', 'ready'), atMost('expiresAt', now)),
-        })) {
-          await services.files.remove(packKeyOf(old));
-          await tx.put(auditExports, [{ ...old, status: 'expired', fileProblems: [] }]);
-        }
-      });
-    }
+    await runInEachOrganisation(services, async ({ tx, now }) => {
+      for (const old of await tx.find(auditExports, {
+        where: and(is('status', 'ready'), atMost('expiresAt', now)),
+      })) {
+        await services.files.remove(packKeyOf(old));
+        await tx.put(auditExports, [{ ...old, status: 'expired', fileProblems: [] }]);
+      }
+    });
   },
 };
 

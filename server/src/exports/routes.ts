@@ -8,10 +8,10 @@ import type { Feature } from '../feature';
 import { asUrlHolder, sendFile, signedUrl } from '../http/downloads';
 import { rawRoute, route } from '../http/route';
 import { describeListParams, listPage } from '../records/list';
+import { loadRun } from '../runs';
 import { exportJobs, loadToDownload, packKeyOf, presentExport, requestExport } from './commands';
 import { listCsvRoutes } from './list-csv';
 import { recordPdfRoutes } from './record-pdf';
-import { loadRun } from './runs';
 
 const listing = {
   name: auditExports.name,

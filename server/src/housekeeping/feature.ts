@@ -1,9 +1,8 @@
 import { daysKept as exportRetentionDays } from '@compliance/domain/exports/export';
 import { addHours } from '@compliance/domain/time/dates';
 import { asSystem } from '../context';
-import { eachInTurn } from '../deadlines/each-in-turn';
 import type { Feature } from '../feature';
-import type { Job } from '../jobs';
+import { type Job, visitOrganisations } from '../jobs';
 import { removeOldMail } from '../mail/mail';
 import { removeExpiredIdempotencyKeys } from '../records/idempotency';
 import { clearUnusedUploads } from './unused-uploads';
@@ -23,7 +22,7 @@ const housekeepingJob: Job = {
     for (const { area, maxAgeDays } of workingFileLimits) {
       await files.removeOlderThan(area, addHours(clock.now(), -24 * maxAgeDays));
     }
-    await eachInTurn(await store.directory.organisationIds(), async (orgId) => {
+    await visitOrganisations(await store.directory.organisationIds(), async (orgId) => {
       await asSystem(services, orgId, removeOldMail);
       await asSystem(services, orgId, removeExpiredIdempotencyKeys);
       await asSystem(services, orgId, (work) => clearUnusedUploads(work, files));

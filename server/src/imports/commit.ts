@@ -7,7 +7,7 @@ import { addHours } from '@compliance/domain/time/dates';
 import { managers } from '@compliance/domain/users/roles';
 import { users, withAccess } from '@compliance/domain/users/user';
 import { asSystem, type Context, type Reading, type Work } from '../context';
-import { defineRuns, loadRun, type ReportProgress } from '../exports/runs';
+import { defineRuns, loadRun, type ReportProgress } from '../runs';
 import type { Services } from '../services';
 import { saveRows } from './save-rows';
 import { loadImport, readFile, removeFiles, retentionHours } from './storage';

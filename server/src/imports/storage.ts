@@ -3,8 +3,8 @@ import { buffer } from 'node:stream/consumers';
 import { and, atMost, is } from '@compliance/domain/records/filter';
 import { notFound, Problem } from '@compliance/domain/records/problem';
 import { isId } from '@compliance/domain/records/schemas';
-import { asSystem, type Reading } from '../context';
-import type { Job } from '../jobs';
+import type { Reading } from '../context';
+import { type Job, runInEachOrganisation } from '../jobs';
 import type { FileKey, FileStore } from '../ports/file-store';
 import { type Import, importCommits, imports } from './tables';
 
@@ -39,16 +39,14 @@ export const removeExpiredImports: Job = {
   name: 'remove-expired-imports',
   schedule: '25 * * * *',
   async run(services) {
-    for (const orgId of await services.store.directory.organisationIds()) {
-      await asSystem(services, orgId, async ({ tx, now }) => {
-        for (const { id, previewId } of await tx.find(imports, {
-          where: atMost('expiresAt', now),
-          fields: ['previewId'],
-        })) {
-          await removeFiles(services.files, orgId, [id, previewId]);
-          await Promise.all([tx.remove(importCommits, is('importId', id)), tx.remove(imports, is('id', id))]);
-        }
-      });
-    }
+    await runInEachOrganisation(services, async ({ tx, now }) => {
+      for (const { id, previewId } of await tx.find(imports, {
+        where: atMost('expiresAt', now),
+        fields: ['previewId'],
+      })) {
+        await removeFiles(services.files, tx.orgId, [id, previewId]);
+        await Promise.all([tx.remove(importCommits, is('importId', id)), tx.remove(imports, is('id', id))]);
+      }
+    });
   },
 };

@@ -2,7 +2,7 @@ import { documents } from '@compliance/domain/documents/document';
 import type { Outcome } from '@compliance/domain/integrity/check';
 import { organisations } from '@compliance/domain/organisation/organisation';
 import { registers } from '@compliance/domain/registers';
-import type { ReportProgress } from '../exports/runs';
+import type { ReportProgress } from '../runs';
 import type { Parts } from '../services';
 import { checkChain } from './chain';
 import { startFindings } from './examination';

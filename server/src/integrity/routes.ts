@@ -13,11 +13,11 @@ import { capitalised } from '@compliance/domain/records/wording';
 import { registerNamed } from '@compliance/domain/registers';
 import type { Reading } from '../context';
 import { fullTitleOf } from '../exports/names';
-import { defineRuns, loadRun } from '../exports/runs';
 import type { Feature } from '../feature';
 import { route } from '../http/route';
 import { describeListParams, listPage } from '../records/list';
 import { findVisible } from '../records/load';
+import { defineRuns, loadRun } from '../runs';
 import { examine } from './examine';
 
 const runs = defineRuns(integrityChecks, async (services, { run, report, finish }) => {

@@ -5,8 +5,8 @@ import type { BaseRecord, Register } from '@compliance/domain/records/register';
 import type { User } from '@compliance/domain/users/user';
 import type { Reading } from '../../context';
 import type { FileStore } from '../../ports/file-store';
+import type { ReportProgress } from '../../runs';
 import type { Namer } from '../names';
-import type { ReportProgress } from '../runs';
 import type { Bag } from './bag';
 import type { Survey } from './survey';
 

@@ -5,11 +5,11 @@ import { notFound, Problem } from '@compliance/domain/records/problem';
 import type { Table } from '@compliance/domain/records/register';
 import { isId } from '@compliance/domain/records/schemas';
 import { addMilliseconds } from '@compliance/domain/time/dates';
-import { asSystem, type Context, type Work } from '../context';
-import { enqueue, type Job } from '../jobs';
-import type { Reader } from '../ports/store';
-import { newId } from '../records/ids';
-import type { Services } from '../services';
+import { asSystem, type Context, type Work } from './context';
+import { enqueue, type Job, runInEachOrganisation } from './jobs';
+import type { Reader } from './ports/store';
+import { newId } from './records/ids';
+import type { Services } from './services';
 
 // Long work that a user starts and watches: an export, or an integrity check. The queue would wait hours for a
 // server that has died, so the work says that it is alive, and any server begins it afresh once it falls silent.
@@ -124,15 +124,13 @@ export function defineRuns<R extends Run>(
     name: `revive-${table.name}`,
     schedule: '* * * * *',
     async run(services) {
-      for (const orgId of await services.store.directory.organisationIds()) {
-        await asSystem(services, orgId, async ({ tx, now }) => {
-          const silent = and(unfinished, below('aliveAt', addMilliseconds(now, -silenceMs)));
-          for (const run of await tx.find(table, { where: silent, lock: true })) {
-            await tx.put(table, [{ ...run, ...afterMishap(run, now) }]);
-            await enqueue(tx, job, { id: run.id });
-          }
-        });
-      }
+      await runInEachOrganisation(services, async ({ tx, now }) => {
+        const silent = and(unfinished, below('aliveAt', addMilliseconds(now, -silenceMs)));
+        for (const run of await tx.find(table, { where: silent, lock: true })) {
+          await tx.put(table, [{ ...run, ...afterMishap(run, now) }]);
+          await enqueue(tx, job, { id: run.id });
+        }
+      });
     },
   };
 
