@@ -2,7 +2,9 @@ import { createHash } from 'node:crypto';
 import { createReadStream } from 'node:fs';
 import { readFile, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
+import type { Document } from '@compliance/domain/documents/document';
 import type { Instant } from '@compliance/domain/time/dates';
+import type pg from 'pg';
 import { syncDirectory } from '../adapters/volume';
 import { sha256Of } from '../src/integrity/files';
 import type { FileKey, FileStore } from '../src/ports/file-store';
@@ -42,6 +44,15 @@ export async function readManifest(directory: string): Promise<Manifest> {
       `${directory} is not a complete backup. Its backup.json cannot be read: ${(error as Error).message}`,
     );
   }
+}
+
+type StoredFile = Pick<Document, 'id' | 'orgId' | 'storageKey' | 'sha256'> & { isDeleted: boolean };
+
+export async function listStoredFiles(owner: pg.Client): Promise<StoredFile[]> {
+  const { rows } = await owner.query<StoredFile>(`
+    SELECT id, org_id AS "orgId", storage_key AS "storageKey", sha256, deleted_at IS NOT NULL AS "isDeleted"
+    FROM documents WHERE uploaded_at IS NOT NULL`);
+  return rows;
 }
 
 async function copyFile(source: FileStore, target: FileStore, key: FileKey): Promise<string | undefined> {

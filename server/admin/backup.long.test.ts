@@ -118,6 +118,25 @@ test('a backup taken while log entries wait to be linked restores and verifies',
   expect(await target.runAdmin(['restore', directory])).toMatchObject({ exitCode: 0 });
 });
 
+describe('a restore into a FILES_DIR that already has the files', () => {
+  const getDocumentPath = (filesDirectory) => join(filesDirectory, 'documents', provider.id, document.storageKey);
+
+  beforeEach(() => cp(join(backupDirectory, 'files'), target.env.FILES_DIR, { recursive: true }));
+
+  test('keeps an intact file whose copy in the backup is corrupt', async () => {
+    const directory = await copyBackup();
+    await appendFile(getDocumentPath(join(directory, 'files')), 'x');
+    await target.runAdmin(['restore', directory]);
+    expect(await readFile(getDocumentPath(target.env.FILES_DIR))).toEqual(files.png.bytes);
+  });
+
+  test('replaces a corrupt file with the copy in the backup', async () => {
+    await appendFile(getDocumentPath(target.env.FILES_DIR), 'x');
+    await target.runAdmin(['restore', backupDirectory]);
+    expect(await readFile(getDocumentPath(target.env.FILES_DIR))).toEqual(files.png.bytes);
+  });
+});
+
 describe('restore refuses', () => {
   test('a database that is not empty', async () => {
     expectFailure(await source.runAdmin(['restore', backupDirectory]), 'is not empty');

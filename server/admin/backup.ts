@@ -1,5 +1,4 @@
 import { mkdir, readdir, writeFile } from 'node:fs/promises';
-import type { Document } from '@compliance/domain/documents/document';
 import type pg from 'pg';
 import { withOwner } from '../adapters/postgres/connection';
 import { dumpDatabase } from '../adapters/postgres/dumps';
@@ -7,14 +6,8 @@ import { listAppliedMigrations } from '../adapters/postgres/schema-version';
 import { systemClock } from '../adapters/system-clock';
 import { createFileStore, volumeFileStore } from '../adapters/volume';
 import { fileKeyOf } from '../src/documents/commands';
-import { copyFiles, getBackupPaths, writeManifest } from './backup-directory';
+import { copyFiles, getBackupPaths, listStoredFiles, writeManifest } from './backup-directory';
 import { type AdminCommand, locateDatabase, resolvePathArgument } from './command';
-
-type StoredFile = Pick<Document, 'id' | 'orgId' | 'storageKey' | 'sha256'> & { isDeleted: boolean };
-
-const selectStoredFiles = `
-  SELECT id, org_id AS "orgId", storage_key AS "storageKey", sha256, deleted_at IS NOT NULL AS "isDeleted"
-  FROM documents WHERE uploaded_at IS NOT NULL`;
 
 /**
  * Dumps the database and lists its files from one snapshot. A file is durable before its row commits and is never
@@ -28,7 +21,7 @@ const dumpSnapshot = (config: pg.ClientConfig, dumpPath: string) =>
     const [snapshot] = (await owner.query('SELECT pg_export_snapshot() AS id')).rows;
     const migrations = await listAppliedMigrations(owner);
     if (migrations.length === 0) throw new Error('The database at DATABASE_URL is empty. There is nothing to back up.');
-    const { rows: files } = await owner.query<StoredFile>(selectStoredFiles);
+    const files = await listStoredFiles(owner);
     // pg_dump would create the file readable by everyone.
     await writeFile(dumpPath, '', { flag: 'wx', mode: 0o600 });
     await dumpDatabase(config, snapshot.id, dumpPath);

@@ -8,8 +8,10 @@ import { restoreDump } from '../adapters/postgres/dumps';
 import { migrate, prepareDatabase, withSchemaLock } from '../adapters/postgres/migrate';
 import { hasUnknownMigration } from '../adapters/postgres/schema-version';
 import { createFileStore, volumeFileStore } from '../adapters/volume';
-import type { FileKey } from '../src/ports/file-store';
-import { backupFormat, copyFiles, getBackupPaths, hashDump, readManifest } from './backup-directory';
+import { fileKeyOf } from '../src/documents/commands';
+import { sha256Of } from '../src/integrity/files';
+import type { FileKey, FileStore } from '../src/ports/file-store';
+import { backupFormat, copyFiles, getBackupPaths, hashDump, listStoredFiles, readManifest } from './backup-directory';
 import { type AdminCommand, locateDatabase, resolvePathArgument } from './command';
 import { verify } from './verify';
 
@@ -31,6 +33,39 @@ async function listDocumentKeys(directory: string): Promise<FileKey[]> {
   });
 }
 
+async function hashFile(store: FileStore, key: FileKey): Promise<string | undefined> {
+  const file = await store.open(key);
+  return file && sha256Of(file.bytes);
+}
+
+/** Copies the files that `volume` lacks. Returns the ids of those that it holds with other content. */
+async function copyMissingFiles(backup: FileStore, volume: FileStore, keys: readonly FileKey[]): Promise<Set<string>> {
+  const missingKeys: FileKey[] = [];
+  const conflictingIds = new Set<string>();
+  for (const key of keys) {
+    const volumeHash = await hashFile(volume, key);
+    if (!volumeHash) missingKeys.push(key);
+    else if (volumeHash !== (await hashFile(backup, key))) conflictingIds.add(key.id);
+  }
+  await copyFiles(backup, volume, missingKeys);
+  return conflictingIds;
+}
+
+/** Either copy of a conflicting file can be the corrupt one, so the backup's is used only if it has the recorded SHA-256. */
+async function repairConflictingFiles(
+  owner: pg.Client,
+  backup: FileStore,
+  volume: FileStore,
+  conflictingIds: Set<string>,
+): Promise<void> {
+  for (const file of await listStoredFiles(owner)) {
+    const key = fileKeyOf(file);
+    if (conflictingIds.has(key.id) && (await hashFile(backup, key)) === file.sha256) {
+      await copyFiles(backup, volume, [key]);
+    }
+  }
+}
+
 export const restore: AdminCommand = {
   takes: ['DIR'],
   summary: 'Load a backup into an empty database and FILES_DIR, migrate it to this version, and verify it',
@@ -49,10 +84,12 @@ export const restore: AdminCommand = {
     await withSchemaLock(config, async (owner) => {
       await requireEmptyDatabase(owner);
       await prepareDatabase(owner);
+      const backup = createFileStore(paths.files);
+      const volume = await volumeFileStore(settings.filesDir);
       // Files are copied first, so that a failed restore leaves the database empty and can be run again.
-      const keys = await listDocumentKeys(paths.files);
-      await copyFiles(createFileStore(paths.files), await volumeFileStore(settings.filesDir), keys);
+      const conflictingIds = await copyMissingFiles(backup, volume, await listDocumentKeys(paths.files));
       await restoreDump(config, paths.dump);
+      await repairConflictingFiles(owner, backup, volume, conflictingIds);
       // A dump holds no planner statistics.
       await owner.query('VACUUM ANALYZE');
     });
