@@ -56,7 +56,13 @@ type BlankableKeys<F extends Fields> = { [K in keyof F]: F[K] extends { blank: u
 /** What it takes to make a new record: every field, bar those that have a blank value. */
 export type NewValuesOf<F extends Fields> = Omit<ValuesOf<F>, BlankableKeys<F>> & Partial<ValuesOf<F>>;
 
-export const limits = { text: 200, longText: 20_000, listItems: 200, childRows: 500 } as const;
+export const limits = {
+  text: 200,
+  longText: 20_000,
+  listItems: 200,
+  childRows: 500,
+  childRowsJsonLength: 500_000,
+} as const;
 
 type Sized = FieldTraits & { max?: number };
 

@@ -23,7 +23,7 @@ import { addHours, momentAt } from '@compliance/domain/time/dates';
 import { users, withAccess } from '@compliance/domain/users/user';
 import { logEvent } from '../audit-log/log';
 import { hasLostReportAccess } from '../concerns/exclusions';
-import { asSystem, type Context, loadOrganisation } from '../context';
+import { type Context, loadOrganisation } from '../context';
 import { type Job, runInEachOrganisation } from '../jobs';
 import type { FileKey } from '../ports/file-store';
 import { defineRuns, loadRun } from '../runs';
@@ -77,6 +77,21 @@ const removeExpired: Job = {
 
 export const exportJobs = [...runs.jobs, removeExpired];
 
+/** A pack copies every file in its scope, so without this limit a few small requests could fill the volume. */
+export const maxStoredPacksPerUser = 50;
+
+async function checkStoredPackLimit({ tx, viewer, now }: Context): Promise<void> {
+  const where = and(is('userId', viewer.id), is('status', 'ready'), atLeast('expiresAt', now));
+  const storedPacks = await tx.find(auditExports, { where, fields: ['expiresAt'] });
+  if (storedPacks.length < maxStoredPacksPerUser) return;
+  const nextExpiryMs = Math.min(...storedPacks.map(({ expiresAt }) => Date.parse(expiresAt ?? now)));
+  throw new Problem(
+    429,
+    `You can make ${maxStoredPacksPerUser} exports in ${daysKept} days. Download an earlier one, or ask a colleague to make this one.`,
+    { retryAfterSeconds: Math.ceil((nextExpiryMs - Date.parse(now)) / 1000) },
+  );
+}
+
 export async function requestExport(ctx: Context, given: ExportInput): Promise<AuditExport> {
   const scope = scopeFrom(given);
   const counts = await Promise.all(
@@ -86,6 +101,7 @@ export async function requestExport(ctx: Context, given: ExportInput): Promise<A
   );
   const found = counts.reduce((sum, count) => sum + count, 0);
   if (found < scope.recordIds.length) throw invalid('recordIds', unknownId('A chosen record'));
+  await checkStoredPackLimit(ctx);
   return runs.start(ctx, scope);
 }
 

@@ -1,6 +1,6 @@
 import { actionOf, diffOf } from '@compliance/domain/audit-log/diff';
 import type { Particulars } from '@compliance/domain/audit-log/entry';
-import { type Fields, type NewValuesOf, withBlanks } from '@compliance/domain/records/fields';
+import { type Fields, limits, type NewValuesOf, withBlanks } from '@compliance/domain/records/fields';
 import { oneOf } from '@compliance/domain/records/filter';
 import { invalid } from '@compliance/domain/records/problem';
 import { type BaseRecord, formatReference, type Register, valueAt } from '@compliance/domain/records/register';
@@ -35,7 +35,7 @@ export async function saveAll<R extends BaseRecord>(
     if (before && edited.updatedAt !== before.updatedAt) throw conflict(register, work.viewer, before);
     const diff = diffOf(register, before, edited);
     if (before && Object.keys(diff).length === 0) return before;
-    requireRoomForRows(register, edited);
+    checkChildRowLimits(register, edited, Object.keys(diff));
     const updatedAt = before && before.updatedAt >= work.now ? addMilliseconds(before.updatedAt, 1) : work.now;
     const after = { ...edited, updatedAt };
     const action = actionOf(before, after, diff);
@@ -56,10 +56,16 @@ export async function saveAll<R extends BaseRecord>(
   return saved;
 }
 
-function requireRoomForRows({ own }: Register, record: BaseRecord): void {
-  for (const [name, field] of Object.entries(own)) {
-    if (field.kind === 'rows' && (valueAt(record, name) as unknown[]).length > field.max) {
-      throw invalid(name, `${field.label} can hold at most ${field.max} items.`);
+/** Each change copies the whole record into its history, so these limits also bound what one small request stores. */
+function checkChildRowLimits({ own }: Register, record: BaseRecord, changedFieldNames: readonly string[]): void {
+  for (const name of changedFieldNames) {
+    const field = own[name];
+    if (field?.kind !== 'rows') continue;
+    const rows = valueAt(record, name) as unknown[];
+    if (rows.length > field.max) throw invalid(name, `${field.label} can hold at most ${field.max} items.`);
+    if (JSON.stringify(rows).length > limits.childRowsJsonLength) {
+      const maxLength = limits.childRowsJsonLength.toLocaleString('en-AU');
+      throw invalid(name, `${field.label} can hold at most ${maxLength} characters in all.`);
     }
   }
 }

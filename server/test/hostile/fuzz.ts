@@ -32,10 +32,10 @@ function applyMutation(request, mutation, user) {
   return { method: request.method, url, headers: { ...headers, ...mutation.headers }, payload };
 }
 
-/** A request on an account can change its password or anonymise it, so it gets users that nothing else needs. */
+/** A request that can change a password, anonymise an account or use up a per-user limit gets new users. */
 async function prepareAs(server, sharedOrg, row, role) {
   const org = { ...sharedOrg };
-  if (/ \/(me|deletion-requests)\b/.test(row.route)) {
+  if (/ \/(me|deletion-requests|exports)\b/.test(row.route)) {
     for (const replaced of new Set(['staff', role])) org[replaced] = await org.addUser(replaced);
   }
   return { user: org[role], request: await prepareRequest(row, { server, org, user: org[role] }) };
