@@ -2,29 +2,17 @@ import { complaints } from '@compliance/domain/complaints/complaint';
 import { admins, overseers } from '@compliance/domain/users/roles';
 import MessageSquareWarning from 'lucide-react-native/icons/message-square-warning';
 import type { ScreenDeclaration } from '../navigation';
+import { declareRegisterScreens } from '../navigation/registerScreens';
 
-const { read, update } = complaints.permissions;
+const { update } = complaints.permissions;
 
 export const complaintScreens: ScreenDeclaration[] = [
-  {
-    path: '/complaints',
-    title: 'Complaints',
-    access: read,
+  ...declareRegisterScreens(complaints, {
     menu: { icon: MessageSquareWarning, group: 'operations', order: 20 },
-    load: async () => (await import('./ComplaintList')).ComplaintList,
-  },
-  {
-    path: '/complaints/:id',
-    title: 'Complaint',
-    access: read,
-    load: async () => (await import('./ComplaintDetail')).ComplaintDetail,
-  },
-  {
-    path: '/complaints/:id/edit',
-    title: 'Edit complaint',
-    access: update,
-    load: async () => (await import('./EditComplaint')).EditComplaint,
-  },
+    list: async () => (await import('./ComplaintList')).ComplaintList,
+    record: async () => (await import('./ComplaintDetail')).ComplaintDetail,
+    edit: async () => (await import('./EditComplaint')).EditComplaint,
+  }),
   {
     path: '/complaints/:id/incident',
     title: 'Raise an incident',

@@ -1,29 +1,17 @@
 import { incidents } from '@compliance/domain/incidents/incident';
 import Siren from 'lucide-react-native/icons/siren';
 import type { ScreenDeclaration } from '../navigation';
+import { declareRegisterScreens } from '../navigation/registerScreens';
 
-const { read, update } = incidents.permissions;
+const { update } = incidents.permissions;
 
 export const incidentScreens: ScreenDeclaration[] = [
-  {
-    path: '/incidents',
-    title: 'Incidents',
-    access: read,
+  ...declareRegisterScreens(incidents, {
     menu: { icon: Siren, group: 'operations', order: 10 },
-    load: async () => (await import('./IncidentList')).IncidentList,
-  },
-  {
-    path: '/incidents/:id',
-    title: 'Incident',
-    access: read,
-    load: async () => (await import('./IncidentDetail')).IncidentDetail,
-  },
-  {
-    path: '/incidents/:id/edit',
-    title: 'Edit incident',
-    access: update,
-    load: async () => (await import('./EditIncident')).EditIncident,
-  },
+    list: async () => (await import('./IncidentList')).IncidentList,
+    record: async () => (await import('./IncidentDetail')).IncidentDetail,
+    edit: async () => (await import('./EditIncident')).EditIncident,
+  }),
   {
     path: '/incidents/:id/review',
     title: 'Review incident',

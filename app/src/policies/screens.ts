@@ -1,20 +1,20 @@
 import { policies } from '@compliance/domain/policies/policy';
 import BookText from 'lucide-react-native/icons/book-text';
 import type { ScreenDeclaration } from '../navigation';
+import { declareRegisterScreens } from '../navigation/registerScreens';
 
-const { read, create, update, approve } = policies.permissions;
+const { create, approve } = policies.permissions;
 
 const forms = () => import('./PolicyForm');
 
 export const policyScreens: ScreenDeclaration[] = [
-  {
-    path: '/policies',
-    title: 'Policies',
-    access: read,
+  ...declareRegisterScreens(policies, {
     menu: { icon: BookText, group: 'governance', order: 20 },
-    load: async () => (await import('./PolicyList')).PolicyList,
-  },
-  { path: '/policies/new', title: 'New policy', access: create, load: async () => (await forms()).NewPolicy },
+    list: async () => (await import('./PolicyList')).PolicyList,
+    create: async () => (await forms()).NewPolicy,
+    record: async () => (await import('./PolicyDetail')).PolicyDetail,
+    edit: async () => (await forms()).EditPolicy,
+  }),
   {
     path: '/policies/from-files',
     title: 'Add policies from files',
@@ -33,11 +33,4 @@ export const policyScreens: ScreenDeclaration[] = [
     access: create,
     load: async () => (await forms()).NewVersion,
   },
-  {
-    path: '/policies/:id',
-    title: 'Policy',
-    access: read,
-    load: async () => (await import('./PolicyDetail')).PolicyDetail,
-  },
-  { path: '/policies/:id/edit', title: 'Edit policy', access: update, load: async () => (await forms()).EditPolicy },
 ];

@@ -1,31 +1,9 @@
 import { positions } from '@compliance/domain/positions/position';
-import type { ScreenDeclaration } from '../navigation';
+import { declareRegisterScreens } from '../navigation/registerScreens';
 
-const { read, create, update } = positions.permissions;
-
-export const positionScreens: ScreenDeclaration[] = [
-  {
-    path: '/positions',
-    title: 'Positions',
-    access: read,
-    load: async () => (await import('./PositionList')).PositionList,
-  },
-  {
-    path: '/positions/new',
-    title: 'New position',
-    access: create,
-    load: async () => (await import('./PositionForm')).NewPosition,
-  },
-  {
-    path: '/positions/:id',
-    title: 'Position',
-    access: read,
-    load: async () => (await import('./PositionDetail')).PositionDetail,
-  },
-  {
-    path: '/positions/:id/edit',
-    title: 'Edit position',
-    access: update,
-    load: async () => (await import('./PositionForm')).EditPosition,
-  },
-];
+export const positionScreens = declareRegisterScreens(positions, {
+  list: async () => (await import('./PositionList')).PositionList,
+  create: async () => (await import('./PositionForm')).NewPosition,
+  record: async () => (await import('./PositionDetail')).PositionDetail,
+  edit: async () => (await import('./PositionForm')).EditPosition,
+});

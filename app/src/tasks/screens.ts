@@ -1,23 +1,11 @@
 import { tasks } from '@compliance/domain/tasks/task';
 import ListChecks from 'lucide-react-native/icons/list-checks';
-import type { ScreenDeclaration } from '../navigation';
+import { declareRegisterScreens } from '../navigation/registerScreens';
 
-const { read, create, update } = tasks.permissions;
-
-export const taskScreens: ScreenDeclaration[] = [
-  {
-    path: '/tasks',
-    title: 'Tasks',
-    access: read,
-    menu: { icon: ListChecks, group: 'home', order: 30 },
-    load: async () => (await import('./TaskList')).TaskList,
-  },
-  { path: '/tasks/new', title: 'New task', access: create, load: async () => (await import('./TaskForm')).NewTask },
-  { path: '/tasks/:id', title: 'Task', access: read, load: async () => (await import('./TaskDetail')).TaskDetail },
-  {
-    path: '/tasks/:id/edit',
-    title: 'Edit task',
-    access: update,
-    load: async () => (await import('./TaskForm')).EditTask,
-  },
-];
+export const taskScreens = declareRegisterScreens(tasks, {
+  menu: { icon: ListChecks, group: 'home', order: 30 },
+  list: async () => (await import('./TaskList')).TaskList,
+  create: async () => (await import('./TaskForm')).NewTask,
+  record: async () => (await import('./TaskDetail')).TaskDetail,
+  edit: async () => (await import('./TaskForm')).EditTask,
+});
