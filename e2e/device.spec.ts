@@ -103,7 +103,7 @@ test('a new release leaves an open app alone, and starts once it has closed', as
   const server = await startTestServer({ store: 'memory', webAppDir });
   const rewrite = async (name, from, to) =>
     writeFile(join(webAppDir, name), (await readFile(join(webAppDir, name), 'utf8')).replace(from, to));
-  const waitingState = () =>
+  const getWaitingWorkerState = () =>
     page.evaluate(async () => (await navigator.serviceWorker.getRegistration('/app/')).waiting?.state);
   async function releaseAfterLoading(tab) {
     await tab.goto(`${server.url}/app/sign-in`, { waitUntil: 'commit' });
@@ -118,12 +118,12 @@ test('a new release leaves an open app alone, and starts once it has closed', as
     await rewrite('index.html', '<body', '<body data-release="next"');
     await rewrite('sw.js', /"revision":"\w+","url":"index.html"/, '"revision":"next","url":"index.html"');
     await page.evaluate(async () => void (await (await navigator.serviceWorker.ready).update()));
-    await expect.poll(waitingState).toBe('installed');
+    await expect.poll(getWaitingWorkerState).toBe('installed');
 
     expect(await releaseAfterLoading(page)).toBeNull();
     // This page is outside the app, and can still see its worker.
     await page.goto(`${server.url}/health`);
-    await expect.poll(waitingState).toBeUndefined();
+    await expect.poll(getWaitingWorkerState).toBeUndefined();
     expect(await releaseAfterLoading(page)).toBe('next');
   } finally {
     await server.close();

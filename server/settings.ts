@@ -35,7 +35,7 @@ const schema = object({
     `SECRET_KEY must be ${keyAdvice}.`,
     (key) => !key || (new Set(key).size >= 10 && !/^(.+)\1+$/.test(key)),
   ),
-  FILES_DIR: needed(/./, 'the folder that keeps uploaded files'),
+  FILES_DIR: needed(/./, 'the directory that stores uploaded files'),
   SMTP_URL: needed(/^smtps?:\/\/./, 'an smtp:// or smtps:// address'),
   MAIL_FROM: needed(/^[^@\r\n]+@[^@\s]+$/, 'the e-mail address that mail comes from'),
   TLS_CERT_FILE: string(),

@@ -6,7 +6,7 @@ import { followLink, press, returnToApp, seeHeading, signIn, startPhone, type, w
 
 const provider = withProvider();
 const sydney = 'Australia/Sydney';
-const inDays = (days) => addDays(dayOf(new Date().toISOString(), sydney), days);
+const getFutureDate = (days) => addDays(dayOf(new Date().toISOString(), sydney), days);
 
 test('a report written with no signal survives a restart, then arrives once with its photo', async () => {
   const { url, staff, admin } = provider;
@@ -50,13 +50,18 @@ test('a report written with no signal survives a restart, then arrives once with
 
 test('reminders follow edits, reassignment, completion, the toggle and sign-out, and a tap opens the task', async () => {
   const { url, staff, admin } = provider;
-  const add = (title, days) => admin.create('/tasks', aTask(staff, { title, dueDate: inDays(days), reminderDays: 2 }));
-  const [alarms, kits, van] = [await add('Test alarms', 10), await add('Check kits', 20), await add('Service van', 30)];
+  const createTask = (title, days) =>
+    admin.create('/tasks', aTask(staff, { title, dueDate: getFutureDate(days), reminderDays: 2 }));
+  const [alarms, kits, van] = [
+    await createTask('Test alarms', 10),
+    await createTask('Check kits', 20),
+    await createTask('Service van', 30),
+  ];
   const phone = await startPhone(url);
   const expectReminders = (...expected) =>
     waitFor(() =>
       expect(phone.seen.reminders.map(({ taskId, at }) => [taskId, at])).toEqual(
-        expected.map(([task, days]) => [task.id, atTime(inDays(days), '09:00', sydney)]),
+        expected.map(([task, days]) => [task.id, atTime(getFutureDate(days), '09:00', sydney)]),
       ),
     );
 

@@ -6,9 +6,9 @@ export const verify: AdminCommand = {
   summary: 'Check the log, records and files, and with FILE an audit pack against them',
   async run(settings, file) {
     const path = file && resolvePathArgument(file);
-    const sound = await withServices(settings, (services) => verifyAll(services, console.log, path), {
+    const isIntact = await withServices(settings, (services) => verifyAll(services, console.log, path), {
       skipSetup: true,
     });
-    if (!sound) process.exitCode = 1;
+    if (!isIntact) process.exitCode = 1;
   },
 };

@@ -15,7 +15,7 @@ const names = { admin: 'Dana Whitlock', compliance: 'Casey Marangos', staff: 'Sa
 const never = '2999-01-01T00:00:00.000Z';
 
 /** Every user made here can sign in with it. */
-export const testPassword = 'wattle kettle harbour lantern';
+const testPassword = 'wattle kettle harbour lantern';
 
 const testPasswordHash = hashPassword(testPassword);
 

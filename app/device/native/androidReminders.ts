@@ -13,7 +13,7 @@ const schedule = ({ taskId, at, title, body }: Reminder) =>
 
 export function androidReminders(): Reminders {
   const taps = createTaps();
-  let startChecked = false;
+  let hasReadInitialNotification = false;
   async function onEvent({ type, detail }: Event) {
     if (type === EventType.PRESS) taps.report(detail.notification?.id);
   }
@@ -33,9 +33,10 @@ export function androidReminders(): Reminders {
     },
     onOpen(listener) {
       // Asked only now, because Android also starts this code with no activity, to deliver a reminder.
-      // Asked only once, because the library would answer the same tap again to the next user who signs in.
-      if (!startChecked) void notifee.getInitialNotification().then((tap) => taps.report(tap?.notification.id));
-      startChecked = true;
+      // Called once, because `getInitialNotification` would return the same tap to the next user who signs in.
+      if (!hasReadInitialNotification)
+        void notifee.getInitialNotification().then((tap) => taps.report(tap?.notification.id));
+      hasReadInitialNotification = true;
       return taps.onOpen(listener);
     },
   };

@@ -6,18 +6,18 @@ import { randomId } from './random';
 /** Our folders; the photo picker's copies on Android and on iOS; and the file picker's on iOS. */
 const plainCopy = /^handed-over-|^rn_image_picker|\.(jpg|png|gif)$|-Inbox$/;
 
-// iOS gives the same folder both with and without /private.
-const temporaryFolder = TemporaryDirectoryPath.replace(/^\/private|\/$/g, '');
+// iOS gives the same directory both with and without /private.
+const temporaryDirectory = TemporaryDirectoryPath.replace(/^\/private|\/$/g, '');
 
 export async function makeTemporaryFolder(): Promise<string> {
-  const folder = `${temporaryFolder}/handed-over-${randomId()}`;
-  await mkdir(folder);
-  return folder;
+  const directory = `${temporaryDirectory}/handed-over-${randomId()}`;
+  await mkdir(directory);
+  return directory;
 }
 
-/** Never touches a file of the user's own. One that cannot be removed now goes at the next start. */
+/** Deletes `path` only if it is under `temporaryDirectory`. If that fails, the next start deletes it. */
 export async function removeTemporary(path: string) {
-  if (path.includes(`${temporaryFolder}/`)) await unlink(path).catch(() => undefined);
+  if (path.includes(`${temporaryDirectory}/`)) await unlink(path).catch(() => undefined);
 }
 
 export async function removeLeftovers() {

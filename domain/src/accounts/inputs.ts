@@ -19,7 +19,7 @@ function password(label: string, min = 0): field.Field<string> {
   return { ...field.text(label, { max }), schema };
 }
 
-export const newPassword = (label = 'Password') => password(label, passwordLength.min);
+const newPassword = (label = 'Password') => password(label, passwordLength.min);
 
 const code = field.text('Code');
 

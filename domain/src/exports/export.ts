@@ -30,7 +30,7 @@ export interface FileProblem {
   fault: FileFault;
 }
 
-export const scopeFields = {
+const scopeFields = {
   from: field.date('From'),
   to: field.date('To'),
   modules: field.startingAs(

@@ -30,8 +30,6 @@ export const improvementSources = {
   other: 'Other',
 } as const;
 
-export type ImprovementSource = keyof typeof improvementSources;
-
 /** The registers from which an improvement can be raised, each with the field that then holds the link. */
 export const origins = [
   { register: 'incidents', source: 'incident', field: 'incidentId' },

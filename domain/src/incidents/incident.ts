@@ -18,8 +18,6 @@ export const incidentStatuses = {
   closed: 'Closed',
 } as const;
 
-export type IncidentStatus = keyof typeof incidentStatuses;
-
 /** The kinds of reportable incident in section 73Z(4) of the NDIS Act, in plain words. An allegation counts. */
 export const reportableCategories = {
   death: 'A person with disability died',

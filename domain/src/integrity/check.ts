@@ -15,7 +15,7 @@ export interface Finding {
 
 export const findingNoun = { one: 'problem', many: 'problems' };
 
-export const outcomeFields = {
+const outcomeFields = {
   /** Where the log ended. */
   head: field.optional(field.json<ChainHead>('End of the log')),
   findingCount: field.startingAs(0, field.integer('Problems', { min: 0, max: Number.MAX_SAFE_INTEGER })),

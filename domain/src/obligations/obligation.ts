@@ -11,12 +11,10 @@ export const obligationStatuses = {
   not_met: 'Not met',
 } as const;
 
-export type ObligationStatus = keyof typeof obligationStatuses;
-
 const longestName = 80;
 
 /** Its title, or else the start of its requirement. */
-export function obligationName({ title, requirement }: { title: string; requirement: string }): string {
+function obligationName({ title, requirement }: { title: string; requirement: string }): string {
   if (title) return title;
   const letters = [...requirement.replace(/\s+/g, ' ')];
   return letters.length > longestName ? `${letters.slice(0, longestName).join('').trimEnd()}…` : letters.join('');

@@ -3,7 +3,7 @@ import { invalid } from './problem';
 /** Statuses in the order in which a record passes through them, each with its name for people. */
 export type Steps<S extends string> = Readonly<Record<S, string>>;
 
-export function nextStep<S extends string>(steps: Steps<S>, from: S): S | undefined {
+function nextStep<S extends string>(steps: Steps<S>, from: S): S | undefined {
   const order = Object.keys(steps) as S[];
   return order[order.indexOf(from) + 1];
 }

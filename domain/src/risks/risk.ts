@@ -11,7 +11,7 @@ export const openRisks = is('status', 'open');
 
 export const highRiskLevels: readonly RiskLevel[] = ['high', 'extreme'];
 
-export const highRisks = and(openRisks, oneOf('level', highRiskLevels));
+const highRisks = and(openRisks, oneOf('level', highRiskLevels));
 
 export const risks = defineRegister(
   {

@@ -9,7 +9,7 @@ export interface DateRange {
   to: Day;
 }
 
-export const maxRangeYears = 20;
+const maxRangeYears = 20;
 
 /** Keeps the preceding range within the dates that `isDay` accepts. */
 const minFrom = '2000-01-01';

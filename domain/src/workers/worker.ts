@@ -8,7 +8,7 @@ import { everyone, managers, personnel } from '../users/roles';
 import { countedCredentials, countedCredentialsOf, credentialFields, notLeft, ownOrAll } from './credentials';
 import { checklistFields } from './onboarding';
 
-export const handInStatuses = { waiting: 'Waiting to be checked', accepted: 'Accepted', declined: 'Declined' } as const;
+const handInStatuses = { waiting: 'Waiting to be checked', accepted: 'Accepted', declined: 'Declined' } as const;
 
 export const handInFields = {
   ...credentialFields,
@@ -75,7 +75,7 @@ export type HandIn = Worker['handIns'][number];
 
 export const startedBy = (day: Day) => or(is('startDate', null), atMost('startDate', day));
 
-export const withWaitingHandIn = is('handInWaits', true);
+const withWaitingHandIn = is('handInWaits', true);
 
 export const workers = defineRegister(workerFields, {
   name: 'workers',

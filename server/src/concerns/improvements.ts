@@ -55,8 +55,11 @@ export async function reassignImprovementWork(
       const { register, field } = responsibility;
       const idField = improvementIdFields.get(register.name);
       if (!idField) continue;
-      const held = and(is(idField, improvement.id), or(...userIds.map((userId) => heldBy(responsibility, userId))));
-      for (const record of await work.tx.find(register, { where: held, lock: true })) {
+      const holderFilter = and(
+        is(idField, improvement.id),
+        or(...userIds.map((userId) => heldBy(responsibility, userId))),
+      );
+      for (const record of await work.tx.find(register, { where: holderFilter, lock: true })) {
         await save(work, register, record, { ...record, [field]: handlerIn(office).id }, particulars);
       }
     }

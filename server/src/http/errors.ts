@@ -34,7 +34,7 @@ export function prepareErrorReply(error: unknown, request: FastifyRequest, reply
   return problem;
 }
 
-/** Answers any error as RFC 9457 problem details. */
+/** Sends `error` as RFC 9457 problem details. */
 export function answerError(error: unknown, request: FastifyRequest, reply: FastifyReply): FastifyReply {
   const { status, message, extras } = prepareErrorReply(error, request, reply);
   const title = STATUS_CODES[status] ?? 'Error';

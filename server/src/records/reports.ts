@@ -49,12 +49,7 @@ export async function saveAsManager<R extends Report>(
 }
 
 /** Never conflicts, and a closed record still takes one. */
-export async function addNote<R extends Report>(
-  ctx: Context,
-  register: Reports<R>,
-  id: string,
-  text: string,
-): Promise<R> {
+async function addNote<R extends Report>(ctx: Context, register: Reports<R>, id: string, text: string): Promise<R> {
   const before = await loadToChange(ctx, register, id);
   return saveAsManager<R>(ctx, register, before, { ...before, notes: [...before.notes, { ...writtenNow(ctx), text }] });
 }
@@ -63,7 +58,7 @@ export async function addNote<R extends Report>(
  * How a reporter adds to a report that they can no longer edit. It is no investigation note. Sent again under its
  * `clientId`, it adds nothing.
  */
-export async function addFollowUp<R extends Report>(
+async function addFollowUp<R extends Report>(
   ctx: Context,
   register: Reports<R>,
   id: string,

@@ -11,8 +11,8 @@ function getRevivedHolderId(responsibility: Responsibility, { before, after }: V
   const { register, field } = responsibility;
   const holderId = valueAt(after, field) as string | null;
   if (!before || !holderId || holderId !== valueAt(before, field)) return undefined;
-  const held = heldBy(responsibility, holderId);
-  return !matches(register, before, held) && matches(register, after, held) ? holderId : undefined;
+  const holderFilter = heldBy(responsibility, holderId);
+  return !matches(register, before, holderFilter) && matches(register, after, holderFilter) ? holderId : undefined;
 }
 
 /**

@@ -106,20 +106,20 @@ export function generateMutation({ parameters, bodySchema, itemSchema }, ids) {
     Object.fromEntries(
       parameters.filter(matches).map((parameter) => [parameter.name, generateUrlPart(parameter, itemSchema, ids)]),
     );
-  const rarely = (arbitrary, usual) => pickWeighted([15, fc.constant(usual)], [1, arbitrary]);
+  const pickRarely = (arbitrary, defaultValue) => pickWeighted([15, fc.constant(defaultValue)], [1, arbitrary]);
   const queryParameters = generateParameters((parameter) => parameter.in === 'query');
   const commonParameters = generateParameters(({ name }) => commonListParameters.includes(name));
   const headers = Object.fromEntries(Object.entries(headerValues).map(([name, values]) => [name, pickFrom(values)]));
   const pathMutation = fc.record(generateParameters((parameter) => parameter.in === 'path'));
   const hasOtherInput = bodySchema || Object.keys(queryParameters).length > 0;
   return fc.record({
-    params: hasOtherInput ? rarely(pathMutation, {}) : pickWeighted([4, pathMutation], [1, fc.constant({})]),
+    params: hasOtherInput ? pickRarely(pathMutation, {}) : pickWeighted([4, pathMutation], [1, fc.constant({})]),
     // A name that is picked twice is sent twice.
     queryEntries: fc
       .array(fc.oneof(pickSubset(queryParameters, 1), pickSubset(commonParameters, 1)), { minLength: 1, maxLength: 2 })
       .map((subsets) => subsets.flatMap(Object.entries)),
     fields: pickSubset(generateProperties(bodySchema ?? {}, ids), 3),
-    wholeBody: rarely(pickFrom(invalidValues), undefined),
+    wholeBody: pickRarely(pickFrom(invalidValues), undefined),
     insertion: fc.record({
       offset: fc.nat(),
       content: fc.oneof(
@@ -127,7 +127,7 @@ export function generateMutation({ parameters, bodySchema, itemSchema }, ids) {
         pickFrom([...awkwardTexts, ...unstorableTexts, ...invalidUrlParts, ...extremeNumbers]),
       ),
     }),
-    headers: rarely(pickSubset(headers, 1), {}),
+    headers: pickRarely(pickSubset(headers, 1), {}),
     roleIndex: fc.nat(),
   });
 }

@@ -1,5 +1,5 @@
 /** JSON text that `JSON.stringify` cannot produce. */
-export class RawJson {
+class RawJson {
   constructor(text) {
     this.text = text;
   }

@@ -5,7 +5,7 @@ import { summaryColumns, summaryHead } from '../describe';
 import { paths } from './layout';
 
 /** Past these, a register's chapter summarises. */
-export const reportLimits = { inFull: 200, listed: 1000, charactersInFull: 2_000_000 };
+const reportLimits = { inFull: 200, listed: 1000, charactersInFull: 2_000_000 };
 
 /** A register's chapter of the report, gathered as its records go by. */
 export function startChapter(register: Register, count: number) {

@@ -22,7 +22,7 @@ export interface Written {
   chapter: Block[];
 }
 
-/** Answers the next batch of records, once it is in the CSVs and the log. */
+/** Returns the next batch of records, once it is in the CSVs and the log. */
 type Take = () => ReturnType<typeof dossiersOf>;
 
 async function writePages(
@@ -71,22 +71,22 @@ export async function writeRegister(pack: Pack, log: PackLog, register: Register
 
   const batches = [...(section?.pages.map(({ ids }) => ids) ?? []), ...inSlices(parts)];
   const readNext = () => {
-    const told = recordsWithIds(pack, register, batches.shift() ?? []).then((records) =>
+    const batch = recordsWithIds(pack, register, batches.shift() ?? []).then((records) =>
       dossiersOf(pack.reading, pack.namer, register, records),
     );
-    // Heard when it is taken, unless the pack has failed by then.
-    told.catch(() => {});
-    return told;
+    // Prevents an unhandled rejection before `take` awaits this promise.
+    batch.catch(() => {});
+    return batch;
   };
   let next = readNext();
   const take: Take = async () => {
-    const told = await next;
+    const batch = await next;
     // The database reads one batch while the one before is written.
     if (batches.length > 0) next = readNext();
-    const records = told.dossiers.map(({ record }) => record);
-    await Promise.all([log.add(register, told.dossiers, told.naming), sheets.add(records, told.naming)]);
+    const records = batch.dossiers.map(({ record }) => record);
+    await Promise.all([log.add(register, batch.dossiers, batch.naming), sheets.add(records, batch.naming)]);
     pack.advance(records.length);
-    return told;
+    return batch;
   };
 
   const chapter = section ? await writePages(pack, section, take, sheets.links) : [];
