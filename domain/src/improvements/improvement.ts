@@ -6,6 +6,7 @@ import {
   atLeast,
   atMost,
   below,
+  between,
   everything,
   type Filter,
   is,
@@ -100,7 +101,12 @@ export const improvements = defineRegister(
       checkOverdue: ({ today }) => and(toCheck, below('checkDate', today)),
       openFindings: () => openFindings,
     },
-    inForce: ({ from, end }) => and(atMost('createdAt', end), or(notClosed, atLeast('checkedOn', from))),
+    inForce: ({ from, to, end }) =>
+      or(
+        and(atMost('createdAt', end), or(notClosed, atLeast('checkedOn', from))),
+        between('doneOn', from, to),
+        between('checkedOn', from, to),
+      ),
     defaultSort: '-reference',
     titleOf: ({ reference, title }) => `${reference} ${title}`,
     keyDates: [

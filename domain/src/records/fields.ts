@@ -16,8 +16,10 @@ import {
 export interface FieldTraits {
   /** Its words are found by `q`. */
   search?: boolean;
-  /** Lists can be sorted by it. */
+  /** It has an index for sorting, and screens offer that order. */
   sort?: boolean;
+  /** The field that gives this one's order, as a risk's `score` does for its `level`. */
+  sortedBy?: string;
   /** Hidden from staff: never sent to them, and never part of their search, filter or sort. */
   restricted?: boolean;
   /** Identifies a user: the log says only that it changed, and past versions do not hold it. */

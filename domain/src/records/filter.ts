@@ -51,6 +51,9 @@ export const atMost = (field: string, value: Scalar): Filter => ({ op: '<=', fie
 export const above = (field: string, value: Scalar): Filter => ({ op: '>', field, value });
 export const atLeast = (field: string, value: Scalar): Filter => ({ op: '>=', field, value });
 
+/** Both bounds are included. */
+export const between = (field: string, min: Scalar, max: Scalar) => and(atLeast(field, min), atMost(field, max));
+
 export function oneOf(field: string, values: readonly Scalar[]): Filter {
   if (values.length > 1) return { op: 'in', field, values };
   return values[0] === undefined ? nothing : is(field, values[0]);

@@ -1,6 +1,6 @@
 import { importedFields } from '../imports/fields';
 import * as field from '../records/fields';
-import { and, atLeast, atMost, below, is, oneOf, or } from '../records/filter';
+import { and, atLeast, atMost, below, between, is, oneOf, or } from '../records/filter';
 import { defineRegister, type RowOf } from '../records/register';
 import { managers, overseers } from '../users/roles';
 import { consequences, likelihoods, type RiskLevel, riskLevels } from './rating';
@@ -21,7 +21,7 @@ export const risks = defineRegister(
     likelihood: field.integer('Likelihood', { min: 1, max: 5, names: likelihoods }),
     consequence: field.integer('Consequence', { min: 1, max: 5, names: consequences }),
     score: field.integer('Score', { min: 1, max: 25, sort: true }),
-    level: field.choice('Level', riskLevels),
+    level: field.choice('Level', riskLevels, { sortedBy: 'score' }),
     controls: field.orEmpty(field.longText('Controls', { search: true })),
     ownerId: field.optional(field.user('Owner', { roles: managers })),
     reviewDate: field.optional(field.date('Review date', { sort: true })),
@@ -41,7 +41,8 @@ export const risks = defineRegister(
       high: () => highRisks,
       reviewOverdue: ({ today }) => and(openRisks, below('reviewDate', today)),
     },
-    inForce: ({ start, end }) => and(atMost('createdAt', end), or(openRisks, atLeast('closedAt', start))),
+    inForce: ({ start, end }) =>
+      or(and(atMost('createdAt', end), or(openRisks, atLeast('closedAt', start))), between('closedAt', start, end)),
     defaultSort: '-score',
     titleOf: (risk) => `${risk.reference} ${risk.title}`,
     keyDates: [{ field: 'reviewDate', what: 'Risk review', where: openRisks }],

@@ -8,6 +8,7 @@ import {
   atLeast,
   atMost,
   below,
+  between,
   everything,
   type Filter,
   is,
@@ -111,7 +112,11 @@ export const tasks = defineRegister(
       countedNotices: matchCountedNotices,
       mine: (_, viewer) => is('assigneeId', viewer.id),
     },
-    inForce: ({ start, end }) => and(atMost('createdAt', end), or(is('status', 'open'), atLeast('doneAt', start))),
+    inForce: ({ start, end }) =>
+      or(
+        and(atMost('createdAt', end), or(is('status', 'open'), atLeast('doneAt', start))),
+        between('doneAt', start, end),
+      ),
     defaultSort: 'dueDate',
     titleOf: (task) => task.title,
     keyDates: [{ field: 'dueDate', what: 'Task due', where: is('status', 'open') }],

@@ -91,6 +91,6 @@ export const workers = defineRegister(workerFields, {
   inForce: ({ from, to }) => and(startedBy(to), notLeft(from)),
   defaultSort: 'name',
   titleOf: (worker) => worker.name,
-  summary: ['position', 'startDate', 'endDate', 'credentials'],
+  summary: ['position', 'startDate', 'endDate', 'credentials', 'bars'],
   derived: [{ table: countedCredentials, rowsOf: countedCredentialsOf }],
 });

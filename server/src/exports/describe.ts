@@ -17,20 +17,20 @@ export interface Linking extends Naming {
 
 type Named = readonly (readonly [name: string, field: Field])[];
 
-/** A child row by its first field and its last date: `First aid, expiry date 5 Oct 2026`. */
-function inBrief(fields: Fields, row: object, naming: Naming): string {
-  const all = readable(fields);
+/** A child row's first field, last date field and true flags: `First aid, expiry date 5 Oct 2026`. */
+function summariseChildRow(fields: Fields, row: object, naming: Naming): string {
+  const [first, ...others] = readable(fields).map(([name, field]) => ({
+    field,
+    value: valueAt(row, name),
+    label: field.label.toLowerCase(),
+  }));
+  const lastDate = others.findLast(({ field }) => field.kind === 'date');
   return [
-    ...all.slice(0, 1),
-    ...all
-      .slice(1)
-      .filter(([, { kind }]) => kind === 'date')
-      .slice(-1),
+    first && wordValue(first.field, first.value, naming),
+    lastDate?.value && `${lastDate.label} ${wordValue(lastDate.field, lastDate.value, naming)}`,
+    ...others.filter(({ value }) => value === true).map(({ label }) => label),
   ]
-    .flatMap(([name, field], index) => {
-      const words = wordValue(field, valueAt(row, name), naming);
-      return words && index > 0 ? `${field.label.toLowerCase()} ${words}` : words || [];
-    })
+    .filter(Boolean)
     .join(', ');
 }
 
@@ -40,7 +40,7 @@ function cellOf(field: Field, value: unknown, linking: Linking): Cell {
     const items = value as unknown[];
     return items.length > 0 ? items.flatMap((item) => phrasesOf(cellOf(field.item, item, linking))) : '';
   }
-  if (field.kind === 'rows') return (value as object[]).map((row) => inBrief(field.fields, row, linking));
+  if (field.kind === 'rows') return (value as object[]).map((row) => summariseChildRow(field.fields, row, linking));
   if (holdsIds(field)) {
     const text = linking.nameOf(String(value));
     return text ? { text, href: linking.hrefOf?.(String(value)) } : { text: 'Not shown', colour: 'quiet' };

@@ -1,10 +1,15 @@
+import { improvements } from '@compliance/domain/improvements/improvement';
+import { risks } from '@compliance/domain/risks/risk';
 import { midTermStandardIds } from '@compliance/domain/standards/standards';
+import { tasks } from '@compliance/domain/tasks/task';
 import { describeApi } from '../../test/describe-api';
 import { makePack } from '../../test/packs';
 import { textOf } from '../../test/pdf';
 import { acknowledge, approvedPolicy } from '../../test/policies';
-import { aComplaint, anIncident, aTask, files } from '../../test/samples';
+import { aComplaint, anImprovement, anIncident, aRisk, aTask, files } from '../../test/samples';
 import { aClearance, aRiskAssessedPosition, aWorker } from '../../test/workers';
+import { asSystem } from '../context';
+import { create } from '../records/save';
 
 const column = (pack, name, heading) =>
   pack
@@ -125,5 +130,32 @@ describeApi('the scope of an audit export', (t) => {
 
     expect(column(pack, 'tasks', 'Linked record')).toEqual(['CMP-0001', 'Not shown']);
     expect(pack.everything()).not.toMatch(/afternoon visit|Marnie/);
+  });
+
+  test('includes records that were entered later but finished in the period', async () => {
+    const finishedAt = '2026-03-10T00:00:00.000Z';
+    await asSystem(t.services, t.org.id, async (work) => {
+      const rated = { reference: 'RSK-0001', score: 16, level: 'high' };
+      await create(work, risks, aRisk({ ...rated, status: 'closed', closedAt: finishedAt }));
+      await create(work, tasks, aTask(t.admin, { status: 'done', doneAt: finishedAt }));
+      await create(
+        work,
+        improvements,
+        anImprovement({ reference: 'IMP-0001', status: 'closed', doneOn: '2026-03-10' }),
+      );
+    });
+
+    const pack = await makePack(t, t.auditor, { from: '2026-03-01', to: '2026-03-31' });
+
+    expect(pack.made.recordCount).toBe(3);
+  });
+
+  test('shows a bar beside the clearance in the list of workers', async () => {
+    const { id } = await t.admin.create('/workers', aWorker({ credentials: [aClearance()] }));
+    await t.admin.create(`/workers/${id}/bars`, { kind: 'suspended', imposedOn: '2027-01-05' });
+
+    const pack = await makePack(t, t.auditor, { modules: ['workers'] });
+
+    expect(pack.text('data/pages/workers.html')).toContain('expiry date 1 Jan 2099</td><td>Suspended</td>');
   });
 });
