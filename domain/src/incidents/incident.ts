@@ -51,7 +51,7 @@ export const incidents = defineRegister(
     reviewedAt: field.optional(field.instant('First reviewed', { restricted: true })),
     reviewedBy: field.optional(field.user('First reviewed by', { restricted: true })),
     category: field.optional(field.choice('Reportable category', reportableCategories, { restricted: true })),
-    /** A manager has reviewed this imported incident, or marked it reportable, while it was open. */
+    /** A manager has reviewed this imported incident while it was open, or recorded that it needs a new notice. */
     deadlinesEnabled: field.startingAs(false, field.yesNo('Deadlines enabled', { internal: true })),
     ...reviewFields,
     ...sharedFields,

@@ -28,6 +28,9 @@ function withIds(given: ContactInput[], before: Incident, { newId }: Author): In
   }));
 }
 
+const hasNewDuty = (before: Incident, after: Incident) =>
+  (after.reportable && !before.reportable) || (after.finalReportRequired && !before.finalReportRequired);
+
 /** The incident after a manager's edit or review, or a refusal. */
 export function changeIncident(before: Incident, given: IncidentChanges, author: Author): Incident {
   const { reason, contacts, awareAtConfirmed: _, ...changes } = given;
@@ -37,10 +40,8 @@ export function changeIncident(before: Incident, given: IncidentChanges, author:
   if (changes.reportableUnsure) after.reportable = true;
   else if (changes.reportable !== undefined) after.reportableUnsure = false;
   if (!before.reviewedAt && isReview(given)) Object.assign(after, { reviewedAt: author.now, reviewedBy: author.id });
-  const isNewlyReportable = after.reportable && !before.reportable;
-  if (isImported(before) && before.status !== 'closed' && (isNewlyReportable || isReview(given))) {
-    after.deadlinesEnabled = true;
-  }
+  const isOpenReview = before.status !== 'closed' && isReview(given);
+  if (isImported(before) && (isOpenReview || hasNewDuty(before, after))) after.deadlinesEnabled = true;
 
   if (after.awareAt !== before.awareAt && after.awareAt > author.now) {
     throw invalid('awareAt', 'The time the provider became aware cannot be in the future.');

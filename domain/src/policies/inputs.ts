@@ -9,6 +9,10 @@ const content = pick(own, ['title', 'documentId', 'nextReviewDate', 'audience', 
 export const policyInput = input(content);
 export type PolicyInput = InputOf<typeof policyInput>;
 
+/** The body of `POST /policies`. `nextReviewDate` defaults to a year from today. */
+export const newPolicyBody = input({ ...content, nextReviewDate: field.optional(own.nextReviewDate) });
+export type NewPolicyBody = InputOf<typeof newPolicyBody>;
+
 /** Whatever is left out is carried over from the latest version, and the review falls a year from today. */
 export const versionInput = input({
   ...content,

@@ -24,6 +24,10 @@ export type Listable = Collection & Pick<RegisterRules<never, never>, 'views' | 
 
 const fieldNamed = (fields: Fields, name: string) => (Object.hasOwn(fields, name) ? fields[name] : undefined);
 
+const isOrdinal = ({ kind }: Field) => kind === 'date' || kind === 'instant' || kind === 'integer';
+
+const isSortable = (field: Field) => Boolean(field.sort || field.sortedBy) || isOrdinal(field);
+
 function readValue(param: string, field: Field, text: string): Scalar {
   const typed: Partial<Record<Field['kind'], Scalar>> = {
     integer: Number(text),
@@ -50,7 +54,7 @@ function valueFilter(name: string, field: Field, given: string[]): Filter {
 function rangeFilter(fields: Fields, param: string, text: string, { timeZone }: Moment): Filter | undefined {
   const [, name = '', end] = /^(.+)(From|To)$/.exec(param) ?? [];
   const field = fieldNamed(fields, name);
-  if (!field || !['date', 'instant', 'integer'].includes(field.kind)) return undefined;
+  if (!field || !isOrdinal(field)) return undefined;
   const [bound, edgeOfDay] = end === 'From' ? [atLeast, startOfDay] : [atMost, endOfDay];
   return bound(
     name,
@@ -88,9 +92,14 @@ export function readListParams(
   return { where: and(...parts), sort: readSort(visibleFields(list.fields, viewer), String(sort || list.defaultSort)) };
 }
 
+/** The fields that have an index for sorting, and any other date, instant or integer. */
+export const listSortableFields = (fields: Fields) =>
+  Object.entries(fields).flatMap(([name, field]) => (isSortable(field) ? name : []));
+
 function readSort(fields: Fields, text: string): Sort {
-  const field = text.replace(/^-/, '');
-  if (fieldNamed(fields, field)?.sort) return { field, descending: text !== field };
-  const sortable = Object.keys(fields).filter((name) => fields[name]?.sort);
-  throw invalid('sort', `sort must be one of: ${sortable.join(', ')}. Put "-" in front for descending order.`);
+  const name = text.replace(/^-/, '');
+  const field = fieldNamed(fields, name);
+  if (field && isSortable(field)) return { field: field.sortedBy ?? name, descending: text !== name };
+  const names = listSortableFields(fields).join(', ');
+  throw invalid('sort', `sort must be one of: ${names}. Put "-" in front for descending order.`);
 }

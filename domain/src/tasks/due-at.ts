@@ -5,10 +5,14 @@ import type { Task } from './task';
 
 // A task's optional `dueAt` always falls on its `dueDate`, in the organisation's time zone.
 
-export function requireDueAtOnDueDate({ dueAt, dueDate }: { dueAt?: Instant | null; dueDate: Day }, timeZone: string) {
+/** Returns `dueDate`, or else the day of `dueAt`. Throws a 400 if neither is given or they disagree. */
+export function resolveDueDate({ dueAt, dueDate }: { dueAt?: Instant | null; dueDate?: Day | null }, timeZone: string) {
   const expectedDate = dueAt ? dayOf(dueAt, timeZone) : dueDate;
-  if (dueDate === expectedDate) return;
-  throw invalid('dueDate', `Due date must be the day of the deadline, which is ${formatDay(expectedDate)}.`);
+  if (!expectedDate) throw invalid('dueDate', 'Due date is required.');
+  if (dueDate && dueDate !== expectedDate) {
+    throw invalid('dueDate', `Due date must be the day of the deadline, which is ${formatDay(expectedDate)}.`);
+  }
+  return expectedDate;
 }
 
 /** The same local time as `dueAt`, on `dueDate`. */
@@ -19,8 +23,9 @@ export const moveDueAt = (dueAt: Instant | null, dueDate: Day, timeZone: string)
 export function alignDueFields(before: Task, after: Task, timeZone: string): Task {
   const hasNewDueAt = after.dueAt !== before.dueAt;
   const hasNewDueDate = after.dueDate !== before.dueDate;
-  if (hasNewDueAt && hasNewDueDate) requireDueAtOnDueDate(after, timeZone);
-  else if (hasNewDueDate) return { ...after, dueAt: moveDueAt(after.dueAt, after.dueDate, timeZone) };
-  else if (hasNewDueAt && after.dueAt) return { ...after, dueDate: dayOf(after.dueAt, timeZone) };
-  return after;
+  if (hasNewDueAt && after.dueAt) {
+    const dueDate = resolveDueDate({ dueAt: after.dueAt, dueDate: hasNewDueDate ? after.dueDate : null }, timeZone);
+    return { ...after, dueDate, repeatDay: dueDate === before.dueDate ? after.repeatDay : null };
+  }
+  return hasNewDueDate ? { ...after, dueAt: moveDueAt(after.dueAt, after.dueDate, timeZone) } : after;
 }

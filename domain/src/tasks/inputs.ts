@@ -1,3 +1,4 @@
+import { optional } from '../records/fields';
 import { changesInput, type InputOf, input, pick } from '../records/input';
 import { reasonField } from '../records/report';
 import { tasks } from './task';
@@ -15,6 +16,14 @@ const editable = pick(tasks.own, [
 
 export const taskInput = input(editable);
 export type TaskInput = InputOf<typeof taskInput>;
+
+/** The body of `POST /tasks`. `assigneeId` defaults to the caller, and `dueDate` to the day of `dueAt`. */
+export const newTaskBody = input({
+  ...editable,
+  assigneeId: optional(editable.assigneeId),
+  dueDate: optional(editable.dueDate),
+});
+export type NewTaskBody = InputOf<typeof newTaskBody>;
 
 /** What completing a regulator's task records. Left out, they say that whoever completes it gave the notice just now. */
 export const noticeFields = ['noticeGivenAt', 'noticeGivenBy', 'commissionReference'] as const;

@@ -3,7 +3,9 @@ import { and, is, isNot, notDeleted } from '@compliance/domain/records/filter';
 import { withLateness } from '@compliance/domain/tasks/rules';
 import { type Task, tasks } from '@compliance/domain/tasks/task';
 import { addHours, type Instant } from '@compliance/domain/time/dates';
+import { formatInstant } from '@compliance/domain/time/format';
 import type { Work } from '../context';
+import { queueMail } from '../mail/mail';
 import { saveAll, withReason } from '../records/save';
 import { setAlarm } from './alarms';
 
@@ -34,3 +36,14 @@ export async function saveDutyTask(work: Work, before: Task | null, after: Task,
 /** What mail calls a regulator's task. Its title is the product's own, so it is no record's content. */
 export const nameDuty = ({ title }: Pick<Task, 'title'>, incident?: { reference: string }) =>
   incident ? `${title}: ${incident.reference}` : title;
+
+/** Mails the new assignee of a regulator's task. It names no incident, because a staff assignee may not see that. */
+export async function notifyDutyAssignee(work: Work, { id, title, status, dueAt, assigneeId }: Task): Promise<void> {
+  if (status !== 'open' || !dueAt || assigneeId === work.viewer?.id) return;
+  await queueMail(work, {
+    userId: assigneeId,
+    subject: `Now yours: ${title}`,
+    text: `The task "${title}" has been handed over to you. It is due ${formatInstant(dueAt, work.timeZone)}.`,
+    path: `/tasks/${id}`,
+  });
+}

@@ -226,4 +226,30 @@ describeApi('mail and scheduled work', (t) => {
 
     expect(subjectsTo(t.compliance, /Follow-up/)).toEqual(['Follow-up added: INC-0001']);
   });
+
+  test("reassigning a regulator's task mails the new assignee", async () => {
+    await report({ reportable: true });
+    const [task] = await tasksWhere({});
+
+    await t.compliance.change(`/tasks/${task.id}`, { assigneeId: t.admin.id });
+    await t.settle();
+
+    expect(subjectsTo(t.admin)).toEqual(['Now yours: Notify regulator']);
+  });
+
+  test.each([
+    ['notify', false, { reportable: true }],
+    ['final_report', true, { finalReportRequired: true, finalReportDueOn: '2027-03-01' }],
+  ])(
+    'a closed imported incident gets its %s task once a manager records the duty',
+    async (duty, reportable, changes) => {
+      const at = '2026-12-01T00:00:00.000Z';
+      const values = anIncident({ reference: 'OLD-1', status: 'closed', reportedAt: at, awareAt: at, reportable });
+      const { id } = await asSystem(t.services, t.org.id, (work) => create(work, incidents, values));
+
+      await t.admin.change(`/incidents/${id}`, changes);
+
+      expect(await tasksWhere({ duty })).toHaveLength(1);
+    },
+  );
 });

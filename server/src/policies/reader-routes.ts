@@ -1,9 +1,10 @@
 import { acknowledgements } from '@compliance/domain/policies/acknowledgement';
 import { inForce, policies } from '@compliance/domain/policies/policy';
+import { is } from '@compliance/domain/records/filter';
 import { overseers } from '@compliance/domain/users/roles';
 import { type Route, route } from '../http/route';
 import { asAtParam, load, readingAsAt } from '../records/load';
-import { registerRoutes } from '../records/routes';
+import { buildNestedListRoute, registerRoutes } from '../records/routes';
 import { acknowledgePolicy } from './acknowledgements';
 import { readershipOf, readersOf } from './readers';
 import { remindReaders } from './reminders';
@@ -13,6 +14,10 @@ const { permissions } = policies;
 /** Who must read a policy, and who has. */
 export const readerRoutes: Route[] = [
   ...registerRoutes(acknowledgements, {}).filter(({ method }) => method === 'GET'),
+  buildNestedListRoute(policies, acknowledgements, {
+    segment: 'acknowledgements',
+    matchChildren: ({ id }) => is('policyId', id),
+  }),
   route({
     method: 'POST',
     path: '/policies/:id/acknowledgements',

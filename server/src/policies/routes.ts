@@ -1,16 +1,17 @@
 import {
   confirmationInput,
+  newPolicyBody,
   policyChanges,
   policyFilesInput,
-  policyInput,
   versionInput,
 } from '@compliance/domain/policies/inputs';
 import { type Policy, policies } from '@compliance/domain/policies/policy';
+import { is } from '@compliance/domain/records/filter';
 import type { Context } from '../context';
 import type { Feature } from '../feature';
 import { route } from '../http/route';
 import { runOnce } from '../records/idempotency';
-import { registerRoutes } from '../records/routes';
+import { buildNestedListRoute, registerRoutes } from '../records/routes';
 import { withOwnAcknowledgement } from './acknowledgements';
 import { confirmPolicies, updatePolicy } from './approval';
 import { readerRoutes } from './reader-routes';
@@ -27,10 +28,16 @@ const asPage = async (ctx: Context, versions: Promise<Policy[]>) => ({
 export const policiesFeature: Feature = {
   routes: [
     ...registerRoutes(policies, {
-      create: { body: policyInput, command: createPolicy },
+      create: { body: newPolicyBody, command: createPolicy },
       update: { body: policyChanges, command: updatePolicy },
       allowDelete,
       allowRestore,
+      extend: withOwnAcknowledgement,
+    }),
+    buildNestedListRoute(policies, policies, {
+      segment: 'versions',
+      matchChildren: ({ seriesId }) => is('seriesId', seriesId),
+      defaultSort: '-version',
       extend: withOwnAcknowledgement,
     }),
     route({
@@ -39,7 +46,9 @@ export const policiesFeature: Feature = {
       summary: 'Start the next version of a policy, as a draft',
       roles: permissions.create,
       body: versionInput,
-      serverKept: Object.keys(policies.fields).filter((name) => !(name in versionInput.fields)),
+      serverKept: [...Object.keys(policies.fields), 'toRead', 'acknowledged', 'acknowledgedAt'].filter(
+        (name) => !(name in versionInput.fields),
+      ),
       status: 201,
       answers: { one: policies },
       async handle(ctx, { params, body, request }) {

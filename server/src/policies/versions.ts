@@ -1,6 +1,6 @@
 import { documents } from '@compliance/domain/documents/document';
 import { readFileName } from '@compliance/domain/policies/file-names';
-import type { PolicyFilesInput, PolicyInput, VersionInput } from '@compliance/domain/policies/inputs';
+import type { NewPolicyBody, PolicyFilesInput, PolicyInput, VersionInput } from '@compliance/domain/policies/inputs';
 import { type Policy, policies } from '@compliance/domain/policies/policy';
 import { isUnapproved, nextVersion, settleAudience, usualReviewDate } from '@compliance/domain/policies/rules';
 import { requirePermission, visible } from '@compliance/domain/records/access';
@@ -17,9 +17,10 @@ function firstEntry(ctx: Context, values: PolicyInput & { version: number }): Po
   return newRecord(ctx, policies, { ...settleAudience(values), seriesId: id }, id);
 }
 
-export async function createPolicy(ctx: Context, input: PolicyInput): Promise<Policy> {
+export async function createPolicy(ctx: Context, input: NewPolicyBody): Promise<Policy> {
   requirePermission(ctx.viewer, 'create', policies);
-  return save(ctx, policies, null, firstEntry(ctx, { ...input, version: 1 }));
+  const nextReviewDate = input.nextReviewDate ?? usualReviewDate(ctx.today);
+  return save(ctx, policies, null, firstEntry(ctx, { ...input, nextReviewDate, version: 1 }));
 }
 
 /** A draft for each file, titled from its name. A file that is already a policy's is passed over, so a retry is safe. */

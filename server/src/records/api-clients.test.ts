@@ -1,4 +1,5 @@
 import { describeApi } from '../../test/describe-api';
+import { acknowledge, approvedPolicy } from '../../test/policies';
 import { createRecord } from '../../test/routes/records';
 import { anIncident, aRisk, aTask } from '../../test/samples';
 
@@ -38,9 +39,9 @@ describeApi('a generic API client', (t) => {
     });
 
     test('completes a task as its assignee', async () => {
-      const path = `/tasks/${(await t.admin.create('/tasks', aTask(t.staff))).id}`;
+      const task = await t.admin.create('/tasks', aTask(t.staff));
 
-      await t.staff.patch(path, { ...(await t.staff.read(path)), status: 'done' }).expect(200);
+      await t.staff.patch(`/tasks/${task.id}`, { ...task, status: 'done' }).expect(200);
     });
 
     test('is refused an edit of a read-only field', async () => {
@@ -77,6 +78,45 @@ describeApi('a generic API client', (t) => {
 
   test('is refused an unknown entity in the audit log', async () => {
     await t.admin.get('/audit-log?entity=hazards').expect(400);
+  });
+
+  test('can create a task from a title and a dueAt', async () => {
+    const task = await t.admin.create('/tasks', { title: 'Call back', dueAt: '2027-01-07T22:00:00Z' });
+
+    expect(task).toMatchObject({ assigneeId: t.admin.id, dueDate: '2027-01-08' });
+  });
+
+  test('can create a policy without a review date', async () => {
+    const policy = await t.admin.create('/policies', { title: 'Privacy', documentId: (await t.admin.upload()).id });
+
+    expect(policy.nextReviewDate).toBe('2028-01-07');
+  });
+
+  test.each(['level', 'likelihood'])('can page through risks sorted by %s', async (sort) => {
+    for (const likelihood of [5, 1, 2]) await t.admin.create('/risks', aRisk({ likelihood }));
+
+    const firstPage = await t.admin.read('/risks', { sort, limit: 2 });
+    const secondPage = await t.admin.read('/risks', { sort, cursor: firstPage.nextCursor });
+
+    expect([...firstPage.items, ...secondPage.items].map(({ level }) => level)).toEqual(['low', 'medium', 'extreme']);
+  });
+
+  test("lists the policy's versions that its role can see", async () => {
+    const path = `/policies/${(await approvedPolicy(t)).id}/versions`;
+    await t.admin.create(path);
+
+    expect((await t.admin.read(path)).items).toMatchObject([{ version: 2 }, { version: 1 }]);
+    expect((await t.staff.read(path)).items).toMatchObject([{ version: 1, acknowledged: false }]);
+  });
+
+  test("lists the version's acknowledgements that its role can see", async () => {
+    const policy = await approvedPolicy(t);
+    await acknowledge(t.admin, policy);
+    await acknowledge(t.staff, policy);
+    const path = `/policies/${policy.id}/acknowledgements`;
+
+    expect((await t.admin.read(path)).items).toHaveLength(2);
+    expect((await t.staff.read(path)).items).toMatchObject([{ userId: t.staff.id }]);
   });
 
   describe('that sends asAt', () => {

@@ -29,7 +29,8 @@ export async function extractChanges(
   if (updatedAt && updatedAt !== current.updatedAt) throw conflict(register, viewer, current);
 
   const isComputed = (name: string) => name in current && !(name in register.fields);
-  const isEdited = (name: string, value: unknown) => !isComputed(name) && !sameValue(value, valueAt(current, name));
+  const getCurrentValue = (name: string) => (name in current ? valueAt(current, name) : register.fields[name]?.blank);
+  const isEdited = (name: string, value: unknown) => !isComputed(name) && !sameValue(value, getCurrentValue(name));
   return Object.fromEntries(
     Object.entries(rawBody).filter(([name, value]) => name === 'updatedAt' || isEdited(name, value)),
   );

@@ -1,6 +1,12 @@
 import { visibleFields } from '@compliance/domain/records/access';
 import { and, type Filter, type Position, type Sort } from '@compliance/domain/records/filter';
-import { countCap, type Listable, type Page, readListParams } from '@compliance/domain/records/listing';
+import {
+  countCap,
+  type Listable,
+  listSortableFields,
+  type Page,
+  readListParams,
+} from '@compliance/domain/records/listing';
 import { positionOf } from '@compliance/domain/records/matching';
 import { invalid } from '@compliance/domain/records/problem';
 import type { Collection, Row } from '@compliance/domain/records/register';
@@ -11,7 +17,7 @@ import type { QueryParams } from '../http/route';
 import type { Query, Reader } from '../ports/store';
 
 const usualLimit = 50;
-const maxLimit = 500;
+const maxLimit = 1000;
 
 function readLimit(given: QueryParams[string]): number {
   const limit = Number(given || usualLimit);
@@ -121,7 +127,7 @@ export async function* inBatches<R extends Row>(
 
 /** A list's query parameters, for the API's description. */
 export function describeListParams({ fields, views }: Listable): Record<string, string> {
-  const sortable = Object.keys(fields).filter((name) => fields[name]?.sort);
+  const sortable = listSortableFields(fields);
   const params: Record<string, string> = {
     q: 'Words to find. Each must begin a word of the record.',
     sort: `One of ${sortable.join(', ')}, with "-" in front for descending order.`,

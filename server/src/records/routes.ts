@@ -71,6 +71,36 @@ function readRoutes<R extends BaseRecord>(register: Register<R>, present: Presen
   ];
 }
 
+interface NestedListOptions<P, R> extends Pick<Options<R, never, never>, 'extend'> {
+  segment: string;
+  matchChildren(parent: P): Filter;
+  defaultSort?: string;
+}
+
+/** `GET /parents/:id/segment`, which lists the records of `register` that belong to one parent. */
+export function buildNestedListRoute<P extends BaseRecord, R extends BaseRecord>(
+  parents: Register<P>,
+  register: Register<R>,
+  { segment, matchChildren, extend, defaultSort = register.defaultSort }: NestedListOptions<NoInfer<P>, NoInfer<R>>,
+): Route {
+  return route({
+    method: 'GET',
+    path: `/${parents.name}/:id/${segment}` as '/:id',
+    summary: `List the ${segment} of one ${parents.noun.one}`,
+    roles: register.permissions.read,
+    query: { ...describeListParams(register), ...asAtParam },
+    answers: { page: register },
+    async handle(ctx, { params, query: { asAt, ...listParams } }) {
+      const reading = readingAsAt(ctx, asAt);
+      const parent = await load(reading, parents, params.id);
+      const within = and(visible(register, ctx.viewer), notDeleted, matchChildren(parent));
+      const page = await listPage(reading, register, listParams, within, { ...register, defaultSort });
+      const records = extend ? await extend(reading, page.items) : page.items;
+      return { ...page, items: records.map((record) => redact(register, ctx.viewer, record)) };
+    },
+  });
+}
+
 /** The routes that every register has. Its own commands do the creating and changing. */
 export function registerRoutes<R extends BaseRecord, New, Changes>(
   register: Register<R>,

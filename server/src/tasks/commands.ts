@@ -1,21 +1,21 @@
 import { requirePermission } from '@compliance/domain/records/access';
-import { alignDueFields, moveDueAt, requireDueAtOnDueDate } from '@compliance/domain/tasks/due-at';
-import type { TaskChanges, TaskInput } from '@compliance/domain/tasks/inputs';
+import { alignDueFields, moveDueAt, resolveDueDate } from '@compliance/domain/tasks/due-at';
+import type { NewTaskBody, TaskChanges } from '@compliance/domain/tasks/inputs';
 import { actionFor, changeTask, nextOccurrence, requireRestorable } from '@compliance/domain/tasks/rules';
 import { type Task, tasks } from '@compliance/domain/tasks/task';
 import { lockHandlers } from '../concerns/handlers';
 import { requireAssigneeNotExcluded } from '../concerns/tasks';
 import type { Context } from '../context';
-import { lockDeadlines, setDeadlineAlarm } from '../deadlines/duty-tasks';
+import { lockDeadlines, notifyDutyAssignee, setDeadlineAlarm } from '../deadlines/duty-tasks';
 import { followNotice } from '../incidents/duties';
 import { findVisible, loadToChange } from '../records/load';
 import { create, newRecord, save, saveAll, withReason } from '../records/save';
 
-export async function createTask(ctx: Context, input: TaskInput): Promise<Task> {
+export async function createTask(ctx: Context, input: NewTaskBody): Promise<Task> {
   requirePermission(ctx.viewer, 'create', tasks);
-  requireDueAtOnDueDate(input, ctx.timeZone);
+  const dueDate = resolveDueDate(input, ctx.timeZone);
   if (input.linkedId) await lockHandlers(ctx);
-  const task = await create(ctx, tasks, input);
+  const task = await create(ctx, tasks, { ...input, dueDate, assigneeId: input.assigneeId ?? ctx.viewer.id });
   await requireAssigneeNotExcluded(ctx, task);
   return task;
 }
@@ -34,6 +34,7 @@ export async function updateTask(ctx: Context, id: string, changes: TaskChanges)
   const edited = alignDueFields(before, changeTask(before, changes, ctx.viewer, ctx.now), ctx.timeZone);
   const after = await save(ctx, tasks, before, edited, withReason(changes.reason));
   if (changesAssignment) await requireAssigneeNotExcluded(ctx, after);
+  if (after.duty && after.assigneeId !== before.assigneeId) await notifyDutyAssignee(ctx, after);
   if (after.linkedId && after.noticeGivenAt !== before.noticeGivenAt) {
     await followNotice(ctx, after.linkedId, changes.reason);
   }

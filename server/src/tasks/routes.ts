@@ -1,4 +1,4 @@
-import { taskChanges, taskInput } from '@compliance/domain/tasks/inputs';
+import { newTaskBody, taskChanges } from '@compliance/domain/tasks/inputs';
 import { requireDeletable } from '@compliance/domain/tasks/rules';
 import { tasks } from '@compliance/domain/tasks/task';
 import type { Feature } from '../feature';
@@ -7,7 +7,7 @@ import { createTask, prepareRestore, updateTask } from './commands';
 
 export const tasksFeature: Feature = {
   routes: registerRoutes(tasks, {
-    create: { body: taskInput, command: createTask },
+    create: { body: newTaskBody, command: createTask },
     update: { body: taskChanges, command: updateTask, roles: tasks.permissions.complete },
     allowDelete: requireDeletable,
     allowRestore: prepareRestore,

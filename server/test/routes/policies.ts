@@ -23,6 +23,8 @@ export const policyRows = [
   },
   { route: 'POST /policies/:id/acknowledgements', allowed: personnel, status: 201, prepare },
   { route: 'POST /policies/:id/reminders', allowed: managers, status: 202, prepare },
+  { route: 'GET /policies/:id/versions', allowed: everyRole, prepare },
+  { route: 'GET /policies/:id/acknowledgements', allowed: everyRole, prepare },
   { route: 'GET /policies/:id/readers', allowed: overseers, prepare },
   { route: 'GET /policies/readership', allowed: overseers },
   { route: 'GET /acknowledgements', allowed: everyRole },
