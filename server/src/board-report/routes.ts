@@ -1,23 +1,21 @@
-import { Readable } from 'node:stream';
 import { getBoardReportFileName } from '@compliance/domain/board-report/file-name';
 import { parseDateRange } from '@compliance/domain/trends/date-range';
 import { overseers } from '@compliance/domain/users/roles';
 import { logEvent } from '../audit-log/log';
-import { offer } from '../exports/offers';
+import { offerPdf } from '../exports/pdf-offers';
 import type { Feature } from '../feature';
-import { sendFile } from '../http/downloads';
 import { dateRangeParams } from '../trends/routes';
 import { renderBoardReport } from './document';
 import { loadBoardReport } from './report';
 
 export const boardReportFeature: Feature = {
-  routes: offer({
+  routes: offerPdf({
     path: '/board-report',
     summary: 'Download the board report for a date range, as a PDF',
     roles: overseers,
     query: dateRangeParams,
     check: (ctx, { query }) => parseDateRange(query, ctx.today),
-    async send({ asUser, query, reply, services }) {
+    async renderFile({ asUser, query, services }) {
       const { ctx, range } = await asUser(async (ctx) => {
         const range = parseDateRange(query, ctx.today);
         await logEvent(ctx, 'export', 'exports', ctx.tx.orgId, { format: 'Board report', ...range });
@@ -26,8 +24,7 @@ export const boardReportFeature: Feature = {
       // One database snapshot, so that the report's figures agree with each other.
       const report = await services.store.snapshot(ctx.tx.orgId, (tx) => loadBoardReport({ ...ctx, tx }, range));
       const pdf = await renderBoardReport(report, ctx);
-      const file = { fileName: getBoardReportFileName(range), mimeType: 'application/pdf', sizeBytes: pdf.length };
-      return sendFile(reply, { ...file, bytes: Readable.from([pdf]) }, 'attachment');
+      return { fileName: getBoardReportFileName(range), pdf };
     },
   }),
 };

@@ -1,5 +1,4 @@
 import { randomUUID } from 'node:crypto';
-import { Readable } from 'node:stream';
 import { publicComplaintInput } from '@compliance/domain/complaints/inputs';
 import type { ComplaintPageLink } from '@compliance/domain/complaints/settings';
 import { check } from '@compliance/domain/records/input';
@@ -7,10 +6,9 @@ import { Problem } from '@compliance/domain/records/problem';
 import { overseers } from '@compliance/domain/users/roles';
 import type { FastifyReply } from 'fastify';
 import { type Context, loadOrganisation } from '../context';
-import { offer } from '../exports/offers';
+import { offerPdf } from '../exports/pdf-offers';
 import type { Feature } from '../feature';
 import { requireAnonymousCapacity } from '../http/admission';
-import { sendFile } from '../http/downloads';
 import { prepareErrorReply } from '../http/errors';
 import { type Exchange, rawRoute, route } from '../http/route';
 import { renderPdf } from '../pdf/render';
@@ -67,12 +65,11 @@ async function loadEnabledOrganisation(ctx: Context) {
   return organisation;
 }
 
-async function sendPoster({ asUser, services, reply }: Exchange) {
+async function renderPoster({ asUser, services }: Exchange) {
   const organisation = await asUser(loadEnabledOrganisation);
   const metadata = { title: 'Complaint poster', author: organisation.name, madeAt: services.clock.now() };
   const pdf = await renderPdf(metadata, buildPoster(organisation.name, getPageUrl(services.publicUrl, organisation)));
-  const file = { fileName: 'Complaint poster.pdf', mimeType: 'application/pdf', sizeBytes: pdf.length };
-  return sendFile(reply, { ...file, bytes: Readable.from(pdf) }, 'attachment');
+  return { fileName: 'Complaint poster.pdf', pdf };
 }
 
 export const complaintPageFeature: Feature = {
@@ -102,13 +99,13 @@ export const complaintPageFeature: Feature = {
         return { url: organisation.complaintPageEnabled ? getPageUrl(services.publicUrl, organisation) : null };
       },
     }),
-    ...offer({
+    ...offerPdf({
       path: '/complaint-page/poster',
       summary: "An A4 poster with the public complaint page's QR code, as a PDF",
       roles: overseers,
       query: {},
       check: loadEnabledOrganisation,
-      send: sendPoster,
+      renderFile: renderPoster,
     }),
   ],
 };

@@ -2,6 +2,8 @@ import { describeApi } from '../../test/describe-api';
 import { download, readCsv } from '../../test/packs';
 import { textOf } from '../../test/pdf';
 import { anIncident } from '../../test/samples';
+import { waitUntil } from '../../test/wait';
+import { maxConcurrentPdfCount } from './pdf-offers';
 
 const fetched = async (user, path, query) => download((await user.read(`${path}/url`, query)).url);
 
@@ -54,3 +56,30 @@ describeApi('a single download', (t) => {
     expect((await t.admin.read('/audit-log', { action: 'export', entityId: incident.id })).items).toHaveLength(3);
   });
 });
+
+describeApi(
+  'concurrent PDFs',
+  (t) => {
+    test('one past the limit gets 503 with Retry-After', async () => {
+      const { store } = t.services;
+      const { snapshot } = store;
+      const resumeCallbacks = [];
+      store.snapshot = async (orgId, work) => {
+        await new Promise((resolve) => resumeCallbacks.push(resolve));
+        return snapshot(orgId, work);
+      };
+      const blockedResponses = Promise.all(
+        Array.from({ length: maxConcurrentPdfCount }, () => t.admin.get('/board-report').expect(200)),
+      );
+      await waitUntil(() => resumeCallbacks.length === maxConcurrentPdfCount);
+      store.snapshot = snapshot;
+
+      const response = await t.admin.get('/board-report');
+
+      for (const resume of resumeCallbacks) resume();
+      await blockedResponses;
+      expect(response).toMatchObject({ status: 503, headers: { 'retry-after': '5' } });
+    });
+  },
+  { stores: ['memory'] },
+);

@@ -4,11 +4,11 @@ import { csvHeadOf, csvRowsOf, readable, registerColumns } from '@compliance/dom
 import { modules } from '@compliance/domain/modules';
 import { and } from '@compliance/domain/records/filter';
 import { readListParams } from '@compliance/domain/records/listing';
-import { unavailable } from '@compliance/domain/records/problem';
 import type { Register } from '@compliance/domain/records/register';
 import { overseers } from '@compliance/domain/users/roles';
 import { logEvent } from '../audit-log/log';
 import type { Reading } from '../context';
+import { createConcurrencyLimit } from '../http/concurrency-limit';
 import { sendFile } from '../http/downloads';
 import type { Exchange, QueryParams } from '../http/route';
 import { describeListParams, inBatches } from '../records/list';
@@ -19,13 +19,8 @@ import { namerFor } from './names';
 import { offer } from './offers';
 
 // Each download holds a snapshot, and so one of the jobs' connections, for as long as its reader takes.
-const mostAtOnce = 4;
+const downloadLimit = createConcurrencyLimit(4);
 const stalledMs = 60_000;
-let underWay = 0;
-
-function requireRoom(): void {
-  if (underWay >= mostAtOnce) throw unavailable();
-}
 
 function readList(ctx: Reading, register: Register, { asAt, deleted, ...params }: QueryParams) {
   const reading = readingAsAt(ctx, asAt);
@@ -87,16 +82,8 @@ export const listCsvRoutes = modules.flatMap((register) => {
     query: { ...filters, ...asAtParam, deleted: 'true gives the deleted records instead.' },
     check(ctx, { query }) {
       readList(ctx, register, query);
-      requireRoom();
+      downloadLimit.requireCapacity();
     },
-    async send(exchange) {
-      requireRoom();
-      underWay += 1;
-      try {
-        return await sendCsv(register, exchange);
-      } finally {
-        underWay -= 1;
-      }
-    },
+    send: (exchange) => downloadLimit.runOperation(() => sendCsv(register, exchange)),
   });
 });

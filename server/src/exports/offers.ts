@@ -6,7 +6,7 @@ import { type Exchange, type QueryParams, type Route, rawRoute, route } from '..
 
 type Asked = Pick<Exchange<'/:id'>, 'params' | 'query'>;
 
-interface Offer {
+export interface Offer {
   path: string;
   summary: string;
   roles: readonly Role[];

@@ -1,4 +1,3 @@
-import { Readable } from 'node:stream';
 import { modules } from '@compliance/domain/modules';
 import { visibleFields } from '@compliance/domain/records/access';
 import type { BaseRecord, Register } from '@compliance/domain/records/register';
@@ -6,14 +5,13 @@ import { capitalised } from '@compliance/domain/records/wording';
 import { formatInstant } from '@compliance/domain/time/format';
 import { logEvent } from '../audit-log/log';
 import { type Context, loadOrganisation, type Reading } from '../context';
-import { sendFile } from '../http/downloads';
 import { aside, heading, notice, paragraph } from '../pdf/blocks';
 import { renderPdf } from '../pdf/render';
 import { asAtParam, load, readingAsAt } from '../records/load';
 import { describeRecord } from './describe';
 import { dossiersOf } from './dossiers';
 import { fullTitleOf, namerFor } from './names';
-import { offer } from './offers';
+import { offerPdf } from './pdf-offers';
 
 async function compose(ctx: Context, reading: Reading, register: Register, record: BaseRecord) {
   const [{ name }, namer] = await Promise.all([loadOrganisation(ctx), namerFor(reading)]);
@@ -35,13 +33,13 @@ async function compose(ctx: Context, reading: Reading, register: Register, recor
 }
 
 export const recordPdfRoutes = modules.flatMap((register) =>
-  offer({
+  offerPdf({
     path: `/${register.name}/:id/pdf`,
     summary: `Download one ${register.noun.one} as a PDF`,
     roles: register.permissions.read,
     query: asAtParam,
     check: (ctx, { params, query }) => load(readingAsAt(ctx, query.asAt), register, params.id),
-    async send({ asUser, params, query, reply }) {
+    async renderFile({ asUser, params, query }) {
       const { about, blocks } = await asUser(async (ctx) => {
         const reading = readingAsAt(ctx, query.asAt);
         const record = await load(reading, register, params.id);
@@ -49,8 +47,7 @@ export const recordPdfRoutes = modules.flatMap((register) =>
         return compose(ctx, reading, register, record);
       });
       const pdf = await renderPdf(about, blocks);
-      const file = { fileName: `${about.title}.pdf`, mimeType: 'application/pdf', sizeBytes: pdf.length };
-      return sendFile(reply, { ...file, bytes: Readable.from([pdf]) }, 'attachment');
+      return { fileName: `${about.title}.pdf`, pdf };
     },
   }),
 );
