@@ -54,14 +54,21 @@ const notClosed = oneOf('status', ['open', 'implemented']);
 /** A finding stays open until someone has checked what was done about it. */
 export const openFindings = and(is('source', 'audit'), notClosed);
 
+const listHiddenLinkFilters = (userId: string) =>
+  ['incidentId', 'complaintId'].map((linkField) => matchHiddenReports(linkField, userId));
+
 /** Matches improvements that are linked to a report which excludes `userId`. */
-export const matchHiddenImprovements = (userId: string): Filter =>
-  or(matchHiddenReports('incidentId', userId), matchHiddenReports('complaintId', userId));
+export const matchHiddenImprovements = (userId: string): Filter => or(...listHiddenLinkFilters(userId));
 
 /** An improvement describes its linked report, so it is hidden with it. The current link applies to past versions too. */
 export function omitHiddenImprovements(improvementIdField: string, viewer: Viewer): Filter {
   if (viewer.role === 'auditor') return everything;
-  return not(matchSparseRelation(improvementIdField, improvements, 'id', matchHiddenImprovements(viewer.id)));
+  // One condition for each link, so that the store starts from the few exclusions and not from every improvement.
+  return and(
+    ...listHiddenLinkFilters(viewer.id).map((filter) =>
+      not(matchSparseRelation(improvementIdField, improvements, 'id', filter)),
+    ),
+  );
 }
 
 export const improvements = defineRegister(
