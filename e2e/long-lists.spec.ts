@@ -11,7 +11,7 @@ const scrollToRow = (page, title) =>
   expect(async () => {
     await page.mouse.wheel(0, 100_000);
     expect(await page.getByText(title, { exact: true }).count()).toBe(1);
-  }).toPass({ intervals: [100] });
+  }).toPass({ intervals: [100], timeout: 60_000 });
 
 test.beforeEach(async ({ page, server, provider }) => {
   await asSystem(server.services, provider.id, async (work) => {

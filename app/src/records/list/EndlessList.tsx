@@ -125,8 +125,16 @@ const loadAheadDistance = 4;
 
 /** Until the user scrolls, few rows are rendered beyond the viewport, so that a new search has few to replace. */
 const windowing = {
-  beforeScrolling: { windowSize: 2, updateCellsBatchingPeriod: 150 },
-  whileScrolling: { windowSize: 7, updateCellsBatchingPeriod: 16 },
+  beforeScrolling: { windowSize: 2, updateCellsBatchingPeriod: 150, onEndReachedThreshold: 0.5 },
+  whileScrolling: {
+    windowSize: 7,
+    updateCellsBatchingPeriod: 16,
+    // Enough rows to fill the viewport after a jump to the end.
+    maxToRenderPerBatch: 20,
+    // Within half of these distances from an unrendered row, FlatList renders at once instead of when idle.
+    onStartReachedThreshold: loadAheadDistance,
+    onEndReachedThreshold: loadAheadDistance,
+  },
 };
 
 /**
@@ -160,6 +168,7 @@ export function EndlessList<T extends { id: string }>({
     if (viewport.height === 0) return;
     state.offset = nativeEvent.contentOffset.y;
     setHasScrolled(true);
+    // FlatList does not report the end after a jump that arrives before the last row is rendered.
     const distanceFromEnd = contentSize.height - viewport.height - state.offset;
     if (distanceFromEnd < loadAheadDistance * viewport.height) onEndReached?.();
   };
@@ -191,9 +200,7 @@ export function EndlessList<T extends { id: string }>({
           {...(hasScrolled ? windowing.whileScrolling : windowing.beforeScrolling)}
           scrollEventThrottle={16}
           removeClippedSubviews={false}
-          // For a window so tall that a page does not fill it.
           onEndReached={items.length > 0 ? onEndReached : undefined}
-          onEndReachedThreshold={0.5}
           onScroll={recordScroll}
         />
       </SurroundingsContext>
