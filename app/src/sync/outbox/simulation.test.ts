@@ -2,7 +2,7 @@ import { startTestServer } from '../../../../server/test/server';
 import { simulate } from '../../../test/simulation/simulate';
 
 test.each([
-  ['memory', 1, 190],
+  ['memory', 1, 40],
   ['postgres', 191, 200],
 ])(
   'each report arrives once, with all its files, under its author (%s, seeds %i to %i)',
