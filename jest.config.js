@@ -20,6 +20,7 @@ export const onNode = {
 /**
  * Loads native ES modules once for each worker, which saves two CPU seconds a server test file. The files of a worker
  * therefore share module state, and this runner ignores `testTimeout`: the test helpers time out by themselves.
+ * Only one project may use it, because with two it crashes under `--runInBand`.
  */
 const onLightRunner = {
   ...testFiles,
@@ -36,7 +37,7 @@ export default {
   maxWorkers: Math.min(3, availableParallelism()),
   testTimeout: 60_000,
   projects: [
-    { ...onLightRunner, displayName: 'domain', roots: ['<rootDir>/domain'] },
+    { ...onNode, displayName: 'domain', roots: ['<rootDir>/domain'] },
     {
       ...onLightRunner,
       displayName: 'server',
