@@ -1,11 +1,19 @@
+import { memoise } from '../records/memoise';
+
+/** A log entry has about a hundred keys, nearly all of them field names. */
+const formatKey = memoise((key) => `${JSON.stringify(key)}:`, 2000);
+
 /** JSON with sorted keys and no spaces (RFC 8785), so that equal values always give the same text. */
 export function canonicalJson(value: unknown): string {
-  if (value === null || typeof value !== 'object') return JSON.stringify(value ?? null);
+  if (value === null || value === undefined) return 'null';
+  if (typeof value !== 'object') return JSON.stringify(value);
   if (Array.isArray(value)) return `[${value.map(canonicalJson).join(',')}]`;
+  const keys = Object.keys(value);
+  if (keys.length > 1) keys.sort();
   let members = '';
-  for (const key of Object.keys(value).sort()) {
+  for (const key of keys) {
     const member = (value as Record<string, unknown>)[key];
-    if (member !== undefined) members += `${members && ','}${JSON.stringify(key)}:${canonicalJson(member)}`;
+    if (member !== undefined) members += `${members && ','}${formatKey(key)}${canonicalJson(member)}`;
   }
   return `{${members}}`;
 }

@@ -15,6 +15,9 @@ export const restrictedMark = '_';
 const ideographs = /[\u3040-\u30ff\u3400-\u9fff]/g;
 const accents = /[\u0300-\u036f]/g;
 const word = /[\p{L}\p{M}]+|\p{N}+/gu;
+const nonAscii = /[\u0080-\uffff]/;
+/** What `word` matches in lower-case ASCII text, without leading zeros. */
+const asciiWord = /[a-z]+|[1-9]\d*|0(?!\d)/g;
 
 /** The text without case or accents. */
 export const normaliseText = (text: string) =>
@@ -22,6 +25,8 @@ export const normaliseText = (text: string) =>
 
 /** Splits text into words without case, accents or leading zeros: `INC-0042` and `inc42` give the same two. */
 export function wordsIn(text: string): string[] {
+  if (!nonAscii.test(text))
+    return (text.toLowerCase().match(asciiWord) ?? []).map((found) => found.slice(0, longestWord));
   const words = normaliseText(text).replace(ideographs, ' $& ').match(word) ?? [];
   return words.map((found) =>
     found

@@ -17,13 +17,16 @@ import { columnOf, namesOf } from './names';
 import { PostgresReader } from './reader';
 import type { Run } from './session';
 
-/** Rows travel as one JSON value, which PostgreSQL reads by the table's own column types. */
+/** Rows travel as one JSON value, which PostgreSQL reads by the table's own column types. A missing key is NULL. */
 function asJson(collection: Collection, rows: readonly Row[]): string {
   const { columns, searched } = namesOf(collection);
   return JSON.stringify(
     rows.map((row) => {
       const stored: Record<string, unknown> = {};
-      for (const [field, column] of columns) stored[column] = valueAt(row, field);
+      for (const [field, column] of columns) {
+        const value = valueAt(row, field);
+        if (value !== null) stored[column] = value;
+      }
       if (searched) stored.words = wordsOf(collection.fields, row).join(' ');
       return stored;
     }),

@@ -86,6 +86,18 @@ function keepDerived<R extends BaseRecord>({ tx }: Work, { derived = [] }: Regis
   ]);
 }
 
+const blankRecords = new WeakMap<object, Record<string, unknown>>();
+
+/** V8 copies a prebuilt object much faster than it adds as many properties one at a time. */
+function getBlankRecord({ own }: Register): Record<string, unknown> {
+  let blankRecord = blankRecords.get(own);
+  if (!blankRecord) {
+    blankRecord = { id: '', orgId: '', ...withBlanks(own, {}), createdAt: '', updatedAt: '', deletedAt: null };
+    blankRecords.set(own, blankRecord);
+  }
+  return blankRecord;
+}
+
 /** A record that is ready for `saveAll`, with a new id unless it is given one. */
 export function newRecord<R extends BaseRecord, F extends Fields>(
   { tx, now }: Work,
@@ -93,8 +105,17 @@ export function newRecord<R extends BaseRecord, F extends Fields>(
   values: NewValuesOf<F>,
   id = newId(),
 ): R {
-  const own = withBlanks(register.own, values);
-  return { id, orgId: tx.orgId, ...own, createdAt: now, updatedAt: now, deletedAt: null } as unknown as R;
+  const record: Record<string, unknown> = {
+    ...getBlankRecord(register),
+    id,
+    orgId: tx.orgId,
+    createdAt: now,
+    updatedAt: now,
+  };
+  for (const [name, value] of Object.entries(values)) {
+    if (value !== undefined && Object.hasOwn(register.own, name)) record[name] = value;
+  }
+  return record as unknown as R;
 }
 
 /** Saves one record. `before` is null for a new one, and otherwise was read with a lock. */
