@@ -1,4 +1,3 @@
-import { encodings } from '@compliance/domain/imports/settings';
 import { counted } from '@compliance/domain/records/wording';
 import { hrefOf } from '../navigation';
 import { useSend } from '../sync';
@@ -69,18 +68,11 @@ function getCommitBlocker({ preview, isUpdating }: ImportEditor): string | undef
 export function Overview({ editor }: { editor: ImportEditor }) {
   const send = useSend();
   const { preview, register } = editor;
-  const { encoding } = preview;
   const records = counted(preview.recordCount, register.noun);
   const isReady = preview.counts.invalid === 0 && preview.recordCount > 0;
-  const isLegacyEncoding = encoding !== null && !encoding.startsWith('utf');
   const notices = [
     ...preview.notices,
     ...(preview.childField ? [`These rows are added to ${register.noun.many} that you have already imported.`] : []),
-    ...(isLegacyEncoding
-      ? [
-          `The file is read as saved by ${encodings[encoding]}. If letters such as é look wrong, change this under Columns.`,
-        ]
-      : []),
   ];
   return (
     <Stack gap={12}>

@@ -8,6 +8,8 @@ import { getFraction, isPlaceholder } from './text';
 const minScore = 35;
 const dynamicScore = 85;
 const valuesOnlyScore = 36;
+/** Values that name a field's choices are stronger evidence than a keyword or a last-resort match in a heading. */
+const choiceValuesScore = 47;
 const respondentScore = 37;
 const tieBreakScore = 0.01;
 /** An unused column that reaches this fraction of the used column's score is pointed out to the user. */
@@ -68,6 +70,7 @@ function isRecognisedByValues(target: Target, column: Column): boolean {
 export interface ColumnMatcher {
   targets: readonly Target[];
   matchHeading: HeadingMatcher;
+  clarifyHeadings(columns: readonly Column[]): readonly Column[];
   proposeDynamicKeys(columns: readonly Column[]): Map<number, string>;
 }
 
@@ -77,6 +80,7 @@ interface Candidate {
   score: number;
   isShared?: boolean;
   isWeak?: boolean;
+  isInferred?: boolean;
 }
 
 function listCandidates(column: Column, { targets, matchHeading }: ColumnMatcher, dynamicKey?: string): Candidate[] {
@@ -94,7 +98,12 @@ function listCandidates(column: Column, { targets, matchHeading }: ColumnMatcher
       : []),
     ...targets
       .filter((target) => isRecognisedByValues(target, column))
-      .map(({ key }) => ({ index, key, score: valuesOnlyScore })),
+      .map(({ key, type }) => ({
+        index,
+        key,
+        score: type === 'option' ? choiceValuesScore : valuesOnlyScore,
+        isInferred: true,
+      })),
   ];
 }
 
@@ -156,11 +165,11 @@ export interface ColumnProposal {
 function assignCandidates(candidates: readonly Candidate[]): ColumnProposal {
   const proposal: ColumnProposal = { keys: new Map(), inferredIndexes: [], weakIndexes: [], score: 0 };
   const usedKeys = new Set<string>();
-  for (const { index, key, score, isShared, isWeak } of candidates) {
+  for (const { index, key, score, isShared, isWeak, isInferred } of candidates) {
     if (proposal.keys.has(index) || (usedKeys.has(key) && !isShared)) continue;
     proposal.keys.set(index, key);
     if (isWeak) proposal.weakIndexes.push(index);
-    if (score === valuesOnlyScore) proposal.inferredIndexes.push(index);
+    if (isInferred) proposal.inferredIndexes.push(index);
     else if (!usedKeys.has(key)) proposal.score += score;
     usedKeys.add(key);
   }
@@ -189,14 +198,15 @@ function findAlternatives(candidates: readonly Candidate[], { keys }: ColumnProp
     const alternative = candidates.find(
       ({ index, key, score }) => key === used.key && !keys.has(index) && score >= used.score * minAlternativeRatio,
     );
-    if (alternative && used.score > valuesOnlyScore) alternativeIndexes.set(used.index, alternative.index);
+    if (alternative && !used.isInferred) alternativeIndexes.set(used.index, alternative.index);
   }
   return alternativeIndexes;
 }
 
-export function proposeColumns(columns: readonly Column[], matcher: ColumnMatcher): ColumnProposal {
-  const exportCandidates = listExportCandidates(columns, matcher);
+export function proposeColumns(sheetColumns: readonly Column[], matcher: ColumnMatcher): ColumnProposal {
+  const exportCandidates = listExportCandidates(sheetColumns, matcher);
   if (exportCandidates) return assignCandidates(exportCandidates);
+  const columns = matcher.clarifyHeadings(sheetColumns);
   const dynamicKeys = matcher.proposeDynamicKeys(columns);
   const formMetadata = findFormMetadata(columns);
   const candidates = columns

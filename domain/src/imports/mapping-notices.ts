@@ -1,6 +1,7 @@
 import type { Mapping } from './mapping';
 import { formatValue, getFallback } from './record';
-import { getColumnLetter } from './text';
+import { type Encoding, encodings } from './settings';
+import { getColumnLetter, quoteCell } from './text';
 
 /** Returns a notice if the importer proposed `key` for the column at `index` without being sure of it. */
 function getColumnNotice(mapping: Mapping, index: number, key: string): string | undefined {
@@ -37,8 +38,21 @@ function listFallbackNotices(mapping: Mapping): string[] {
   });
 }
 
+/** A file with few accented letters gives too little evidence to tell Windows from Mac, so one is shown. */
+function listEncodingNotices({ sheet, settings }: Mapping, encoding: Encoding | null): string[] {
+  if (!encoding || encoding.startsWith('utf') || settings.encoding) return [];
+  const isNonAscii = (text: string) => /[\u0080-\uffff]/.test(text);
+  const cell = sheet.rows.find(({ cells }) => cells.some(isNonAscii))?.cells.find(isNonAscii);
+  const word = cell?.split(/\s/).find(isNonAscii);
+  if (!word) return [];
+  return [
+    `This file is read as saved by ${encodings[encoding]}. If ${quoteCell(word)} looks wrong, change "Saved by" under Columns.`,
+  ];
+}
+
 /** The assumptions that apply to the whole sheet. */
-export const listMappingNotices = (mapping: Mapping): string[] => [
+export const listMappingNotices = (mapping: Mapping, encoding: Encoding | null): string[] => [
+  ...listEncodingNotices(mapping, encoding),
   ...[...mapping.keysByColumn].flatMap(([index, key]) => getColumnNotice(mapping, index, key) ?? []),
   ...listFallbackNotices(mapping),
 ];

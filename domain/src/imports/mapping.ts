@@ -52,6 +52,7 @@ function createColumnMatcher(
   return {
     targets,
     matchHeading: createHeadingMatcher(targets, profile.subjectWords),
+    clarifyHeadings: (columns) => profile.clarifyHeadings?.(columns, context) ?? columns,
     proposeDynamicKeys: (columns) => profile.dynamicFields?.proposeKeys(columns, context) ?? new Map(),
   };
 }

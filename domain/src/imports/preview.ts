@@ -76,7 +76,6 @@ function describeMapping(mapping: Mapping, recordRows: readonly SheetRow[]) {
     }),
     targets: bindings.map(({ target }) => pick(target, ['key', 'label', 'type', 'isRequired', 'options'])),
     values: bindings.flatMap((binding) => listValueMatches(binding, recordRows, mapping)),
-    notices: listMappingNotices(mapping),
   };
 }
 
@@ -160,6 +159,7 @@ export function buildPreview(
     ...describeMapping(mapping, recordRows),
     ...totals,
     encoding,
+    notices: listMappingNotices(mapping, encoding),
     rowCount: recordRows.length,
     recordCount: deduplicator.countRecords(),
   };

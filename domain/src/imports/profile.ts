@@ -126,6 +126,8 @@ export interface ImportProfile {
   linkedRegisters?: readonly string[];
   /** The registers whose records `idsByExportedId` must hold. */
   restoredLinkRegisters?: readonly string[];
+  /** Rewrites, for matching only, the headings whose meaning depends on the sheet's other columns. */
+  clarifyHeadings?(columns: readonly Column[], context: ImportContext): readonly Column[];
   dynamicFields?: {
     /** Returns target keys by column index. */
     proposeKeys(columns: readonly Column[], context: ImportContext): Map<number, string>;

@@ -35,6 +35,11 @@ describe('CSV', () => {
     expect(await listRecords('risks', iconv.encode(text, encoding))).toMatchObject([{ title, score: 2 }]);
   });
 
+  test('in a detected legacy encoding shows a word to check', async () => {
+    const { notices } = await previewFile('risks', iconv.encode(`${headings}\n${title},1,2`, 'macintosh'));
+    expect(notices).toContainEqual(expect.stringContaining('Excel on Mac. If "Zoë’s" looks wrong'));
+  });
+
   test('can be given its encoding', async () => {
     const bytes = iconv.encode(`${headings}\nCafé,1,2`, 'cp850');
     expect(await listRecords('risks', bytes, { encoding: 'cp850' })).toMatchObject([{ title: 'Café' }]);

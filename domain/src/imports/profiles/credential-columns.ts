@@ -87,7 +87,7 @@ const nonCredentialWords =
 
 const partOnlyWords = new Set(
   splitList(`expiry, date, issue, issued, number, id, reference, valid, from, until, to, next, renewal, refresher, due,
-    obtained, attained, completed, completion, granted, card, certificate, clearance, check`),
+    obtained, attained, completed, completion, granted, effective, card, certificate, clearance, check`),
 );
 
 /** Whether a heading names a part of a credential but no kind: "Date clearance expires". */

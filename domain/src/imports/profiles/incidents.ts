@@ -1,7 +1,7 @@
 import { incidentStatuses, incidents } from '../../incidents/incident';
 import * as field from '../../records/fields';
 import { parseTime } from '../dates';
-import type { ImportProfile } from '../profile';
+import type { Draft, ImportProfile } from '../profile';
 import { getFraction } from '../text';
 import { concernColumnFields, concernColumnHints, deriveConcerns } from './concerns';
 import { createNamePartHints, deriveFullName, namePartFields } from './names';
@@ -29,6 +29,16 @@ export const isOpenReportable = ({ reportable, status }: Record<string, unknown>
 const externalParties =
   'commission, ndis, ndia, nqsc, police, family, guardian, nominee, worksafe, safework, regulator, insurer';
 const laterEvents = `${externalParties}, reported, report, notified, notification, closed, review, aware, due, birth, entered, logged, completed, investigation, action, dob, modified, updated, created, submitted, informed, told, called, arrived`;
+
+const notReportablePattern = /^(no|(not|non)[- ]?reportable)$/i;
+
+/** A sheet may give only the reportable category. */
+function deriveReportable(draft: Draft): void {
+  const { values } = draft;
+  if (draft.hasColumn('reportable')) return;
+  if (values.category) values.reportable ??= true;
+  else if (notReportablePattern.test(draft.getText('category'))) values.reportable ??= false;
+}
 
 export const incidentProfile: ImportProfile = {
   subjectWords: 'incident, event, accident, occurrence, occurred, allegation',
@@ -131,7 +141,7 @@ export const incidentProfile: ImportProfile = {
     },
     category: {
       headings: '=reportable category, =reportable type, =ndis category, =commission category',
-      blankPattern: /^(no|(not|non)[- ]?reportable)$/i,
+      blankPattern: notReportablePattern,
       values: {
         death: 'death',
         'abuse-or-neglect': 'abuse, neglect',
@@ -166,7 +176,7 @@ export const incidentProfile: ImportProfile = {
     awareAt: { headings: 'became aware, date aware, made aware, =aware', isPast: true, notBefore: 'occurredAt' },
     closedAt: {
       ...closedAtHints,
-      headings: `${closedAtHints.headings}, date resolved, resolution date`,
+      headings: `${closedAtHints.headings}, date resolved, resolution date, =resolved`,
       excludedWords: `${closedAtHints.excludedWords}, investigation, action, notification`,
       notBefore: 'occurredAt',
     },
@@ -199,7 +209,7 @@ export const incidentProfile: ImportProfile = {
     deriveNotes(draft, context);
     deriveConcerns(draft, context);
     deriveFullName(draft, 'peopleInvolved');
-    if (values.category && !draft.hasColumn('reportable')) values.reportable ??= true;
+    deriveReportable(draft);
     values.reportedAt ??= values.occurredAt;
     values.awareAt ??= values.reportedAt;
     if (isOpenReportable(values)) {

@@ -5,6 +5,7 @@ import type { ImportProfile } from '../profile';
 import { getFraction } from '../text';
 import { credentialParts, isAssumedExpiry, listCredentialFields, proposeCredentialKeys } from './credential-columns';
 import { findCredentialKind } from './credential-kinds';
+import { clarifyPeriodHeadings } from './credential-rows';
 import { deriveChecklist, deriveCredentials } from './credentials';
 import { deriveFullName, namePartFields, namePartHints, otherPeopleWords } from './names';
 import { createPatternHints, currentFlagField, currentFlagHints, warnOfMissingEnd } from './shared';
@@ -25,7 +26,7 @@ const credentialNamePattern =
   /(check|aid|cpr|wwc|screening|licen[cs]e|cert|training|module|card|diploma)(?!.*\.\w{3,4}$)/i;
 
 export const workerProfile: ImportProfile = {
-  subjectWords: 'worker, staff, employee, member, personnel, learner, team, user',
+  subjectWords: 'worker, staff, employee, member, personnel, person, learner, team, user',
   identity: ['name', 'firstName', 'lastName', 'staffId'],
   // Linking a user gives them access to the record, the percentage is computed, and `staffId` is the reference.
   omittedFields: ['userId', 'onboardingPercentage', 'oldReference'],
@@ -153,6 +154,7 @@ export const workerProfile: ImportProfile = {
     'checklist.done': { headings: '=done', requiresOneOf: ['checklist.item'] },
     'checklist.doneAt': { headings: '=done, =date done', isPast: true, requiresOneOf: ['checklist.item'] },
   },
+  clarifyHeadings: clarifyPeriodHeadings,
   dynamicFields: { proposeKeys: proposeCredentialKeys, isAssumed: isAssumedExpiry, list: listCredentialFields },
   fillDown: { trigger: 'credentials.kind', keys: ['name', 'firstName', 'middleName', 'lastName', 'staffId'] },
   isRecordOnItsOwn: (key, text) => key === 'lastName' || (key === 'name' && isPersonName(text)),
