@@ -35,6 +35,7 @@ function splitDate(text: string): string[] {
   const bare = text
     .toLowerCase()
     .replace(weekdayPattern, '')
+    .replace(/['’](?=\d\d$)/, '')
     .replace(/(\d)(st|nd|rd|th)\b|\bof\b/g, '$1');
   return bare.match(/[a-z]+|\d+|[^\s,./\\()–-]/g) ?? [];
 }

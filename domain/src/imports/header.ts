@@ -6,6 +6,7 @@ import type { Column } from './profile';
 import { getColumnLetter, isBlank, truncate } from './text';
 
 const maxHeaderSearchRows = 40;
+const maxTitleRows = 3;
 const maxSampleRows = 200;
 
 export interface Header {
@@ -70,6 +71,8 @@ export function findHeader(rows: readonly SheetRow[], matcher: ColumnMatcher, he
   const dataRows = rows.filter(({ line }) => line > lastLine);
   const fullRows = dataRows.filter((row) => countFilled(row) > 1);
   const headings = buildHeadings(headerRows);
+  const titleRows = rows.slice(0, Math.max(0, rows.indexOf(headerRows[0] as SheetRow))).slice(0, maxTitleRows);
+  const sheetTitle = titleRows.flatMap(({ cells }) => cells.filter(Boolean)).join(' ');
   const width = dataRows.reduce((max, { cells }) => Math.max(max, cells.length), headings.length);
 
   const columns = Array.from({ length: width }, (_, index): Column[] => {
@@ -80,7 +83,7 @@ export function findHeader(rows: readonly SheetRow[], matcher: ColumnMatcher, he
       const text = cells[index];
       if (text && text !== heading && !isBlank(text) && samples.push(text) === maxSampleRows) break;
     }
-    return [{ index, heading: truncate(heading, maxHeadingLength), subheading, samples }];
+    return [{ index, heading: truncate(heading, maxHeadingLength), subheading, sheetTitle, samples }];
   });
   return { rows: headerRows, columns: columns.flat() };
 }

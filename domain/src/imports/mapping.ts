@@ -180,7 +180,7 @@ export function createMapping(
   if (isAutomatic && !profile.childField) requireRegister(match, register, matcher, context);
   if (header.rows.length === 0) throw invalid('headerLine', 'This sheet ends before that row.');
 
-  const dynamicFields = profile.dynamicFields?.list(header.columns, context) ?? [];
+  const dynamicFields = profile.dynamicFields?.list(matcher.clarifyHeadings(header.columns), context) ?? [];
   const targets = [...matcher.targets, ...dynamicFields.map((source) => createTarget(source, context))];
   const keysByColumn = applyColumnOverrides(match, targets, settings);
   const bindings = new Map(

@@ -7,6 +7,7 @@ import { normaliseText, splitList } from './text';
 export interface AliasedOption extends ValueOption {
   aliases: readonly string[];
   pattern?: RegExp;
+  tieBreaker?: RegExp;
 }
 
 /** Returns the values that a cell can stand for: none if it is unknown, several if it is ambiguous. */
@@ -48,13 +49,13 @@ export function createNameMatcher(options: readonly AliasedOption[]): OptionMatc
   );
 }
 
-/** Matches the whole cell, then its punctuated segments (`4 - Likely`), then, if `isFuzzy`, typos, phrases and patterns. */
+/** Matches the whole cell, then its punctuated segments (`4 - Likely`), then, if `isFuzzy`, typos and phrases, then patterns. */
 export function createOptionMatcher(options: readonly AliasedOption[], { isFuzzy = true } = {}): OptionMatcher {
   const index = indexOptions(options);
   const findValues = (predicate: (key: string) => boolean) =>
     getDistinct([...index].flatMap(([key, values]) => (predicate(key) ? values : [])));
 
-  return memoise((cell) => {
+  function listValues(cell: string): Scalar[] {
     if (cell.length > maxTextLength || uncertainty.test(cell)) return [];
     const text = replaceSymbols(cell).replace(/^(\d+)[.,]0+$/, '$1');
     if (/^-\d|\d[.,]\d/.test(text)) return [];
@@ -64,16 +65,23 @@ export function createOptionMatcher(options: readonly AliasedOption[], { isFuzzy
 
     const segments = text.split(/[,;:/()=\n–—]|\s-|-\s|\.\s|(?<=^\w)[-.\s]|[-\s](?=\d$)/).map(normaliseText);
     const bySegment = getDistinct(segments.flatMap((segment) => index.get(segment) ?? []));
-    if (!isFuzzy)
-      return /^\p{L}/u.test(normalised) && index.has(segments[0] ?? '') && !/^n a\b/.test(normalised) ? bySegment : [];
+    const byPattern = options.filter(({ pattern }) => pattern?.test(normalised)).map(({ value }) => value);
+    const startsWithOption = /^\p{L}/u.test(normalised) && index.has(segments[0] ?? '') && !/^n a\b/.test(normalised);
+    if (!isFuzzy) return startsWithOption ? bySegment : byPattern;
     if (bySegment.length > 0) return bySegment;
 
     const byTypo = findValues((key) => key.length >= 6 && key[0] === normalised[0] && distance(key, normalised) <= 1);
     if (byTypo.length > 0) return byTypo;
 
     const byPhrase = findValues((key) => key.length > 3 && ` ${normalised} `.includes(` ${key} `));
-    if (byPhrase.length > 0 && !negation.test(normalised)) return byPhrase;
-    return options.filter(({ pattern }) => pattern?.test(normalised)).map(({ value }) => value);
+    return byPhrase.length > 0 && !negation.test(normalised) ? byPhrase : byPattern;
+  }
+
+  return memoise((cell) => {
+    const values = listValues(cell);
+    if (values.length !== 2) return values;
+    const preferred = options.find(({ value, tieBreaker }) => values.includes(value) && tieBreaker?.test(cell));
+    return preferred ? [preferred.value] : values;
   });
 }
 

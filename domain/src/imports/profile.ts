@@ -42,6 +42,8 @@ export interface FieldHints {
   values?: Readonly<Record<string, string>>;
   /** Patterns for each stored value, tested against the normalised text of a cell that matches none of `values`. */
   valuePatterns?: Readonly<Record<string, RegExp>>;
+  /** Patterns that decide for a value when a cell names it and another: "Verbal (phone)". */
+  tieBreakers?: Readonly<Record<string, RegExp>>;
   /** Words that can precede the date in a cell without changing its meaning: the "Exp" of "Exp 12/3/28". */
   datePrefix?: RegExp;
   /** Of columns that match equally well, the first one to the right of this target's column is used. */
@@ -79,6 +81,8 @@ export interface Column {
   heading: string;
   /** The lower cell of a two-row heading. */
   subheading?: string;
+  /** The text above the headings. */
+  sheetTitle?: string;
   /** Some of its non-blank values. */
   samples: string[];
 }

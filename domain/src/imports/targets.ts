@@ -53,6 +53,7 @@ function listOptions({ definition, hints }: DynamicField, context: ImportContext
     label,
     aliases: [...aliases, ...splitList(hints.values?.[String(value)])],
     pattern: hints.valuePatterns?.[String(value)],
+    tieBreaker: hints.tieBreakers?.[String(value)],
   });
   switch (definition.kind) {
     case 'boolean':

@@ -17,7 +17,7 @@ describeApi(
       const complaint = await t.staff.create('/complaints', aComplaint(concerns));
       await t.compliance.create('/improvements', anImprovement({ complaintId: complaint.id }));
       await t.compliance.create('/tasks', aTask(t.compliance, { linkedType: 'complaints', linkedId: complaint.id }));
-      ({ files } = await makePack(t, t.compliance));
+      ({ files } = await makePack(t, t.auditor));
       target = await t.provider();
     });
 

@@ -31,6 +31,8 @@ test.each([
   ['incidents', 'Status', 'Under investigaton', { status: 'under_investigation' }],
   ['incidents', 'Loaction', 'Unit 2', { location: 'Unit 2' }],
   ['incidents', 'Weather', 'Wet', { otherColumns: 'Weather: Wet' }],
+  ['complaints', 'Channel', 'Verbal (phone)', { channel: 'phone' }],
+  ['complaints', 'Status', 'Open - in progress', { status: 'investigating' }],
   ['complaints', 'Channel', 'By phone', { channel: 'phone' }],
   ['risks', 'Likelihood', 'A - Almost Certain', { likelihood: 5 }],
   ['risks', 'Likelihood', 'Likely (4)', { likelihood: 4 }],

@@ -73,12 +73,13 @@ export const complaintProfile: ImportProfile = {
         verbal:
           'verbally, face to face, f2f, spoken, oral, orally, conversation, meeting, walk in, visit, home visit, told, front desk',
         written: `writing, letter, post, mail, form, complaint form, complaints form, feedback form, paper, note,
-          feedback box, suggestion box, web form, webform, online form, website form, survey, fax, card`,
+          feedback box, suggestion box, web form, webform, online form, website form, survey, fax, card, hard copy`,
         email: 'emailed, emails',
         phone: 'telephone, call, phone call, phoned, called, rang, tel, ph, mobile, voicemail, voice mail, hotline',
         other:
           'social media, facebook, google review, sms, text, text message, website, web, online, portal, app, ndis commission, third party',
       },
+      tieBreakers: { phone: /^verbal(ly)? ?([-–(:]|by|via)/i, email: /^(written|in writing) ?([-–(:]|by|via)/i },
       getFallback: () => 'other',
     },
     complainantKind: {
@@ -150,6 +151,7 @@ export const complaintProfile: ImportProfile = {
       headings: statusHeadings,
       keywords: statusKeywords,
       valuePatterns: { received: awaitingReviewPattern, investigating: waitingPattern },
+      tieBreakers: { investigating: /^open\b/i, closed: /^closed ?[-–(:]/i },
       values: {
         received:
           'open, opened, new, logged, lodged, submitted, registered, raised, not started, awaiting acknowledgement, pending acknowledgement, unresolved, outstanding, active',

@@ -81,7 +81,7 @@ function getCredentialPart({ heading, samples }: Column, today: string): Credent
 }
 
 const partWords =
-  /\b(expiry|expires?|expiration|exp|due|renewal|refresher|valid (to|until)|date( of)?|issued?|completed|number|no)\b\.?|\(.*?\)|[#:?*]/gi;
+  /\b(expiry|expires?|expiration|exp|due|renewal|refresher|valid (to|until)|date( of)?|issued?|completed|completion|obtained|attained|granted|next|number|no)\b\.?|\(.*?\)|[#:?*]/gi;
 const nonCredentialWords =
   /^(next|card|certificate|cert|document|check|credential|training|qualification|course|days?( \w+)?)$|\b(probation|anniversary|shift|meeting|contract|review|appraisal|supervision|leave|start|end|birth|employment|status)\b/i;
 
@@ -91,7 +91,7 @@ const partOnlyWords = new Set(
 );
 
 /** Whether a heading names a part of a credential but no kind: "Date clearance expires". */
-function isPartOnly(heading: string): boolean {
+export function isPartOnly(heading: string): boolean {
   const tokens = tokeniseHeading(heading);
   return tokens.length > 0 && tokens.every((token) => partOnlyWords.has(token) || /^\d+$/.test(token));
 }
@@ -107,7 +107,7 @@ function extractKind(heading: string): string | undefined {
   return kind.length > 2 && !isPartOnly(heading) && !nonCredentialWords.test(kind) ? truncate(kind, 100) : undefined;
 }
 
-function proposeCredentialKey(column: Column, context: ImportContext): string | undefined {
+export function proposeCredentialKey(column: Column, context: ImportContext): string | undefined {
   const words = tokeniseHeading(column.heading).join(' ');
   const isExpiry = expiryWords.test(words);
   const knownKind = findCredentialKind(column.heading, context);
@@ -122,21 +122,19 @@ function proposeCredentialKey(column: Column, context: ImportContext): string | 
   return kind && part && getCredentialKey(kind, part);
 }
 
-/** A heading that names only a part, such as "Expiry", belongs to the credential in the column to its left. */
 export function proposeCredentialKeys(columns: readonly Column[], context: ImportContext): Map<number, string> {
-  const keys = new Map<number, string>();
-  for (const column of columns) {
-    const previous = parseDynamicKey(keys.get(column.index - 1) ?? '');
-    const isBarePart = previous?.list === 'credentials' && isPartOnly(column.heading);
-    const part = isBarePart ? getCredentialPart(column, context.today) : undefined;
-    const key = previous && part ? getCredentialKey(previous.name, part) : proposeCredentialKey(column, context);
-    // In "First aid, Expiry", the first column can only be the issue date.
-    if (previous && part === 'expiresAt' && keys.get(column.index - 1) === key) {
-      keys.set(column.index - 1, getCredentialKey(previous.name, 'issuedAt'));
-    }
-    if (key) keys.set(column.index, key);
-  }
-  return keys;
+  const proposals = columns.flatMap((column) => {
+    const key = proposeCredentialKey(column, context);
+    return key ? { index: column.index, key, isAssumed: isAssumedExpiry(column.heading, key) } : [];
+  });
+  const statedKeys = new Set(proposals.filter(({ isAssumed }) => !isAssumed).map(({ key }) => key));
+  // Beside "Police check expiry", a column headed "Police check" can only be the issue date.
+  return new Map(
+    proposals.map(({ index, key, isAssumed }) => [
+      index,
+      isAssumed && statedKeys.has(key) ? key.replace(/expiresAt$/, 'issuedAt') : key,
+    ]),
+  );
 }
 
 /** Targets for the organisation's own lists, and for whatever the sheet's headings name. */

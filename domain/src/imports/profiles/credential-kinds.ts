@@ -1,3 +1,4 @@
+import { memoise } from '../../records/memoise';
 import { clearanceKind, keyOf } from '../../workers/kinds';
 import { tokeniseHeading } from '../heading-tokens';
 import type { ImportContext } from '../profile';
@@ -53,7 +54,7 @@ const checklistItems: Vocabulary = [
   ['Site induction completed', /\b(induction|inducted)\b/],
 ];
 
-const joinTokens = (text: string) => tokeniseHeading(text).join(' ');
+const joinTokens = memoise((text) => tokeniseHeading(text).join(' '), 1000);
 
 /** Prefers the organisation's own name for whatever `text` refers to. */
 function findName(text: string, ownNames: readonly string[], vocabulary: Vocabulary): string | undefined {

@@ -134,8 +134,9 @@ export const incidentProfile: ImportProfile = {
       keywords: 'commission, ndis, nqsc, qsc, external report',
       excludedWords:
         'participant, funded, plan, family, guardian, manager, insurer, breach, workcover, category, type, police, worksafe, safework, sure',
+      valuePatterns: { true: /^yes (?!.*\b(no|not|if)\b)/, false: /^not (a |an )?(ndis )?reportable\b/ },
       values: {
-        true: 'reportable, reportable incident, ndis reportable, notifiable, ri, 24 hours, 24 hour, 24 hr, 24 hrs, 5 days, 5 day, 5 business days, reported, notified',
+        true: 'required, reportable, reportable incident, ndis reportable, notifiable, ri, 24 hours, 24 hour, 24 hr, 24 hrs, 5 days, 5 day, 5 business days, reported, notified',
         false: 'not reportable, non reportable, nonreportable, not notifiable, internal, internal only, nr',
       },
     },
@@ -155,6 +156,7 @@ export const incidentProfile: ImportProfile = {
       keywords: statusKeywords,
       excludedWords: `${externalParties}, notification, reportable, action`,
       valuePatterns: { reported: awaitingReviewPattern, under_investigation: waitingPattern },
+      tieBreakers: { under_investigation: /^open\b/i, closed: /^closed ?[-–(:]/i },
       values: {
         reported:
           'open, opened, new, logged, lodged, submitted, received, recorded, raised, not started, unresolved, outstanding, active',

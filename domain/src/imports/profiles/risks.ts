@@ -120,9 +120,11 @@ export const riskProfile: ImportProfile = {
       headings: statusHeadings,
       keywords: statusKeywords,
       excludedWords: 'treatment, action, control',
+      tieBreakers: { closed: /^closed ?[-–(:]/i },
       values: {
         open: `${inProgressValues}, active, current, live, new, identified, monitor, monitoring, monitored,
-          under review, accepted, being treated, treating, managed, controlled, escalated, emerging, reopened, overdue`,
+          under review, accepted, being treated, treating, managed, controlled, escalated, emerging, reopened, overdue,
+          on track, tolerated, not started, planned, pending`,
         closed: `${closedValues}, retired, resolved, eliminated, inactive, removed, no longer applicable,
           no longer relevant`,
       },

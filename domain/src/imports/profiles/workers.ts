@@ -4,8 +4,8 @@ import { checklistFields } from '../../workers/onboarding';
 import type { ImportProfile } from '../profile';
 import { getFraction } from '../text';
 import { credentialParts, isAssumedExpiry, listCredentialFields, proposeCredentialKeys } from './credential-columns';
+import { clarifyCredentialHeadings } from './credential-headings';
 import { findCredentialKind } from './credential-kinds';
-import { clarifyPeriodHeadings } from './credential-rows';
 import { deriveChecklist, deriveCredentials } from './credentials';
 import { deriveFullName, namePartFields, namePartHints, otherPeopleWords } from './names';
 import { createPatternHints, currentFlagField, currentFlagHints, warnOfMissingEnd } from './shared';
@@ -154,7 +154,7 @@ export const workerProfile: ImportProfile = {
     'checklist.done': { headings: '=done', requiresOneOf: ['checklist.item'] },
     'checklist.doneAt': { headings: '=done, =date done', isPast: true, requiresOneOf: ['checklist.item'] },
   },
-  clarifyHeadings: clarifyPeriodHeadings,
+  clarifyHeadings: clarifyCredentialHeadings,
   dynamicFields: { proposeKeys: proposeCredentialKeys, isAssumed: isAssumedExpiry, list: listCredentialFields },
   fillDown: { trigger: 'credentials.kind', keys: ['name', 'firstName', 'middleName', 'lastName', 'staffId'] },
   isRecordOnItsOwn: (key, text) => key === 'lastName' || (key === 'name' && isPersonName(text)),
