@@ -1,15 +1,16 @@
 import { execFileSync, spawn, spawnSync } from 'node:child_process';
-import { randomBytes } from 'node:crypto';
 import { once } from 'node:events';
 import { cpSync, mkdtempSync, readFileSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import supertest from 'supertest';
 import { startSmtpInbox } from '../dev/smtp-inbox';
+import { buildEnvironment } from './test/deployment/deployment';
 import { createTestDatabase } from './test/stores';
 
-const folder = mkdtempSync(join(tmpdir(), 'compliance-production-'));
-const run = (command, ...words) => execFileSync(command, words, { cwd: folder, encoding: 'utf8', stdio: 'pipe', env });
+const directory = mkdtempSync(join(tmpdir(), 'compliance-production-'));
+const run = (command, ...words) =>
+  execFileSync(command, words, { cwd: directory, encoding: 'utf8', stdio: 'pipe', env });
 let database;
 let inbox;
 let env = { ...process.env, NODE_ENV: 'production' };
@@ -17,7 +18,7 @@ let env = { ...process.env, NODE_ENV: 'production' };
 beforeAll(async () => {
   const tracked = execFileSync('git', ['ls-files', '-z'], { encoding: 'utf8' }).split('\0').filter(Boolean);
   const shipped = tracked.filter((path) => !/(^|\/)(dev|test|e2e|bench)\/|\.test\.tsx?$/.test(path));
-  for (const path of shipped) cpSync(path, join(folder, path));
+  for (const path of shipped) cpSync(path, join(directory, path));
   run('npm', 'ci', '--omit=dev', '--prefer-offline');
   run('npm', 'run', 'build');
   run(
@@ -27,26 +28,17 @@ beforeAll(async () => {
   );
   inbox = await startSmtpInbox(() => {});
   database = await createTestDatabase();
-  env = {
-    ...env,
-    DATABASE_URL: database.url,
-    PUBLIC_URL: 'https://records.example.org',
-    PORT: '0',
-    SECRET_KEY: randomBytes(32).toString('base64'),
-    FILES_DIR: join(folder, 'files'),
-    SMTP_URL: inbox.url,
-    MAIL_FROM: 'records@example.org',
-    TRUSTED_PROXIES: '127.0.0.1',
-  };
+  const settings = { DATABASE_URL: database.url, FILES_DIR: join(directory, 'files'), SMTP_URL: inbox.url, PORT: '0' };
+  env = { ...env, ...buildEnvironment(settings) };
 });
 
 afterAll(async () => {
-  rmSync(folder, { recursive: true });
+  rmSync(directory, { recursive: true });
   await Promise.all([database?.drop(), inbox?.close()]);
 });
 
 async function whileServing(settings, check) {
-  const server = spawn('npm', ['start', '--silent'], { cwd: folder, env: { ...env, ...settings }, detached: true });
+  const server = spawn('npm', ['start', '--silent'], { cwd: directory, env: { ...env, ...settings }, detached: true });
   server.stderr.pipe(process.stderr);
   const closed = once(server, 'close');
   try {
@@ -60,7 +52,7 @@ async function whileServing(settings, check) {
 
 test('serves the API and the web app over TLS, with no dev dependencies, dev code or tests', () =>
   whileServing({ TLS_CERT_FILE: 'cert.pem', TLS_KEY_FILE: 'key.pem', TRUSTED_PROXIES: '' }, async (url) => {
-    const client = supertest.agent(url).ca(readFileSync(join(folder, 'cert.pem')));
+    const client = supertest.agent(url).ca(readFileSync(join(directory, 'cert.pem')));
     const link = run('npm', 'run', '--silent', 'admin', '--', 'setup-link').trim();
     expect(link).toMatch(/^https:\/\/records\.example\.org\/app\/set-up#code=/);
 
@@ -98,7 +90,7 @@ test('SIGTERM to `npm start` stops the server', () =>
   }));
 
 test('does not start without TLS', () => {
-  const options = { cwd: folder, env: { ...env, TRUSTED_PROXIES: '' }, encoding: 'utf8' };
+  const options = { cwd: directory, env: { ...env, TRUSTED_PROXIES: '' }, encoding: 'utf8' };
   expect(spawnSync('npm', ['start', '--silent'], options)).toMatchObject({
     status: 1,
     stderr: expect.stringContaining('does not run without TLS'),

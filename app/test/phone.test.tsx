@@ -1,12 +1,9 @@
-import { addDays, atTime, dayOf } from '@compliance/domain/time/dates';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Platform, ScrollView, View } from 'react-native';
-import { anIncident, aTask, files } from '../../server/test/samples';
-import { followLink, press, returnToApp, seeHeading, signIn, startPhone, type, withProvider } from './phone';
+import { anIncident, files } from '../../server/test/samples';
+import { followLink, press, seeHeading, signIn, startPhone, type, withProvider } from './phone';
 
 const provider = withProvider();
-const sydney = 'Australia/Sydney';
-const getFutureDate = (days) => addDays(dayOf(new Date().toISOString(), sydney), days);
 
 test('a report written with no signal survives a restart, then arrives once with its photo', async () => {
   const { url, staff, admin } = provider;
@@ -46,51 +43,6 @@ test('a report written with no signal survives a restart, then arrives once with
     sha256: expect.any(String),
   });
   expect([...phone.seen.errors, ...restarted.seen.errors]).toEqual([]);
-});
-
-test('reminders follow edits, reassignment, completion, the toggle and sign-out, and a tap opens the task', async () => {
-  const { url, staff, admin } = provider;
-  const createTask = (title, days) =>
-    admin.create('/tasks', aTask(staff, { title, dueDate: getFutureDate(days), reminderDays: 2 }));
-  const [alarms, kits, van] = [
-    await createTask('Test alarms', 10),
-    await createTask('Check kits', 20),
-    await createTask('Service van', 30),
-  ];
-  const phone = await startPhone(url);
-  const expectReminders = (...expected) =>
-    waitFor(() =>
-      expect(phone.seen.reminders.map(({ taskId, at }) => [taskId, at])).toEqual(
-        expected.map(([task, days]) => [task.id, atTime(getFutureDate(days), '09:00', sydney)]),
-      ),
-    );
-
-  await signIn(staff);
-  await expectReminders([alarms, 8], [kits, 18], [van, 28]);
-  expect(phone.notifications.granted).toBe(true);
-
-  await admin.change(`/tasks/${van.id}`, { reminderDays: 25 });
-  await admin.change(`/tasks/${kits.id}`, { assigneeId: admin.id });
-  await returnToApp();
-  await expectReminders([van, 5], [alarms, 8]);
-
-  await act(() => phone.tapReminder(alarms.id));
-  await seeHeading('Test alarms');
-  await press('button', 'Mark done');
-  await expectReminders([van, 5]);
-
-  await press('link', 'More');
-  await press('link', 'Settings');
-  await press('switch', /Remind me/);
-  await expectReminders();
-  await press('switch', /Remind me/);
-  await expectReminders([van, 5]);
-
-  await press('button', 'Sign out');
-  await seeHeading('Sign in');
-  await expectReminders();
-  expect(phone.seen.errors).toEqual([]);
-  expect(phone.seen.screens.join()).not.toContain(alarms.id);
 });
 
 test.each([

@@ -17,7 +17,7 @@ import { findFreePort } from './ports';
 import { ServerProcess } from './server-process';
 
 /** Returns a complete set of production settings. `overrides` must include `DATABASE_URL`, `FILES_DIR` and `SMTP_URL`. */
-const buildEnvironment = (overrides) => ({
+export const buildEnvironment = (overrides) => ({
   PATH: process.env.PATH,
   PUBLIC_URL: 'https://records.example.org',
   SECRET_KEY: randomBytes(32).toString('base64'),
