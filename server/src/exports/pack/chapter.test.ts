@@ -1,21 +1,20 @@
-import { incidents } from '@compliance/domain/incidents/incident';
-import { paragraph } from '../../pdf/blocks';
+import { conflicts } from '@compliance/domain/conflicts/conflict';
 import { startChapter } from './chapter';
 
-function chapterOf(count, story = 'The story') {
-  const chapter = startChapter(incidents, count);
-  for (let index = 0; index < count; index++) chapter.add([{ status: 'closed' }], [['The line']], [paragraph(story)]);
-  return JSON.stringify(chapter.blocks());
+function buildBlocks({ recordCount, textLength }) {
+  const chapter = startChapter(conflicts, recordCount);
+  chapter.add(Array(recordCount).fill({ kind: 'actual' }), Array(recordCount).fill(['a'.repeat(textLength)]), []);
+  return chapter.blocks();
 }
 
-test('a chapter summarises past its limits, and says so', () => {
-  expect(chapterOf(200)).toContain('The story');
-  expect(chapterOf(200)).not.toContain('notice');
-  expect(chapterOf(201)).toMatch(/more than 200 incidents, so this report gives a line for each.*The line/);
-  expect(chapterOf(201)).not.toContain('The story');
-  expect(chapterOf(150, 'x'.repeat(20_000))).toContain('too long to print');
-  expect(chapterOf(1001)).toMatch(
-    /more than 1,000 incidents, so this report gives only their totals.*"Closed","count":1001/,
-  );
-  expect(chapterOf(1001)).not.toContain('The line');
+test('a chapter lists 1,000 records of ordinary length', () => {
+  const blocks = buildBlocks({ recordCount: 1000, textLength: 500 });
+  expect(blocks.find(({ kind }) => kind === 'table').rows).toHaveLength(1000);
+});
+
+test('a chapter replaces a list of over two million characters with a notice', () => {
+  const blocks = buildBlocks({ recordCount: 101, textLength: 20_000 });
+  expect(blocks.filter(({ kind }) => kind === 'table' || kind === 'notice')).toMatchObject([
+    { kind: 'notice', text: expect.stringContaining('too long to list') },
+  ]);
 });

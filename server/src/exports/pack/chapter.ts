@@ -5,7 +5,7 @@ import { summaryColumns, summaryHead } from '../describe';
 import { paths } from './layout';
 
 /** Past these, a register's chapter summarises. */
-const reportLimits = { inFull: 200, listed: 1000, charactersInFull: 2_000_000 };
+const reportLimits = { inFull: 200, listed: 1000, charactersInFull: 2_000_000, charactersListed: 2_000_000 };
 
 /** A register's chapter of the report, gathered as its records go by. */
 export function startChapter(register: Register, count: number) {
@@ -17,6 +17,8 @@ export function startChapter(register: Register, count: number) {
   });
   const [listed, inFull]: [Cell[][], Content[]] = [[], []];
   let [deleted, characters] = [0, 0];
+  let listedLength = 0;
+  const isListable = () => count <= reportLimits.listed && listedLength <= reportLimits.charactersListed;
   const fitsInFull = () => count <= reportLimits.inFull && characters <= reportLimits.charactersInFull;
 
   function add(records: readonly BaseRecord[], rows: readonly Cell[][], described: readonly Content[]): void {
@@ -27,7 +29,10 @@ export function startChapter(register: Register, count: number) {
         counts.set(value, (counts.get(value) ?? 0) + 1);
       }
     }
-    if (count <= reportLimits.listed) listed.push(...rows);
+    if (isListable()) {
+      listedLength += JSON.stringify(rows).length;
+      listed.push(...rows);
+    }
     if (reportedInFull && fitsInFull()) {
       characters += JSON.stringify(described).length;
       inFull.push(...described);
@@ -37,6 +42,7 @@ export function startChapter(register: Register, count: number) {
   function whatIsLeftOut(): string | undefined {
     if (count > reportLimits.listed)
       return `There are more than ${counted(reportLimits.listed, noun)}, so this report gives only their totals.`;
+    if (!isListable()) return `These ${noun.many} are too long to list, so this report gives only their totals.`;
     if (!reportedInFull || fitsInFull()) return undefined;
     const why =
       count > reportLimits.inFull
@@ -66,7 +72,7 @@ export function startChapter(register: Register, count: number) {
           bars: Object.entries(names).map(([value, words]) => ({ label: words, count: counts.get(value) ?? 0 })),
         },
       ]),
-      ...(listed.length > 0 ? [table(summaryHead(register), listed)] : []),
+      ...(isListable() ? [table(summaryHead(register), listed)] : []),
       ...(leftOut ? [] : inFull),
     ];
   }
