@@ -32,12 +32,12 @@ const getMonthNumber = (word: string) =>
   word.length < 3 ? 0 : monthNames.findIndex((name) => name.startsWith(word)) + 1;
 
 function splitDate(text: string): string[] {
-  const bare = text
+  const normalised = text
     .toLowerCase()
     .replace(weekdayPattern, '')
     .replace(/['’](?=\d\d$)/, '')
     .replace(/(\d)(st|nd|rd|th)\b|\bof\b/g, '$1');
-  return bare.match(/[a-z]+|\d+|[^\s,./\\()–-]/g) ?? [];
+  return normalised.match(/[a-z]+|\d+|[^\s,./\\()–-]/g) ?? [];
 }
 
 function buildDay(year: string, month: string | number, dayOfMonth: string, maxYear: number): Day | undefined {
@@ -85,17 +85,17 @@ const formatDayFraction = (fraction: number) =>
 
 export function parseTime(text: string): ParseResult<string> {
   if (text.length > maxTextLength) return notATime;
-  const bare = text
+  const normalised = text
     .toLowerCase()
     .replace(/\(?\b(approx(imately)?|about|around|at)\b\.?\)?|~|ish$|(hrs?|hours|h)\.?$/g, '')
     .replace(/([ap])\.?m\.?/, '$1')
     .trim();
-  if (/^(12 ?)?(noon|midday)$/.test(bare)) return { value: '12:00:00' };
-  if (/^(12 ?)?midnight$/.test(bare)) return { value: '00:00:00' };
-  if (/^0\.(\d{3,}|5|75)$/.test(bare)) return { value: formatDayFraction(Number(bare)) };
+  if (/^(12 ?)?(noon|midday)$/.test(normalised)) return { value: '12:00:00' };
+  if (/^(12 ?)?midnight$/.test(normalised)) return { value: '00:00:00' };
+  if (/^0\.(\d{3,}|5|75)$/.test(normalised)) return { value: formatDayFraction(Number(normalised)) };
 
   const [, hourText, minutes, seconds = '00', meridiem] =
-    /^(\d{1,2})(?:[:.h]?([0-5]\d)(?:[:.]([0-5]\d)(?:\.\d+)?)?)? ?([ap])?$/.exec(bare) ?? [];
+    /^(\d{1,2})(?:[:.h]?([0-5]\d)(?:[:.]([0-5]\d)(?:\.\d+)?)?)? ?([ap])?$/.exec(normalised) ?? [];
   if (!hourText) return notATime;
   if (!minutes && !meridiem) return { error: 'needs minutes, or am or pm' };
   let hour = Number(hourText);

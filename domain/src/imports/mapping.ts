@@ -66,9 +66,9 @@ function matchSheet(sheet: Sheet, matcher: ColumnMatcher, headerLine: number | n
 
 function selectSheet(sheets: readonly Sheet[], register: Register, matcher: ColumnMatcher, name: string | null): Sheet {
   if (name !== null) {
-    const named = sheets.find((sheet) => sheet.name === name);
-    if (!named) throw invalid('sheet', 'This file has no sheet of that name.');
-    return named;
+    const requestedSheet = sheets.find((sheet) => sheet.name === name);
+    if (!requestedSheet) throw invalid('sheet', 'This file has no sheet of that name.');
+    return requestedSheet;
   }
   const scoreSheet = (sheet: Sheet) => {
     const { proposal, dataRows } = matchSheet(sheet, matcher, null);

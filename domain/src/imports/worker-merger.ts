@@ -36,9 +36,9 @@ function isSimilarName(first: string, second: string): boolean {
   return shorter.every((word) => longer.some((other) => other.startsWith(word) || word.startsWith(other)));
 }
 
-const isSameCredential = (held: CredentialInput, added: CredentialInput) =>
-  kindKeyOf(held.kind) === kindKeyOf(added.kind) &&
-  (['number', 'issuedAt', 'expiresAt'] as const).every((name) => !added[name] || added[name] === held[name]);
+const isSameCredential = (existing: CredentialInput, added: CredentialInput) =>
+  kindKeyOf(existing.kind) === kindKeyOf(added.kind) &&
+  (['number', 'issuedAt', 'expiresAt'] as const).every((name) => !added[name] || added[name] === existing[name]);
 
 /** What `record` adds to `worker`. An import fills blanks and appends, and never overwrites. */
 function getAdditions(worker: Worker, record: WorkerRecord): Partial<WorkerInput> {
@@ -55,7 +55,7 @@ function getAdditions(worker: Worker, record: WorkerRecord): Partial<WorkerInput
   );
 
   const newCredentials = credentials.filter(
-    (added) => !worker.credentials.some((held) => isSameCredential(held, added)),
+    (added) => !worker.credentials.some((existing) => isSameCredential(existing, added)),
   );
   if (newCredentials.length > 0) changes.credentials = [...worker.credentials, ...newCredentials];
 
@@ -75,9 +75,9 @@ function listConflicts(
   { name: _name, otherColumns: _otherColumns, importKey: _importKey, ...details }: WorkerRecord,
 ): string[] {
   return Object.entries(details).flatMap(([name, value]) => {
-    const held = valueAt(worker, name);
+    const existing = valueAt(worker, name);
     const isConflict =
-      typeof value === 'string' && value && held && normaliseText(String(held)) !== normaliseText(value);
+      typeof value === 'string' && value && existing && normaliseText(String(existing)) !== normaliseText(value);
     return isConflict ? `${workers.fields[name]?.label}: ${value}` : [];
   });
 }

@@ -48,10 +48,11 @@ function readExportedUsers(draft: Draft, users: readonly ImportUser[]): ImportUs
 function readSubjectUsers(draft: Draft, users: readonly ImportUser[]): ImportUser[] {
   if (!draft.values.subjectName) return [];
   const words = ` ${normaliseText(draft.getText('subjectName'))} `;
-  const named = users.filter(({ name }) => words.includes(` ${normaliseText(name)} `));
+  const matchedUsers = users.filter(({ name }) => words.includes(` ${normaliseText(name)} `));
   draft.keepSource('subjectName');
-  for (const { name } of named) draft.addNotice('subjectName', `It names ${name}, so it will be hidden from them.`);
-  return named;
+  for (const { name } of matchedUsers)
+    draft.addNotice('subjectName', `It names ${name}, so it will be hidden from them.`);
+  return matchedUsers;
 }
 
 export function deriveConcerns(draft: Draft, { users }: ImportContext): void {

@@ -5,7 +5,7 @@ import type { ImportContext } from '../profile';
 
 type Vocabulary = readonly (readonly [name: string, pattern: RegExp])[];
 
-export const orientationKind = 'NDIS Worker Orientation Module';
+const orientationKind = 'NDIS Worker Orientation Module';
 
 /** Patterns are tested in order against the tokens of a heading or cell, joined by spaces. */
 const credentialKinds: Vocabulary = [
