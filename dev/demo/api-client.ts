@@ -92,6 +92,5 @@ export async function createApiClient<Credentials extends { email: string; passw
       await send('PUT', `/files/${storageKey}`, bytes);
       return id;
     },
-    signOut: () => authenticate('/auth/sign-out', { refreshToken: session.refreshToken }),
   };
 }

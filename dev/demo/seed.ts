@@ -1,6 +1,7 @@
 import { EventEmitter } from 'node:events';
 import type { Instant } from '@compliance/domain/time/dates';
 import { buildServer, type ServerOptions } from '../../server/src/server';
+import { scheduleAudit } from './audit';
 import { scheduleComplaints } from './complaints';
 import { scheduleIncidents } from './incidents';
 import { scheduleObligations } from './obligations';
@@ -41,7 +42,7 @@ export async function seedDemo(storage: Pick<ServerOptions, 'store' | 'files' | 
     scheduleImprovements(context);
     scheduleConflicts(context);
     scheduleSpecialCases(context);
-    for (const client of Object.values(context.clients)) timeline.scheduleAt(endsAt, client.signOut);
+    scheduleAudit(context);
   });
 
   const jobs = await server.startJobs();

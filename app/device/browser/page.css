@@ -115,6 +115,8 @@ body {
   padding: 0;
   overflow-y: auto;
   overscroll-behavior: contain;
+  /* Keeps the focused option clear of a multi-select's sticky button. */
+  scroll-padding-bottom: 5rem;
   border: 1px solid var(--rule);
   border-radius: 6px 6px 0 0;
   background: var(--page);

@@ -84,7 +84,7 @@ export const sizes = {
   sidebar: 248,
   footer: 53,
   narrow: 260,
-  form: 640,
+  form: scaled(640),
   desk: 900,
   page: 1280,
 } as const;

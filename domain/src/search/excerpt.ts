@@ -31,11 +31,20 @@ function sliceAround(text: string, index: number): string {
   return slice;
 }
 
-/** Quotes the first field of `record` that matches a pattern which `title` does not. Returns '' if there is none. */
+/** The start of the record's `description`, which tells apart records with similar titles, such as incidents. */
+function quoteDescription(fields: Fields, record: object): string {
+  const description = 'description' in fields && valueAt(record, 'description');
+  return description ? sliceAround(String(description), 0) : '';
+}
+
+/**
+ * Quotes the first field of `record` that matches a pattern which `title` does not, or its description if `title`
+ * matches every pattern. Returns '' if there is nothing to quote.
+ */
 export function buildExcerpt(fields: Fields, record: object, patterns: readonly RegExp[], title: string): string {
   const normalisedTitle = normaliseText(title);
   const unmatchedPatterns = patterns.filter((pattern) => !pattern.test(normalisedTitle));
-  if (unmatchedPatterns.length === 0) return '';
+  if (unmatchedPatterns.length === 0) return quoteDescription(fields, record);
   for (const { label, text } of iterateSearchableTexts(fields, record)) {
     const normalised = normaliseText(text);
     const matchIndexes = unmatchedPatterns.map((pattern) => normalised.search(pattern)).filter((index) => index >= 0);

@@ -119,7 +119,7 @@ export const tasks = defineRegister(
       ),
     defaultSort: 'dueDate',
     titleOf: (task) => task.title,
-    keyDates: [{ field: 'dueDate', what: 'Task due', where: is('status', 'open') }],
+    keyDates: [{ field: 'dueDate', what: 'Task due', where: and(is('status', 'open'), is('duty', null)) }],
     partOf: {
       whole: 'incidents',
       field: 'linkedId',

@@ -99,4 +99,10 @@ describeApi('the dashboard', (t) => {
       later: [],
     });
   });
+
+  test('a regulator deadline among the key dates names its incident', async () => {
+    await t.staff.create('/incidents', anIncident({ reportable: true }));
+    const { items } = await t.admin.read('/dashboard/key-dates');
+    expect(items).toMatchObject([{ title: 'Notify regulator: INC-0001' }]);
+  });
 });

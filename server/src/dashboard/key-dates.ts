@@ -1,6 +1,7 @@
 import { type KeyDate, type KeyDates, keyDateDays } from '@compliance/domain/dashboard/dashboard';
 import { documents } from '@compliance/domain/documents/document';
 import { documentHolders } from '@compliance/domain/documents/holders';
+import { incidents } from '@compliance/domain/incidents/incident';
 import { modules } from '@compliance/domain/modules';
 import { obligations } from '@compliance/domain/obligations/obligation';
 import { visible } from '@compliance/domain/records/access';
@@ -17,9 +18,11 @@ import {
 } from '@compliance/domain/records/filter';
 import { type Register, valueAt } from '@compliance/domain/records/register';
 import { registrationDates } from '@compliance/domain/standards/key-dates';
+import { tasks } from '@compliance/domain/tasks/task';
 import { addDays, type Day } from '@compliance/domain/time/dates';
 import { seesRestricted } from '@compliance/domain/users/roles';
 import { loadOrganisation, type Reading } from '../context';
+import { nameDuty, openDuties } from '../deadlines/duty-tasks';
 import { credentialsExpiring } from '../workers/credentials';
 
 const mostListed = 100;
@@ -46,6 +49,28 @@ const declaredBy = (reading: Outlook, register: Register): Promise<KeyDate[]>[] 
       path: `/${register.name}/${record.id}`,
     }));
   });
+
+/** Regulator tasks share their titles, so each is named with its incident's reference. */
+async function listRegulatorDeadlines(reading: Outlook): Promise<KeyDate[]> {
+  const { tx, viewer } = reading;
+  const where = and(visible(tasks, viewer), openDuties, comingUp(reading, 'dueDate'));
+  const dutyTasks = await tx.find(tasks, { where, sort: { field: 'dueDate' }, limit });
+  if (dutyTasks.length === 0) return [];
+  const incidentIds = dutyTasks.flatMap(({ linkedId }) => linkedId ?? []);
+  const linkedIncidents = await tx.find(incidents, {
+    where: and(oneOf('id', incidentIds), visible(incidents, viewer)),
+    fields: ['reference'],
+  });
+  return dutyTasks.map((task) => {
+    const incident = linkedIncidents.find(({ id }) => id === task.linkedId);
+    return {
+      day: task.dueDate,
+      what: 'Due to the NDIS Commission',
+      title: nameDuty(task, incident),
+      path: `/tasks/${task.id}`,
+    };
+  });
+}
 
 async function credentialExpiries(reading: Outlook): Promise<KeyDate[]> {
   const credentials = await credentialsExpiring(reading, reading.today, lastDay(reading), limit);
@@ -86,6 +111,7 @@ async function registration(reading: Outlook): Promise<KeyDate[]> {
 /** The reviews, expiries and tasks that are coming up, from every register that the viewer can see. */
 export async function keyDates(reading: Outlook): Promise<KeyDates> {
   const found = await Promise.all([
+    listRegulatorDeadlines(reading),
     registration(reading),
     credentialExpiries(reading),
     evidenceExpiries(reading),

@@ -31,7 +31,7 @@ async function escalateReport(work: Work, office: Office, alarm: Alarm): Promise
   await mailSeniors(work, omitExcludedManagers(office, report), {
     path: `/${register.name}/${report.id}`,
     subject: `Not taken up after ${escalationHours.unattended} hours: ${report.reference}`,
-    text: `The ${register.noun.one} ${report.reference} arrived ${arrived}, and no manager has taken it up.`,
+    text: `The ${register.noun.one} ${report.reference} arrived on ${arrived}, and no manager has taken it up.`,
     once: `unattended/${report.id}`,
   });
 }

@@ -75,6 +75,11 @@ describeApi('search', (t) => {
     expect(hit.excerpt).toMatch(/^Controls: ….{20,40}wombat.{80,110}…$/);
   });
 
+  test('quotes the description when the title holds the match', async () => {
+    await t.staff.create('/incidents', anIncident({ type: 'Medication', description: 'A dose was missed.' }));
+    expect((await searchAs(t.admin, 'medication')).items).toMatchObject([{ excerpt: 'A dose was missed.' }]);
+  });
+
   test('omits deleted records', async () => {
     const { id } = await t.admin.create('/risks', aRisk());
     await t.admin.delete(`/risks/${id}`);

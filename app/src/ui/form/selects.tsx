@@ -1,6 +1,6 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { type ReactNode, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { browserProps } from '../access';
 import { Button } from '../Button';
 import { useFocusHandle } from '../focus';
@@ -9,6 +9,7 @@ import { type Option, toggled } from '../options';
 import { Sheet } from '../Sheet';
 import { Text } from '../Text';
 import { Touch } from '../Touch';
+import { useTheme } from '../theme';
 import { type ControlProps, Labelled, useBoxStyles, useLabelling } from './Labelled';
 import { OptionList, type OptionSource } from './OptionList';
 
@@ -99,6 +100,7 @@ export function MultiSelectControl<V extends string | number>({
   onChange,
   ...props
 }: MultiSelectControlProps<V>) {
+  const theme = useTheme();
   const values = value ?? [];
   return (
     <Opener {...props} summary={props.summary ?? namesOf(options, values)}>
@@ -112,7 +114,9 @@ export function MultiSelectControl<V extends string | number>({
             chosen={values}
             onPick={(picked) => onChange(toggled(values, picked))}
           />
-          <Button label="Done" kind="primary" onPress={close} />
+          <View style={[styles.footer, { backgroundColor: theme.page }]}>
+            <Button label="Done" kind="primary" onPress={close} />
+          </View>
         </>
       )}
     </Opener>
@@ -121,4 +125,5 @@ export function MultiSelectControl<V extends string | number>({
 
 const styles = StyleSheet.create({
   opener: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: 8 },
+  footer: { paddingVertical: 12, marginVertical: -12, ...browserProps({ position: 'sticky', bottom: 0 }) },
 });
