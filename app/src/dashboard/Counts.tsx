@@ -2,7 +2,7 @@ import type { DashboardCounts } from '@compliance/domain/dashboard/dashboard';
 import { everyone, overseers, type Role } from '@compliance/domain/users/roles';
 import { useWindowDimensions, View } from 'react-native';
 import { useGet, useSignedIn } from '../sync';
-import { browserProps, Loaded, makeStyles, scaled, Text, type Tone, Touch, useRoom } from '../ui';
+import { browserProps, Loaded, makeStyles, scaled, Text, type Tone, Touch, useDesk, useRoom } from '../ui';
 
 interface Count {
   key: keyof DashboardCounts;
@@ -36,7 +36,7 @@ const counts: readonly Count[] = [
   },
 ];
 
-/** From this window width, each number sits beside its label, in rows of equal length. */
+/** From this window width, each number sits beside its label. */
 const inlineLayoutMinWidth = 1100;
 const maxCountsPerRow = 5;
 
@@ -45,7 +45,7 @@ export function Counts() {
   const shown = counts.filter(({ roles = everyone }) => roles.includes(user.role));
   const isInline = useRoom() >= inlineLayoutMinWidth;
   const columnCount = Math.ceil(shown.length / Math.ceil(shown.length / maxCountsPerRow));
-  const flexBasis = isInline ? (`${100 / columnCount}%` as const) : scaled(132 * fontScale);
+  const flexBasis = useDesk() ? (`${100 / columnCount}%` as const) : scaled(132 * fontScale);
   return (
     <Loaded query={useGet<DashboardCounts>('/dashboard')}>
       {(values) => (

@@ -65,7 +65,12 @@ export function Sidebar({ path }: { path: string }) {
         <Text size="small" bold numberOfLines={2}>
           {organisation.name}
         </Text>
-        <Text size="caption" colour="quiet">{`${user.name} · ${roleNames[user.role]}`}</Text>
+        <Row wrap gap={0} style={styles.user}>
+          <Text size="caption">{user.name}</Text>
+          <Text size="caption" colour="quiet">
+            {roleNames[user.role]}
+          </Text>
+        </Row>
       </View>
       <ScrollView contentContainerStyle={styles.menu}>
         {groups.map(({ name, heading, items }) => (
@@ -95,6 +100,7 @@ const useStyles = makeStyles((theme) => ({
     backgroundColor: theme.panel,
   },
   identity: { paddingLeft: 16, paddingRight: 8, paddingVertical: 8, borderBottomWidth: 1, borderColor: theme.rule },
+  user: { columnGap: 8 },
   menu: { flexGrow: 1, paddingHorizontal: 8, paddingVertical: 4 },
   heading: { paddingHorizontal: 8, paddingTop: 8, flexShrink: 0 },
   footer: {

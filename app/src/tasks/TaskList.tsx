@@ -29,6 +29,13 @@ function DutyTitle({ task }: { task: Task }) {
   );
 }
 
+const joinDetails = (details: (string | false | undefined)[]) => details.filter(Boolean).join(' · ');
+
+function DutyDetail({ task, assigneeName }: { task: Task; assigneeName?: string }) {
+  const incident = useDutyIncident(task);
+  return <Text colour="quiet">{joinDetails([assigneeName, incident?.reference])}</Text>;
+}
+
 export function TaskList() {
   const [router, { query }, { user }, moment, can] = [
     useRouter(),
@@ -61,9 +68,9 @@ export function TaskList() {
       groups={inGroups ? { names: taskGroups, of: (task) => groupOf(task, moment) } : undefined}
       columns={[
         { key: 'title', flex: 2.5, cell: (task) => (task.duty ? <DutyTitle task={task} /> : task.title) },
-        { key: 'dueDate', width: 196, cell: (task) => <DueBadge task={task} moment={moment} /> },
+        { key: 'dueDate', width: 212, cell: (task) => <DueBadge task={task} moment={moment} /> },
         !mine && { key: 'assigneeId', flex: 1.3 },
-        { key: 'linkedType', title: 'Linked to', width: 116 },
+        { key: 'linkedType', title: 'Linked to', width: 112 },
         { key: 'repeat', width: 92, cell: (task) => task.repeat !== 'none' && repeats[task.repeat] },
         can('complete') && {
           key: 'done',
@@ -75,9 +82,11 @@ export function TaskList() {
       ]}
       item={(task, word) => ({
         title: task.title,
-        detail: [!mine && word('assigneeId'), word('linkedType'), task.repeat !== 'none' && word('repeat')]
-          .filter(Boolean)
-          .join(' · '),
+        detail: task.duty ? (
+          <DutyDetail task={task} assigneeName={mine ? undefined : word('assigneeId')} />
+        ) : (
+          joinDetails([!mine && word('assigneeId'), word('linkedType'), task.repeat !== 'none' && word('repeat')])
+        ),
         badges: <DueBadge task={task} moment={moment} />,
         action: can('complete') && task.status === 'open' && <MarkDone task={task} inList />,
       })}
