@@ -189,6 +189,7 @@ test('a refused report is edited and sent again, and a failed upload is retried'
 
   await link(page, 'Edit report').click();
   await box(page, 'Location').fill('Day centre');
+  await checkScreen(page, 'report-edit');
   await button(page, 'Send report').click();
   await expect(heading(page, 'Incident reported')).toBeVisible();
   await expect(shown(page, 'The upload was cut short.')).toBeVisible();

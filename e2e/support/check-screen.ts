@@ -13,7 +13,8 @@ const colourRules = ['color-contrast', 'link-in-text-block'];
 
 async function settle(page) {
   await page.evaluate(() => new Promise((done) => requestAnimationFrame(() => requestAnimationFrame(done))));
-  await expect(page.locator('[aria-busy="true"]')).toHaveCount(0);
+  // A dialog stays busy while it waits for the answer of a dialog on top of it.
+  await expect(page.locator('[aria-busy="true"]:not(dialog:has(~ dialog) *)')).toHaveCount(0);
 }
 
 const violations = (page, runOnly) =>
