@@ -24,11 +24,14 @@ test.beforeEach(async ({ page, server, provider }) => {
   await link(page, 'Room 1').hover();
 });
 
-test('a row keeps the focus when it is scrolled far out of view', async ({ page }) => {
-  await link(page, 'Room 14').focus();
+test('in a fully loaded list, a row keeps the focus when it is scrolled far out of view', async ({ page }) => {
   await scrollToRow(page, 'Room 140');
-  await expect(link(page, 'Room 45')).toHaveCount(0);
-  await expect(link(page, 'Room 14')).toBeFocused();
+  await link(page, 'Room 140').focus();
+  await page.mouse.wheel(0, -100_000);
+  await expect(link(page, 'Room 1')).toBeInViewport();
+  await expect(link(page, 'Room 20')).toBeAttached();
+  await expect(link(page, 'Room 100')).toHaveCount(0);
+  await expect(link(page, 'Room 140')).toBeFocused();
 });
 
 test('after Back to the end of a list, a jump to its top shows the first row', async ({ page }) => {
