@@ -31,9 +31,10 @@ function formatField(name: string, field: Field, value: unknown, wording: Wordin
 
 /** The non-blank fields of a row's record, in the register's order. */
 export function useRowFacts({ register, preview }: ImportEditor, { record }: PreviewRow): RowFact[] {
-  const { timeZone } = useWording();
-  const nameOf = (id: string) =>
-    preview.targets.flatMap(({ options = [] }) => options).find(({ value }) => value === id)?.label;
+  const { timeZone, nameOf: getKnownName } = useWording();
+  const nameOf: Wording['nameOf'] = (id, field) =>
+    preview.targets.flatMap(({ options = [] }) => options).find(({ value }) => value === id)?.label ??
+    getKnownName(id, field);
   return Object.entries(register.own).flatMap(([name, field]) => {
     const value =
       record[name] === false && field.blank === false
