@@ -64,13 +64,6 @@ export function RecordLayout<R extends BaseRecord>({
       <History recordId={record.id} />
     </>
   );
-  const tools = (
-    <Row wrap>
-      {parts.tools}
-      <PastDayButton />
-      {deletable && can('delete') && <DeleteButton register={register} record={record} />}
-    </Row>
-  );
   return (
     <Screen
       title={parts.title ?? register.titleOf(record)}
@@ -88,9 +81,14 @@ export function RecordLayout<R extends BaseRecord>({
     >
       <PastDayNotice />
       <DeletedNotice register={register} record={record} restorable={deletable} />
-      <Columns side={side} footer={tools}>
+      <Columns side={side}>
         {parts.children}
         <ImportedDetails record={record} />
+        <Row wrap>
+          {parts.tools}
+          <PastDayButton />
+          {deletable && can('delete') && <DeleteButton register={register} record={record} />}
+        </Row>
       </Columns>
     </Screen>
   );

@@ -30,8 +30,10 @@ export function ScreenHeader({ title, subtitle, badges, back, actions, mainActio
   const isNarrow = useIsNarrow();
   const heading = useRef<TextInstance>(null);
   useEffect(() => moveFocus(heading.current, { preventScroll: true }), []);
-  const titleAction = !isDesk && mainAction;
-  const lastAction = isDesk && mainAction;
+  // Without `actions` it has one position at every width, so rotating a tablet does not close a sheet that it opened.
+  const followsActions = isDesk && Boolean(actions);
+  const titleAction = !followsActions && mainAction;
+  const lastAction = followsActions && mainAction;
   return (
     <View>
       {back !== undefined && (

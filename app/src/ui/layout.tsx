@@ -120,25 +120,20 @@ export function Grid({ min, gap = 16, children }: { min: number; gap?: Space; ch
 
 const roomForTwoColumns = 1120;
 
-/**
- * Main content with a narrower column beside it, or under it where there is no room. `footer` ends the main column, or
- * the whole stack.
- */
-export function Columns({ side, footer, children }: { side: ReactNode; footer?: ReactNode; children: ReactNode }) {
+/** Main content with a narrower column beside it, or under it where there is no room. */
+export function Columns({ side, children }: { side: ReactNode; children: ReactNode }) {
   const styles = useStyles();
   const beside = useRoom() >= roomForTwoColumns;
   return (
     <Stack gap={32} style={beside && styles.row}>
       <Stack gap={32} grow={beside}>
         {children}
-        {beside && footer}
       </Stack>
       {side ? (
         <Stack gap={32} style={beside && styles.side}>
           {side}
         </Stack>
       ) : null}
-      {!beside && footer}
     </Stack>
   );
 }
