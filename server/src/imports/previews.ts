@@ -1,4 +1,3 @@
-import { buffer } from 'node:stream/consumers';
 import { getImportableRegister } from '@compliance/domain/imports/registers';
 import {
   defaultSettings,
@@ -15,7 +14,7 @@ import { newId } from '../records/ids';
 import { getImportState } from './commit';
 import { loadExistingRecords, loadIdsByExportedId, loadImportContext } from './load-context';
 import { runPreview } from './parser-pool';
-import { getFileKey, loadImport, readFile, removeFiles, retentionHours, writeFile } from './storage';
+import { getFileKey, loadImport, readFile, readStream, removeFiles, retentionHours, writeFile } from './storage';
 import { type Import, imports } from './tables';
 import type { Preview, PreviewRequest } from './worker';
 
@@ -73,7 +72,7 @@ export async function createImport(
   fileName: string,
   file: ReceivedFile,
 ): Promise<Import> {
-  const preview = await generatePreview(session, register, await buffer(file.read()), defaultSettings);
+  const preview = await generatePreview(session, register, await readStream(file.read()), defaultSettings);
   const created: Import = { id: newId(), register, fileName, commitId: null, savedCount: null, ...preview };
   try {
     await file.keepAs(getFileKey(created.orgId, created.id));

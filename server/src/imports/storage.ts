@@ -1,5 +1,4 @@
 import { Readable } from 'node:stream';
-import { buffer } from 'node:stream/consumers';
 import { and, atMost, is } from '@compliance/domain/records/filter';
 import { notFound, Problem } from '@compliance/domain/records/problem';
 import { isId } from '@compliance/domain/records/schemas';
@@ -18,10 +17,13 @@ export async function writeFile(files: FileStore, orgId: string, id: string, byt
   await file.keepAs(getFileKey(orgId, id)).finally(file.discard);
 }
 
+/** Makes one copy of the bytes, where `buffer` of `node:stream/consumers` makes two. */
+export const readStream = async (stream: Readable) => Buffer.concat(await stream.toArray());
+
 export async function readFile(files: FileStore, orgId: string, id: string): Promise<Buffer> {
   const file = await files.open(getFileKey(orgId, id));
   if (!file) throw new Problem(410, 'This file is no longer on the server. Choose it again.');
-  return buffer(file.bytes);
+  return readStream(file.bytes);
 }
 
 export async function removeFiles(files: FileStore, orgId: string, ids: readonly string[]): Promise<void> {
