@@ -133,6 +133,8 @@ test('a certificate handed in from a phone counts once a manager has checked it'
   await button(page, 'Decline certificate').click();
   await expect(page.getByText(`CPR was declined by ${compliance.name}`)).toBeVisible();
 
+  // Clears the first upload's announcement, which `handIn` would take for the second's.
+  await own.reload();
   await handIn();
   await link(page, 'Back').click();
   await link(page, staff.name).click();
