@@ -3,7 +3,7 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import { PendingEmailNotice } from '../accounts/PendingEmailNotice';
 import { SignInList } from '../accounts/SignInList';
 import { SensitiveButton } from '../accounts/sensitive';
-import { History, RecordFacts, WithRecord } from '../records';
+import { History, RecordFacts, usePeople, WithRecord } from '../records';
 import { Button, Columns, Screen, Section, Text } from '../ui';
 import { HandoverButton } from './HandoverButton';
 import { InvitationNotice } from './InvitationNotice';
@@ -40,7 +40,9 @@ export const UserDetail = () => (
 
 function Actions({ user: { id, name, email, active, joinedAt, updatedAt } }: { user: ManagedUser }) {
   const path = `/users/${id}`;
-  const shutOut = { userId: id, path, changes: { active: false } };
+  const { people } = usePeople();
+  const hasOtherAdmin = people.some((person) => person.id !== id && person.role === 'admin' && person.active);
+  const disableProps = { userId: id, path, changes: { active: false } };
   return (
     <>
       {!joinedAt && (
@@ -55,7 +57,7 @@ function Actions({ user: { id, name, email, active, joinedAt, updatedAt } }: { u
       <Button label="Edit" icon={Pencil} to={`${path}/edit`} needsConnection />
       {active && !joinedAt && (
         <HandoverButton
-          {...shutOut}
+          {...disableProps}
           label="Cancel invitation"
           title="Cancel this invitation?"
           done="Invitation cancelled."
@@ -63,8 +65,8 @@ function Actions({ user: { id, name, email, active, joinedAt, updatedAt } }: { u
           <Text>Its link stops working. You can invite them again later.</Text>
         </HandoverButton>
       )}
-      {active && joinedAt !== null && (
-        <HandoverButton {...shutOut} label="Disable" title={`Disable ${name}?`} done="User disabled.">
+      {active && joinedAt !== null && hasOtherAdmin && (
+        <HandoverButton {...disableProps} label="Disable" title={`Disable ${name}?`} done="User disabled.">
           <Text>They are signed out everywhere at once. What they recorded stays, and you can enable them again.</Text>
         </HandoverButton>
       )}
