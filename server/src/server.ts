@@ -14,6 +14,7 @@ import { addRoutes, type Route } from './http/route';
 import { setSecurityHeaders } from './http/security-headers';
 import { serveWebApp } from './http/web-app';
 import { closeParserPool } from './imports/parser-pool';
+import { startJobRunner } from './job-runner';
 import { type PhoneApps, servePhoneLinks } from './phone-links/routes';
 import { type Parts, type Services, servicesFrom } from './services';
 
@@ -76,27 +77,8 @@ export async function buildServer(options: ServerOptions): Promise<Server> {
   servePhoneLinks(http, phoneApps);
   if (webAppDir) await serveWebApp(http, webAppDir);
 
-  const startJobs = () =>
-    parts.store.runJobs(
-      features
-        .flatMap((feature) => feature.jobs ?? [])
-        .map((job) => ({
-          name: job.name,
-          schedule: job.schedule,
-          run: (payload) =>
-            job.run(services, payload as never).catch((error: unknown) => {
-              const failure = describeFailure(error);
-              http.log.error({ job: job.name, failure }, 'A job failed and will be tried again');
-              // The queue stores what is thrown, so it gets no message either.
-              throw new Error(failure.code ?? failure.type);
-            }),
-        })),
-      (error) =>
-        http.log.warn(
-          { failure: describeFailure(error) },
-          'The job runner lost its database connection and will reconnect',
-        ),
-    );
+  const jobs = features.flatMap((feature) => feature.jobs ?? []);
+  const startJobs = () => startJobRunner(services, jobs, http.log);
 
   return { http, services, routes, startJobs, drainRequests };
 }

@@ -9,7 +9,7 @@ import type { Report } from '@compliance/domain/records/report';
 import type { Instant } from '@compliance/domain/time/dates';
 import type { Context, Reading } from '../context';
 import type { Reader } from '../ports/store';
-import { alreadySent } from '../records/once';
+import { findByClientId } from '../records/once';
 
 export const reportRegisters: readonly Register<Report>[] = [complaints, incidents];
 
@@ -37,7 +37,7 @@ export async function findSentReport<R extends Report>(
   register: Register<R>,
   clientId: string | null | undefined,
 ): Promise<R | undefined> {
-  const report = await alreadySent(ctx, register, 'reporterId', clientId);
+  const report = await findByClientId(ctx, register, 'reporterId', clientId);
   if (!report || !isExcluded(report, ctx.viewer.id)) return report;
   const [firstVersion] = await ctx.tx.find(register, { where: is('id', report.id), asAt: report.createdAt });
   return firstVersion;

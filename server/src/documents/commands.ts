@@ -10,7 +10,7 @@ import { fileTypeFromStream } from 'file-type';
 import type { Context } from '../context';
 import type { Upload } from '../http/uploads';
 import type { FileKey, ReceivedFile } from '../ports/file-store';
-import { alreadySent } from '../records/once';
+import { findByClientId } from '../records/once';
 import { create, save } from '../records/save';
 
 export const fileKeyOf = ({ orgId, storageKey }: Pick<Document, 'orgId' | 'storageKey'>): FileKey => ({
@@ -26,7 +26,7 @@ export async function announceDocument(ctx: Context, input: DocumentInput): Prom
   const problem = fileProblem(input);
   if (problem) throw invalid(problem.field, problem.message);
   const mimeType = input.mimeType as Document['mimeType'];
-  const sent = await alreadySent(ctx, documents, 'uploadedBy', input.clientId);
+  const sent = await findByClientId(ctx, documents, 'uploadedBy', input.clientId);
   // Housekeeping deleted it as unused. The client still has the bytes, and uploads them again.
   if (sent?.deletedAt) return save(ctx, documents, sent, { ...sent, ...noFileFields, deletedAt: null });
   return sent ?? create(ctx, documents, { ...input, mimeType, storageKey: randomUUID(), uploadedBy: ctx.viewer.id });

@@ -2,13 +2,14 @@ import * as field from '@compliance/domain/records/fields';
 import { and, below, is } from '@compliance/domain/records/filter';
 import { defineTable, type RowOf } from '@compliance/domain/records/register';
 import { isId } from '@compliance/domain/records/schemas';
-import { addHours } from '@compliance/domain/time/dates';
+import { addHours, dayOf } from '@compliance/domain/time/dates';
 import { users, withAccess } from '@compliance/domain/users/user';
 import { hasExclusion } from '../concerns/exclusions';
-import { asSystem, loadOrganisation, type Work } from '../context';
+import { loadOrganisation, type Work } from '../context';
 import type { Feature } from '../feature';
 import { enqueue, type Job } from '../jobs';
 import type { Message } from '../ports/mailer';
+import type { Reader, Transaction } from '../ports/store';
 import { idFor, newId } from '../records/ids';
 import { seal, unseal } from '../sealing';
 import type { Services } from '../services';
@@ -39,48 +40,53 @@ interface Secrets {
 
 export type Letter = Pick<Mail, 'userId' | 'subject' | 'text' | 'path'>;
 
-/** Undefined when there is nothing left to send: it has gone, or its recipient has lost access. */
-async function compose({ publicUrl, secretKey }: Services, work: Work, mailId: string): Promise<Message | undefined> {
-  const [waiting] = await work.tx.find(mail, { where: and(is('id', mailId), is('sentAt', null)) });
-  if (!waiting) return undefined;
-  const [user] = await work.tx.find(users, { where: and(is('id', waiting.userId), withAccess(work.today)) });
-  if (!user) return undefined;
-  const linkedId = waiting.path.split('/').find(isId);
-  if (linkedId && (await hasExclusion(work.tx, linkedId, user.id))) return undefined;
+/** Returns undefined if the mail has been sent, or its recipient has lost access or is excluded from its record. */
+async function composeMessage(services: Services, tx: Reader, mailId: string): Promise<Message | undefined> {
+  const { publicUrl, secretKey, clock } = services;
+  const [[row], organisation] = await Promise.all([
+    tx.find(mail, { where: and(is('id', mailId), is('sentAt', null)) }),
+    loadOrganisation({ tx }),
+  ]);
+  if (!row) return undefined;
+  const today = dayOf(clock.now(), organisation.timeZone);
+  const linkedId = row.path.split('/').find(isId);
+  const [[user], isExcluded] = await Promise.all([
+    tx.find(users, { where: and(is('id', row.userId), withAccess(today)), fields: ['email'] }),
+    linkedId && hasExclusion(tx, linkedId, row.userId),
+  ]);
+  if (!user || isExcluded) return undefined;
   // On one line, so that a name cannot add paragraphs of its own to the product's mail.
-  const name = (await loadOrganisation(work)).name.replace(/[\s\p{Cc}]+/gu, ' ');
-  const { code, to = user.email }: Secrets = waiting.sealed
-    ? JSON.parse(unseal(secretKey, mailId, waiting.sealed))
-    : {};
-  const link = `${publicUrl}/app${waiting.path}${code ? `#code=${code}` : ''}`;
+  const organisationName = organisation.name.replace(/[\s\p{Cc}]+/gu, ' ');
+  const { code, to = user.email }: Secrets = row.sealed ? JSON.parse(unseal(secretKey, mailId, row.sealed)) : {};
+  const link = `${publicUrl}/app${row.path}${code ? `#code=${code}` : ''}`;
   return {
-    messageId: `<${waiting.id}@${new URL(publicUrl).hostname}>`,
+    messageId: `<${row.id}@${new URL(publicUrl).hostname}>`,
     to,
-    subject: waiting.subject,
-    text: `${waiting.text}\n\n${link}\n\nSent by NDIS Provider Compliance for ${name}.\n`,
+    subject: row.subject,
+    text: `${row.text}\n\n${link}\n\nSent by NDIS Provider Compliance for ${organisationName}.\n`,
   };
+}
+
+async function updateMail(tx: Transaction, mailId: string, changes: Partial<Mail>): Promise<void> {
+  const [row] = await tx.find(mail, { where: is('id', mailId), lock: true });
+  if (row) await tx.put(mail, [{ ...row, ...changes }]);
 }
 
 const sendMail: Job<{ mailId: string }> = {
   name: 'send-mail',
   async run(services, { orgId, mailId }) {
-    const mark = (time: 'sentAt' | 'failedAt') =>
-      asSystem(services, orgId, async ({ tx, now }) => {
-        const found = await tx.find(mail, { where: is('id', mailId), lock: true });
-        await tx.put(
-          mail,
-          found.map((row) => ({ ...row, [time]: now, sealed: time === 'sentAt' ? null : row.sealed })),
-        );
-      });
-    const message = await asSystem(services, orgId, (work) => compose(services, work, mailId));
+    const { store, mailer, clock } = services;
+    const recordAttempt = (changes: Partial<Mail>) =>
+      store.transaction(orgId, (tx) => updateMail(tx, mailId, changes), { long: true });
+    const message = await store.transaction(orgId, (tx) => composeMessage(services, tx, mailId), { long: true });
     if (!message) return;
     try {
-      await services.mailer.send(message);
+      await mailer.send(message);
     } catch (error) {
-      await mark('failedAt');
+      await recordAttempt({ failedAt: clock.now() });
       throw error;
     }
-    await mark('sentAt');
+    await recordAttempt({ sentAt: clock.now(), sealed: null });
   },
 };
 
