@@ -1,10 +1,12 @@
 import { chainStart, logChain, sealedLog, unseal } from '@compliance/domain/audit-log/chain';
 import * as filter from '@compliance/domain/records/filter';
+import { countCap } from '@compliance/domain/records/listing';
 import { comparePositions, matches, positionOf } from '@compliance/domain/records/matching';
 import { searchFor } from '@compliance/domain/records/words';
 import { tasks } from '@compliance/domain/tasks/task';
 import { users } from '@compliance/domain/users/user';
 import fc from 'fast-check';
+import { maxCandidateCount } from '../adapters/postgres/word-index';
 import { signIns } from '../src/accounts/sign-ins';
 import { digestOf, linkAfter } from '../src/audit-log/log';
 import { asSystem } from '../src/context';
@@ -34,6 +36,24 @@ describeApi('every store', (t) => {
     expect(await read(tasks, { where: is('id', task.id) }, other)).toEqual([]);
     expect(await read(tasks, { where: searchFor('smoke', true) }, other)).toEqual([]);
     await expect(work(({ tx }) => tx.writeVersions(tasks, [{ before: null, after: task }]), other)).rejects.toThrow();
+  });
+
+  test.each([
+    [['create', 'update'], 1],
+    [['delete', 'update'], 0],
+  ])('intersects an equality on a choice with the list %j', async (actions, expectedCount) => {
+    const task = await addTask();
+    const where = filter.and(is('entityId', task.id), is('action', 'create'), filter.oneOf('action', actions));
+    expect(await read(sealedLog, { where })).toHaveLength(expectedCount);
+  });
+
+  test('applies a limit above countCap to a search with more than maxCandidateCount matches', async () => {
+    await work((w) => {
+      const createChange = () => ({ before: null, after: newRecord(w, tasks, aTask(t.staff)) });
+      return saveAll(w, tasks, Array.from({ length: maxCandidateCount + 1 }, createChange));
+    });
+    const query = { where: searchFor('smoke', true), sort: { field: 'dueDate' }, fields: [], limit: countCap + 1 };
+    expect(await read(tasks, query)).toHaveLength(countCap + 1);
   });
 
   test('keeps nothing of a transaction that fails, but its reference numbers', async () => {

@@ -31,6 +31,10 @@ export function buildSortKey(collection: Collection, field: string, alias = 't')
   return collection.fields[field]?.kind === 'text' ? `${column} COLLATE reading` : column;
 }
 
+/** No index can find the matches of such a filter, so listing them reads the whole collection. */
+const isDisjunctionWithSubquery = (filter: Filter) =>
+  filter.op === 'or' && filter.parts.some(({ op }) => op === 'related');
+
 /** A filter as SQL, over the collection's rows under the alias `t`. */
 export function conditionOf(collection: Collection, filter: Filter, values: Values, alias = 't'): string {
   const of = (part: Filter) => conditionOf(collection, part, values, alias);
@@ -66,7 +70,9 @@ export function conditionOf(collection: Collection, filter: Filter, values: Valu
       const [other, inner] = [filter.collection, `${alias}r`];
       const joined = `${inner}.${columnOf(other, filter.on)} = ${column(filter.field)}`;
       const where = conditionOf(other, filter.where, values, inner);
-      return `EXISTS (SELECT FROM ${sourceOf(other, filter.asAt, values)} ${inner} WHERE ${joined} AND ${where})`;
+      // OFFSET 0 forces a lookup for each outer row. Otherwise PostgreSQL also plans, and may build, a hash of all matches.
+      const fence = isDisjunctionWithSubquery(filter.where) ? ' OFFSET 0' : '';
+      return `EXISTS (SELECT FROM ${sourceOf(other, filter.asAt, values)} ${inner} WHERE ${joined} AND ${where}${fence})`;
     }
     default:
       return `${column(filter.field)} ${filter.op} ${values.add(filter.value)}`;

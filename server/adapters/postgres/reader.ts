@@ -6,7 +6,13 @@ import { textQuery, Values } from './conditions';
 import { namesOf } from './names';
 import { namedQueries } from './queries';
 import type { Run } from './session';
-import { buildCountStatement, buildFindStatement, listConjuncts } from './statements';
+import {
+  buildCountStatement,
+  buildFindStatement,
+  hasConflictingChoices,
+  listConjuncts,
+  type PlannedQuery,
+} from './statements';
 import { findCandidateIds } from './word-index';
 
 /** Reads one organisation's rows. No statement names the organisation: row-level security adds it. */
@@ -56,7 +62,7 @@ export class PostgresReader implements Reader {
   private async select<R>(
     collection: Collection,
     query: Query,
-    buildStatement: (query: Query, values: Values) => string,
+    buildStatement: (query: PlannedQuery, values: Values) => string,
   ): Promise<R[]> {
     let { where = everything } = query;
     const search = listConjuncts(where).find((filter) => filter.op === 'words');
@@ -66,8 +72,9 @@ export class PostgresReader implements Reader {
       if (ids) where = and(oneOf('id', ids), where);
       else this.lastCommonSearch = searchKey;
     }
-    if (where === nothing) return [];
+    if (where === nothing || hasConflictingChoices(collection, where)) return [];
+    const isCommonSearch = search !== undefined && searchKey === this.lastCommonSearch;
     const values = new Values();
-    return this.runQuery<R>(buildStatement({ ...query, where }, values), values.list);
+    return this.runQuery<R>(buildStatement({ ...query, where, isCommonSearch }, values), values.list);
   }
 }

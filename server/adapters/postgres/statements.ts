@@ -1,4 +1,5 @@
 import { everything, type Filter, type Position, type Sort } from '@compliance/domain/records/filter';
+import { countCap } from '@compliance/domain/records/listing';
 import type { Collection } from '@compliance/domain/records/register';
 import type { Query, Selection } from '../../src/ports/store';
 import { buildSortKey, conditionOf, listVersionSources, sourceOf, type Values } from './conditions';
@@ -7,6 +8,36 @@ import { columnOf } from './names';
 const lockModes = { shared: 'KEY SHARE', true: 'NO KEY UPDATE', exclusive: 'UPDATE' };
 
 export const listConjuncts = (filter: Filter) => (filter.op === 'and' ? filter.parts : [filter]);
+
+/**
+ * Whether `where` requires a choice field both to equal a value and to be in a list without that value.
+ * PostgreSQL does not detect this, and would read every row that has the value.
+ */
+export function hasConflictingChoices(collection: Collection, where: Filter): boolean {
+  const conjuncts = listConjuncts(where);
+  const equalities = conjuncts.flatMap((filter) => (filter.op === '=' ? filter : []));
+  const lists = conjuncts.filter((filter) => filter.op === 'in');
+  return equalities.some(
+    ({ field, value }) =>
+      collection.fields[field]?.kind === 'choice' &&
+      lists.some((list) => list.field === field && !list.values.includes(value)),
+  );
+}
+
+export interface PlannedQuery extends Query {
+  /** `where` has a search with too many matches to take from the word index. */
+  isCommonSearch?: boolean;
+}
+
+/**
+ * The planner underestimates a search's matches, so for a capped count it would read and sort every row. It assumes that
+ * a LIMIT subquery keeps a tenth of the matches, and then scans an index in order and stops early.
+ */
+function buildLimitClause({ limit, isCommonSearch }: PlannedQuery): string {
+  if (limit === undefined) return '';
+  const rowCount = Math.trunc(limit);
+  return isCommonSearch && rowCount > countCap ? `LIMIT (SELECT ${rowCount})` : `LIMIT ${rowCount}`;
+}
 
 const buildSelectItems = (collection: Collection, fields: readonly string[]) =>
   fields.map((field) => `t.${columnOf(collection, field)} AS "${field}"`);
@@ -33,7 +64,7 @@ function buildSortBounds(collection: Collection, where: Filter, { field }: Sort,
   });
 }
 
-export function buildFindStatement(collection: Collection, query: Query, values: Values): string {
+export function buildFindStatement(collection: Collection, query: PlannedQuery, values: Values): string {
   const { where = everything, asAt, sort, after, limit, fields, lock } = query;
   const fieldNames = fields ? [...new Set(['id', ...fields])] : Object.keys(collection.fields);
   const select = `SELECT ${buildSelectItems(collection, fieldNames)}`;
@@ -44,7 +75,7 @@ export function buildFindStatement(collection: Collection, query: Query, values:
   ].join(' AND ');
   const direction = sort?.descending ? 'DESC' : 'ASC';
   const orderClause = sort ? `ORDER BY ${buildSortKey(collection, sort.field)} ${direction}, t.id ${direction}` : '';
-  const paging = limit === undefined ? orderClause : `${orderClause} LIMIT ${Math.trunc(limit)}`;
+  const paging = `${orderClause} ${buildLimitClause(query)}`;
 
   if (asAt && limit !== undefined) {
     // PostgreSQL would sort the whole union. A page from each of its tables can use that table's indexes.

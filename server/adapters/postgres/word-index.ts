@@ -5,8 +5,11 @@ import { matchVersionAt, textQuery, Values } from './conditions';
 import { namesOf } from './names';
 import type { Run } from './session';
 
-/** With more matches than this, scanning the list in its sort order fills a page sooner. */
-const maxCandidateCount = 1000;
+/**
+ * With more matches than this, scanning the list in its sort order fills a page sooner. It is above 1,111, the number
+ * of references in 100,000 that begin with two given digits.
+ */
+export const maxCandidateCount = 1500;
 
 /**
  * Returns a superset of the ids that match `search`, or undefined if there are more than `maxCandidateCount`.
