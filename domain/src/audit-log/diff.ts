@@ -1,3 +1,4 @@
+import { listFieldEntries } from '../records/fields';
 import { type BaseRecord, type Register, valueAt } from '../records/register';
 import { sameValue } from './canonical';
 import type { ChangeAction } from './entry';
@@ -46,7 +47,7 @@ function diffRows(before: ChildRow[], after: ChildRow[]): FieldChange {
 /** What differs between two versions. For a new record that is every field, so that the log alone can rebuild it. */
 export function diffOf(register: Register, before: BaseRecord | null, after: BaseRecord): Diff {
   const diff: Record<string, FieldChange> = {};
-  for (const [name, field] of Object.entries(register.own)) {
+  for (const [name, field] of listFieldEntries(register.own)) {
     const from = before ? valueAt(before, name) : undefined;
     const to = valueAt(after, name);
     if (sameValue(from, to)) continue;

@@ -170,6 +170,18 @@ export const orEmpty = (field: Field<string>): Blankable<string> => ({
 
 export const startingAs = <T>(blank: NoInfer<T>, field: Field<T>): Blankable<T> => ({ ...field, blank });
 
+const entriesByFields = new WeakMap<Fields, readonly [string, Field][]>();
+
+/** `Object.entries`, computed once for each declaration, because a bulk save iterates the fields for every record. */
+export function listFieldEntries(fields: Fields): readonly [string, Field][] {
+  let entries = entriesByFields.get(fields);
+  if (!entries) {
+    entries = Object.entries(fields);
+    entriesByFields.set(fields, entries);
+  }
+  return entries;
+}
+
 /** Fills in the blank value of each field that was left out, and drops whatever is not a field. */
 export function withBlanks<F extends Fields>(fields: F, values: NewValuesOf<F>): ValuesOf<F> {
   const given: Record<string, unknown> = values;

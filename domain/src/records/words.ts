@@ -1,4 +1,4 @@
-import type { Field, Fields } from './fields';
+import { type Field, type Fields, listFieldEntries } from './fields';
 import { type Filter, nothing } from './filter';
 import { valueAt } from './register';
 
@@ -47,7 +47,7 @@ function gather(into: Set<string>, field: Field, value: unknown, outerMark: stri
 }
 
 function gatherAll(into: Set<string>, fields: Fields, row: object, mark: string): void {
-  for (const [name, field] of Object.entries(fields)) gather(into, field, valueAt(row, name), mark);
+  for (const [name, field] of listFieldEntries(fields)) gather(into, field, valueAt(row, name), mark);
 }
 
 /** The words by which a row is found: its distinct ones in order, up to `maxIndexedLength` characters in all. */

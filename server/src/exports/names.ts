@@ -21,12 +21,15 @@ function targetsOf(field: Field): readonly Register[] {
   return field.kind === 'id' ? modules : [];
 }
 
-function gather(wanted: Map<Register, Set<string>>, fields: Fields, rows: readonly object[]): void {
+function collectIds(idsByRegister: Map<Register, Set<string>>, fields: Fields, rows: readonly object[]): void {
   for (const [name, field] of readable(fields)) {
-    const held = () => rows.flatMap((row) => valueAt(row, name) ?? []);
-    if (field.kind === 'rows') gather(wanted, field.fields, held() as object[]);
-    for (const target of targetsOf(field)) {
-      for (const id of held()) wanted.set(target, (wanted.get(target) ?? new Set<string>()).add(id as string));
+    const targets = targetsOf(field);
+    if (field.kind !== 'rows' && targets.length === 0) continue;
+    const values = rows.flatMap((row) => valueAt(row, name) ?? []);
+    if (field.kind === 'rows') collectIds(idsByRegister, field.fields, values as object[]);
+    for (const target of targets) {
+      for (const id of values as string[])
+        idsByRegister.set(target, (idsByRegister.get(target) ?? new Set<string>()).add(id));
     }
   }
 }
@@ -40,10 +43,10 @@ type GetTitle = (register: Register, record: BaseRecord) => string | undefined;
 export async function namerFor({ tx, viewer, timeZone }: Reading, getTitle: GetTitle = fullTitleOf): Promise<Namer> {
   const people = new Map((await tx.find(users, { fields: ['name'] })).map(({ id, name }) => [id, name]));
   return async (fields, rows) => {
-    const [wanted, titles] = [new Map<Register, Set<string>>(), new Map<string, string | undefined>()];
-    gather(wanted, fields, rows);
+    const [idsByRegister, titles] = [new Map<Register, Set<string>>(), new Map<string, string | undefined>()];
+    collectIds(idsByRegister, fields, rows);
     await Promise.all(
-      [...wanted].map(async ([register, ids]) => {
+      [...idsByRegister].map(async ([register, ids]) => {
         const where = and(oneOf('id', [...ids]), visible(register, viewer));
         for (const record of await tx.find(register, { where })) titles.set(record.id, getTitle(register, record));
       }),

@@ -4,8 +4,7 @@ import { type PreviewRow, type RowPage, type RowView, rowViews } from '@complian
 // A preview file is a sequence of independently deflated JSON arrays of rows, so that reading a page inflates only
 // the batches that hold it.
 
-/** Also the number of records in one `saveAll`, and so the longest that a commit occupies the main thread. */
-export const batchSize = 100;
+const batchSize = 100;
 
 /** Closes a batch of unusually long rows early. */
 const maxBatchLength = 1_000_000;

@@ -14,11 +14,17 @@ import { newId } from '../records/ids';
 import { inBatches } from '../records/list';
 import { type Change, newRecord, saveAll } from '../records/save';
 import type { ReportProgress } from '../runs';
-import { batchSize, readBatch } from './batches';
+import { readBatch } from './batches';
 import { readBatchSize } from './load-context';
 import type { Import } from './tables';
 
 type ChangeBatches = AsyncGenerator<Change<BaseRecord>[]>;
+
+/** The number of records in one `saveAll`, and so the longest that a commit occupies the main thread. */
+const saveBatchSize = 50;
+
+/** Several queued batches keep the database busy while the main thread answers other requests. */
+const maxPendingSaveCount = 4;
 
 const buildParticulars = ({ fileName }: Import, [line = 0, ...otherLines]: readonly number[]): Particulars => ({
   file: fileName,
@@ -28,9 +34,12 @@ const buildParticulars = ({ fileName }: Import, [line = 0, ...otherLines]: reado
 
 async function* readReadyRows({ batches }: Import, previewBytes: Uint8Array): AsyncGenerator<PreviewRow[]> {
   for (const batch of batches) {
-    // Lets other requests run between batches.
-    await setImmediate();
-    yield readBatch(previewBytes, batch).filter(({ status }) => status === 'ready');
+    const rows = readBatch(previewBytes, batch).filter(({ status }) => status === 'ready');
+    for (let start = 0; start < rows.length; start += saveBatchSize) {
+      // Lets other requests run between batches.
+      await setImmediate();
+      yield rows.slice(start, start + saveBatchSize);
+    }
   }
 }
 
@@ -79,7 +88,7 @@ async function* mergeWorkers(work: Work, stored: Import, previewBytes: Uint8Arra
   const changes = merger
     .listChangedEntries()
     .map(({ before, after, lines }) => ({ before, after, particulars: buildParticulars(stored, lines) }));
-  for (let start = 0; start < changes.length; start += batchSize) yield changes.slice(start, start + batchSize);
+  for (let start = 0; start < changes.length; start += saveBatchSize) yield changes.slice(start, start + saveBatchSize);
 }
 
 async function* appendChildRows(
@@ -114,9 +123,9 @@ async function* appendChildRows(
     }
   }
   const parentIds = [...rowsByParent.keys()];
-  for (let start = 0; start < parentIds.length; start += batchSize) {
+  for (let start = 0; start < parentIds.length; start += saveBatchSize) {
     const parents = await work.tx.find(register, {
-      where: oneOf('id', parentIds.slice(start, start + batchSize)),
+      where: oneOf('id', parentIds.slice(start, start + saveBatchSize)),
       lock: true,
     });
     yield parents.flatMap((before) => createChange(before, rowsByParent.get(before.id) ?? []));
@@ -142,19 +151,19 @@ export async function saveRows(
 ): Promise<number> {
   let savedCount = 0;
   let hasConcerns = false;
-  let previousSave: Promise<unknown> | undefined;
-  // Each batch is prepared while the database writes the previous one.
+  const pendingSaves: Promise<unknown>[] = [];
+  // Each batch is prepared while the database writes the previous ones.
   for await (const changes of generateChanges(work, register, stored, previewBytes)) {
     const currentSave = saveAll(work, register, changes);
-    // Its rejection is handled when it is awaited, in the next iteration or after the loop.
+    // Its rejection is handled when it is awaited, in a later iteration or after the loop.
     currentSave.catch(() => {});
-    await previousSave;
-    previousSave = currentSave;
+    pendingSaves.push(currentSave);
+    if (pendingSaves.length === maxPendingSaveCount) await pendingSaves.shift();
     reportProgress(savedCount / Math.max(1, stored.summary.recordCount));
     savedCount += changes.length;
     hasConcerns ||= changes.some(concernsUsers);
   }
-  await previousSave;
+  for (const pendingSave of pendingSaves) await pendingSave;
   if (hasConcerns) {
     // Locked last, as other writes of the organisation wait for this lock until the commit.
     await lockHandlers(work);

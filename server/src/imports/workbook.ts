@@ -3,16 +3,10 @@ import { importLimits, limitMessages, type Sheet, type SheetRow } from '@complia
 import { Problem } from '@compliance/domain/records/problem';
 import { type CellObject, CFB, type Range, read, SSF, type WorkBook, type WorkSheet } from '@e965/xlsx';
 import yauzl from 'yauzl';
+import { isZip } from './file-signatures';
 import { appendRow, createFormatError } from './sheet-rows';
 
 const maxEntryCount = 2000;
-
-const isZip = (bytes: Buffer) => bytes.toString('hex', 0, 4) === '504b0304';
-
-/** The container of `.xls` files, and of any workbook that has a password. */
-const isCompoundFile = (bytes: Buffer) => bytes.toString('hex', 0, 4) === 'd0cf11e0';
-
-export const isWorkbook = (bytes: Buffer) => isZip(bytes) || isCompoundFile(bytes);
 
 /** Counts the rows that end in a value, which rejects an oversized sheet long before the parser could. */
 function checkRowLimit(xml: Buffer): void {

@@ -11,8 +11,7 @@ import { createWorkerDeduplicator, WorkerMerger } from '@compliance/domain/impor
 import { Problem } from '@compliance/domain/records/problem';
 import { type Worker, workers } from '@compliance/domain/workers/worker';
 import { type BatchIndex, createBatchWriter } from './batches';
-import { readCsv } from './csv';
-import { isWorkbook, readWorkbook } from './workbook';
+import { isWorkbook } from './file-signatures';
 
 // The entry point of the parser process. It has no connection to the database, and none of the server's settings.
 
@@ -53,13 +52,21 @@ function createDeduplicator(
   );
 }
 
+/** Imports only the libraries for the file's format, because the first preview waits for them to load. */
+async function parseFile(bytes: Buffer, { encoding }: ImportSettings) {
+  if (isWorkbook(bytes)) {
+    const { readWorkbook } = await import('./workbook');
+    return { sheets: await readWorkbook(bytes), encoding: null };
+  }
+  const { readCsv } = await import('./csv');
+  return readCsv(bytes, encoding);
+}
+
 export async function createPreview(request: PreviewRequest): Promise<PreviewResult> {
   const { fileBytes, registerName, settings, context } = request;
   const bytes = Buffer.from(fileBytes.buffer, fileBytes.byteOffset, fileBytes.byteLength);
   if (bytes.length === 0) throw new Problem(422, 'This file is empty.');
-  const file = isWorkbook(bytes)
-    ? { sheets: await readWorkbook(bytes), encoding: null }
-    : readCsv(bytes, settings.encoding);
+  const file = await parseFile(bytes, settings);
   const sheets = file.sheets.filter(({ rows }) => rows.length > 0);
 
   const mapping = createMapping(sheets, getImportableRegister(registerName), settings, context);
