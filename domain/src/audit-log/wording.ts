@@ -60,11 +60,16 @@ function wordChange(field: Field, change: FieldChange, wording: Wording): string
 }
 
 /** `Likelihood 3 → 4`: one line for each change, in the order in which the register declares its fields. */
-export const wordChanges = (fields: Fields, diff: Diff, wording: Wording): string[] =>
-  Object.entries(fields).flatMap(([name, field]) => {
+export function wordChanges(fields: Fields, diff: Diff, wording: Wording): string[] {
+  const lines: string[] = [];
+  for (const name in fields) {
     const change = diff[name];
-    return change && !field.internal && name !== 'deletedAt' ? wordChange(field, change, wording) : [];
-  });
+    if (!change || name === 'deletedAt') continue;
+    const field = fields[name] as Field;
+    if (!field.internal) lines.push(...wordChange(field, change, wording));
+  }
+  return lines;
+}
 
 /** A diff's old values and its new ones, each as part of a record. */
 export const sidesOf = (diff: Diff): object[] =>

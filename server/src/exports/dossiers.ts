@@ -70,11 +70,11 @@ export async function dossiersOf(
     ),
     parts: found.map(({ part, of }) => ({ ...part, records: of(record.id) })),
   }));
-  // A record that never changed names nothing that it does not still hold.
-  const earlier = dossiers.flatMap(({ history }) =>
-    history.length > 1 ? history.flatMap(({ entry }) => sidesOf(entry.diff)) : [],
+  // Each value of a `create` entry is either still in the record, or the `from` of a later entry.
+  const changedValues = dossiers.flatMap(({ history }) =>
+    history.flatMap(({ entry }) => (entry.action === 'create' ? [] : sidesOf(entry.diff))),
   );
-  const own = await namer(register.own, [...records, ...earlier]);
+  const own = await namer(register.own, [...records, ...changedValues]);
   const nameOf = (id: string) => own.nameOf(id) ?? found.map(({ naming }) => naming.nameOf(id)).find(Boolean);
   return { dossiers, naming: { ...own, nameOf } };
 }
