@@ -8,13 +8,14 @@ import { seedDemo } from '../../dev/demo/seed';
 import { systemClock } from '../../server/adapters/system-clock';
 import { volumeFileStore } from '../../server/adapters/volume';
 import { buildServer } from '../../server/src/server';
-import { memoryStore } from '../../server/test/memory/store';
+import { openTestStore } from '../../server/test/stores';
 
 async function serveDemo() {
   const disconnected = once(process, 'disconnect');
   const filesDirectory = await mkdtemp(join(tmpdir(), 'compliance-demo-'));
   const files = await volumeFileStore(filesDirectory);
-  const storage = { store: memoryStore(), files, secretKey: randomBytes(32).toString('hex') };
+  const database = await openTestStore('postgres');
+  const storage = { store: database.store, files, secretKey: randomBytes(32).toString('hex') };
   await seedDemo(storage, systemClock.now());
   const server = await buildServer({
     ...storage,
@@ -30,7 +31,7 @@ async function serveDemo() {
   await disconnected;
   await jobs.stop();
   await server.http.close();
-  await Promise.all([storage.store.close(), rm(filesDirectory, { recursive: true })]);
+  await Promise.all([database.close(), rm(filesDirectory, { recursive: true })]);
 }
 
 void serveDemo();

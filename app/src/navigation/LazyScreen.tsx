@@ -10,9 +10,10 @@ async function loadScreen(screen: ScreenDeclaration): Promise<void> {
 }
 
 /** Loads the code of `screens`, one screen a task, so that each renders at once when it is opened. */
-export async function preloadScreens(screens: readonly ScreenDeclaration[]): Promise<void> {
+export async function preloadScreens(screens: readonly ScreenDeclaration[], signal: AbortSignal): Promise<void> {
   for (const screen of screens) {
     await new Promise((resolve) => setTimeout(resolve));
+    if (signal.aborted) return;
     // Opening the screen loads it again, and reports the error.
     await loadScreen(screen).catch(() => {});
   }

@@ -17,7 +17,11 @@ const Tabs = createBottomTabNavigator();
 /** One navigator serves both widths, so that turning a tablet loses neither the place nor what was typed. */
 export function SignedIn({ role }: { role: Role }) {
   const desk = useDesk();
-  useEffect(() => void preloadScreens(listOpenableScreens(role)), [role]);
+  useEffect(() => {
+    const controller = new AbortController();
+    void preloadScreens(listOpenableScreens(role), controller.signal);
+    return () => controller.abort();
+  }, [role]);
   const openable = useCallback(
     (path: string) => {
       const screen = screenAt(path);
