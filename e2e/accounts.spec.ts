@@ -156,10 +156,12 @@ test('a manager resets a password, must set up an authenticator, and later uses 
   await expect(heading(page, 'Your new recovery codes')).toBeVisible();
   await checkScreen(page, 'authenticator');
 
+  // An open app could detect the ended session in a background request, before the page loads again.
+  await page.goto('about:blank');
   await office.goto(`/app/users/${compliance.id}`);
   await confirm(office, 'Reset authenticator');
   await expect(office.getByText('Not signed in anywhere.')).toBeVisible();
-  await page.reload();
+  await page.goto('/app/');
   await expect(page.getByText('Your sign-in has ended.')).toBeVisible();
 });
 
