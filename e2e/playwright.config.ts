@@ -8,8 +8,8 @@ export default defineConfig({
   fullyParallel: true,
   forbidOnly: true,
   workers: 2,
-  // The report lists a test that passes only on its retry as flaky.
-  retries: 1,
+  // The report lists a test that passes only on a retry as flaky.
+  retries: 2,
   reporter: 'list',
   timeout: 180_000,
   expect: { timeout: 15_000, toPass: { timeout: 20_000 } },

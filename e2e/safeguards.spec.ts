@@ -97,6 +97,9 @@ test('a complaint that misses a target shows as late', async ({ page, provider }
 test('a manager raises an incident from a complaint', async ({ page, provider }) => {
   const { id } = await provider.staff.create('/complaints', aComplaint());
   await signIn(page, provider.compliance, `/complaints/${id}`);
+  // The link moves while the sections above it load.
+  await expect(link(page, 'Raise an incident')).toBeVisible();
+  await expect(page.locator('[aria-busy="true"]')).toHaveCount(0);
   await link(page, 'Raise an incident').click();
   await page.getByLabel('Location', { exact: true }).fill('Wattle House');
   await page.getByLabel('Type', { exact: true }).fill('Other');
