@@ -2,8 +2,15 @@ import { defineConfig } from '@playwright/test';
 import { getLaunchOptions } from './support/chromium';
 import { desk } from './support/sizes';
 
+/** `npm run test:long` runs these, so that `npm test` stays under ten minutes on two cores. */
+const longSpecs = '**/{device,imports,improvements,long-lists,records,safeguards,screening,security}.spec.ts';
+
 export default defineConfig({
   testMatch: '**/*.spec.ts',
+  projects: [
+    { name: 'core', testIgnore: longSpecs },
+    { name: 'long', testMatch: longSpecs },
+  ],
   outputDir: '../test-results',
   fullyParallel: true,
   forbidOnly: true,

@@ -5,7 +5,7 @@ import { button, checkScreen, expect, heading, signIn, test, toast } from './sup
 
 const getMenu = (page) => page.getByRole('navigation', { name: 'Main' });
 
-test('markup in every text field is shown as text', { tag: '@long' }, async ({ page, server, provider }) => {
+test('markup in every text field is shown as text', async ({ page, server, provider }) => {
   test.slow();
   await fillEveryTextField(server, provider);
   const paths = ['/audit-log', '/users', `/search?q=${marker}`];
