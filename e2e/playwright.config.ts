@@ -2,14 +2,14 @@ import { defineConfig } from '@playwright/test';
 import { getLaunchOptions } from './support/chromium';
 import { desk } from './support/sizes';
 
-/** `npm run test:long` runs these, so that `npm test` stays under ten minutes on two cores. */
-const longSpecs = '**/{device,imports,improvements,long-lists,records,safeguards,screening,security}.spec.ts';
+/** `npm test` runs these and `npm run test:long` runs the rest, to keep `npm test` under ten minutes on two cores. */
+const coreTests = /acceptance check|first-incident/;
 
 export default defineConfig({
   testMatch: '**/*.spec.ts',
   projects: [
-    { name: 'core', testIgnore: longSpecs },
-    { name: 'long', testMatch: longSpecs },
+    { name: 'core', grep: coreTests },
+    { name: 'long', grepInvert: coreTests },
   ],
   outputDir: '../test-results',
   fullyParallel: true,
