@@ -76,6 +76,31 @@ describeApi('every store', (t) => {
     expect(await read(sealedLog, { where: is('entityId', task.id) })).toHaveLength(2);
   });
 
+  test('reads its own writes', async () => {
+    const [task, found] = await work(async (w) => [await create(w, tasks, aTask(t.staff)), await w.tx.find(tasks)]);
+    expect(found).toEqual([task]);
+  });
+
+  test('reports a version conflict, not the failure of the statements after it', async () => {
+    const task = await addTask();
+    await edit(task, { title: 'Second' });
+    const staleEdit = work(async (w) => {
+      await save(w, tasks, task, { ...task, title: 'Third' });
+      await Promise.all([w.tx.find(tasks), w.tx.count(tasks)]);
+    });
+    await expect(staleEdit).rejects.toMatchObject({ status: 409 });
+  });
+
+  test('keeps none of the writes that came before a version conflict', async () => {
+    const task = await addTask();
+    const edited = await edit(task, { title: 'Second' });
+    await work(async (w) => {
+      await create(w, tasks, aTask(t.staff));
+      await save(w, tasks, task, { ...task, title: 'Third' });
+    }).catch(() => {});
+    expect(await read(tasks)).toEqual([edited]);
+  });
+
   test('reads each version at the time when it held', async () => {
     const first = await addTask();
     const second = await edit(first, { title: 'Second' });

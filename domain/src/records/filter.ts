@@ -30,7 +30,11 @@ export const nothing: Filter = { op: 'or', parts: [] };
 
 function combine(op: 'and' | 'or', given: Filter[], neutral: Filter, decisive: Filter): Filter {
   if (given.includes(decisive)) return decisive;
-  const parts = given.flatMap((part) => (part.op === op ? part.parts : part));
+  const parts: Filter[] = [];
+  for (const part of given) {
+    if (part.op === op) parts.push(...part.parts);
+    else parts.push(part);
+  }
   return parts.length > 1 ? { op, parts } : (parts[0] ?? neutral);
 }
 

@@ -4,6 +4,7 @@ import { visibleFields } from './access';
 import type { Field, Fields } from './fields';
 import { and, atLeast, atMost, contains, type Filter, is, oneOf, or, type Scalar, type Sort } from './filter';
 import { check } from './input';
+import { memoiseByIdentity } from './memoise';
 import { invalid, Problem } from './problem';
 import type { Collection, RegisterRules } from './register';
 import { searchFor } from './words';
@@ -28,13 +29,15 @@ const isOrdinal = ({ kind }: Field) => kind === 'date' || kind === 'instant' || 
 
 const isSortable = (field: Field) => Boolean(field.sort || field.sortedBy) || isOrdinal(field);
 
+const getValueSchema = memoiseByIdentity(({ schema, label }: Field) => schema.nonNullable(`${label} needs a value.`));
+
 function readValue(param: string, field: Field, text: string): Scalar {
   const typed: Partial<Record<Field['kind'], Scalar>> = {
     integer: Number(text),
     boolean: text === 'true' || (text !== 'false' && text),
   };
   try {
-    return check(field.schema.nonNullable(`${field.label} needs a value.`), typed[field.kind] ?? text) as Scalar;
+    return check(getValueSchema(field), typed[field.kind] ?? text) as Scalar;
   } catch (error) {
     throw error instanceof Problem ? invalid(param, error.message) : error;
   }

@@ -10,3 +10,16 @@ export function memoise<T>(compute: (key: string) => T, maxSize = Number.POSITIV
     return result;
   };
 }
+
+/** Caches a pure function's results by the identity of its argument, such as a declaration, which must not change. */
+export function memoiseByIdentity<K extends object, T extends object>(compute: (key: K) => T): (key: K) => T {
+  const cache = new WeakMap<K, T>();
+  return (key) => {
+    let result = cache.get(key);
+    if (!result) {
+      result = compute(key);
+      cache.set(key, result);
+    }
+    return result;
+  };
+}

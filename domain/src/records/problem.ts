@@ -39,6 +39,13 @@ export const forbidden = () => new Problem(403, 'Your role does not allow this.'
 /** The one answer for a record that is missing, hidden or another organisation's. */
 export const notFound = () => new Problem(404, 'This record does not exist, or you do not have access to it.');
 
+/** `current` is the record as it now stands, as the caller may see it. */
+export const createVersionConflict = (current?: unknown) =>
+  new Problem(409, 'Someone else has changed this record. Reload it to see their changes.', {
+    code: 'version_conflict',
+    current,
+  });
+
 export const unavailable = (cause?: unknown) =>
   Object.assign(new Problem(503, 'The service is unavailable. Try again shortly.', { retryAfterSeconds: 5 }), {
     cause,

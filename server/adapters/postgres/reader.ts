@@ -5,6 +5,7 @@ import type { Query, Reader, Selection, SignedIn } from '../../src/ports/store';
 import { textQuery, Values } from './conditions';
 import { namesOf } from './names';
 import { namedQueries } from './queries';
+import { type EncodedRow, getRowDecoder } from './rows';
 import type { Run } from './session';
 import {
   buildCountStatement,
@@ -29,8 +30,12 @@ export class PostgresReader implements Reader {
     return namedQueries(this.runQuery);
   }
 
-  find<R extends Row>(collection: Collection<R>, query: Query = {}): Promise<R[]> {
-    return this.select(collection, query, (narrowed, values) => buildFindStatement(collection, narrowed, values));
+  async find<R extends Row>(collection: Collection<R>, query: Query = {}): Promise<R[]> {
+    const { wrapStatement, decodeRow } = getRowDecoder(collection, query.fields);
+    const rows = await this.select<EncodedRow>(collection, query, (narrowed, values) =>
+      wrapStatement(buildFindStatement(collection, narrowed, values)),
+    );
+    return rows.map(decodeRow<R>);
   }
 
   async count(collection: Collection, selection: Selection = {}): Promise<number> {

@@ -1,4 +1,4 @@
-import { unavailable } from '@compliance/domain/records/problem';
+import { createVersionConflict, unavailable } from '@compliance/domain/records/problem';
 import pg from 'pg';
 import { getPreparedName } from './prepared';
 
@@ -6,13 +6,17 @@ import { getPreparedName } from './prepared';
 export type Run = <R = Record<string, unknown>>(text: string, values?: readonly unknown[]) => Promise<R[]>;
 
 /** Classes of SQLSTATE that say nothing against the request: lost connection, deadlock, no resources, shutdown, a standby. */
-const passing = /^(08|40|53|57|58|55P03|25006|25P03)/;
+const transientCodes = /^(08|40|53|57|58|55P03|25006|25P03)/;
+
+/** Raised by `raise_version_conflict`. */
+const versionConflictCode = 'NC409';
 
 /** pg gives a plain Error for a connection that failed, and a DatabaseError for the server's own refusals. */
-const asOutage = (error: unknown) =>
-  error instanceof TypeError || (error instanceof pg.DatabaseError && !passing.test(error.code ?? ''))
-    ? error
-    : unavailable(error);
+function translateError(error: unknown): unknown {
+  if (error instanceof TypeError) return error;
+  if (!(error instanceof pg.DatabaseError) || transientCodes.test(error.code ?? '')) return unavailable(error);
+  return error.code === versionConflictCode ? createVersionConflict() : error;
+}
 
 /** Buffers the socket's writes, so that all statements issued in one tick are sent with one system call. */
 function corkUntilNextTick({ connection: { stream } }: pg.Client): void {
@@ -29,7 +33,7 @@ const runOn =
       const statement = values ? { name: getPreparedName(text), text } : text;
       return (await client.query(statement, values as unknown[])).rows;
     } catch (error) {
-      throw asOutage(error);
+      throw translateError(error);
     }
   };
 
@@ -64,36 +68,47 @@ export async function withConnection<T>(
   }
 }
 
-/** Runs work in a transaction that can see one organisation. Its `finish` goes in the same round trip as the commit. */
+interface StartedWork<T> {
+  result: Promise<T>;
+  /** Sends the work's last statements, which travel with the commit. Returns undefined if the work has only read. */
+  finishWrites?(): Promise<unknown> | undefined;
+}
+
+/** Runs work in a transaction that can see one organisation. */
 export async function inOrganisation<T>(
   run: Run,
   { orgId, mode = 'READ COMMITTED' }: { orgId: string; mode?: string },
-  start: (run: Run) => { result: Promise<T>; finish?: () => Promise<unknown> | undefined; hasOnlyRead?: () => boolean },
+  startWork: (run: Run) => StartedWork<T>,
 ): Promise<T> {
+  // After one failure, PostgreSQL refuses every later statement with an error that hides the cause.
+  let firstError: unknown;
+  const throwFirstError = (error: unknown) => {
+    firstError ??= error;
+    throw firstError;
+  };
   // When one branch of some work fails, another may still be running. By then the connection can be
   // another organisation's, so nothing more is let through.
-  let open = true;
-  const whileOpen: Run = (text, values) =>
-    open ? run(text, values) : Promise.reject(new Error('The transaction is over'));
+  let isOpen = true;
+  const runWhileOpen: Run = <R>(text: string, values?: readonly unknown[]) =>
+    isOpen ? run<R>(text, values).catch(throwFirstError) : Promise.reject(new Error('The transaction is over'));
   try {
-    const begun = run(`BEGIN ISOLATION LEVEL ${mode}; SET LOCAL compliance.org_id = ${pg.escapeLiteral(orgId)}`);
-    // Heard below, unless the work fails first.
-    begun.catch(() => {});
-    const work = start(whileOpen);
-    const result = await work.result;
-    const finishing = work.finish?.();
-    open = false;
-    if (work.hasOnlyRead?.()) {
-      // A read's result does not depend on its commit. The connection's next statements are pipelined behind it.
-      run('COMMIT').catch(() => {});
-      await begun;
-    } else {
-      // After a failed statement that the work swallowed, COMMIT alone would roll back and report success.
-      await Promise.all([begun, finishing, run('SELECT; COMMIT')]);
-    }
-    return result;
+    runWhileOpen(`BEGIN ISOLATION LEVEL ${mode}; SET LOCAL compliance.org_id = ${pg.escapeLiteral(orgId)}`).catch(
+      () => {},
+    );
+    const { result, finishWrites = async () => {} } = startWork(runWhileOpen);
+    const value = await result;
+    if (firstError) throw firstError;
+    const finishing = finishWrites();
+    const committing = runWhileOpen('COMMIT');
+    isOpen = false;
+    // A read's result does not depend on its commit. The connection's next statements are pipelined behind it.
+    if (finishing) await Promise.all([finishing, committing]);
+    else committing.catch(() => {});
+    // After a failed statement that the work ignored, COMMIT rolls back and reports success.
+    if (firstError) throw firstError;
+    return value;
   } catch (error) {
-    open = false;
+    isOpen = false;
     await run('ROLLBACK').catch(() => {});
     throw error;
   }

@@ -11,6 +11,7 @@ import { PostgresReader } from './reader';
 import { requireCurrentSchema } from './schema-version';
 import { inOrganisation, type Run, withConnection } from './session';
 import { PostgresTransaction } from './transaction';
+import { WriteBuffer } from './write-buffer';
 
 /**
  * Statements are planned for the largest organisation (see `open_to_requests`). A sequential scan would make a small
@@ -52,12 +53,12 @@ export async function openPostgresStore(
       withConnection(long ? pools.long : pools.requests, long ? null : limitMs, async (run) => {
         let tx: PostgresTransaction | undefined;
         const result = await inOrganisation(run, { orgId }, (scoped) => {
-          tx = new PostgresTransaction(orgId, scoped, async ({ name }, count) => {
+          tx = new PostgresTransaction(orgId, new WriteBuffer(scoped), async ({ name }, count) => {
             const reserve = 'SELECT reserve_references($1, $2, $3) AS first';
             const [reserved] = await alone(pools.references)<{ first: number }>(reserve, [orgId, name, count]);
             return (reserved as { first: number }).first;
           });
-          return { result: work(tx), finish: () => tx?.linkLog(), hasOnlyRead: () => !tx?.mayHaveWritten };
+          return { result: work(tx), finishWrites: () => tx?.finishWrites() };
         });
         // The transaction has committed, so a failure here is not its failure. The next snapshot links what remains.
         if (tx?.hasBacklog) await linkBacklog(run, orgId).catch(() => {});

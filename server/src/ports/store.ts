@@ -69,7 +69,10 @@ export interface Version<R extends BaseRecord = BaseRecord> {
   after: R;
 }
 
-/** Calls take effect in the order in which they are made, so independent ones can be sent together. */
+/**
+ * Calls take effect in the order in which they are made, so independent ones can be sent together. A write that returns
+ * nothing may be buffered, in which case its error comes from a later call or from the transaction itself.
+ */
 export interface Transaction extends Reader {
   /** Adds the rows, or replaces those with the same id. */
   put<R extends Row>(table: Table<R>, rows: readonly R[]): Promise<void>;
@@ -84,10 +87,10 @@ export interface Transaction extends Reader {
   enqueue(job: string, payload: object, options?: { runAt?: Instant }): Promise<void>;
 
   /**
-   * For the save path alone: writes each record and keeps the version that it replaces. Answers false,
-   * and must then be rolled back, if some `before` is no longer the stored version.
+   * For the save path alone: writes each record and keeps the version that it replaces. The transaction fails
+   * with a version conflict if some `before` is no longer the stored version.
    */
-  writeVersions<R extends BaseRecord>(register: Register<R>, versions: readonly Version<R>[]): Promise<boolean>;
+  writeVersions<R extends BaseRecord>(register: Register<R>, versions: readonly Version<R>[]): Promise<void>;
   /** For the log alone: stores the entries, and links them to the chain as the last step before commit. */
   appendLog(entries: readonly (SealedEntry & { digest: string })[]): Promise<void>;
 }

@@ -1,7 +1,7 @@
 import { redact, requirePermission, visible } from '@compliance/domain/records/access';
 import type { Fields } from '@compliance/domain/records/fields';
 import { and, is } from '@compliance/domain/records/filter';
-import { forbidden, invalid, notFound, Problem } from '@compliance/domain/records/problem';
+import { createVersionConflict, forbidden, invalid, notFound } from '@compliance/domain/records/problem';
 import type { Action, BaseRecord, Register } from '@compliance/domain/records/register';
 import { isId } from '@compliance/domain/records/schemas';
 import { endOfDay, type Instant, isDay, momentAt, parseInstant } from '@compliance/domain/time/dates';
@@ -48,11 +48,8 @@ export async function load<R extends BaseRecord>(
   return record;
 }
 
-export const conflict = (register: Register, viewer: Viewer | null, current?: BaseRecord) =>
-  new Problem(409, 'Someone else has changed this record. Reload it to see their changes.', {
-    code: 'version_conflict',
-    current: viewer && current ? redact(register, viewer, current) : undefined,
-  });
+export const conflict = (register: Register, viewer: Viewer | null, current: BaseRecord) =>
+  createVersionConflict(viewer ? redact(register, viewer, current) : undefined);
 
 /**
  * How a command starts: checks the permission, and locks the record if the viewer can see it. With

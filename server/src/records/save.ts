@@ -46,13 +46,12 @@ export async function saveAll<R extends BaseRecord>(
   if (versions.length === 0) return saved;
 
   await checkReferences(work, register, versions);
-  const [written] = await Promise.all([
+  await Promise.all([
     work.tx.writeVersions(register, versions),
     appendToLog(work, happenings),
     keepHolders(work.tx, register, versions),
     ...keepDerived(work, register, versions),
   ]);
-  if (!written) throw conflict(register, work.viewer);
   return saved;
 }
 

@@ -1,5 +1,6 @@
 import { chainStart, logChain, sealedLog } from '@compliance/domain/audit-log/chain';
 import { pick } from '@compliance/domain/records/input';
+import { createVersionConflict } from '@compliance/domain/records/problem';
 import { linkAfter } from '../../src/audit-log/log';
 import { copy, MemoryReader, pastOf, personalFields } from './reader';
 
@@ -55,7 +56,7 @@ export class MemoryTransaction extends MemoryReader {
   async writeVersions(register, versions) {
     for (const { before, after } of versions) {
       const stored = this.table(register).get(after.id);
-      if (stored?.updatedAt !== before?.updatedAt) return false;
+      if (stored?.updatedAt !== before?.updatedAt) throw createVersionConflict();
       if (stored) {
         const version = { ...stored };
         for (const name of personalFields(register)) delete version[name];
@@ -63,7 +64,6 @@ export class MemoryTransaction extends MemoryReader {
       }
       this.store(register, after);
     }
-    return true;
   }
 
   async appendLog(entries) {

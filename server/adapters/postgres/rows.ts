@@ -1,0 +1,62 @@
+import { memoise, memoiseByIdentity } from '@compliance/domain/records/memoise';
+import { type Collection, type Row, valueAt } from '@compliance/domain/records/register';
+import { wordsOf } from '@compliance/domain/records/words';
+import { namesOf } from './names';
+
+// Rows travel to and from PostgreSQL as JSON. pg describes and decodes each column of a result separately, which for a
+// record of fifty fields costs more than one JSON.parse.
+
+/** Returns the argument for `json_populate_recordset`, in which a missing key is NULL. */
+export function encodeRows(collection: Collection, rows: readonly Row[]): string {
+  const { columns, searched } = namesOf(collection);
+  return JSON.stringify(
+    rows.map((row) => {
+      const stored: Record<string, unknown> = {};
+      for (const [field, column] of columns) {
+        const value = valueAt(row, field);
+        if (value !== null) stored[column] = value;
+      }
+      if (searched) stored.words = wordsOf(collection.fields, row).join(' ');
+      return stored;
+    }),
+  );
+}
+
+export interface EncodedRow {
+  cells: unknown[];
+}
+
+/** The connection's time zone is UTC. */
+const instantFormat = 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"';
+
+function createRowDecoder({ fields }: Collection, fieldNames: readonly string[]) {
+  const cells = fieldNames.map((name) =>
+    fields[name]?.kind === 'instant' ? `to_char("${name}", '${instantFormat}')` : `"${name}"`,
+  );
+  const selectClause = `SELECT json_build_array(${cells}) AS cells`;
+  // V8 copies a parsed object much faster than one that was built a property at a time.
+  const blankRow = JSON.parse(JSON.stringify(Object.fromEntries(fieldNames.map((name) => [name, null]))));
+  return {
+    /** `select` must name its columns after the fields. As a subquery it is sorted and limited before any encoding. */
+    wrapStatement: (select: string) => `${selectClause} FROM (${select}) found`,
+    decodeRow<R>({ cells }: EncodedRow): R {
+      const row = { ...blankRow };
+      for (let index = 0; index < cells.length; index++) row[fieldNames[index] as string] = cells[index];
+      return row;
+    },
+  };
+}
+
+/** Requests choose the fields, so the number of decoders for one collection needs a bound. */
+const maxDecoderCount = 100;
+
+const getDecoderCache = memoiseByIdentity((collection: Collection) =>
+  memoise(
+    (key) => createRowDecoder(collection, key ? key.split(',') : Object.keys(collection.fields)),
+    maxDecoderCount,
+  ),
+);
+
+/** Returns the decoder for `fields` and the id, or for every field. PostgreSQL allows at most 100. */
+export const getRowDecoder = (collection: Collection, fields?: readonly string[]) =>
+  getDecoderCache(collection)(fields ? [...new Set(['id', ...fields])].join() : '');

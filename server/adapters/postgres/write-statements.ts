@@ -1,0 +1,42 @@
+import { memoiseByIdentity } from '@compliance/domain/records/memoise';
+import type { Collection } from '@compliance/domain/records/register';
+import { columnOf, namesOf } from './names';
+
+function listStoredColumns(collection: Collection, fields = Object.keys(collection.fields)): string[] {
+  const hasEveryField = fields.length === Object.keys(collection.fields).length;
+  return [
+    ...fields.map((field) => columnOf(collection, field)),
+    ...(hasEveryField && namesOf(collection).searched ? ['words'] : []),
+  ];
+}
+
+/**
+ * Copies stored versions into the past table, without personal fields, and fails unless all `$2` of them were still
+ * current. `$1` is JSON because PostgreSQL would plan the statement again for each call if it could count array items.
+ */
+function buildKeepPastStatement(register: Collection): string {
+  const { table } = namesOf(register);
+  const fields = Object.keys(register.fields).filter((name) => !register.fields[name]?.personal);
+  const columns = listStoredColumns(register, fields);
+  return `WITH kept AS (
+    INSERT INTO ${table}_past (held_until, ${columns})
+    SELECT change.until, stored.* FROM json_to_recordset($1) change (id uuid, seen timestamptz, until timestamptz),
+      LATERAL (SELECT ${columns} FROM ${table} t WHERE t.id = change.id AND t.updated_at IS NOT DISTINCT FROM change.seen FOR NO KEY UPDATE) stored
+    RETURNING 1
+  ) SELECT raise_version_conflict() FROM kept HAVING count(*) <> $2`;
+}
+
+/** In `insert` and `upsert`, `$1` is the result of `encodeRows`. */
+export const getWriteStatements = memoiseByIdentity((collection: Collection) => {
+  const { table } = namesOf(collection);
+  const columns = listStoredColumns(collection);
+  const assignments = columns
+    .filter((column) => !['"id"', '"org_id"'].includes(column))
+    .map((column) => `${column} = excluded.${column}`);
+  const insert = `INSERT INTO ${table} (${columns}) SELECT ${columns} FROM json_populate_recordset(NULL::${table}, $1)`;
+  return {
+    insert,
+    upsert: `${insert} ON CONFLICT (org_id, id) DO UPDATE SET ${assignments}`,
+    keepPast: buildKeepPastStatement(collection),
+  };
+});
