@@ -1,5 +1,6 @@
 import cookie from '@fastify/cookie';
 import fastify, { type FastifyInstance } from 'fastify';
+import { addTokenVerification } from './accounts/authenticate';
 import { describeFailure } from './failure';
 import { features } from './features';
 import { addAdmissionControl } from './http/admission';
@@ -63,6 +64,7 @@ export async function buildServer(options: ServerOptions): Promise<Server> {
   await http.register(cookie);
   http.addHook('onRequest', setSecurityHeaders);
   http.addHook('onRequest', sendRequestId);
+  addTokenVerification(http, services);
   const drainRequests = enableDraining(http);
   if (trustedProxies) http.addHook('onRequest', requireTls);
   http.addHook('onRequest', requireCurrentApp);

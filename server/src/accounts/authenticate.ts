@@ -1,6 +1,7 @@
 import { Problem } from '@compliance/domain/records/problem';
 import { momentAt } from '@compliance/domain/time/dates';
 import { hasAccess, type User } from '@compliance/domain/users/user';
+import type { FastifyInstance, FastifyRequest } from 'fastify';
 import type { Context } from '../context';
 import type { Services } from '../services';
 
@@ -20,8 +21,25 @@ export function accessTokenFor({ signer }: Services, user: User, signInId: strin
   return signer.sign('access', claims, accessTokenSeconds);
 }
 
-export function claimsOf({ signer }: Services, authorization = ''): Claims {
-  const claims = /^bearer /i.test(authorization) && signer.verify<Claims>('access', authorization.slice(7));
+declare module 'fastify' {
+  interface FastifyRequest {
+    /** Null if the access token was missing, invalid or expired when the request arrived. */
+    claims: Claims | null;
+  }
+}
+
+/** Sets `request.claims`. It refuses nothing: a route that needs a token calls `requireClaims`. */
+export function addTokenVerification(http: FastifyInstance, { signer }: Services): void {
+  http.decorateRequest('claims', null);
+  http.addHook('onRequest', (request, _reply, done) => {
+    const { authorization = '' } = request.headers;
+    if (/^bearer /i.test(authorization))
+      request.claims = signer.verify<Claims>('access', authorization.slice(7)) ?? null;
+    done();
+  });
+}
+
+export function requireClaims({ claims }: FastifyRequest): Claims {
   if (!claims) throw signInNeeded();
   return claims;
 }

@@ -1,6 +1,5 @@
 import { Problem } from '@compliance/domain/records/problem';
 import type { FastifyInstance } from 'fastify';
-import { claimsOf } from '../accounts/authenticate';
 import { complaintPagePath } from '../complaint-page/address';
 import type { Services } from '../services';
 import { serviceBusy } from './errors';
@@ -26,16 +25,6 @@ function monitorEventLoop() {
   return { timer, isOverloaded: () => delayedSampleCount >= maxDelayedSamples };
 }
 
-/** Returns undefined for a missing or invalid token, which the route rejects if it needs one. */
-function getTokenSubject(services: Services, authorization: string | undefined): string | undefined {
-  if (!authorization) return undefined;
-  try {
-    return claimsOf(services, authorization).sub;
-  } catch {
-    return undefined;
-  }
-}
-
 export function requireAnonymousCapacity({ store }: Services): void {
   if (store.countWaitingRequests() >= maxQueueLength.anonymous) throw serviceBusy;
 }
@@ -55,13 +44,13 @@ export function addAdmissionControl(
   });
 
   http.addHook('onRequest', (request, _reply, done) => {
-    const { headers, method, url } = request;
+    const { method, url } = request;
     // A load balancer that removed a busy server would overload the others.
     if (url === livenessPath || url === readinessPath) return done();
     // A JSON error would replace the text that the sender typed. The route calls `requireAnonymousCapacity`.
     if (method === 'POST' && request.routeOptions.url === complaintPagePath) return done();
 
-    const subject = getTokenSubject(services, headers.authorization);
+    const subject = request.claims?.sub;
     const queueLimit = subject ? maxQueueLength.authenticated : maxQueueLength.anonymous;
     if (eventLoop.isOverloaded() || services.store.countWaitingRequests() >= queueLimit) return done(serviceBusy);
 

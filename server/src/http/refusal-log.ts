@@ -1,6 +1,5 @@
 import { createHmac } from 'node:crypto';
 import type { FastifyRequest, onResponseHookHandler } from 'fastify';
-import type { Claims } from '../accounts/authenticate';
 import { complaintPagePath } from '../complaint-page/address';
 import type { Services } from '../services';
 import { deriveKey } from '../signer';
@@ -20,14 +19,12 @@ const mayBeComplainant = ({ routeOptions: { url } }: FastifyRequest) => url === 
 export function createRefusalLogger(services: Services): onResponseHookHandler {
   return (request, { statusCode: status }, done) => {
     if (status >= 400 && status < 500) {
-      const token = request.headers.authorization?.replace(/^bearer /i, '');
-      const claims = token ? services.signer.verify<Claims>('access', token) : undefined;
       const entry = {
         route: `${request.method} ${request.routeOptions.url ?? '(unknown)'}`,
         status,
         ip: mayBeComplainant(request) ? undefined : request.ip,
-        orgId: claims?.org,
-        subject: claims?.sub,
+        orgId: request.claims?.org,
+        subject: request.claims?.sub,
         account: hashAccount(services, request),
       };
       request.log.warn(entry, 'A request was refused');

@@ -4,7 +4,7 @@ import { forbidden } from '@compliance/domain/records/problem';
 import type { Collection } from '@compliance/domain/records/register';
 import type { Role } from '@compliance/domain/users/roles';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
-import { asSignedIn, claimsOf } from '../accounts/authenticate';
+import { asSignedIn, requireClaims } from '../accounts/authenticate';
 import type { Context } from '../context';
 import type { Services } from '../services';
 import { addJsonParser, requireStorable } from './guards';
@@ -104,7 +104,7 @@ function add(http: FastifyInstance, services: Services, definition: Route): void
         bytes: request.raw,
         readBody: (rawBody = request.body) => readBody(definition, rawBody),
         asUser: (work) =>
-          asSignedIn(services, claimsOf(services, request.headers.authorization), (ctx) => {
+          asSignedIn(services, requireClaims(request), (ctx) => {
             if (roles !== 'anyone' && !roles.includes(ctx.viewer.role)) throw forbidden();
             return work(ctx);
           }),
