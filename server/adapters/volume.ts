@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { createReadStream } from 'node:fs';
-import { mkdir, open, readdir, rename, rm, stat, statfs, writeFile } from 'node:fs/promises';
+import { mkdir, open, readdir, rename, rm, stat, statfs } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
+import { pipeline } from 'node:stream/promises';
 import { unavailable } from '@compliance/domain/records/problem';
 import { isId } from '@compliance/domain/records/schemas';
 import type { FileKey, FileStore } from '../src/ports/file-store';
@@ -23,6 +24,7 @@ function ignoreMissingFile(error: unknown): undefined {
 }
 
 const largeReads = { highWaterMark: 256 * 1024 };
+const writeBufferBytes = 1024 * 1024;
 
 /** Creates `root` if necessary, and returns its file store. */
 export async function volumeFileStore(root: string): Promise<FileStore> {
@@ -40,11 +42,12 @@ export function createFileStore(root: string): FileStore {
   };
 
   return {
-    async receive(bytes) {
+    async receive(bytes, { isTemporary = false } = {}) {
       const path = join(incoming, randomUUID());
       const discard = () => rm(path, { force: true });
       try {
-        await writeFile(path, bytes, { flag: 'wx', mode: 0o600, flush: true });
+        const file = await open(path, 'wx', 0o600);
+        await pipeline(bytes, file.createWriteStream({ highWaterMark: writeBufferBytes, flush: !isTemporary }));
       } catch (error) {
         await discard();
         throw mapVolumeError(error);
@@ -69,7 +72,9 @@ export function createFileStore(root: string): FileStore {
     async open(key) {
       try {
         const file = await open(pathOf(key), 'r');
-        return { sizeBytes: (await file.stat()).size, bytes: file.createReadStream(largeReads) };
+        const { size } = await file.stat();
+        // Without `end`, the stream allocates a whole buffer for the last part, and another to detect the end of the file.
+        return { sizeBytes: size, bytes: file.createReadStream({ ...largeReads, end: Math.max(size - 1, 0) }) };
       } catch (error) {
         return ignoreMissingFile(error);
       }

@@ -1,4 +1,4 @@
-import type { Field, Fields } from '../records/fields';
+import { type Field, type Fields, listReadableFields } from '../records/fields';
 import { type PointingField, type Reference, referencesIn } from '../records/references';
 import { capitalised, type Wording, wordRow, wordValue } from '../records/wording';
 import { sameValue } from './canonical';
@@ -43,7 +43,7 @@ function wordMove(field: Field, from: unknown, to: unknown, wording: Wording): s
 
 function wordRowChange(label: string, fields: Fields, { from, to }: RowChange, wording: Wording): string[] {
   if (!from || !to) return [`${label}: ${to ? 'added' : 'removed'} (${wordRow(fields, to ?? from ?? {}, wording)})`];
-  const shown = Object.entries(fields).filter(([, field]) => !field.internal);
+  const shown = listReadableFields(fields);
   const rowName = shown.map(([name, field]) => wordValue(field, from[name], wording)).find(Boolean);
   const fieldChanges = shown.flatMap(([name, field]) =>
     sameValue(from[name], to[name]) ? [] : wordMove(field, from[name], to[name], wording),
@@ -62,26 +62,27 @@ function wordChange(field: Field, change: FieldChange, wording: Wording): string
 /** `Likelihood 3 → 4`: one line for each change, in the order in which the register declares its fields. */
 export function wordChanges(fields: Fields, diff: Diff, wording: Wording): string[] {
   const lines: string[] = [];
-  for (const name in fields) {
+  for (const [name, field] of listReadableFields(fields)) {
     const change = diff[name];
     if (!change || name === 'deletedAt') continue;
-    const field = fields[name] as Field;
-    if (!field.internal) lines.push(...wordChange(field, change, wording));
+    for (const line of wordChange(field, change, wording)) lines.push(line);
   }
   return lines;
 }
 
-/** A diff's old values and its new ones, each as part of a record. */
-export const sidesOf = (diff: Diff): object[] =>
-  (['from', 'to'] as const).map((which) =>
-    Object.fromEntries(
-      Object.entries(diff).map(([name, change]) => {
-        if ('rows' in change) return [name, change.rows.flatMap((row) => row[which] ?? [])];
-        return [name, 'to' in change ? change[which] : undefined];
-      }),
-    ),
-  );
+/** Returns a diff's old or new values as a partial record. */
+function getDiffSide(diff: Diff, side: 'from' | 'to'): object {
+  const values: Record<string, unknown> = {};
+  for (const name in diff) {
+    const change = diff[name] as FieldChange;
+    if ('rows' in change) values[name] = change.rows.map((row) => row[side]).filter(Boolean);
+    else if ('to' in change) values[name] = change[side];
+  }
+  return values;
+}
+
+export const listDiffSides = (diff: Diff): object[] => [getDiffSide(diff, 'from'), getDiffSide(diff, 'to')];
 
 /** The users, documents and records that a diff names, whose names its wording needs. */
 export const referencesInDiff = (fields: Fields, diff: Diff): Reference[] =>
-  sidesOf(diff).flatMap((values) => referencesIn(fields, values));
+  listDiffSides(diff).flatMap((values) => referencesIn(fields, values));

@@ -1,4 +1,4 @@
-import type { Field, Fields } from '../records/fields';
+import { type Field, type Fields, listReadableFields } from '../records/fields';
 import { type Register, valueAt } from '../records/register';
 import { asText, csvHead, csvRow, localTime } from './csv';
 
@@ -19,9 +19,6 @@ type Write = (value: unknown, naming: Naming) => string;
 /** Whether its values are ids, for which a reader needs names. */
 export const holdsIds = (field: Field): boolean =>
   field.kind === 'list' ? holdsIds(field.item) : ['user', 'document', 'link', 'id'].includes(field.kind);
-
-/** The fields that mean something to a reader. */
-export const readable = (fields: Fields) => Object.entries(fields).filter(([, field]) => !field.internal);
 
 const unnamed = 'Not shown';
 
@@ -71,7 +68,7 @@ function columnsFor([name, field]: [string, Field]): Column[] {
   return holdsIds(field) ? [words, ids] : [words];
 }
 
-export const columnsOf = (fields: Fields): Column[] => readable(fields).flatMap(columnsFor);
+export const columnsOf = (fields: Fields): Column[] => listReadableFields(fields).flatMap(columnsFor);
 
 /** A register's own fields, and then those that every record has. */
 export const registerColumns = ({ own, fields }: Register): Column[] => [

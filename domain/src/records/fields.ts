@@ -1,6 +1,7 @@
 import { mixed, type Schema, type StringSchema } from 'yup';
 import type { Day, Instant } from '../time/dates';
 import type { Role } from '../users/roles';
+import { memoiseByIdentity } from './memoise';
 import {
   booleanSchema,
   choiceSchema,
@@ -170,17 +171,15 @@ export const orEmpty = (field: Field<string>): Blankable<string> => ({
 
 export const startingAs = <T>(blank: NoInfer<T>, field: Field<T>): Blankable<T> => ({ ...field, blank });
 
-const entriesByFields = new WeakMap<Fields, readonly [string, Field][]>();
+export type FieldEntries = readonly [name: string, field: Field][];
 
 /** `Object.entries`, computed once for each declaration, because a bulk save iterates the fields for every record. */
-export function listFieldEntries(fields: Fields): readonly [string, Field][] {
-  let entries = entriesByFields.get(fields);
-  if (!entries) {
-    entries = Object.entries(fields);
-    entriesByFields.set(fields, entries);
-  }
-  return entries;
-}
+export const listFieldEntries = memoiseByIdentity((fields: Fields): FieldEntries => Object.entries(fields));
+
+/** The entries of the fields that are not `internal`. */
+export const listReadableFields = memoiseByIdentity(
+  (fields: Fields): FieldEntries => listFieldEntries(fields).filter(([, field]) => !field.internal),
+);
 
 /** Fills in the blank value of each field that was left out, and drops whatever is not a field. */
 export function withBlanks<F extends Fields>(fields: F, values: NewValuesOf<F>): ValuesOf<F> {

@@ -1,5 +1,5 @@
 import { formatDay, formatInstant } from '../time/format';
-import type { Field, Fields } from './fields';
+import { type Field, type Fields, listReadableFields } from './fields';
 import type { PointingField } from './references';
 import { valueAt } from './register';
 
@@ -50,7 +50,10 @@ export function wordValue(field: Field, value: unknown, wording: Wording): strin
     case 'link':
       return wording.nameOf(String(value), field as PointingField) ?? unnamed[field.kind];
     case 'list':
-      return (value as unknown[]).flatMap((item) => wordValue(field.item, item, wording) || []).join(', ');
+      return (value as unknown[])
+        .map((item) => wordValue(field.item, item, wording))
+        .filter(Boolean)
+        .join(', ');
     case 'rows':
       return (value as object[]).map((row) => wordRow(field.fields, row, wording)).join('\n');
     case 'id':
@@ -60,10 +63,11 @@ export function wordValue(field: Field, value: unknown, wording: Wording): strin
 }
 
 /** One child row: `Kind: First aid; Expiry date: 5 Oct 2026`. */
-export const wordRow = (fields: Fields, row: object, wording: Wording): string =>
-  Object.entries(fields)
-    .flatMap(([name, field]) => {
-      const words = field.internal ? '' : wordValue(field, valueAt(row, name), wording);
-      return words ? `${field.label}: ${words}` : [];
-    })
-    .join('; ');
+export function wordRow(fields: Fields, row: object, wording: Wording): string {
+  let text = '';
+  for (const [name, field] of listReadableFields(fields)) {
+    const valueText = wordValue(field, valueAt(row, name), wording);
+    if (valueText) text += `${text && '; '}${field.label}: ${valueText}`;
+  }
+  return text;
+}

@@ -1,12 +1,11 @@
-import type { LogEntry } from '@compliance/domain/audit-log/entry';
-import { wordAction, wordActor, wordChanges, wordParticulars } from '@compliance/domain/audit-log/wording';
-import { holdsIds, type Naming, readable } from '@compliance/domain/exports/columns';
-import type { Field, Fields } from '@compliance/domain/records/fields';
+import { wordAction, wordActor, wordParticulars } from '@compliance/domain/audit-log/wording';
+import { holdsIds, type Naming } from '@compliance/domain/exports/columns';
+import { type Field, type FieldEntries, type Fields, listReadableFields } from '@compliance/domain/records/fields';
 import { type BaseRecord, type Register, valueAt } from '@compliance/domain/records/register';
 import { capitalised, wordValue } from '@compliance/domain/records/wording';
 import { formatInstant } from '@compliance/domain/time/format';
 import { type Cell, type Content, facts, heading, notice, type Phrase, phrasesOf, table } from '../pdf/blocks';
-import type { Dossier } from './dossiers';
+import type { Dossier, HistoryItem } from './dossiers';
 import { fullTitleOf } from './names';
 
 // A record as people read it, from its register's declaration. The pack's pages and the PDFs both show this.
@@ -15,11 +14,9 @@ export interface Linking extends Naming {
   hrefOf?(id: string): string | undefined;
 }
 
-type Named = readonly (readonly [name: string, field: Field])[];
-
 /** A child row's first field, last date field and true flags: `First aid, expiry date 5 Oct 2026`. */
 function summariseChildRow(fields: Fields, row: object, naming: Naming): string {
-  const [first, ...others] = readable(fields).map(([name, field]) => ({
+  const [first, ...others] = listReadableFields(fields).map(([name, field]) => ({
     field,
     value: valueAt(row, name),
     label: field.label.toLowerCase(),
@@ -49,69 +46,65 @@ function cellOf(field: Field, value: unknown, linking: Linking): Cell {
   return stepName ? `${value} (${stepName})` : wordValue(field, value, linking);
 }
 
-const cellsOf = (columns: Named, row: object, linking: Linking) =>
+const cellsOf = (columns: FieldEntries, row: object, linking: Linking) =>
   columns.map(([name, field]) => cellOf(field, valueAt(row, name), linking));
 
-const named = (fields: Fields, names: readonly string[]): Named =>
-  names.flatMap((name) => (fields[name] ? [[name, fields[name]] as const] : []));
+const pickFieldEntries = (fields: Fields, names: readonly string[]): FieldEntries =>
+  names.filter((name) => name in fields).map((name) => [name, fields[name] as Field]);
 
-/** Leaves out each column that no row fills. */
-function rowsUnder(title: string, columns: Named, rows: readonly object[], linking: Linking): Content[] {
+/** Returns a heading and a table, without the columns that are empty in every row. */
+function describeRows(title: string, columns: FieldEntries, rows: readonly object[], linking: Linking): Content[] {
   if (rows.length === 0) return [];
   const cells = rows.map((row) => cellsOf(columns, row, linking));
-  const filled = columns.map((_, index) => cells.some((row) => row[index] !== ''));
-  const kept = <T>(row: readonly T[]) => row.filter((_, index) => filled[index]);
-  return [
-    heading(3, title),
-    table(
-      kept(columns).map(([, { label }]) => label),
-      cells.map(kept),
-    ),
-  ];
+  const isFilled = columns.map((_, index) => cells.some((row) => row[index] !== ''));
+  const omitEmptyColumns = <T>(row: readonly T[]) => row.filter((_, index) => isFilled[index]);
+  const head = omitEmptyColumns(columns).map(([, { label }]) => label);
+  return [heading(3, title), table(head, cells.map(omitEmptyColumns))];
 }
 
-function timelineRow({ own }: Register, entry: LogEntry, naming: Naming): Cell[] {
+function buildTimelineRow({ entry, changeLines }: HistoryItem, naming: Naming): Cell[] {
   // A new record's values are in the log's CSV, and each later change shows the value that it replaced.
-  const changes = entry.action === 'create' ? [] : wordChanges(own, entry.diff, naming);
-  const said = changes.length > 0 && !('deletedAt' in entry.diff) ? changes : [wordAction(entry), ...changes];
-  return [formatInstant(entry.at, naming.timeZone), wordActor(entry, naming), [...said, ...wordParticulars(entry)]];
+  const changes = entry.action === 'create' ? [] : changeLines;
+  const lines = changes.length > 0 && !('deletedAt' in entry.diff) ? changes : [wordAction(entry), ...changes];
+  return [formatInstant(entry.at, naming.timeZone), wordActor(entry, naming), [...lines, ...wordParticulars(entry)]];
 }
 
 /** All of a record but its title. `fields` are those that the reader may see. */
-export function describeRecord(
-  register: Register,
-  fields: Fields,
-  { record, history, parts }: Dossier,
-  linking: Linking,
-): Content[] {
-  const [filled, children]: [[string, Cell][], Content[]] = [[], []];
-  for (const [name, field] of readable(fields)) {
+export function describeRecord(fields: Fields, { record, history, parts }: Dossier, linking: Linking): Content[] {
+  const factRows: [string, Cell][] = [];
+  const childTables: Content[] = [];
+  for (const [name, field] of listReadableFields(fields)) {
     const value = valueAt(record, name);
-    if (field.kind === 'rows')
-      children.push(...rowsUnder(field.label, readable(field.fields), value as object[], linking));
-    // A box that was never ticked says nothing.
-    else if (value !== false || field.blank !== false) filled.push([field.label, cellOf(field, value, linking)]);
+    const isUnsetFlag = value === false && field.blank === false;
+    if (value === null || value === '' || isUnsetFlag) continue;
+    if (field.kind === 'rows') {
+      childTables.push(...describeRows(field.label, listReadableFields(field.fields), value as object[], linking));
+    } else {
+      const cell = cellOf(field, value, linking);
+      if (cell !== '') factRows.push([field.label, cell]);
+    }
   }
-  const timeline = history.map(({ entry }) => timelineRow(register, entry, linking));
-  return [
-    ...(record.deletedAt
-      ? [notice('warning', `Deleted on ${formatInstant(record.deletedAt, linking.timeZone)}.`)]
-      : []),
-    facts(filled.filter(([, cell]) => cell !== '')),
-    ...parts.flatMap((part) =>
-      rowsUnder(part.heading, named(part.register.fields, [...part.columns, 'deletedAt']), part.records, linking),
-    ),
-    ...children,
-    ...(timeline.length > 0 ? [heading(3, 'Timeline'), table(['When', 'Who', 'What'], timeline)] : []),
-  ];
+
+  const blocks: Content[] = [];
+  if (record.deletedAt)
+    blocks.push(notice('warning', `Deleted on ${formatInstant(record.deletedAt, linking.timeZone)}.`));
+  blocks.push(facts(factRows));
+  for (const { part, records } of parts) {
+    const columns = pickFieldEntries(part.register.fields, [...part.columns, 'deletedAt']);
+    blocks.push(...describeRows(part.heading, columns, records, linking));
+  }
+  blocks.push(...childTables);
+  const timeline = history.map((item) => buildTimelineRow(item, linking));
+  if (timeline.length > 0) blocks.push(heading(3, 'Timeline'), table(['When', 'Who', 'What'], timeline));
+  return blocks;
 }
 
 const mostSummaryColumns = 4;
 
-export function summaryColumns({ own, summary }: Register): Named {
-  if (summary) return named(own, summary);
+export function summaryColumns({ own, summary }: Register): FieldEntries {
+  if (summary) return pickFieldEntries(own, summary);
   // Text that a list is sorted by is most often the title itself.
-  return readable(own)
+  return listReadableFields(own)
     .filter(([, { sort, kind }]) => (sort && kind !== 'text') || kind === 'user')
     .slice(0, mostSummaryColumns);
 }

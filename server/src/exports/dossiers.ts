@@ -1,6 +1,6 @@
 import { type SealedEntry, sealedLog, unseal } from '@compliance/domain/audit-log/chain';
 import { changeActions, type LogEntry } from '@compliance/domain/audit-log/entry';
-import { sidesOf } from '@compliance/domain/audit-log/wording';
+import { listDiffSides, wordChanges } from '@compliance/domain/audit-log/wording';
 import type { Naming } from '@compliance/domain/exports/columns';
 import { visible } from '@compliance/domain/records/access';
 import { and, everything, oneOf } from '@compliance/domain/records/filter';
@@ -15,12 +15,19 @@ export interface PartRegister extends PartOf {
   register: Register;
 }
 
-/** A record with all that is told of it. */
+export interface HistoryItem {
+  sealed: SealedEntry;
+  entry: LogEntry;
+  /** The entry's diff in words, which both the timeline and the log's CSV show. */
+  changeLines: string[];
+}
+
+/** A record with its history and its parts from other registers. */
 export interface Dossier {
   record: BaseRecord;
   /** Oldest first. */
-  history: { sealed: SealedEntry; entry: LogEntry }[];
-  parts: (PartRegister & { records: BaseRecord[] })[];
+  history: HistoryItem[];
+  parts: { part: PartRegister; records: BaseRecord[] }[];
 }
 
 export function groupedBy<T>(rows: readonly T[], keyOf: (row: T) => unknown): (key: unknown) => T[] {
@@ -63,18 +70,27 @@ export async function dossiersOf(
     historiesOf(tx, register, seesRestricted(viewer) ? ids : []),
     Promise.all(partRegistersOf(register).map(findParts)),
   ]);
-  const dossiers = records.map((record) => ({
-    record,
-    history: historyOf(record.id).flatMap((sealed) =>
-      asAt && sealed.at > asAt ? [] : { sealed, entry: unseal(sealed) },
-    ),
-    parts: found.map(({ part, of }) => ({ ...part, records: of(record.id) })),
-  }));
-  // Each value of a `create` entry is either still in the record, or the `from` of a later entry.
-  const changedValues = dossiers.flatMap(({ history }) =>
-    history.flatMap(({ entry }) => (entry.action === 'create' ? [] : sidesOf(entry.diff))),
+  const histories = records.map(({ id }) =>
+    historyOf(id)
+      .filter(({ at }) => !asAt || at <= asAt)
+      .map((sealed) => ({ sealed, entry: unseal(sealed) })),
   );
-  const own = await namer(register.own, [...records, ...changedValues]);
+  const namedRows: object[] = [...records];
+  for (const history of histories) {
+    // Each value of a `create` entry is either still in the record, or the `from` of a later entry.
+    for (const { entry } of history) if (entry.action !== 'create') namedRows.push(...listDiffSides(entry.diff));
+  }
+  const own = await namer(register.own, namedRows);
   const nameOf = (id: string) => own.nameOf(id) ?? found.map(({ naming }) => naming.nameOf(id)).find(Boolean);
-  return { dossiers, naming: { ...own, nameOf } };
+  const naming = { timeZone: own.timeZone, nameOf };
+  const dossiers = records.map((record, index) => ({
+    record,
+    history: (histories[index] ?? []).map(({ sealed, entry }) => ({
+      sealed,
+      entry,
+      changeLines: wordChanges(register.own, entry.diff, naming),
+    })),
+    parts: found.map(({ part, of }) => ({ part, records: of(record.id) })),
+  }));
+  return { dossiers, naming };
 }

@@ -1,7 +1,8 @@
 import { PassThrough } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
-import { csvHeadOf, csvRowsOf, readable, registerColumns } from '@compliance/domain/exports/columns';
+import { csvHeadOf, csvRowsOf, registerColumns } from '@compliance/domain/exports/columns';
 import { modules } from '@compliance/domain/modules';
+import { listReadableFields } from '@compliance/domain/records/fields';
 import { and } from '@compliance/domain/records/filter';
 import { readListParams } from '@compliance/domain/records/listing';
 import type { Register } from '@compliance/domain/records/register';
@@ -30,7 +31,7 @@ function readList(ctx: Reading, register: Register, { asAt, deleted, ...params }
 
 async function* csvOf(register: Register, { reading, where, sort }: ReturnType<typeof readList>) {
   const [columns, namer] = [registerColumns(register), await namerFor(reading)];
-  const fields = [...readable(register.fields).map(([name]) => name), 'createdAt', 'updatedAt', sort.field];
+  const fields = [...listReadableFields(register.fields).map(([name]) => name), 'createdAt', 'updatedAt', sort.field];
   yield csvHeadOf(columns);
   async function* readNamedBatches() {
     for await (const records of inBatches(reading.tx, register, {

@@ -1,8 +1,8 @@
 import { documents } from '@compliance/domain/documents/document';
-import { type Naming, readable } from '@compliance/domain/exports/columns';
+import type { Naming } from '@compliance/domain/exports/columns';
 import { modules } from '@compliance/domain/modules';
 import { visible } from '@compliance/domain/records/access';
-import type { Field, Fields } from '@compliance/domain/records/fields';
+import { type Field, type Fields, listReadableFields } from '@compliance/domain/records/fields';
 import { and, oneOf } from '@compliance/domain/records/filter';
 import { type BaseRecord, type Register, valueAt } from '@compliance/domain/records/register';
 import { registers } from '@compliance/domain/registers';
@@ -21,15 +21,28 @@ function targetsOf(field: Field): readonly Register[] {
   return field.kind === 'id' ? modules : [];
 }
 
+/** Returns the non-null values of the field `name` in `rows`, with arrays flattened. */
+function listValues(rows: readonly object[], name: string): unknown[] {
+  const values: unknown[] = [];
+  for (const row of rows) {
+    const value = valueAt(row, name);
+    if (Array.isArray(value)) values.push(...value);
+    else if (value) values.push(value);
+  }
+  return values;
+}
+
 function collectIds(idsByRegister: Map<Register, Set<string>>, fields: Fields, rows: readonly object[]): void {
-  for (const [name, field] of readable(fields)) {
+  for (const [name, field] of listReadableFields(fields)) {
     const targets = targetsOf(field);
     if (field.kind !== 'rows' && targets.length === 0) continue;
-    const values = rows.flatMap((row) => valueAt(row, name) ?? []);
+    const values = listValues(rows, name);
+    if (values.length === 0) continue;
     if (field.kind === 'rows') collectIds(idsByRegister, field.fields, values as object[]);
     for (const target of targets) {
-      for (const id of values as string[])
-        idsByRegister.set(target, (idsByRegister.get(target) ?? new Set<string>()).add(id));
+      const ids = idsByRegister.get(target) ?? new Set();
+      for (const id of values as string[]) ids.add(id);
+      idsByRegister.set(target, ids);
     }
   }
 }

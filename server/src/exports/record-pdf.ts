@@ -25,9 +25,7 @@ async function compose(ctx: Context, reading: Reading, register: Register, recor
       paragraph(name, { size: 11, bold: true, colour: 'accent' }),
       aside(`${saved}. Times are those of ${ctx.timeZone}.`),
       ...(reading.asAt ? [notice('info', `As it was recorded on ${formatInstant(reading.now, ctx.timeZone)}.`)] : []),
-      ...dossiers.flatMap((dossier) =>
-        describeRecord(register, visibleFields(register.own, ctx.viewer), dossier, naming),
-      ),
+      ...dossiers.flatMap((dossier) => describeRecord(visibleFields(register.own, ctx.viewer), dossier, naming)),
     ],
   };
 }

@@ -17,9 +17,14 @@ export interface ReceivedFile {
   discard(): Promise<void>;
 }
 
+export interface ReceiveOptions {
+  /** The file will be read back and discarded, never kept, so it need not be flushed to disk. */
+  isTemporary?: boolean;
+}
+
 export interface FileStore {
   /** Leaves nothing behind if `bytes` throws. A full volume fails with a 503. */
-  receive(bytes: AsyncIterable<Uint8Array | string>): Promise<ReceivedFile>;
+  receive(bytes: AsyncIterable<Uint8Array | string>, options?: ReceiveOptions): Promise<ReceivedFile>;
   /** Undefined if there is no such file. */
   open(key: FileKey): Promise<{ sizeBytes: number; bytes: Readable } | undefined>;
   remove(key: FileKey): Promise<void>;

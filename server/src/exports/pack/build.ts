@@ -61,7 +61,7 @@ export async function buildPack(commission: Commission) {
   try {
     return { recordCount, ...(await fill({ ...commission, bag, survey, namer, filePaths, faults, hrefOf, advance })) };
   } catch (error) {
-    await bag.abandon();
+    await bag.discard();
     throw error;
   }
 }

@@ -7,12 +7,13 @@ import { oneOf } from '@compliance/domain/records/filter';
 import { pick } from '@compliance/domain/records/input';
 import { counted, formatBytes } from '@compliance/domain/records/wording';
 import { formatInstant } from '@compliance/domain/time/format';
-import { fileKeyOf } from '../../documents/commands';
+import { type DocumentFile, readDocumentFiles } from '../../documents/read-files';
 import { aside, type Cell, type Phrase, paragraph } from '../../pdf/blocks';
-import { dossiersOf, groupedBy } from '../dossiers';
+import { loadAhead } from '../../records/prefetch';
+import { groupedBy } from '../dossiers';
 import { longTable } from './html';
 import { filePath, paths } from './layout';
-import type { PackLog } from './log';
+import { loadRecordBatch, type PackLog } from './log';
 import { inSlices, type Pack, recordsLikeOneFile, recordsWithIds } from './pack';
 
 const mostProblemsListed = 200;
@@ -32,16 +33,15 @@ const headings = [
   'Document ID',
 ];
 
-/** A file that no longer matches is still copied, as it was found. */
+/** Copies the document's file into the bag, and returns its fault, if any. An altered file is copied as it was found. */
 async function copyFile(
-  { files, bag, filePaths }: Pack,
-  document: Document,
+  { bag, filePaths }: Pack,
+  { document, content }: DocumentFile,
   path: string,
 ): Promise<FileFault | undefined> {
   if (!document.uploadedAt) return 'awaited';
-  const stored = await files.open(fileKeyOf(document));
-  if (!stored) return 'missing';
-  const sha256 = await bag.add(path, stored.bytes, { store: true }).finally(() => stored.bytes.destroy());
+  if (!content) return 'missing';
+  const sha256 = await bag.add(path, content, { store: true });
   filePaths.set(document.id, path);
   return sha256 === document.sha256 ? undefined : 'altered';
 }
@@ -86,11 +86,26 @@ function indexRows(pack: Pack, document: Document, holders: DocumentHolder[], { 
   return { line, row };
 }
 
+async function loadDocumentBatch(pack: Pack, ids: readonly string[]) {
+  const [batch, allHolders] = await Promise.all([
+    recordsWithIds(pack, documents, ids),
+    pack.reading.tx.find(documentHolders, { where: oneOf('documentId', ids) }),
+  ]);
+  const holders = allHolders
+    .filter(({ recordId }) => pack.survey.pageOf.has(recordId))
+    .sort((a, b) => (a.recordId < b.recordId ? -1 : 1));
+  const [logBatch, naming] = await Promise.all([
+    loadRecordBatch(pack, documents, batch),
+    pack.namer(pick(documentHolders.fields, ['recordId']), holders),
+  ]);
+  return { batch, logBatch, naming, holdersOf: groupedBy(holders, ({ documentId }) => documentId) };
+}
+
 /** Copies each file in once, checking it against the hash taken when it arrived, and writes the file index. */
 export async function writeFiles(pack: Pack, log: PackLog): Promise<FileProblem[]> {
-  const { reading, survey, namer } = pack;
+  const { survey } = pack;
   const count = survey.documentIds.length;
-  const csv = pack.bag.draft(paths.fileIndex, csvHead(headings));
+  const csv = pack.bag.createDraft(paths.fileIndex, csvHead(headings));
   const list = longTable(pack, {
     name: 'files',
     title: 'Files',
@@ -100,19 +115,12 @@ export async function writeFiles(pack: Pack, log: PackLog): Promise<FileProblem[
   const problems: FileProblem[] = [];
   let number = 0;
 
-  for (const ids of inSlices(survey.documentIds)) {
-    const [batch, allHolders] = await Promise.all([
-      recordsWithIds(pack, documents, ids),
-      reading.tx.find(documentHolders, { where: oneOf('documentId', ids) }),
-    ]);
-    const holders = allHolders
-      .filter(({ recordId }) => survey.pageOf.has(recordId))
-      .sort((a, b) => (a.recordId < b.recordId ? -1 : 1));
-    const holdersOf = groupedBy(holders, ({ documentId }) => documentId);
-    const naming = await namer(pick(documentHolders.fields, ['recordId']), holders);
-    for (const document of batch) {
+  const batches = loadAhead(inSlices(survey.documentIds), 1, (ids) => loadDocumentBatch(pack, ids));
+  for await (const { batch, logBatch, holdersOf, naming } of batches) {
+    for await (const file of readDocumentFiles(pack.files, batch)) {
+      const { document } = file;
       number += 1;
-      const fault = await copyFile(pack, document, filePath(number, document));
+      const fault = await copyFile(pack, file, filePath(number, document));
       if (fault) pack.faults.set(document.id, fault);
       if (fault && problems.length < mostProblemsListed)
         problems.push({ documentId: document.id, fileName: document.fileName, fault });
@@ -121,7 +129,7 @@ export async function writeFiles(pack: Pack, log: PackLog): Promise<FileProblem[
     const indexed = batch.map((document) => indexRows(pack, document, holdersOf(document.id), naming));
     await csv.write(indexed.map(({ line }) => line).join(''));
     await list.add(indexed.map(({ row }) => row));
-    await log.add(documents, (await dossiersOf(reading, namer, documents, batch)).dossiers, naming);
+    await log.add(documents, logBatch);
   }
   await csv.close();
   await list.close([

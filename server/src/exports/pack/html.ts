@@ -34,29 +34,37 @@ ${Object.entries(colours)
   .map(([name, colour]) => `.${name}{color:${colour}}`)
   .join('')}`;
 
-function cellHtml(cell: Cell, root: string): string {
-  if (typeof cell === 'string') return escapeHtml(cell);
-  const phraseHtml = ({ text, href, colour }: Phrase) => {
-    if (href) return `<a href="${escapeHtml(root + href)}">${escapeHtml(text)}</a>`;
-    return colour ? `<span class="${colour}">${escapeHtml(text)}</span>` : escapeHtml(text);
-  };
-  return phrasesOf(cell).map(phraseHtml).join('<br>');
+/** Several times faster than `items.map(render).join('')`, which copies the text at each level of nesting. */
+function renderEach<T>(items: readonly T[], render: (item: T, index: number) => string): string {
+  let html = '';
+  for (let index = 0; index < items.length; index++) html += render(items[index] as T, index);
+  return html;
 }
 
-function blockHtml(block: Content, root: string): string {
-  const data = (cell: Cell) => `<td>${cellHtml(cell, root)}</td>`;
+/** `root` is the relative path from the page to the pack's root. */
+function renderCell(cell: Cell, root: string): string {
+  if (typeof cell === 'string') return escapeHtml(cell);
+  if (!('text' in cell)) return renderEach(cell, (line, index) => (index > 0 ? '<br>' : '') + renderCell(line, root));
+  const { text, href, colour } = cell;
+  if (href) return `<a href="${escapeHtml(root + href)}">${escapeHtml(text)}</a>`;
+  return colour ? `<span class="${colour}">${escapeHtml(text)}</span>` : escapeHtml(text);
+}
+
+function renderBlock(block: Content, root: string): string {
+  const renderDataCell = (cell: Cell) => `<td>${renderCell(cell, root)}</td>`;
   switch (block.kind) {
     case 'heading':
       return `<h${block.level}${block.id ? ` id="${escapeHtml(block.id)}"` : ''}>${escapeHtml(block.text)}</h${block.level}>`;
     case 'text':
-      return `<p>${cellHtml(block.text, root)}</p>`;
+      return `<p>${renderCell(block.text, root)}</p>`;
     case 'notice':
       return `<p class="notice ${block.tone}">${escapeHtml(block.text)}</p>`;
     case 'facts':
-      return `<table>${block.facts.map(([label, value]) => `<tr><th scope="row">${escapeHtml(label)}</th>${data(value)}</tr>`).join('')}</table>`;
+      return `<table>${renderEach(block.facts, ([label, value]) => `<tr><th scope="row">${escapeHtml(label)}</th>${renderDataCell(value)}</tr>`)}</table>`;
     case 'table': {
-      const head = block.head.map((label) => `<th scope="col">${escapeHtml(label)}</th>`).join('');
-      return `<table><thead><tr>${head}</tr></thead>${block.rows.map((row) => `<tr>${row.map(data).join('')}</tr>`).join('')}</table>`;
+      const head = renderEach(block.head, (label) => `<th scope="col">${escapeHtml(label)}</th>`);
+      const rows = renderEach(block.rows, (row) => `<tr>${renderEach(row, renderDataCell)}</tr>`);
+      return `<table><thead><tr>${head}</tr></thead>${rows}</table>`;
     }
   }
 }
@@ -77,7 +85,7 @@ export async function writePage(
 <style>${styles}</style>
 <header><a href="${root}${paths.index}">Audit pack index</a><span>${escapeHtml(`${organisation.name} · ${wordPeriod(order)}`)}</span></header>
 <main>
-${[heading(1, title), ...blocks].map((block) => blockHtml(block, root)).join('\n')}
+${[heading(1, title), ...blocks].map((block) => renderBlock(block, root)).join('\n')}
 </main>
 </html>
 `;

@@ -1,13 +1,13 @@
 import type { Register } from '@compliance/domain/records/register';
 import { capitalised, counted } from '@compliance/domain/records/wording';
-import { aside, type Block, heading, type Phrase, paragraph } from '../../pdf/blocks';
+import { aside, type Block, type Content, heading, type Phrase, paragraph } from '../../pdf/blocks';
+import { loadAhead } from '../../records/prefetch';
 import { describeRecord, summaryHead, summaryRows } from '../describe';
-import { dossiersOf } from '../dossiers';
 import { fullTitleOf } from '../names';
 import { startChapter } from './chapter';
 import { longTable, neighbours, writePage } from './html';
 import { paths } from './layout';
-import type { PackLog } from './log';
+import { loadRecordBatch, type PackLog, type RecordBatch } from './log';
 import { inSlices, type Pack, recordsWithIds } from './pack';
 import { startSpreadsheets } from './spreadsheets';
 import type { Section } from './survey';
@@ -22,40 +22,44 @@ export interface Written {
   chapter: Block[];
 }
 
-/** Returns the next batch of records, once it is in the CSVs and the log. */
-type Take = () => ReturnType<typeof dossiersOf>;
+/** Loading a batch takes several round trips, which overlap with writing the batches before it. */
+const prefetchedBatchCount = 2;
 
-async function writePages(
-  pack: Pack,
-  { register, pages, count }: Section,
-  take: Take,
-  spreadsheets: Phrase[],
-): Promise<Block[]> {
+/** Writes a section's record pages and list, and collects its chapter of the report. */
+function startSection(pack: Pack, { register, pages, count }: Section, spreadsheets: Phrase[]) {
   const { name, noun } = register;
   const title = capitalised(noun.many);
   const list = longTable(pack, { name, title, head: summaryHead(register), count });
   const chapter = startChapter(register, count);
   const pagePaths = pages.map(({ path }) => path);
+  let pageIndex = 0;
 
-  for (const [index, { path }] of pages.entries()) {
-    const { dossiers, naming } = await take();
+  async function addPage({ dossiers, naming }: RecordBatch): Promise<void> {
     const linking = { ...naming, hrefOf: pack.hrefOf };
     const records = dossiers.map(({ record }) => record);
     const rows = summaryRows(register, records, linking);
-    const inFull = dossiers.flatMap((dossier) => [
-      heading(2, fullTitleOf(register, dossier.record), dossier.record.id),
-      ...describeRecord(register, register.own, dossier, linking),
-    ]);
-    const way = neighbours({ text: `List of ${noun.many}`, href: paths.page(name) }, pagePaths, index);
-    await writePage(pack, path, pages.length > 1 ? `${title} in full, page ${index + 1}` : `${title} in full`, [
-      way,
-      ...inFull,
-    ]);
+    const blocks: Content[] = [];
+    for (const dossier of dossiers) {
+      const { record } = dossier;
+      blocks.push(
+        heading(2, fullTitleOf(register, record), record.id),
+        ...describeRecord(register.own, dossier, linking),
+      );
+    }
+    chapter.add(records, rows, blocks);
+    const navigation = neighbours({ text: `List of ${noun.many}`, href: paths.page(name) }, pagePaths, pageIndex);
+    const pageTitle = pages.length > 1 ? `${title} in full, page ${pageIndex + 1}` : `${title} in full`;
+    await writePage(pack, pagePaths[pageIndex] as string, pageTitle, [navigation, ...blocks]);
     await list.add(rows);
-    chapter.add(records, rows, inFull);
+    pageIndex += 1;
   }
-  await list.close([aside(`${counted(count, noun)}.`), paragraph(spreadsheets)]);
-  return chapter.blocks();
+
+  async function close(): Promise<Block[]> {
+    await list.close([aside(`${counted(count, noun)}.`), paragraph(spreadsheets)]);
+    return chapter.blocks();
+  }
+
+  return { addPage, close };
 }
 
 /** Reads each of a register's records once, and writes it to the CSVs, the log, the pages and the report. */
@@ -69,28 +73,27 @@ export async function writeRegister(pack: Pack, log: PackLog, register: Register
   const name = section ? register.name : title.text.toLowerCase().replaceAll(' ', '-');
   const sheets = startSpreadsheets(pack.bag, register, name, title.text);
 
-  const batches = [...(section?.pages.map(({ ids }) => ids) ?? []), ...inSlices(parts)];
-  const readNext = () => {
-    const batch = recordsWithIds(pack, register, batches.shift() ?? []).then((records) =>
-      dossiersOf(pack.reading, pack.namer, register, records),
-    );
-    // Prevents an unhandled rejection before `take` awaits this promise.
-    batch.catch(() => {});
-    return batch;
-  };
-  let next = readNext();
-  const take: Take = async () => {
-    const batch = await next;
-    // The database reads one batch while the one before is written.
-    if (batches.length > 0) next = readNext();
-    const records = batch.dossiers.map(({ record }) => record);
-    await Promise.all([log.add(register, batch.dossiers, batch.naming), sheets.add(records, batch.naming)]);
-    pack.advance(records.length);
-    return batch;
-  };
+  async function writeBatches(idBatches: Iterable<string[]>, addPage?: (batch: RecordBatch) => Promise<void>) {
+    const loadBatch = async (ids: string[]) =>
+      loadRecordBatch(pack, register, await recordsWithIds(pack, register, ids));
+    for await (const batch of loadAhead(idBatches, prefetchedBatchCount, loadBatch)) {
+      const records = batch.dossiers.map(({ record }) => record);
+      await Promise.all([log.add(register, batch), sheets.add(records, batch.naming)]);
+      await addPage?.(batch);
+      pack.advance(records.length);
+    }
+  }
 
-  const chapter = section ? await writePages(pack, section, take, sheets.links) : [];
-  for (const _ of inSlices(parts)) await take();
+  let chapter: Block[] = [];
+  if (section) {
+    const { addPage, close } = startSection(pack, section, sheets.links);
+    await writeBatches(
+      section.pages.map(({ ids }) => ids),
+      addPage,
+    );
+    chapter = await close();
+  }
+  await writeBatches(inSlices(parts));
   await sheets.close();
   return { register, title, count: (section?.count ?? 0) + parts.length, spreadsheets: sheets.links, chapter };
 }

@@ -5,10 +5,10 @@ import {
   csvRowsOf,
   headingsOf,
   type Naming,
-  readable,
   registerColumns,
 } from '@compliance/domain/exports/columns';
 import { asText, csvHead, csvRow } from '@compliance/domain/exports/csv';
+import { listReadableFields } from '@compliance/domain/records/fields';
 import { type BaseRecord, type Register, valueAt } from '@compliance/domain/records/register';
 import { capitalised } from '@compliance/domain/records/wording';
 import type { Phrase } from '../../pdf/blocks';
@@ -26,7 +26,7 @@ export function startSpreadsheets(bag: Bag, register: Register, name: string, ti
     rowsOf: (records: BaseRecord[], naming: Naming) => string,
   ) => ({
     link: { text: `${text} (CSV)`, href } satisfies Phrase,
-    draft: bag.draft(href, head),
+    draft: bag.createDraft(href, head),
     rowsOf,
   });
   const columns = registerColumns(register);
@@ -34,7 +34,7 @@ export function startSpreadsheets(bag: Bag, register: Register, name: string, ti
     sheet(title, paths.csv(name), csvHeadOf(columns), (records, naming) => csvRowsOf(columns, records, naming)),
   ];
 
-  for (const [child, field] of readable(own)) {
+  for (const [child, field] of listReadableFields(own)) {
     if (field.kind !== 'rows') continue;
     const childColumns = columnsOf(field.fields);
     const head = csvHead([capitalised(noun.one), ...headingsOf(childColumns), 'Record ID', 'Row ID']);

@@ -1,0 +1,43 @@
+import type { Transform } from 'node:stream';
+import type { FileStore, ReceivedFile, ReceiveOptions } from '../../ports/file-store';
+
+/** Receives the output of `stream` into the file store. */
+export class WorkingFile {
+  /** Resolves after `stream` ends. */
+  readonly received: Promise<ReceivedFile>;
+  private failure?: { error: unknown };
+  private rejectOperation?: (error: unknown) => void;
+
+  constructor(
+    files: FileStore,
+    private readonly stream: Transform,
+    options?: ReceiveOptions,
+  ) {
+    // `received` reports the stream's errors.
+    stream.on('error', () => {});
+    this.received = files.receive(stream, options);
+    this.received.catch((error: unknown) => {
+      this.failure = { error };
+      this.rejectOperation?.(error);
+    });
+  }
+
+  /** Runs one callback-style write at a time. Rejects if the file fails, because the callback would then never run. */
+  runWrite(write: (callback: (error?: Error | null) => void) => void): Promise<void> {
+    return new Promise((resolve, reject) => {
+      this.rejectOperation = reject;
+      if (this.failure) reject(this.failure.error);
+      else write((error) => (error ? reject(error) : resolve()));
+    });
+  }
+
+  /** Waits for `stream` to end, and reads the file back. */
+  async *readChunks(): AsyncGenerator<Buffer> {
+    yield* (await this.received).read();
+  }
+
+  async discard(): Promise<void> {
+    this.stream.destroy();
+    await (await this.received.catch(() => undefined))?.discard();
+  }
+}
