@@ -26,6 +26,7 @@ const byId = (rows: ChildRow[]) => new Map(rows.map((row) => [row.id, row]));
 const idsOf = (rows: ChildRow[]) => rows.map((row) => row.id);
 
 function applyRows(before: ChildRow[], changes: RowChange[], order?: string[]): ChildRow[] {
+  if (changes.length === 0 && !order) return before;
   const rows = byId(before);
   for (const { id, to } of changes) {
     if (to) rows.set(id, to);
@@ -63,7 +64,8 @@ export function diffOf(register: Register, before: BaseRecord | null, after: Bas
 /** Replays one entry. Folded over a record's entries from `{}`, it gives all but the personal fields. */
 export function applyDiff(before: Readonly<Record<string, unknown>>, diff: Diff): Record<string, unknown> {
   const after = { ...before };
-  for (const [name, change] of Object.entries(diff)) {
+  for (const name of Object.keys(diff)) {
+    const change = diff[name] as FieldChange;
     if ('to' in change) after[name] = change.to;
     else if ('rows' in change) after[name] = applyRows((before[name] ?? []) as ChildRow[], change.rows, change.order);
   }

@@ -26,6 +26,7 @@ function writerFor(field: Field): Write {
   switch (field.kind) {
     case 'text':
     case 'date':
+      return (value) => value as string;
     case 'integer':
       return String;
     case 'instant':
@@ -52,7 +53,7 @@ function column(heading: string, name: string, write: Write): Column {
     heading,
     cellOf(row, naming) {
       const value = valueAt(row, name);
-      return value === null || value === undefined ? '' : write(value, naming);
+      return value === null || value === undefined || value === '' ? '' : write(value, naming);
     },
   };
 }
@@ -87,4 +88,4 @@ export const cellsOf = (columns: readonly Column[], row: object, naming: Naming)
 export const csvHeadOf = (columns: readonly Column[]) => csvHead(headingsOf(columns));
 
 export const csvRowsOf = (columns: readonly Column[], rows: readonly object[], naming: Naming) =>
-  rows.map((row) => csvRow(cellsOf(columns, row, naming))).join('');
+  rows.map((row) => csvRow(cellsOf(columns, row, naming)));

@@ -48,27 +48,33 @@ interface ZonedDay {
 }
 
 const mostDaysRemembered = 20_000;
-const daysByZone = new Map<string, Map<Day, ZonedDay>>();
+const daysByZone = new Map<string, Map<number, ZonedDay>>();
 
 const askOffset = (ms: number, zone: string) => Math.round(DateTime.fromMillis(ms, { zone }).offset);
 
-/** Asking the zone is slow and an export words millions of times, so it is asked once about each day. */
-function zonedDay(utcDay: Day, zone: string): ZonedDay {
+const readTwoDigits = (text: string, index: number) =>
+  (text.charCodeAt(index) - 48) * 10 + text.charCodeAt(index + 1) - 48;
+
+/** A zone lookup is slow and an export formats millions of instants, so the result is cached for each UTC day. */
+function getZonedDay(at: Instant, zone: string): ZonedDay {
   let days = daysByZone.get(zone);
   if (!days || days.size > mostDaysRemembered) {
     days = new Map();
     daysByZone.set(zone, days);
   }
-  let found = days.get(utcDay);
-  if (!found) {
+  const yyyymmdd =
+    readTwoDigits(at, 0) * 1e6 + readTwoDigits(at, 2) * 1e4 + readTwoDigits(at, 5) * 100 + readTwoDigits(at, 8);
+  let zonedDay = days.get(yyyymmdd);
+  if (!zonedDay) {
+    const utcDay = at.slice(0, 10);
     const [first, last] = [0, dayMs].map((ms) => askOffset(Date.parse(utcDay) + ms, zone));
-    found = {
+    zonedDay = {
       offset: first === last ? first : undefined,
       yesterdayToTomorrow: [-1, 0, 1].map((step) => addDays(utcDay, step)),
     };
-    days.set(utcDay, found);
+    days.set(yyyymmdd, zonedDay);
   }
-  return found;
+  return zonedDay;
 }
 
 const dayMinutes = 24 * 60;
@@ -79,13 +85,11 @@ const clockFaces = Array.from(
   (_, minute) => `${twoDigits(Math.floor(minute / 60))}:${twoDigits(minute % 60)}`,
 );
 
-const numberAt = (text: string, index: number) => (text.charCodeAt(index) - 48) * 10 + text.charCodeAt(index + 1) - 48;
-
 /** What the zone's calendars and clocks show at that instant, and how far from UTC they are: `+09:30`. */
 export function localPartsOf(at: Instant, timeZone: string) {
   const utc = at.endsWith('Z') ? at : new Date(at).toISOString();
-  const { offset = askOffset(Date.parse(utc), timeZone), yesterdayToTomorrow } = zonedDay(utc.slice(0, 10), timeZone);
-  const sinceYesterday = dayMinutes + numberAt(utc, 11) * 60 + numberAt(utc, 14) + offset;
+  const { offset = askOffset(Date.parse(utc), timeZone), yesterdayToTomorrow } = getZonedDay(utc, timeZone);
+  const sinceYesterday = dayMinutes + readTwoDigits(utc, 11) * 60 + readTwoDigits(utc, 14) + offset;
   return {
     day: yesterdayToTomorrow[Math.floor(sinceYesterday / dayMinutes)] as Day,
     time: clockFaces[sinceYesterday % dayMinutes] as string,

@@ -12,16 +12,20 @@ import type { Reading } from '../context';
 import { createConcurrencyLimit } from '../http/concurrency-limit';
 import { sendFile } from '../http/downloads';
 import type { Exchange, QueryParams } from '../http/route';
-import { describeListParams, inBatches } from '../records/list';
+import { describeListParams } from '../records/list';
 import { asAtParam, readingAsAt } from '../records/load';
-import { prefetchItems } from '../records/prefetch';
+import { loadBatchesAhead } from '../records/prefetch';
 import { listedRecords } from '../records/routes';
+import { encodeLines } from './encode-lines';
 import { namerFor } from './names';
 import { offer } from './offers';
 
 // Each download holds a snapshot, and so one of the jobs' connections, for as long as its reader takes.
 const downloadLimit = createConcurrencyLimit(4);
-const stalledMs = 60_000;
+const idleTimeoutMs = 60_000;
+
+/** A batch's rows fit in the socket's buffer, so the database can send them while the previous batch is formatted. */
+const batchSize = 200;
 
 function readList(ctx: Reading, register: Register, { asAt, deleted, ...params }: QueryParams) {
   const reading = readingAsAt(ctx, asAt);
@@ -29,22 +33,16 @@ function readList(ctx: Reading, register: Register, { asAt, deleted, ...params }
   return { reading, where: and(listedRecords(reading, register, deleted), where), sort };
 }
 
-async function* csvOf(register: Register, { reading, where, sort }: ReturnType<typeof readList>) {
+async function* generateCsv(register: Register, { reading, where, sort }: ReturnType<typeof readList>) {
   const [columns, namer] = [registerColumns(register), await namerFor(reading)];
   const fields = [...listReadableFields(register.fields).map(([name]) => name), 'createdAt', 'updatedAt', sort.field];
   yield csvHeadOf(columns);
-  async function* readNamedBatches() {
-    for await (const records of inBatches(reading.tx, register, {
-      where,
-      sort,
-      fields,
-      asAt: reading.asAt,
-      limit: 500,
-    })) {
-      yield { records, naming: await namer(register.own, records) };
-    }
-  }
-  for await (const { records, naming } of prefetchItems(readNamedBatches())) yield csvRowsOf(columns, records, naming);
+  const query = { where, sort, fields, asAt: reading.asAt, limit: batchSize };
+  const batches = loadBatchesAhead(reading.tx, register, query, async (records) => ({
+    records,
+    naming: await namer(register.own, records),
+  }));
+  for await (const { records, naming } of batches) yield encodeLines(csvRowsOf(columns, records, naming));
 }
 
 async function sendCsv(register: Register, { asUser, query, reply, services }: Exchange<'/:id'>) {
@@ -59,7 +57,7 @@ async function sendCsv(register: Register, { asUser, query, reply, services }: E
     return read;
   });
   const bytes = new PassThrough();
-  reply.raw.setTimeout(stalledMs, () => reply.raw.destroy());
+  reply.raw.setTimeout(idleTimeoutMs, () => reply.raw.destroy());
   sendFile(
     reply,
     { fileName: `${register.name}-${list.reading.today}.csv`, mimeType: 'text/csv; charset=utf-8', bytes },
@@ -68,7 +66,7 @@ async function sendCsv(register: Register, { asUser, query, reply, services }: E
   // A failure breaks the connection, so that a part is never taken for the whole.
   await services.store
     .snapshot(list.reading.tx.orgId, (tx) =>
-      pipeline(csvOf(register, { ...list, reading: { ...list.reading, tx } }), bytes),
+      pipeline(generateCsv(register, { ...list, reading: { ...list.reading, tx } }), bytes),
     )
     .catch((error: Error) => bytes.destroy(error));
   return reply;

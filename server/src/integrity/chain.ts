@@ -8,10 +8,14 @@ import {
   sealedLog,
 } from '@compliance/domain/audit-log/chain';
 import { not, oneOf, related } from '@compliance/domain/records/filter';
+import type { Register } from '@compliance/domain/records/register';
 import { formatCount } from '@compliance/domain/records/wording';
 import { registers } from '@compliance/domain/registers';
 import { digestOf, linkAfter } from '../audit-log/log';
+import { groupedBy } from '../exports/dossiers';
+import type { Reader } from '../ports/store';
 import { inBatches } from '../records/list';
+import { loadBatchesAhead } from '../records/prefetch';
 import { type Examination, readEntry, subjectOf } from './examination';
 
 function problemWithEntry(sealed: SealedEntry, { digest }: ChainLink): string | undefined {
@@ -34,42 +38,51 @@ function checkLink({ found }: Examination, before: ChainHead, { seq, digest, lin
   }
 }
 
-/** Walking the records cannot find one that is gone, so each is looked for as its first entry goes by. */
-async function checkStillThere({ tx, found }: Examination, entries: readonly SealedEntry[]): Promise<void> {
-  for (const register of registers) {
-    const ids = entries.flatMap(({ action, entity, entityId }) =>
-      action === 'create' && entity === register.name ? entityId : [],
-    );
-    if (ids.length === 0) continue;
-    const there = new Set((await tx.find(register, { where: oneOf('id', ids), fields: [] })).map(({ id }) => id));
-    for (const recordId of ids.filter((id) => !there.has(id))) {
-      found({ register: register.name, recordId, problem: 'It is in the log but has been removed from its register.' });
-    }
-  }
+const batchSize = 250;
+
+/** Returns the `create` entries whose record no longer exists, which a scan of the records cannot find. */
+async function findOrphanedEntries(tx: Reader, entries: readonly SealedEntry[]): Promise<SealedEntry[]> {
+  const getCreations = groupedBy(
+    entries.filter(({ action }) => action === 'create'),
+    ({ entity }) => entity,
+  );
+  const findInRegister = async (register: Register) => {
+    const creations = getCreations(register.name);
+    if (creations.length === 0) return [];
+    const recordIds = creations.map(({ entityId }) => entityId);
+    const records = await tx.find(register, { where: oneOf('id', recordIds), fields: [] });
+    const existingIds = new Set(records.map(({ id }) => id));
+    return creations.filter(({ entityId }) => !existingIds.has(entityId));
+  };
+  return (await Promise.all(registers.map(findInRegister))).flat();
 }
 
-/** Recomputes every digest and link, and answers where the chain ends. */
+async function loadBatch(tx: Reader, links: readonly ChainLink[]) {
+  const entryIds = links.map(({ id }) => id);
+  const entries = await tx.find(sealedLog, { where: oneOf('id', entryIds) });
+  return { links, entries, orphanedEntries: await findOrphanedEntries(tx, entries) };
+}
+
+/** Recomputes every digest and link, and returns the chain's last link. */
 export async function checkChain(examination: Examination): Promise<ChainHead> {
   const { tx, found, advance } = examination;
   let head: ChainHead = { seq: 0, link: chainStart };
-  let chained = 0;
-  for await (const links of inBatches(tx, logChain, { sort: { field: 'seq' }, limit: 500 })) {
-    const entries = await tx.find(sealedLog, {
-      where: oneOf(
-        'id',
-        links.map(({ id }) => id),
-      ),
-    });
-    const byId = new Map(entries.map((sealed) => [sealed.id, sealed]));
+  let linkedEntryCount = 0;
+  const query = { sort: { field: 'seq' }, fields: ['seq', 'digest', 'link'], limit: batchSize };
+  const batches = loadBatchesAhead(tx, logChain, query, (links) => loadBatch(tx, links));
+  for await (const { links, entries, orphanedEntries } of batches) {
+    const entriesById = new Map(entries.map((sealed) => [sealed.id, sealed]));
     for (const link of links) {
       checkLink(examination, head, link);
-      const sealed = byId.get(link.id);
+      const sealed = entriesById.get(link.id);
       const problem = sealed ? problemWithEntry(sealed, link) : 'It has been removed from the log.';
       if (problem) found({ seq: link.seq, ...(sealed && subjectOf(sealed)), problem });
       head = { seq: link.seq, link: link.link };
     }
-    await checkStillThere(examination, entries);
-    chained += entries.length;
+    for (const sealed of orphanedEntries) {
+      found({ ...subjectOf(sealed), problem: 'It is in the log but has been removed from its register.' });
+    }
+    linkedEntryCount += entries.length;
     advance(links.length);
   }
 
@@ -80,7 +93,7 @@ export async function checkChain(examination: Examination): Promise<ChainHead> {
       problem: `The chain ends here, which is not its recorded end at entry ${formatCount(recorded?.seq ?? 0)}.`,
     });
   }
-  if ((await tx.count(sealedLog)) !== chained) {
+  if ((await tx.count(sealedLog)) !== linkedEntryCount) {
     for await (const strays of inBatches(tx, sealedLog, { where: not(related('id', logChain, 'id')) })) {
       for (const stray of strays)
         found({ ...subjectOf(stray), problem: 'It has a log entry that is not in the chain.' });

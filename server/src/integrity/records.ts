@@ -16,7 +16,9 @@ import { wordsOf } from '@compliance/domain/records/words';
 import { registers } from '@compliance/domain/registers';
 import { holdersAfter } from '../documents/holders';
 import { groupedBy, historiesOf } from '../exports/dossiers';
+import type { Reader } from '../ports/store';
 import { inBatches } from '../records/list';
+import { loadBatchesAhead } from '../records/prefetch';
 import type { Examination } from './examination';
 
 /** The table in which the save path keeps each version that it replaces. */
@@ -63,63 +65,70 @@ const dependantsOf = (register: Register): Dependant[] => [
   },
 ];
 
-const sameMembers = (a: readonly string[], b: readonly string[]) =>
-  [...a].sort().join('\n') === [...b].sort().join('\n');
+const batchSize = 100;
 
-const asStored = ({ fields }: Collection, rows: readonly Row[]) =>
-  rows.map((row) => canonicalJson(pick(row, Object.keys(fields) as (keyof Row)[])));
-
-async function checkBatch(
-  examination: Examination,
-  register: Register,
-  past: Collection<PastVersion>,
-  records: BaseRecord[],
-) {
-  const { tx, timeZone, found } = examination;
-  const ids = records.map(({ id }) => id);
-  const rowsBy = async <R extends Row>(table: Collection<R>, field: keyof R & string) =>
-    groupedBy(await tx.find(table, { where: oneOf(field, ids) }), (row) => row[field]);
-  const [historyOf, pastOfRecord, searchWords, dependants] = await Promise.all([
-    historiesOf(tx, register, ids),
-    rowsBy(past, 'id'),
-    tx.queries.searchWords(register, ids),
-    Promise.all(dependantsOf(register).map(async (one) => ({ ...one, storedOf: await rowsBy(one.table, 'recordId') }))),
-  ]);
-
-  function problemsWith(live: BaseRecord): string[] {
-    const versions = replay(register, historyOf(live.id).map(unseal));
-    const problems = [...discrepancies(register, versions, { live, past: pastOfRecord(live.id) }, timeZone)];
-    // What is worked out from a record that is already wrong would only say the same again.
-    if (problems.length > 0) return problems;
-    for (const { table, expected, storedOf } of dependants) {
-      if (!sameMembers(asStored(table, expected(versions)), asStored(table, storedOf(live.id)))) {
-        problems.push(`Its rows in ${table.name} do not follow from it.`);
-      }
-    }
-    if (!sameMembers(wordsOf(register.fields, live), searchWords.get(live.id) ?? [])) {
-      problems.push('The words by which a search finds it do not follow from it.');
-    }
-    return problems;
-  }
-
-  for (const live of records) {
-    const report = (problem: string) => found({ register: register.name, recordId: live.id, problem });
-    try {
-      problemsWith(live).forEach(report);
-    } catch {
-      // Text that has been tampered with can have any shape.
-      report('Its history cannot be read.');
-    }
-  }
+/** Whether `actual` is a permutation of `expected`, which has no duplicates. */
+function hasSameMembers(expected: readonly string[], actual: readonly string[]): boolean {
+  const unmatched = new Set(expected);
+  return actual.length === expected.length && actual.every((member) => unmatched.delete(member));
 }
 
-/** Replays the log against each of a register's records, their past versions and all that is worked out from them. */
-export async function checkRegister(examination: Examination, register: Register): Promise<void> {
-  const { tx, found, advance } = examination;
+const serialiseRows = ({ fields }: Collection, rows: readonly Row[]) =>
+  rows.map((row) => canonicalJson(pick(row, Object.keys(fields) as (keyof Row)[])));
+
+type Batch = Awaited<ReturnType<typeof loadBatch>>;
+
+/** Loads everything that `records` are compared with. */
+async function loadBatch(tx: Reader, register: Register, past: Collection<PastVersion>, records: BaseRecord[]) {
+  const ids = records.map(({ id }) => id);
+  const findRowsBy = async <R extends Row>(table: Collection<R>, field: keyof R & string) =>
+    groupedBy(await tx.find(table, { where: oneOf(field, ids) }), (row) => row[field]);
+  const loadDependant = async (dependant: Dependant) => ({
+    ...dependant,
+    getStoredRows: await findRowsBy(dependant.table, 'recordId'),
+  });
+  const [getHistory, getPastVersions, searchWords, dependants] = await Promise.all([
+    historiesOf(tx, register, ids),
+    findRowsBy(past, 'id'),
+    tx.queries.searchWords(register, ids),
+    Promise.all(dependantsOf(register).map(loadDependant)),
+  ]);
+  return { records, getHistory, getPastVersions, searchWords, dependants };
+}
+
+function listProblems(register: Register, live: BaseRecord, batch: Batch, timeZone: string): string[] {
+  const versions = replay(register, batch.getHistory(live.id).map(unseal));
+  const problems = [...discrepancies(register, versions, { live, past: batch.getPastVersions(live.id) }, timeZone)];
+  // The derived rows of a record that differs from the log would only repeat that problem.
+  if (problems.length > 0) return problems;
+  for (const { table, expected, getStoredRows } of batch.dependants) {
+    if (!hasSameMembers(serialiseRows(table, expected(versions)), serialiseRows(table, getStoredRows(live.id)))) {
+      problems.push(`Its rows in ${table.name} do not follow from it.`);
+    }
+  }
+  if (!hasSameMembers(wordsOf(register.fields, live), batch.searchWords.get(live.id) ?? [])) {
+    problems.push('The words by which a search finds it do not follow from it.');
+  }
+  return problems;
+}
+
+/** Replays the log against each of a register's records, their past versions and their derived rows. */
+export async function checkRegister({ tx, timeZone, found, advance }: Examination, register: Register): Promise<void> {
   const past = pastOf(register);
-  for await (const records of inBatches(tx, register, { limit: 200 })) {
-    await checkBatch(examination, register, past, records);
-    advance(records.length);
+  const batches = loadBatchesAhead(tx, register, { limit: batchSize }, (records) =>
+    loadBatch(tx, register, past, records),
+  );
+  for await (const batch of batches) {
+    for (const live of batch.records) {
+      const reportProblem = (problem: string) => found({ register: register.name, recordId: live.id, problem });
+      try {
+        listProblems(register, live, batch, timeZone).forEach(reportProblem);
+      } catch {
+        // Text that has been tampered with can have any shape.
+        reportProblem('Its history cannot be read.');
+      }
+    }
+    advance(batch.records.length);
   }
   const tables = [
     { table: past, field: 'id', ours: everything },

@@ -1,5 +1,6 @@
 import { type Finding, findingNoun, type Outcome, wordPlace } from '@compliance/domain/integrity/check';
 import { counted, formatCount } from '@compliance/domain/records/wording';
+import { loadAhead } from '../records/prefetch';
 import type { Parts } from '../services';
 import { examine } from './examine';
 import { examinePack } from './pack';
@@ -26,14 +27,15 @@ function tell(
   return findingCount === 0;
 }
 
-async function verifyOrganisation(parts: Parts, orgId: string, print: Print): Promise<boolean> {
-  const { head, ...outcome } = await examine(parts, orgId);
-  return tell(
-    print,
-    `Organisation ${orgId}`,
-    outcome,
-    `no problems found. The log ends at entry ${head?.seq}, link ${head?.link}.`,
-  );
+/** Checks two organisations at a time, because a small one spends half of its time waiting for the database. */
+async function verifyOrganisations(parts: Parts, orgIds: readonly string[], print: Print): Promise<boolean> {
+  let isIntact = true;
+  const outcomes = loadAhead(orgIds, 1, async (orgId) => ({ orgId, ...(await examine(parts, orgId)) }));
+  for await (const { orgId, head, ...outcome } of outcomes) {
+    const successMessage = `no problems found. The log ends at entry ${head?.seq}, link ${head?.link}.`;
+    isIntact = tell(print, `Organisation ${orgId}`, outcome, successMessage) && isIntact;
+  }
+  return isIntact;
 }
 
 /** Checks every organisation, or a pack and the organisation that it came from. Answers whether all is sound. */
@@ -41,9 +43,7 @@ export async function verify(parts: Parts, print: Print, file?: string): Promise
   const orgIds = await parts.store.directory.organisationIds();
   if (file === undefined) {
     if (orgIds.length === 0) print('This database has no organisations.');
-    let sound = true;
-    for (const orgId of orgIds) sound = (await verifyOrganisation(parts, orgId, print)) && sound;
-    return sound;
+    return verifyOrganisations(parts, orgIds, print);
   }
   const { about, ...outcome } = await examinePack(parts.store, file).catch((error: Error) => {
     throw new Error(`${file} could not be checked as an audit pack. ${error.message}`);
@@ -56,5 +56,5 @@ export async function verify(parts: Parts, print: Print, file?: string): Promise
     outcome,
     `it is unaltered, and the log up to entry ${about.chainHead.seq} is as it was when the pack was made.`,
   );
-  return (await verifyOrganisation(parts, about.orgId, print)) && packIsSound;
+  return (await verifyOrganisations(parts, [about.orgId], print)) && packIsSound;
 }

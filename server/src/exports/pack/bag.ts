@@ -1,18 +1,19 @@
 import { createHash } from 'node:crypto';
 import { PassThrough } from 'node:stream';
 import type { FileStore } from '../../ports/file-store';
+import { encodeLines } from '../encode-lines';
 import { paths } from './layout';
 import { WorkingFile } from './working-file';
 import { type EntryOptions, ZipArchive } from './zip-archive';
 
 /** A text file that grows while others are added. A ZIP takes one file at a time, so it is buffered on disk. */
 export interface Draft {
-  write(text: string): Promise<void>;
+  write(lines: readonly string[]): Promise<void>;
   /** Adds the file to the bag. */
   close(): Promise<void>;
 }
 
-const minDraftWriteLength = 64 * 1024;
+const minLinesPerWrite = 100;
 const maxBufferedDraftBytes = 1024 * 1024;
 
 /** Writes a BagIt bag (RFC 8493) as a ZIP, a file at a time. Those under `data/` are its payload. */
@@ -57,7 +58,7 @@ export class Bag {
     if (path.startsWith('data/')) {
       this.payload.sizeBytes += sizeBytes;
       this.payload.fileCount += 1;
-      await this.manifest.write(manifestLine);
+      await this.manifest.write([manifestLine]);
     } else this.tagManifest += manifestLine;
     return sha256;
   }
@@ -66,17 +67,16 @@ export class Bag {
     const stream = new PassThrough({ highWaterMark: maxBufferedDraftBytes });
     const file = new WorkingFile(this.files, stream, { isTemporary: true });
     this.draftFiles.add(file);
-    let unwrittenText = header;
+    const unwrittenLines = [header];
     return {
-      async write(text) {
-        unwrittenText += text;
-        if (unwrittenText.length < minDraftWriteLength) return;
-        const chunk = unwrittenText;
-        unwrittenText = '';
+      async write(lines) {
+        for (const line of lines) unwrittenLines.push(line);
+        if (unwrittenLines.length < minLinesPerWrite) return;
+        const chunk = encodeLines(unwrittenLines.splice(0));
         await file.runWrite((callback) => stream.write(chunk, callback));
       },
       close: async () => {
-        stream.end(unwrittenText);
+        stream.end(encodeLines(unwrittenLines));
         await this.add(path, file.readChunks());
         await file.discard();
         this.draftFiles.delete(file);

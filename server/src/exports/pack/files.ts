@@ -127,7 +127,7 @@ export async function writeFiles(pack: Pack, log: PackLog): Promise<FileProblem[
       pack.advance(recordsLikeOneFile);
     }
     const indexed = batch.map((document) => indexRows(pack, document, holdersOf(document.id), naming));
-    await csv.write(indexed.map(({ line }) => line).join(''));
+    await csv.write(indexed.map(({ line }) => line));
     await list.add(indexed.map(({ row }) => row));
     await log.add(documents, logBatch);
   }

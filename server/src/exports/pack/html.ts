@@ -3,6 +3,7 @@ import { formatCount } from '@compliance/domain/records/wording';
 import escapeHtml from 'escape-html';
 import { type Cell, type Content, heading, type Phrase, paragraph, phrasesOf, table } from '../../pdf/blocks';
 import { colours, washes } from '../../pdf/colours';
+import { encodeLines } from '../encode-lines';
 import { paths } from './layout';
 import type { Pack } from './pack';
 
@@ -76,7 +77,7 @@ export async function writePage(
   blocks: readonly Content[],
 ): Promise<void> {
   const root = '../'.repeat(path.split('/').length - 1);
-  const html = `<!doctype html>
+  const header = `<!doctype html>
 <html lang="en-AU">
 <meta charset="utf-8">
 <meta name="viewport" content="width=device-width, initial-scale=1">
@@ -85,11 +86,9 @@ export async function writePage(
 <style>${styles}</style>
 <header><a href="${root}${paths.index}">Audit pack index</a><span>${escapeHtml(`${organisation.name} · ${wordPeriod(order)}`)}</span></header>
 <main>
-${[heading(1, title), ...blocks].map((block) => renderBlock(block, root)).join('\n')}
-</main>
-</html>
 `;
-  await bag.add(path, html);
+  const lines = [heading(1, title), ...blocks].map((block) => `${renderBlock(block, root)}\n`);
+  await bag.add(path, encodeLines([header, ...lines, '</main>\n</html>\n']));
 }
 
 /** Links to the pages before and after one of several, and to the page above them. */

@@ -84,14 +84,15 @@ export function startLog(pack: Pack) {
 
   async function add(register: Register, { dossiers, naming, seqByEntryId }: RecordBatch): Promise<void> {
     const registerName = capitalised(register.noun.many);
-    let [csvText, proofText] = ['', ''];
+    const csvLines: string[] = [];
+    const proofLines: string[] = [];
     for (const { record, history } of dossiers) {
       const title = asText(fullTitleOf(register, record));
       for (const { sealed, entry, changeLines } of history) {
         const seq = seqByEntryId.get(sealed.id) ?? null;
         firstSeq = Math.min(firstSeq, seq ?? firstSeq);
-        proofText += `${JSON.stringify({ seq, salt: sealed.salt, entry: sealed.body } satisfies ProvenEntry)}\n`;
-        csvText += csvRow([
+        proofLines.push(`${JSON.stringify({ seq, salt: sealed.salt, entry: sealed.body } satisfies ProvenEntry)}\n`);
+        const cells = [
           String(seq ?? ''),
           localTime(entry.at, naming.timeZone),
           asText(wordActor(entry, naming)),
@@ -104,11 +105,12 @@ export function startLog(pack: Pack) {
           asText(changeLines.join('\n')),
           asText(wordParticulars(entry).join('\n')),
           sealed.id,
-        ]);
+        ];
+        csvLines.push(csvRow(cells));
       }
       count += history.length;
     }
-    await Promise.all([csv.write(csvText), proof.write(proofText)]);
+    await Promise.all([csv.write(csvLines), proof.write(proofLines)]);
   }
 
   async function close(): Promise<{ count: number; head: ChainHead }> {

@@ -23,7 +23,7 @@ export function startSpreadsheets(bag: Bag, register: Register, name: string, ti
     text: string,
     href: string,
     head: string,
-    rowsOf: (records: BaseRecord[], naming: Naming) => string,
+    rowsOf: (records: BaseRecord[], naming: Naming) => string[],
   ) => ({
     link: { text: `${text} (CSV)`, href } satisfies Phrase,
     draft: bag.createDraft(href, head),
@@ -44,7 +44,7 @@ export function startSpreadsheets(bag: Bag, register: Register, name: string, ti
       );
     sheets.push(
       sheet(field.label, paths.csv(`${name}-${child}`), head, (records, naming) =>
-        records.flatMap((record) => rowsOf(record, naming)).join(''),
+        records.flatMap((record) => rowsOf(record, naming)),
       ),
     );
   }
