@@ -62,6 +62,31 @@ test('a task that waits for the user is not repeated among the key dates', async
   await expect(page.getByRole('list', { name: 'Key dates' }).getByRole('listitem')).toHaveText([/Restock the van/]);
 });
 
+test('an overdue review opens its list', async ({ page, provider: { admin }, today }) => {
+  const risk = { category: 'Safety', likelihood: 2, consequence: 2 };
+  await admin.create('/risks', { ...risk, title: 'Bushfire', reviewDate: addDays(today, -1) });
+  await admin.create('/risks', { ...risk, title: 'Flood', reviewDate: addDays(today, 60) });
+  await signIn(page, admin);
+  await expect(link(page, '1 risk review')).toBeVisible();
+  await checkScreen(page, 'dashboard-overdue');
+  await link(page, '1 risk review').click();
+  await expect(page.getByRole('table', { name: 'Risks' }).getByRole('link')).toHaveText(['Bushfire']);
+});
+
+test('an unreviewed reportable incident waits once, to be reviewed', async ({ page, provider: { admin, staff } }) => {
+  await staff.create('/incidents', anIncident({ reportable: true }));
+  await signIn(page, admin);
+  await expect(page.getByRole('list', { name: 'Waiting for you' }).getByRole('listitem')).toHaveText([/To review/]);
+});
+
+test("a worker's expired credential opens the form that hands in its renewal", async ({ page, provider, today }) => {
+  const credentials = [{ kind: 'First aid', expiresAt: addDays(today, -1) }];
+  await provider.admin.create('/workers', aWorker({ userId: provider.staff.id, credentials }));
+  await signIn(page, provider.staff);
+  await page.getByRole('link', { name: /First aid.*Expired/ }).click();
+  await expect(page.getByRole('textbox', { name: 'Kind' })).toHaveValue('First aid');
+});
+
 test("a director's whole menu fits a 1280 × 720 window", async ({ page, provider }) => {
   await page.setViewportSize({ width: 1280, height: 720 });
   await signIn(page, provider.admin);

@@ -12,6 +12,7 @@ import { Button, Grid, Notice, Screen, scaled, sizes, Text, useDesk, useRoom } f
 import { Counts } from './Counts';
 import { Deadlines, useDeadlines } from './Deadlines';
 import { KeyDateList } from './KeyDateList';
+import { Overdue } from './Overdue';
 import { PinnedDisclaimer } from './PinnedDisclaimer';
 import { useQueues, Waiting } from './Waiting';
 
@@ -53,6 +54,7 @@ export function Dashboard() {
         {(!isStaff || deadlines.items.length > 0) && <Deadlines {...deadlines} />}
         <FirstSteps />
         {!isStaff && <Counts />}
+        <Overdue />
         <Grid min={scaled(340)} gap={32}>
           {worksHere && <Waiting queues={queues} />}
           <KeyDateList omittedPaths={shownTaskPaths} />

@@ -43,7 +43,7 @@ function ExpandableDates({ items, more, later }: KeyDates) {
   const [isExpanded, setExpanded] = useState(false);
   return (
     <>
-      {items.length === 0 && <Text colour="quiet">No reviews, expiries or other tasks fall in these days.</Text>}
+      {items.length === 0 && <Text colour="quiet">Nothing else is due or expiring.</Text>}
       <Dates label="Key dates" dates={isExpanded ? items : items.slice(0, collapsedRowCount)} />
       {isExpanded && more && (
         <Text size="small" colour="quiet">

@@ -14,6 +14,7 @@ import { useGet, useSignedIn } from '../sync';
 import { DueBadge } from '../tasks/DueBadge';
 import { Badge, Failed, Link, Loading, RuledList, Section, Text } from '../ui';
 import { DashboardRow, type DashboardRowProps } from './DashboardRow';
+import { useCredentialQueue } from './useCredentialQueue';
 
 const maxRowsPerQueue = 5;
 
@@ -36,11 +37,13 @@ function useQueue<R extends BaseRecord>(register: Register<R>, options: QueueOpt
   });
   const { items = [], total = 0 } = data ?? {};
   return {
-    rows: items.map((record) => ({
-      title: register.titleOf(record),
-      to: `${path}/${record.id}`,
-      ...describeRecord(record),
-    })),
+    rows: items.map(
+      (record): DashboardRowProps => ({
+        title: register.titleOf(record),
+        to: `${path}/${record.id}`,
+        ...describeRecord(record),
+      }),
+    ),
     link: total > items.length ? { label: `See all ${total} ${linkSuffix}`, to: hrefOf(path, params) } : undefined,
     isLoading: enabled && !data && !error,
     error,
@@ -50,11 +53,28 @@ function useQueue<R extends BaseRecord>(register: Register<R>, options: QueueOpt
 
 type Queue = ReturnType<typeof useQueue>;
 
+/** Keeps a record only in the first queue that lists it. */
+const omitRepeatedRows = (queues: Queue[]): Queue[] =>
+  queues.map((queue, index) => {
+    const earlierPaths = queues.slice(0, index).flatMap(({ rows }) => rows.map(({ to }) => to));
+    return { ...queue, rows: queue.rows.filter(({ to }) => !earlierPaths.includes(to)) };
+  });
+
 /** What this user is asked to do next. Regulator tasks are left to `Deadlines`. */
 export function useQueues(): Queue[] {
   const [{ user }, moment] = [useSignedIn(), useMoment()];
   const { nameOf } = usePeople();
-  return [
+  return omitRepeatedRows([
+    // These have no five-day task yet, so nothing else on the dashboard shows that deadline.
+    useQueue(incidents, {
+      enabled: may(user, 'update', incidents),
+      params: { view: 'toReview' },
+      linkSuffix: 'incidents to review',
+      describeRecord: () => ({
+        detail: 'Its five-day deadline is not counted yet',
+        badge: <Badge label="To review" tone="danger" />,
+      }),
+    }),
     useQueue(incidents, {
       enabled: may(user, 'update', incidents),
       params: { status: 'reported' },
@@ -79,6 +99,7 @@ export function useQueues(): Queue[] {
         badge: <DueBadge task={task} moment={moment} />,
       }),
     }),
+    useCredentialQueue(),
     useQueue(policies, {
       enabled: may(user, 'approve', policies),
       params: { view: 'toApprove' },
@@ -87,6 +108,12 @@ export function useQueues(): Queue[] {
         detail: 'Policy',
         badge: <Badge label={`Approve version ${version}`} tone="info" />,
       }),
+    }),
+    useQueue(policies, {
+      enabled: user.role === 'compliance',
+      params: { view: 'sentBack' },
+      linkSuffix: 'policies that were sent back',
+      describeRecord: () => ({ detail: 'Policy', badge: <Badge label="Sent back" tone="warning" /> }),
     }),
     useQueue(policies, {
       enabled: may(user, 'acknowledge', policies),
@@ -109,7 +136,7 @@ export function useQueues(): Queue[] {
         badge: <Badge label="To decide" tone="info" />,
       }),
     }),
-  ];
+  ]);
 }
 
 export function Waiting({ queues }: { queues: Queue[] }) {

@@ -15,7 +15,7 @@ const viewFilter = {
   param: 'view',
   label: 'Show',
   anyLabel: 'All',
-  options: optionsOf({ open: 'Open', counted: 'Not duplicate or spam' }),
+  options: optionsOf({ open: 'Open', toReview: 'Reportable, not reviewed', counted: 'Not duplicate or spam' }),
 };
 
 export function IncidentList() {

@@ -22,6 +22,7 @@ const views = optionsOf({
   toRead: 'For me to read',
   inForce: 'In force',
   toApprove: 'Waiting for approval',
+  sentBack: 'Sent back',
   reviewOverdue: 'Review overdue',
 });
 

@@ -76,6 +76,15 @@ export const complaints = defineRegister(
     reportedInFull: true,
     defaultSort: '-receivedAt',
     summary: ['receivedAt', 'status', 'channel', 'resolvedAt'],
+    keyDates: [
+      { field: 'acknowledgeBy', what: 'Complaint to acknowledge', where: is('status', 'received'), restricted: true },
+      {
+        field: 'resolveBy',
+        what: 'Complaint to resolve',
+        where: oneOf('status', unresolvedStatuses),
+        restricted: true,
+      },
+    ],
     titleOf: (complaint) => `${complaint.reference} ${excerptOf(complaint)}`,
   },
 );

@@ -25,6 +25,13 @@ export interface KeyDate {
   path: string;
 }
 
+/** A list of records whose key date has passed. */
+export interface OverdueList {
+  /** The list's length and kind: "2 risk reviews". */
+  title: string;
+  path: string;
+}
+
 export interface KeyDates {
   /** From today to `keyDateDays` ahead, soonest first. */
   items: KeyDate[];

@@ -1,7 +1,7 @@
 import { importedFields } from '../imports/fields';
 import { derivedExclusions } from '../records/concerns';
 import * as field from '../records/fields';
-import { oneOf } from '../records/filter';
+import { and, is, nothing, oneOf } from '../records/filter';
 import { defineRegister, type RowOf } from '../records/register';
 import {
   countsInStatistics,
@@ -10,6 +10,7 @@ import {
   reportsInForce,
   reportsVisibleTo,
 } from '../records/report';
+import { seesRestricted } from '../users/roles';
 import { reviewFields } from './review';
 
 export const incidentStatuses = {
@@ -31,6 +32,8 @@ export const reportableCategories = {
 export type ReportableCategory = keyof typeof reportableCategories;
 
 const { reference, ...sharedFields } = reportFields;
+
+const openIncidents = oneOf('status', ['reported', 'under_investigation']);
 
 export const incidents = defineRegister(
   {
@@ -64,7 +67,13 @@ export const incidents = defineRegister(
     permissions: reportPermissions,
     visibleTo: reportsVisibleTo,
     derived: [derivedExclusions],
-    views: { open: () => oneOf('status', ['reported', 'under_investigation']), counted: () => countsInStatistics },
+    views: {
+      open: () => openIncidents,
+      // `reviewedAt` is restricted, so it must not affect a staff member's list.
+      toReview: (_, viewer) =>
+        seesRestricted(viewer) ? and(openIncidents, is('reportable', true), is('reviewedAt', null)) : nothing,
+      counted: () => countsInStatistics,
+    },
     inForce: reportsInForce('occurredAt'),
     reportedInFull: true,
     defaultSort: '-occurredAt',

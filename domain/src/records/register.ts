@@ -71,7 +71,13 @@ export interface RegisterRules<R, A extends string> {
   titleOf(record: R): string;
   derived?: readonly Derived<R>[];
   /** The date fields that show among the dashboard's key dates, for the records that fit `where`. */
-  keyDates?: readonly { field: string; what: string; where?: Filter }[];
+  keyDates?: readonly {
+    field: string;
+    what: string;
+    where?: Filter;
+    /** Omitted for staff, who can see the record but have no part in this date. */
+    restricted?: boolean;
+  }[];
   /**
    * The records that an audit of the period needs although they did not change in it. It is asked of each record as it
    * stood at the period's end, and as it stands today. Without it, a record is in force from the time it is created.

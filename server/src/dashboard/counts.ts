@@ -13,7 +13,7 @@ import { countUncleared } from '../screening/grid';
 import { countCredentials } from '../workers/credentials';
 
 /** The length of `/register?view=…` for this viewer. */
-async function countView(reading: Reading, register: Register, view: string): Promise<number> {
+export async function countView(reading: Reading, register: Register, view: string): Promise<number> {
   const { tx, viewer, asAt } = reading;
   const where = and(visible(register, viewer), notDeleted, readListParams(register, { view }, viewer, reading).where);
   return where === nothing ? 0 : tx.count(register, { where, asAt });

@@ -38,8 +38,9 @@ const lastDay = ({ today, daysAhead = keyDateDays }: Outlook) => addDays(today, 
 const comingUp = (reading: Outlook, field: string) =>
   and(atLeast(field, reading.today), atMost(field, lastDay(reading)));
 
-const declaredBy = (reading: Outlook, register: Register): Promise<KeyDate[]>[] =>
-  (register.keyDates ?? []).map(async ({ field, what, where: applies = everything }) => {
+const listDeclaredDates = (reading: Outlook, register: Register): Promise<KeyDate[]>[] =>
+  (register.keyDates ?? []).map(async ({ field, what, where: applies = everything, restricted }) => {
+    if (restricted && !seesRestricted(reading.viewer)) return [];
     const where = and(visible(register, reading.viewer), notDeleted, applies, comingUp(reading, field));
     const records = where === nothing ? [] : await reading.tx.find(register, { where, sort: { field }, limit });
     return records.map((record) => ({
@@ -115,7 +116,7 @@ export async function keyDates(reading: Outlook): Promise<KeyDates> {
     registration(reading),
     credentialExpiries(reading),
     evidenceExpiries(reading),
-    ...modules.flatMap((register) => declaredBy(reading, register)),
+    ...modules.flatMap((register) => listDeclaredDates(reading, register)),
   ]);
   const all = found.flat().sort((a, b) => a.day.localeCompare(b.day));
   const last = lastDay(reading);

@@ -4,6 +4,7 @@ import { route } from '../http/route';
 import { asAtParam, readingAsAt } from '../records/load';
 import { dashboardCounts } from './counts';
 import { keyDates } from './key-dates';
+import { listOverdue } from './overdue';
 
 export const dashboardFeature: Feature = {
   routes: [
@@ -18,9 +19,12 @@ export const dashboardFeature: Feature = {
     route({
       method: 'GET',
       path: '/dashboard/key-dates',
-      summary: "The next 30 days' reviews, expiries and tasks, and the registration's dates",
+      summary: "The next 30 days' reviews, expiries and tasks, the registration's dates, and the overdue reviews",
       roles: everyone,
-      handle: keyDates,
+      async handle(ctx) {
+        const [upcoming, overdue] = await Promise.all([keyDates(ctx), listOverdue(ctx)]);
+        return { ...upcoming, overdue };
+      },
     }),
   ],
 };
