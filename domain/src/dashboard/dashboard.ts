@@ -16,6 +16,8 @@ export interface DashboardCounts {
 
 export const keyDateDays = 30;
 
+export const registrationDateKind = 'Registration';
+
 export interface KeyDate {
   day: Day;
   /** The kind of date: "Risk review". */

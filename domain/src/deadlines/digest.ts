@@ -1,7 +1,8 @@
-import type { KeyDate } from '../dashboard/dashboard';
+import { type KeyDate, registrationDateKind } from '../dashboard/dashboard';
 import { counted } from '../records/wording';
 import { type Task, tasks } from '../tasks/task';
 import { addDays, atTime, type Day, dayOf, type Instant } from '../time/dates';
+import { expiringWithinDays } from '../workers/credentials';
 
 export const morningOf = (day: Day, timeZone: string) => atTime(day, '07:00', timeZone);
 
@@ -25,8 +26,18 @@ export function taskLines(tallies: readonly Tally[], today: Day): string[] {
   ];
 }
 
+/** A registration date's title is the product's own text, so unlike a record's title it may go in an e-mail. */
+const isRegistrationDate = ({ what }: KeyDate) => what === registrationDateKind;
+
 /** `Credential expires today: 2`, for each kind of key date but tasks, which have lines of their own. */
-export function keyDateLines(dates: readonly KeyDate[], today: Day): string[] {
-  const kinds = dates.filter(({ day, path }) => day === today && !path.startsWith('/tasks')).map(({ what }) => what);
-  return [...new Set(kinds)].map((kind) => `${kind} today: ${kinds.filter((what) => what === kind).length}`);
+export function formatKeyDateLines(dates: readonly KeyDate[], today: Day): string[] {
+  const dueDates = dates.filter(({ day, path }) => day === today && !path.startsWith('/tasks'));
+  const kinds = dueDates.filter((date) => !isRegistrationDate(date)).map(({ what }) => what);
+  return [
+    ...[...new Set(kinds)].map((kind) => `${kind} today: ${kinds.filter((what) => what === kind).length}`),
+    ...dueDates.filter(isRegistrationDate).map(({ title }) => `Today: ${title}`),
+  ];
 }
+
+/** The expiry dates that a worker is warned of today: 30 days ahead, 7 days ahead, and today. */
+export const listExpiryWarningDays = (today: Day) => [expiringWithinDays, 7, 0].map((days) => addDays(today, days));

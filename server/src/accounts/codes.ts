@@ -27,7 +27,7 @@ const purposes = {
     refusal: 'This invitation has expired or has already been used. Ask your organisation to send a new one.',
     letter: {
       subject: 'Your invitation to NDIS Provider Compliance',
-      text: 'Your organisation has invited you. Open this link to choose a password. It works once, for 7 days.',
+      text: 'The provider named below has invited you to its app for incidents, complaints, policies and tasks. Open this link to choose a password. It works once, for 7 days.',
       path: '/accept-invite',
     },
   },

@@ -1,4 +1,4 @@
-import { type KeyDate, type KeyDates, keyDateDays } from '@compliance/domain/dashboard/dashboard';
+import { type KeyDate, type KeyDates, keyDateDays, registrationDateKind } from '@compliance/domain/dashboard/dashboard';
 import { documents } from '@compliance/domain/documents/document';
 import { documentHolders } from '@compliance/domain/documents/holders';
 import { incidents } from '@compliance/domain/incidents/incident';
@@ -106,7 +106,7 @@ async function registration(reading: Outlook): Promise<KeyDate[]> {
   if (!seesRestricted(reading.viewer)) return [];
   return registrationDates(await loadOrganisation(reading))
     .filter(({ day }) => day >= reading.today)
-    .map(({ day, title }) => ({ day, what: 'Registration', title, path: '/readiness' }));
+    .map(({ day, title }) => ({ day, what: registrationDateKind, title, path: '/readiness' }));
 }
 
 /** The reviews, expiries and tasks that are coming up, from every register that the viewer can see. */

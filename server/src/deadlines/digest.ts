@@ -1,4 +1,4 @@
-import { keyDateLines, taskLines } from '@compliance/domain/deadlines/digest';
+import { formatKeyDateLines, listExpiryWarningDays, taskLines } from '@compliance/domain/deadlines/digest';
 import { incidents } from '@compliance/domain/incidents/incident';
 import { visible } from '@compliance/domain/records/access';
 import { and, atLeast, atMost, is, isNot, notDeleted, oneOf, or, related } from '@compliance/domain/records/filter';
@@ -7,6 +7,7 @@ import { addDays } from '@compliance/domain/time/dates';
 import { formatDay, formatInstant } from '@compliance/domain/time/format';
 import { isManager, managers, type Viewer } from '@compliance/domain/users/roles';
 import { users, withAccess } from '@compliance/domain/users/user';
+import { countedCredentials, notLeft } from '@compliance/domain/workers/credentials';
 import type { Work } from '../context';
 import { keyDates } from '../dashboard/key-dates';
 import { queueMail } from '../mail/mail';
@@ -29,22 +30,29 @@ const notifiedButUnreviewed = ({ today }: Work) =>
     related('linkedId', incidents, 'id', and(is('reportable', true), is('reviewedAt', null))),
   );
 
+const matchExpiryWarnings = ({ today }: Work) =>
+  and(oneOf('expiresAt', listExpiryWarningDays(today)), isNot('userId', null), notLeft(today));
+
 const keyDatesToday = async (work: Work, viewer: Viewer) =>
-  keyDateLines((await keyDates({ ...work, viewer, daysAhead: 0 })).items, work.today);
+  formatKeyDateLines((await keyDates({ ...work, viewer, daysAhead: 0 })).items, work.today);
 
 const under = (heading: string, lines: string[]) => (lines.length > 0 ? [heading, ...lines] : []);
 
 async function sendDigest(work: Work, user: Viewer, withKeyDates: boolean): Promise<void> {
-  const { tx, today, timeZone } = work;
+  const { tx, now, today, timeZone } = work;
   const theirs = and(is('assigneeId', user.id), visible(tasks, user));
   const soonest = { sort: { field: 'dueAt' }, limit: mostNamed };
-  const [tallies, deadlines, notified, dates] = await Promise.all([
+  const [tallies, deadlines, notified, expiring, dates] = await Promise.all([
     tx.countBy(tasks, ['dueDate', 'reminderDays'], { where: and(theirs, withinReach(work)) }),
     tx.find(tasks, {
       ...soonest,
       where: and(theirs, openDuties, atMost('dueDate', addDays(today, deadlinesAheadDays))),
     }),
     tx.find(tasks, { ...soonest, where: and(theirs, notifiedButUnreviewed(work)) }),
+    tx.find(countedCredentials, {
+      where: and(is('userId', user.id), matchExpiryWarnings(work)),
+      sort: { field: 'expiresAt' },
+    }),
     withKeyDates && isManager(user) ? keyDatesToday(work, user) : [],
   ]);
   const linkedIds = [...deadlines, ...notified].flatMap(({ linkedId }) => linkedId ?? []);
@@ -54,16 +62,20 @@ async function sendDigest(work: Work, user: Viewer, withKeyDates: boolean): Prom
 
   const counts = [...taskLines(tallies, today), ...dates];
   const unreviewed = isManager(user) ? notified.flatMap((task) => incidentOf(task)?.reference ?? []) : [];
-  if (counts.length + unreviewed.length === 0) return;
+  if (counts.length + unreviewed.length + expiring.length === 0) return;
 
-  const named = deadlines.flatMap((task) =>
-    task.dueAt ? `${nameDuty(task, incidentOf(task))}, due ${formatInstant(task.dueAt, timeZone)}` : [],
-  );
+  const deadlineLines = deadlines.flatMap((task) => {
+    if (!task.dueAt) return [];
+    const state = task.dueAt < now ? 'overdue since' : 'due';
+    return `${nameDuty(task, incidentOf(task))}, ${state} ${formatInstant(task.dueAt, timeZone)}`;
+  });
+  const expiryLines = expiring.flatMap(({ expiresAt }) => (expiresAt ? `One expires on ${formatDay(expiresAt)}` : []));
   const paragraphs = [
     counts,
-    under('Your next regulator deadlines:', named),
-    under('The five-day deadline is not counted until the review has begun:', unreviewed),
-    ['You can turn this e-mail off in Settings.'],
+    under('Your deadlines with the NDIS Commission:', deadlineLines),
+    under('Review these incidents now. A five-day notice may be due, and has no task until you do:', unreviewed),
+    under('Renew your credentials, and hand in the new certificates:', expiryLines),
+    ['You can turn this e-mail off in Settings. Your dashboard has the details:'],
   ];
   await queueMail(work, {
     userId: user.id,
@@ -80,13 +92,15 @@ async function sendDigest(work: Work, user: Viewer, withKeyDates: boolean): Prom
  */
 export async function sendDigests(work: Work): Promise<void> {
   const { tx, today } = work;
-  const [tallies, notifiers, dates] = await Promise.all([
+  const [tallies, notifiers, expiring, dates] = await Promise.all([
     tx.countBy(tasks, ['assigneeId', 'dueDate', 'reminderDays'], { where: withinReach(work) }),
     tx.countBy(tasks, ['assigneeId'], { where: notifiedButUnreviewed(work) }),
+    tx.find(countedCredentials, { where: matchExpiryWarnings(work), fields: ['userId'] }),
     keyDatesToday(work, { id: tx.orgId, role: 'auditor' }),
   ]);
   const due = tallies.filter((tally) => taskLines([tally], today).length > 0);
-  const ids = [...new Set([...due, ...notifiers].map(({ assigneeId }) => assigneeId))];
+  const assigneeIds = [...due, ...notifiers].map(({ assigneeId }) => assigneeId);
+  const ids = [...new Set([...assigneeIds, ...expiring.flatMap(({ userId }) => userId ?? [])])];
   if (ids.length + dates.length === 0) return;
   const concerned = or(oneOf('id', ids), oneOf('role', dates.length > 0 ? managers : []));
   const recipients = await tx.find(users, {

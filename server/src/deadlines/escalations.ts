@@ -15,12 +15,15 @@ import { loadOffice, type Office, omitExcludedManagers, seniorsIn } from './hand
 
 const alarmsAtOnce = 100;
 
-async function mailSeniors(
+/** Mails the admins of `office`, and `assigneeId` too if that user is one of its managers. */
+async function sendEscalation(
   work: Work,
   office: Office,
   letter: Omit<Letter, 'userId'> & { once: string },
+  assigneeId?: string,
 ): Promise<void> {
-  await Promise.all(seniorsIn(office).map(({ id }) => queueMail(work, { ...letter, userId: id })));
+  const recipients = new Set([...seniorsIn(office), ...office.managers.filter(({ id }) => id === assigneeId)]);
+  await Promise.all([...recipients].map(({ id }) => queueMail(work, { ...letter, userId: id })));
 }
 
 async function escalateReport(work: Work, office: Office, alarm: Alarm): Promise<void> {
@@ -28,7 +31,7 @@ async function escalateReport(work: Work, office: Office, alarm: Alarm): Promise
   const [report] = await work.tx.find(register, { where: is('id', alarm.id) });
   if (!report) return;
   const arrived = formatInstant(report.createdAt, work.timeZone);
-  await mailSeniors(work, omitExcludedManagers(office, report), {
+  await sendEscalation(work, omitExcludedManagers(office, report), {
     path: `/${register.name}/${report.id}`,
     subject: `Not taken up after ${escalationHours.unattended} hours: ${report.reference}`,
     text: `The ${register.noun.one} ${report.reference} arrived on ${arrived}, and no manager has taken it up.`,
@@ -43,12 +46,13 @@ async function escalateDeadline(work: Work, office: Office, alarm: Alarm): Promi
   if (!passed) await setAlarm(work, tasks, task.id, task.dueAt);
   const [incident] = task.linkedId ? await work.tx.find(incidents, { where: is('id', task.linkedId) }) : [];
   const name = nameDuty(task, incident);
-  await mailSeniors(work, incident ? omitExcludedManagers(office, incident) : office, {
+  const letter = {
     path: incident ? `/incidents/${incident.id}` : `/tasks/${task.id}`,
     subject: `${passed ? 'Deadline passed' : `Due within ${escalationHours.deadlineNear} hours`} – ${name}`,
     text: `"${name}" ${passed ? 'was' : 'is'} due ${formatInstant(task.dueAt, work.timeZone)}, and is not recorded as done.`,
     once: `${passed ? 'passed' : 'near'}/${task.id}/${task.dueAt}`,
-  });
+  };
+  await sendEscalation(work, incident ? omitExcludedManagers(office, incident) : office, letter, task.assigneeId);
 }
 
 /** Deals with a batch of the alarms that are due, and says whether there may be more. */

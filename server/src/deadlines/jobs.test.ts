@@ -2,6 +2,7 @@ import { complaints } from '@compliance/domain/complaints/complaint';
 import { incidents } from '@compliance/domain/incidents/incident';
 import { describeApi, testStart } from '../../test/describe-api';
 import { aComplaint, anIncident, aRisk, aTask } from '../../test/samples';
+import { aWorker } from '../../test/workers';
 import { asSystem } from '../context';
 import { create } from '../records/save';
 
@@ -77,6 +78,18 @@ describeApi('mail and scheduled work', (t) => {
     }
   });
 
+  test("a deadline's warnings also go to the manager who holds its task", async () => {
+    await report({ reportable: true });
+
+    await tick('2027-01-07T21:00:00Z');
+    await tick('2027-01-08T01:00:00Z');
+
+    expect(subjectsTo(t.compliance, /– Notify/)).toEqual([
+      'Deadline passed – Notify regulator: INC-0001',
+      'Due within 4 hours – Notify regulator: INC-0001',
+    ]);
+  });
+
   test('after downtime only what still holds is sent, and escalation follows corrections', async () => {
     const [, withdrawn, moved] = [
       await report({ reportable: true }),
@@ -129,13 +142,41 @@ describeApi('mail and scheduled work', (t) => {
     await t.compliance.change(`/tasks/${(await tasksWhere({}))[0].id}`, { status: 'done' });
     await t.compliance.create('/risks', aRisk({ reviewDate: '2027-01-08' }));
     await tick('2027-01-08T07:00:00+11:00');
-    expect(t.mail.to(t.compliance).at(-1).text).toMatch(/today: 1.*not counted.*INC-0001/s);
+    expect(t.mail.to(t.compliance).at(-1).text).toMatch(/today: 1.*five-day notice.*INC-0001/s);
     expect(t.mail.to(t.admin)).toMatchObject([{ text: expect.stringMatching(/^Risk review.* today: 1/) }]);
     expect([...subjectsTo(t.staff), ...subjectsTo(t.auditor)]).toEqual([]);
 
     await t.compliance.change(`/incidents/${incident.id}`, { awareAtConfirmed: true });
     await tick('2027-01-09T07:00:00+11:00');
     expect(subjectsTo(t.compliance, /What is due/)).toHaveLength(1);
+  });
+
+  const findDigests = (user) => t.mail.to(user).filter(({ subject }) => subject.startsWith('What is due'));
+
+  test('the digest calls a passed deadline overdue', async () => {
+    await report({ reportable: true });
+    await tick('2027-01-09T07:00:00+11:00');
+    expect(findDigests(t.compliance)[0].text).toContain('INC-0001, overdue since 8 Jan 2027, 12:00 pm');
+  });
+
+  test('the digest names a registration date', async () => {
+    await t.admin.change('/organisation', { registrationEndsOn: '2027-07-08' });
+    await tick('2027-01-08T07:00:00+11:00');
+    expect(findDigests(t.admin)[0].text).toContain('Today: Renewal window opens');
+  });
+
+  test('the digest warns a worker 30 days and 7 days before their credential expires, and on its last day', async () => {
+    const credentials = [{ kind: 'First aid', expiresAt: '2027-02-07' }];
+    await t.admin.create('/workers', aWorker({ userId: t.staff.id, credentials }));
+
+    for (const day of ['01-08', '01-09', '01-31', '02-07', '02-08']) await tick(`2027-${day}T07:00:00+11:00`);
+
+    const text = expect.stringContaining('One expires on 7 Feb 2027');
+    expect(findDigests(t.staff)).toMatchObject([
+      { subject: 'What is due: 8 Jan 2027', text },
+      { subject: 'What is due: 31 Jan 2027', text },
+      { subject: 'What is due: 7 Feb 2027', text },
+    ]);
   });
 
   test('tasks and mail skip the managers whom a report concerns', async () => {
