@@ -23,6 +23,7 @@ function RaiseIncidentForm({ complaint }: { complaint: Complaint }) {
       input={incidentInput}
       title={`Raise an incident from ${complaint.reference}`}
       submitLabel="Raise incident"
+      savedMessage={({ reference }) => `Incident ${reference} raised.`}
       postTo={`/complaints/${complaint.id}/incidents`}
       back={`/complaints/${complaint.id}`}
       start={{ description: complaint.summary, occurredAt: complaint.receivedAt, clientId }}

@@ -1,4 +1,4 @@
-import { array, boolean, number, type ObjectShape, object, type Schema, string } from 'yup';
+import { array, boolean, type Message, number, type ObjectShape, object, type Schema, string } from 'yup';
 import { isDay, parseInstant } from '../time/dates';
 
 // The yup schemas behind each kind of field. Messages name the field and never repeat the value.
@@ -18,7 +18,7 @@ export const textSchema = (label: string, max: number) =>
     .max(max, `${label} must be ${max} characters or fewer.`)
     .required(missing(label));
 
-const shaped = (label: string, message: string, fits: (value: string) => boolean) =>
+const shaped = (label: string, message: Message, fits: (value: string) => boolean) =>
   string()
     .typeError(message)
     .transform((value: unknown) => (value === '' ? null : value))
@@ -32,8 +32,19 @@ export const idSchema = (label: string) =>
 export const daySchema = (label: string) =>
   shaped(label, `${label} must be a real date.`, isDay).meta({ jsonSchema: { format: 'date' } });
 
+/** A form passes on a date without a time, or a time without a date, as it was typed. */
+function describeInvalidInstant(label: string, value: unknown): string {
+  if (typeof value === 'string' && isDay(value)) return `${label} needs a time as well as a date.`;
+  if (typeof value === 'string' && !value.includes('T')) return `${label} must be a real date and time.`;
+  return `${label} must be a real date and time, with its time zone.`;
+}
+
 export const instantSchema = (label: string) =>
-  shaped(label, `${label} must be a real date and time, with its time zone.`, (value) => parseInstant(value) !== null)
+  shaped(
+    label,
+    ({ value }) => describeInvalidInstant(label, value),
+    (value) => parseInstant(value) !== null,
+  )
     .transform((value: unknown) => (typeof value === 'string' ? (parseInstant(value) ?? value) : value))
     .meta({ jsonSchema: { format: 'date-time' } });
 

@@ -5,11 +5,12 @@ import { requirePermission } from '@compliance/domain/records/access';
 import { findSentReport } from '../concerns/exclusions';
 import { lockHandlers } from '../concerns/handlers';
 import { type Context, loadOrganisation, type Work } from '../context';
+import { lockDeadlines } from '../deadlines/duty-tasks';
 import { loadToChange } from '../records/load';
 import { announce, receive } from '../records/receive';
 import { authorOf, saveAsManager } from '../records/reports';
 import { newRecord } from '../records/save';
-import { copyAddedConcerns } from './linked-incidents';
+import { copyAddedConcerns, correctLinkedAwareAt } from './linked-incidents';
 import { setTargetDates } from './targets';
 
 /** Takes in a new complaint, from a user or from the public. */
@@ -28,10 +29,12 @@ export async function logComplaint(ctx: Context, input: ComplaintInput): Promise
 
 export async function updateComplaint(ctx: Context, id: string, changes: ComplaintChanges): Promise<Complaint> {
   if (changes.concernsUserIds) await lockHandlers(ctx);
+  if (changes.receivedAt) await lockDeadlines(ctx);
   const before = await loadToChange(ctx, complaints, id, { seen: changes.updatedAt });
   let edited = changeComplaint(before, changes, authorOf(ctx));
   if (edited.receivedAt !== before.receivedAt) edited = setTargetDates(edited, await loadOrganisation(ctx));
   const after = await saveAsManager(ctx, complaints, before, edited, changes.reason);
   await copyAddedConcerns(ctx, before, after);
+  await correctLinkedAwareAt(ctx, before, after, changes.reason);
   return after;
 }

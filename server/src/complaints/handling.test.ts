@@ -9,6 +9,11 @@ describeApi(
       return { ...complaint, path: `/complaints/${complaint.id}` };
     }
 
+    test('refuses a receivedAt with no time, since it can start a 24-hour clock', async () => {
+      const { body } = await t.staff.post('/complaints', aComplaint({ receivedAt: '2027-01-06' })).expect(400);
+      expect(body.errors).toEqual([{ field: 'receivedAt', message: 'Received needs a time as well as a date.' }]);
+    });
+
     describe('targets', () => {
       const setTargets = (complaintAcknowledgeDays, complaintResolveDays) =>
         t.admin.change('/organisation', { complaintAcknowledgeDays, complaintResolveDays });
@@ -81,6 +86,47 @@ describeApi(
       test('starts its clock no later than the complaint was logged', async () => {
         const complaint = await createComplaint({ receivedAt: '2028-01-06T03:00:00Z' });
         expect((await raiseIncident(complaint)).awareAt).toBe(testStart);
+      });
+
+      test("moves its deadline when the complaint's received time is corrected", async () => {
+        const complaint = await createComplaint({ receivedAt: '2027-01-06T03:00:00Z' });
+        const { id } = await raiseIncident(complaint);
+
+        await t.admin.change(complaint.path, { receivedAt: '2027-01-05T03:00:00Z' });
+
+        expect((await t.admin.read('/tasks', { linkedId: id })).items).toMatchObject([
+          { dueAt: '2027-01-06T03:00:00.000Z' },
+        ]);
+      });
+
+      test('logs why its clock moved', async () => {
+        const complaint = await createComplaint({ receivedAt: '2027-01-06T03:00:00Z' });
+        const { id } = await raiseIncident(complaint);
+
+        await t.admin.change(complaint.path, { receivedAt: '2027-01-05T03:00:00Z', reason: 'She rang first' });
+
+        const [entry] = (await t.admin.read('/audit-log', { entityId: id, action: 'update' })).items;
+        expect(entry.particulars.reason).toBe('The received time of CMP-0001 was corrected. She rang first');
+      });
+
+      test('keeps a clock that a manager has set in its review', async () => {
+        const complaint = await createComplaint({ receivedAt: '2027-01-06T03:00:00Z' });
+        const path = `/incidents/${(await raiseIncident(complaint)).id}`;
+        const { awareAt } = await t.admin.change(path, { awareAt: '2027-01-04T03:00:00Z', reason: 'A worker knew' });
+
+        await t.admin.change(complaint.path, { receivedAt: '2027-01-05T03:00:00Z' });
+
+        expect(await t.admin.read(path)).toMatchObject({ awareAt });
+      });
+
+      test('keeps its clock when a manager whom it concerns corrects the complaint', async () => {
+        const complaint = await createComplaint({ receivedAt: '2027-01-05T03:00:00Z' });
+        const path = `/incidents/${(await raiseIncident(complaint)).id}`;
+        await t.compliance.change(path, { concernsUserIds: [t.admin.id] });
+
+        await t.admin.change(complaint.path, { receivedAt: '2027-01-06T03:00:00Z' });
+
+        expect(await t.compliance.read(path)).toMatchObject({ awareAt: complaint.receivedAt });
       });
 
       test('is hidden from the users whom the complaint concerns', async () => {
