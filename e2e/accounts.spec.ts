@@ -124,7 +124,7 @@ test('a manager resets a password, must set up an authenticator, and later uses 
   await office.getByRole('checkbox', { name: 'Compliance manager' }).click();
   await checkScreen(office, 'sign-in-rules');
   await button(office, 'Save').click();
-  await expect(toast(office)).toHaveText('Organisation saved.');
+  await expect(toast(office)).toHaveText('Sign-in rules saved.');
 
   await page.goto('/app/sign-in');
   await link(page, 'Forgot password').click();
@@ -284,4 +284,21 @@ test('an admin edits the organisation, disables a manager and completes a deleti
   await confirm(page, 'Complete request');
   await expect(page.getByText(/^Former user \w+$/)).toBeVisible();
   await staff.get('/me').expect(401);
+});
+
+test('Disable is offered for an admin only once there is another', async ({ page, provider }) => {
+  await signIn(page, provider.admin, `/users/${provider.admin.id}`);
+  await expect(button(page, 'End all sign-ins')).toBeVisible();
+  await expect(button(page, 'Disable')).toHaveCount(0);
+
+  await provider.addUser('admin');
+  await signIn(page, provider.admin, `/users/${provider.admin.id}`);
+
+  await expect(button(page, 'Disable')).toBeVisible();
+});
+
+test("the set-up form lists its errors in its fields' order", async ({ page, server }) => {
+  await page.goto(await createSetUpLink(server.services));
+  await button(page, 'Create organisation').click();
+  await expect(page.getByRole('alert').getByRole('button')).toContainText(['Organisation name', 'State or territory']);
 });

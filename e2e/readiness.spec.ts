@@ -23,7 +23,7 @@ test('a director loads the standards, and mends the gaps of one from the readine
 }) => {
   await approvedPolicy(provider);
   await signIn(page, provider.admin);
-  await expect(page.getByText('2 of 5 done')).toBeVisible();
+  await expect(page.getByText('2 of 6 done')).toBeVisible();
   await link(page, 'Add your Practice Standards').click();
   await choose(page, 'Registration groups', '0132 Specialised support coordination');
   await button(page, 'Done').click();
@@ -79,11 +79,11 @@ test('a director loads the standards, and mends the gaps of one from the readine
   await expect(getGapLink(page, 'No owner')).toHaveCount(0);
 
   await openMenu(page, 'Dashboard');
-  await expect(page.getByText('4 of 5 done')).toBeVisible();
+  await expect(page.getByText('4 of 6 done')).toBeVisible();
   await checkScreen(page, 'first-steps');
   await button(page, 'Hide: First steps').click();
   await button(page, 'Hide first steps').click();
-  await expect(page.getByText('4 of 5 done')).toHaveCount(0);
+  await expect(page.getByText('4 of 6 done')).toHaveCount(0);
 });
 
 test('a manager adds an obligation of their own, which an auditor can only read', async ({

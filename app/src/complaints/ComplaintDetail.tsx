@@ -72,9 +72,9 @@ function Detail({ complaint }: { complaint: Complaint }) {
           'complainantContact',
         ]}
       />
+      <LinkedIncidents complaint={complaint} />
       <FollowUps {...shown} />
       <Notes {...shown} />
-      <LinkedIncidents complaint={complaint} />
     </RecordLayout>
   );
 }

@@ -48,7 +48,7 @@ export function ComplaintPageSettings() {
               <PageLink url={url} />
             ) : (
               <Notice tone="neutral" title="The page is off">
-                Only an admin can turn it on.
+                {!canChange && 'Only a director can turn it on.'}
               </Notice>
             )}
             {canChange && (

@@ -43,7 +43,7 @@ export function IncidentDeadlines({ incident }: { incident: Incident }) {
 
 function Deadline({ task }: { task: Task }) {
   const [moment, word, can] = [useMoment(), useWords(tasks), useCan(tasks, task)];
-  const due = task.dueAt && `Due ${formatNearInstant(task.dueAt, moment)}`;
+  const due = task.dueAt && `${task.status === 'open' ? 'Due' : 'Was due'} ${formatNearInstant(task.dueAt, moment)}`;
   const given = `Given ${word(task, 'noticeGivenAt')} by ${word(task, 'noticeGivenBy')}`;
   const reference = task.commissionReference && `Commission's reference ${task.commissionReference}`;
   const facts = task.status === 'open' ? [due, word(task, 'assigneeId')] : [given, reference, due];

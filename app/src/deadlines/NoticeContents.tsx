@@ -2,14 +2,14 @@ import { law } from '@compliance/domain/deadlines/law';
 import { type NoticeField, noticeContents, noticeNames, noticesOwed } from '@compliance/domain/deadlines/notices';
 import { type Incident, incidents } from '@compliance/domain/incidents/incident';
 import type { Task } from '@compliance/domain/tasks/task';
-import { formatDay } from '@compliance/domain/time/format';
+import { formatDay, formatInstant } from '@compliance/domain/time/format';
 import Check from 'lucide-react-native/icons/check';
 import Copy from 'lucide-react-native/icons/copy';
 import { useState } from 'react';
 import { useRoute, useRouter } from '../navigation';
 import { useWording, WithRecord } from '../records';
 import { useDevice, useList, useSignedIn } from '../sync';
-import { Badge, Button, Row, RuledList, Screen, Stack, Tabs, Text, useAnnouncer } from '../ui';
+import { Badge, Button, Notice, Row, RuledList, Screen, Stack, Tabs, Text, useAnnouncer } from '../ui';
 import { RecordNotice } from './RecordNotice';
 
 export const NoticeContents = () => (
@@ -23,6 +23,7 @@ function Contents({ incident }: { incident: Incident }) {
   const path = `/incidents/${incident.id}`;
   const dutyTasks = useList<Task>('/tasks', { linkedId: incident.id, view: 'regulator' }).items;
   const task = dutyTasks.find(({ duty }) => duty === kind);
+  const commissionReference = dutyTasks.map((dutyTask) => dutyTask.commissionReference).find(Boolean);
   return (
     <Screen
       title="Notice contents"
@@ -36,7 +37,11 @@ function Contents({ incident }: { incident: Incident }) {
         </>
       }
     >
-      <Text>Copy each answer into the NDIS Commission's portal, then mark the task done. The app sends nothing.</Text>
+      {task?.noticeGivenAt ? (
+        <Notice tone="success">{`This notice is recorded as given on ${formatInstant(task.noticeGivenAt, wording.timeZone)}.`}</Notice>
+      ) : (
+        <Text>Copy each answer into the NDIS Commission's portal, then mark the task done. The app sends nothing.</Text>
+      )}
       {owed.length > 1 && (
         <Tabs
           label="Which notice"
@@ -46,6 +51,7 @@ function Contents({ incident }: { incident: Incident }) {
         />
       )}
       <RuledList label={noticeNames[kind]}>
+        {commissionReference && <Answer label="Commission's reference" text={commissionReference} />}
         {noticeContents(kind, incident, sender, wording).map((field) => (
           <Answer key={kind + field.label} {...field} />
         ))}

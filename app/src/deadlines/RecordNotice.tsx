@@ -44,7 +44,7 @@ export function RecordNotice({
       <DateTimeField
         name="noticeGivenAt"
         label="Notice given"
-        hint={done ? undefined : 'Leave it blank for just now.'}
+        hint={done ? undefined : 'Leave it blank if you have just given it.'}
         optional={!done}
       />
       <PersonField name="noticeGivenBy" label="Given by" roles={personnel} />

@@ -28,7 +28,7 @@ function ImprovementsSection({ field, record }: { field: string; record: BaseRec
     <Section title="Improvements">
       {list.loading && <Loading />}
       {list.error && <Failed error={list.error} onRetry={list.refetch} />}
-      {list.total === 0 && <Text colour="quiet">None raised from this.</Text>}
+      {list.total === 0 && <Text colour="quiet">No linked improvements.</Text>}
       <RuledList label="Linked improvements">
         {list.items.map((improvement) => (
           <ListItem

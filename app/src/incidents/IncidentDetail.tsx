@@ -1,4 +1,5 @@
 import { stillBlank } from '@compliance/domain/incidents/blanks';
+import { isExemptFromDeadlines } from '@compliance/domain/incidents/duties';
 import { type Incident, incidentStatuses, incidents } from '@compliance/domain/incidents/incident';
 import { needsNote } from '@compliance/domain/incidents/rules';
 import { seesRestricted } from '@compliance/domain/users/roles';
@@ -92,6 +93,11 @@ function Steps({ incident }: { incident: Incident }) {
       </>
     ) : (
       <Closing {...shown} onClose={close}>
+        {incident.reportable && !incident.reviewedAt && !isExemptFromDeadlines(incident) && (
+          <Notice tone="danger" title="A five-day notice may still be due">
+            Its deadline is not counted until you begin the review.
+          </Notice>
+        )}
         {blanks.length > 0 && (
           <Notice>{`${wordBlanks(blanks)} in the review. You can add to it after closing.`}</Notice>
         )}

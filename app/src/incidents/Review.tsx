@@ -3,7 +3,7 @@ import { type Incident, incidents } from '@compliance/domain/incidents/incident'
 import { parts, reviewFields } from '@compliance/domain/incidents/review';
 import { counted } from '@compliance/domain/records/wording';
 import { RecordFacts, useCan, useWords } from '../records';
-import { Button, Notice, Section, Text } from '../ui';
+import { Button, Notice, Row, Section, Text } from '../ui';
 
 export const wordBlanks = ({ length }: string[]) =>
   counted(length, { one: 'answer is still blank', many: 'answers are still blank' });
@@ -35,7 +35,12 @@ export function Review({ incident }: { incident: Incident }) {
           : 'Not begun. Staff cannot see it.'
       }
     >
-      {blanks.length > 0 && (
+      {!incident.reviewedAt && can('update') && (
+        <Row>
+          <Button label="Begin the review" to={`/incidents/${incident.id}/review`} needsConnection />
+        </Row>
+      )}
+      {incident.reviewedAt !== null && blanks.length > 0 && (
         <Notice
           tone="neutral"
           title={wordBlanks(blanks)}

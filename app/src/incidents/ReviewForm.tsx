@@ -20,6 +20,7 @@ import {
   Stack,
   Text,
   TextField,
+  useField,
   yesOrNo,
 } from '../ui';
 import { ContactFields } from './ContactFields';
@@ -43,9 +44,16 @@ export const ReviewForm = () => (
         start={{ awareAtConfirmed: null, reason: '' }}
         title="Review incident"
         submitLabel="Save review"
+        savedMessage="Review saved."
       >
         <Notice tone="neutral" title="What was reported">
-          {incident.description}
+          <Text>{incident.description}</Text>
+          {incident.followUps.map(({ id, text }) => (
+            <Text key={id}>
+              <Text bold>Follow-up: </Text>
+              {text}
+            </Text>
+          ))}
         </Notice>
         <Text>Only the first question is needed now. Save what you know, and add the rest later.</Text>
         <Part title="What sets the deadlines">
@@ -53,7 +61,7 @@ export const ReviewForm = () => (
           <Decision />
           <RadiosField {...asking('harm')} options={yesOrNo} inline />
           <OwnState />
-          <ReasonField incident={incident} />
+          <ReasonField incident={incident} onlyIfRequired={!incident.reviewedAt} />
         </Part>
         <Part
           title="People and witnesses"
@@ -84,10 +92,15 @@ export const ReviewForm = () => (
   </WithRecord>
 );
 
+function describeAwareAt({ awareAt, reportedAt, complaintId, reviewedAt }: Incident): string {
+  if (awareAt === reportedAt) return 'When the report was sent';
+  return complaintId && !reviewedAt ? 'When the complaint was received' : 'As now recorded';
+}
+
 function Awareness({ incident }: { incident: Incident }) {
   const { timeZone } = useSignedIn().organisation;
   const { setValue } = useFormContext<ReviewInput>();
-  const { field, fieldState } = useController({ name: 'awareAtConfirmed' });
+  const { field, fieldState } = useField('awareAtConfirmed');
   return (
     <>
       <RadiosControl
@@ -98,7 +111,7 @@ function Awareness({ incident }: { incident: Incident }) {
           {
             value: true,
             label: formatInstant(incident.awareAt, timeZone),
-            hint: incident.awareAt === incident.reportedAt ? 'When the report was sent' : 'As now recorded',
+            hint: describeAwareAt(incident),
           },
           { value: false, label: 'At another time' },
         ]}

@@ -32,7 +32,7 @@ export const menuFor = (role: Role): MenuItem[] =>
     .flatMap((screen) => {
       const { menu, path, title } = screen;
       return menu && mayOpen(screen, role) && (menu.roles?.includes(role) ?? true)
-        ? { label: title, ...menu, path }
+        ? { ...menu, label: menu.labelByRole?.[role] ?? menu.label ?? title, path }
         : [];
     })
     .sort((a, b) => a.order - b.order);

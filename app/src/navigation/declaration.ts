@@ -18,6 +18,8 @@ export interface MenuEntry {
   order: number;
   /** Where the screen's title is too long for a menu. */
   label?: string;
+  /** Replaces `label` for a role to which the screen shows something else. */
+  labelByRole?: Partial<Record<Role, string>>;
   /** Where fewer roles have it in their menu than may open it. */
   roles?: readonly Role[];
   /** Other paths that count as lying under this entry. */

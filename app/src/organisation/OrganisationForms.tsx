@@ -24,6 +24,7 @@ export function OrganisationForm<T extends FieldValues>({
       {...props}
       register={organisations}
       record={useOrganisation()}
+      savedMessage={`${props.title} saved.`}
       patchTo="/organisation"
       back="/settings"
       send={send}
@@ -46,9 +47,7 @@ export const Details = () => (
       optional
       roles={managers}
       noneLabel="Nobody in particular"
-      hint={
-        'Gets each "Notify regulator" task and its e-mail. With nobody chosen, a compliance manager does, or else an admin.'
-      }
+      hint="Is e-mailed each new incident and complaint, and gets their deadlines. With nobody chosen, a compliance manager is, or else a director."
     />
     <TextField
       name="onCallPhone"

@@ -1,11 +1,11 @@
 import { type State, states, timeZones, usualTimeZone } from '@compliance/domain/organisation/places';
-import { useController, useFormContext } from 'react-hook-form';
-import { optionsOf, SelectControl, SelectField } from '../ui';
+import { useFormContext } from 'react-hook-form';
+import { optionsOf, SelectControl, SelectField, useField } from '../ui';
 
 /** Choosing a state suggests its time zone. `prefix` is where the form keeps the two. */
 export function PlaceFields({ prefix = '' }: { prefix?: string }) {
   const { setValue } = useFormContext();
-  const { field, fieldState } = useController({ name: `${prefix}state` });
+  const { field, fieldState } = useField(`${prefix}state`);
   function choose(state: State | null) {
     if (!state || state === field.value) return;
     field.onChange(state);

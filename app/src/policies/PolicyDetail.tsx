@@ -79,24 +79,26 @@ function Detail({ policy }: { policy: Policy & Partial<PolicyForViewer> }) {
       <Section title="Read the policy" hint="Select the file to open it.">
         <DocumentList ids={[policy.documentId]} />
       </Section>
-      <RecordFacts
-        register={policies}
-        record={policy}
-        items={[
-          policy.whatChanged !== '' && 'whatChanged',
-          { label: 'Who must read it', value: policy.positions.join(', ') || audiences[policy.audience] },
-          !unapproved &&
-            can('acknowledge') && {
-              label: 'Your acknowledgement',
-              value: acknowledgedAt ? formatInstant(acknowledgedAt, timeZone) : 'Not acknowledged',
-            },
-          !unapproved && 'inForceFrom',
-          'nextReviewDate',
-          !unapproved && 'approvedBy',
-          !unapproved && oversees && 'approvedAt',
-          status === 'archived' && 'archivedAt',
-        ]}
-      />
+      <Section title="Details">
+        <RecordFacts
+          register={policies}
+          record={policy}
+          items={[
+            policy.whatChanged !== '' && 'whatChanged',
+            { label: 'Who must read it', value: policy.positions.join(', ') || audiences[policy.audience] },
+            !unapproved &&
+              can('acknowledge') && {
+                label: 'Your acknowledgement',
+                value: acknowledgedAt ? formatInstant(acknowledgedAt, timeZone) : 'Not acknowledged',
+              },
+            !unapproved && 'inForceFrom',
+            'nextReviewDate',
+            !unapproved && 'approvedBy',
+            !unapproved && oversees && 'approvedAt',
+            status === 'archived' && 'archivedAt',
+          ]}
+        />
+      </Section>
       {oversees && !unapproved && <Readers policy={policy} />}
       {oversees && <LinkedObligations from={policy} field="policyIds" id={policy.seriesId} />}
     </RecordLayout>

@@ -4,12 +4,13 @@ import { limits } from '@compliance/domain/records/fields';
 import { counted } from '@compliance/domain/records/wording';
 import { managers } from '@compliance/domain/users/roles';
 import { DraftForm, PersonField, useCan } from '../records';
-import { useSend } from '../sync';
+import { useSend, useSignedIn } from '../sync';
 import { DateField, Notice, SheetButton, useAnnouncer } from '../ui';
 
 /** Freshly loaded standards have no owner, and one person usually takes them all. */
 export function AssignOwner({ unowned }: { unowned: string[] }) {
   const [can, send, { toast }] = [useCan(obligations), useSend(), useAnnouncer()];
+  const { user } = useSignedIn();
   if (unowned.length < 2 || !can('update')) return null;
   const obligationIds = unowned.slice(0, limits.listItems);
   async function assign(values: AssignmentInput) {
@@ -25,7 +26,7 @@ export function AssignOwner({ unowned }: { unowned: string[] }) {
             <DraftForm
               draftKey="obligations/assign"
               input={assignmentInput}
-              start={{ ownerId: null, reviewDate: null }}
+              start={{ ownerId: user.id, reviewDate: null }}
               submitLabel={`Assign ${counted(obligationIds.length, obligations.noun)}`}
               onSubmit={(values) => assign(values).then(close)}
             >

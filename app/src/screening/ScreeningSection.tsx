@@ -67,7 +67,10 @@ export function ScreeningSection({ worker }: { worker: ShownWorker }) {
         ]}
       />
       {can('update') && (
-        <Row>
+        <Row wrap>
+          {!screening.positionAssessed && worker.position !== '' && (
+            <Button label="Assess the position" to="/positions" />
+          )}
           <RecordBarButton worker={worker} />
         </Row>
       )}

@@ -57,7 +57,7 @@ export const organisationEntries: readonly SettingsEntry[] = [
     title: 'Organisation',
     roles: admins,
     icon: Building,
-    hint: 'Name, state, time zone and incident contact',
+    hint: 'Name, state, incident contact and on-call number',
   },
   {
     path: '/settings/lists',
@@ -82,10 +82,10 @@ export const organisationEntries: readonly SettingsEntry[] = [
   },
   {
     path: '/standards',
-    title: 'Registration',
+    title: 'Practice Standards',
     roles: admins,
     icon: BadgeCheck,
-    hint: 'Its groups, standards and dates',
+    hint: 'Your registration groups, and the standards that follow',
   },
   {
     path: '/standards/dates',

@@ -39,7 +39,7 @@ function Detail({ task }: { task: Task }) {
         record={task}
         items={[
           task.dueAt ? 'dueAt' : 'dueDate',
-          task.duty && 'working',
+          task.duty && { label: 'How it is counted', value: task.working },
           ...(task.duty && done ? noticeFields : []),
           'assigneeId',
           linked && task.linkedId

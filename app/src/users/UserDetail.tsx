@@ -1,10 +1,11 @@
 import { type ManagedUser, managedUsers } from '@compliance/domain/users/rules';
 import Pencil from 'lucide-react-native/icons/pencil';
+import UserPlus from 'lucide-react-native/icons/user-plus';
 import { PendingEmailNotice } from '../accounts/PendingEmailNotice';
 import { SignInList } from '../accounts/SignInList';
 import { SensitiveButton } from '../accounts/sensitive';
 import { History, RecordFacts, usePeople, WithRecord } from '../records';
-import { Button, Columns, Screen, Section, Text } from '../ui';
+import { Button, Columns, Row, Screen, Section, Text } from '../ui';
 import { HandoverButton } from './HandoverButton';
 import { InvitationNotice } from './InvitationNotice';
 import { StandingBadge } from './StandingBadge';
@@ -31,6 +32,11 @@ export const UserDetail = () => (
               user.joinedAt !== null && 'joinedAt',
             ]}
           />
+          {user.active && !user.joinedAt && (
+            <Row>
+              <Button label="Invite someone else" icon={UserPlus} to="/users/new" needsConnection />
+            </Row>
+          )}
           {user.active && user.joinedAt !== null && <Security user={user} />}
         </Columns>
       </Screen>

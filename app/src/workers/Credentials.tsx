@@ -28,6 +28,7 @@ export function Credentials({ worker }: { worker: ShownWorker }) {
           <Button
             label="Add"
             about="credential"
+            kind="plain"
             icon={Plus}
             to={`/workers/${worker.id}/credentials/new`}
             needsConnection

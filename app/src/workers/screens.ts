@@ -10,7 +10,13 @@ export const workerScreens: ScreenDeclaration[] = [
     path: '/workers',
     title: 'Workforce',
     access: read,
-    menu: { icon: IdCard, group: 'operations', order: 30, also: ['/credentials', '/positions'] },
+    menu: {
+      icon: IdCard,
+      group: 'operations',
+      order: 30,
+      labelByRole: { staff: 'My record' },
+      also: ['/credentials', '/positions'],
+    },
     load: async () => (await import('./WorkerList')).Workforce,
   },
   {

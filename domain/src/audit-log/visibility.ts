@@ -1,3 +1,4 @@
+import { deletionRequests } from '../deletion-requests/deletion-request';
 import { documents } from '../documents/document';
 import { modules } from '../modules';
 import { matchVisibleTarget } from '../records/access';
@@ -12,6 +13,8 @@ const omitHiddenEntries = (register: Register, viewer: Viewer) =>
 /** History shows to managers and auditors, for records that they can see today. Only admins see who signed in or took a copy. */
 export function entriesVisibleTo(viewer: Viewer): Filter {
   if (!seesRestricted(viewer)) return nothing;
-  const ofVisibleRecords = [...modules, documents].map((register) => omitHiddenEntries(register, viewer));
+  const ofVisibleRecords = [...modules, documents, deletionRequests].map((register) =>
+    omitHiddenEntries(register, viewer),
+  );
   return and(viewer.role === 'admin' ? everything : oneOf('action', Object.keys(changeActions)), ...ofVisibleRecords);
 }

@@ -45,7 +45,7 @@ const commissionSection = `<section class="commission" id="commission" aria-labe
 <p>The NDIS Commission is not part of this provider. You do not have to tell the provider first.</p>
 <ul>
 <li>Call <a href="tel:${phone.replaceAll(' ', '')}">${phone}</a>. You can ask for an interpreter.</li>
-<li>Use TTY ${tty} or the National Relay Service, and ask for ${phone}.</li>
+<li>Use TTY ${tty} or the National Relay Service, and ask for ${phone.replaceAll(' ', '&nbsp;')}.</li>
 <li>Go to <a href="https://www.${website}">${website}</a>.</li>
 </ul>
 </section>`;

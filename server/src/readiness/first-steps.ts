@@ -19,6 +19,7 @@ export async function stepsDone(reading: Reading): Promise<StepsDone> {
     standards: organisation.registrationGroups.length > 0,
     registration: organisation.registrationEndsOn !== null,
     team,
+    onCall: organisation.onCallPhone !== '',
     policies: anyPolicy,
     workers: anyWorker,
   };

@@ -85,11 +85,12 @@ describeApi('readiness', (t) => {
       standards: false,
       registration: false,
       team: true,
+      onCall: false,
       policies: false,
       workers: false,
     });
     await t.admin.create('/standards/load', { registrationGroups: ['0120'], restrictivePractices: false });
-    await t.admin.change('/organisation', { registrationEndsOn: '2029-01-01' });
+    await t.admin.change('/organisation', { registrationEndsOn: '2029-01-01', onCallPhone: '0491 570 006' });
     await draftPolicy(t);
     await t.admin.create('/workers', { name: 'Lee Tran' });
     expect(Object.values(await t.admin.read('/first-steps'))).not.toContain(false);

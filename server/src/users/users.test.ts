@@ -144,6 +144,13 @@ describeApi(
       expect(await subjectsTo(t.auditor)).toEqual(['Your deletion request was rejected']);
     });
 
+    test("a deletion request's log entries are listed only for users who can read it", async () => {
+      const { id } = await t.staff.create('/deletion-requests');
+
+      expect((await t.admin.read('/audit-log', { entityId: id })).items).toHaveLength(1);
+      expect((await t.compliance.read('/audit-log', { entityId: id })).items).toEqual([]);
+    });
+
     test('completing a deletion request leaves no name or address anywhere, and keeps the records', async () => {
       const leaver = await t.org.addUser('staff', { name: 'Philippa Zwartbol', email: 'pzwartbol@first.example' });
       const incident = await (await session(leaver)).create('/incidents', anIncident());

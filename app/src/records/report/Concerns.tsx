@@ -33,7 +33,7 @@ export function ConcernsNotice({ report }: ReportProps) {
 export function ConcernsButton(props: ReportProps) {
   if (!useCan(props.register, props.report)('update')) return null;
   return (
-    <SheetButton label="Who it concerns" kind="plain" icon={EyeOff} needsConnection>
+    <SheetButton label="Who it concerns" kind="plain" icon={EyeOff} compact needsConnection>
       {(close) => <ConcernsForm {...props} onClose={close} />}
     </SheetButton>
   );

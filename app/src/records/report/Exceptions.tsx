@@ -19,6 +19,7 @@ export function Exceptions(props: ReportProps) {
       {report.status === 'closed' && (
         <SheetButton
           label="Reopen"
+          compact
           title={`Reopen this ${register.noun.one}?`}
           kind="plain"
           icon={RotateCcw}
@@ -30,6 +31,7 @@ export function Exceptions(props: ReportProps) {
       {!report.closedAs && (
         <SheetButton
           label="Duplicate or spam"
+          compact
           title="Close as duplicate or spam"
           kind="plain"
           icon={CopyX}

@@ -73,6 +73,10 @@ export function Notes({ register, report }: Shown) {
 
 export function FollowUps({ register, report }: Shown) {
   const [send, { toast }, can] = [useSend(), useAnnouncer(), useCan(register, report)];
+  const { user } = useSignedIn();
+  // A complaint from the public page has no `reporterId`, and its sender can read nothing.
+  const hasOtherReporter = report.reporterId !== null && report.reporterId !== user.id;
+  const hint = `Dated additions to the report.${hasOtherReporter ? ' The colleague who sent it can read them.' : ''}`;
   const form = (close: () => void) => (
     <DraftForm
       draftKey={`${register.name}/${report.id}/follow-up`}
@@ -93,7 +97,7 @@ export function FollowUps({ register, report }: Shown) {
   return (
     <Section
       title="Follow-ups"
-      hint="Dated additions to the report. The person who reported it can read them."
+      hint={hint}
       action={
         can('followUp') && (
           <SheetButton label="Add follow-up" kind="plain" icon={Plus} needsConnection>

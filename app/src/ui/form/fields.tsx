@@ -8,12 +8,17 @@ import { MultiSelectControl, SelectControl } from './selects';
 import { FieldNamesContext } from './submit';
 import { EmailControl, LongTextControl, NumberControl, PasswordControl, TextControl } from './text';
 
+/** `useController` that also registers `name`, so that the error summary lists fields in their order on screen. */
+export function useField(name: string) {
+  const fieldNames = useContext(FieldNamesContext);
+  useEffect(() => void fieldNames?.add(name), [fieldNames, name]);
+  return useController({ name });
+}
+
 /** Binds a control to the value called `name` in the `Form` around it. */
 export function asField<P extends object>(Control: ComponentType<P>) {
   return function Field({ name, ...props }: Omit<P, 'value' | 'onChange' | 'error' | 'ref'> & { name: string }) {
-    const { field, fieldState } = useController({ name });
-    const fieldNames = useContext(FieldNamesContext);
-    useEffect(() => void fieldNames?.add(name), [fieldNames, name]);
+    const { field, fieldState } = useField(name);
     const error = problemsIn(fieldState.error)[0]?.message;
     return <Control {...({ ...props, value: field.value, onChange: field.onChange, ref: field.ref, error } as P)} />;
   };
