@@ -25,13 +25,19 @@ export function visible(
   return and(seesRestricted(viewer) ? everything : notDeleted, register.visibleTo?.(viewer) ?? everything);
 }
 
+/** Matches rows whose `idField` names one of the few records of `register` that match `where`. */
+const matchSparseTarget = (idField: string, register: Register, where: Filter) =>
+  where.op === 'related' && where.field === 'id'
+    ? { ...where, field: idField, sparse: true }
+    : matchSparseRelation(idField, register, 'id', where);
+
 /** Matches rows whose `idField` names a record that `viewer` can see. The record must exist in `register`. */
 export function matchVisibleTarget(idField: string, register: Register, viewer: Viewer): Filter {
   const filter = visible(register, viewer);
   // A rule made of negations hides few records, so finding those is cheaper than joining all the others.
   const conditions = filter.op === 'and' ? filter.parts : [filter];
   if (conditions.every((condition) => condition.op === 'not')) {
-    return and(...conditions.map(({ part }) => not(matchSparseRelation(idField, register, 'id', part))));
+    return and(...conditions.map(({ part }) => not(matchSparseTarget(idField, register, part))));
   }
   return related(idField, register, 'id', filter);
 }

@@ -1,7 +1,9 @@
-import type { Filter } from '@compliance/domain/records/filter';
+import type { Field } from '@compliance/domain/records/fields';
+import type { Filter, Scalar } from '@compliance/domain/records/filter';
 import type { Collection } from '@compliance/domain/records/register';
 import { restrictedMark } from '@compliance/domain/records/words';
 import type { Instant } from '@compliance/domain/time/dates';
+import pg from 'pg';
 import { columnOf, namesOf } from './names';
 
 /** Collects a statement's values, and answers the placeholder of each. */
@@ -12,6 +14,23 @@ export class Values {
     return `$${this.list.push(value)}`;
   }
 }
+
+/**
+ * Returns `operands` as SQL literals if they are all declared choices of `field`. Choices are skewed, so with parameters
+ * PostgreSQL would plan a prepared statement again on every run.
+ */
+function buildChoiceLiterals(field: Field | undefined, operands: readonly Scalar[]): string | undefined {
+  if (field?.kind !== 'choice') return undefined;
+  const choices = Object.keys(field.choices).filter((choice) => operands.includes(choice));
+  return choices.length === operands.length ? choices.map(pg.escapeLiteral).join() : undefined;
+}
+
+/** Whether `filter` omits only a few rows, by a sparse relation. */
+export const isExclusion = (filter: Filter): filter is { op: 'not'; part: Filter & { op: 'related'; sparse: true } } =>
+  filter.op === 'not' && filter.part.op === 'related' && filter.part.sparse === true;
+
+export const isRange = (filter: Filter): filter is Filter & { field: string } =>
+  ['<', '<=', '>', '>='].includes(filter.op);
 
 /** Words hold only letters, marks and digits, so quoting them is enough. */
 export const textQuery = ({ words, restrictedToo }: Filter & { op: 'words' }) =>
@@ -25,6 +44,14 @@ function selectRelatedKeys(
   const source = sourceOf(collection, asAt, values);
   return `SELECT ${alias}.${columnOf(collection, on)} FROM ${source} ${alias} WHERE ${conditionOf(collection, where, values, alias)}`;
 }
+
+/**
+ * Returns a condition that `column` is none of the few keys of `subquery`. PostgreSQL hashes an IN subquery once, but
+ * rescans a near-empty table for each row of a NOT EXISTS. It estimates that nearly all rows pass an IS NOT NULL, which
+ * is true here, and that only half pass a NOT IN.
+ */
+const buildExclusion = (column: string, subquery: string) =>
+  `CASE WHEN ${column} IS NOT NULL AND ${column} IN (${subquery}) THEN NULL ELSE true END IS NOT NULL`;
 
 export function buildSortKey(collection: Collection, field: string, alias = 't'): string {
   const column = `${alias}.${columnOf(collection, field)}`;
@@ -48,9 +75,8 @@ export function conditionOf(collection: Collection, filter: Filter, values: Valu
     case 'or':
       return `(${filter.parts.map(of).join(' OR ') || 'false'})`;
     case 'not':
-      if (filter.part.op === 'related' && filter.part.sparse) {
-        // PostgreSQL hashes this subquery once. For NOT EXISTS on a near-empty table, it rescans for each outer row.
-        return `((${column(filter.part.field)} IN (${selectRelatedKeys(filter.part, values, `${alias}r`)})) IS NOT TRUE)`;
+      if (isExclusion(filter)) {
+        return buildExclusion(column(filter.part.field), selectRelatedKeys(filter.part, values, `${alias}r`));
       }
       // These two are never unknown, and the planner makes more of a plain NOT.
       return ['null', 'related'].includes(filter.part.op)
@@ -58,12 +84,17 @@ export function conditionOf(collection: Collection, filter: Filter, values: Valu
         : `((${of(filter.part)}) IS NOT TRUE)`;
     case 'null':
       return `${column(filter.field)} IS NULL`;
-    case '=':
-      return `${getEqualityKey(filter.field)} = ${values.add(filter.value)}`;
-    case 'in':
-      return `${getEqualityKey(filter.field)} = ANY(${values.add(filter.values)})`;
+    case '=': {
+      const literal = buildChoiceLiterals(collection.fields[filter.field], [filter.value]);
+      return `${getEqualityKey(filter.field)} = ${literal ?? values.add(filter.value)}`;
+    }
+    case 'in': {
+      const literals = buildChoiceLiterals(collection.fields[filter.field], filter.values);
+      return `${getEqualityKey(filter.field)} ${literals ? `IN (${literals})` : `= ANY(${values.add(filter.values)})`}`;
+    }
     case 'contains':
-      return `${values.add(filter.value)} = ANY(${column(filter.field)})`;
+      // The first condition lets a partial index skip the empty lists.
+      return `(${column(filter.field)} <> '{}' AND ${values.add(filter.value)} = ANY(${column(filter.field)}))`;
     case 'words':
       return namesOf(collection).searched ? `${alias}.words @@ ${values.add(textQuery(filter))}::tsquery` : 'false';
     case 'related': {
@@ -79,10 +110,8 @@ export function conditionOf(collection: Collection, filter: Filter, values: Valu
   }
 }
 
-export const matchVersionAt = (placeholder: string) => `updated_at <= ${placeholder} AND held_until > ${placeholder}`;
-
 /** Returns a SELECT on the register's current rows, and one with the same columns on its past versions. */
-function listVersionSelects(collection: Collection): string[] {
+function listVersionSelects(collection: Collection): [current: string, past: string] {
   const { table, searched } = namesOf(collection);
   const fields = Object.entries(collection.fields);
   const columns = fields.map(([name, { personal }]) => ({ name: columnOf(collection, name), personal }));
@@ -98,12 +127,12 @@ function listVersionSelects(collection: Collection): string[] {
 }
 
 const filterVersions = (select: string, placeholder: string) =>
-  `(SELECT * FROM (${select}) versions WHERE ${matchVersionAt(placeholder)})`;
+  `(SELECT * FROM (${select}) versions WHERE updated_at <= ${placeholder} AND held_until > ${placeholder})`;
 
-/** Returns the two disjoint parts of `sourceOf(collection, asAt)`. */
-export function listVersionSources(collection: Collection, asAt: Instant, values: Values): string[] {
-  const placeholder = values.add(asAt);
-  return listVersionSelects(collection).map((select) => filterVersions(select, placeholder));
+/** Returns a source with the register's versions that held at `asAt` and have since been replaced. */
+export function buildPastSource(collection: Collection, asAt: Instant, values: Values): string {
+  const [, pastSelect] = listVersionSelects(collection);
+  return filterVersions(pastSelect, values.add(asAt));
 }
 
 /** The collection's rows today, or a register's as they stood at an instant. */

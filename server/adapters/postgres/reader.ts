@@ -1,26 +1,16 @@
-import { and, everything, nothing, oneOf } from '@compliance/domain/records/filter';
+import { everything, nothing } from '@compliance/domain/records/filter';
 import type { Collection, Row } from '@compliance/domain/records/register';
 import type { Queries } from '../../src/ports/queries';
-import type { Query, Reader, Selection, SignedIn } from '../../src/ports/store';
-import { textQuery, Values } from './conditions';
-import { namesOf } from './names';
+import type { NamedCounts, NamedSelections, Query, Reader, Selection, SignedIn } from '../../src/ports/store';
+import { Values } from './conditions';
+import { buildCountStatement, buildNamedCountsStatement } from './counts';
 import { namedQueries } from './queries';
 import { type EncodedRow, getRowDecoder } from './rows';
 import type { Run } from './session';
-import {
-  buildCountStatement,
-  buildFindStatement,
-  hasConflictingChoices,
-  listConjuncts,
-  type PlannedQuery,
-} from './statements';
-import { findCandidateIds } from './word-index';
+import { buildFindStatement, hasConflictingChoices } from './statements';
 
 /** Reads one organisation's rows. No statement names the organisation: row-level security adds it. */
 export class PostgresReader implements Reader {
-  /** The last search that the word index could not narrow, so that its count does not ask again. */
-  private lastCommonSearch?: string;
-
   constructor(
     readonly orgId: string,
     private readonly runQuery: Run,
@@ -32,8 +22,8 @@ export class PostgresReader implements Reader {
 
   async find<R extends Row>(collection: Collection<R>, query: Query = {}): Promise<R[]> {
     const { wrapStatement, decodeRow } = getRowDecoder(collection, query.fields);
-    const rows = await this.select<EncodedRow>(collection, query, (narrowed, values) =>
-      wrapStatement(buildFindStatement(collection, narrowed, values)),
+    const rows = await this.select<EncodedRow>(collection, query, (values) =>
+      wrapStatement(buildFindStatement(collection, query, values)),
     );
     return rows.map(decodeRow<R>);
   }
@@ -43,13 +33,19 @@ export class PostgresReader implements Reader {
     return row?.count ?? 0;
   }
 
+  async countEach<Selections extends NamedSelections>(selections: Selections): Promise<NamedCounts<Selections>> {
+    const values = new Values();
+    const [counts] = await this.runQuery(buildNamedCountsStatement(selections, values), values.list);
+    return counts as NamedCounts<Selections>;
+  }
+
   countBy<R extends Row, K extends keyof R & string>(
     collection: Collection<R>,
     fields: readonly K[],
     selection: Selection = {},
   ) {
-    return this.select<Pick<R, K> & { count: number }>(collection, selection, (narrowed, values) =>
-      buildCountStatement(collection, fields, narrowed, values),
+    return this.select<Pick<R, K> & { count: number }>(collection, selection, (values) =>
+      buildCountStatement(collection, fields, selection, values),
     );
   }
 
@@ -63,23 +59,13 @@ export class PostgresReader implements Reader {
     return found;
   }
 
-  /** Without a search, the statement is sent before the first `await`, so calls keep their order. */
   private async select<R>(
     collection: Collection,
-    query: Query,
-    buildStatement: (query: PlannedQuery, values: Values) => string,
+    { where = everything }: Selection,
+    buildStatement: (values: Values) => string,
   ): Promise<R[]> {
-    let { where = everything } = query;
-    const search = listConjuncts(where).find((filter) => filter.op === 'words');
-    const searchKey = search && `${collection.name} ${textQuery(search)}`;
-    if (search && namesOf(collection).searched && searchKey !== this.lastCommonSearch) {
-      const ids = await findCandidateIds(this.runQuery, collection, search, query.asAt);
-      if (ids) where = and(oneOf('id', ids), where);
-      else this.lastCommonSearch = searchKey;
-    }
     if (where === nothing || hasConflictingChoices(collection, where)) return [];
-    const isCommonSearch = search !== undefined && searchKey === this.lastCommonSearch;
     const values = new Values();
-    return this.runQuery<R>(buildStatement({ ...query, where, isCommonSearch }, values), values.list);
+    return this.runQuery<R>(buildStatement(values), values.list);
   }
 }

@@ -42,6 +42,19 @@ describeApi(
       );
     });
 
+    test('gets word matches only from the organisation that is set', async () => {
+      const other = await t.provider();
+      await t.staff.create('/incidents', anIncident({ description: 'A wombat' }));
+      const countMatches = async (orgId) =>
+        (await asRequest(orgId, `SELECT FROM unnest(find_word_matches('incidents', 'wombat'))`)).length;
+      expect(await Promise.all([t.org.id, other.id, ''].map(countMatches))).toEqual([1, 0, 0]);
+    });
+
+    test('cannot pass SQL to find_word_matches as a table name', async () => {
+      const statement = `SELECT find_word_matches('incidents) --', 'wombat')`;
+      await expect(asRequest(t.org.id, statement)).rejects.toThrow('relation "public.incidents) --" does not exist');
+    });
+
     test('can neither delete a record nor alter history', async () => {
       for (const statement of [
         'DELETE FROM incidents',

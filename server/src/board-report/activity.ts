@@ -7,7 +7,8 @@ import { periodOf } from '@compliance/domain/time/dates';
 import type { DateRange } from '@compliance/domain/trends/date-range';
 import { type Aggregate, buildListParams, type MetricName, metrics } from '@compliance/domain/trends/metrics';
 import type { Reading } from '../context';
-import { aggregateMetric, buildListFilter, loadByKey } from '../trends/trends';
+import { buildListFilter } from '../records/list';
+import { aggregateMetric, loadByKey } from '../trends/trends';
 import { getComplainantKindLabel, getIncidentTypeLabel } from './labels';
 
 export type CountsByLabel = ReadonlyMap<string, number>;

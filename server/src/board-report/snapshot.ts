@@ -16,8 +16,9 @@ import { type Standard, standardWithId } from '@compliance/domain/standards/stan
 import { tasks } from '@compliance/domain/tasks/task';
 import type { Reading } from '../context';
 import { readinessOf } from '../readiness/readiness';
+import { buildListFilter } from '../records/list';
 import { summariseScreening } from '../screening/grid';
-import { buildListFilter, loadByKey } from '../trends/trends';
+import { loadByKey } from '../trends/trends';
 import type { CountsByLabel } from './activity';
 import { getModuleLabel, getRiskCategoryLabel } from './labels';
 

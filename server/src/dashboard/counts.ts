@@ -1,52 +1,52 @@
 import { complaints } from '@compliance/domain/complaints/complaint';
 import type { DashboardCounts } from '@compliance/domain/dashboard/dashboard';
 import { incidents } from '@compliance/domain/incidents/incident';
-import { visible } from '@compliance/domain/records/access';
-import { and, notDeleted, nothing } from '@compliance/domain/records/filter';
-import { readListParams } from '@compliance/domain/records/listing';
 import type { Register } from '@compliance/domain/records/register';
 import { risks } from '@compliance/domain/risks/risk';
 import { tasks } from '@compliance/domain/tasks/task';
 import { seesRestricted } from '@compliance/domain/users/roles';
 import type { Reading } from '../context';
-import { countUncleared } from '../screening/grid';
-import { countCredentials } from '../workers/credentials';
+import { buildListFilter } from '../records/list';
+import { countUncleared, selectUncleared } from '../screening/grid';
+import { countCredentials, selectCredentials } from '../workers/credentials';
 
-/** The length of `/register?view=…` for this viewer. */
-export async function countView(reading: Reading, register: Register, view: string): Promise<number> {
-  const { tx, viewer, asAt } = reading;
-  const where = and(visible(register, viewer), notDeleted, readListParams(register, { view }, viewer, reading).where);
-  return where === nothing ? 0 : tx.count(register, { where, asAt });
-}
+/** The rows of `/register?view=…` for this viewer. */
+const selectView = (reading: Reading, register: Register, view: string) => ({
+  collection: register,
+  where: buildListFilter(reading, register, { view }),
+  asAt: reading.asAt,
+});
 
-export async function dashboardCounts(reading: Reading): Promise<DashboardCounts> {
-  const [
-    overdueTasks,
-    openIncidents,
-    openComplaints,
-    lateComplaints,
-    highRisks,
-    expiringCredentials,
-    expiredCredentials,
-    unclearedWorkers,
-  ] = await Promise.all([
-    countView(reading, tasks, 'overdue'),
-    countView(reading, incidents, 'open'),
-    countView(reading, complaints, 'open'),
-    seesRestricted(reading.viewer) ? countView(reading, complaints, 'late') : undefined,
-    countView(reading, risks, 'high'),
+export const countView = (reading: Reading, register: Register, view: string) =>
+  reading.tx.count(register, selectView(reading, register, view));
+
+const selectRegisterViews = (reading: Reading) => ({
+  overdueTasks: selectView(reading, tasks, 'overdue'),
+  openIncidents: selectView(reading, incidents, 'open'),
+  openComplaints: selectView(reading, complaints, 'open'),
+  ...(seesRestricted(reading.viewer) && {
+    lateComplaints: { ...selectView(reading, complaints, 'late'), deadlineFields: ['acknowledgeBy', 'resolveBy'] },
+  }),
+  highRisks: selectView(reading, risks, 'high'),
+});
+
+/** No table holds a past day's credentials or screening. Staff cannot read a past day. */
+async function loadPastCounts(reading: Reading): Promise<DashboardCounts> {
+  const [registerCounts, expiringCredentials, expiredCredentials, unclearedWorkers] = await Promise.all([
+    reading.tx.countEach(selectRegisterViews(reading)),
     countCredentials(reading, 'expiring'),
     countCredentials(reading, 'expired'),
-    seesRestricted(reading.viewer) ? countUncleared(reading) : undefined,
+    countUncleared(reading),
   ]);
-  return {
-    overdueTasks,
-    openIncidents,
-    openComplaints,
-    lateComplaints,
-    highRisks,
-    expiringCredentials,
-    expiredCredentials,
-    unclearedWorkers,
-  };
+  return { ...registerCounts, expiringCredentials, expiredCredentials, unclearedWorkers };
+}
+
+export async function loadDashboardCounts(reading: Reading): Promise<DashboardCounts> {
+  if (reading.asAt) return loadPastCounts(reading);
+  return reading.tx.countEach({
+    ...selectRegisterViews(reading),
+    expiringCredentials: selectCredentials(reading, 'expiring'),
+    expiredCredentials: selectCredentials(reading, 'expired'),
+    ...(seesRestricted(reading.viewer) && { unclearedWorkers: await selectUncleared(reading) }),
+  });
 }

@@ -2,7 +2,7 @@ import { everyone } from '@compliance/domain/users/roles';
 import type { Feature } from '../feature';
 import { route } from '../http/route';
 import { asAtParam, readingAsAt } from '../records/load';
-import { dashboardCounts } from './counts';
+import { loadDashboardCounts } from './counts';
 import { keyDates } from './key-dates';
 import { listOverdue } from './overdue';
 
@@ -14,7 +14,7 @@ export const dashboardFeature: Feature = {
       summary: 'The counts of what is overdue, open, rated high, expiring and expired',
       roles: everyone,
       query: asAtParam,
-      handle: (ctx, { query }) => dashboardCounts(readingAsAt(ctx, query.asAt)),
+      handle: (ctx, { query }) => loadDashboardCounts(readingAsAt(ctx, query.asAt)),
     }),
     route({
       method: 'GET',

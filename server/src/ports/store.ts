@@ -29,6 +29,17 @@ export interface Selection {
   asAt?: Instant;
 }
 
+interface NamedSelection extends Selection {
+  collection: Collection;
+  /** A hint to the store: few rows are below the upper bounds that `where` puts on these date fields. */
+  deadlineFields?: readonly string[];
+}
+
+/** The keys are identifiers in our code, never input. */
+export type NamedSelections = Readonly<Record<string, NamedSelection>>;
+
+export type NamedCounts<Selections> = { -readonly [Name in keyof Selections]: number };
+
 export interface Query extends Selection {
   sort?: Sort;
   /** Starts after this place in the sort. */
@@ -47,6 +58,8 @@ export interface Reader {
   readonly orgId: string;
   find<R extends Row>(collection: Collection<R>, query?: Query): Promise<R[]>;
   count(collection: Collection, selection?: Selection): Promise<number>;
+  /** Several counts in one statement, for a frequent request. */
+  countEach<Selections extends NamedSelections>(selections: Selections): Promise<NamedCounts<Selections>>;
   countBy<R extends Row, K extends keyof R & string>(
     collection: Collection<R>,
     fields: readonly K[],

@@ -1,15 +1,16 @@
-import { visibleFields } from '@compliance/domain/records/access';
-import { and, type Filter, type Position, type Sort } from '@compliance/domain/records/filter';
+import { visible, visibleFields } from '@compliance/domain/records/access';
+import { and, type Filter, notDeleted, type Position, type Sort } from '@compliance/domain/records/filter';
 import {
   countCap,
   type Listable,
+  type ListParams,
   listSortableFields,
   type Page,
   readListParams,
 } from '@compliance/domain/records/listing';
 import { positionOf } from '@compliance/domain/records/matching';
 import { invalid } from '@compliance/domain/records/problem';
-import type { Collection, Row } from '@compliance/domain/records/register';
+import type { Collection, Register, Row } from '@compliance/domain/records/register';
 import { isId } from '@compliance/domain/records/schemas';
 import type { Reading } from '../context';
 import { requireStorable } from '../http/guards';
@@ -53,6 +54,10 @@ function readFieldNames(ctx: Reading, listing: Listable, given: string, sort: So
   const known = Object.keys(visibleFields(listing.fields, ctx.viewer));
   return known.filter((name) => name === sort.field || names.includes(name));
 }
+
+/** The filter that the list route of `register` applies for `params` and the reading's viewer. */
+export const buildListFilter = (reading: Reading, register: Register, params: ListParams): Filter =>
+  and(visible(register, reading.viewer), notDeleted, readListParams(register, params, reading.viewer, reading).where);
 
 /** Where a list's rows come from: a stored collection, or code that works them out. */
 export interface RowSource<R> {

@@ -84,6 +84,13 @@ export async function listScreening(reading: Reading, { view: asked, positionKey
 export const countUncleared = async (reading: Reading) =>
   rowsIn(await gridOf(reading), 'uncleared').count({ where: everything });
 
+/** Today's rows of `/screening?view=uncleared`, with the same restriction. */
+export const selectUncleared = async (reading: Reading) => ({
+  collection: workers,
+  where: filterOf('uncleared', { day: reading.today, demands: await loadDemands(reading) }),
+  deadlineFields: ['clearedUntil'],
+});
+
 /** The kinds that are needed or held, in the order and spelling of the organisation's own list. */
 async function columnsOf(reading: Reading): Promise<string[]> {
   const [demands, held, { credentialKinds }] = await Promise.all([

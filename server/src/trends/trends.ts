@@ -1,7 +1,3 @@
-import { visible } from '@compliance/domain/records/access';
-import { and, type Filter, notDeleted } from '@compliance/domain/records/filter';
-import { type ListParams, readListParams } from '@compliance/domain/records/listing';
-import type { Register } from '@compliance/domain/records/register';
 import { type Period, periodOf } from '@compliance/domain/time/dates';
 import { type DateRange, getPreviousRange, splitIntoMonths } from '@compliance/domain/trends/date-range';
 import {
@@ -16,10 +12,7 @@ import {
   trendTopics,
 } from '@compliance/domain/trends/metrics';
 import type { Reading } from '../context';
-
-/** The filter that the list route of `register` applies for `params` and the reading's viewer. */
-export const buildListFilter = (reading: Reading, register: Register, params: ListParams): Filter =>
-  and(visible(register, reading.viewer), notDeleted, readListParams(register, params, reading.viewer, reading).where);
+import { buildListFilter } from '../records/list';
 
 function buildPeriods(range: DateRange, timeZone: string) {
   const toPeriod = ({ from, to }: DateRange) => periodOf(from, to, timeZone);

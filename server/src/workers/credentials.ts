@@ -68,9 +68,18 @@ const rowsFor = (reading: Reading) =>
 export const listCredentials = (reading: Reading, params: QueryParams) =>
   pageOf(reading, rowsFor(reading), params, ofCurrentWorkers(reading), credentialListing);
 
+type CredentialView = keyof typeof credentialListing.views;
+
+/** The rows of `/credentials?view=…` for this viewer. The collection holds only today's. */
+export const selectCredentials = (reading: Reading, view: CredentialView) => ({
+  collection: countedCredentials,
+  where: and(ofCurrentWorkers(reading), credentialListing.views[view](reading)),
+  deadlineFields: ['expiresAt'],
+});
+
 /** The length of `/credentials?view=…` for this viewer. */
-export const countCredentials = (reading: Reading, view: 'expiring' | 'expired') =>
-  rowsFor(reading).count({ where: and(ofCurrentWorkers(reading), credentialListing.views[view](reading)) });
+export const countCredentials = (reading: Reading, view: CredentialView) =>
+  rowsFor(reading).count(selectCredentials(reading, view));
 
 /** The soonest first. Both days are included. */
 export const credentialsExpiring = (reading: Reading, from: Day, to: Day, limit: number) =>

@@ -56,6 +56,11 @@ export class MemoryReader {
     return this.select(collection, selection).length;
   }
 
+  async countEach(selections) {
+    const countRows = ([name, selection]) => [name, this.select(selection.collection, selection).length];
+    return Object.fromEntries(Object.entries(selections).map(countRows));
+  }
+
   async countBy(collection, fields, selection) {
     const groups = new Map();
     for (const row of this.select(collection, selection)) {
