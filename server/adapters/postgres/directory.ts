@@ -1,4 +1,5 @@
 import type { Account, ComplaintPage, Directory, Tally } from '../../src/ports/directory';
+import { namesOf } from './names';
 import type { Run } from './session';
 
 /** Each question is a function of the owner's, since the request role can see no organisation but the one it has set. */
@@ -16,6 +17,8 @@ export function postgresDirectory(run: Run): Directory {
     organisationIds: () => answersOf('organisation_ids', []),
     organisationsWithAlarms: (now) => answersOf('organisations_with_alarms', [now]),
     organisationsAwaitingMorning: (now) => answersOf('organisations_awaiting_morning', [now]),
+    findOrganisationsWithStalledRuns: (table, cutoff) =>
+      answersOf('find_organisations_with_stalled_runs', [namesOf(table).table, cutoff]),
     accountsOf: (email) => rowsOf<Account>('accounts_of', [email]),
     organisationOfCode: asking('organisation_of_code'),
     findComplaintPage: async (code) => (await rowsOf<ComplaintPage>('find_complaint_page', [code]))[0],

@@ -192,6 +192,14 @@ describeApi('an audit export', (t) => {
     expect(await afterSilence(3, 61)).toMatchObject({ status: 'failed' });
   });
 
+  test('the search for stalled exports opens no transaction while there are none', async () => {
+    const transaction = jest.spyOn(t.services.store, 'transaction');
+    await t.runJob('revive-exports');
+    const transactionCount = transaction.mock.calls.length;
+    transaction.mockRestore();
+    expect(transactionCount).toBe(0);
+  });
+
   test('leaves nothing behind when the disk fills, and succeeds once there is room', async () => {
     const { receive } = t.services.files;
     t.services.files.receive = (bytes) =>

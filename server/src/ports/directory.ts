@@ -1,3 +1,5 @@
+import type { Run } from '@compliance/domain/exports/run';
+import type { Table } from '@compliance/domain/records/register';
 import type { Instant } from '@compliance/domain/time/dates';
 import type { User } from '@compliance/domain/users/user';
 
@@ -30,6 +32,8 @@ export interface Directory {
   organisationsWithAlarms(now: Instant): Promise<string[]>;
   /** Those whose next morning has come, or has never been set. */
   organisationsAwaitingMorning(now: Instant): Promise<string[]>;
+  /** Those with an unfinished run in `table` whose last heartbeat is before `cutoff`. */
+  findOrganisationsWithStalledRuns(table: Table<Run>, cutoff: Instant): Promise<string[]>;
   /** The users with this address who have a password. */
   accountsOf(email: string): Promise<Account[]>;
   /** Whose invitation or reset code this is, while it lasts. */

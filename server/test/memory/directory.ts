@@ -1,3 +1,5 @@
+import { isUnfinished } from '@compliance/domain/exports/run';
+
 /** `organisations` maps each organisation's id to its tables. */
 export function memoryDirectory(organisations) {
   const setUpCodes = new Map();
@@ -15,6 +17,10 @@ export function memoryDirectory(organisations) {
       ),
     organisationsAwaitingMorning: async (now) =>
       [...organisations].flatMap(([id, tables]) => (tables.get('mornings')?.get(id).at > now ? [] : id)),
+    findOrganisationsWithStalledRuns: async ({ name }, cutoff) =>
+      ids().filter((orgId) =>
+        [...table(orgId, name).values()].some((run) => isUnfinished(run) && run.aliveAt < cutoff),
+      ),
     organisationIds: async () => ids(),
     accountsOf: async (email) =>
       everyRow('users')
