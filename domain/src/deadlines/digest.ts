@@ -1,7 +1,8 @@
-import { type KeyDate, registrationDateKind } from '../dashboard/dashboard';
+import { type KeyDate, type KeyDates, registrationDateKind } from '../dashboard/dashboard';
 import { counted } from '../records/wording';
+import { isOverdue } from '../tasks/rules';
 import { type Task, tasks } from '../tasks/task';
-import { addDays, atTime, type Day, dayOf, type Instant } from '../time/dates';
+import { addDays, atTime, type Day, dayOf, type Instant, type Moment } from '../time/dates';
 import { expiringWithinDays } from '../workers/credentials';
 
 export const morningOf = (day: Day, timeZone: string) => atTime(day, '07:00', timeZone);
@@ -11,30 +12,39 @@ export function morningAfter(at: Instant, timeZone: string): Instant {
   return morningOf(at < morningOf(day, timeZone) ? day : addDays(day, 1), timeZone);
 }
 
-type Tally = Pick<Task, 'dueDate' | 'reminderDays'> & { count: number };
+/** The fields by which open tasks are counted for a digest. */
+export const digestFields = ['dueDate', 'dueAt', 'reminderDays'] as const;
 
-/** What a digest says of these open tasks: counts alone, since a title is a record's content. */
-export function taskLines(tallies: readonly Tally[], today: Day): string[] {
-  const line = (label: string, fits: (tally: Tally) => boolean) => {
-    const total = tallies.filter(fits).reduce((sum, { count }) => sum + count, 0);
-    return total > 0 ? [`${label}: ${counted(total, tasks.noun)}`] : [];
-  };
-  return [
-    ...line('Overdue', ({ dueDate }) => dueDate < today),
-    ...line('Due today', ({ dueDate }) => dueDate === today),
-    ...line('Coming up', ({ dueDate, reminderDays }) => reminderDays > 0 && addDays(today, reminderDays) === dueDate),
-  ];
+type TaskGroup = Pick<Task, (typeof digestFields)[number]> & { count: number };
+
+const taskLabels = ['Overdue', 'Due today', 'Coming up'] as const;
+
+/** Returns undefined for open tasks that today's digest omits. */
+export function getDigestLabel(group: TaskGroup, moment: Moment): (typeof taskLabels)[number] | undefined {
+  if (isOverdue({ ...group, status: 'open' }, moment)) return 'Overdue';
+  if (group.dueDate === moment.today) return 'Due today';
+  return group.dueDate === addDays(moment.today, group.reminderDays) ? 'Coming up' : undefined;
+}
+
+/** `Overdue: 2 tasks`. It gives only counts, because a title is record content. */
+export function formatTaskLines(groups: readonly TaskGroup[], moment: Moment): string[] {
+  return taskLabels.flatMap((label) => {
+    const labelledGroups = groups.filter((group) => getDigestLabel(group, moment) === label);
+    const taskCount = labelledGroups.reduce((sum, { count }) => sum + count, 0);
+    return taskCount > 0 ? `${label}: ${counted(taskCount, tasks.noun)}` : [];
+  });
 }
 
 /** A registration date's title is the product's own text, so unlike a record's title it may go in an e-mail. */
 const isRegistrationDate = ({ what }: KeyDate) => what === registrationDateKind;
 
-/** `Credential expires today: 2`, for each kind of key date but tasks, which have lines of their own. */
-export function formatKeyDateLines(dates: readonly KeyDate[], today: Day): string[] {
-  const dueDates = dates.filter(({ day, path }) => day === today && !path.startsWith('/tasks'));
+/** `Credential expires today: 2`, for each kind of key date except tasks. A truncated list gives lower bounds. */
+export function formatKeyDateLines({ items, more: isTruncated }: KeyDates, today: Day): string[] {
+  const dueDates = items.filter(({ day, path }) => day === today && !path.startsWith('/tasks'));
   const kinds = dueDates.filter((date) => !isRegistrationDate(date)).map(({ what }) => what);
+  const prefix = isTruncated ? 'at least ' : '';
   return [
-    ...[...new Set(kinds)].map((kind) => `${kind} today: ${kinds.filter((what) => what === kind).length}`),
+    ...[...new Set(kinds)].map((kind) => `${kind} today: ${prefix}${kinds.filter((what) => what === kind).length}`),
     ...dueDates.filter(isRegistrationDate).map(({ title }) => `Today: ${title}`),
   ];
 }

@@ -1,4 +1,10 @@
-import { formatKeyDateLines, listExpiryWarningDays, taskLines } from '@compliance/domain/deadlines/digest';
+import {
+  digestFields,
+  formatKeyDateLines,
+  formatTaskLines,
+  getDigestLabel,
+  listExpiryWarningDays,
+} from '@compliance/domain/deadlines/digest';
 import { incidents } from '@compliance/domain/incidents/incident';
 import { visible } from '@compliance/domain/records/access';
 import { and, atLeast, atMost, is, isNot, notDeleted, oneOf, or, related } from '@compliance/domain/records/filter';
@@ -13,68 +19,68 @@ import { keyDates } from '../dashboard/key-dates';
 import { queueMail } from '../mail/mail';
 import { nameDuty, openDuties } from './duty-tasks';
 
-const mostNamed = 20;
+const maxNamedTasks = 20;
 const deadlinesAheadDays = 7;
-const reviewChasedDays = 14;
+const reviewReminderDays = 14;
 
-const withinReach = ({ today }: Work) =>
+const matchRemindableTasks = ({ today }: Work) =>
   and(is('status', 'open'), notDeleted, atMost('dueDate', addDays(today, longestReminderDays)));
 
 /** Once the first notice is given, nothing else would remind anyone of an incident that has no five-day task yet. */
-const notifiedButUnreviewed = ({ today }: Work) =>
+const matchUnreviewedNotices = ({ today }: Work) =>
   and(
     is('status', 'done'),
     is('duty', 'notify'),
     notDeleted,
-    atLeast('dueDate', addDays(today, -reviewChasedDays)),
+    atLeast('dueDate', addDays(today, -reviewReminderDays)),
     related('linkedId', incidents, 'id', and(is('reportable', true), is('reviewedAt', null))),
   );
 
 const matchExpiryWarnings = ({ today }: Work) =>
   and(oneOf('expiresAt', listExpiryWarningDays(today)), isNot('userId', null), notLeft(today));
 
-const keyDatesToday = async (work: Work, viewer: Viewer) =>
-  formatKeyDateLines((await keyDates({ ...work, viewer, daysAhead: 0 })).items, work.today);
+const loadKeyDateLines = async (work: Work, viewer: Viewer) =>
+  formatKeyDateLines(await keyDates({ ...work, viewer, daysAhead: 0 }), work.today);
 
-const under = (heading: string, lines: string[]) => (lines.length > 0 ? [heading, ...lines] : []);
+const addHeading = (heading: string, lines: string[]) => (lines.length > 0 ? [heading, ...lines] : []);
 
 async function sendDigest(work: Work, user: Viewer, withKeyDates: boolean): Promise<void> {
   const { tx, now, today, timeZone } = work;
-  const theirs = and(is('assigneeId', user.id), visible(tasks, user));
-  const soonest = { sort: { field: 'dueAt' }, limit: mostNamed };
-  const [tallies, deadlines, notified, expiring, dates] = await Promise.all([
-    tx.countBy(tasks, ['dueDate', 'reminderDays'], { where: and(theirs, withinReach(work)) }),
+  const ownTasks = and(is('assigneeId', user.id), visible(tasks, user));
+  const soonest = { sort: { field: 'dueAt' }, limit: maxNamedTasks };
+  const [taskGroups, deadlines, notified, expiring, dates] = await Promise.all([
+    tx.countBy(tasks, digestFields, { where: and(ownTasks, matchRemindableTasks(work)) }),
     tx.find(tasks, {
       ...soonest,
-      where: and(theirs, openDuties, atMost('dueDate', addDays(today, deadlinesAheadDays))),
+      where: and(ownTasks, openDuties, atMost('dueDate', addDays(today, deadlinesAheadDays))),
     }),
-    tx.find(tasks, { ...soonest, where: and(theirs, notifiedButUnreviewed(work)) }),
+    tx.find(tasks, { ...soonest, where: and(ownTasks, matchUnreviewedNotices(work)) }),
     tx.find(countedCredentials, {
       where: and(is('userId', user.id), matchExpiryWarnings(work)),
       sort: { field: 'expiresAt' },
     }),
-    withKeyDates && isManager(user) ? keyDatesToday(work, user) : [],
+    withKeyDates && isManager(user) ? loadKeyDateLines(work, user) : [],
   ]);
   const linkedIds = [...deadlines, ...notified].flatMap(({ linkedId }) => linkedId ?? []);
   const where = and(oneOf('id', linkedIds), visible(incidents, user));
   const linked = linkedIds.length > 0 ? await tx.find(incidents, { where, fields: ['reference'] }) : [];
-  const incidentOf = (task: Task) => linked.find(({ id }) => id === task.linkedId);
+  const findIncident = (task: Task) => linked.find(({ id }) => id === task.linkedId);
 
-  const counts = [...taskLines(tallies, today), ...dates];
-  const unreviewed = isManager(user) ? notified.flatMap((task) => incidentOf(task)?.reference ?? []) : [];
+  const counts = [...formatTaskLines(taskGroups, work), ...dates];
+  const unreviewed = isManager(user) ? notified.flatMap((task) => findIncident(task)?.reference ?? []) : [];
   if (counts.length + unreviewed.length + expiring.length === 0) return;
 
   const deadlineLines = deadlines.flatMap((task) => {
     if (!task.dueAt) return [];
-    const state = task.dueAt < now ? 'overdue since' : 'due';
-    return `${nameDuty(task, incidentOf(task))}, ${state} ${formatInstant(task.dueAt, timeZone)}`;
+    const state = task.dueAt <= now ? 'overdue since' : 'due';
+    return `${nameDuty(task, findIncident(task))}, ${state} ${formatInstant(task.dueAt, timeZone)}`;
   });
   const expiryLines = expiring.flatMap(({ expiresAt }) => (expiresAt ? `One expires on ${formatDay(expiresAt)}` : []));
   const paragraphs = [
     counts,
-    under('Your deadlines with the NDIS Commission:', deadlineLines),
-    under('Review these incidents now. A five-day notice may be due, and has no task until you do:', unreviewed),
-    under('Renew your credentials, and hand in the new certificates:', expiryLines),
+    addHeading('Your deadlines with the NDIS Commission:', deadlineLines),
+    addHeading('Review these incidents now. A five-day notice may be due, and has no task until you do:', unreviewed),
+    addHeading('Renew your credentials, and hand in the new certificates:', expiryLines),
     ['You can turn this e-mail off in Settings. Your dashboard has the details:'],
   ];
   await queueMail(work, {
@@ -92,19 +98,19 @@ async function sendDigest(work: Work, user: Viewer, withKeyDates: boolean): Prom
  */
 export async function sendDigests(work: Work): Promise<void> {
   const { tx, today } = work;
-  const [tallies, notifiers, expiring, dates] = await Promise.all([
-    tx.countBy(tasks, ['assigneeId', 'dueDate', 'reminderDays'], { where: withinReach(work) }),
-    tx.countBy(tasks, ['assigneeId'], { where: notifiedButUnreviewed(work) }),
+  const [taskGroups, notifiers, expiring, dates] = await Promise.all([
+    tx.countBy(tasks, ['assigneeId', ...digestFields], { where: matchRemindableTasks(work) }),
+    tx.countBy(tasks, ['assigneeId'], { where: matchUnreviewedNotices(work) }),
     tx.find(countedCredentials, { where: matchExpiryWarnings(work), fields: ['userId'] }),
-    keyDatesToday(work, { id: tx.orgId, role: 'auditor' }),
+    loadKeyDateLines(work, { id: tx.orgId, role: 'auditor' }),
   ]);
-  const due = tallies.filter((tally) => taskLines([tally], today).length > 0);
+  const due = taskGroups.filter((group) => getDigestLabel(group, work));
   const assigneeIds = [...due, ...notifiers].map(({ assigneeId }) => assigneeId);
   const ids = [...new Set([...assigneeIds, ...expiring.flatMap(({ userId }) => userId ?? [])])];
   if (ids.length + dates.length === 0) return;
-  const concerned = or(oneOf('id', ids), oneOf('role', dates.length > 0 ? managers : []));
+  const hasItemsDue = or(oneOf('id', ids), oneOf('role', dates.length > 0 ? managers : []));
   const recipients = await tx.find(users, {
-    where: and(concerned, is('notifications', true), isNot('joinedAt', null), withAccess(today)),
+    where: and(hasItemsDue, is('notifications', true), isNot('joinedAt', null), withAccess(today)),
     fields: ['role'],
   });
   await Promise.all(recipients.map((user) => sendDigest(work, user, dates.length > 0)));

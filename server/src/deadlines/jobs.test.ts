@@ -179,6 +179,23 @@ describeApi('mail and scheduled work', (t) => {
     ]);
   });
 
+  test('the digest counts a deadline that passed earlier that morning as overdue', async () => {
+    await t.admin.create('/tasks', aTask(t.staff, { dueDate: '2027-01-08', dueAt: '2027-01-08T03:00:00+11:00' }));
+
+    await tick('2027-01-08T07:00:00+11:00');
+
+    expect(findDigests(t.staff)[0].text).toMatch(/^Overdue: 1 task\n\n/);
+  });
+
+  test('the digest says when there are more key dates than it counts', async () => {
+    const credentials = Array.from({ length: 101 }, (_, index) => ({ kind: `Kind ${index}`, expiresAt: '2027-01-08' }));
+    await t.admin.create('/workers', aWorker({ credentials }));
+
+    await tick('2027-01-08T07:00:00+11:00');
+
+    expect(findDigests(t.admin)[0].text).toContain('Credential expires today: at least 100');
+  });
+
   test('tasks and mail skip the managers whom a report concerns', async () => {
     const other = await t.org.addUser('admin');
     const concernsUserIds = [t.admin.id, t.compliance.id];
