@@ -1,6 +1,6 @@
 import { type Complaint, complaints } from '@compliance/domain/complaints/complaint';
 import type { ComplaintChanges, ComplaintInput } from '@compliance/domain/complaints/inputs';
-import { changeComplaint } from '@compliance/domain/complaints/rules';
+import { changeComplaint, reopenComplaint } from '@compliance/domain/complaints/rules';
 import { requirePermission } from '@compliance/domain/records/access';
 import { findSentReport } from '../concerns/exclusions';
 import { lockHandlers } from '../concerns/handlers';
@@ -8,7 +8,7 @@ import { type Context, loadOrganisation, type Work } from '../context';
 import { lockDeadlines } from '../deadlines/duty-tasks';
 import { loadToChange } from '../records/load';
 import { announce, receive } from '../records/receive';
-import { authorOf, saveAsManager } from '../records/reports';
+import { authorOf, saveAsManager, type Transition } from '../records/reports';
 import { newRecord } from '../records/save';
 import { copyAddedConcerns, correctLinkedAwareAt } from './linked-incidents';
 import { setTargetDates } from './targets';
@@ -38,3 +38,7 @@ export async function updateComplaint(ctx: Context, id: string, changes: Complai
   await correctLinkedAwareAt(ctx, before, after, changes.reason);
   return after;
 }
+
+/** `updateComplaintTargets` skips closed complaints, so their target dates can be stale. */
+export const reopenWithCurrentTargets: Transition<Complaint> = async (complaint, author, ctx) =>
+  setTargetDates(reopenComplaint(complaint, author), await loadOrganisation(ctx));

@@ -62,6 +62,15 @@ describeApi(
         expect(corrected.acknowledgeBy).toBe('2027-01-06');
       });
 
+      test('reopening applies the targets that were set while the complaint was closed', async () => {
+        await setTargets(2, 15);
+        const { path } = await createComplaint();
+        await t.admin.create(`${path}/dismiss`, { closedAs: 'spam', reason: 'An advertisement.' });
+        await setTargets(null, 5);
+        const reopened = await t.admin.create(`${path}/reopen`, { reason: 'It is genuine.' });
+        expect(reopened).toMatchObject({ acknowledgeBy: null, resolveBy: '2027-01-13' });
+      });
+
       test.each(['1900-01-02T00:00:00Z', '2999-12-30T00:00:00Z'])(
         'a complaint dated %s is accepted',
         async (receivedAt) => {

@@ -1,13 +1,12 @@
 import { complaints } from '@compliance/domain/complaints/complaint';
 import { complaintChanges, complaintInput } from '@compliance/domain/complaints/inputs';
-import { reopenComplaint } from '@compliance/domain/complaints/rules';
 import { incidents } from '@compliance/domain/incidents/incident';
 import { incidentInput } from '@compliance/domain/incidents/inputs';
 import type { Feature } from '../feature';
 import { route } from '../http/route';
-import { reportRoutes } from '../records/reports';
+import { buildReportRoutes } from '../records/report-routes';
 import { registerRoutes } from '../records/routes';
-import { logComplaint, updateComplaint } from './commands';
+import { logComplaint, reopenWithCurrentTargets, updateComplaint } from './commands';
 import { raiseLinkedIncident } from './linked-incidents';
 
 export const complaintsFeature: Feature = {
@@ -16,7 +15,7 @@ export const complaintsFeature: Feature = {
       create: { body: complaintInput, command: logComplaint },
       update: { body: complaintChanges, command: updateComplaint },
     }),
-    ...reportRoutes(complaints, reopenComplaint),
+    ...buildReportRoutes(complaints, reopenWithCurrentTargets),
     route({
       method: 'POST',
       path: '/complaints/:id/incidents',

@@ -2,7 +2,7 @@ import { incidents } from '@compliance/domain/incidents/incident';
 import { incidentChanges, incidentInput } from '@compliance/domain/incidents/inputs';
 import { reopenIncident } from '@compliance/domain/incidents/rules';
 import type { Feature } from '../feature';
-import { reportRoutes } from '../records/reports';
+import { buildReportRoutes } from '../records/report-routes';
 import { registerRoutes } from '../records/routes';
 import { reportIncident, updateIncident } from './commands';
 
@@ -12,6 +12,6 @@ export const incidentsFeature: Feature = {
       create: { body: incidentInput, command: reportIncident },
       update: { body: incidentChanges, command: updateIncident, ignoredFields: ['notifyTask'] },
     }),
-    ...reportRoutes(incidents, reopenIncident),
+    ...buildReportRoutes(incidents, reopenIncident),
   ],
 };
