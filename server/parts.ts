@@ -26,7 +26,7 @@ async function hasUploadedDocuments(store: Store): Promise<boolean> {
 /** Rejects an unmounted or wrong `filesDir`, where uploads would be out of reach of other servers and of backups. */
 async function openVolume(filesDir: string, store: Store): Promise<FileStore> {
   const documentsDirectory = join(filesDir, 'documents');
-  if ((await hasUploadedDocuments(store)) && !existsSync(documentsDirectory)) {
+  if (!existsSync(documentsDirectory) && (await hasUploadedDocuments(store))) {
     throw new Error(`The database has uploaded files, but ${documentsDirectory} does not exist. Mount the volume.`);
   }
   return volumeFileStore(filesDir);
