@@ -32,14 +32,11 @@ export async function loadOrganisation({ tx }: { tx: Reader }): Promise<Organisa
   return organisation;
 }
 
-/** Runs a job's step as the system. */
-export function asSystem<T>({ store, clock }: Services, orgId: string, run: (work: Work) => Promise<T>): Promise<T> {
-  return store.transaction(
-    orgId,
-    async (tx) => {
-      const { timeZone } = await loadOrganisation({ tx });
-      return run({ tx, viewer: null, source: 'system', ...momentAt(clock.now(), timeZone) });
-    },
-    { long: true },
-  );
+export async function createSystemWork({ clock }: Services, tx: Transaction): Promise<Work> {
+  const { timeZone } = await loadOrganisation({ tx });
+  return { tx, viewer: null, source: 'system', ...momentAt(clock.now(), timeZone) };
 }
+
+/** Runs a job's step as the system. */
+export const asSystem = <T>(services: Services, orgId: string, run: (work: Work) => Promise<T>) =>
+  services.store.transaction(orgId, async (tx) => run(await createSystemWork(services, tx)), { long: true });

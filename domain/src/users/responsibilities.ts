@@ -25,8 +25,12 @@ export const responsibilities: readonly Responsibility[] = [...modules, organisa
   ),
 );
 
-/** A record in one of these states is history, and goes on naming whoever had it. */
-const finished = ['done', 'closed', 'completed', 'archived'];
+/** A record in one of these statuses is history, and keeps the user that it names. */
+const finishedStatuses = ['done', 'closed'];
 
-export const heldBy = ({ register, field }: Responsibility, userId: string): Filter =>
-  and(is(field, userId), notDeleted, 'status' in register.own ? not(oneOf('status', finished)) : everything);
+/** Matches the unfinished records that name `userId`, including deleted ones. */
+export const matchUnfinishedRecords = ({ register, field }: Responsibility, userId: string): Filter =>
+  and(is(field, userId), 'status' in register.own ? not(oneOf('status', finishedStatuses)) : everything);
+
+export const matchHeldRecords = (responsibility: Responsibility, userId: string): Filter =>
+  and(matchUnfinishedRecords(responsibility, userId), notDeleted);

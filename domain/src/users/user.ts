@@ -4,7 +4,7 @@ import { matches } from '../records/matching';
 import { defineRegister, type RowOf } from '../records/register';
 import type { Day } from '../time/dates';
 import { emailAddress } from './email';
-import { admins, roleNames } from './roles';
+import { admins, type Role, roleNames } from './roles';
 
 export const users = defineRegister(
   {
@@ -45,3 +45,13 @@ export const withAccess = (today: Day): Filter =>
 
 export const hasAccess = (user: Pick<User, 'active' | 'accessEndsOn'>, today: Day) =>
   matches(users, user, withAccess(today));
+
+/** Whether a `field.user` that is limited to `roles` may name `user`. */
+export const isAssignable = (
+  user: Pick<User, 'role' | 'active' | 'accessEndsOn'>,
+  roles: readonly Role[],
+  today: Day,
+) => hasAccess(user, today) && roles.includes(user.role);
+
+export const formatUnassignableMessage = (label: string, roles: readonly Role[]) =>
+  `${label} must be an active ${roles.map((role) => roleNames[role].toLowerCase()).join(' or ')}.`;

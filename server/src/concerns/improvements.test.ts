@@ -61,4 +61,12 @@ describeApi('an improvement raised from a report that concerns a manager', (t) =
     await t.compliance.change(`/complaints/${complaint.id}`, { concernsUserIds: [t.admin.id] });
     expect(await t.compliance.read(`/improvements/${id}`)).toMatchObject({ ownerId: t.compliance.id });
   });
+
+  test("is restored to the report's handler when its owner was named while it was deleted", async () => {
+    const complaint = await t.staff.create('/complaints', aComplaint());
+    const { id } = await raiseImprovement({ complaintId: complaint.id, ownerId: t.admin.id });
+    await t.compliance.delete(`/improvements/${id}`).expect(200);
+    await t.compliance.change(`/complaints/${complaint.id}`, { concernsUserIds: [t.admin.id] });
+    expect(await t.compliance.create(`/improvements/${id}/restore`)).toMatchObject({ ownerId: t.compliance.id });
+  });
 });

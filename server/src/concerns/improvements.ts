@@ -2,7 +2,7 @@ import { type Improvement, improvements } from '@compliance/domain/improvements/
 import { and, type Filter, is, oneOf, or } from '@compliance/domain/records/filter';
 import { invalid } from '@compliance/domain/records/problem';
 import { tasks } from '@compliance/domain/tasks/task';
-import { heldBy, type Responsibility } from '@compliance/domain/users/responsibilities';
+import { matchUnfinishedRecords, type Responsibility } from '@compliance/domain/users/responsibilities';
 import type { Work } from '../context';
 import { handlerIn, loadOffice, omitExcludedManagers } from '../deadlines/handlers';
 import { save, withReason } from '../records/save';
@@ -34,7 +34,7 @@ const improvementIdFields = new Map([
 
 /**
  * For each improvement that matches `where`, moves the ownership and open tasks of `userIds` to the handler of its
- * linked report. Only the given `responsibilities` move.
+ * linked report. Only the given `responsibilities` move. Deleted records move too, because they can be restored.
  */
 export async function reassignImprovementWork(
   work: Work,
@@ -57,7 +57,7 @@ export async function reassignImprovementWork(
       if (!idField) continue;
       const holderFilter = and(
         is(idField, improvement.id),
-        or(...userIds.map((userId) => heldBy(responsibility, userId))),
+        or(...userIds.map((userId) => matchUnfinishedRecords(responsibility, userId))),
       );
       for (const record of await work.tx.find(register, { where: holderFilter, lock: true })) {
         await save(work, register, record, { ...record, [field]: handlerIn(office).id }, particulars);

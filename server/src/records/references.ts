@@ -7,8 +7,7 @@ import { type PointingField, referencesIn } from '@compliance/domain/records/ref
 import { type BaseRecord, type Register, valueAt } from '@compliance/domain/records/register';
 import { unknownId } from '@compliance/domain/records/schemas';
 import { registerNamed } from '@compliance/domain/registers';
-import { roleNames } from '@compliance/domain/users/roles';
-import { hasAccess, users } from '@compliance/domain/users/user';
+import { formatUnassignableMessage, isAssignable, users } from '@compliance/domain/users/user';
 import type { Work } from '../context';
 import type { Version } from '../ports/store';
 
@@ -37,11 +36,10 @@ async function checkUsers(
   const fields = ['role', 'active', 'accessEndsOn'];
   const found = await tx.find(users, { where: oneOf('id', idsToCheck), fields, lock: roles && 'shared' });
   if (found.length < idsToCheck.length) throw invalid(name, unknownId(label));
-  if (!roles || found.every((user) => hasAccess(user, today) && roles.includes(user.role))) return;
+  if (!roles || found.every((user) => isAssignable(user, roles, today))) return;
   // The server chose this user a moment before they lost access. A retry chooses another, where a 400 would end it.
   if (isChosenByServer) throw unavailable();
-  const names = roles.map((role) => roleNames[role].toLowerCase()).join(' or ');
-  throw invalid(name, `${label} must be an active ${names}.`);
+  throw invalid(name, formatUnassignableMessage(label, roles));
 }
 
 async function checkRecords({ tx, viewer }: Work, name: string, field: PointingField, ids: string[]) {

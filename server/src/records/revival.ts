@@ -1,8 +1,8 @@
 import { oneOf } from '@compliance/domain/records/filter';
 import { matches } from '@compliance/domain/records/matching';
 import { type BaseRecord, type Register, valueAt } from '@compliance/domain/records/register';
-import { heldBy, type Responsibility, responsibilities } from '@compliance/domain/users/responsibilities';
-import { hasAccess, users } from '@compliance/domain/users/user';
+import { matchHeldRecords, type Responsibility, responsibilities } from '@compliance/domain/users/responsibilities';
+import { isAssignable, users } from '@compliance/domain/users/user';
 import type { Work } from '../context';
 import type { Version } from '../ports/store';
 
@@ -11,7 +11,7 @@ function getRevivedHolderId(responsibility: Responsibility, { before, after }: V
   const { register, field } = responsibility;
   const holderId = valueAt(after, field) as string | null;
   if (!before || !holderId || holderId !== valueAt(before, field)) return undefined;
-  const holderFilter = heldBy(responsibility, holderId);
+  const holderFilter = matchHeldRecords(responsibility, holderId);
   return !matches(register, before, holderFilter) && matches(register, after, holderFilter) ? holderId : undefined;
 }
 
@@ -30,7 +30,7 @@ export async function reassignRevived<R extends BaseRecord, V extends Version<R>
     const holderIds = result.flatMap((version) => getRevivedHolderId(responsibility, version) ?? []);
     if (holderIds.length === 0) continue;
     const holders = await tx.find(users, { where: oneOf('id', holderIds), lock: 'shared' });
-    const ineligible = holders.filter((user) => !hasAccess(user, today) || !responsibility.roles.includes(user.role));
+    const ineligible = holders.filter((user) => !isAssignable(user, responsibility.roles, today));
     result = result.map((version) => {
       const holderId = getRevivedHolderId(responsibility, version);
       if (!ineligible.some(({ id }) => id === holderId)) return version;

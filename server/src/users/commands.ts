@@ -10,7 +10,7 @@ import { withdrawCodes } from '../accounts/codes';
 import { startEmailChange } from '../accounts/email-changes';
 import { endSignIns, requireRecentPassword } from '../accounts/sign-ins';
 import { lockUser } from '../accounts/work';
-import { updateConcernedHandlers } from '../concerns/handlers';
+import { lockHandlers, updateConcernedHandlers } from '../concerns/handlers';
 import { reassignTasksToHandlers } from '../concerns/tasks';
 import type { Context } from '../context';
 import { conflict, loadToChange } from '../records/load';
@@ -24,7 +24,7 @@ import { handOver } from './handover';
  */
 export async function startManaging(ctx: Context): Promise<void> {
   requirePermission(ctx.viewer, 'update', users);
-  await ctx.tx.lock(users.name);
+  await lockHandlers(ctx);
   if ((await ctx.tx.count(users, { where: and(is('id', ctx.viewer.id), workingAdmins) })) === 0) throw forbidden();
   await requireRecentPassword(ctx);
 }
@@ -63,7 +63,7 @@ export async function updateUser(
 }
 
 export async function updateProfile(services: Services, ctx: Context, changes: ProfileChanges): Promise<User> {
-  await ctx.tx.lock(users.name);
+  await lockHandlers(ctx);
   const before = await lockUser(ctx, ctx.viewer.id);
   if (changes.updatedAt !== before.updatedAt) throw conflict(users, ctx.viewer, before);
   const edited = await startEmailChange(services, ctx, before, changeUser(before, changes, ctx.today));

@@ -10,7 +10,7 @@ import { rawRoute, route } from '../http/route';
 import { asAtParam, load, loadToChange, readingAsAt } from '../records/load';
 import { registerRoutes } from '../records/routes';
 import { startManaging, updateUser } from './commands';
-import { holdingsOf } from './handover';
+import { countHoldings } from './handover';
 import { inviteUser, resendInvitation, withInvitations } from './invitations';
 
 const roles = users.permissions.update;
@@ -42,7 +42,7 @@ export const usersFeature: Feature = {
       summary: 'Count the open tasks and owned records that someone would have to take over',
       roles,
       handle: async (ctx, { params }) => ({
-        items: await holdingsOf(ctx, (await load(ctx, users, params.id)).id),
+        items: await countHoldings(ctx, (await load(ctx, users, params.id)).id),
         nextCursor: null,
       }),
     }),
