@@ -5,7 +5,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import supertest from 'supertest';
 import { startSmtpInbox } from '../dev/smtp-inbox';
-import { buildEnvironment } from './test/deployment/deployment';
+import { buildSettings } from './test/deployment/processes';
 import { createTestDatabase } from './test/stores';
 
 const directory = mkdtempSync(join(tmpdir(), 'compliance-production-'));
@@ -29,7 +29,7 @@ beforeAll(async () => {
   inbox = await startSmtpInbox(() => {});
   database = await createTestDatabase();
   const settings = { DATABASE_URL: database.url, FILES_DIR: join(directory, 'files'), SMTP_URL: inbox.url, PORT: '0' };
-  env = { ...env, ...buildEnvironment(settings) };
+  env = { ...env, ...buildSettings(settings) };
 });
 
 afterAll(async () => {

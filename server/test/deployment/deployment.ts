@@ -1,5 +1,3 @@
-import { execFile } from 'node:child_process';
-import { randomBytes } from 'node:crypto';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
@@ -14,17 +12,8 @@ import { waitUntil } from '../wait';
 import { startLoadBalancer } from './load-balancer';
 import { MailServer } from './mail-server';
 import { findFreePort } from './ports';
+import { buildSettings, getScriptArguments, spawnNode, waitForExit } from './processes';
 import { ServerProcess } from './server-process';
-
-/** Returns a complete set of production settings. `overrides` must include `DATABASE_URL`, `FILES_DIR` and `SMTP_URL`. */
-export const buildEnvironment = (overrides) => ({
-  PATH: process.env.PATH,
-  PUBLIC_URL: 'https://records.example.org',
-  SECRET_KEY: randomBytes(32).toString('base64'),
-  MAIL_FROM: 'records@example.org',
-  TRUSTED_PROXIES: '127.0.0.1',
-  ...overrides,
-});
 
 /**
  * Production-built servers on one database and one volume, behind a load balancer and with an SMTP server.
@@ -40,7 +29,12 @@ export class Deployment {
     deployment.mailServer = new MailServer(await findFreePort());
     await deployment.mailServer.start();
     const FILES_DIR = join(deployment.directory, 'files');
-    deployment.env = buildEnvironment({ FILES_DIR, SMTP_URL: deployment.mailServer.url, ...settings });
+    deployment.env = buildSettings({
+      PATH: process.env.PATH,
+      FILES_DIR,
+      SMTP_URL: deployment.mailServer.url,
+      ...settings,
+    });
     return deployment;
   }
 
@@ -73,12 +67,7 @@ export class Deployment {
 
   /** Runs `npm run admin -- ...args`, with `settings` overriding those of the deployment. */
   runAdmin(args, settings = {}) {
-    const options = { env: { ...this.env, ...settings } };
-    return new Promise((resolve) => {
-      execFile(process.execPath, ['server/dist/admin.js', ...args], options, (error, stdout, stderr) =>
-        resolve({ exitCode: error ? error.code : 0, output: stdout + stderr }),
-      );
-    });
+    return waitForExit(spawnNode([...getScriptArguments('admin'), ...args], { ...this.env, ...settings }));
   }
 
   async queryAsOwner(text, values) {
