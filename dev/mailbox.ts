@@ -6,13 +6,13 @@ import { startSmtpInbox } from './smtp-inbox';
 
 export const mailboxPath = '/dev/mailbox';
 
-const article = ({ to, subject, text }: Message) => `<article>
+const renderMessage = ({ to, subject, text }: Message) => `<article>
   <h2>${escapeHtml(subject)}</h2>
   <p>To ${escapeHtml(to)}</p>
   <pre>${escapeHtml(text).replace(/^https?:\/\/\S+$/gm, '<a href="$&">$&</a>')}</pre>
 </article>`;
 
-const page = (messages: Message[]) => `<!doctype html>
+const renderPage = (messages: Message[]) => `<!doctype html>
 <html lang="en-AU">
 <meta charset="utf-8">
 <meta name="viewport" content="width=device-width">
@@ -27,13 +27,13 @@ const page = (messages: Message[]) => `<!doctype html>
 </style>
 <h1>Dev mailbox</h1>
 <p>Everything that the dev server has sent, newest first. None of it leaves this machine. Reload to see more.</p>
-${messages.map(article).join('\n') || '<p>No mail yet.</p>'}`;
+${messages.map(renderMessage).join('\n') || '<p>No mail yet.</p>'}`;
 
 /** Takes the server's mail over SMTP and keeps it in a file, so that it outlives a reload. */
 export async function openMailbox(file: string) {
   await appendFile(file, '');
   const { url } = await startSmtpInbox((message) => appendFile(file, `${JSON.stringify(message)}\n`));
-  const newestFirst = async () =>
+  const readNewestFirst = async () =>
     (await readFile(file, 'utf8'))
       .split('\n')
       .filter(Boolean)
@@ -42,7 +42,7 @@ export async function openMailbox(file: string) {
   return {
     smtpUrl: url,
     serveOn(http: FastifyInstance) {
-      http.get(mailboxPath, async (_, reply) => reply.type('text/html').send(page(await newestFirst())));
+      http.get(mailboxPath, async (_, reply) => reply.type('text/html').send(renderPage(await readNewestFirst())));
     },
   };
 }

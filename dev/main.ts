@@ -1,10 +1,10 @@
 import { exitWithReason } from '../server/exit';
 import { createSetUpLink } from '../server/src/accounts/set-up';
 import { devDatabaseUrl } from './database';
-import { localFolderOf } from './local-folder';
+import { getStorageDirectory } from './local-storage';
 import { startDevServer } from './server';
 
-const { services, mailboxUrl } = await startDevServer(devDatabaseUrl, localFolderOf('dev')).catch(exitWithReason);
+const { services, mailboxUrl } = await startDevServer(devDatabaseUrl, getStorageDirectory('dev')).catch(exitWithReason);
 
 console.log(`
   App          ${services.publicUrl}/app/

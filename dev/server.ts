@@ -4,19 +4,19 @@ import { smtpMailer } from '../server/adapters/smtp';
 import { systemClock } from '../server/adapters/system-clock';
 import { buildServer } from '../server/src/server';
 import type { Services } from '../server/src/services';
-import { openLocalFolder } from './local-folder';
+import { openLocalStorage } from './local-storage';
 import { mailboxPath, openMailbox } from './mailbox';
 import { serveLiveWebApp } from './web-app';
 
-/** The real server on plain HTTP over loopback, with a local folder for its files and a mailbox for its mail. */
+/** The real server on plain HTTP over loopback, with a local directory for its files and a mailbox for its mail. */
 export async function startDevServer(
   databaseUrl: string,
-  folder: string,
+  directory: string,
 ): Promise<{ services: Services; mailboxUrl: string }> {
   const port = Number(process.env.PORT || 3000);
   const publicUrl = `http://localhost:${port}`;
-  const local = await openLocalFolder(folder);
-  const mailbox = await openMailbox(join(folder, 'mail.jsonl'));
+  const local = await openLocalStorage(directory);
+  const mailbox = await openMailbox(join(directory, 'mail.jsonl'));
   const { http, services, startJobs } = await buildServer({
     ...local,
     publicUrl,

@@ -3,7 +3,7 @@ import { openPostgresStore } from '../../server/adapters/postgres/store';
 import { systemClock } from '../../server/adapters/system-clock';
 import { exitWithReason } from '../../server/exit';
 import { dropDatabase, ensureDatabase } from '../database';
-import { openLocalFolder } from '../local-folder';
+import { openLocalStorage } from '../local-storage';
 import { seedDemo } from './seed';
 import { demoDatabaseUrl, demoDirectory } from './storage';
 
@@ -16,5 +16,5 @@ await ensureDatabase(demoDatabaseUrl);
 
 console.log('Writing a year of records for an invented provider…');
 const store = await openPostgresStore(demoDatabaseUrl);
-await seedDemo({ store, ...(await openLocalFolder(demoDirectory)) }, systemClock.now());
+await seedDemo({ store, ...(await openLocalStorage(demoDirectory)) }, systemClock.now());
 await store.close();

@@ -1,6 +1,6 @@
 import { siblingUrl } from '../database';
-import { localFolderOf } from '../local-folder';
+import { getStorageDirectory } from '../local-storage';
 
 export const demoDatabaseUrl = siblingUrl('ndis_compliance_demo');
 
-export const demoDirectory = localFolderOf('demo');
+export const demoDirectory = getStorageDirectory('demo');

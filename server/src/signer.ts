@@ -1,4 +1,5 @@
 import { hkdfSync } from 'node:crypto';
+import { memoise } from '@compliance/domain/records/memoise';
 import * as jwt from 'fast-jwt';
 import type { Clock } from './ports/clock';
 
@@ -13,24 +14,21 @@ export const deriveKey = (secretKey: string, purpose: string) =>
   Buffer.from(hkdfSync('sha256', secretKey, '', purpose, 32));
 
 export function createSigner({ secretKey, clock }: { secretKey: string; clock: Clock }): Signer {
-  const codecFor = (key: Buffer) => ({
-    sign: jwt.createSigner({ key, algorithm: 'HS256', noTimestamp: true }),
-    // The cache holds only signature validity. Expiry is checked on every call, against the injected clock.
-    verify: jwt.createVerifier({ key, algorithms: ['HS256'], ignoreExpiration: true, cache: true }),
+  const getCodec = memoise((purpose) => {
+    const key = deriveKey(secretKey, purpose);
+    return {
+      sign: jwt.createSigner({ key, algorithm: 'HS256', noTimestamp: true }),
+      // The cache holds only signature validity. Expiry is checked on every call, against the injected clock.
+      verify: jwt.createVerifier({ key, algorithms: ['HS256'], ignoreExpiration: true, cache: true }),
+    };
   });
-  const codecs = new Map<string, ReturnType<typeof codecFor>>();
-  const codec = (purpose: string) => {
-    const found = codecs.get(purpose) ?? codecFor(deriveKey(secretKey, purpose));
-    codecs.set(purpose, found);
-    return found;
-  };
   const nowSeconds = () => Math.floor(Date.parse(clock.now()) / 1000);
 
   return {
-    sign: (purpose, claims, lifeSeconds) => codec(purpose).sign({ ...claims, exp: nowSeconds() + lifeSeconds }),
+    sign: (purpose, claims, lifeSeconds) => getCodec(purpose).sign({ ...claims, exp: nowSeconds() + lifeSeconds }),
     verify(purpose, token) {
       try {
-        const claims = codec(purpose).verify(token);
+        const claims = getCodec(purpose).verify(token);
         return claims.exp > nowSeconds() ? claims : undefined;
       } catch {
         return undefined;

@@ -68,7 +68,7 @@ export const complaints = defineRegister(
     visibleTo: reportsVisibleTo,
     derived: [derivedExclusions],
     views: {
-      open: () => oneOf('status', ['received', 'acknowledged', 'investigating', 'resolved']),
+      open: () => oneOf('status', [...unresolvedStatuses, 'resolved']),
       late: ({ today }) => or(matchLateToAcknowledge(today), matchLateToResolve(today)),
       counted: () => countsInStatistics,
     },

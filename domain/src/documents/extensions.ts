@@ -1,3 +1,4 @@
+import { truncateText } from '../records/excerpt';
 import { type Document, maxFileNameLength } from './document';
 
 /** The first of each list is the usual one. */
@@ -16,6 +17,5 @@ export function ensureExtension(fileName: string, mimeType: Document['mimeType']
   const extensions = extensionsByType[mimeType];
   if (extensions.some((extension) => fileName.toLowerCase().endsWith(extension))) return fileName;
   const [extension] = extensions;
-  const stem = fileName.slice(0, maxFileNameLength - extension.length).replace(/[\ud800-\udbff]$/, '');
-  return stem + extension;
+  return truncateText(fileName, maxFileNameLength - extension.length) + extension;
 }

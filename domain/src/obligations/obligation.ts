@@ -1,4 +1,5 @@
 import { importedFields } from '../imports/fields';
+import { formatExcerpt } from '../records/excerpt';
 import * as field from '../records/fields';
 import { below, is } from '../records/filter';
 import { defineRegister, type RowOf } from '../records/register';
@@ -10,15 +11,6 @@ export const obligationStatuses = {
   met: 'Met',
   not_met: 'Not met',
 } as const;
-
-const longestName = 80;
-
-/** Its title, or else the start of its requirement. */
-function obligationName({ title, requirement }: { title: string; requirement: string }): string {
-  if (title) return title;
-  const letters = [...requirement.replace(/\s+/g, ' ')];
-  return letters.length > longestName ? `${letters.slice(0, longestName).join('').trimEnd()}…` : letters.join('');
-}
 
 export const obligations = defineRegister(
   {
@@ -47,7 +39,8 @@ export const obligations = defineRegister(
     permissions: { read: overseers, create: managers, update: managers, delete: managers },
     views: { reviewOverdue: ({ today }) => below('reviewDate', today), mine: (_, viewer) => is('ownerId', viewer.id) },
     defaultSort: 'number',
-    titleOf: (obligation) => [obligation.number, obligationName(obligation)].filter(Boolean).join(' '),
+    titleOf: ({ number, title, requirement }) =>
+      [number, title || formatExcerpt(requirement)].filter(Boolean).join(' '),
     keyDates: [{ field: 'reviewDate', what: 'Obligation review' }],
   },
 );

@@ -1,3 +1,4 @@
+import { truncateText } from '../records/excerpt';
 import { limits } from '../records/fields';
 import { capitalised } from '../records/wording';
 
@@ -21,8 +22,6 @@ export function readFileName(fileName: string): { title: string; version: number
   if (!/[1-9]/.test(fraction)) title = title.replace(versionMark, '');
   title = tidy(title);
   while (copyMark.test(title)) title = title.replace(copyMark, '');
-  const fitted = capitalised(title || fileName.trim())
-    .slice(0, limits.text)
-    .replace(/[\ud800-\udbff]$/, '');
-  return { title: fitted.trim(), version: Number(whole) || 1 };
+  title = truncateText(capitalised(title || fileName.trim()), limits.text).trim();
+  return { title, version: Number(whole) || 1 };
 }

@@ -1,3 +1,4 @@
+import { truncateText } from './excerpt';
 import { type Field, type Fields, listFieldEntries } from './fields';
 import { type Filter, nothing } from './filter';
 import { valueAt } from './register';
@@ -28,12 +29,7 @@ export function wordsIn(text: string): string[] {
   if (!nonAscii.test(text))
     return (text.toLowerCase().match(asciiWord) ?? []).map((found) => found.slice(0, longestWord));
   const words = normaliseText(text).replace(ideographs, ' $& ').match(word) ?? [];
-  return words.map((found) =>
-    found
-      .replace(/^0+(?=\d)/, '')
-      .slice(0, longestWord)
-      .replace(/[\ud800-\udbff]$/, ''),
-  );
+  return words.map((found) => truncateText(found.replace(/^0+(?=\d)/, ''), longestWord));
 }
 
 function gather(into: Set<string>, field: Field, value: unknown, outerMark: string): void {

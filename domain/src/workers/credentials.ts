@@ -1,5 +1,5 @@
 import * as field from '../records/fields';
-import { and, atLeast, atMost, below, everything, type Filter, is, or } from '../records/filter';
+import { atLeast, below, between, everything, type Filter, is, or } from '../records/filter';
 import type { Listable } from '../records/listing';
 import { memoise } from '../records/memoise';
 import { defineTable, type RowOf } from '../records/register';
@@ -82,12 +82,10 @@ export function countedCredentialsOf(worker: Worker): CountedCredential[] {
   return newest.map(({ id, kind, number, expiresAt }) => ({ id, ...holder, kind, number, expiresAt }));
 }
 
-export const expiringBetween = (from: Day, to: Day) => and(atLeast('expiresAt', from), atMost('expiresAt', to));
-
 export const credentialListing = {
   ...countedCredentials,
   views: {
-    expiring: ({ today }) => expiringBetween(today, lastExpiringDay(today)),
+    expiring: ({ today }) => between('expiresAt', today, lastExpiringDay(today)),
     expired: ({ today }) => below('expiresAt', today),
   },
   defaultSort: 'expiresAt',

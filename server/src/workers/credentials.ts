@@ -1,4 +1,4 @@
-import { and, type Filter, notDeleted, type Position } from '@compliance/domain/records/filter';
+import { and, between, type Filter, notDeleted, type Position } from '@compliance/domain/records/filter';
 import { comparePositions, matches, positionOf } from '@compliance/domain/records/matching';
 import type { Day } from '@compliance/domain/time/dates';
 import {
@@ -6,7 +6,6 @@ import {
   countedCredentials,
   countedCredentialsOf,
   credentialListing,
-  expiringBetween,
   notLeft,
   ownOrAll,
 } from '@compliance/domain/workers/credentials';
@@ -84,7 +83,7 @@ export const countCredentials = (reading: Reading, view: CredentialView) =>
 /** The soonest first. Both days are included. */
 export const credentialsExpiring = (reading: Reading, from: Day, to: Day, limit: number) =>
   rowsFor(reading).find({
-    where: and(ofCurrentWorkers(reading), expiringBetween(from, to)),
+    where: and(ofCurrentWorkers(reading), between('expiresAt', from, to)),
     sort: { field: 'expiresAt' },
     limit,
   });
