@@ -1,10 +1,12 @@
 import { conflicts } from '@compliance/domain/conflicts/conflict';
 import { SaveAsPdf } from '../exports/downloads';
-import { RecordFacts, RecordLayout, useMoment, WithRecord } from '../records';
+import { ReviewDueNotice } from '../obligations/ReviewDueNotice';
+import { RecordFacts, RecordLayout, useCan, useMoment, WithRecord } from '../records';
 import { ConflictBadges } from './badges';
 
 export function ConflictDetail() {
   const { today } = useMoment();
+  const can = useCan(conflicts);
   return (
     <WithRecord register={conflicts}>
       {(conflict) => (
@@ -17,6 +19,11 @@ export function ConflictDetail() {
           documents="documentIds"
           tools={<SaveAsPdf register={conflicts} record={conflict} />}
         >
+          {can('update') && !conflict.endedOn && !conflict.deletedAt && (
+            <ReviewDueNotice day={conflict.reviewDate}>
+              Choose Edit and set the next review date, or the day that the conflict ended.
+            </ReviewDueNotice>
+          )}
           <RecordFacts
             register={conflicts}
             record={conflict}

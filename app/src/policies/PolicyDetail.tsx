@@ -8,6 +8,7 @@ import { seesRestricted } from '@compliance/domain/users/roles';
 import { DocumentList } from '../documents';
 import { LinkedObligations } from '../obligations/links';
 import { OverdueBadge } from '../obligations/ReviewDate';
+import { ReviewDueNotice } from '../obligations/ReviewDueNotice';
 import { RecordFacts, RecordLayout, useAsAt, useCan, useMoment, useRecordPath, WithRecord } from '../records';
 import { useGet, useSignedIn } from '../sync';
 import { Button, ListItem, Loaded, Notice, RuledList, Section } from '../ui';
@@ -30,6 +31,7 @@ function Detail({ policy }: { policy: Policy & Partial<PolicyForViewer> }) {
   const inForce = versions.find(({ status }) => status === 'approved');
   const { status, acknowledgedAt } = policy;
   const [approved, unapproved] = [status === 'approved', isUnapproved(policy)];
+  const canStartVersion = !unapproved && versions[0]?.id === policy.id && can('create');
   return (
     <RecordLayout
       register={policies}
@@ -54,9 +56,7 @@ function Detail({ policy }: { policy: Policy & Partial<PolicyForViewer> }) {
           {approved && !policy.acknowledged && can('acknowledge') && (
             <Acknowledge policy={policy} asked={policy.toRead} />
           )}
-          {!unapproved && versions[0]?.id === policy.id && can('create') && (
-            <Button label="New version" to={`/policies/${policy.id}/new-version`} needsConnection />
-          )}
+          {canStartVersion && <Button label="New version" to={`/policies/${policy.id}/new-version`} needsConnection />}
         </>
       }
       tools={approved && can('approve') && <Retire policy={policy} />}
@@ -76,6 +76,11 @@ function Detail({ policy }: { policy: Policy & Partial<PolicyForViewer> }) {
         </Notice>
       ) : null}
       <OtherVersion shown={policy} other={approved ? versions[0] : inForce} />
+      {approved && canStartVersion && (
+        <ReviewDueNotice day={policy.nextReviewDate}>
+          Choose New version to record the review. Keep the same file if nothing has changed.
+        </ReviewDueNotice>
+      )}
       <Section title="Read the policy" hint="Select the file to open it.">
         <DocumentList ids={[policy.documentId]} />
       </Section>

@@ -2,6 +2,7 @@ import { type Risk, risks } from '@compliance/domain/risks/risk';
 import { RecordDocuments } from '../documents';
 import { LinkedObligations } from '../obligations/links';
 import { OverdueBadge } from '../obligations/ReviewDate';
+import { ReviewDueNotice } from '../obligations/ReviewDueNotice';
 import { RecordFacts, RecordLayout, useCan, useChange, useMoment, WithRecord } from '../records';
 import { Button, useAnnouncer } from '../ui';
 import { RatingBadge, RiskStatus } from './badges';
@@ -38,6 +39,11 @@ function Detail({ risk }: { risk: Risk }) {
         can('update') && <Button label={open ? 'Close risk' : 'Reopen risk'} needsConnection onPress={closeOrReopen} />
       }
     >
+      {open && can('update') && (
+        <ReviewDueNotice day={risk.reviewDate}>
+          Choose Edit, check the rating and controls, and set the next review date.
+        </ReviewDueNotice>
+      )}
       <RecordFacts
         register={risks}
         record={risk}
