@@ -1,4 +1,4 @@
-import { button, expect, signIn, test } from './support';
+import { button, expect, heading, signIn, test } from './support';
 
 test.use({ locale: 'en-US' });
 
@@ -16,4 +16,12 @@ test('an impossible date in an optional field is refused', async ({ page, provid
   await page.getByLabel('Start date').fill('31/02/2026');
   await button(page, 'Save').click();
   await expect(page.getByText('Start date must be a real date.').first()).toBeVisible();
+});
+
+test('Enter in a date field submits the form', async ({ page, provider }) => {
+  await signIn(page, provider.admin, '/tasks/new');
+  await page.getByLabel('Title').fill('Book the fire drill');
+  await page.getByLabel('Due date').fill('1/10/2040');
+  await page.keyboard.press('Enter');
+  await expect(heading(page, 'Book the fire drill')).toBeVisible();
 });

@@ -96,3 +96,11 @@ test('a deep link survives a reload and signing in, and signing out forgets it',
   await page.goto('/app/sign-in');
   await expect(page).toHaveURL('/app/');
 });
+
+test("the focus moves to a record's title when the pressed button disappears", async ({ page, provider }) => {
+  const task = await provider.compliance.create('/tasks', aTask(provider.staff));
+  await signIn(page, provider.staff, `/tasks/${task.id}`);
+  await button(page, 'Mark done').press('Enter');
+  await expect(button(page, 'Mark done')).toHaveCount(0);
+  await expect(heading(page, task.title)).toBeFocused();
+});

@@ -22,9 +22,9 @@ export function BoardReportScreen() {
   const download = useDownload();
   const { today, timeZone } = useMoment();
   const historyStart = dayOf(useSignedIn().organisation.createdAt, timeZone);
-  const range = useDateRange(
-    getPresetRanges(today).lastQuarter.to < historyStart ? 'thisFinancialYear' : 'lastQuarter',
-  );
+  const presets = getPresetRanges(today);
+  const completedPreset = (['lastQuarter', 'lastMonth'] as const).find((name) => presets[name].to >= historyStart);
+  const range = useDateRange(completedPreset ?? 'thisFinancialYear');
   const downloadReport = () =>
     download('/board-report', { ...range }, { fileName: getBoardReportFileName(range), mimeType: 'application/pdf' });
 

@@ -1,3 +1,4 @@
+import { getRecordPdfFileName } from '@compliance/domain/exports/file-name';
 import { modules } from '@compliance/domain/modules';
 import type { BaseRecord, Register } from '@compliance/domain/records/register';
 import { seesRestricted } from '@compliance/domain/users/roles';
@@ -24,7 +25,7 @@ export function useDownload() {
 
 export function SaveAsPdf<R extends BaseRecord>({ register, record }: { register: Register<R>; record: R }) {
   const [download, asAt] = [useDownload(), useAsAt()];
-  const file = { fileName: `${register.titleOf(record)}.pdf`, mimeType: 'application/pdf' };
+  const file = { fileName: getRecordPdfFileName(register, record), mimeType: 'application/pdf' };
   const save = () => download(`/${register.name}/${record.id}/pdf`, { asAt }, file);
   return <Button label="Save as PDF" kind="plain" icon={FileDown} compact needsConnection onPress={save} />;
 }

@@ -2,7 +2,7 @@ import { roleNames } from '@compliance/domain/users/roles';
 import { ReminderPermission } from '../reminders/ReminderPermission';
 import { SignOutButton } from '../reports/SignOutButton';
 import { type Identity, useOnline, useSend, useSignedIn } from '../sync';
-import { Grid, ListItem, RuledList, Screen, Section, Stack, SwitchControl, scaled, useAction } from '../ui';
+import { Grid, ListItem, RuledList, Screen, Section, Stack, SwitchControl, useAction } from '../ui';
 import { organisationEntries, ownEntries, type SettingsEntry } from './entries';
 
 export function Settings() {
@@ -16,7 +16,7 @@ export function Settings() {
       mainAction={<SignOutButton />}
       width={permittedEntries.length > 0 ? 'page' : 'form'}
     >
-      <Grid min={scaled(400)} gap={32}>
+      <Grid min={400} gap={32}>
         <Stack gap={24}>
           <Entries title="Your account" entries={ownEntries.filter(isPermitted)} />
           <Notifications />

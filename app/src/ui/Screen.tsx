@@ -4,7 +4,7 @@ import { ScrollView, StyleSheet, type TextInstance, View } from 'react-native';
 import { useRouter } from '../navigation/router';
 import { browserProps, moveFocus } from './access';
 import { Button } from './Button';
-import { FocusScrollArea } from './focus';
+import { FocusScrollArea, useFocusRecovery } from './focus';
 import { Row, Stack } from './layout';
 import { PendingContent, useIsOpening } from './opening';
 import { useIsNarrow } from './room';
@@ -30,12 +30,13 @@ export function ScreenHeader({ title, subtitle, badges, back, actions, mainActio
   const isNarrow = useIsNarrow();
   const heading = useRef<TextInstance>(null);
   useEffect(() => moveFocus(heading.current, { preventScroll: true }), []);
+  const focusRecovery = useFocusRecovery(heading);
   // Without `actions` it has one position at every width, so rotating a tablet does not close a sheet that it opened.
   const followsActions = isDesk && Boolean(actions);
   const titleAction = !followsActions && mainAction;
   const lastAction = followsActions && mainAction;
   return (
-    <View>
+    <View {...focusRecovery}>
       {back !== undefined && (
         <View style={styles.back}>
           <Button label="Back" kind="plain" icon={ChevronLeft} to={back} onPress={() => router.back(back)} />

@@ -1,6 +1,9 @@
 import X from 'lucide-react-native/icons/x';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useRef, useState } from 'react';
+import type { TextInstance } from 'react-native';
+import { browserProps } from './access';
 import { Button, type ButtonProps } from './Button';
+import { useFocusRecovery } from './focus';
 import { useExplain, useHost } from './host';
 import { Row, Stack } from './layout';
 import { Notice } from './Notice';
@@ -19,12 +22,16 @@ interface SheetProps {
 export function Sheet({ title, open, onClose, children }: SheetProps) {
   const { Sheet: Surface } = useHost();
   const padding = useDesk() ? 24 : 16;
+  const heading = useRef<TextInstance>(null);
+  const focusRecovery = useFocusRecovery(heading);
   return (
     <Surface label={title} open={open} onClose={onClose}>
       {open && (
-        <Stack gap={12} style={{ padding, paddingTop: padding - 8 }}>
+        <Stack gap={12} style={{ padding, paddingTop: padding - 8 }} {...focusRecovery}>
           <Row justify="space-between" style={{ marginRight: -12 }}>
-            <Heading>{title}</Heading>
+            <Heading ref={heading} {...browserProps({ tabIndex: -1 })}>
+              {title}
+            </Heading>
             <Button label="Close" kind="plain" icon={X} iconOnly onPress={onClose} />
           </Row>
           <Stack>

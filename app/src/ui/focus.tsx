@@ -5,11 +5,12 @@ import {
   type RefObject,
   useCallback,
   useContext,
+  useEffect,
   useImperativeHandle,
   useRef,
 } from 'react';
 import { type HostInstance, View } from 'react-native';
-import { inBrowser, moveFocus } from './access';
+import { browserProps, inBrowser, moveFocus } from './access';
 
 const ScrollIntoViewContext = createContext<((target: HostInstance) => void) | undefined>(undefined);
 
@@ -63,4 +64,22 @@ export function useFocusHandle(handleRef: Ref<{ focus(): void }> | undefined) {
   const focusTarget = useMoveFocus();
   useImperativeHandle(handleRef, () => ({ focus: () => focusTarget(targetRef.current) }), [focusTarget]);
   return targetRef;
+}
+
+/**
+ * Moves a browser's focus to `fallbackRef` when a render removes the focused element, as a button is removed once its
+ * step is done. Spread the result on the container of those elements.
+ */
+export function useFocusRecovery(fallbackRef: RefObject<HostInstance | null>): object {
+  const lastFocused = useRef<HTMLElement>(null);
+  useEffect(() => {
+    if (!lastFocused.current || lastFocused.current.isConnected) return;
+    lastFocused.current = null;
+    if (document.activeElement === document.body) moveFocus(fallbackRef.current, { preventScroll: true });
+  });
+  return browserProps({
+    onFocus(event: { target: HTMLElement }) {
+      lastFocused.current = event.target;
+    },
+  });
 }

@@ -1,7 +1,7 @@
 import { Children, isValidElement, type ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import { browserProps } from './access';
-import { useIsNarrow, useRoom } from './room';
+import { useIsNarrow, useRoom, useTextScale } from './room';
 import { Heading, Text } from './Text';
 import { makeStyles, type Space, spaces } from './theme';
 
@@ -105,12 +105,13 @@ export function RuledList({ label, children }: { label?: string; children: React
   );
 }
 
-/** As many equal columns as fit, each at least `min` wide. */
+/** As many equal columns as fit, each at least `min` wide at the usual text size. */
 export function Grid({ min, gap = 16, children }: { min: number; gap?: Space; children: ReactNode }) {
+  const flexBasis = min * useTextScale();
   return (
     <Row wrap gap={gap} align="stretch">
       {Children.toArray(children).map((child) => (
-        <View key={keyOf(child)} style={{ flexBasis: min, flexGrow: 1, flexShrink: 1 }}>
+        <View key={keyOf(child)} style={{ flexBasis, flexGrow: 1, flexShrink: 1 }}>
           {child}
         </View>
       ))}

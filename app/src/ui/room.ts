@@ -4,11 +4,14 @@ import { inBrowser } from './access';
 
 const browserTextScale = inBrowser ? Number.parseFloat(getComputedStyle(document.documentElement).fontSize) / 16 : 1;
 
-/** The window's width as text finds it: with text at 200%, there is half the room. */
-export function useRoom(): number {
-  const { width, fontScale } = useWindowDimensions();
-  return width / (inBrowser ? browserTextScale : fontScale);
+/** The user's text size setting: 2 for text at 200%. */
+export function useTextScale(): number {
+  const { fontScale } = useWindowDimensions();
+  return inBrowser ? browserTextScale : fontScale;
 }
+
+/** The window's width as text finds it: with text at 200%, there is half the room. */
+export const useRoom = () => useWindowDimensions().width / useTextScale();
 
 export const NarrowContext = createContext(false);
 

@@ -1,7 +1,7 @@
 import { describeApi } from '../../test/describe-api';
 import { download, readCsv } from '../../test/packs';
 import { textOf } from '../../test/pdf';
-import { anIncident } from '../../test/samples';
+import { aComplaint, anIncident } from '../../test/samples';
 import { waitUntil } from '../../test/wait';
 import { maxConcurrentPdfCount } from './pdf-offers';
 
@@ -36,6 +36,12 @@ describeApi('a single download', (t) => {
     const { url } = await t.admin.read('/incidents.csv/url', { type: 'Illness' });
     await t.anonymous.get(url.replace('type=Illness&', '')).expect(403);
     await t.anonymous.get(`${url}&type=Injury`).expect(403);
+  });
+
+  test("a complaint's PDF is named by its reference alone", async () => {
+    const { id } = await t.staff.create('/complaints', aComplaint());
+    const { headers } = await t.admin.get(`/complaints/${id}/pdf`).expect(200);
+    expect(headers['content-disposition']).toContain('CMP-0001.pdf');
   });
 
   test("a record's PDF holds what its reader can see, and no more", async () => {

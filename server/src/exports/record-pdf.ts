@@ -1,3 +1,4 @@
+import { getRecordPdfFileName } from '@compliance/domain/exports/file-name';
 import { modules } from '@compliance/domain/modules';
 import { visibleFields } from '@compliance/domain/records/access';
 import type { BaseRecord, Register } from '@compliance/domain/records/register';
@@ -19,6 +20,7 @@ async function compose(ctx: Context, reading: Reading, register: Register, recor
   const title = fullTitleOf(register, record);
   const saved = `Saved by ${naming.nameOf(ctx.viewer.id)} on ${formatInstant(ctx.now, ctx.timeZone)}`;
   return {
+    fileName: getRecordPdfFileName(register, record),
     about: { title, author: name, madeAt: ctx.now, footer: `${name} · ${capitalised(register.noun.one)} record` },
     blocks: [
       heading(1, title),
@@ -38,14 +40,13 @@ export const recordPdfRoutes = modules.flatMap((register) =>
     query: asAtParam,
     check: (ctx, { params, query }) => load(readingAsAt(ctx, query.asAt), register, params.id),
     async renderFile({ asUser, params, query }) {
-      const { about, blocks } = await asUser(async (ctx) => {
+      const { fileName, about, blocks } = await asUser(async (ctx) => {
         const reading = readingAsAt(ctx, query.asAt);
         const record = await load(reading, register, params.id);
         await logEvent(ctx, 'export', register.name, record.id, { format: 'PDF' });
         return compose(ctx, reading, register, record);
       });
-      const pdf = await renderPdf(about, blocks);
-      return { fileName: `${about.title}.pdf`, pdf };
+      return { fileName, pdf: await renderPdf(about, blocks) };
     },
   }),
 );

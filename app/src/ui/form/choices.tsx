@@ -6,6 +6,7 @@ import { useFocusHandle, useMoveFocus } from '../focus';
 import { Icon } from '../Icon';
 import { Stack } from '../layout';
 import { type Option, toggled } from '../options';
+import { useTextScale } from '../room';
 import { asText, Text } from '../Text';
 import { Touch, type TouchProps } from '../Touch';
 import { makeStyles, scaled, sizes } from '../theme';
@@ -20,11 +21,15 @@ interface ChoiceProps extends TouchProps {
   checked: boolean;
 }
 
+const markSize = 24;
+
 function Choice({ label, hint, checked, role, style, ...props }: ChoiceProps) {
   const styles = useStyles();
+  // Centres the mark on the label's first line, whose height is `markSize` times the text scale.
+  const marginTop = (markSize * (useTextScale() - 1)) / 2;
   return (
     <Touch label={null} role={role} aria-checked={checked} {...props} style={[styles.choice, style]}>
-      <View style={[styles.mark, styles[role], checked && styles[`${role}On`]]}>
+      <View style={[styles.mark, styles[role], checked && styles[`${role}On`], { marginTop }]}>
         {role === 'checkbox' && checked && <Icon icon={Check} colour="onAccent" size={18} />}
         {role === 'switch' && <View style={[styles.knob, checked && styles.knobOn]} />}
       </View>
@@ -155,8 +160,8 @@ const useStyles = makeStyles((theme) => ({
   },
   words: { flexShrink: 1 },
   mark: {
-    width: 24,
-    height: 24,
+    width: markSize,
+    height: markSize,
     borderWidth: 2,
     borderColor: theme.edge,
     backgroundColor: theme.page,

@@ -1,12 +1,13 @@
 import { atTime, clockTimeOf, type Day, dayOf, type Instant, isDay, parseInstant } from '@compliance/domain/time/dates';
 import { formatWeekday } from '@compliance/domain/time/format';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useContext, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { browserProps, inBrowser } from '../access';
 import { useFocusHandle } from '../focus';
 import { useHost } from '../host';
 import { Text } from '../Text';
 import { type ControlProps, Labelled, useLabelling } from './Labelled';
+import { SubmitContext } from './submit';
 
 /** In a browser the date is also written out, to confirm how the typed text was read. */
 function Pickers({
@@ -15,8 +16,17 @@ function Pickers({
   children,
 }: Pick<ControlProps<never>, 'ref'> & { day: Day | null | undefined; children: ReactNode }) {
   const row = useFocusHandle(ref);
+  const submit = useContext(SubmitContext);
+  function submitOnEnter({ key, target }: { key: string; target: unknown }) {
+    if (key === 'Enter' && target instanceof HTMLInputElement && target.type === 'text') submit?.();
+  }
   return (
-    <View ref={row} collapsable={false} {...browserProps({ tabIndex: -1 })} style={styles.row}>
+    <View
+      ref={row}
+      collapsable={false}
+      {...browserProps({ tabIndex: -1, onKeyDown: submitOnEnter })}
+      style={styles.row}
+    >
       {children}
       {inBrowser && day && isDay(day) ? <Text colour="quiet">{formatWeekday(day)}</Text> : null}
     </View>
