@@ -3,4 +3,7 @@ import { register } from 'tsx/esm/api';
 
 register();
 
-export default (await import('../server/src/imports/worker.ts')).default;
+const worker = await import('../server/src/imports/worker.ts');
+
+export default worker.default;
+export const { preloadParser } = worker;

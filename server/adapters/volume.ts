@@ -53,6 +53,7 @@ export function createFileStore(root: string): FileStore {
         throw mapVolumeError(error);
       }
       return {
+        path,
         read: () => createReadStream(path, largeReads),
         discard,
         async keepAs(key) {
@@ -79,6 +80,8 @@ export function createFileStore(root: string): FileStore {
         return ignoreMissingFile(error);
       }
     },
+
+    findPath: (key) => stat(pathOf(key)).then(() => pathOf(key), ignoreMissingFile),
 
     remove: (key) => rm(pathOf(key), { force: true }),
 

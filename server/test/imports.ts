@@ -45,13 +45,13 @@ const testContext = {
 
 /** Previews a file in this thread, without a server. `rows` are the data rows, and `ignored` the other lines. */
 export async function previewFile(registerName, content, settings = {}) {
-  const { summary, bytes, batches } = await createPreview({
-    fileBytes: Buffer.from(content),
+  const { summary, bytes, batches } = await createPreview(Buffer.from(content), {
     orgId: 'organisation',
     registerName,
     settings: { ...defaultSettings, ...settings },
     context: testContext,
     existingRecords: [],
+    storedWorkers: [],
   });
   const lines = batches.flatMap((batch) => readBatch(bytes, batch));
   return {

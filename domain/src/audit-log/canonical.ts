@@ -1,21 +1,48 @@
 import { memoise } from '../records/memoise';
 
+const maxCachedKeyCount = 2000;
+const maxKeyOrderCount = 16;
+
 /** A log entry has about a hundred keys, nearly all of them field names. */
-const formatKey = memoise((key) => `${JSON.stringify(key)}:`, 2000);
+const getKeyPrefixes = memoise((key) => {
+  const label = `${JSON.stringify(key)}:`;
+  return { first: `{${label}`, next: `,${label}` };
+}, maxCachedKeyCount);
+
+/** The key lists seen so far, by their first key. Objects have few distinct ones, and comparing is faster than sorting. */
+const getKeyOrders = memoise((): { keys: string[]; sortedKeys: string[] }[] => [], maxCachedKeyCount);
+
+function sortKeys(keys: string[]): readonly string[] {
+  if (keys.length < 2) return keys;
+  const orders = getKeyOrders(keys[0] as string);
+  for (const order of orders) {
+    if (order.keys.length === keys.length && order.keys.every((key, index) => key === keys[index]))
+      return order.sortedKeys;
+  }
+  const sortedKeys = [...keys].sort();
+  if (orders.push({ keys, sortedKeys }) > maxKeyOrderCount) orders.shift();
+  return sortedKeys;
+}
+
+/** Matches a control character, a quotation mark, a backslash or a surrogate. */
+const mayNeedEscaping = /[^ !#-[\]-\ud7ff\ue000-\uffff]/;
 
 /** JSON with sorted keys and no spaces (RFC 8785), so that equal values always give the same text. */
 export function canonicalJson(value: unknown): string {
   if (value === null || value === undefined) return 'null';
+  // Each call of JSON.stringify has a fixed cost that exceeds the work for a short value.
+  if (typeof value === 'string' && !mayNeedEscaping.test(value)) return `"${value}"`;
+  if (typeof value === 'boolean') return String(value);
   if (typeof value !== 'object') return JSON.stringify(value);
   if (Array.isArray(value)) return `[${value.map(canonicalJson).join(',')}]`;
-  const keys = Object.keys(value);
-  if (keys.length > 1) keys.sort();
-  let members = '';
-  for (const key of keys) {
+  let text = '';
+  for (const key of sortKeys(Object.keys(value))) {
     const member = (value as Record<string, unknown>)[key];
-    if (member !== undefined) members += `${members && ','}${formatKey(key)}${canonicalJson(member)}`;
+    if (member === undefined) continue;
+    const { first, next } = getKeyPrefixes(key);
+    text += (text ? next : first) + canonicalJson(member);
   }
-  return `{${members}}`;
+  return text ? `${text}}` : '{}';
 }
 
 /** Whether two JSON values are equal. As in `canonicalJson`, key order and undefined members make no difference. */

@@ -47,3 +47,12 @@ test('canonical text does not depend on the order of keys', () => {
     '{"A":"","b":[1,null,{"10":true,"2":"é\\"\\n"}]}',
   );
 });
+
+test('canonical text escapes every code unit as JSON.stringify does', () => {
+  const texts = Array.from({ length: 0x10000 }, (_, codeUnit) => String.fromCharCode(codeUnit));
+  expect(texts.filter((text) => canonicalJson(text) !== JSON.stringify(text))).toEqual([]);
+});
+
+test('canonical text tells apart objects that share their first key', () => {
+  expect(canonicalJson([{ z: 1, a: 2 }, { z: 1, b: 2 }, { z: undefined }])).toBe('[{"a":2,"z":1},{"b":2,"z":1},{}]');
+});

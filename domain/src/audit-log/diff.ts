@@ -36,6 +36,8 @@ function applyRows(before: ChildRow[], changes: RowChange[], order?: string[]): 
 }
 
 function diffRows(before: ChildRow[], after: ChildRow[]): FieldChange {
+  if (before.length === 0 && new Set(idsOf(after)).size === after.length)
+    return { rows: after.map((to) => ({ id: to.id, to })) };
   const [old, current] = [byId(before), byId(after)];
   const rows = [...new Set([...old.keys(), ...current.keys()])].flatMap((id): RowChange[] => {
     const [from, to] = [old.get(id), current.get(id)];

@@ -1,6 +1,6 @@
 import { Info } from 'luxon';
 import { memoise } from '../records/memoise';
-import { addDays, addMilliseconds, atTime, type Day, type Instant, isDay, startOfDay } from '../time/dates';
+import { addDays, atTime, type Day, type Instant, isDay, startOfDay } from '../time/dates';
 
 /** `error` and `notice` complete a sentence that starts with the quoted cell. */
 export type ParseResult<T> = { value: T; notice?: string; error?: undefined } | { error: string; value?: undefined };
@@ -160,23 +160,29 @@ export const resemblesDate = (text: string) => parseDateTime(text).error !== not
 
 /** The readings under which a numeric date is valid. Undefined if the order makes no difference. */
 export function getDateOrder(text: string): 'dayFirst' | 'monthFirst' | 'ambiguous' | undefined {
-  const [, first = 0, second = 0] = /^(\d\d?)[/.-](\d\d?)[/.-]\d\d/.exec(text)?.map(Number) ?? [];
+  const match = /^(\d\d?)[/.-](\d\d?)[/.-]\d\d/.exec(text);
+  if (!match) return undefined;
+  const first = Number(match[1]);
+  const second = Number(match[2]);
   if (first === second || Math.min(first, second) > 12) return undefined;
   if (first > 12) return 'dayFirst';
   return second > 12 ? 'monthFirst' : 'ambiguous';
 }
 
-const dayMs = 86_400_000;
+const weekMs = 7 * 86_400_000;
 
-/** Zone lookups are slow, so each day's start is cached unless its UTC offset changes during the day. */
+/** Zone lookups are slow, so the UTC offset is cached for each week, and used unless the next week's differs. */
 export function createInstantConverter(timeZone: string): (parts: DateTimeParts) => Instant {
-  const getDayStart = memoise((day) => startOfDay(day, timeZone));
-  const hasOffsetChange = memoise(
-    (day) => Date.parse(getDayStart(addDays(day, 1))) - Date.parse(getDayStart(day)) !== dayMs,
-  );
+  const getOffsetMs = memoise((weekNumber) => {
+    const day = addDays('1970-01-01', Number(weekNumber) * 7);
+    return Date.parse(day) - Date.parse(startOfDay(day, timeZone));
+  });
   return ({ day, time = '00:00:00', offset }) => {
     if (offset) return new Date(`${day}T${time}${offset}`).toISOString();
-    if (hasOffsetChange(day)) return atTime(day, time, timeZone);
-    return addMilliseconds(getDayStart(day), Date.parse(`1970-01-01T${time}Z`));
+    const wallClockMs = Date.parse(`${day}T${time}Z`);
+    const weekNumber = Math.floor(wallClockMs / weekMs);
+    const offsetMs = getOffsetMs(String(weekNumber));
+    if (offsetMs !== getOffsetMs(String(weekNumber + 1))) return atTime(day, time, timeZone);
+    return new Date(wallClockMs - offsetMs).toISOString();
   };
 }

@@ -68,11 +68,13 @@ export class RowDraft implements Draft {
   formatOtherColumns(): string {
     const { keysByColumn, columnNames } = this.mapping;
     const prefix = this.sourceLabel ? `${this.sourceLabel}, ` : '';
-    const lines = this.row.cells.flatMap((text, index) => {
+    const lines = this.values.otherColumns ? [this.values.otherColumns] : [];
+    this.row.cells.forEach((text, index) => {
       const key = keysByColumn.get(index);
-      return text && (key === undefined || this.keptKeys.has(key)) ? `${prefix}${columnNames.get(index)}: ${text}` : [];
+      if (text && (key === undefined || this.keptKeys.has(key)))
+        lines.push(`${prefix}${columnNames.get(index)}: ${text}`);
     });
-    return [this.values.otherColumns, ...lines].filter(Boolean).join('\n');
+    return lines.join('\n');
   }
 
   private getColumnIndexes(key: string): number[] {
@@ -82,7 +84,9 @@ export class RowDraft implements Draft {
   /** Where several columns have text for one field, each is prefixed with its heading. */
   private getSourceText(key: string): string {
     const { cells } = this.row;
-    const indexes = this.getColumnIndexes(key).filter((index) => cells[index]);
+    const columnIndexes = this.getColumnIndexes(key);
+    if (columnIndexes.length === 1) return cells[columnIndexes[0] as number] ?? '';
+    const indexes = columnIndexes.filter((index) => cells[index]);
     if (indexes.length > 1)
       return indexes.map((index) => `${this.mapping.columnNames.get(index)}: ${cells[index]}`).join('\n');
     return indexes[0] === undefined ? '' : (cells[indexes[0]] ?? '');

@@ -14,11 +14,16 @@ export interface Deduplicator {
   isImported(key: string | null, row: ParsedRow): boolean;
   /** Adds a valid row, and returns false if it changes nothing. Throws a `Problem` to reject it. */
   addRow(row: ParsedRow, line: number): boolean;
-  /** The number of records that the added rows create or update. */
+  /** The number of records that the added rows create or update. It is called once, after the last row. */
   countRecords(): number;
+  /** The stored records that rows add to, but that were not supplied whole. The preview is void unless it is empty. */
+  readonly missingIds?: ReadonlySet<string>;
 }
 
 export type ExistingRecord = Pick<Row, 'id'> & Pick<ImportedValues, 'importKey' | 'oldReference'>;
+
+/** Any run of whitespace other than a single space. */
+const irregularWhitespace = /\s{2,}|[^\S ]/g;
 
 /**
  * One record for each row, identified by its "Record ID" if it is from an export, and otherwise by a hash of its
@@ -40,7 +45,7 @@ export function createKeyDeduplicator(
     createKey({ draft, record }, line) {
       if (draft.values.sourceId) return draft.values.sourceId as string;
       const parts = identity.map((key) => (draft.isRejected(key) ? draft.getText(key) : (record[key] ?? '')));
-      const hash = computeHash(parts.join('\0').toLowerCase().replace(/\s+/g, ' '));
+      const hash = computeHash(parts.join('\0').toLowerCase().replace(irregularWhitespace, ' '));
       const { count = 0, firstLine = line } = occurrences.get(hash) ?? {};
       occurrences.set(hash, { count: count + 1, firstLine });
       if (count > 0) repeatedLines.set(line, firstLine);

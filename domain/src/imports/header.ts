@@ -1,6 +1,7 @@
 import { type ColumnMatcher, proposeColumns } from './columns';
 import { isDateText } from './dates';
 import { maxHeadingLength } from './heading-tokens';
+import { maxHeadingScore } from './headings';
 import type { SheetRow } from './import';
 import type { Column } from './profile';
 import { getColumnLetter, isBlank, truncate } from './text';
@@ -52,12 +53,21 @@ function isTwoRowHeader(top: SheetRow, bottom: SheetRow, matcher: ColumnMatcher)
   return hasRepeatedSubheadings && bottomScore > topScore;
 }
 
+/** The first row with the highest score. Dates and numbers in a row lower its score. */
+function findHeaderIndex(rows: readonly SheetRow[], matcher: ColumnMatcher): number {
+  let best = { index: 0, score: 0 };
+  for (const [index, row] of rows.slice(0, maxHeaderSearchRows).entries()) {
+    const divisor = 1 + row.cells.filter(isDataValue).length / 2;
+    // Scoring is slow, so it is skipped for a row that cannot win.
+    if ((countFilled(row) * maxHeadingScore) / divisor <= best.score) continue;
+    const score = scoreHeader([row], matcher) / divisor;
+    if (score > best.score) best = { index, score };
+  }
+  return best.index;
+}
+
 function findHeaderRows(rows: readonly SheetRow[], matcher: ColumnMatcher, headerLine: number | null): SheetRow[] {
-  const scores = rows
-    .slice(0, maxHeaderSearchRows)
-    .map((row) => scoreHeader([row], matcher) / (1 + row.cells.filter(isDataValue).length / 2));
-  const index =
-    headerLine === null ? scores.indexOf(Math.max(...scores)) : rows.findIndex(({ line }) => line >= headerLine);
+  const index = headerLine === null ? findHeaderIndex(rows, matcher) : rows.findIndex(({ line }) => line >= headerLine);
   const [above, row, below] = [rows[index - 1], rows[index], rows[index + 1]];
   if (!row) return [];
   if (below && isTwoRowHeader(row, below, matcher)) return [row, below];

@@ -11,6 +11,7 @@ import type { Column } from './profile';
 import type { Target } from './targets';
 import { splitList } from './text';
 
+export const maxHeadingScore = 100;
 /** A weak synonym ranks below a heading of which a specific synonym makes up half. */
 const weakScore = 56;
 /** For a required field whose generic synonym has an unknown qualifier: "Lodgement date". */
@@ -32,7 +33,7 @@ interface Synonym {
 }
 
 export interface HeadingMatch {
-  /** Up to 100. */
+  /** Up to `maxHeadingScore`. */
   score: number;
   /** The heading is a specific synonym in full, so it counts even where the values do not fit. */
   isCertain: boolean;
@@ -102,7 +103,7 @@ function scoreSynonym(
 ): HeadingMatch | undefined {
   const { target, singleWords, excludedWords } = vocabulary;
   const { isGeneric, isWeak } = synonym;
-  const exact = { score: isWeak ? weakScore : 100, isCertain: !isGeneric, isWeak };
+  const exact = { score: isWeak ? weakScore : maxHeadingScore, isCertain: !isGeneric, isWeak };
   if (tokens.length === 1 && tokens[0] === synonym.tokens.join('')) return exact;
   if (!synonym.tokens.every((token) => tokens.includes(token))) return undefined;
 
@@ -196,7 +197,7 @@ export function createHeadingMatcher(targets: readonly Target[], subjectWords = 
         matches.push(...dateMatches.map((match) => ({ ...match, isCertain: false })));
       }
       if (target.type === 'text') {
-        const subjectMatches = scoreSynonyms(firstSubjectTokens, vocabulary, 100 - weakScore).filter(
+        const subjectMatches = scoreSynonyms(firstSubjectTokens, vocabulary, maxHeadingScore - weakScore).filter(
           ({ isCertain }) => isCertain || !hasExcludedWord(column.heading, target),
         );
         matches.push(...subjectMatches.map((match) => ({ ...match, isCertain: false, isWeak: true })));

@@ -170,9 +170,10 @@ export function createMapping(
   settings: ImportSettings,
   context: ImportContext,
 ): Mapping {
-  const sheet = selectSheet(sheets, register, createColumnMatcher(register, context), settings.sheet);
+  const ownMatcher = createColumnMatcher(register, context);
+  const sheet = selectSheet(sheets, register, ownMatcher, settings.sheet);
   const profile = findChildProfile(register, getProfile(register), sheet) ?? getProfile(register);
-  const matcher = createColumnMatcher(register, context, profile);
+  const matcher = profile.childField ? createColumnMatcher(register, context, profile) : ownMatcher;
   const match = matchSheet(sheet, matcher, settings.headerLine);
   const { header, dataRows, proposal } = match;
   // A user who selects the sheet or header can map its columns manually.

@@ -43,17 +43,20 @@ function indexOptions(options: readonly AliasedOption[]): Map<string, Scalar[]> 
 
 /** Matches a whole name, with or without a remark in brackets. Similar names are different people, so it is never fuzzy. */
 export function createNameMatcher(options: readonly AliasedOption[]): OptionMatcher {
-  const index = indexOptions(options);
-  return memoise(
-    (text) => index.get(normaliseText(text)) ?? index.get(normaliseText(text.split(/\(| - /)[0] ?? '')) ?? [],
-  );
+  // Most user fields have no column, so an organisation's thousands of names are indexed only on first use.
+  let index: Map<string, Scalar[]> | undefined;
+  return memoise((text) => {
+    index ??= indexOptions(options);
+    return index.get(normaliseText(text)) ?? index.get(normaliseText(text.split(/\(| - /)[0] ?? '')) ?? [];
+  });
 }
 
 /** Matches the whole cell, then its punctuated segments (`4 - Likely`), then, if `isFuzzy`, typos and phrases, then patterns. */
 export function createOptionMatcher(options: readonly AliasedOption[], { isFuzzy = true } = {}): OptionMatcher {
   const index = indexOptions(options);
+  const keys = [...index.keys()];
   const findValues = (predicate: (key: string) => boolean) =>
-    getDistinct([...index].flatMap(([key, values]) => (predicate(key) ? values : [])));
+    getDistinct(keys.filter(predicate).flatMap((key) => index.get(key) ?? []));
 
   function listValues(cell: string): Scalar[] {
     if (cell.length > maxTextLength || uncertainty.test(cell)) return [];

@@ -1,4 +1,5 @@
 import type { Field, Fields } from './fields';
+import { memoiseByIdentity } from './memoise';
 import { valueAt } from './register';
 
 export type PointingField = Field & { kind: 'user' | 'link' | 'document' };
@@ -11,6 +12,16 @@ export interface Reference {
   id: string;
   restricted: boolean;
 }
+
+function canHoldReference(field: Field): boolean {
+  if (field.kind === 'list') return canHoldReference(field.item);
+  if (field.kind === 'rows') return Object.values(field.fields).some(canHoldReference);
+  return field.kind === 'user' || field.kind === 'link' || field.kind === 'document';
+}
+
+const listReferenceFields = memoiseByIdentity((fields: Fields) =>
+  Object.entries(fields).filter(([, field]) => canHoldReference(field)),
+);
 
 function collectReferences(
   references: Reference[],
@@ -25,11 +36,11 @@ function collectReferences(
     for (const item of value as unknown[]) collectReferences(references, name, field.item, item, restricted);
   } else if (field.kind === 'rows') {
     for (const row of value as object[]) {
-      for (const [child, childField] of Object.entries(field.fields)) {
+      for (const [child, childField] of listReferenceFields(field.fields)) {
         collectReferences(references, name, childField, valueAt(row, child), restricted);
       }
     }
-  } else if (field.kind === 'user' || field.kind === 'link' || field.kind === 'document') {
+  } else {
     references.push({ name, field: field as PointingField, id: value as string, restricted });
   }
 }
@@ -37,6 +48,7 @@ function collectReferences(
 /** Every user, document and linked record that the record names. */
 export function referencesIn(fields: Fields, record: object): Reference[] {
   const references: Reference[] = [];
-  for (const name in fields) collectReferences(references, name, fields[name] as Field, valueAt(record, name), false);
+  for (const [name, field] of listReferenceFields(fields))
+    collectReferences(references, name, field, valueAt(record, name), false);
   return references;
 }

@@ -1,6 +1,7 @@
 import { truncateText } from './excerpt';
-import { type Field, type Fields, listFieldEntries } from './fields';
+import type { Field, Fields } from './fields';
 import { type Filter, nothing } from './filter';
+import { memoiseByIdentity } from './memoise';
 import { valueAt } from './register';
 
 const longestWord = 40;
@@ -32,18 +33,25 @@ export function wordsIn(text: string): string[] {
   return words.map((found) => truncateText(found.replace(/^0+(?=\d)/, ''), longestWord));
 }
 
+export const isSearched = (field: Field): boolean =>
+  field.kind === 'rows' ? Object.values(field.fields).some(isSearched) : field.search === true;
+
+const listSearchedFields = memoiseByIdentity((fields: Fields) =>
+  Object.entries(fields).filter(([, field]) => isSearched(field)),
+);
+
 function gather(into: Set<string>, field: Field, value: unknown, outerMark: string): void {
   const mark = field.restricted ? restrictedMark : outerMark;
   if (value === null || value === undefined) return;
   if (field.kind === 'rows') {
     for (const row of value as object[]) gatherAll(into, field.fields, row, mark);
-  } else if (field.search) {
+  } else {
     for (const found of wordsIn(Array.isArray(value) ? value.join(' ') : String(value))) into.add(mark + found);
   }
 }
 
 function gatherAll(into: Set<string>, fields: Fields, row: object, mark: string): void {
-  for (const [name, field] of listFieldEntries(fields)) gather(into, field, valueAt(row, name), mark);
+  for (const [name, field] of listSearchedFields(fields)) gather(into, field, valueAt(row, name), mark);
 }
 
 /** The words by which a row is found: its distinct ones in order, up to `maxIndexedLength` characters in all. */

@@ -1,7 +1,9 @@
 import { memoise } from '../records/memoise';
 
+const maxCachedKinds = 1000;
+
 /** Names that differ only in letter case or spacing have one key. */
-export const keyOf = (name: string) => name.normalize('NFC').trim().replace(/\s+/g, ' ').toLowerCase();
+export const keyOf = memoise((name) => name.normalize('NFC').trim().replace(/\s+/g, ' ').toLowerCase(), maxCachedKinds);
 
 /** The credential that is a worker's clearance. */
 export const clearanceKind = 'NDIS Worker Screening Check';
@@ -10,8 +12,6 @@ export const clearanceKey = keyOf(clearanceKind);
 // The states, and providers' own spreadsheets, each have their name for the one check.
 const clearanceNames =
   /^(ndis (worker )?(check|clearance)|(ndis worker|ndis|worker) screening( check| clearance)?|screening (check|clearance)|ndiswc)$/;
-
-const maxCachedKinds = 1000;
 
 // Memoised, because screening a past day asks for the same few kinds several times for each credential.
 export const kindKeyOf = memoise((kind) => {

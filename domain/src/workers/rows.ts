@@ -21,6 +21,7 @@ export function withStableIds<F extends Fields>(
   signatures: readonly ((row: Sent<F>) => string)[],
   { newId }: Occasion,
 ): Stored<F>[] {
+  if ((sent as unknown) === held) return [...held];
   const unclaimed = new Set(held);
   const claimed: (Stored<F> | undefined)[] = [];
   for (const signatureOf of [(row: Sent<F>) => row.id, ...signatures]) {
@@ -38,7 +39,7 @@ export function withStableIds<F extends Fields>(
   }
   return sent.map((row, index) => ({
     id: claimed[index]?.id ?? newId(),
-    ...withBlanks(fields, { ...claimed[index], ...row }),
+    ...withBlanks(fields, claimed[index] ? { ...claimed[index], ...row } : row),
   }));
 }
 

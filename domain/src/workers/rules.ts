@@ -14,15 +14,15 @@ import { type EnteredWorker, earlierPositionFields, enteredFields, type Worker, 
 /** The last step of every change to a worker. */
 export function summarised<W extends EnteredWorker>(worker: W): W & WorkerValues {
   const newest = newestOfEachKind(worker.credentials);
-  return {
-    ...worker,
+  // In Node 20, adding properties after a spread takes several times as long as Object.assign.
+  return Object.assign({}, worker, {
     onboardingPercentage: onboardingPercentage(worker.checklist),
     positionKey: keyOf(worker.position),
     clearedUntil: clearedUntil(worker),
     firstExpiry: [...newest.values()].flatMap(({ expiresAt }) => expiresAt ?? []).sort()[0] ?? null,
     coveredKinds: [...new Set([...newest.keys(), ...worker.notRequired.map(kindKeyOf)])].sort(),
     handInWaits: worker.handIns.some(({ status }) => status === 'waiting'),
-  };
+  });
 }
 
 /** `path` leads to the credential within the request. */

@@ -1,13 +1,10 @@
-import type { Field } from '@compliance/domain/records/fields';
 import type { Collection } from '@compliance/domain/records/register';
+import { isSearched } from '@compliance/domain/records/words';
 
 // Tables and columns are named after their declarations: `deletion-requests`.`userId` is
 // deletion_requests.user_id. No name in any statement comes from a request.
 
 export const snakeCase = (name: string) => name.replace(/-|(?=[A-Z])/g, '_').toLowerCase();
-
-const isSearched = (field: Field): boolean =>
-  field.kind === 'rows' ? Object.values(field.fields).some(isSearched) : field.search === true;
 
 interface Names {
   table: string;

@@ -18,7 +18,7 @@ export function appendToLog({ tx, viewer, source }: Work, happenings: readonly H
       const userId = viewer?.id ?? null;
       const entry: LogEntry = { format: logFormat, id: newId(), orgId: tx.orgId, userId, source, ...happening };
       const sealed = { body: canonicalJson(entry), salt: randomUUID().replaceAll('-', '') };
-      return { ...pick(entry, indexedFields), ...sealed, digest: digestOf(sealed) };
+      return Object.assign(pick(entry, indexedFields), sealed, { digest: digestOf(sealed) });
     }),
   );
 }

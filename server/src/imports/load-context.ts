@@ -1,18 +1,21 @@
 import type { ExistingRecord } from '@compliance/domain/imports/duplicates';
 import { type ImportContext, organisationLists } from '@compliance/domain/imports/profile';
 import { getProfile } from '@compliance/domain/imports/profiles/index';
+import { workerIdentityFields } from '@compliance/domain/imports/worker-index';
 import { visible } from '@compliance/domain/records/access';
-import { and, everything, type Filter, isNot, notDeleted } from '@compliance/domain/records/filter';
+import { and, everything, type Filter, isNot, notDeleted, oneOf } from '@compliance/domain/records/filter';
 import { pick } from '@compliance/domain/records/input';
 import { type Register, valueAt } from '@compliance/domain/records/register';
 import { isId } from '@compliance/domain/records/schemas';
 import { registerNamed } from '@compliance/domain/registers';
 import { hasAccess, users } from '@compliance/domain/users/user';
-import { workers } from '@compliance/domain/workers/worker';
+import { type Worker, workers } from '@compliance/domain/workers/worker';
 import { loadOrganisation, type Reading } from '../context';
 import { inBatches } from '../records/list';
 
 export const readBatchSize = 5000;
+/** A whole worker is about a hundred times as large as the fields that identify a record. */
+const workerBatchSize = 200;
 
 const listRegisters = (names: readonly string[] = []) => names.flatMap((name) => registerNamed(name) ?? []);
 
@@ -33,7 +36,7 @@ export async function loadImportContext(reading: Reading, register: Register): P
   const { tx, viewer, now, today, timeZone } = reading;
   const [organisation, allUsers, links] = await Promise.all([
     loadOrganisation(reading),
-    tx.find(users),
+    tx.find(users, { fields: ['name', 'email', 'role', 'active', 'accessEndsOn'] }),
     loadLinkOptions(reading, register),
   ]);
   return {
@@ -42,7 +45,10 @@ export async function loadImportContext(reading: Reading, register: Register): P
     timeZone,
     userId: viewer.id,
     users: allUsers.map((user) => ({
-      ...pick(user, ['id', 'name', 'email', 'role']),
+      id: user.id,
+      name: user.name,
+      email: user.email,
+      role: user.role,
       hasAccess: hasAccess(user, today),
     })),
     links,
@@ -52,7 +58,7 @@ export async function loadImportContext(reading: Reading, register: Register): P
 
 /** Reads in batches, so that a large register does not block the event loop. Omits deleted and hidden records. */
 async function loadRecords({ tx, viewer }: Reading, register: Register, filter: Filter): Promise<ExistingRecord[]> {
-  const fields = register.name === workers.name ? undefined : ['importKey', 'oldReference'];
+  const fields = register.name === workers.name ? workerIdentityFields : ['importKey', 'oldReference'];
   const where = and(filter, notDeleted, visible(register, viewer));
   const records: unknown[] = [];
   for await (const batch of inBatches(tx, register, { where, fields, limit: readBatchSize })) records.push(...batch);
@@ -70,6 +76,14 @@ export function loadExistingRecords(
 ): Promise<ExistingRecord[]> {
   const includesEntered = isExport || register.name === workers.name;
   return loadRecords(reading, register, includesEntered ? everything : isNot('importKey', null));
+}
+
+export async function loadWorkers({ tx }: Pick<Reading, 'tx'>, ids: readonly string[]): Promise<Worker[]> {
+  const loaded: Worker[] = [];
+  for (let start = 0; start < ids.length; start += workerBatchSize) {
+    loaded.push(...(await tx.find(workers, { where: oneOf('id', ids.slice(start, start + workerBatchSize)) })));
+  }
+  return loaded;
 }
 
 export async function loadIdsByExportedId(reading: Reading, register: Register): Promise<Map<string, string>> {

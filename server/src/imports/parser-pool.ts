@@ -41,17 +41,31 @@ function createPool(services: Services): Tinypool {
 /** V8 aborts a process that exceeds its heap limit, which the pool reports only by this message. */
 const isLimitError = ({ name, message }: Error) => name === 'AbortError' || message === 'Worker exited unexpectedly';
 
-/** Parses and matches a file in a child process, under a heap limit and a timeout. */
-export async function runPreview(services: Services, request: PreviewRequest): Promise<PreviewResult> {
+/** Calls the export `name` of the worker module in a child process, under a heap limit and a timeout. */
+async function runTask<T>(services: Services, name: 'default' | 'preloadParser', argument: unknown): Promise<T> {
   const { importWorkerUrl = new URL('import-worker.js', import.meta.url) } = services;
   const pool = pools.get(services) ?? createPool(services);
   if (pool.queueSize >= maxQueueSize) throw unavailable();
-  const response: PreviewResponse = await pool
-    .run(request, { filename: importWorkerUrl.href, signal: AbortSignal.timeout(timeoutMs) })
-    .catch((error: Error) => {
+  return pool.run(argument, { filename: importWorkerUrl.href, name, signal: AbortSignal.timeout(timeoutMs) });
+}
+
+/** Starts a parser process unless one is running. It never rejects, because `runPreview` reports the same failure. */
+export async function startParser(services: Services, fileName: string): Promise<void> {
+  if (!pools.get(services)?.threads.length) await runTask(services, 'preloadParser', fileName).catch(() => {});
+}
+
+/** Parses and matches the file at `filePath`, which the server itself never holds in memory. */
+export async function runPreview(
+  services: Services,
+  filePath: string,
+  request: PreviewRequest,
+): Promise<PreviewResult> {
+  const response = await runTask<PreviewResponse>(services, 'default', { ...request, filePath }).catch(
+    (error: Error) => {
       if (!isLimitError(error)) throw error;
       throw new Problem(413, 'This file is too complex to read. Save the sheet as CSV, or split it, and try again.');
-    });
+    },
+  );
   if ('preview' in response) return response.preview;
   const { status, message, extras } = response.problem;
   throw new Problem(status, message, extras);

@@ -1,10 +1,5 @@
 import { getImportableRegister } from '@compliance/domain/imports/registers';
-import {
-  defaultSettings,
-  type ImportSettings,
-  mergeSettings,
-  type SettingsChanges,
-} from '@compliance/domain/imports/settings';
+import { defaultSettings, mergeSettings, type SettingsChanges } from '@compliance/domain/imports/settings';
 import { Problem } from '@compliance/domain/records/problem';
 import { addHours } from '@compliance/domain/time/dates';
 import type { Context, Reading } from '../context';
@@ -12,54 +7,53 @@ import type { Exchange } from '../http/route';
 import type { ReceivedFile } from '../ports/file-store';
 import { newId } from '../records/ids';
 import { getImportState } from './commit';
-import { loadExistingRecords, loadIdsByExportedId, loadImportContext } from './load-context';
-import { runPreview } from './parser-pool';
-import { getFileKey, loadImport, readFile, readStream, removeFiles, retentionHours, writeFile } from './storage';
+import { loadExistingRecords, loadIdsByExportedId, loadImportContext, loadWorkers } from './load-context';
+import { runPreview, startParser } from './parser-pool';
+import { getFileKey, getFilePath, loadImport, removeFiles, retentionHours, writeFile } from './storage';
 import { type Import, imports } from './tables';
-import type { Preview, PreviewRequest } from './worker';
+import type { Preview, PreviewRequest, RequiredInputs } from './worker';
 
 type Session = Pick<Exchange, 'asUser' | 'services'>;
 
-async function loadPreviewInputs(reading: Reading, registerName: string, isExport: boolean) {
+async function loadPreviewInputs(reading: Reading, registerName: string, { isExport, workerIds }: RequiredInputs) {
   const register = getImportableRegister(registerName);
-  const [context, existingRecords, idsByExportedId] = await Promise.all([
+  const [context, existingRecords, storedWorkers, idsByExportedId] = await Promise.all([
     loadImportContext(reading, register),
     loadExistingRecords(reading, register, isExport),
+    loadWorkers(reading, workerIds),
     isExport ? loadIdsByExportedId(reading, register) : undefined,
   ]);
-  return { orgId: reading.tx.orgId, context: { ...context, idsByExportedId }, existingRecords };
+  return { orgId: reading.tx.orgId, context: { ...context, idsByExportedId }, existingRecords, storedWorkers };
 }
 
-type PreviewSource = Pick<PreviewRequest, 'registerName' | 'fileBytes' | 'settings'>;
+type PreviewSource = Pick<Import, 'register' | 'fileName' | 'settings'> & { filePath: string };
 
-/** An export refers to records by id, so their ids are loaded only once the file has proved to be one. */
 async function parseFile(
   session: Session,
   source: PreviewSource,
-  isExport = false,
+  requiredInputs: RequiredInputs = { isExport: false, workerIds: [] },
 ): Promise<Preview & Pick<PreviewRequest, 'orgId' | 'context'>> {
-  const inputs = await session.asUser((ctx) => loadPreviewInputs(ctx, source.registerName, isExport));
-  const preview = await runPreview(session.services, { ...source, ...inputs });
-  if (preview === 'needsRecordIds') return parseFile(session, source, true);
-  return { ...preview, orgId: inputs.orgId, context: inputs.context };
+  const { register: registerName, fileName, filePath, settings } = source;
+  const [inputs] = await Promise.all([
+    session.asUser((ctx) => loadPreviewInputs(ctx, registerName, requiredInputs)),
+    startParser(session.services, fileName),
+  ]);
+  const result = await runPreview(session.services, filePath, { registerName, settings, ...inputs });
+  if ('requiredInputs' in result) return parseFile(session, source, result.requiredInputs);
+  return { ...result, orgId: inputs.orgId, context: inputs.context };
 }
 
 /** Builds a preview and stores its file. No transaction is open while the parser process runs. */
-async function generatePreview(
-  session: Session,
-  registerName: string,
-  fileBytes: Uint8Array,
-  settings: ImportSettings,
-) {
+async function generatePreview(session: Session, source: PreviewSource) {
   const { services } = session;
-  const { orgId, context, summary, batches, bytes } = await parseFile(session, { registerName, fileBytes, settings });
+  const { orgId, context, summary, batches, bytes } = await parseFile(session, source);
   const previewId = newId();
   await writeFile(services.files, orgId, previewId, bytes);
   return {
     orgId,
     userId: context.userId,
     expiresAt: addHours(context.now, retentionHours),
-    settings,
+    settings: source.settings,
     previewId,
     summary,
     batches,
@@ -72,7 +66,12 @@ export async function createImport(
   fileName: string,
   file: ReceivedFile,
 ): Promise<Import> {
-  const preview = await generatePreview(session, register, await readStream(file.read()), defaultSettings);
+  const preview = await generatePreview(session, {
+    register,
+    fileName,
+    filePath: file.path,
+    settings: defaultSettings,
+  });
   const created: Import = { id: newId(), register, fileName, commitId: null, savedCount: null, ...preview };
   try {
     await file.keepAs(getFileKey(created.orgId, created.id));
@@ -99,7 +98,8 @@ export async function updateImport(session: Session, id: string, changes: Settin
   } = session;
   const before = await asUser((ctx) => loadEditableImport(ctx, id));
   const settings = mergeSettings(before.settings, changes, before.summary.sheet);
-  const preview = await generatePreview(session, before.register, await readFile(files, before.orgId, id), settings);
+  const filePath = await getFilePath(files, before.orgId, id);
+  const preview = await generatePreview(session, { ...before, filePath, settings });
   const after = { ...before, ...preview, commitId: null };
   try {
     await asUser(async (ctx) => {

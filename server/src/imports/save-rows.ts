@@ -1,6 +1,7 @@
 import { setImmediate } from 'node:timers/promises';
 import type { Particulars } from '@compliance/domain/audit-log/entry';
 import type { PreviewRow } from '@compliance/domain/imports/import';
+import { workerIdentityFields } from '@compliance/domain/imports/worker-index';
 import { WorkerMerger, type WorkerRecord } from '@compliance/domain/imports/worker-merger';
 import type { Concerns } from '@compliance/domain/records/concerns';
 import { and, isNot, notDeleted, oneOf } from '@compliance/domain/records/filter';
@@ -15,13 +16,16 @@ import { inBatches } from '../records/list';
 import { type Change, newRecord, saveAll } from '../records/save';
 import type { ReportProgress } from '../runs';
 import { readBatch } from './batches';
-import { readBatchSize } from './load-context';
+import { loadWorkers, readBatchSize } from './load-context';
 import type { Import } from './tables';
 
 type ChangeBatches = AsyncGenerator<Change<BaseRecord>[]>;
 
 /** The number of records in one `saveAll`, and so the longest that a commit occupies the main thread. */
 const saveBatchSize = 50;
+
+/** With its credentials and checklist, a worker takes about twice as long to save as another record. */
+const workerSaveBatchSize = 25;
 
 /** Several queued batches keep the database busy while the main thread answers other requests. */
 const maxPendingSaveCount = 4;
@@ -73,22 +77,46 @@ async function* createRecords(work: Work, register: Register, stored: Import, pr
   }
 }
 
-/** A worker's rows can be anywhere in the file, so all are merged before the first is saved. */
+/** Returns false if the row belongs to a stored worker that `merger` does not hold. */
+function mergeRow(merger: WorkerMerger, { record, line }: PreviewRow): boolean {
+  try {
+    return merger.mergeRow(record as WorkerRecord, line) !== undefined;
+  } catch (error) {
+    throw error instanceof Problem ? new Problem(409, `Row ${line}: ${error.message}`) : error;
+  }
+}
+
+async function mergeBatch(work: Work, merger: WorkerMerger, rows: readonly PreviewRow[]): Promise<void> {
+  for (const row of rows) {
+    if (mergeRow(merger, row)) continue;
+    const candidateIds = rows.flatMap(({ record }) => merger.index.listCandidateIds(record as WorkerRecord));
+    merger.addStoredWorkers(await loadWorkers(work, [...new Set(candidateIds)]));
+    if (!mergeRow(merger, row)) throw new Error(`The worker of line ${row.line} is indexed but was not loaded`);
+  }
+}
+
 async function* mergeWorkers(work: Work, stored: Import, previewBytes: Uint8Array): ChangeBatches {
-  const merger = new WorkerMerger(await work.tx.find(workers, { where: notDeleted }), stored.orgId, { ...work, newId });
-  for await (const rows of readReadyRows(stored, previewBytes)) {
-    for (const { record, line } of rows) {
-      try {
-        merger.mergeRow(record as WorkerRecord, line);
-      } catch (error) {
-        throw error instanceof Problem ? new Problem(409, `Row ${line}: ${error.message}`) : error;
-      }
+  const merger = new WorkerMerger(stored.orgId, { ...work, newId });
+  const query = { where: notDeleted, fields: workerIdentityFields };
+  for await (const identities of inBatches(work.tx, workers, query)) merger.addIdentities(identities);
+
+  async function* drainChanges(): ChangeBatches {
+    const entries = merger.drainChangedEntries();
+    while (entries.length > 0) {
+      await setImmediate();
+      yield entries
+        .splice(0, workerSaveBatchSize)
+        .map(({ before, after, lines }) => ({ before, after, particulars: buildParticulars(stored, lines) }));
     }
   }
-  const changes = merger
-    .listChangedEntries()
-    .map(({ before, after, lines }) => ({ before, after, particulars: buildParticulars(stored, lines) }));
-  for (let start = 0; start < changes.length; start += saveBatchSize) yield changes.slice(start, start + saveBatchSize);
+
+  // If a worker has several rows, they can be anywhere in the file, so all are merged before the first is saved.
+  const hasOneRowPerWorker = stored.summary.recordCount === stored.summary.counts.ready;
+  for await (const rows of readReadyRows(stored, previewBytes)) {
+    await mergeBatch(work, merger, rows);
+    if (hasOneRowPerWorker) yield* drainChanges();
+  }
+  yield* drainChanges();
 }
 
 async function* appendChildRows(

@@ -17,13 +17,19 @@ export async function writeFile(files: FileStore, orgId: string, id: string, byt
   await file.keepAs(getFileKey(orgId, id)).finally(file.discard);
 }
 
-/** Makes one copy of the bytes, where `buffer` of `node:stream/consumers` makes two. */
-export const readStream = async (stream: Readable) => Buffer.concat(await stream.toArray());
+const createMissingFileError = () => new Problem(410, 'This file is no longer on the server. Choose it again.');
 
 export async function readFile(files: FileStore, orgId: string, id: string): Promise<Buffer> {
   const file = await files.open(getFileKey(orgId, id));
-  if (!file) throw new Problem(410, 'This file is no longer on the server. Choose it again.');
-  return readStream(file.bytes);
+  if (!file) throw createMissingFileError();
+  // Makes one copy of the bytes, where `buffer` of `node:stream/consumers` makes two.
+  return Buffer.concat(await file.bytes.toArray());
+}
+
+export async function getFilePath(files: FileStore, orgId: string, id: string): Promise<string> {
+  const path = await files.findPath(getFileKey(orgId, id));
+  if (!path) throw createMissingFileError();
+  return path;
 }
 
 export async function removeFiles(files: FileStore, orgId: string, ids: readonly string[]): Promise<void> {

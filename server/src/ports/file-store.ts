@@ -10,6 +10,8 @@ export interface FileKey {
 
 /** Bytes that have arrived whole, and can be inspected before they get a key. */
 export interface ReceivedFile {
+  /** Where a child process can read the file, until it is kept or discarded. */
+  path: string;
   read(): Readable;
   /** Resolves once the file would survive a power cut under this key. */
   keepAs(key: FileKey): Promise<void>;
@@ -27,6 +29,8 @@ export interface FileStore {
   receive(bytes: AsyncIterable<Uint8Array | string>, options?: ReceiveOptions): Promise<ReceivedFile>;
   /** Undefined if there is no such file. */
   open(key: FileKey): Promise<{ sizeBytes: number; bytes: Readable } | undefined>;
+  /** Where a child process can read the file, or undefined if there is no such file. */
+  findPath(key: FileKey): Promise<string | undefined>;
   remove(key: FileKey): Promise<void>;
   /** Removes the working files of `area` last modified before `cutoff`. `incoming` holds those that have no key yet. */
   removeOlderThan(area: Exclude<FileKey['area'], 'documents'> | 'incoming', cutoff: Instant): Promise<void>;

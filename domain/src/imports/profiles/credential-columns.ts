@@ -1,4 +1,5 @@
 import * as field from '../../records/fields';
+import { memoise } from '../../records/memoise';
 import { credentialFields } from '../../workers/credentials';
 import { parseDateTime, resemblesDate } from '../dates';
 import { tokeniseHeading } from '../heading-tokens';
@@ -38,13 +39,26 @@ export const credentialParts = {
 type CredentialPart = keyof typeof credentialParts;
 
 const getCredentialKey = (kind: string, part: string) => `credentials[${kind}].${part}`;
-const getChecklistKey = (item: string) => `checklist[${item}].done`;
+export const getChecklistKey = (item: string) => `checklist[${item}].done`;
+
+const maxCachedKeyCount = 2000;
+
+/** The target key of each part of a credential. An empty `kind` gives the keys of a row that names its own kind. */
+export const getCredentialKeys = memoise((kind) => {
+  const getKey = (part: CredentialPart) => (kind ? getCredentialKey(kind, part) : `credentials.${part}`);
+  return {
+    numberKey: getKey('number'),
+    issuedKey: getKey('issuedAt'),
+    expiryKey: getKey('expiresAt'),
+    heldKey: getKey('isHeld'),
+  };
+}, maxCachedKeyCount);
 
 /** Splits `credentials[First aid].number` into its list and the name in brackets. */
-export function parseDynamicKey(key: string): { list: string; name: string } | undefined {
+export const parseDynamicKey = memoise((key) => {
   const start = key.indexOf('[');
   return start < 0 ? undefined : { list: key.slice(0, start), name: key.slice(start + 1, key.lastIndexOf(']')) };
-}
+}, maxCachedKeyCount);
 
 const expiryWords = /\b(expiry|expired|due|renewal|renew|refresher|until|valid to|end|next|recheck)\b/;
 const issueWords =

@@ -5,15 +5,19 @@ import { isClearance, keyOf } from '../../workers/kinds';
 import { parseDateTime } from '../dates';
 import type { Draft, ImportContext } from '../profile';
 import { isNotApplicable, truncate } from '../text';
-import { noExpiryPattern, parseDynamicKey } from './credential-columns';
+import { getChecklistKey, getCredentialKeys, noExpiryPattern, parseDynamicKey } from './credential-columns';
 import { isOrientation } from './credential-kinds';
 
 type ChecklistItem = NonNullable<WorkerInput['checklist']>[number];
 
 /** The names in brackets of the draft's keys for `list`. */
 function listNames({ values }: Draft, list: string): string[] {
-  const keys = Object.keys(values).filter((key) => key.startsWith(`${list}[`));
-  return [...new Set(keys.flatMap((key) => parseDynamicKey(key)?.name ?? []))];
+  const names = new Set<string>();
+  for (const key in values) {
+    const parsed = parseDynamicKey(key);
+    if (parsed?.list === list) names.add(parsed.name);
+  }
+  return [...names];
 }
 
 /** The date that a yes-or-no cell holds in place of "yes". A future date is rejected, as it is only a booking. */
@@ -24,19 +28,14 @@ function readCompletionDay(draft: Draft, key: string, today: string): string | n
   return day && day <= today ? day : null;
 }
 
-/** `prefix` is `credentials` in a sheet with a row for each credential, and `credentials[kind]` otherwise. */
+/** `isRowKind` is true in a sheet with a row for each credential, and false in one with columns for each. */
 function readCredential(
   draft: Draft,
   kind: string,
-  prefix: string,
+  isRowKind: boolean,
   today: string,
 ): CredentialInput | 'notRequired' | undefined {
-  const [numberKey, issuedKey, expiryKey, heldKey] = [
-    `${prefix}.number`,
-    `${prefix}.issuedAt`,
-    `${prefix}.expiresAt`,
-    `${prefix}.isHeld`,
-  ];
+  const { numberKey, issuedKey, expiryKey, heldKey } = getCredentialKeys(isRowKind ? '' : kind);
   const getValue = (key: string) => (draft.values[key] ?? null) as string | null;
   const issuedAt = getValue(issuedKey) ?? readCompletionDay(draft, heldKey, today);
   const credential = { kind, number: getValue(numberKey) ?? '', issuedAt, expiresAt: getValue(expiryKey) };
@@ -49,12 +48,13 @@ function readCredential(
   if (!hasDetails && [numberKey, issuedKey, expiryKey, heldKey].some((key) => isNotApplicable(draft.getText(key)))) {
     return draft.isRejected(expiryKey) ? undefined : 'notRequired';
   }
-  if (!hasDetails && prefix !== 'credentials') return undefined;
+  if (!hasDetails && !isRowKind) return undefined;
   // Saved with a cleared expiry or status, the credential would count as valid indefinitely.
   const isCleared = [expiryKey, heldKey].some((key) => draft.isRejected(key) && !draft.hasProblem(key));
   const isExpired = credential.expiresAt !== null && credential.expiresAt < today;
   if (isCleared || (isHeld === false && !isExpired)) {
-    for (const key of [`${prefix}.kind`, numberKey, issuedKey, expiryKey, heldKey]) draft.keepSource(key);
+    if (isRowKind) draft.keepSource('credentials.kind');
+    for (const key of [numberKey, issuedKey, expiryKey, heldKey]) draft.keepSource(key);
     draft.addNotice(expiryKey, `${kind} is not recorded as held. Its details are kept under Other columns.`);
     return undefined;
   }
@@ -66,10 +66,10 @@ function readCredential(
 }
 
 export function deriveCredentials(draft: Draft, { today }: ImportContext): void {
-  const sources = listNames(draft, 'credentials').map((kind) => ({ kind, prefix: `credentials[${kind}]` }));
+  const sources = listNames(draft, 'credentials').map((kind) => ({ kind, isRowKind: false }));
   const rowKind = draft.values['credentials.kind'] as string | null | undefined;
   if (rowKind) {
-    sources.push({ kind: rowKind, prefix: 'credentials' });
+    sources.push({ kind: rowKind, isRowKind: true });
     draft.sourceLabel = rowKind;
   } else {
     for (const part of ['number', 'issuedAt', 'isHeld']) draft.keepSource(`credentials.${part}`);
@@ -81,8 +81,8 @@ export function deriveCredentials(draft: Draft, { today }: ImportContext): void 
   const notRequired = String(draft.values.notRequired ?? '')
     .split(';')
     .flatMap((kind) => truncate(kind.trim(), limits.text) || []);
-  for (const { kind, prefix } of sources) {
-    const result = readCredential(draft, kind, prefix, today);
+  for (const { kind, isRowKind } of sources) {
+    const result = readCredential(draft, kind, isRowKind, today);
     if (result === 'notRequired') notRequired.push(kind);
     else if (result) credentials.push(result);
   }
@@ -97,7 +97,7 @@ export function deriveChecklist(draft: Draft, { onboardingChecklist, today, time
     items.set(item, { item, done, doneAt: day ? startOfDay(day, timeZone) : null });
 
   for (const item of listNames(draft, 'checklist')) {
-    const key = `checklist[${item}].done`;
+    const key = getChecklistKey(item);
     const day = readCompletionDay(draft, key, today);
     if (isNotApplicable(draft.getText(key))) items.delete(item);
     else setItem(item, values[key] === true, day);

@@ -33,6 +33,7 @@ export function createNamePartHints(people: string): Record<string, FieldHints> 
 
 /** Joins name parts into `key`. Beside a surname column, a column headed "Name" can hold the first name alone. */
 export function deriveFullName({ values }: Draft, key: string): void {
+  if (!values.firstName && !values.lastName) return;
   const getPart = (name: string) => (/\p{L}/u.test(String(values[name] ?? '')) ? String(values[name]) : '');
   const [full, first, middle, last] = [getPart(key), getPart('firstName'), getPart('middleName'), getPart('lastName')];
   if (full && ((first && last) || full.includes(first || last))) return;
