@@ -1,4 +1,4 @@
-import { button, expect, heading, signIn, test } from './support';
+import { button, expect, signIn, test } from './support';
 
 test.use({ locale: 'en-US' });
 
@@ -18,10 +18,11 @@ test('an impossible date in an optional field is refused', async ({ page, provid
   await expect(page.getByText('Start date must be a real date.').first()).toBeVisible();
 });
 
-test('Enter in a date field submits the form', async ({ page, provider }) => {
-  await signIn(page, provider.admin, '/tasks/new');
-  await page.getByLabel('Title').fill('Book the fire drill');
-  await page.getByLabel('Due date').fill('1/10/2040');
+test("Enter in a date field submits a sheet's form, and does not reopen the sheet", async ({ page, provider }) => {
+  await signIn(page, provider.admin, '/risks');
+  await button(page, 'Past day').press('Enter');
+  await page.getByLabel('Day', { exact: true }).fill('1/10/2020');
   await page.keyboard.press('Enter');
-  await expect(heading(page, 'Book the fire drill')).toBeVisible();
+  await expect(page.getByText('As recorded on 1 Oct 2020')).toBeVisible();
+  await expect(page.getByRole('dialog')).toHaveCount(0);
 });

@@ -6,6 +6,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon, type IconShape } from './Icon';
 import { Row, Stack } from './layout';
+import { useTextScale } from './room';
 import { asText, Text } from './Text';
 import { scaled, type Tone, useDesk, useTheme } from './theme';
 
@@ -31,13 +32,14 @@ export function Notice({ tone = 'info', title, icon, urgent, actions, children }
   const { text, wash } = useTheme().tones[tone];
   // A notice of one sentence has its actions beside it, where they fit.
   const hasInlineActions = useDesk() && Boolean(actions) && !(title && children);
+  const firstLineHeight = 24 * useTextScale();
   return (
     <View
       role={urgent ? 'alert' : undefined}
       aria-live={urgent ? 'assertive' : undefined}
       style={[styles.notice, hasInlineActions && styles.inlineNotice, { backgroundColor: wash, borderColor: text }]}
     >
-      <View style={styles.icon}>
+      <View style={[styles.icon, { height: firstLineHeight }]}>
         <Icon icon={icon ?? toneIcons[tone]} colour={tone} />
       </View>
       <Stack gap={8} grow style={hasInlineActions && styles.inlineBody}>
@@ -67,7 +69,7 @@ export function Badge({ label, tone = 'neutral', icon }: { label: string; tone?:
 
 const styles = StyleSheet.create({
   notice: { flexDirection: 'row', gap: 12, padding: 12, borderLeftWidth: 4 },
-  icon: { paddingTop: 2 },
+  icon: { justifyContent: 'center' },
   inlineNotice: { alignItems: 'center', paddingVertical: 8 },
   inlineBody: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
   inlineText: { flexBasis: scaled(280), flexGrow: 1, flexShrink: 1 },

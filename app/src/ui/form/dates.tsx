@@ -17,8 +17,12 @@ function Pickers({
 }: Pick<ControlProps<never>, 'ref'> & { day: Day | null | undefined; children: ReactNode }) {
   const row = useFocusHandle(ref);
   const submit = useContext(SubmitContext);
-  function submitOnEnter({ key, target }: { key: string; target: unknown }) {
-    if (key === 'Enter' && target instanceof HTMLInputElement && target.type === 'text') submit?.();
+  function submitOnEnter(event: KeyboardEvent) {
+    const isTextInput = event.target instanceof HTMLInputElement && event.target.type === 'text';
+    if (event.key !== 'Enter' || !isTextInput || !submit) return;
+    // If the form closes its sheet, the same key press would activate the button that regains the focus.
+    event.preventDefault();
+    submit();
   }
   return (
     <View
