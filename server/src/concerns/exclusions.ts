@@ -9,7 +9,7 @@ import type { Report } from '@compliance/domain/records/report';
 import type { Instant } from '@compliance/domain/time/dates';
 import type { Context, Reading } from '../context';
 import type { Reader } from '../ports/store';
-import { findByClientId } from '../records/once';
+import { findByClientId } from '../records/client-ids';
 
 export const reportRegisters: readonly Register<Report>[] = [complaints, incidents];
 

@@ -10,7 +10,7 @@ import { fileTypeFromStream } from 'file-type';
 import type { Context } from '../context';
 import type { Upload } from '../http/uploads';
 import type { FileKey, ReceivedFile } from '../ports/file-store';
-import { findByClientId } from '../records/once';
+import { findByClientId } from '../records/client-ids';
 import { create, save } from '../records/save';
 
 export const fileKeyOf = ({ orgId, storageKey }: Pick<Document, 'orgId' | 'storageKey'>): FileKey => ({
