@@ -12,6 +12,7 @@ export type Filter =
   | { op: 'not'; part: Filter }
   | { op: '=' | '<' | '<=' | '>' | '>='; field: string; value: Scalar }
   | { op: 'null'; field: string }
+  | { op: 'noRows'; field: string }
   | { op: 'in'; field: string; values: readonly Scalar[] }
   | { op: 'contains'; field: string; value: Scalar }
   | { op: 'words'; words: readonly string[]; restrictedToo: boolean }
@@ -65,6 +66,9 @@ export function oneOf(field: string, values: readonly Scalar[]): Filter {
 
 /** The list in `field` holds the value. */
 export const contains = (field: string, value: Scalar): Filter => ({ op: 'contains', field, value });
+
+/** The child rows in `field` are empty. */
+export const hasNoRows = (field: string): Filter => ({ op: 'noRows', field });
 
 /**
  * Some row of another collection has this row's `field` in its `on` and fits `where`. That collection is taken as it

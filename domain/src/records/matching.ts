@@ -40,6 +40,8 @@ export function matches(collection: Collection, row: object, filter: Filter, row
       return filter.values.includes(value);
     case 'contains':
       return Array.isArray(value) && value.includes(filter.value);
+    case 'noRows':
+      return Array.isArray(value) && value.length === 0;
     case 'related':
       return [...rowsOf(filter.collection, filter.asAt)].some(
         (other) => valueAt(other, filter.on) === value && matches(filter.collection, other, filter.where, rowsOf),

@@ -1,8 +1,11 @@
-import type { Day } from '../time/dates';
+import { and, atMost, type Filter, hasNoRows, is, not, oneOf } from '../records/filter';
+import { addHours, type Day, type Instant } from '../time/dates';
 import { isClearance } from '../workers/kinds';
 import type { Screened } from './clearance';
 import { type Circumstances, type Standing, standingOf } from './standing';
 import { rowOf, type ScreeningRow } from './views';
+
+const timeZoneMarginHours = 24;
 
 /** A worker's record on a past day, if there was one, and today. */
 export interface Versions {
@@ -43,6 +46,28 @@ export function demandsInHindsight(past: Circumstances['demands'], present: Circ
     demands.set(key, { ...demand, riskAssessed, requiredCredentials: recorded?.requiredCredentials ?? [] });
   }
   return demands;
+}
+
+/**
+ * Matches workers whose record was the same at `asAt` as it is today, and to whose standing hindsight adds nothing.
+ * Credentials, bars and applications cannot be dated in the future, so all of such a record's reach back to that day.
+ */
+export function matchUnamended(
+  asAt: Instant,
+  recorded: Circumstances['demands'],
+  hindsight: Circumstances['demands'],
+): Filter {
+  const reassessedKeys = [...hindsight].flatMap(([key, { riskAssessed }]) =>
+    (riskAssessed === false) === (recorded.get(key)?.riskAssessed === false) ? [] : key,
+  );
+  return and(
+    // The margin covers a record that was dated in another time zone than the organisation's current one.
+    atMost('updatedAt', addHours(asAt, -timeZoneMarginHours)),
+    // An exception depends on the supervisor's record.
+    is('exception', null),
+    hasNoRows('earlierPositions'),
+    not(oneOf('positionKey', reassessedKeys)),
+  );
 }
 
 function standingInHindsight(versions: Versions, hindsight: Circumstances): Standing {

@@ -83,6 +83,10 @@ export const screeningViewNames = Object.keys(screeningViews) as ScreeningView[]
 export const filterOf = (view: ScreeningView, known: Known): Filter =>
   and(notDeleted, startedBy(known.day), notLeft(known.day), screeningViews[view].filter(known));
 
+/** Without any keys, matches every position. */
+export const matchPositions = (positionKeys: readonly string[]): Filter =>
+  positionKeys.length > 0 ? oneOf('positionKey', positionKeys) : everything;
+
 export const fitsView = (view: ScreeningView, standing: Standing, day: Day) =>
   standing.employed && screeningViews[view].fits(standing, day);
 

@@ -84,6 +84,8 @@ export function conditionOf(collection: Collection, filter: Filter, values: Valu
         : `((${of(filter.part)}) IS NOT TRUE)`;
     case 'null':
       return `${column(filter.field)} IS NULL`;
+    case 'noRows':
+      return `${column(filter.field)} = '[]'`;
     case '=': {
       const literal = buildChoiceLiterals(collection.fields[filter.field], [filter.value]);
       return `${getEqualityKey(filter.field)} = ${literal ?? values.add(filter.value)}`;

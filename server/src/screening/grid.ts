@@ -1,11 +1,11 @@
-import { and, everything, type Filter, oneOf } from '@compliance/domain/records/filter';
+import { and, everything, type Filter } from '@compliance/domain/records/filter';
 import { invalid } from '@compliance/domain/records/problem';
 import { screenedFields } from '@compliance/domain/screening/clearance';
-import { type Standing, standingOf } from '@compliance/domain/screening/standing';
+import { standingOf } from '@compliance/domain/screening/standing';
 import {
   filterOf,
-  fitsView,
   gridListing,
+  matchPositions,
   rowOf,
   type ScreeningRow,
   type ScreeningSummary,
@@ -19,10 +19,10 @@ import { loadOrganisation, type Reading } from '../context';
 import type { QueryParams } from '../http/route';
 import { pageOf, type RowSource } from '../records/list';
 import { loadDemands, loadScreened, supervisorIdsOf } from './circumstances';
-import { pastRows } from './past';
+import { loadPastGrid } from './past';
 
 /** One day's grid, for the workers of some positions or, given none, for all. */
-interface Grid {
+export interface Grid {
   find(view: ScreeningView, query: Parameters<RowSource<ScreeningRow>['find']>[0]): Promise<ScreeningRow[]>;
   count(views: ScreeningView[], where: Filter): Promise<number[]>;
 }
@@ -30,8 +30,8 @@ interface Grid {
 async function presentGrid(reading: Reading, positionKeys: string[]): Promise<Grid> {
   const { tx, today: day } = reading;
   const demands = await loadDemands(reading);
-  const holding = positionKeys.length > 0 ? oneOf('positionKey', positionKeys) : everything;
-  const inView = (view: ScreeningView, where: Filter) => and(where, holding, filterOf(view, { day, demands }));
+  const inView = (view: ScreeningView, where: Filter) =>
+    and(where, matchPositions(positionKeys), filterOf(view, { day, demands }));
   return {
     async find(view, { where, sort, after, limit }) {
       const found = await tx.find(workers, { where: inView(view, where), sort, after, limit, fields: screenedFields });
@@ -42,31 +42,8 @@ async function presentGrid(reading: Reading, positionKeys: string[]): Promise<Gr
   };
 }
 
-function pastGrid(reading: Reading, asAt: string, positionKeys: string[]): Grid {
-  const holds = ({ position }: Standing) => positionKeys.length === 0 || positionKeys.includes(keyOf(position));
-  // A row is in a view by what was recorded then or by what was entered since, so that neither hides anybody.
-  const inView = (view: ScreeningView, row: ScreeningRow) =>
-    [row, row.amended].some((standing) => standing && holds(standing) && fitsView(view, standing, reading.today));
-  return {
-    async find(view, { where, sort, after, limit }) {
-      const rows: ScreeningRow[] = [];
-      for await (const row of pastRows(reading, asAt, { where, sort, after })) {
-        if (inView(view, row) && rows.push(row) === limit) break;
-      }
-      return rows;
-    },
-    async count(views, where) {
-      const tallies = views.map((view) => ({ view, count: 0 }));
-      for await (const row of pastRows(reading, asAt, { where })) {
-        for (const tally of tallies) if (inView(tally.view, row)) tally.count += 1;
-      }
-      return tallies.map(({ count }) => count);
-    },
-  };
-}
-
 const gridOf = async (reading: Reading, positionKeys: string[] = []) =>
-  reading.asAt ? pastGrid(reading, reading.asAt, positionKeys) : presentGrid(reading, positionKeys);
+  reading.asAt ? loadPastGrid(reading, reading.asAt, positionKeys) : presentGrid(reading, positionKeys);
 
 const rowsIn = (grid: Grid, view: ScreeningView): RowSource<ScreeningRow> => ({
   find: (query) => grid.find(view, query),

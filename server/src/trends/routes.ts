@@ -1,8 +1,7 @@
-import { parseDateRange } from '@compliance/domain/trends/date-range';
 import { type TrendTopic, trendTopics } from '@compliance/domain/trends/metrics';
 import { overseers } from '@compliance/domain/users/roles';
 import type { Feature } from '../feature';
-import { route } from '../http/route';
+import { rawRoute } from '../http/route';
 import { loadTrends } from './trends';
 
 export const dateRangeParams = {
@@ -12,13 +11,13 @@ export const dateRangeParams = {
 
 export const trendsFeature: Feature = {
   routes: (Object.keys(trendTopics) as TrendTopic[]).map((topic) =>
-    route({
+    rawRoute({
       method: 'GET',
       path: `/trends/${topic}`,
       summary: `Monthly statistics of ${topic} in a date range, with the totals of the preceding range`,
       roles: overseers,
       query: dateRangeParams,
-      handle: (ctx, { query }) => loadTrends(ctx, topic, parseDateRange(query, ctx.today)),
+      handle: ({ asUser, query }) => loadTrends(asUser, topic, query),
     }),
   ),
 };

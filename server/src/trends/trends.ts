@@ -1,5 +1,10 @@
 import { type Period, periodOf } from '@compliance/domain/time/dates';
-import { type DateRange, getPreviousRange, splitIntoMonths } from '@compliance/domain/trends/date-range';
+import {
+  type DateRange,
+  getPreviousRange,
+  parseDateRange,
+  splitIntoMonths,
+} from '@compliance/domain/trends/date-range';
 import {
   type Aggregate,
   buildListParams,
@@ -12,6 +17,7 @@ import {
   trendTopics,
 } from '@compliance/domain/trends/metrics';
 import type { Reading } from '../context';
+import type { QueryParams } from '../http/route';
 import { buildListFilter } from '../records/list';
 
 function buildPeriods(range: DateRange, timeZone: string) {
@@ -58,16 +64,20 @@ export async function loadByKey<Key extends string, Value>(keys: readonly Key[],
   return Object.fromEntries(entries) as Record<Key, Value>;
 }
 
+/** Each call of `runReading` is a transaction on its own connection, so PostgreSQL computes the parts in parallel. */
 export async function loadTrends<Topic extends TrendTopic>(
-  reading: Reading,
+  runReading: <T>(callback: (reading: Reading) => Promise<T>) => Promise<T>,
   topic: Topic,
-  range: DateRange,
+  dateParams: QueryParams,
 ): Promise<Trends<Topic>> {
   const { metricNames, groupFields } = trendTopics[topic];
-  const periods = buildPeriods(range, reading.timeZone);
+  const { range, periods } = await runReading(async ({ today, timeZone }) => {
+    const range = parseDateRange(dateParams, today);
+    return { range, periods: buildPeriods(range, timeZone) };
+  });
   const [series, groups] = await Promise.all([
-    loadByKey(metricNames, (name) => loadSeries(reading, metrics[name], periods)),
-    loadGroups(reading, metrics[metricNames[0]], groupFields, periods),
+    loadByKey(metricNames, (name) => runReading((reading) => loadSeries(reading, metrics[name], periods))),
+    runReading((reading) => loadGroups(reading, metrics[metricNames[0]], groupFields, periods)),
   ]);
   return { range, previousRange: getPreviousRange(range), series, groups };
 }

@@ -91,7 +91,13 @@ export const usersFeature: Feature = {
           fields: ['name', 'role', 'active', 'joinedAt'],
         });
         return {
-          items: people.map(({ joinedAt, ...person }) => ({ ...person, joined: joinedAt !== null })),
+          items: people.map(({ id, name, role, active, joinedAt }) => ({
+            id,
+            name,
+            role,
+            active,
+            joined: joinedAt !== null,
+          })),
           nextCursor: null,
         };
       },

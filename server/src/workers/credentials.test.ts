@@ -56,6 +56,19 @@ describeApi('credentials', (t) => {
     expect(await kinds('expiring', t.auditor, { ...asked, cursor: first.nextCursor })).toEqual(['A']);
   });
 
+  test('a past day merges the workers who have changed since with those who have not', async () => {
+    await holding([
+      { kind: 'A', expiresAt: '2027-01-21' },
+      { kind: 'C', expiresAt: '2027-01-23' },
+    ]);
+    const { id } = await holding([{ kind: 'B', expiresAt: '2027-01-22' }]);
+    t.clock.advance({ days: 5 });
+    await t.admin.change(`/workers/${id}`, { credentials: [{ kind: 'D', expiresAt: '2027-01-20' }] });
+    await holding([{ kind: 'E', expiresAt: '2027-01-20' }]);
+    const page = await t.auditor.read('/credentials', { asAt: '2027-01-08', limit: 2, count: true });
+    expect(page).toMatchObject({ items: [{ kind: 'A' }, { kind: 'B' }], total: 3 });
+  });
+
   describe('handing in', () => {
     async function handIn() {
       const { id } = await holding([{ kind: 'CPR', expiresAt: '2027-01-01' }], { userId: t.staff.id });

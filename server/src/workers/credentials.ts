@@ -1,6 +1,15 @@
-import { and, between, type Filter, notDeleted, type Position } from '@compliance/domain/records/filter';
+import {
+  above,
+  and,
+  atMost,
+  between,
+  type Filter,
+  oneOf,
+  type Position,
+  related,
+} from '@compliance/domain/records/filter';
 import { comparePositions, matches, positionOf } from '@compliance/domain/records/matching';
-import type { Day } from '@compliance/domain/time/dates';
+import type { Day, Instant } from '@compliance/domain/time/dates';
 import {
   type CountedCredential,
   countedCredentials,
@@ -12,33 +21,51 @@ import {
 import { workers } from '@compliance/domain/workers/worker';
 import type { Reading } from '../context';
 import type { QueryParams } from '../http/route';
-import { inBatches, pageOf, type RowSource, storedRows } from '../records/list';
-import { prefetchItems } from '../records/prefetch';
-
-const pastBatchSize = 250;
+import type { Reader, Selection } from '../ports/store';
+import { pageOf, type RowSource, storedRows } from '../records/list';
+import { loadAhead } from '../records/prefetch';
+import { partitionWorkers } from './past';
 
 const ofCurrentWorkers = ({ viewer, today }: Reading) => and(ownOrAll(viewer), notLeft(today));
 
-/** The derived table has no history, so a past day's rows are recomputed from that day's workers. */
-async function* readPastBatches(reading: Reading, filter: Filter) {
-  const fields = ['orgId', 'name', 'userId', 'endDate', 'credentials'];
-  const where = and(notDeleted, ofCurrentWorkers(reading));
-  const workerBatches = inBatches(reading.tx, workers, { where, fields, asAt: reading.asAt, limit: pastBatchSize });
-  for await (const batch of prefetchItems(workerBatches)) {
-    yield batch.flatMap(countedCredentialsOf).filter((row) => matches(countedCredentials, row, filter));
-  }
+/**
+ * The derived table has no history. Returns the result of `readStored` for the workers who have not changed since `asAt`,
+ * and batches of the other workers' matching rows, which are recomputed from their versions at `asAt`.
+ */
+async function readPastRows<T>(
+  tx: Reader,
+  { where, asAt }: Required<Selection>,
+  readStored: (where: Filter) => Promise<T>,
+) {
+  const { idBatches, storedResult } = await partitionWorkers(
+    tx,
+    and(above('updatedAt', asAt), atMost('createdAt', asAt)),
+    () => readStored(and(where, related('recordId', workers, 'id', atMost('updatedAt', asAt)))),
+  );
+  const fields = ['orgId', 'name', 'userId', 'endDate', 'credentials', 'deletedAt'];
+  const recomputedBatches = loadAhead(idBatches, 1, async (ids) => {
+    const versions = await tx.find(workers, { where: oneOf('id', ids), fields, asAt });
+    return versions.flatMap(countedCredentialsOf).filter((row) => matches(countedCredentials, row, where));
+  });
+  return { storedResult, recomputedBatches };
 }
 
-function createPastRowSource(reading: Reading): RowSource<CountedCredential> {
-  // `find` reads every matching row, so the same request's `count` needs no second pass.
+function createPastRowSource(tx: Reader, asAt: Instant): RowSource<CountedCredential> {
+  const countStored = (where: Filter) => tx.count(countedCredentials, { where });
+  // `find` recomputes every row that `count` would, so the same request needs no second pass.
   const rowCounts = new Map<Filter, number>();
   return {
     async find({ where, sort, after, limit }) {
       const compareToPosition = (row: CountedCredential, position: Position) =>
         comparePositions(countedCredentials, sort, positionOf(row, sort), position);
-      let page: CountedCredential[] = [];
-      let rowCount = 0;
-      for await (const rows of readPastBatches(reading, where)) {
+      const { storedResult, recomputedBatches } = await readPastRows(tx, { where, asAt }, (storedFilter) =>
+        Promise.all([
+          tx.find(countedCredentials, { where: storedFilter, sort, after, limit }),
+          countStored(storedFilter),
+        ]),
+      );
+      let [page, rowCount] = storedResult;
+      for await (const rows of recomputedBatches) {
         const lastRow = page[limit - 1];
         const end = lastRow && positionOf(lastRow, sort);
         rowCount += rows.length;
@@ -54,15 +81,16 @@ function createPastRowSource(reading: Reading): RowSource<CountedCredential> {
     async count({ where }) {
       const knownCount = rowCounts.get(where);
       if (knownCount !== undefined) return knownCount;
-      let rowCount = 0;
-      for await (const rows of readPastBatches(reading, where)) rowCount += rows.length;
+      const { storedResult, recomputedBatches } = await readPastRows(tx, { where, asAt }, countStored);
+      let rowCount = storedResult;
+      for await (const rows of recomputedBatches) rowCount += rows.length;
       return rowCount;
     },
   };
 }
 
 const rowsFor = (reading: Reading) =>
-  reading.asAt ? createPastRowSource(reading) : storedRows(reading, countedCredentials);
+  reading.asAt ? createPastRowSource(reading.tx, reading.asAt) : storedRows(reading, countedCredentials);
 
 export const listCredentials = (reading: Reading, params: QueryParams) =>
   pageOf(reading, rowsFor(reading), params, ofCurrentWorkers(reading), credentialListing);
