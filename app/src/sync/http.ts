@@ -27,6 +27,7 @@ export const isUnreachable = (error: unknown): boolean => hasStatus(error, 0);
 interface Reply {
   status: number;
   body: string;
+  etag?: string | null;
 }
 
 function parse(text: string): unknown {
@@ -69,8 +70,8 @@ export function createHttp({ device, surroundings, dispatch, getState }: Context
     method: Method,
     url: string,
     body: unknown,
-    token?: string,
-    idempotencyKey?: string,
+    token: string | undefined,
+    extraHeaders: Record<string, string>,
   ): Promise<Reply | null> {
     const abort = new AbortController();
     const callOff = surroundings.later(
@@ -82,17 +83,32 @@ export function createHttp({ device, surroundings, dispatch, getState }: Context
         method,
         headers: {
           ...headersFor(token, body === undefined ? undefined : 'application/json'),
-          ...(idempotencyKey && { 'idempotency-key': idempotencyKey }),
+          ...extraHeaders,
         },
         body: JSON.stringify(body),
         signal: abort.signal,
       });
-      return { status: response.status, body: await response.text() };
+      return { status: response.status, body: await response.text(), etag: response.headers.get('etag') };
     } catch {
       return null;
     } finally {
       callOff();
     }
+  }
+
+  /** The latest response that had an `ETag`. Only `/people` has one, because it is large and is read on most screens. */
+  let tagged: { url: string; etag: string; body: unknown } | undefined;
+
+  async function fetchBody(method: Method, url: string, body: unknown, token?: string, idempotencyKey?: string) {
+    const cached = tagged?.url === url ? tagged : undefined;
+    const reply = await exchange(method, url, body, token, {
+      ...(idempotencyKey && { 'idempotency-key': idempotencyKey }),
+      ...(cached && { 'if-none-match': cached.etag }),
+    });
+    if (cached && reply?.status === 304) return cached.body;
+    const responseBody = bodyOf(reply);
+    if (reply?.etag) tagged = { url, etag: reply.etag, body: responseBody };
+    return responseBody;
   }
 
   function requireNetwork() {
@@ -103,7 +119,7 @@ export function createHttp({ device, surroundings, dispatch, getState }: Context
     async request<T>(method: Method, url: string, body?: unknown, token?: string, idempotencyKey?: string): Promise<T> {
       requireNetwork();
       try {
-        const answer = bodyOf(await exchange(method, url, body, token, idempotencyKey));
+        const answer = await fetchBody(method, url, body, token, idempotencyKey);
         dispatch(connectionChanged({ reachable: true, ...(token && { tooOld: false }) }));
         return answer as T;
       } catch (error) {

@@ -2,7 +2,7 @@ import type { Instant } from '@compliance/domain/time/dates';
 
 /** The network, time and chance, handed in so that a simulation can stand in for them. */
 export interface Surroundings {
-  fetch(url: string, request: RequestInit): Promise<Pick<Response, 'status' | 'text'>>;
+  fetch(url: string, request: RequestInit): Promise<Pick<Response, 'status' | 'headers' | 'text'>>;
   now(): Instant;
   /** From 0 to 1. */
   random(): number;

@@ -51,12 +51,16 @@ export function createNetwork(server, people) {
       const request = sent.path === '/auth/sign-in' ? await withoutPassword(sent) : sent;
       const { method, path: url, headers, body: payload } = request;
       const reply = await server.http.inject({ method, url, headers, payload, cookies: { 'sign-in': request.cookie } });
-      return { status: reply.statusCode, body: reply.body, cookie: reply.cookies[0]?.value };
+      return { status: reply.statusCode, body: reply.body, etag: reply.headers.etag, cookie: reply.cookies[0]?.value };
     },
 
     receive(reply) {
       cookie = reply.cookie ?? cookie;
-      return { status: reply.status, text: async () => reply.body };
+      return {
+        status: reply.status,
+        headers: new Headers(reply.etag && { etag: reply.etag }),
+        text: async () => reply.body,
+      };
     },
   };
 }

@@ -6,6 +6,7 @@ import { endSignIns, listSignIns } from '../accounts/sign-ins';
 import { forgiveCodeGuesses } from '../accounts/throttle';
 import type { Context } from '../context';
 import type { Feature } from '../feature';
+import { sendWithEtag } from '../http/etag';
 import { rawRoute, route } from '../http/route';
 import { asAtParam, load, loadToChange, readingAsAt } from '../records/load';
 import { registerRoutes } from '../records/routes';
@@ -78,28 +79,28 @@ export const usersFeature: Feature = {
         await forgiveCodeGuesses(services, params.id);
       },
     }),
-    route({
+    rawRoute({
       method: 'GET',
       path: '/people',
       summary: "Every user's id, name and role, and whether they are active and have joined, for pickers",
       roles: everyone,
       query: asAtParam,
-      async handle(ctx, { query }) {
-        const people = await ctx.tx.find(users, {
-          asAt: readingAsAt(ctx, query.asAt).asAt,
-          sort: { field: 'name' },
-          fields: ['name', 'role', 'active', 'joinedAt'],
-        });
-        return {
-          items: people.map(({ id, name, role, active, joinedAt }) => ({
-            id,
-            name,
-            role,
-            active,
-            joined: joinedAt !== null,
-          })),
-          nextCursor: null,
-        };
+      async handle({ asUser, query, request, reply }) {
+        const people = await asUser((ctx) =>
+          ctx.tx.find(users, {
+            asAt: readingAsAt(ctx, query.asAt).asAt,
+            sort: { field: 'name' },
+            fields: ['name', 'role', 'active', 'joinedAt'],
+          }),
+        );
+        const items = people.map(({ id, name, role, active, joinedAt }) => ({
+          id,
+          name,
+          role,
+          active,
+          joined: joinedAt !== null,
+        }));
+        return sendWithEtag(request, reply, { items, nextCursor: null });
       },
     }),
   ],
