@@ -12,11 +12,11 @@ export const browserConnectivity: Connectivity = {
     const { signal } = controller;
     const reportStatus = () => listener(navigator.onLine);
     for (const eventName of ['online', 'offline']) window.addEventListener(eventName, reportStatus, { signal });
-    reportStatus();
     // `navigator.onLine` is also false on a machine with only a loopback interface, where a local server is reachable.
-    if (!navigator.onLine) {
+    if (navigator.onLine) reportStatus();
+    else {
       void isServerReachable(signal).then((isReachable) => {
-        if (isReachable) listener(true);
+        if (!signal.aborted) listener(isReachable || navigator.onLine);
       });
     }
     return () => controller.abort();

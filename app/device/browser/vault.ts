@@ -4,6 +4,8 @@ import { oneAtATime } from '../oneAtATime';
 
 export type Shelf = 'texts' | 'files';
 
+type EntryPath = [shelf: Shelf, owner: Owner, name: string];
+
 /** The stored form. Version 1 is AES-256-GCM under the owner's key, bound to the place where it is stored. */
 interface Sealed {
   version: number;
@@ -40,44 +42,72 @@ async function keyOf(database: IDBPDatabase<Schema>, owner: Owner): Promise<Cryp
 
 /** Bytes in IndexedDB, encrypted under a key for each owner that no script can read out. */
 export function openVault() {
-  let connection: IDBPDatabase<Schema> | undefined;
+  let connection: Promise<IDBPDatabase<Schema>> | undefined;
+  const keysByOwner = new Map<Owner, CryptoKey>();
   const inTurn = oneAtATime();
 
   function disconnect() {
-    connection?.close();
+    void connection?.then((database) => database.close());
     connection = undefined;
+    // The database may be about to be deleted, with its keys.
+    keysByOwner.clear();
+  }
+
+  function connect() {
+    connection ??= openDB<Schema>('provider-compliance', 1, {
+      upgrade(database) {
+        for (const name of ['keys', 'texts', 'files'] as const) database.createObjectStore(name);
+      },
+      blocking: disconnect,
+      terminated: disconnect,
+    }).catch((error: unknown) => {
+      connection = undefined;
+      throw error;
+    });
+    return connection;
+  }
+
+  async function getKey(database: IDBPDatabase<Schema>, owner: Owner): Promise<CryptoKey> {
+    const key = keysByOwner.get(owner) ?? (await keyOf(database, owner));
+    keysByOwner.set(owner, key);
+    return key;
   }
 
   // Encrypting takes a varying time, so without turns a later write could land before an earlier one.
   const onShelf = <T>(shelf: Shelf, work: (database: IDBPDatabase<Schema>) => Promise<T>) =>
-    inTurn(shelf, async () => {
-      connection ??= await openDB<Schema>('provider-compliance', 1, {
-        upgrade(database) {
-          for (const name of ['keys', 'texts', 'files'] as const) database.createObjectStore(name);
-        },
-        blocking: disconnect,
-        terminated: disconnect,
-      });
-      return work(connection);
-    });
+    inTurn(shelf, () => connect().then(work));
+
+  /** A read waits only for earlier changes to its own entry, so reads of different entries run concurrently. */
+  const readEntry = <T>(path: EntryPath, read: (database: IDBPDatabase<Schema>) => Promise<T>) =>
+    inTurn(JSON.stringify(path), () => connect().then(read));
+
+  function changeEntry(path: EntryPath, change: (database: IDBPDatabase<Schema>) => Promise<void>) {
+    const [shelf] = path;
+    const result = onShelf(shelf, change);
+    return inTurn(JSON.stringify(path), () => result);
+  }
 
   return {
     read: (shelf: Shelf, owner: Owner, name: string) =>
-      onShelf(shelf, async (database) => {
+      readEntry([shelf, owner, name], async (database) => {
         const sealed = await database.get(shelf, [owner, name]);
         if (!sealed) return null;
         if (sealed.version !== storedVersion) throw new Error('This was saved by a newer version of the app.');
         return crypto.subtle.decrypt(
           cipher(sealed.iv, [shelf, owner, name]),
-          await keyOf(database, owner),
+          await getKey(database, owner),
           sealed.data,
         );
       }),
 
     write: (shelf: Shelf, owner: Owner, name: string, bytes: BufferSource) =>
-      onShelf(shelf, async (database) => {
+      changeEntry([shelf, owner, name], async (database) => {
         const iv = crypto.getRandomValues(new Uint8Array(12));
-        const data = await crypto.subtle.encrypt(cipher(iv, [shelf, owner, name]), await keyOf(database, owner), bytes);
+        const data = await crypto.subtle.encrypt(
+          cipher(iv, [shelf, owner, name]),
+          await getKey(database, owner),
+          bytes,
+        );
         const transaction = database.transaction(shelf, 'readwrite', durably);
         await Promise.all([
           transaction.store.put({ version: storedVersion, iv, data }, [owner, name]),
@@ -86,7 +116,7 @@ export function openVault() {
       }),
 
     remove: (shelf: Shelf, owner: Owner, name: string) =>
-      onShelf(shelf, async (database) => {
+      changeEntry([shelf, owner, name], async (database) => {
         const transaction = database.transaction(shelf, 'readwrite', durably);
         await Promise.all([transaction.store.delete([owner, name]), transaction.done]);
       }),
