@@ -9,13 +9,17 @@ async function loadScreen(screen: ScreenDeclaration): Promise<void> {
   if (!loadedComponents.has(screen)) loadedComponents.set(screen, component);
 }
 
+/** Opening the screen loads it again after a failure, and reports the error. */
+export async function preloadScreen(screen: ScreenDeclaration | undefined): Promise<void> {
+  if (screen) await loadScreen(screen).catch(() => {});
+}
+
 /** Loads the code of `screens`, one screen a task, so that each renders at once when it is opened. */
 export async function preloadScreens(screens: readonly ScreenDeclaration[], signal: AbortSignal): Promise<void> {
   for (const screen of screens) {
     await new Promise((resolve) => setTimeout(resolve));
     if (signal.aborted) return;
-    // Opening the screen loads it again, and reports the error.
-    await loadScreen(screen).catch(() => {});
+    await preloadScreen(screen);
   }
 }
 

@@ -2,6 +2,7 @@ import type { Role } from '@compliance/domain/users/roles';
 import {
   CommonActions,
   DefaultTheme,
+  type DocumentTitleOptions,
   type LinkingOptions,
   NavigationContainer,
   type NavigationContainerRef,
@@ -18,6 +19,7 @@ import { needsSignIn, productName } from './catalogue';
 import { basePath, hrefOf, placeOf } from './href';
 import { createJourney } from './journey';
 import { type Router, RouterContext } from './router';
+import { getScreenTitle } from './ScreenHost';
 import { ScreenStack } from './ScreenStack';
 import { SignedIn } from './SignedIn';
 import { hrefIn, pushing, replacing, stateAt } from './stack';
@@ -73,10 +75,6 @@ function routerOn(container: NavigationContainerRef<ParamListBase>): Router {
   };
 }
 
-const documentTitle = {
-  formatter: (options?: { title?: string }) => (options?.title ? `${options.title} – ${productName}` : productName),
-};
-
 interface ContainerProps {
   role: Role | undefined;
   /** Where to begin, when that is not the address that opened the app. */
@@ -108,6 +106,13 @@ function Container({ role, start, onArrive, children }: ContainerProps) {
   const theme = useMemo(
     () => ({ ...DefaultTheme, dark, colors: { ...DefaultTheme.colors, background: page } }),
     [dark, page],
+  );
+  const documentTitle = useMemo<DocumentTitleOptions>(
+    () => ({
+      formatter: (_options, route) =>
+        route ? `${getScreenTitle(hrefIn({ routes: [route] }), role)} – ${productName}` : productName,
+    }),
+    [role],
   );
   const arrive = () => onArrive(hrefIn(container.getRootState()));
   return (

@@ -1,20 +1,21 @@
 import type { Role } from '@compliance/domain/users/roles';
-import { type ReactNode, useEffect, useMemo } from 'react';
+import { type ReactNode, useDeferredValue, useEffect, useMemo } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SearchShortcut } from '../search/SearchShortcut';
 import { useDevice, useSession } from '../sync';
-import { OpeningProvider } from '../ui';
+import { ScreenPlaceholder, useDesk } from '../ui';
 import { useAddressFragment } from './address';
 import { ConnectionBar } from './ConnectionBar';
-import { mayOpen, needsSignIn, screenAt } from './catalogue';
+import { isInMenu, mayOpen, needsSignIn, screenAt, tabsFor } from './catalogue';
 import { NotForYourRole, NotFound, SignOutFirst } from './deadEnds';
 import { ErrorBoundary } from './ErrorBoundary';
-import { matchPath, paths, placeOf } from './href';
+import { hrefOf, matchPath, paths, placeOf } from './href';
 import { LazyScreen } from './LazyScreen';
 import { Masthead } from './Masthead';
 import { More } from './More';
-import { RouteContext, type Router, RouterContext, useRouter } from './router';
+import { Opening } from './Opening';
+import { DefaultBackContext, RouteContext, type Router, RouterContext, useRouter } from './router';
 import type { StackedProps } from './stack';
 
 function GoHome() {
@@ -50,6 +51,17 @@ function whileFocused(router: Router, isFocused: () => boolean): Router {
   };
 }
 
+function removeSearchText(href: string): string {
+  const { path, query } = placeOf(href);
+  return hrefOf(path, { ...query, q: null });
+}
+
+/** Returns `href`. A change to its search text alone is rendered as a transition, so that it cannot delay typing. */
+function useDeferredSearch(href: string): string {
+  const deferredHref = useDeferredValue(href);
+  return removeSearchText(href) === removeSearchText(deferredHref) ? deferredHref : href;
+}
+
 export function ScreenHost({ route: { key, params }, navigation, focused }: StackedProps & { focused: boolean }) {
   const { user } = useSession();
   const { crashReports } = useDevice();
@@ -57,11 +69,17 @@ export function ScreenHost({ route: { key, params }, navigation, focused }: Stac
   const fragment = useAddressFragment();
   const appRouter = useRouter();
   const router = useMemo(() => whileFocused(appRouter, navigation.isFocused), [appRouter, navigation]);
+  const href = useDeferredSearch(params.href);
   const route = useMemo(() => {
-    const place = placeOf(params.href + fragment);
+    const place = placeOf(href + fragment);
     return { ...place, key, params: matchPath(screenAt(place.path)?.path ?? '', place.path) ?? {} };
-  }, [params.href, fragment, key]);
+  }, [href, fragment, key]);
   const { title, content } = contentAt(route.path, user?.role);
+
+  const isDesk = useDesk();
+  const isMenuScreen = user !== null && isInMenu(user.role, route.path);
+  const isTopLevel = isDesk ? isMenuScreen : user !== null && tabsFor(user.role).includes(route.path);
+  const placeholder = <ScreenPlaceholder title={title} hasBack={!isTopLevel} />;
 
   useEffect(() => {
     if (focused) crashReports.setScreen(title);
@@ -75,7 +93,9 @@ export function ScreenHost({ route: { key, params }, navigation, focused }: Stac
         <View role="main" style={{ flex: 1, paddingBottom: user ? 0 : insets.bottom }}>
           <ConnectionBar />
           <ErrorBoundary key={route.path + fragment} crashReports={crashReports}>
-            <OpeningProvider>{content}</OpeningProvider>
+            <DefaultBackContext value={isMenuScreen && !isTopLevel ? paths.more : undefined}>
+              {user ? <Opening placeholder={placeholder}>{content}</Opening> : content}
+            </DefaultBackContext>
           </ErrorBoundary>
         </View>
       </RouteContext>

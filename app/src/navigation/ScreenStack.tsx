@@ -1,9 +1,8 @@
 import { useIsFocused, useNavigationState } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { Fragment } from 'react';
-import { useSession } from '../sync';
 import { inBrowser } from '../ui';
-import { getScreenTitle, ScreenHost } from './ScreenHost';
+import { ScreenHost } from './ScreenHost';
 import { routeName, type StackedProps, type StackParams } from './stack';
 
 const Stack = createNativeStackNavigator<StackParams>();
@@ -20,7 +19,6 @@ function StackedScreen(props: StackedProps) {
 }
 
 export function ScreenStack({ first }: { first: string }) {
-  const role = useSession().user?.role;
   return (
     <Stack.Navigator
       screenOptions={{ headerShown: false }}
@@ -32,12 +30,7 @@ export function ScreenStack({ first }: { first: string }) {
         );
       }}
     >
-      <Stack.Screen
-        name={routeName}
-        component={StackedScreen}
-        initialParams={{ href: first }}
-        options={({ route }) => ({ title: getScreenTitle(route.params.href, role) })}
-      />
+      <Stack.Screen name={routeName} component={StackedScreen} initialParams={{ href: first }} />
     </Stack.Navigator>
   );
 }

@@ -6,7 +6,7 @@ import { useSignedIn } from '../sync';
 import { Icon, inBrowser, makeStyles, Row, scaled, sizes, Text, Touch } from '../ui';
 import { currentPlaceProps } from '../ui/access';
 import { denseTargetHeight, isTouchDevice } from '../ui/pointer';
-import { currentItem, grouped, type MenuItem, menuFor } from './catalogue';
+import { grouped, type MenuItem, menuFor } from './catalogue';
 import { stateAt } from './stack';
 
 function SkipLink() {
@@ -50,12 +50,12 @@ const Item = memo(function Item({ path, label, icon, here }: MenuItem & { here: 
   );
 });
 
-export function Sidebar({ path }: { path: string }) {
+/** `currentPath` is the path of the item to highlight. */
+export const Sidebar = memo(function Sidebar({ currentPath }: { currentPath: string | undefined }) {
   const styles = useStyles();
   const { user, organisation } = useSignedIn();
   const menu = menuFor(user.role);
-  const current = currentItem(menu, path);
-  const renderItem = (item: MenuItem) => <Item key={item.path} {...item} here={item === current} />;
+  const renderItem = (item: MenuItem) => <Item key={item.path} {...item} here={item.path === currentPath} />;
   const footerItems = menu.filter(({ group }) => group === 'manage');
   const groups = grouped(menu).filter(({ name }) => name !== 'manage');
   return (
@@ -89,7 +89,7 @@ export function Sidebar({ path }: { path: string }) {
       </Row>
     </View>
   );
-}
+});
 
 const useStyles = makeStyles((theme) => ({
   sidebar: {

@@ -3,7 +3,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useCallback, useEffect } from 'react';
 import { PeopleProvider } from '../records/PeopleProvider';
 import { useDesk } from '../ui';
-import { listOpenableScreens, mayOpen, screenAt, tabsFor } from './catalogue';
+import { currentItem, listOpenableScreens, mayOpen, menuFor, screenAt, tabAt, tabsFor } from './catalogue';
 import { placeOf } from './href';
 import { preloadScreens } from './LazyScreen';
 import { OpenableContext } from './router';
@@ -34,9 +34,13 @@ export function SignedIn({ role }: { role: Role }) {
       <PeopleProvider>
         <Tabs.Navigator
           screenOptions={{ headerShown: false, tabBarPosition: desk ? 'left' : 'bottom' }}
-          tabBar={(props) => {
-            const { path } = placeOf(hrefIn(props.state));
-            return desk ? <Sidebar path={path} /> : <TabBar {...props} path={path} />;
+          tabBar={({ state }) => {
+            const { path } = placeOf(hrefIn(state));
+            return desk ? (
+              <Sidebar currentPath={currentItem(menuFor(role), path)?.path} />
+            ) : (
+              <TabBar currentPath={tabAt(role, path)} />
+            );
           }}
         >
           {tabsFor(role).map((tab) => (

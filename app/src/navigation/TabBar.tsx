@@ -1,12 +1,12 @@
-import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { CommonActions, NavigationContainerRefContext } from '@react-navigation/native';
 import Menu from 'lucide-react-native/icons/menu';
-import { useContext, useSyncExternalStore } from 'react';
+import { memo, useContext, useSyncExternalStore } from 'react';
 import { Keyboard, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useSignedIn } from '../sync';
 import { Icon, inBrowser, makeStyles, scaled, Text, Touch } from '../ui';
 import { currentPlaceProps } from '../ui/access';
-import { menuFor, tabAt } from './catalogue';
+import { type MenuItem, menuFor, tabAt, tabsFor } from './catalogue';
 import { paths, placeOf } from './href';
 import { hrefIn, stackAt } from './stack';
 
@@ -20,49 +20,59 @@ function watchKeyboard(onChange: () => void) {
   };
 }
 
-export function TabBar({ state, navigation, insets, path }: BottomTabBarProps & { path: string }) {
+type TabProps = Pick<MenuItem, 'path' | 'label' | 'icon'> & { isCurrent: boolean };
+
+const Tab = memo(function Tab({ path, label, icon, isCurrent }: TabProps) {
   const styles = useStyles();
   const { role } = useSignedIn().user;
   const container = useContext(NavigationContainerRefContext);
-  const typing = useSyncExternalStore(watchKeyboard, () => Keyboard.isVisible());
-  const menu = [...menuFor(role), { path: paths.more, label: 'More', icon: Menu }];
-  const current = tabAt(role, path);
+  const colour = isCurrent ? 'accent' : 'quiet';
 
-  /** A phone's tab keeps its place until it is pressed again. A browser has one history, so there it is a plain link. */
-  function open(tab: string) {
-    const stack = container?.getRootState()?.routes.find(({ name }) => name === tab)?.state;
-    const top = hrefIn(stack);
-    const stays = top === tab || (tab !== current && tabAt(role, placeOf(top).path) === tab);
-    navigation.navigate(tab);
-    if (stack && !stays) container?.dispatch({ ...CommonActions.reset(stackAt(tab)), target: stack.key });
+  /** A phone's tab keeps its stack until it is pressed again. A browser has one history, so there it is a plain link. */
+  function openTab() {
+    const root = container?.getRootState();
+    const stack = root?.routes.find(({ name }) => name === path)?.state;
+    const topHref = hrefIn(stack);
+    const keepsStack = topHref === path || (!isCurrent && tabAt(role, placeOf(topHref).path) === path);
+    container?.dispatch({ ...CommonActions.navigate(path), target: root?.key });
+    if (stack && !keepsStack) container?.dispatch({ ...CommonActions.reset(stackAt(path)), target: stack.key });
   }
 
-  if (typing) return null;
+  return (
+    <Touch
+      label={null}
+      to={path}
+      onPress={inBrowser ? undefined : openTab}
+      {...currentPlaceProps(isCurrent)}
+      style={[styles.tab, isCurrent && styles.here]}
+    >
+      <Icon icon={icon} colour={colour} size={22} />
+      <Text size="caption" bold={isCurrent} colour={colour} maxFontSizeMultiplier={1.3}>
+        {label}
+      </Text>
+    </Touch>
+  );
+});
+
+/** `currentPath` is the path of the tab to highlight. */
+export const TabBar = memo(function TabBar({ currentPath }: { currentPath: string }) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const { role } = useSignedIn().user;
+  const isTyping = useSyncExternalStore(watchKeyboard, () => Keyboard.isVisible());
+  const menu = [...menuFor(role), { path: paths.more, label: 'More', icon: Menu }];
+
+  if (isTyping) return null;
   return (
     <View role="navigation" aria-label="Main" style={[styles.bar, { paddingBottom: insets.bottom }]}>
-      {state.routes
-        .flatMap(({ name }) => menu.filter((item) => item.path === name))
-        .map(({ path: tab, label, icon }) => {
-          const here = tab === current;
-          return (
-            <Touch
-              key={tab}
-              label={null}
-              to={tab}
-              onPress={inBrowser ? undefined : () => open(tab)}
-              {...currentPlaceProps(here)}
-              style={[styles.tab, here && styles.here]}
-            >
-              <Icon icon={icon} colour={here ? 'accent' : 'quiet'} size={22} />
-              <Text size="caption" bold={here} colour={here ? 'accent' : 'quiet'} maxFontSizeMultiplier={1.3}>
-                {label}
-              </Text>
-            </Touch>
-          );
-        })}
+      {tabsFor(role)
+        .flatMap((path) => menu.filter((item) => item.path === path))
+        .map(({ path, label, icon }) => (
+          <Tab key={path} path={path} label={label} icon={icon} isCurrent={path === currentPath} />
+        ))}
     </View>
   );
-}
+});
 
 const useStyles = makeStyles((theme) => ({
   bar: {

@@ -1,4 +1,4 @@
-import type { Role } from '@compliance/domain/users/roles';
+import { everyone, type Role } from '@compliance/domain/users/roles';
 import { screens } from '../screens';
 import type { IconShape } from '../ui';
 import { menuGroups, type ScreenDeclaration } from './declaration';
@@ -10,7 +10,11 @@ export const productName = 'Provider Compliance';
 const paramCount = ({ path }: ScreenDeclaration) => path.split(':').length;
 const plainestFirst = [...screens].sort((a, b) => paramCount(a) - paramCount(b));
 
-export const screenAt = (path: string) => plainestFirst.find((screen) => matchPath(screen.path, path));
+export function screenAt(path: string): ScreenDeclaration | undefined {
+  // No screen's first segment is a parameter, so most screens are ruled out without matching them.
+  const prefix = `/${path.split('/')[1] ?? ''}`;
+  return plainestFirst.find((screen) => screen.path.startsWith(prefix) && matchPath(screen.path, path));
+}
 
 export const needsSignIn = (path: string) => typeof screenAt(path)?.access !== 'string';
 
@@ -27,7 +31,7 @@ export interface MenuItem {
   also?: readonly string[];
 }
 
-export const menuFor = (role: Role): MenuItem[] =>
+const buildMenu = (role: Role): MenuItem[] =>
   screens
     .flatMap((screen) => {
       const { menu, path, title } = screen;
@@ -36,6 +40,12 @@ export const menuFor = (role: Role): MenuItem[] =>
         : [];
     })
     .sort((a, b) => a.order - b.order);
+
+const menusByRole = new Map(everyone.map((role) => [role, buildMenu(role)]));
+
+export const menuFor = (role: Role): readonly MenuItem[] => menusByRole.get(role) ?? [];
+
+export const isInMenu = (role: Role, path: string) => menuFor(role).some((item) => item.path === path);
 
 export const grouped = (items: readonly MenuItem[]) =>
   Object.entries(menuGroups)

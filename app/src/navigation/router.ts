@@ -33,6 +33,9 @@ export const useRoute = () => useContext(RouteContext);
 /** The `:id` of this screen's path. */
 export const useRouteId = () => useRoute().params.id ?? '';
 
+/** Where Back leads on a screen that names no path of its own for it. Without a value, that screen has no Back. */
+export const DefaultBackContext = createContext<string | undefined>(undefined);
+
 export const OpenableContext = createContext<(path: string) => boolean>(() => false);
 
 /** Whether the path leads to a screen that this user may open. */

@@ -3,7 +3,7 @@ import { capitalised } from '@compliance/domain/records/wording';
 import type { ReactNode } from 'react';
 import { useRouteId } from '../navigation';
 import { useGet } from '../sync';
-import { Failed, Loading, Screen, Text } from '../ui';
+import { Failed, Loading, Screen, ScreenPlaceholder, Text } from '../ui';
 import { useAsAt } from './moment';
 import { PastDayNotice } from './PastDay';
 
@@ -18,9 +18,16 @@ export function WithRecord<R extends BaseRecord>({
   const asAt = useAsAt();
   const { data, error, refetch } = useGet<R>(`/${register.name}/${useRouteId()}`, { asAt });
   if (data) return children(data);
-  if (!error) return <Loading />;
+  const title = capitalised(register.noun.one);
+  if (!error) {
+    return (
+      <ScreenPlaceholder title={title} hasBack>
+        <Loading />
+      </ScreenPlaceholder>
+    );
+  }
   return (
-    <Screen title={capitalised(register.noun.one)} back={`/${register.name}`} width="form">
+    <Screen title={title} back={`/${register.name}`} width="form">
       <PastDayNotice />
       {asAt && error.status === 404 ? (
         <Text>No such record had been entered by that day.</Text>

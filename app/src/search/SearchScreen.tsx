@@ -4,7 +4,7 @@ import { useEffect, useRef, useState } from 'react';
 import { useRoute, useRouter } from '../navigation';
 import { SearchBox } from '../records/list/SearchBox';
 import { urlOf, useDevice, useGet, useOnline, useSend } from '../sync';
-import { Empty, Failed, Loading, Notice, Screen, useAction, useDesk, useIsOpening } from '../ui';
+import { Empty, Failed, Loading, Notice, Screen, useAction, useDesk } from '../ui';
 import { Results } from './Results';
 
 export function SearchScreen() {
@@ -13,13 +13,11 @@ export function SearchScreen() {
   const send = useSend();
   const { shortcuts } = useDevice();
   const input = useRef<{ focus(): void }>(null);
-  const isOpening = useIsOpening();
   useEffect(() => {
-    if (isOpening) return;
     const focusInput = () => input.current?.focus();
     focusInput();
     return shortcuts?.onSearch(focusInput);
-  }, [shortcuts, isOpening]);
+  }, [shortcuts]);
 
   const [openReference] = useAction(async (searchText: string) => {
     if (parseReferences(searchText).length !== 1) return;

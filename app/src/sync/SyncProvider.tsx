@@ -3,9 +3,11 @@ import { AppState } from 'react-native';
 import { Provider, useSelector } from 'react-redux';
 import type { Device } from '../device';
 import { createSync, type State, type Sync } from './createSync';
-import { isOnline } from './state';
+import { isOnline, type SessionState } from './state';
 
 const SyncContext = createContext<Sync | null>(null);
+
+const SessionContext = createContext<SessionState | null>(null);
 
 const onForeground = (work: () => unknown) =>
   AppState.addEventListener('change', (state) => state === 'active' && work());
@@ -24,10 +26,15 @@ export function SyncProvider({ device, children }: { device: Device; children: R
     <SyncContext value={sync}>
       <Provider store={sync.store}>
         <SaveAhead />
-        {children}
+        <SessionProvider>{children}</SessionProvider>
       </Provider>
     </SyncContext>
   );
+}
+
+/** Most components read the session, so they share one store subscription. */
+function SessionProvider({ children }: { children: ReactNode }) {
+  return <SessionContext value={useSyncState((state) => state.session)}>{children}</SessionContext>;
 }
 
 /** Long enough for the first screen to have had the connection to itself. */
@@ -52,6 +59,12 @@ export function useSync(): Sync {
   const sync = useContext(SyncContext);
   if (!sync) throw new Error('This part needs a <SyncProvider> above it.');
   return sync;
+}
+
+export function useSession(): SessionState {
+  const session = useContext(SessionContext);
+  if (!session) throw new Error('useSession must be called inside a SyncProvider.');
+  return session;
 }
 
 export const useSyncState = useSelector.withTypes<State>();

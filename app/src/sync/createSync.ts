@@ -28,6 +28,8 @@ const createStore = (read: Reader) =>
     // The two checks walk all saved data on every action, and the developer tools would show it to an extension.
     middleware: (usual) =>
       usual({ thunk: { extraArgument: read }, immutableCheck: false, serializableCheck: false }).concat(api.middleware),
+    // By default, subscribers would hear of a response only in the next animation frame.
+    enhancers: (getDefaultEnhancers) => getDefaultEnhancers({ autoBatch: { type: 'tick' } }),
     devTools: false,
   });
 

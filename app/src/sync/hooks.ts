@@ -1,12 +1,12 @@
 import { useRef } from 'react';
 import { shallowEqual } from 'react-redux';
-import { useSync, useSyncState } from './SyncProvider';
+import { useSession, useSync, useSyncState } from './SyncProvider';
 import type { Session } from './session';
 import { type Identity, isOnline } from './state';
 
 export const useDevice = () => useSync().device;
 
-export const useSession = () => useSyncState((state) => state.session);
+export { useSession };
 
 /** For screens that are only shown to a signed-in user. One that is on its way out keeps the last user. */
 export function useSignedIn(): Identity {

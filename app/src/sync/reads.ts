@@ -4,13 +4,13 @@ import { momentAt } from '@compliance/domain/time/dates';
 import type { SerializedError } from '@reduxjs/toolkit';
 import { skipToken } from '@reduxjs/toolkit/query';
 import { useCallback, useMemo, useRef } from 'react';
-import { shallowEqual } from 'react-redux';
 import { api, type Failure, firstPageUrl } from './api';
 import { useOnline, useSession } from './hooks';
 import { type Params, urlOf } from './http';
-import { useSync, useSyncState } from './SyncProvider';
+import { useSync } from './SyncProvider';
 import { isPage, listFromSaved, notSaved } from './saved/lists';
-import { type Answer, sectionOf } from './saved/state';
+import { type Answer, isSearchUrl, sectionOf } from './saved/state';
+import { useBatchedSelector } from './useBatchedSelector';
 
 export interface Reading {
   /** There is nothing to show yet. */
@@ -62,6 +62,9 @@ const isRefusal = (error: QueryError) =>
 const useRefetch = (isSkipped: boolean, refetch: () => unknown) =>
   useCallback(() => void (isSkipped || refetch()), [isSkipped, refetch]);
 
+/** A search's first response can arrive while the user is still typing. */
+const isSearchPending = (url: string | null, data: unknown) => url !== null && isSearchUrl(url) && data === undefined;
+
 const answerTo = (answers: Answer[] | undefined, url: string) => answers?.find((answer) => answer.url === url)?.body;
 
 /**
@@ -77,15 +80,18 @@ export function useGet<T>(
   const question = useQuestion(url, save);
   const subscription = api.endpoints.get.useQuerySubscription(question, { pollingInterval: pollMs });
   const selectEntry = useMemo(() => api.endpoints.get.select(question), [question]);
-  const { data, queryError } = useSyncState((state) => {
-    const entry = selectEntry(state);
-    const savedBody = url && save ? answerTo(state.saved.sections[sectionOf(url)], url) : undefined;
-    const body = isRefusal(entry.error) ? undefined : (entry.data ?? savedBody);
-    return {
-      data: body as T | undefined,
-      queryError: body === undefined && !entry.isLoading ? entry.error : undefined,
-    };
-  }, shallowEqual);
+  const { data, queryError } = useBatchedSelector(
+    (state) => {
+      const entry = selectEntry(state);
+      const savedBody = url && save ? answerTo(state.saved.sections[sectionOf(url)], url) : undefined;
+      const body = isRefusal(entry.error) ? undefined : (entry.data ?? savedBody);
+      return {
+        data: body as T | undefined,
+        queryError: body === undefined && !entry.isLoading ? entry.error : undefined,
+      };
+    },
+    (rendered) => isSearchPending(url, rendered.data),
+  );
   const error = useProblem(queryError);
   const refetch = useRefetch(question === skipToken, subscription.refetch);
   return { data, error, refetch, loading: url !== null && data === undefined && !error };
@@ -114,12 +120,28 @@ export function useList<T>(path: string | null, params: Params = {}): Listed<T> 
   const { user, organisation } = useSession();
   const { online } = useOnline();
   const url = path === null ? null : urlOf(path, params);
-  const query = api.useListInfiniteQuery(useQuestion(url, true));
-  const { currentData, hasNextPage, isFetching, fetchNextPage } = query;
-  const problem = useProblem(query.error);
-  const refused = isRefusal(query.error);
-  const refetch = useRefetch(query.isUninitialized, query.refetch);
-  const answers = useSyncState(({ saved }) => (url && !currentData ? saved.sections[sectionOf(url)] : undefined));
+  const question = useQuestion(url, true);
+  const subscription = api.endpoints.list.useInfiniteQuerySubscription(question);
+  const selectEntry = useMemo(() => api.endpoints.list.select(question), [question]);
+  const { currentData, answers, queryError, hasNextPage, isFetching, isFetchingNextPage } = useBatchedSelector(
+    (state) => {
+      const entry = selectEntry(state);
+      return {
+        currentData: entry.data,
+        answers: url && !entry.data ? state.saved.sections[sectionOf(url)] : undefined,
+        queryError: entry.error,
+        hasNextPage: entry.hasNextPage,
+        // The subscription starts an uninitialised entry's request as soon as this render is committed.
+        isFetching: entry.isLoading || (entry.isUninitialized && question !== skipToken),
+        isFetchingNextPage: entry.isFetchingNextPage,
+      };
+    },
+    (rendered) => isSearchPending(url, rendered.currentData),
+  );
+  const problem = useProblem(queryError);
+  const refused = isRefusal(queryError);
+  const refetch = useRefetch(question === skipToken, subscription.refetch);
+  const { fetchNextPage } = subscription;
   const unanswered = !online || problem !== undefined;
 
   // Among the dependencies, `url` stands for `path` and `params`.
@@ -143,7 +165,7 @@ export function useList<T>(path: string | null, params: Params = {}): Listed<T> 
     items: shown?.items ?? noItems,
     total: shown?.total,
     hasMore,
-    loadingMore: query.isFetchingNextPage,
+    loadingMore: isFetchingNextPage,
     loadMore: useCallback(() => void (hasMore && !isFetching && fetchNextPage()), [hasMore, isFetching, fetchNextPage]),
     saved: page !== undefined && (currentData === undefined || problem !== undefined),
     refetch,

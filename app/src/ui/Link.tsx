@@ -1,6 +1,6 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
-import { Image, StyleSheet } from 'react-native';
+import { Image, StyleSheet, View } from 'react-native';
 import { Icon, type IconShape } from './Icon';
 import { Row, Stack } from './layout';
 import { useIsNarrow } from './room';
@@ -65,7 +65,7 @@ export function ListItem({
   const isNarrow = useIsNarrow();
   const asideContent = aside ? asText(aside, { size: 'small', colour: 'quiet' }) : null;
   const content = (
-    <Row gap={12} style={styles.item}>
+    <>
       {thumbnailUri ? (
         <Image aria-hidden source={{ uri: thumbnailUri }} resizeMethod="resize" style={styles.thumbnail} />
       ) : (
@@ -90,19 +90,19 @@ export function ListItem({
       </Stack>
       {!isNarrow && asideContent && <Stack style={styles.aside}>{asideContent}</Stack>}
       {to !== undefined && !action && <Icon icon={ChevronRight} colour="quiet" />}
-    </Row>
+    </>
   );
+  const item =
+    to !== undefined || onPress ? (
+      <Touch label={null} to={to} onPress={onPress} style={styles.item}>
+        {content}
+      </Touch>
+    ) : (
+      <View style={styles.item}>{content}</View>
+    );
   return (
     <Row>
-      <Stack grow>
-        {to !== undefined || onPress ? (
-          <Touch label={null} to={to} onPress={onPress}>
-            {content}
-          </Touch>
-        ) : (
-          content
-        )}
-      </Stack>
+      {item}
       {action ? <Row gap={4}>{action}</Row> : null}
     </Row>
   );
@@ -111,7 +111,7 @@ export function ListItem({
 const styles = StyleSheet.create({
   underlined: { textDecorationLine: 'underline' },
   alone: { alignSelf: 'flex-start', maxWidth: '100%' },
-  item: { paddingVertical: 12 },
+  item: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 12, paddingVertical: 12 },
   thumbnail: { width: 56, height: 56, borderRadius: sizes.corner },
   aside: { maxWidth: '45%' },
 });

@@ -1,14 +1,13 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import { type ComponentRef, type ReactNode, useEffect, useRef } from 'react';
+import { type ComponentRef, type ReactNode, useContext, useEffect, useRef } from 'react';
 import { ScrollView, StyleSheet, type TextInstance, View } from 'react-native';
-import { useRouter } from '../navigation/router';
+import { DefaultBackContext, useRouter } from '../navigation/router';
 import { browserProps, moveFocus } from './access';
 import { Button } from './Button';
 import { FocusScrollArea, useFocusRecovery } from './focus';
 import { Row, Stack } from './layout';
-import { PendingContent, useIsOpening } from './opening';
 import { useIsNarrow } from './room';
-import { asText, Heading } from './Text';
+import { asText, Heading, Text } from './Text';
 import { sizes, useDesk, useGutter } from './theme';
 
 export interface ScreenHeaderProps {
@@ -24,7 +23,9 @@ export interface ScreenHeaderProps {
 }
 
 /** A screen's title takes the focus when the screen opens, so that screen readers start there. */
-export function ScreenHeader({ title, subtitle, badges, back, actions, mainAction }: ScreenHeaderProps) {
+export function ScreenHeader({ title, subtitle, badges, actions, mainAction, ...props }: ScreenHeaderProps) {
+  const defaultBack = useContext(DefaultBackContext);
+  const back = props.back ?? defaultBack;
   const router = useRouter();
   const isDesk = useDesk();
   const isNarrow = useIsNarrow();
@@ -70,6 +71,27 @@ export function ScreenHeader({ title, subtitle, badges, back, actions, mainActio
   );
 }
 
+export const useScreenPadding = () => ({ paddingHorizontal: useGutter(), paddingTop: useDesk() ? 24 : 16 });
+
+interface ScreenPlaceholderProps {
+  title: string;
+  hasBack: boolean;
+  children?: ReactNode;
+}
+
+/** Shows `title` where the header of a screen that is not ready will be. Screen readers wait for the real heading. */
+export function ScreenPlaceholder({ title, hasBack, children }: ScreenPlaceholderProps) {
+  const size = useIsNarrow() ? 'section' : 'title';
+  return (
+    <View style={useScreenPadding()}>
+      <Text aria-hidden bold size={size} style={[styles.title, hasBack && styles.belowBack]}>
+        {title}
+      </Text>
+      {children}
+    </View>
+  );
+}
+
 const widths = { narrow: 420, form: sizes.form, page: sizes.page } as const;
 
 interface ScreenProps extends ScreenHeaderProps {
@@ -81,10 +103,8 @@ interface ScreenProps extends ScreenHeaderProps {
 }
 
 export function Screen({ width = 'page', scroll = true, children, ...header }: ScreenProps) {
-  const [desk, gutter] = [useDesk(), useGutter()];
-  const isOpening = useIsOpening();
   const scrollViewRef = useRef<ComponentRef<typeof ScrollView>>(null);
-  const padding = { paddingHorizontal: gutter, paddingTop: desk ? 24 : 16 };
+  const padding = useScreenPadding();
   const content = (
     <Stack
       gap={24}
@@ -92,7 +112,7 @@ export function Screen({ width = 'page', scroll = true, children, ...header }: S
       style={[styles.content, { maxWidth: widths[width] }, width === 'narrow' && styles.centred]}
     >
       <ScreenHeader {...header} />
-      {isOpening ? <PendingContent /> : children}
+      {children}
     </Stack>
   );
   if (!scroll) return <View style={[styles.fill, padding]}>{content}</View>;
@@ -110,6 +130,7 @@ export function Screen({ width = 'page', scroll = true, children, ...header }: S
 
 const styles = StyleSheet.create({
   back: { marginLeft: -14, marginTop: -8 },
+  belowBack: { marginTop: sizes.target - 8 },
   words: { flexShrink: 1 },
   title: { paddingVertical: 5 },
   fill: { flex: 1 },

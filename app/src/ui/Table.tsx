@@ -1,8 +1,8 @@
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import ChevronsUpDown from 'lucide-react-native/icons/chevrons-up-down';
-import type { ReactNode } from 'react';
-import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { memo, type ReactNode } from 'react';
+import { ScrollView, StyleSheet, useWindowDimensions, View, type ViewStyle } from 'react-native';
 import { useRouter } from '../navigation/router';
 import { browserProps } from './access';
 import { Icon } from './Icon';
@@ -30,8 +30,22 @@ export interface ColumnSort {
 
 const sortIcons = { ascending: ArrowUp, descending: ArrowDown, none: ChevronsUpDown };
 
-// A column's own box has no padding, which would count towards its share and put the rows out of line.
-const sizeOf = <R,>({ width, flex = 1 }: Column<R>) => (width ? { width: scaled(width) } : { flex, minWidth: 0 });
+const cellPadding = 12;
+
+type ColumnSize = Pick<Column<never>, 'width' | 'flex'>;
+
+const sizeStylesByKey = new Map<string, Pick<ViewStyle, 'width' | 'flexGrow' | 'flexBasis'>>();
+
+/** Registered styles, because a browser would otherwise process an inline style for every cell. */
+function getSizeStyle({ width, flex = 1 }: ColumnSize) {
+  const key = `${width} ${flex}`;
+  if (!sizeStylesByKey.has(key)) {
+    // Padding counts towards a cell's basis, so this basis aligns the cells that have padding with those that have none.
+    const size = width ? { width: scaled(width) } : { flexGrow: flex, flexBasis: 2 * cellPadding };
+    sizeStylesByKey.set(key, StyleSheet.create({ size }).size);
+  }
+  return sizeStylesByKey.get(key);
+}
 
 export function TableHead<R>({
   columns,
@@ -56,21 +70,21 @@ export function TableHead<R>({
             key={column.key}
             role="columnheader"
             {...browserProps({ 'aria-sort': sort?.direction })}
-            style={sizeOf(column)}
+            style={getSizeStyle(column)}
           >
             {sort ? (
               <Touch
                 label={null}
                 accessibilityHint="Sorts by this column"
                 onPress={sort.toggle}
-                style={[styles.cell, styles.sorter, column.alignEnd && styles.sorterAtEnd]}
+                style={[styles.cell, styles.fill, styles.sorter, column.alignEnd && styles.sorterAtEnd]}
                 activeStyle={styles.sorterActive}
               >
                 {title}
                 <Icon icon={sortIcons[sort.direction]} colour={colour} size={14} />
               </Touch>
             ) : (
-              <View style={[styles.cell, column.alignEnd && styles.atEnd]}>{title}</View>
+              <View style={[styles.cell, styles.fill, column.alignEnd && styles.atEnd]}>{title}</View>
             )}
           </View>
         );
@@ -79,27 +93,46 @@ export function TableHead<R>({
   );
 }
 
+interface CellProps extends ColumnSize, Pick<Column<never>, 'alignEnd' | 'holdsButton'> {
+  content: ReactNode;
+  to: string | undefined;
+}
+
+const Cell = memo(function Cell({ content, to, alignEnd, holdsButton, ...size }: CellProps) {
+  const styles = useStyles();
+  const sizeStyle = getSizeStyle(size);
+  if (to) {
+    return (
+      <View role="cell" style={sizeStyle}>
+        <Touch label={null} to={to} style={[styles.cell, styles.fill]}>
+          {asText(content, { bold: true, colour: 'accent' })}
+        </Touch>
+      </View>
+    );
+  }
+  if (typeof content === 'string') {
+    return (
+      <Text role="cell" style={[styles.textCell, alignEnd && styles.textAtEnd, sizeStyle]}>
+        {content}
+      </Text>
+    );
+  }
+  return (
+    <View role="cell" style={[styles.cell, alignEnd && styles.atEnd, holdsButton && styles.flush, sizeStyle]}>
+      {asText(content)}
+    </View>
+  );
+});
+
 /** With `to`, the first cell is a link, and a press anywhere else on the row follows it too. */
 export function TableRow<R>({ columns, row, to }: { columns: readonly Column<R>[]; row: R; to?: string }) {
   const styles = useStyles();
   const router = useRouter();
   const cells = (
     <SmallText>
-      {columns.map((column, index) =>
-        to && index === 0 ? (
-          <View key={column.key} role="cell" style={sizeOf(column)}>
-            <Touch label={null} to={to} style={styles.cell}>
-              {asText(column.cell(row), { bold: true, colour: 'accent' })}
-            </Touch>
-          </View>
-        ) : (
-          <View key={column.key} role="cell" style={sizeOf(column)}>
-            <View style={[styles.cell, column.alignEnd && styles.atEnd, column.holdsButton && styles.flush]}>
-              {asText(column.cell(row))}
-            </View>
-          </View>
-        ),
-      )}
+      {columns.map(({ key, title: _title, cell, ...layout }, index) => (
+        <Cell key={key} {...layout} content={cell(row)} to={index === 0 ? to : undefined} />
+      ))}
     </SmallText>
   );
   if (!to)
@@ -150,9 +183,18 @@ export function Table<R>({ label, columns, rows, keyOf, linkOf }: TableProps<R>)
 
 const useStyles = makeStyles((theme) => ({
   scroller: { flexGrow: 0 },
-  row: { flexDirection: 'row', justifyContent: 'flex-start', borderBottomWidth: 1, borderColor: theme.rule },
+  row: {
+    minHeight: sizes.target + 1,
+    flexDirection: 'row',
+    justifyContent: 'flex-start',
+    borderBottomWidth: 1,
+    borderColor: theme.rule,
+  },
   head: { backgroundColor: theme.panel, borderTopWidth: 1 },
-  cell: { flexGrow: 1, minHeight: sizes.target, paddingHorizontal: 12, paddingVertical: 8, justifyContent: 'center' },
+  cell: { minHeight: sizes.target, paddingHorizontal: cellPadding, paddingVertical: 8, justifyContent: 'center' },
+  fill: { flexGrow: 1 },
+  textCell: { alignSelf: 'center', flexShrink: 0, paddingHorizontal: cellPadding, paddingVertical: 8 },
+  textAtEnd: { textAlign: 'right' },
   atEnd: { alignItems: 'flex-end' },
   flush: { paddingVertical: 0, paddingHorizontal: 3 },
   sorterAtEnd: { justifyContent: 'flex-end' },

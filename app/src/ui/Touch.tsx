@@ -1,4 +1,4 @@
-import { type ReactNode, type Ref, useContext, useState } from 'react';
+import { type ReactNode, type Ref, useContext } from 'react';
 import {
   type GestureResponderEvent,
   type HostInstance,
@@ -48,19 +48,19 @@ export interface TouchProps extends Omit<PressableProps, 'style' | 'children' | 
   ref?: Ref<HostInstance>;
 }
 
+/** Only react-native-web reports `hovered`. */
+type InteractionState = { pressed: boolean; hovered?: boolean };
+
 /** Any area that can be pressed: a link with `to`, otherwise a button. */
 export function Touch({ label, to, onPress, style, activeStyle, ...props }: TouchProps) {
   const styles = useStyles();
-  const [hovered, setHovered] = useState(false);
   return (
     <Pressable
       role={to === undefined ? 'button' : 'link'}
       aria-label={label ?? undefined}
-      onPointerEnter={({ nativeEvent }) => setHovered(nativeEvent.pointerType === 'mouse')}
-      onPointerLeave={() => setHovered(false)}
       {...useLinkProps(to, onPress)}
       {...props}
-      style={({ pressed }) => [
+      style={({ pressed, hovered }: InteractionState) => [
         styles.target,
         style,
         (hovered || pressed) && !props.disabled && (activeStyle ?? styles.active),

@@ -29,10 +29,15 @@ const justifications = StyleSheet.create({
   'space-between': { justifyContent: 'space-between' },
 });
 
+const flexStyles = StyleSheet.create({
+  grow: { flex: 1, minWidth: 0 },
+  row: { flexDirection: 'row' },
+  wrap: { flexWrap: 'wrap', flexShrink: 1 },
+});
+
 /** One thing under another. */
 export function Stack({ gap = 16, align, grow, style, ...props }: StackProps) {
-  const styles = useStyles();
-  return <View {...props} style={[gaps[gap], align && alignments[align], grow && styles.grow, style]} />;
+  return <View {...props} style={[gaps[gap], align && alignments[align], grow && flexStyles.grow, style]} />;
 }
 
 /** Things side by side. */
@@ -41,16 +46,22 @@ export function Row({
   align = 'center',
   wrap,
   justify,
+  grow,
   style,
   ...props
 }: StackProps & { wrap?: boolean; justify?: keyof typeof justifications }) {
-  const styles = useStyles();
   return (
-    <Stack
+    <View
       {...props}
-      gap={gap}
-      align={align}
-      style={[styles.row, wrap && styles.wrap, justify && justifications[justify], style]}
+      style={[
+        flexStyles.row,
+        gaps[gap],
+        alignments[align],
+        grow && flexStyles.grow,
+        wrap && flexStyles.wrap,
+        justify && justifications[justify],
+        style,
+      ]}
     />
   );
 }
@@ -126,7 +137,7 @@ export function Columns({ side, children }: { side: ReactNode; children: ReactNo
   const styles = useStyles();
   const beside = useRoom() >= roomForTwoColumns;
   return (
-    <Stack gap={32} style={beside && styles.row}>
+    <Stack gap={32} style={beside && flexStyles.row}>
       <Stack gap={32} grow={beside}>
         {children}
       </Stack>
@@ -140,9 +151,6 @@ export function Columns({ side, children }: { side: ReactNode; children: ReactNo
 }
 
 const useStyles = makeStyles((theme) => ({
-  grow: { flex: 1, minWidth: 0 },
-  row: { flexDirection: 'row' },
-  wrap: { flexWrap: 'wrap', flexShrink: 1 },
   rule: { borderBottomWidth: 1, borderColor: theme.rule },
   list: { borderTopWidth: 1, borderColor: theme.rule },
   // A button is taller than a heading, and must not push its section out of line with the next column's.

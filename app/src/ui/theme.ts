@@ -102,8 +102,12 @@ export const useGutter = () => (useDesk() ? 32 : 16);
 
 /** Makes a hook that gives these styles in the current theme. */
 export function makeStyles<S extends Record<string, ViewStyle | TextStyle | ImageStyle>>(build: (theme: Theme) => S) {
-  const [light, dark] = [StyleSheet.create(build(lightTheme)), StyleSheet.create(build(darkTheme))];
+  // Compiled on first use, so that start-up pays for neither the other theme nor screens that are not shown.
+  const stylesByTheme = new Map<Theme, Readonly<S>>();
   return function useStyles() {
-    return useTheme().dark ? dark : light;
+    const theme = useTheme();
+    const styles = stylesByTheme.get(theme) ?? StyleSheet.create(build(theme));
+    stylesByTheme.set(theme, styles);
+    return styles;
   };
 }

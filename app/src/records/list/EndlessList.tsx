@@ -1,39 +1,34 @@
 import {
-  createContext,
+  type ComponentRef,
   memo,
   type ReactElement,
   type ReactNode,
-  useContext,
-  useDeferredValue,
+  useEffect,
   useLayoutEffect,
-  useMemo,
   useRef,
   useState,
 } from 'react';
+import { type LayoutChangeEvent, ScrollView, type ScrollViewProps, StyleSheet, View } from 'react-native';
+import { useRoute } from '../../navigation';
 import {
-  FlatList,
-  type LayoutChangeEvent,
-  ScrollView,
-  type ScrollViewProps,
-  StyleSheet,
-  View,
-  type ViewProps,
-} from 'react-native';
-import { browserProps, inBrowser, sizes, useDesk, useGutter, useRoom } from '../../ui';
+  browserProps,
+  inBrowser,
+  sizes,
+  useDesk,
+  useGutter,
+  useRoom,
+  useScreenPadding,
+  useStableCallback,
+} from '../../ui';
 import { GroupHeading } from './groups';
-import type { RowLayouts } from './rowLayouts';
-import { useScrollState } from './useScrollState';
+import { getScrollState } from './scrollState';
+import { useRowWindow } from './useRowWindow';
 
-interface Surroundings {
-  /** Scrolls away with the rows. */
-  header: ReactNode;
-  footer?: ReactNode;
-  /** Makes the rows a table's, under this head. */
-  table?: { label: string; head: ReactNode };
+/** Whether a table this wide fits beside the sidebar. In a full-sized window, every table does. */
+export function useRoomForTable(width: number): boolean {
+  const [desk, room, gutter] = [useDesk(), useRoom(), useGutter()];
+  return desk && room >= Math.min(sizes.sidebar + 2 * gutter + width, sizes.page);
 }
-
-const SurroundingsContext = createContext<Surroundings>({ header: null });
-const LayoutsContext = createContext<RowLayouts | null>(null);
 
 /** A browser reports a height of 0 for an element that has left the page, which is ignored. */
 const createHeightListener =
@@ -42,175 +37,159 @@ const createHeightListener =
     if (layout.height > 0) onHeight(layout.height);
   };
 
-/** The list's own header slot would put the page's title and filters inside the table, for screen readers. */
-function Page({ children, ...scrolling }: ScrollViewProps) {
-  const { header, footer, table } = useContext(SurroundingsContext);
-  const layouts = useContext(LayoutsContext);
-  const padding = { paddingHorizontal: useGutter(), paddingTop: useDesk() ? 24 : 16, paddingBottom: 48 };
-  const heightAroundHeader = padding.paddingTop + sizes.target;
-  return (
-    <ScrollView {...scrolling} keyboardShouldPersistTaps="handled" contentContainerStyle={padding}>
-      <View style={styles.page}>
-        <View onLayout={createHeightListener((height) => layouts?.setHeaderHeight(height + heightAroundHeader))}>
-          {header}
-        </View>
-        <View {...(table && { role: 'table', 'aria-label': table.label, ...browserProps({ 'aria-rowcount': -1 }) })}>
-          {table && <View style={styles.head}>{table.head}</View>}
-          {children}
-        </View>
-        {footer}
-      </View>
-    </ScrollView>
-  );
-}
-
-const renderPage = (scrolling: ScrollViewProps) => <Page {...scrolling} />;
-
-/** Whether a table this wide fits beside the sidebar. In a full-sized window, every table does. */
-export function useRoomForTable(width: number): boolean {
-  const [desk, room, gutter] = [useDesk(), useRoom(), useGutter()];
-  return desk && room >= Math.min(sizes.sidebar + 2 * gutter + width, sizes.page);
-}
-
-type CellProps = Pick<ViewProps, 'children' | 'onFocusCapture'> & { item: { id: string }; index: number };
-
-/** Measures a row. The list keeps the focused row mounted, and react-native-web reports focus only by `onFocus`. */
-function Cell({ item, index, onFocusCapture, children }: CellProps) {
-  const layouts = useContext(LayoutsContext);
-  return (
-    <View
-      onLayout={createHeightListener((height) => layouts?.setRowHeight(item.id, height))}
-      {...(inBrowser ? { onFocus: onFocusCapture, dataSet: { rowIndex: index } } : { onFocusCapture })}
-    >
-      {children}
-    </View>
-  );
-}
-
 interface ItemProps<T> {
   item: T;
+  index: number;
   heading: string | undefined;
   inTable: boolean;
   render(item: T): ReactElement;
+  onHeight(id: string, height: number): void;
+  onFocus(id: string): void;
 }
 
-function Item<T>({ item, heading, inTable, render }: ItemProps<T>) {
-  // A screen passes a new `render` on each change of its query. Deferring it keeps typing responsive meanwhile.
-  const deferredRender = useDeferredValue(render);
-  const content = useMemo(() => deferredRender(item), [deferredRender, item]);
+function Item<T extends { id: string }>({ item, index, heading, inTable, render, onHeight, onFocus }: ItemProps<T>) {
+  const reportFocus = () => onFocus(item.id);
   return (
-    <>
+    <View
+      onLayout={createHeightListener((height) => onHeight(item.id, height))}
+      // react-native-web has no `onFocusCapture`.
+      {...(inBrowser ? { onFocus: reportFocus, dataSet: { rowIndex: index } } : { onFocusCapture: reportFocus })}
+    >
       {heading !== undefined && <GroupHeading title={heading} inTable={inTable} />}
-      {content}
-    </>
+      {render(item)}
+    </View>
   );
 }
 
 const MemoisedItem = memo(Item) as typeof Item;
 
-interface EndlessListProps<T> extends Surroundings {
+interface EndlessListProps<T> {
+  /** Scrolls away with the rows. */
+  header: ReactNode;
+  footer?: ReactNode;
+  /** Makes the rows a table's, under this head. */
+  table?: { label: string; head: ReactNode };
   items: readonly T[];
   render(item: T): ReactElement;
   /** The heading above an item that begins a group. */
   headingOf?(item: T): string | undefined;
+  /** Whether more items may follow `items`. */
+  isIncomplete: boolean;
+  /** Called near the end of `items`, again after each page. */
   onEndReached?(): void;
 }
 
-const rowEstimates = { desk: { height: 45, firstScreenCount: 12 }, phone: { height: 97, firstScreenCount: 6 } };
-
-const placeholderRows = Array.from({ length: rowEstimates.desk.firstScreenCount }, (_, index) => ({ id: `${index}` }));
-
-/** The distance from the end of the list, in viewport heights, at which scrolling loads the next page. */
-const loadAheadDistance = 4;
-
-/** Until the user scrolls, few rows are rendered beyond the viewport, so that a new search has few to replace. */
-const windowing = {
-  beforeScrolling: { windowSize: 2, updateCellsBatchingPeriod: 150, onEndReachedThreshold: 0.5 },
-  whileScrolling: {
-    windowSize: 7,
-    updateCellsBatchingPeriod: 16,
-    // Enough rows to fill the viewport after a jump to the end.
-    maxToRenderPerBatch: 20,
-    // Within half of these distances from an unrendered row, FlatList renders at once instead of when idle.
-    onStartReachedThreshold: loadAheadDistance,
-    onEndReachedThreshold: loadAheadDistance,
-  },
-};
-
 /**
- * A whole screen that renders only the rows near the viewport, however many there are. A list that recycled its
- * rows would shuffle them in the page, and so for the Tab key and screen readers.
+ * A whole screen that renders only the rows near the viewport, however many there are. FlatList unmounts a focused row
+ * when a page arrives, and a list that recycled its rows would shuffle them for the Tab key and screen readers.
  */
 export function EndlessList<T extends { id: string }>({
+  header,
+  footer,
+  table,
   items,
   render,
   headingOf,
+  isIncomplete,
   onEndReached,
-  ...surroundings
 }: EndlessListProps<T>) {
-  const estimates = rowEstimates[useDesk() ? 'desk' : 'phone'];
-  const { state, initialOffset, initialIndex } = useScrollState(items, estimates.height);
-  const [hasScrolled, setHasScrolled] = useState(false);
-  const list = useRef<FlatList<{ id: string }>>(null);
-  // FlatList leaves a frame empty when its first rows arrive, unless it already has cells for them to replace.
-  const rows = items.length > 0 ? items : placeholderRows.slice(0, estimates.firstScreenCount);
-  const inTable = surroundings.table !== undefined;
-  const contentOffset = useMemo(() => ({ x: 0, y: initialOffset }), [initialOffset]);
+  const [routeKey, isDesk, padding] = [useRoute().key, useDesk(), useScreenPadding()];
+  const [scrollState] = useState(() => getScrollState(routeKey, isDesk));
+  const [initialOffset] = useState({ x: 0, y: scrollState.offset });
+  const scrollView = useRef<ComponentRef<typeof ScrollView>>(null);
+  const rowWindow = useRowWindow(items, scrollState);
+  const { layouts } = scrollState;
 
   // react-native-web ignores `contentOffset`.
   useLayoutEffect(() => {
-    if (initialOffset > 0) list.current?.scrollToOffset({ offset: initialOffset, animated: false });
+    if (initialOffset.y > 0) scrollView.current?.scrollTo({ ...initialOffset, animated: false });
   }, [initialOffset]);
 
-  const recordScroll: ScrollViewProps['onScroll'] = ({ nativeEvent }) => {
-    const { layoutMeasurement: viewport, contentSize } = nativeEvent;
+  useEffect(() => {
+    if (items.length > 0 && rowWindow.isNearEnd) onEndReached?.();
+  }, [items.length, rowWindow.isNearEnd, onEndReached]);
+
+  const handleScroll: ScrollViewProps['onScroll'] = ({ nativeEvent: { layoutMeasurement, contentOffset } }) => {
     // A browser reports a last scroll, to the top, once the list has left the page.
-    if (viewport.height === 0) return;
-    state.offset = nativeEvent.contentOffset.y;
-    setHasScrolled(true);
-    // FlatList does not report the end after a jump that arrives before the last row is rendered.
-    const distanceFromEnd = contentSize.height - viewport.height - state.offset;
-    if (distanceFromEnd < loadAheadDistance * viewport.height) onEndReached?.();
+    if (layoutMeasurement.height > 0) rowWindow.recordScroll(contentOffset.y);
   };
 
-  function renderItem({ index }: { index: number }) {
-    const item = items[index];
-    if (!item) return null;
-    // The key stops a deferred table row from outliving its table.
-    return (
-      <MemoisedItem key={String(inTable)} item={item} heading={headingOf?.(item)} inTable={inTable} render={render} />
-    );
+  function recordHeaderHeight(height: number) {
+    layouts.setHeaderHeight(padding.paddingTop + height + (table ? sizes.target : 0));
+    rowWindow.fillWindow();
   }
 
+  const recordRowHeight = useStableCallback((id: string, height: number) => {
+    layouts.setRowHeight(id, height);
+    rowWindow.fillWindow();
+  });
+
+  function renderSpacer(startIndex: number, endIndex: number) {
+    const height = layouts.getOffset(items, endIndex) - layouts.getOffset(items, startIndex);
+    // Keyed by the next row, so that React never moves a row past a spacer, which would blur it.
+    return height > 0 && <View key={`before ${items[endIndex]?.id}`} style={{ height }} />;
+  }
+
+  const children: ReactNode[] = [];
+  let nextIndex = 0;
+  for (const index of rowWindow.indexes) {
+    const item = items[index] as T;
+    children.push(
+      renderSpacer(nextIndex, index),
+      <MemoisedItem
+        key={item.id}
+        item={item}
+        index={index}
+        heading={headingOf?.(item)}
+        inTable={table !== undefined}
+        render={render}
+        onHeight={recordRowHeight}
+        onFocus={rowWindow.recordFocus}
+      />,
+    );
+    nextIndex = index + 1;
+  }
+  children.push(renderSpacer(nextIndex, items.length));
+
+  // A write discards a hidden list's pages. After Back, this height holds the position until they have loaded again.
+  const heldOffset = isIncomplete ? Math.min(initialOffset.y, rowWindow.offset) : 0;
+
   return (
-    <LayoutsContext value={state.layouts}>
-      <SurroundingsContext value={surroundings}>
-        <FlatList
-          ref={list}
-          style={styles.scroller}
-          data={rows}
-          renderItem={renderItem}
-          renderScrollComponent={renderPage}
-          CellRendererComponent={Cell}
-          getItemLayout={(_, index) => state.layouts.getLayout(rows, index)}
-          contentOffset={contentOffset}
-          // While this is set, react-native-web renders no rows after a jump to offset 0.
-          initialScrollIndex={hasScrolled ? 0 : initialIndex}
-          initialNumToRender={estimates.firstScreenCount * (initialOffset > 0 && !hasScrolled ? 2 : 1)}
-          {...(hasScrolled ? windowing.whileScrolling : windowing.beforeScrolling)}
-          scrollEventThrottle={16}
-          removeClippedSubviews={false}
-          onEndReached={items.length > 0 ? onEndReached : undefined}
-          onScroll={recordScroll}
-        />
-      </SurroundingsContext>
-    </LayoutsContext>
+    <ScrollView
+      ref={scrollView}
+      style={styles.scroller}
+      contentContainerStyle={[
+        padding,
+        styles.end,
+        heldOffset > 0 && { minHeight: heldOffset + rowWindow.viewportHeight },
+      ]}
+      contentOffset={initialOffset}
+      keyboardShouldPersistTaps="handled"
+      scrollEventThrottle={16}
+      onScroll={handleScroll}
+    >
+      <View style={styles.page}>
+        <View onLayout={createHeightListener(recordHeaderHeight)}>{header}</View>
+        <View
+          {...(table && { role: 'table', 'aria-label': table.label, ...browserProps({ 'aria-rowcount': -1 }) })}
+          style={heldOffset > 0 && styles.grow}
+        >
+          {table && <View style={styles.head}>{table.head}</View>}
+          {children}
+        </View>
+        <View style={styles.footer}>{footer}</View>
+      </View>
+    </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
   // Keeps a row that takes the focus from hiding under the table's head.
   scroller: browserProps({ scrollPaddingTop: 56 }),
-  page: { width: '100%', maxWidth: sizes.page },
+  end: { paddingBottom: 48 },
+  page: { flexGrow: 1, width: '100%', maxWidth: sizes.page },
+  grow: { flexGrow: 1 },
   head: { zIndex: 1, ...browserProps({ position: 'sticky', top: 0 }) },
+  // Otherwise a browser could scroll past each new page to keep the footer in view.
+  footer: browserProps({ overflowAnchor: 'none' }),
 });

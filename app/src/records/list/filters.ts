@@ -1,4 +1,5 @@
 import type { Field, Fields } from '@compliance/domain/records/fields';
+import { memoiseByIdentity } from '@compliance/domain/records/memoise';
 import { capitalised, type Wording, wordValue } from '@compliance/domain/records/wording';
 import { isDay, parseInstant } from '@compliance/domain/time/dates';
 import { formatDay, formatInstant } from '@compliance/domain/time/format';
@@ -27,6 +28,10 @@ export type ListFilter = OptionFilter | RangeFilter;
 
 const itemOf = (field: Field) => (field.kind === 'list' ? field.item : field);
 
+const getPersonOptions = memoiseByIdentity((people: readonly Person[]) =>
+  people.map(({ id, name }) => ({ value: id, label: name })),
+);
+
 /** The filter that a declared field offers. */
 export function filterOn(param: string, fields: Fields, people: readonly Person[]): ListFilter {
   const field = fields[param];
@@ -37,8 +42,7 @@ export function filterOn(param: string, fields: Fields, people: readonly Person[
   if (item.kind === 'choice') return { ...named, multiple: true, options: optionsOf(item.choices) };
   if (item.kind === 'integer' && item.names)
     return { ...named, multiple: true, options: optionsOf<string>(item.names) };
-  if (item.kind === 'user')
-    return { ...named, multiple: true, options: people.map(({ id, name }) => ({ value: id, label: name })) };
+  if (item.kind === 'user') return { ...named, multiple: true, options: getPersonOptions(people) };
   throw new Error(`A filter on "${param}" needs its options given.`);
 }
 

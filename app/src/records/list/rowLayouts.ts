@@ -1,17 +1,11 @@
-export interface RowLayout {
-  index: number;
-  offset: number;
-  length: number;
-}
-
-type Rows = readonly { id: string }[];
+export type Rows = readonly { id: string }[];
 
 export type RowLayouts = ReturnType<typeof createRowLayouts>;
 
 /** The positions of a list's rows, from their measured heights. An unmeasured row counts as `estimatedHeight`. */
-export function createRowLayouts(estimatedHeight: number) {
+export function createRowLayouts(estimatedHeight: number, estimatedHeaderHeight = 0) {
   const heightsById = new Map<string, number>();
-  let headerHeight = 0;
+  let headerHeight = estimatedHeaderHeight;
   let cache: { rows: Rows; offsets: number[] } | undefined;
 
   /** Returns the offset of each row's top, followed by the offset of the last row's bottom. */
@@ -27,6 +21,12 @@ export function createRowLayouts(estimatedHeight: number) {
     return offsets;
   }
 
+  /** Returns the number of rows whose top is at or above `offset`. */
+  function countRowsUntil(rows: Rows, offset: number): number {
+    const rowCount = getOffsets(rows).findIndex((top) => top > offset);
+    return rowCount < 0 ? rows.length : rowCount;
+  }
+
   return {
     setHeaderHeight(height: number): void {
       headerHeight = height;
@@ -34,19 +34,18 @@ export function createRowLayouts(estimatedHeight: number) {
     },
 
     setRowHeight(id: string, height: number): void {
+      if (height === (heightsById.get(id) ?? estimatedHeight)) return;
       heightsById.set(id, height);
       cache = undefined;
     },
 
-    getLayout(rows: Rows, index: number): RowLayout {
-      const [offset = 0, nextOffset = offset] = getOffsets(rows).slice(index, index + 2);
-      return { index, offset, length: nextOffset - offset };
-    },
+    /** Returns the offset of the top of the row at `index`. At `rows.length`, that is the bottom of the last row. */
+    getOffset: (rows: Rows, index: number) => getOffsets(rows)[index] ?? 0,
 
-    /** Returns the index of the first row that ends below `scrollOffset`, or -1 if there is none. */
-    findIndexAt: (rows: Rows, scrollOffset: number) =>
-      getOffsets(rows)
-        .slice(1)
-        .findIndex((bottom) => bottom > scrollOffset),
+    /** Returns the rows between the offsets `top` and `bottom`, or the last row if all are above. `end` is exclusive. */
+    findRange: (rows: Rows, top: number, bottom: number) => ({
+      start: Math.max(0, countRowsUntil(rows, top) - 1),
+      end: countRowsUntil(rows, bottom),
+    }),
   };
 }

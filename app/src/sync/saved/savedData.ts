@@ -4,7 +4,7 @@ import type { Context } from '../context';
 import { succeeds } from '../shelf';
 import { connectionChanged } from '../state';
 import { isPage } from './lists';
-import { type Answer, pathOf, savedClosed, savedOpened, sectionChanged, sectionOf } from './state';
+import { type Answer, isSearchUrl, pathOf, savedClosed, savedOpened, sectionChanged, sectionOf } from './state';
 
 /** For each section, so that a busy register cannot push the others out. */
 export const savedLimits = { answers: 150, characters: 500_000 };
@@ -16,7 +16,7 @@ const syncedKey = `${savedPrefix}synced-at`;
 
 const truncateToMinute = (instant: Instant) => instant.slice(0, '2027-01-31T04:15'.length);
 
-const isSearch = ({ url }: Answer) => /[?&]q=/.test(url);
+const isSearch = ({ url }: Answer) => isSearchUrl(url);
 
 /** Searches give way first, and then whatever was read longest ago. */
 function withinLimits(answers: Answer[]): Answer[] {
@@ -55,11 +55,12 @@ export function createSavedData({ shelf, surroundings, dispatch, getState }: Con
   return {
     async open(owner: string) {
       const read = <T>(key: string) => shelf.read<T>(owner, key).catch(() => null);
+      const lastSyncAt = read<Instant>(syncedKey);
       const keys = await shelf.keys(owner, sectionPrefix).catch(() => []);
       const sections = await Promise.all(
         keys.map(async (key) => [key.slice(sectionPrefix.length), (await read<Answer[]>(key)) ?? []] as const),
       );
-      dispatch(connectionChanged({ lastSyncAt: await read<Instant>(syncedKey) }));
+      dispatch(connectionChanged({ lastSyncAt: await lastSyncAt }));
       dispatch(savedOpened({ owner, sections: Object.fromEntries(sections) }));
     },
 

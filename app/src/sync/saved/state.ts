@@ -34,4 +34,6 @@ export const { savedOpened, savedClosed, sectionChanged } = savedSlice.actions;
 
 export const sectionOf = (url: string) => url.split(/[/?]/)[1] ?? '';
 
+export const isSearchUrl = (url: string) => /[?&]q=/.test(url);
+
 export const pathOf = (url: string) => url.replace(/\?.*/, '');

@@ -24,6 +24,7 @@ import { Notice } from '../Notice';
 import { Text } from '../Text';
 import { Touch } from '../Touch';
 import { sizes, useDesk } from '../theme';
+import { useStableCallback } from '../useStableCallback';
 import { problemsIn } from './problems';
 import { FieldNamesContext, HoldsContext, SubmitContext } from './submit';
 
@@ -105,7 +106,7 @@ export function Form<T extends FieldValues>({
     }
   }
 
-  async function submit() {
+  const submit = useStableCallback(async () => {
     if (blocked || sending.current) return;
     sending.current = true;
     // The on-screen keyboard would cover the error summary or the toast.
@@ -115,7 +116,7 @@ export function Form<T extends FieldValues>({
       .finally(() => {
         sending.current = false;
       });
-  }
+  });
 
   return (
     <FormProvider {...form}>

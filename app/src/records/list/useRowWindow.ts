@@ -1,0 +1,80 @@
+import { startTransition, useCallback, useEffect, useRef, useState } from 'react';
+import { useWindowDimensions } from 'react-native';
+import type { Rows } from './rowLayouts';
+import type { ScrollState } from './scrollState';
+
+/** All in viewport heights. Overscan is the distance that is rendered on each side of the viewport. */
+const distances = {
+  /** Scrolling this far moves the window. */
+  scrollStep: 0.25,
+  /** Each move of the window adds this much overscan, so that no single render is long. */
+  overscanStep: 0.5,
+  maxOverscan: 2,
+  /** Once the user has scrolled, the next page is loaded this far from the end. */
+  loadAhead: 4,
+};
+
+/** New rows get no overscan for this long, because the next key of a search may replace them. */
+const overscanDelayMs = 250;
+
+/** Whether `rows` have had the same first row for `overscanDelayMs`. */
+function useIsSettled(rows: Rows): boolean {
+  const firstId = rows[0]?.id;
+  const [settledId, setSettledId] = useState<string>();
+  useEffect(() => {
+    const timer = setTimeout(() => startTransition(() => setSettledId(firstId)), overscanDelayMs);
+    return () => clearTimeout(timer);
+  }, [firstId]);
+  return settledId === firstId;
+}
+
+/** Decides which of `rows` to render: those near the viewport, and the one that last had the focus. */
+export function useRowWindow(rows: Rows, scrollState: ScrollState) {
+  const { layouts } = scrollState;
+  const viewportHeight = useWindowDimensions().height;
+  const [position, setPosition] = useState({ offset: scrollState.offset, overscan: 0, focusedId: '' });
+  const focusedId = useRef('');
+  const overscan = Math.max(position.overscan, useIsSettled(rows) ? distances.overscanStep : 0);
+
+  const findRange = () =>
+    layouts.findRange(
+      rows,
+      position.offset - overscan * viewportHeight,
+      position.offset + (1 + overscan) * viewportHeight,
+    );
+  const { start, end } = findRange();
+  const indexes = Array.from({ length: end - start }, (_, index) => start + index);
+  const focusedIndex = position.focusedId ? rows.findIndex(({ id }) => id === position.focusedId) : -1;
+  if (focusedIndex >= end) indexes.push(focusedIndex);
+  else if (focusedIndex >= 0 && focusedIndex < start) indexes.unshift(focusedIndex);
+
+  const distanceFromEnd = (layouts.getOffset(rows, rows.length) - position.offset) / viewportHeight - 1;
+
+  return {
+    /** In ascending order. */
+    indexes,
+    offset: position.offset,
+    viewportHeight,
+    isNearEnd: distanceFromEnd < (position.offset > 0 ? distances.loadAhead : distances.overscanStep),
+
+    recordFocus: useCallback((id: string) => {
+      focusedId.current = id;
+    }, []),
+
+    recordScroll(offset: number): void {
+      scrollState.offset = offset;
+      const distance = Math.abs(offset - position.offset) / viewportHeight;
+      if (overscan > 0 && distance < distances.scrollStep) return;
+      // After a jump no rendered row is of use, so the window starts small again.
+      const keptOverscan = distance > 1 + overscan ? 0 : overscan;
+      const nextOverscan = Math.min(keptOverscan + distances.overscanStep, distances.maxOverscan);
+      setPosition({ offset, overscan: nextOverscan, focusedId: focusedId.current });
+    },
+
+    /** Renders more rows if those that have been measured are shorter than their estimate. */
+    fillWindow(): void {
+      const range = findRange();
+      if (range.start < start || range.end > end) setPosition((current) => ({ ...current }));
+    },
+  };
+}
