@@ -70,6 +70,8 @@ export function createFileStore(root: string): FileStore {
       };
     },
 
+    exists: async (key) => (await stat(pathOf(key)).catch(ignoreMissingFile)) !== undefined,
+
     async open(key) {
       try {
         const file = await open(pathOf(key), 'r');

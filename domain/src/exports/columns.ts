@@ -87,5 +87,5 @@ export const cellsOf = (columns: readonly Column[], row: object, naming: Naming)
 
 export const csvHeadOf = (columns: readonly Column[]) => csvHead(headingsOf(columns));
 
-export const csvRowsOf = (columns: readonly Column[], rows: readonly object[], naming: Naming) =>
-  rows.map((row) => csvRow(cellsOf(columns, row, naming)));
+export const formatCsvRow = (columns: readonly Column[], row: object, naming: Naming) =>
+  csvRow(cellsOf(columns, row, naming));

@@ -5,7 +5,7 @@ import type { NamedCounts, NamedSelections, Query, Reader, Selection, SignedIn }
 import { Values } from './conditions';
 import { buildCountStatement, buildNamedCountsStatement } from './counts';
 import { namedQueries } from './queries';
-import { type EncodedRow, getRowDecoder } from './rows';
+import { type EncodedRow, getRowDecoder, unencodedCollections } from './rows';
 import type { Run } from './session';
 import { buildFindStatement, hasConflictingChoices } from './statements';
 
@@ -21,6 +21,9 @@ export class PostgresReader implements Reader {
   }
 
   async find<R extends Row>(collection: Collection<R>, query: Query = {}): Promise<R[]> {
+    if (unencodedCollections.has(collection)) {
+      return this.select<R>(collection, query, (values) => buildFindStatement(collection, query, values));
+    }
     const { wrapStatement, decodeRow } = getRowDecoder(collection, query.fields);
     const rows = await this.select<EncodedRow>(collection, query, (values) =>
       wrapStatement(buildFindStatement(collection, query, values)),

@@ -1,3 +1,4 @@
+import { logChain, sealedLog } from '@compliance/domain/audit-log/chain';
 import { memoise, memoiseByIdentity } from '@compliance/domain/records/memoise';
 import { type Collection, type Row, valueAt } from '@compliance/domain/records/register';
 import { wordsOf } from '@compliance/domain/records/words';
@@ -21,6 +22,9 @@ export function encodeRows(collection: Collection, rows: readonly Row[]): string
     }),
   );
 }
+
+/** These have few columns and long values. Escaping them as JSON would more than double the time to read the log. */
+export const unencodedCollections = new Set<Collection>([sealedLog, logChain]);
 
 export interface EncodedRow {
   cells: unknown[];

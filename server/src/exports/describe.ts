@@ -1,6 +1,7 @@
 import { wordAction, wordActor, wordParticulars } from '@compliance/domain/audit-log/wording';
 import { holdsIds, type Naming } from '@compliance/domain/exports/columns';
 import { type Field, type FieldEntries, type Fields, listReadableFields } from '@compliance/domain/records/fields';
+import { memoiseByIdentity } from '@compliance/domain/records/memoise';
 import { type BaseRecord, type Register, valueAt } from '@compliance/domain/records/register';
 import { capitalised, wordValue } from '@compliance/domain/records/wording';
 import { formatInstant } from '@compliance/domain/time/format';
@@ -99,29 +100,26 @@ export function describeRecord(fields: Fields, { record, history, parts }: Dossi
   return blocks;
 }
 
-const mostSummaryColumns = 4;
+const maxSummaryColumnCount = 4;
 
-export function summaryColumns({ own, summary }: Register): FieldEntries {
+export const listSummaryColumns = memoiseByIdentity(({ own, summary }: Register): FieldEntries => {
   if (summary) return pickFieldEntries(own, summary);
   // Text that a list is sorted by is most often the title itself.
   return listReadableFields(own)
     .filter(([, { sort, kind }]) => (sort && kind !== 'text') || kind === 'user')
-    .slice(0, mostSummaryColumns);
-}
+    .slice(0, maxSummaryColumnCount);
+});
 
 export const summaryHead = (register: Register) => [
   capitalised(register.noun.one),
-  ...summaryColumns(register).map(([, { label }]) => label),
+  ...listSummaryColumns(register).map(([, { label }]) => label),
 ];
 
-/** A line for each record, under `summaryHead`. */
-export function summaryRows(register: Register, records: readonly BaseRecord[], linking: Linking): Cell[][] {
-  const columns = summaryColumns(register);
-  return records.map((record) => {
-    const title: Phrase = { text: fullTitleOf(register, record), href: linking.hrefOf?.(record.id) };
-    return [
-      record.deletedAt ? [title, { text: 'Deleted', colour: 'danger' }] : title,
-      ...cellsOf(columns, record, linking),
-    ];
-  });
+/** Returns the record's row under `summaryHead`. */
+export function buildSummaryRow(register: Register, record: BaseRecord, linking: Linking): Cell[] {
+  const title: Phrase = { text: fullTitleOf(register, record), href: linking.hrefOf?.(record.id) };
+  return [
+    record.deletedAt ? [title, { text: 'Deleted', colour: 'danger' }] : title,
+    ...cellsOf(listSummaryColumns(register), record, linking),
+  ];
 }

@@ -1,5 +1,5 @@
-import { type SealedEntry, sealedLog, unseal } from '@compliance/domain/audit-log/chain';
-import { changeActions, type LogEntry } from '@compliance/domain/audit-log/entry';
+import { type SealedEntry, unseal } from '@compliance/domain/audit-log/chain';
+import type { LogEntry } from '@compliance/domain/audit-log/entry';
 import { listDiffSides, wordChanges } from '@compliance/domain/audit-log/wording';
 import type { Naming } from '@compliance/domain/exports/columns';
 import { visible } from '@compliance/domain/records/access';
@@ -7,9 +7,10 @@ import { and, everything, oneOf } from '@compliance/domain/records/filter';
 import { type BaseRecord, type PartOf, type Register, valueAt } from '@compliance/domain/records/register';
 import { registers } from '@compliance/domain/registers';
 import { seesRestricted } from '@compliance/domain/users/roles';
+import { loadHistories } from '../audit-log/histories';
 import type { Reading } from '../context';
-import type { Reader } from '../ports/store';
-import type { Namer } from './names';
+import { groupRows } from '../records/group-rows';
+import { getLinkKeyPattern, type Namer } from './names';
 
 export interface PartRegister extends PartOf {
   register: Register;
@@ -30,67 +31,62 @@ export interface Dossier {
   parts: { part: PartRegister; records: BaseRecord[] }[];
 }
 
-export function groupedBy<T>(rows: readonly T[], keyOf: (row: T) => unknown): (key: unknown) => T[] {
-  const groups = new Map<unknown, T[]>();
-  for (const row of rows) {
-    const group = groups.get(keyOf(row));
-    if (group) group.push(row);
-    else groups.set(keyOf(row), [row]);
-  }
-  return (key) => groups.get(key) ?? [];
-}
-
 /** The registers that hold parts of this one's records. */
 export const partRegistersOf = ({ name }: Register): PartRegister[] =>
   registers.flatMap((register) => (register.partOf?.whole === name ? { ...register.partOf, register } : []));
 
-/** Each record's changes, oldest first. */
-export async function historiesOf(tx: Reader, register: Register, ids: readonly string[]) {
-  // Asked by record alone, so that the planner has only the right index to choose.
-  const entries = await tx.find(sealedLog, { where: oneOf('entityId', ids) });
-  const changes = entries.filter(({ entity, action }) => entity === register.name && action in changeActions);
-  changes.sort((a, b) => Number(a.at > b.at) - Number(a.at < b.at));
-  return groupedBy(changes, ({ entityId }) => entityId);
+/** Returns the old and new values of each change that may refer to another record, as partial records. */
+function listChangedValues({ own }: Register, entries: readonly SealedEntry[]): object[] {
+  const linkKeyPattern = getLinkKeyPattern(own);
+  // Each value of a `create` entry is either still in the record, or the `from` of a later entry.
+  return entries
+    .filter(({ action, body }) => action !== 'create' && linkKeyPattern.test(body))
+    .flatMap((sealed) => listDiffSides(unseal(sealed).diff));
 }
 
-/** For records that the reader can see. Staff get no history. */
-export async function dossiersOf(
-  { tx, viewer, asAt }: Reading,
+export interface DossierBatch {
+  naming: Naming;
+  entryIds: string[];
+  /** Parses the history only now, so that it is garbage before the next record's is parsed. */
+  buildDossier(record: BaseRecord): Dossier;
+}
+
+/** Loads the history, parts and names of `records`, which the viewer must be able to see. Staff get no history. */
+export async function loadDossiers(
+  { tx, viewer, asAt, timeZone }: Reading,
   namer: Namer,
   register: Register,
   records: readonly BaseRecord[],
-): Promise<{ dossiers: Dossier[]; naming: Naming }> {
+): Promise<DossierBatch> {
   const ids = records.map(({ id }) => id);
-  const findParts = async (part: PartRegister) => {
+  const loadParts = async (part: PartRegister) => {
     const where = and(oneOf(part.field, ids), part.only ?? everything, visible(part.register, viewer));
-    const all = (await tx.find(part.register, { where, asAt })).sort((a, b) => (a.id < b.id ? -1 : 1));
-    return { part, of: groupedBy(all, (row) => valueAt(row, part.field)), naming: await namer(part.register.own, all) };
+    const rows = (await tx.find(part.register, { where, asAt })).sort((a, b) => (a.id < b.id ? -1 : 1));
+    const getRecords = groupRows(rows, (row) => valueAt(row, part.field));
+    return { part, getRecords, naming: await namer(part.register.own, rows) };
   };
-  const [historyOf, found] = await Promise.all([
-    historiesOf(tx, register, seesRestricted(viewer) ? ids : []),
-    Promise.all(partRegistersOf(register).map(findParts)),
+  const [getHistory, parts] = await Promise.all([
+    loadHistories(tx, register, seesRestricted(viewer) ? ids : []),
+    Promise.all(partRegistersOf(register).map(loadParts)),
   ]);
-  const histories = records.map(({ id }) =>
-    historyOf(id)
-      .filter(({ at }) => !asAt || at <= asAt)
-      .map((sealed) => ({ sealed, entry: unseal(sealed) })),
-  );
-  const namedRows: object[] = [...records];
-  for (const history of histories) {
-    // Each value of a `create` entry is either still in the record, or the `from` of a later entry.
-    for (const { entry } of history) if (entry.action !== 'create') namedRows.push(...listDiffSides(entry.diff));
-  }
-  const own = await namer(register.own, namedRows);
-  const nameOf = (id: string) => own.nameOf(id) ?? found.map(({ naming }) => naming.nameOf(id)).find(Boolean);
-  const naming = { timeZone: own.timeZone, nameOf };
-  const dossiers = records.map((record, index) => ({
-    record,
-    history: (histories[index] ?? []).map(({ sealed, entry }) => ({
-      sealed,
-      entry,
-      changeLines: wordChanges(register.own, entry.diff, naming),
-    })),
-    parts: found.map(({ part, of }) => ({ part, records: of(record.id) })),
-  }));
-  return { dossiers, naming };
+  const getEntries = (id: string) => getHistory(id).filter(({ at }) => !asAt || at <= asAt);
+  const entries = ids.flatMap(getEntries);
+  const ownNaming = await namer(register.own, [...records, ...listChangedValues(register, entries)]);
+  const naming: Naming = {
+    timeZone,
+    nameOf: (id) => ownNaming.nameOf(id) ?? parts.map((part) => part.naming.nameOf(id)).find(Boolean),
+  };
+  const buildHistoryItem = (sealed: SealedEntry): HistoryItem => {
+    const entry = unseal(sealed);
+    return { sealed, entry, changeLines: wordChanges(register.own, entry.diff, naming) };
+  };
+  return {
+    naming,
+    entryIds: entries.map(({ id }) => id),
+    buildDossier: (record) => ({
+      record,
+      history: getEntries(record.id).map(buildHistoryItem),
+      parts: parts.map(({ part, getRecords }) => ({ part, records: getRecords(record.id) })),
+    }),
+  };
 }

@@ -1,6 +1,6 @@
 import { PassThrough } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
-import { csvHeadOf, csvRowsOf, registerColumns } from '@compliance/domain/exports/columns';
+import { csvHeadOf, formatCsvRow, registerColumns } from '@compliance/domain/exports/columns';
 import { modules } from '@compliance/domain/modules';
 import { listReadableFields } from '@compliance/domain/records/fields';
 import { and } from '@compliance/domain/records/filter';
@@ -16,9 +16,9 @@ import { describeListParams } from '../records/list';
 import { asAtParam, readingAsAt } from '../records/load';
 import { loadBatchesAhead } from '../records/prefetch';
 import { listedRecords } from '../records/routes';
-import { encodeLines } from './encode-lines';
 import { namerFor } from './names';
 import { offer } from './offers';
+import { TextBuffer } from './text-buffer';
 
 // Each download holds a snapshot, and so one of the jobs' connections, for as long as its reader takes.
 const downloadLimit = createConcurrencyLimit(4);
@@ -42,7 +42,11 @@ async function* generateCsv(register: Register, { reading, where, sort }: Return
     records,
     naming: await namer(register.own, records),
   }));
-  for await (const { records, naming } of batches) yield encodeLines(csvRowsOf(columns, records, naming));
+  const buffer = new TextBuffer();
+  for await (const { records, naming } of batches) {
+    for (const record of records) buffer.append(formatCsvRow(columns, record, naming));
+    yield buffer.takeBytes();
+  }
 }
 
 async function sendCsv(register: Register, { asUser, query, reply, services }: Exchange<'/:id'>) {

@@ -21,6 +21,16 @@ function targetsOf(field: Field): readonly Register[] {
   return field.kind === 'id' ? modules : [];
 }
 
+/** Returns the names of the fields, child rows' included, that hold the id of a record or document. */
+const listLinkFieldNames = (fields: Fields): string[] =>
+  listReadableFields(fields).flatMap(([name, field]) => {
+    if (field.kind === 'rows') return listLinkFieldNames(field.fields);
+    return targetsOf(field).length > 0 ? name : [];
+  });
+
+/** Matches any JSON that has such a field as a key. A `Namer` would look nothing up for other JSON. */
+export const getLinkKeyPattern = (fields: Fields) => new RegExp(`"(?:${listLinkFieldNames(fields).join('|')})":`);
+
 /** Returns the non-null values of the field `name` in `rows`, with arrays flattened. */
 function listValues(rows: readonly object[], name: string): unknown[] {
   const values: unknown[] = [];

@@ -10,13 +10,13 @@ import { aside, heading, notice, paragraph } from '../pdf/blocks';
 import { renderPdf } from '../pdf/render';
 import { asAtParam, load, readingAsAt } from '../records/load';
 import { describeRecord } from './describe';
-import { dossiersOf } from './dossiers';
+import { loadDossiers } from './dossiers';
 import { fullTitleOf, namerFor } from './names';
 import { offerPdf } from './pdf-offers';
 
 async function compose(ctx: Context, reading: Reading, register: Register, record: BaseRecord) {
   const [{ name }, namer] = await Promise.all([loadOrganisation(ctx), namerFor(reading)]);
-  const { dossiers, naming } = await dossiersOf(reading, namer, register, [record]);
+  const { buildDossier, naming } = await loadDossiers(reading, namer, register, [record]);
   const title = fullTitleOf(register, record);
   const saved = `Saved by ${naming.nameOf(ctx.viewer.id)} on ${formatInstant(ctx.now, ctx.timeZone)}`;
   return {
@@ -27,7 +27,7 @@ async function compose(ctx: Context, reading: Reading, register: Register, recor
       paragraph(name, { size: 11, bold: true, colour: 'accent' }),
       aside(`${saved}. Times are those of ${ctx.timeZone}.`),
       ...(reading.asAt ? [notice('info', `As it was recorded on ${formatInstant(reading.now, ctx.timeZone)}.`)] : []),
-      ...dossiers.flatMap((dossier) => describeRecord(visibleFields(register.own, ctx.viewer), dossier, naming)),
+      ...describeRecord(visibleFields(register.own, ctx.viewer), buildDossier(record), naming),
     ],
   };
 }

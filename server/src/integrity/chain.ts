@@ -12,8 +12,8 @@ import type { Register } from '@compliance/domain/records/register';
 import { formatCount } from '@compliance/domain/records/wording';
 import { registers } from '@compliance/domain/registers';
 import { digestOf, linkAfter } from '../audit-log/log';
-import { groupedBy } from '../exports/dossiers';
 import type { Reader } from '../ports/store';
+import { groupRows } from '../records/group-rows';
 import { inBatches } from '../records/list';
 import { loadBatchesAhead } from '../records/prefetch';
 import { type Examination, readEntry, subjectOf } from './examination';
@@ -42,7 +42,7 @@ const batchSize = 250;
 
 /** Returns the `create` entries whose record no longer exists, which a scan of the records cannot find. */
 async function findOrphanedEntries(tx: Reader, entries: readonly SealedEntry[]): Promise<SealedEntry[]> {
-  const getCreations = groupedBy(
+  const getCreations = groupRows(
     entries.filter(({ action }) => action === 'create'),
     ({ entity }) => entity,
   );

@@ -14,9 +14,10 @@ import {
 } from '@compliance/domain/records/register';
 import { wordsOf } from '@compliance/domain/records/words';
 import { registers } from '@compliance/domain/registers';
+import { loadHistories } from '../audit-log/histories';
 import { holdersAfter } from '../documents/holders';
-import { groupedBy, historiesOf } from '../exports/dossiers';
 import type { Reader } from '../ports/store';
+import { groupRows } from '../records/group-rows';
 import { inBatches } from '../records/list';
 import { loadBatchesAhead } from '../records/prefetch';
 import type { Examination } from './examination';
@@ -82,13 +83,13 @@ type Batch = Awaited<ReturnType<typeof loadBatch>>;
 async function loadBatch(tx: Reader, register: Register, past: Collection<PastVersion>, records: BaseRecord[]) {
   const ids = records.map(({ id }) => id);
   const findRowsBy = async <R extends Row>(table: Collection<R>, field: keyof R & string) =>
-    groupedBy(await tx.find(table, { where: oneOf(field, ids) }), (row) => row[field]);
+    groupRows(await tx.find(table, { where: oneOf(field, ids) }), (row) => row[field]);
   const loadDependant = async (dependant: Dependant) => ({
     ...dependant,
     getStoredRows: await findRowsBy(dependant.table, 'recordId'),
   });
   const [getHistory, getPastVersions, searchWords, dependants] = await Promise.all([
-    historiesOf(tx, register, ids),
+    loadHistories(tx, register, ids),
     findRowsBy(past, 'id'),
     tx.queries.searchWords(register, ids),
     Promise.all(dependantsOf(register).map(loadDependant)),

@@ -2,28 +2,34 @@ import { registers } from '@compliance/domain/registers';
 import { wallClockOf } from '@compliance/domain/time/dates';
 import { fullTitleOf, namerFor } from '../names';
 import { Bag } from './bag';
-import { writeFiles } from './files';
+import { planFiles, writeFiles } from './files';
 import { writeIndex, writeReport } from './front';
-import { startLog } from './log';
+import { type PackLog, startLog } from './log';
 import { getExcludedTitle } from './narrowing';
 import { type Commission, type Pack, recordsLikeOneFile } from './pack';
 import { type Written, writeRegister } from './registers';
 import { writeStandards } from './standards';
-import { surveyOf } from './survey';
+import { surveyRecords } from './survey';
 
 /** The share of the work that comes before the log's proof, the index and the report. */
 const recordsShare = 0.85;
 
-async function fill(pack: Pack) {
-  const { survey, bag, organisation, order } = pack;
-  const log = startLog(pack);
-  // Files go first, so that whatever links to one knows whether it is there.
-  const problems = await writeFiles(pack, log);
+async function writeRegisters(pack: Pack, log: PackLog): Promise<Written[]> {
+  const { parts, sections } = pack.survey;
   const written: Written[] = [];
   for (const register of registers) {
-    const held = survey.parts.has(register) || survey.sections.some((section) => section.register === register);
-    if (held) written.push(await writeRegister(pack, log, register));
+    const isIncluded = parts.has(register) || sections.some((section) => section.register === register);
+    if (isIncluded) written.push(await writeRegister(pack, log, register));
   }
+  return written;
+}
+
+async function writeContents(pack: Pack) {
+  const { survey, bag, organisation, order } = pack;
+  const log = startLog(pack);
+  await planFiles(pack, log);
+  // Copying files mostly waits for the disk, and writing records mostly uses the CPU.
+  const [problems, written] = await Promise.all([writeFiles(pack), writeRegisters(pack, log)]);
   const contents = { registers: written, problems, standards: await writeStandards(pack), log: await log.close() };
   pack.report(0.95);
   await writeReport(pack, contents);
@@ -39,7 +45,7 @@ async function fill(pack: Pack) {
 /** Writes a whole pack from one snapshot. Its caller keeps or discards the file. */
 export async function buildPack(commission: Commission) {
   const { reading, files, order, report } = commission;
-  const survey = await surveyOf(reading, order);
+  const survey = await surveyRecords(reading, order);
   const recordCount = [...survey.parts.values()].reduce((sum, ids) => sum + ids.length, survey.pageOf.size);
   const work = recordCount + survey.documentIds.length * recordsLikeOneFile;
   const [filePaths, faults]: [Pack['filePaths'], Pack['faults']] = [new Map(), new Map()];
@@ -59,7 +65,10 @@ export async function buildPack(commission: Commission) {
     report((done / work) * recordsShare);
   };
   try {
-    return { recordCount, ...(await fill({ ...commission, bag, survey, namer, filePaths, faults, hrefOf, advance })) };
+    return {
+      recordCount,
+      ...(await writeContents({ ...commission, bag, survey, namer, filePaths, faults, hrefOf, advance })),
+    };
   } catch (error) {
     await bag.discard();
     throw error;

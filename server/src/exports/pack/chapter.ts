@@ -1,7 +1,7 @@
 import { type BaseRecord, type Register, valueAt } from '@compliance/domain/records/register';
 import { capitalised, counted, formatCount } from '@compliance/domain/records/wording';
 import { aside, type Block, type Cell, type Content, heading, newPage, notice, table } from '../../pdf/blocks';
-import { summaryColumns, summaryHead } from '../describe';
+import { listSummaryColumns, summaryHead } from '../describe';
 import { paths } from './layout';
 
 /** Past these, a register's chapter summarises. */
@@ -10,7 +10,7 @@ const reportLimits = { inFull: 200, listed: 1000, charactersInFull: 2_000_000, c
 /** A register's chapter of the report, gathered as its records go by. */
 export function startChapter(register: Register, count: number) {
   const { noun, name, reportedInFull } = register;
-  const tallies = summaryColumns(register).flatMap(([field, declared]) => {
+  const tallies = listSummaryColumns(register).flatMap(([field, declared]) => {
     const names =
       declared.kind === 'choice' ? declared.choices : declared.kind === 'boolean' && { true: 'Yes', false: 'No' };
     return names ? { field, label: declared.label, names, counts: new Map<string, number>() } : [];
@@ -21,21 +21,19 @@ export function startChapter(register: Register, count: number) {
   const isListable = () => count <= reportLimits.listed && listedLength <= reportLimits.charactersListed;
   const fitsInFull = () => count <= reportLimits.inFull && characters <= reportLimits.charactersInFull;
 
-  function add(records: readonly BaseRecord[], rows: readonly Cell[][], described: readonly Content[]): void {
-    for (const record of records) {
-      if (record.deletedAt) deleted += 1;
-      for (const { field, counts } of record.deletedAt ? [] : tallies) {
-        const value = String(valueAt(record, field));
-        counts.set(value, (counts.get(value) ?? 0) + 1);
-      }
+  function add(record: BaseRecord, summaryRow: Cell[], recordBlocks: readonly Content[]): void {
+    if (record.deletedAt) deleted += 1;
+    for (const { field, counts } of record.deletedAt ? [] : tallies) {
+      const value = String(valueAt(record, field));
+      counts.set(value, (counts.get(value) ?? 0) + 1);
     }
     if (isListable()) {
-      listedLength += JSON.stringify(rows).length;
-      listed.push(...rows);
+      listedLength += JSON.stringify(summaryRow).length;
+      listed.push(summaryRow);
     }
     if (reportedInFull && fitsInFull()) {
-      characters += JSON.stringify(described).length;
-      inFull.push(...described);
+      characters += JSON.stringify(recordBlocks).length;
+      inFull.push(...recordBlocks);
     }
   }
 

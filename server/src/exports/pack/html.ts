@@ -3,7 +3,7 @@ import { formatCount } from '@compliance/domain/records/wording';
 import escapeHtml from 'escape-html';
 import { type Cell, type Content, heading, type Phrase, paragraph, phrasesOf, table } from '../../pdf/blocks';
 import { colours, washes } from '../../pdf/colours';
-import { encodeLines } from '../encode-lines';
+import { TextBuffer } from '../text-buffer';
 import { paths } from './layout';
 import type { Pack } from './pack';
 
@@ -70,14 +70,10 @@ function renderBlock(block: Content, root: string): string {
   }
 }
 
-export async function writePage(
-  { bag, organisation, order }: Pack,
-  path: string,
-  title: string,
-  blocks: readonly Content[],
-): Promise<void> {
+export function startPage({ bag, organisation, order }: Pack, path: string, title: string) {
   const root = '../'.repeat(path.split('/').length - 1);
-  const header = `<!doctype html>
+  const html = new TextBuffer();
+  html.append(`<!doctype html>
 <html lang="en-AU">
 <meta charset="utf-8">
 <meta name="viewport" content="width=device-width, initial-scale=1">
@@ -86,9 +82,23 @@ export async function writePage(
 <style>${styles}</style>
 <header><a href="${root}${paths.index}">Audit pack index</a><span>${escapeHtml(`${organisation.name} · ${wordPeriod(order)}`)}</span></header>
 <main>
-`;
-  const lines = [heading(1, title), ...blocks].map((block) => `${renderBlock(block, root)}\n`);
-  await bag.add(path, encodeLines([header, ...lines, '</main>\n</html>\n']));
+${renderBlock(heading(1, title), root)}
+`);
+  return {
+    add(blocks: readonly Content[]): void {
+      for (const block of blocks) html.append(`${renderBlock(block, root)}\n`);
+    },
+    async close(): Promise<void> {
+      html.append('</main>\n</html>\n');
+      await bag.add(path, html.takeBytes());
+    },
+  };
+}
+
+export function writePage(pack: Pack, path: string, title: string, blocks: readonly Content[]): Promise<void> {
+  const page = startPage(pack, path, title);
+  page.add(blocks);
+  return page.close();
 }
 
 /** Links to the pages before and after one of several, and to the page above them. */

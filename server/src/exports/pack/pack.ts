@@ -35,7 +35,7 @@ export interface Pack extends Commission {
 }
 
 /** A file takes about as long as this many records. */
-export const recordsLikeOneFile = 20;
+export const recordsLikeOneFile = 5;
 
 export function* inSlices<T>(items: readonly T[], size = 100): Generator<T[]> {
   for (let start = 0; start < items.length; start += size) yield items.slice(start, start + size);

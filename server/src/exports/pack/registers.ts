@@ -1,14 +1,17 @@
+import { setImmediate } from 'node:timers/promises';
+import type { Naming } from '@compliance/domain/exports/columns';
 import type { Register } from '@compliance/domain/records/register';
 import { capitalised, counted } from '@compliance/domain/records/wording';
-import { aside, type Block, type Content, heading, type Phrase, paragraph } from '../../pdf/blocks';
-import { loadAhead } from '../../records/prefetch';
-import { describeRecord, summaryHead, summaryRows } from '../describe';
+import { aside, type Block, type Cell, heading, type Phrase, paragraph } from '../../pdf/blocks';
+import { buildSummaryRow, describeRecord, summaryHead } from '../describe';
+import type { Dossier } from '../dossiers';
 import { fullTitleOf } from '../names';
 import { startChapter } from './chapter';
-import { longTable, neighbours, writePage } from './html';
+import { longTable, neighbours, startPage } from './html';
 import { paths } from './layout';
-import { loadRecordBatch, type PackLog, type RecordBatch } from './log';
-import { inSlices, type Pack, recordsWithIds } from './pack';
+import type { PackLog } from './log';
+import { inSlices, type Pack } from './pack';
+import { type RecordBatch, readRecordBatches } from './record-batches';
 import { startSpreadsheets } from './spreadsheets';
 import type { Section } from './survey';
 
@@ -22,8 +25,8 @@ export interface Written {
   chapter: Block[];
 }
 
-/** Loading a batch takes several round trips, which overlap with writing the batches before it. */
-const prefetchedBatchCount = 2;
+/** Requests, prefetched batches and file copies advance only between ticks of the event loop. */
+const recordsPerTick = 20;
 
 /** Writes a section's record pages and list, and collects its chapter of the report. */
 function startSection(pack: Pack, { register, pages, count }: Section, spreadsheets: Phrase[]) {
@@ -34,24 +37,27 @@ function startSection(pack: Pack, { register, pages, count }: Section, spreadshe
   const pagePaths = pages.map(({ path }) => path);
   let pageIndex = 0;
 
-  async function addPage({ dossiers, naming }: RecordBatch): Promise<void> {
-    const linking = { ...naming, hrefOf: pack.hrefOf };
-    const records = dossiers.map(({ record }) => record);
-    const rows = summaryRows(register, records, linking);
-    const blocks: Content[] = [];
-    for (const dossier of dossiers) {
-      const { record } = dossier;
-      blocks.push(
-        heading(2, fullTitleOf(register, record), record.id),
-        ...describeRecord(register.own, dossier, linking),
-      );
-    }
-    chapter.add(records, rows, blocks);
-    const navigation = neighbours({ text: `List of ${noun.many}`, href: paths.page(name) }, pagePaths, pageIndex);
+  function startNextPage(naming: Naming) {
     const pageTitle = pages.length > 1 ? `${title} in full, page ${pageIndex + 1}` : `${title} in full`;
-    await writePage(pack, pagePaths[pageIndex] as string, pageTitle, [navigation, ...blocks]);
-    await list.add(rows);
+    const page = startPage(pack, pagePaths[pageIndex] as string, pageTitle);
+    page.add([neighbours({ text: `List of ${noun.many}`, href: paths.page(name) }, pagePaths, pageIndex)]);
     pageIndex += 1;
+    const linking = { ...naming, hrefOf: pack.hrefOf };
+    const summaryRows: Cell[][] = [];
+    return {
+      add(dossier: Dossier): void {
+        const { record } = dossier;
+        const summaryRow = buildSummaryRow(register, record, linking);
+        const blocks = [
+          heading(2, fullTitleOf(register, record), record.id),
+          ...describeRecord(register.own, dossier, linking),
+        ];
+        page.add(blocks);
+        summaryRows.push(summaryRow);
+        chapter.add(record, summaryRow, blocks);
+      },
+      close: () => Promise.all([page.close(), list.add(summaryRows)]),
+    };
   }
 
   async function close(): Promise<Block[]> {
@@ -59,7 +65,7 @@ function startSection(pack: Pack, { register, pages, count }: Section, spreadshe
     return chapter.blocks();
   }
 
-  return { addPage, close };
+  return { startNextPage, close };
 }
 
 /** Reads each of a register's records once, and writes it to the CSVs, the log, the pages and the report. */
@@ -73,27 +79,32 @@ export async function writeRegister(pack: Pack, log: PackLog, register: Register
   const name = section ? register.name : title.text.toLowerCase().replaceAll(' ', '-');
   const sheets = startSpreadsheets(pack.bag, register, name, title.text);
 
-  async function writeBatches(idBatches: Iterable<string[]>, addPage?: (batch: RecordBatch) => Promise<void>) {
-    const loadBatch = async (ids: string[]) =>
-      loadRecordBatch(pack, register, await recordsWithIds(pack, register, ids));
-    for await (const batch of loadAhead(idBatches, prefetchedBatchCount, loadBatch)) {
-      const records = batch.dossiers.map(({ record }) => record);
-      await Promise.all([log.add(register, batch), sheets.add(records, batch.naming)]);
-      await addPage?.(batch);
-      pack.advance(records.length);
+  async function writeBatch(batch: RecordBatch, addToPage?: (dossier: Dossier) => void): Promise<void> {
+    for (const records of inSlices(batch.records, recordsPerTick)) {
+      for (const record of records) {
+        const dossier = batch.buildDossier(record);
+        log.add(register, dossier, batch);
+        sheets.add(record, batch.naming);
+        addToPage?.(dossier);
+      }
+      await setImmediate();
     }
+    await Promise.all([log.flush(), sheets.flush()]);
+    pack.advance(batch.records.length);
   }
 
   let chapter: Block[] = [];
   if (section) {
-    const { addPage, close } = startSection(pack, section, sheets.links);
-    await writeBatches(
-      section.pages.map(({ ids }) => ids),
-      addPage,
-    );
+    const { startNextPage, close } = startSection(pack, section, sheets.links);
+    const idsByPage = section.pages.map(({ ids }) => ids);
+    for await (const batch of readRecordBatches(pack, register, idsByPage)) {
+      const page = startNextPage(batch.naming);
+      await writeBatch(batch, page.add);
+      await page.close();
+    }
     chapter = await close();
   }
-  await writeBatches(inSlices(parts));
+  for await (const batch of readRecordBatches(pack, register, inSlices(parts))) await writeBatch(batch);
   await sheets.close();
   return { register, title, count: (section?.count ?? 0) + parts.length, spreadsheets: sheets.links, chapter };
 }

@@ -2,7 +2,7 @@ import {
   cellsOf,
   columnsOf,
   csvHeadOf,
-  csvRowsOf,
+  formatCsvRow,
   headingsOf,
   type Naming,
   registerColumns,
@@ -16,45 +16,38 @@ import { fullTitleOf } from '../names';
 import type { Bag } from './bag';
 import { paths } from './layout';
 
-/** A register's CSV, and one for each kind of child row. */
+/** Starts a register's CSV, and one for each kind of child row. */
 export function startSpreadsheets(bag: Bag, register: Register, name: string, title: string) {
-  const { noun, own } = register;
-  const sheet = (
-    text: string,
-    href: string,
-    head: string,
-    rowsOf: (records: BaseRecord[], naming: Naming) => string[],
-  ) => ({
-    link: { text: `${text} (CSV)`, href } satisfies Phrase,
-    draft: bag.createDraft(href, head),
-    rowsOf,
-  });
-  const columns = registerColumns(register);
-  const sheets = [
-    sheet(title, paths.csv(name), csvHeadOf(columns), (records, naming) => csvRowsOf(columns, records, naming)),
-  ];
-
-  for (const [child, field] of listReadableFields(own)) {
-    if (field.kind !== 'rows') continue;
-    const childColumns = columnsOf(field.fields);
-    const head = csvHead([capitalised(noun.one), ...headingsOf(childColumns), 'Record ID', 'Row ID']);
-    const rowsOf = (record: BaseRecord, naming: Naming) =>
-      (valueAt(record, child) as { id: string }[]).map((row) =>
-        csvRow([asText(fullTitleOf(register, record)), ...cellsOf(childColumns, row, naming), record.id, row.id]),
-      );
-    sheets.push(
-      sheet(field.label, paths.csv(`${name}-${child}`), head, (records, naming) =>
-        records.flatMap((record) => rowsOf(record, naming)),
-      ),
-    );
+  const links: Phrase[] = [];
+  function createSheet(label: string, path: string, header: string) {
+    links.push({ text: `${label} (CSV)`, href: path });
+    return bag.createDraft(path, header);
   }
+  const recordColumns = registerColumns(register);
+  const recordSheet = createSheet(title, paths.csv(name), csvHeadOf(recordColumns));
+  const children = listReadableFields(register.own).flatMap(([fieldName, field]) => {
+    if (field.kind !== 'rows') return [];
+    const columns = columnsOf(field.fields);
+    const header = csvHead([capitalised(register.noun.one), ...headingsOf(columns), 'Record ID', 'Row ID']);
+    return { fieldName, columns, sheet: createSheet(field.label, paths.csv(`${name}-${fieldName}`), header) };
+  });
+  const sheets = [recordSheet, ...children.map(({ sheet }) => sheet)];
 
   return {
-    links: sheets.map(({ link }) => link),
-    add: (records: BaseRecord[], naming: Naming) =>
-      Promise.all(sheets.map(({ draft, rowsOf }) => draft.write(rowsOf(records, naming)))),
+    links,
+    add(record: BaseRecord, naming: Naming): void {
+      recordSheet.append(formatCsvRow(recordColumns, record, naming));
+      for (const { fieldName, columns, sheet } of children) {
+        for (const row of valueAt(record, fieldName) as { id: string }[]) {
+          sheet.append(
+            csvRow([asText(fullTitleOf(register, record)), ...cellsOf(columns, row, naming), record.id, row.id]),
+          );
+        }
+      }
+    },
+    flush: () => Promise.all(sheets.map((sheet) => sheet.flush())),
     async close(): Promise<void> {
-      for (const { draft } of sheets) await draft.close();
+      for (const sheet of sheets) await sheet.close();
     },
   };
 }

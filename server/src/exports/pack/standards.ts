@@ -23,8 +23,8 @@ import {
   table,
 } from '../../pdf/blocks';
 import { readinessOf } from '../../readiness/readiness';
-import { summaryHead, summaryRows } from '../describe';
-import { fileLink } from './files';
+import { buildSummaryRow, summaryHead } from '../describe';
+import { buildFileLink } from './file-index';
 import { writePage } from './html';
 import { paths } from './layout';
 import { registersServing } from './narrowing';
@@ -49,7 +49,10 @@ async function linkedRecords(pack: Pack, register: Register, all: readonly BaseR
   const linking = { ...(await pack.namer(register.own, records)), hrefOf: pack.hrefOf };
   return [
     heading(2, capitalised(register.noun.many)),
-    table(summaryHead(register), summaryRows(register, records, linking)),
+    table(
+      summaryHead(register),
+      records.map((record) => buildSummaryRow(register, record, linking)),
+    ),
   ];
 }
 
@@ -63,7 +66,7 @@ async function evidenceFor(pack: Pack, obligation: Obligation, assessed: Obligat
     pack.namer({}, []),
   ]);
   const files = evidence.map((document) => [
-    fileLink(pack, document),
+    buildFileLink(pack, document),
     document.uploadedAt ? formatInstant(document.uploadedAt, timeZone) : '',
     document.expiresAt ? formatDay(document.expiresAt) : 'None',
   ]);

@@ -4,12 +4,25 @@ import { documentHolders } from '@compliance/domain/documents/holders';
 import type { Scope } from '@compliance/domain/exports/export';
 import { modules } from '@compliance/domain/modules';
 import { may, visible } from '@compliance/domain/records/access';
-import { and, atLeast, atMost, everything, is, notDeleted, oneOf, or } from '@compliance/domain/records/filter';
+import {
+  and,
+  atLeast,
+  atMost,
+  between,
+  everything,
+  type Filter,
+  is,
+  notDeleted,
+  oneOf,
+  or,
+} from '@compliance/domain/records/filter';
 import { readListParams } from '@compliance/domain/records/listing';
-import { type Register, valueAt } from '@compliance/domain/records/register';
+import { type Collection, type Register, type Row, valueAt } from '@compliance/domain/records/register';
 import { type Period, periodOf } from '@compliance/domain/time/dates';
 import type { Reading } from '../../context';
+import type { Query, Reader } from '../../ports/store';
 import { inBatches } from '../../records/list';
+import { prefetchItems } from '../../records/prefetch';
 import { partRegistersOf } from '../dossiers';
 import { paths } from './layout';
 import { narrowingOf } from './narrowing';
@@ -37,113 +50,119 @@ export interface Survey {
   documentIds: string[];
 }
 
-const recordsToAPage = 100;
-const partsLikeOneRecord = 20;
-const limit = 2000;
+const recordsPerPage = 100;
+/** This many parts take as much of a page as one record. */
+const partsPerRecord = 20;
+const batchSize = 2000;
 
-/** The records that were created or changed in the period, or in force during it. */
-async function idsOfPeriod({ tx, now }: Reading, register: Register, period: Period): Promise<Set<string>> {
+async function scanRows<R extends Row>(
+  tx: Reader,
+  collection: Collection<R>,
+  query: Query,
+  visitRow: (row: R) => void,
+) {
+  for await (const rows of prefetchItems(inBatches(tx, collection, { ...query, limit: batchSize })))
+    rows.forEach(visitRow);
+}
+
+/** Returns those of `ids` whose records were created or changed in the period, or were in force during it. */
+async function filterByPeriod(
+  { tx, now }: Reading,
+  register: Register,
+  period: Period,
+  ids: string[],
+): Promise<string[]> {
   const { start, end } = period;
-  const ids = new Set<string>();
-  const changed = and(
-    is('entity', register.name),
-    atLeast('at', start),
-    atMost('at', end),
-    oneOf('action', Object.keys(changeActions)),
-  );
-  for await (const entries of inBatches(tx, sealedLog, {
-    where: changed,
-    sort: { field: 'at' },
-    fields: ['at', 'entityId'],
-    limit,
-  })) {
-    for (const { entityId } of entries) ids.add(entityId);
-  }
   const inForce = and(
     register.inForce?.(period) ?? atMost('createdAt', end),
     or(notDeleted, atLeast('deletedAt', start)),
   );
   // A record's own times count as well, so that taking entries out of the log cannot take it out of a pack.
-  const where = or(inForce, ...['createdAt', 'updatedAt'].map((time) => and(atLeast(time, start), atMost(time, end))));
+  const where = or(inForce, between('createdAt', start, end), between('updatedAt', start, end));
+  const unmatchedIds = new Set(ids);
   for (const asAt of end < now ? [undefined, end] : [undefined]) {
-    for await (const records of inBatches(tx, register, { where, asAt, fields: [], limit })) {
-      for (const { id } of records) ids.add(id);
-    }
+    await scanRows(tx, register, { where, asAt, fields: [] }, ({ id }) => unmatchedIds.delete(id));
+    if (unmatchedIds.size === 0) return ids;
   }
-  return ids;
+  const changes = and(
+    is('entity', register.name),
+    between('at', start, end),
+    oneOf('action', Object.keys(changeActions)),
+  );
+  const query = { where: changes, sort: { field: 'at' }, fields: ['at', 'entityId'] };
+  await scanRows(tx, sealedLog, query, ({ entityId }) => unmatchedIds.delete(entityId));
+  return ids.filter((id) => !unmatchedIds.has(id));
 }
 
-export async function surveyOf(reading: Reading, scope: Scope): Promise<Survey> {
+/** Returns the ids of the register's records that are in `scope`, in its default order. */
+async function findRecordIds(reading: Reading, scope: Scope, register: Register, narrowing: Filter): Promise<string[]> {
   const { tx, viewer, timeZone } = reading;
-  const narrowing = await narrowingOf(tx, scope);
-  const narrowed = scope.recordIds.length + scope.standardIds.length > 0;
-  const survey: Survey = { sections: [], parts: new Map(), pageOf: new Map(), documentIds: [] };
+  const { sort } = readListParams(register, {}, viewer, reading);
+  const query = { where: and(visible(register, viewer), narrowing), sort, fields: [sort.field] };
+  const ids: string[] = [];
+  await scanRows(tx, register, query, ({ id }) => ids.push(id));
+  if (scope.recordIds.length > 0 || ids.length === 0) return ids;
+  return filterByPeriod(reading, register, periodOf(scope.from, scope.to, timeZone), ids);
+}
 
-  async function idsIn(register: Register): Promise<string[]> {
-    const wanted =
-      scope.recordIds.length > 0
-        ? new Set(scope.recordIds)
-        : await idsOfPeriod(reading, register, periodOf(scope.from, scope.to, timeZone));
-    const { sort } = readListParams(register, {}, viewer, reading);
-    const where = and(visible(register, viewer), narrowing(register));
-    const ids: string[] = [];
-    for await (const records of inBatches(tx, register, { where, sort, fields: [sort.field], limit })) {
-      for (const { id } of records) if (wanted.delete(id)) ids.push(id);
-    }
-    return ids;
+/** Returns the ids of these records' parts by register, and the number of parts that each record has. */
+async function findParts({ tx, viewer }: Reading, parentRegister: Register, parentIds: ReadonlySet<string>) {
+  const idsByRegister = new Map<Register, string[]>();
+  const countsByParentId = new Map<string, number>();
+  for (const { register, field, only = everything } of partRegistersOf(parentRegister)) {
+    const partIds: string[] = [];
+    await scanRows(tx, register, { where: and(only, visible(register, viewer)), fields: [field] }, (part) => {
+      const parentId = String(valueAt(part, field));
+      if (!parentIds.has(parentId)) return;
+      partIds.push(part.id);
+      countsByParentId.set(parentId, (countsByParentId.get(parentId) ?? 0) + 1);
+    });
+    idsByRegister.set(register, partIds);
   }
+  return { idsByRegister, countsByParentId };
+}
 
-  /** Notes the parts of these records, and answers how many each has. */
-  async function countParts(whole: Register, ids: ReadonlySet<string>): Promise<Map<string, number>> {
-    const counts = new Map<string, number>();
-    for (const { register, field, only = everything } of partRegistersOf(whole)) {
-      const found: string[] = [];
-      for await (const parts of inBatches(tx, register, {
-        where: and(only, visible(register, viewer)),
-        fields: [field],
-        limit,
-      })) {
-        for (const part of parts) {
-          const wholeId = String(valueAt(part, field));
-          if (!ids.has(wholeId)) continue;
-          found.push(part.id);
-          counts.set(wholeId, (counts.get(wholeId) ?? 0) + 1);
-        }
-      }
-      survey.parts.set(register, found);
+function paginateRecords({ name }: Register, ids: readonly string[], partCounts: Map<string, number>): RecordPage[] {
+  const pages: RecordPage[] = [];
+  let pageSize = recordsPerPage;
+  for (const id of ids) {
+    if (pageSize >= recordsPerPage) {
+      pages.push({ path: paths.page(`${name}-records-${pages.length + 1}`), ids: [] });
+      pageSize = 0;
     }
-    return counts;
+    pages.at(-1)?.ids.push(id);
+    pageSize += 1 + (partCounts.get(id) ?? 0) / partsPerRecord;
   }
+  return pages;
+}
+
+export async function surveyRecords(reading: Reading, scope: Scope): Promise<Survey> {
+  const { tx, viewer } = reading;
+  const getNarrowing = await narrowingOf(tx, scope);
+  const isNarrowed = scope.recordIds.length + scope.standardIds.length > 0;
+  const sections: Section[] = [];
+  const parts: Survey['parts'] = new Map();
+  const pageOf: Survey['pageOf'] = new Map();
 
   for (const register of modules) {
     if (!scope.modules.includes(register.name) || !may(viewer, 'read', register)) continue;
-    const ids = await idsIn(register);
-    if (narrowed && ids.length === 0) continue;
-    const partCounts = await countParts(register, new Set(ids));
-    const pages: RecordPage[] = [];
-    let filled = recordsToAPage;
-    for (const id of ids) {
-      if (filled >= recordsToAPage) {
-        pages.push({ path: paths.page(`${register.name}-records-${pages.length + 1}`), ids: [] });
-        filled = 0;
-      }
-      const page = pages.at(-1) as RecordPage;
-      page.ids.push(id);
-      survey.pageOf.set(id, page);
-      filled += 1 + (partCounts.get(id) ?? 0) / partsLikeOneRecord;
-    }
-    survey.sections.push({ register, count: ids.length, pages });
+    const ids = await findRecordIds(reading, scope, register, getNarrowing(register));
+    if (isNarrowed && ids.length === 0) continue;
+    const { idsByRegister, countsByParentId } = await findParts(reading, register, new Set(ids));
+    for (const [partRegister, partIds] of idsByRegister) parts.set(partRegister, partIds);
+    const pages = paginateRecords(register, ids, countsByParentId);
+    for (const page of pages) for (const id of page.ids) pageOf.set(id, page);
+    sections.push({ register, count: ids.length, pages });
   }
-  for (const [register, ids] of survey.parts)
-    survey.parts.set(
-      register,
-      ids.filter((id) => !survey.pageOf.has(id)),
-    );
+  for (const [register, partIds] of parts) {
+    const idsWithoutPage = partIds.filter((id) => !pageOf.has(id));
+    parts.set(register, idsWithoutPage);
+  }
 
-  // Files that a record once held are taken too, since its history names them.
+  // Files that a record once held are included too, since its history names them.
   const documentIds = new Set<string>();
-  for await (const holders of inBatches(tx, documentHolders, { fields: ['documentId', 'recordId'], limit })) {
-    for (const { documentId, recordId } of holders) if (survey.pageOf.has(recordId)) documentIds.add(documentId);
-  }
-  return { ...survey, documentIds: [...documentIds].sort() };
+  await scanRows(tx, documentHolders, { fields: ['documentId', 'recordId'] }, ({ documentId, recordId }) => {
+    if (pageOf.has(recordId)) documentIds.add(documentId);
+  });
+  return { sections, parts, pageOf, documentIds: [...documentIds].sort() };
 }

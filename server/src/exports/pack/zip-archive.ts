@@ -47,12 +47,13 @@ export interface EntryOptions {
   store?: boolean;
 }
 
-/** Writes a ZIP to a working file. Each call must be awaited before the next. */
+/** Writes a ZIP to a working file. Entries are queued, and written one at a time. */
 export class ZipArchive {
   private readonly zip = new ZipStream({ zlib: { level: 1, chunkSize: 256 * 1024 } });
   private readonly hash = createHash('sha256');
   private readonly output: WorkingFile;
-  private pendingEntry = Promise.resolve();
+  private lastEntry = Promise.resolve();
+  private queuedBytes = 0;
   private sizeBytes = 0;
 
   /** A ZIP's times have no zone, so `wallClock` is the organisation's local time. */
@@ -68,22 +69,26 @@ export class ZipArchive {
     this.output = new WorkingFile(files, blocks);
   }
 
-  /** Resolves once the entry has started, so that it is compressed while the caller works. The next call reports a failure. */
+  /** Resolves at once while the queue has room, so that the caller can continue. A later call reports any failure. */
   async addBuffer(path: string, content: Buffer, options: EntryOptions): Promise<void> {
-    await this.pendingEntry;
-    this.pendingEntry = this.writeEntry(path, content, options);
-    this.pendingEntry.catch(() => {});
+    this.queuedBytes += content.length;
+    const entry = this.enqueueEntry(async () => {
+      await this.writeEntry(path, content, options);
+      this.queuedBytes -= content.length;
+    });
+    if (this.queuedBytes > maxBufferedBytes) await entry;
   }
 
   /** Resolves once `chunks` has been read to its end. */
-  async addStream(path: string, chunks: AsyncIterable<Buffer>, options: EntryOptions): Promise<void> {
-    await this.pendingEntry;
-    const source = Readable.from(chunks, { objectMode: false });
-    await this.writeEntry(path, source, options).finally(() => source.destroy());
+  addStream(path: string, chunks: AsyncIterable<Buffer>, options: EntryOptions): Promise<void> {
+    return this.enqueueEntry(() => {
+      const source = Readable.from(chunks, { objectMode: false });
+      return this.writeEntry(path, source, options).finally(() => source.destroy());
+    });
   }
 
   async finish() {
-    await this.pendingEntry;
+    await this.lastEntry;
     this.zip.finalize();
     const file = await this.output.received;
     return { file, sha256: this.hash.digest('hex'), sizeBytes: this.sizeBytes };
@@ -92,6 +97,13 @@ export class ZipArchive {
   discard(): Promise<void> {
     this.zip.destroy();
     return this.output.discard();
+  }
+
+  /** After an entry fails, every later one rejects with the same error. */
+  private enqueueEntry(write: () => Promise<void>): Promise<void> {
+    this.lastEntry = this.lastEntry.then(write);
+    this.lastEntry.catch(() => {});
+    return this.lastEntry;
   }
 
   private async writeEntry(name: string, source: Buffer | Readable, { store = false }: EntryOptions): Promise<void> {
