@@ -70,8 +70,6 @@ export function createFileStore(root: string): FileStore {
       };
     },
 
-    exists: async (key) => (await stat(pathOf(key)).catch(ignoreMissingFile)) !== undefined,
-
     async open(key) {
       try {
         const file = await open(pathOf(key), 'r');

@@ -10,39 +10,47 @@ import { copyFiles, getBackupPaths, listStoredFiles, writeManifest } from './bac
 import { type AdminCommand, locateDatabase, resolvePathArgument } from './command';
 
 /**
- * Dumps the database and lists its files from one snapshot. A file is durable before its row commits and is never
- * modified, so the files can be copied after the snapshot ends.
+ * Dumps the database and copies its files, both from one snapshot. A file is durable before its row commits and is
+ * never modified, so its copy can finish after the snapshot ends.
  */
-const dumpSnapshot = (config: pg.ClientConfig, dumpPath: string) =>
-  withOwner(config, async (owner) => {
+async function copySnapshot(config: pg.ClientConfig, filesDir: string, directory: string) {
+  const paths = getBackupPaths(directory);
+  const { pendingHashes, ...snapshot } = await withOwner(config, async (owner) => {
     await owner.query('BEGIN ISOLATION LEVEL REPEATABLE READ READ ONLY');
     await owner.query('SET LOCAL idle_in_transaction_session_timeout = 0');
     const takenAt = systemClock.now();
-    const [snapshot] = (await owner.query('SELECT pg_export_snapshot() AS id')).rows;
+    const [{ id: snapshotId }] = (await owner.query('SELECT pg_export_snapshot() AS id')).rows;
     const migrations = await listAppliedMigrations(owner);
     if (migrations.length === 0) throw new Error('The database at DATABASE_URL is empty. There is nothing to back up.');
     const files = await listStoredFiles(owner);
     // pg_dump would create the file readable by everyone.
-    await writeFile(dumpPath, '', { flag: 'wx', mode: 0o600 });
-    await dumpDatabase(config, snapshot.id, dumpPath);
+    await writeFile(paths.dump, '', { flag: 'wx', mode: 0o600 });
+    const pendingHashes = copyFiles(
+      createFileStore(filesDir),
+      await volumeFileStore(paths.files),
+      files.map(fileKeyOf),
+    );
+    // Prevents an unhandled rejection while the dump is running.
+    pendingHashes.catch(() => {});
+    await dumpDatabase(config, snapshotId, paths.dump);
     await owner.query('COMMIT');
-    return { takenAt, migrations, files };
+    return { takenAt, migrations, files, pendingHashes };
   });
+  return { ...snapshot, hashes: await pendingHashes };
+}
 
 export const backup: AdminCommand = {
   takes: ['DIR'],
   summary: 'Copy the database and its files, as of one instant, into a new directory. The servers can keep running',
   async run({ databaseUrl, filesDir }, directoryArgument) {
     const directory = resolvePathArgument(directoryArgument);
-    const paths = getBackupPaths(directory);
     const config = await locateDatabase(databaseUrl);
     await mkdir(directory, { recursive: true, mode: 0o700 });
     if ((await readdir(directory)).length > 0) {
       throw new Error(`${directory} is not empty. Give each backup a new directory.`);
     }
 
-    const { takenAt, migrations, files } = await dumpSnapshot(config, paths.dump);
-    const hashes = await copyFiles(createFileStore(filesDir), await volumeFileStore(paths.files), files.map(fileKeyOf));
+    const { takenAt, migrations, files, hashes } = await copySnapshot(config, filesDir, directory);
     await writeManifest(directory, takenAt, migrations);
 
     const mismatches = files.flatMap(({ id, sha256, isDeleted }, index) =>

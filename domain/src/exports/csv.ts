@@ -1,10 +1,11 @@
+import { truncateText } from '../records/excerpt';
 import { type Instant, localPartsOf } from '../time/dates';
 
 /** Without it, Excel reads UTF-8 as the computer's own code page. */
 const byteOrderMark = '\ufeff';
 
 /** Excel spills a longer cell into new rows of its own making, where it could begin a formula. */
-const longestCell = 32_000;
+const maxCellLength = 32_000;
 
 /** What a spreadsheet would run, or would spoil by reading it as a number or date: `007`, `1.10`, `3-4`, `1e5`. */
 const misread = /^(?:\s*[=+\-@＝＋－＠]|['\t\r\n]|(?:0\d+|\d{12,}|\d+\.\d*0|\d+[-/eE]\d+)$)/;
@@ -14,14 +15,14 @@ export const asText = (text: string) => (misread.test(text) ? `'${text}` : text)
 
 const needsQuotes = /[",;\t\r\n]/;
 
-const quoted = (cell: string) => (cell !== '' && needsQuotes.test(cell) ? `"${cell.replaceAll('"', '""')}"` : cell);
+const quoteCell = (cell: string) => (cell !== '' && needsQuotes.test(cell) ? `"${cell.replaceAll('"', '""')}"` : cell);
 
-const fitting = (cell: string) => cell.slice(0, longestCell).replace(/[\ud800-\udbff]$/, '');
+const truncateCell = (cell: string) => truncateText(cell, maxCellLength);
 
-/** One row of RFC 4180. A cell that is too long for Excel goes on in the row below. */
+/** One row of RFC 4180. A cell that is too long for Excel continues in the row below. */
 export function csvRow(cells: readonly string[]): string {
-  if (cells.every((cell) => cell.length <= longestCell)) return `${cells.map(quoted).join(',')}\r\n`;
-  return csvRow(cells.map(fitting)) + csvRow(cells.map((cell) => asText(cell.slice(fitting(cell).length))));
+  if (cells.every((cell) => cell.length <= maxCellLength)) return `${cells.map(quoteCell).join(',')}\r\n`;
+  return csvRow(cells.map(truncateCell)) + csvRow(cells.map((cell) => asText(cell.slice(truncateCell(cell).length))));
 }
 
 export const csvHead = (headings: readonly string[]) => byteOrderMark + csvRow(headings);

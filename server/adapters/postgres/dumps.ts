@@ -62,7 +62,9 @@ function runClientProgram(program: string, args: string[], config: pg.ClientConf
 
 /** Dumps the database as seen by the open transaction that exported `snapshotId`. */
 export async function dumpDatabase(config: pg.ClientConfig, snapshotId: string, dumpPath: string): Promise<void> {
-  await runClientProgram('pg_dump', ['--format=custom', `--snapshot=${snapshotId}`, `--file=${dumpPath}`], config);
+  // At the default level, compression takes most of pg_dump's time.
+  const args = ['--format=custom', '--compress=1', `--snapshot=${snapshotId}`, `--file=${dumpPath}`];
+  await runClientProgram('pg_dump', args, config);
 }
 
 /** Restores a dump in one transaction. The connecting role becomes the owner of every object. */

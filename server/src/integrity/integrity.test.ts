@@ -102,6 +102,12 @@ describeApi(
         'It differs from the log in: Investigation notes.',
       ],
       [
+        'an edited note',
+        'incident',
+        `UPDATE incidents SET notes = jsonb_set(notes, '{0,text}', '"Nothing"') WHERE id = $1`,
+        'It differs from the log in: Investigation notes.',
+      ],
+      [
         'a record marked deleted',
         'incident',
         'UPDATE incidents SET deleted_at = now() WHERE id = $1',

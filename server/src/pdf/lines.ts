@@ -119,7 +119,14 @@ class Paragraph {
   }
 }
 
-function wrap(paragraph: Paragraph, width: number): Line[] {
+/** Most cells are shorter than this and fit on one line, which one measurement shows. */
+const maxShortTextLength = 80;
+
+function wrapParagraph(paragraph: Paragraph, width: number): Line[] {
+  if (paragraph.text.length <= maxShortTextLength) {
+    const line = paragraph.trimmed(0, paragraph.text.length);
+    if (line.width <= width) return [line];
+  }
   const lines: Line[] = [];
   let [start, end, used] = [0, 0, 0];
   for (const next of paragraph.breaks(width)) {
@@ -140,4 +147,4 @@ export const linesOf = (fonts: Fonts, text: string, style: TextStyle, width: num
   text
     .normalize('NFC')
     .split(/\r\n|[\n\r\u2028\u2029]/)
-    .flatMap((part) => wrap(new Paragraph(fonts, part.replace(/\p{Cc}/gu, ' '), style), width));
+    .flatMap((part) => wrapParagraph(new Paragraph(fonts, part.replace(/\p{Cc}/gu, ' '), style), width));

@@ -27,7 +27,6 @@ export interface ReceiveOptions {
 export interface FileStore {
   /** Leaves nothing behind if `bytes` throws. A full volume fails with a 503. */
   receive(bytes: AsyncIterable<Uint8Array | string>, options?: ReceiveOptions): Promise<ReceivedFile>;
-  exists(key: FileKey): Promise<boolean>;
   /** Undefined if there is no such file. */
   open(key: FileKey): Promise<{ sizeBytes: number; bytes: Readable } | undefined>;
   /** Where a child process can read the file, or undefined if there is no such file. */

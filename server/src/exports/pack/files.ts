@@ -13,7 +13,7 @@ const maxListedProblemCount = 200;
 /** Returns the reason why the document has no file to copy, if it has none. */
 async function findAbsenceReason({ files }: Pack, document: Document): Promise<FileFault | undefined> {
   if (!document.uploadedAt) return 'awaited';
-  return (await files.exists(fileKeyOf(document))) ? undefined : 'missing';
+  return (await files.findPath(fileKeyOf(document))) ? undefined : 'missing';
 }
 
 /** Assigns a path to each stored file, so that pages can link to it before it is copied, and logs each document. */
