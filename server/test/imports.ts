@@ -61,6 +61,22 @@ export async function previewFile(registerName, content, settings = {}) {
   };
 }
 
+const baseColumns = {
+  incidents: { Date: '5/3/2026', Description: 'A fall', Reportable: 'No' },
+  complaints: { Received: '5/3/2026', Summary: 'A late shift' },
+  risks: { Risk: 'Fire', Likelihood: '1', Consequence: '2' },
+  tasks: { Task: 'Fire drill', Due: '5/3/2027' },
+  obligations: { Module: 'Core', Requirement: 'Keep records' },
+  workers: { Name: 'Lee Voss', Role: 'Driver' },
+};
+
+/** Previews one valid row with `columns` added or replaced. */
+export async function previewRow(register, columns, settings) {
+  const cells = { ...baseColumns[register], ...columns };
+  const csv = [Object.keys(cells), Object.values(cells)].map((row) => row.map((text) => `"${text}"`).join()).join('\n');
+  return (await previewFile(register, csv, settings)).rows[0];
+}
+
 const excelEpoch = DateTime.utc(1899, 12, 30);
 
 const parseAnyFormat = (text, formats) =>

@@ -25,6 +25,11 @@ function ColumnControl({ editor, column }: { editor: ImportEditor; column: Colum
         }
         disabled={isUpdating}
       />
+      {column.isUncertain && (
+        <Text size="small" colour="warning">
+          This is the closest fit. Check that it is right.
+        </Text>
+      )}
       {(column.hasMonthFirstDates || isMonthFirst) && (
         <CheckboxControl
           label={`Read "${column.heading}" with the month first`}

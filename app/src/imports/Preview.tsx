@@ -13,9 +13,10 @@ export function Preview({ preview }: { preview: ImportResponse }) {
   const router = useRouter();
   const { query } = useRoute();
   const unresolvedCount = preview.values.filter(({ isResolved }) => !isResolved).length;
+  const uncertainCount = preview.columns.filter(({ isUncertain }) => isUncertain).length;
   const tabs = [
     { value: 'rows', label: 'Rows' },
-    { value: 'columns', label: 'Columns' },
+    { value: 'columns', label: uncertainCount > 0 ? `Columns (${uncertainCount} to check)` : 'Columns' },
     {
       value: 'values',
       label: unresolvedCount > 0 && preview.counts.invalid > 0 ? `Values (${unresolvedCount} unmatched)` : 'Values',

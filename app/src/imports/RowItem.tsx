@@ -1,4 +1,4 @@
-import { overflowTarget, type PreviewRow, type RowStatus, rowStatuses } from '@compliance/domain/imports/import';
+import { type PreviewRow, type RowStatus, rowStatuses, wholeRowTarget } from '@compliance/domain/imports/import';
 import type { ImportSettings, SettingsChanges } from '@compliance/domain/imports/settings';
 import { StyleSheet } from 'react-native';
 import { Badge, Button, Row, Stack, sizes, Text, type Tone } from '../ui';
@@ -31,7 +31,7 @@ function listRowActions(
   if (status === 'ignored') return [{ label: 'Treat as a record', changes: include }];
   if (status === 'excluded') return problems.length === 0 ? [{ label: 'Put back', changes: include }] : [];
   const leaveOut = { label: 'Leave out', changes: { excludedLines: [...excludedLines, line] } };
-  return problems.some(({ target }) => target === overflowTarget)
+  return problems.some(({ target }) => target === wholeRowTarget)
     ? [{ label: 'Accept as it is', changes: include }, leaveOut]
     : [leaveOut];
 }

@@ -1,7 +1,15 @@
 import type { Scalar } from '../records/filter';
 import { memoise } from '../records/memoise';
 import { formatCount } from '../records/wording';
-import { type DateTimeParts, getDateOrder, type ParseResult, parseDateTime, parseTime } from './dates';
+import {
+  type DateTimeParts,
+  getDateOrder,
+  isDateText,
+  isEmptyFormulaDate,
+  type ParseResult,
+  parseDateTime,
+  parseTime,
+} from './dates';
 import type { FieldHints, ImportContext } from './profile';
 import type { Target } from './targets';
 import { getFraction, isBlank, isPlaceholder, isSpreadsheetError, normaliseText, truncate } from './text';
@@ -14,6 +22,8 @@ export type CellParser = (text: string) => CellResult;
 export interface ColumnEvidence {
   texts: readonly string[];
   monthFirst: boolean;
+  /** The heading says that its times are in UTC. */
+  isUtc?: boolean;
 }
 
 const blank = { value: null };
@@ -27,11 +37,32 @@ export function parseInteger(text: string): number | undefined {
   return digits === undefined ? undefined : Number(digits) * (daysPerUnit[unit.toLowerCase()] ?? 1);
 }
 
-/** A time cell can carry a date, such as the epoch that a spreadsheet library adds. */
-export const parseTimeCell = (text: string) => parseTime(text.replace(/^\d{1,4}[-/]\d\d?[-/]\d{2,4}[ T]/, ''));
+const timeRange = /^(.{3,10}?) ?(?:-|–|to) ?(.{3,10})$/i;
 
-export const removeDatePrefix = (text: string, { datePrefix }: FieldHints) =>
+/** A time cell can be a range, or carry a date such as the epoch that a spreadsheet library adds. */
+export function parseTimeCell(text: string): ParseResult<string> {
+  const result = parseTime(text.replace(/^\d{1,4}[-/]\d\d?[-/]\d{2,4}[ T]/, ''));
+  const [, start = '', end = ''] = (result.error && timeRange.exec(text)) || [];
+  const { value } = parseTime(start);
+  // The start of "2:30 - 3pm" is not in the morning.
+  const sharesMeridiem = /m/i.test(end) && !/m/i.test(start);
+  return value && parseTime(end).value && !sharesMeridiem ? { value, notice: 'is saved as its start time' } : result;
+}
+
+const removeDatePrefix = (text: string, { datePrefix }: FieldHints) =>
   datePrefix ? text.replace(datePrefix, '') : text;
+
+const dateWithRemark = /^(.{5,40}?\d) ?(\(\D{1,80}\)|[*✓✔]+| [-–] \D{1,80}| by \D{1,40})$/;
+const doubtfulRemark = /\?|\b(tb[acd]|book|plan|expect|schedul|due|pend|await|confirm|check|not|or|[ap]m|night)/i;
+
+/** Removes the "(by phone)" of "6/3/26 (by phone)", unless the remark could change what the date means. */
+function removeDateRemark(text: string): string {
+  const [, date, remark = ''] = dateWithRemark.exec(text) ?? [];
+  return date && !doubtfulRemark.test(remark) && !isDateText(text) ? date : text;
+}
+
+/** The part of a cell that is parsed as a date. */
+export const extractDateText = (cell: string, hints: FieldHints) => removeDateRemark(removeDatePrefix(cell, hints));
 
 /** How strongly a column's unambiguous dates suggest that its ambiguous ones have the month first. */
 function assessMonthFirstEvidence(texts: readonly string[]): 'none' | 'weak' | 'strong' {
@@ -45,16 +76,19 @@ function assessMonthFirstEvidence(texts: readonly string[]): 'none' | 'weak' | '
 
 function createDateParser(
   { hints }: Target,
-  { texts, monthFirst }: ColumnEvidence,
+  { texts, monthFirst, isUtc }: ColumnEvidence,
   { today }: ImportContext,
 ): CellParser {
   const suspicion = monthFirst ? 'none' : assessMonthFirstEvidence(texts.map((cell) => removeDatePrefix(cell, hints)));
   // A near-future year is more likely a typing error than a date a century ago, and must be reported as one.
   const maxYear = hints.isPast ? Number(today.slice(0, 4)) + 10 : undefined;
   return memoise((cell): CellResult => {
-    const text = removeDatePrefix(cell, hints);
-    const result = parseDateTime(text, { monthFirst, maxYear });
-    if (result.error !== undefined || suspicion === 'none' || getDateOrder(text) !== 'ambiguous') return result;
+    if (isEmptyFormulaDate(cell)) return blank;
+    const text = extractDateText(cell, hints);
+    const result = parseDateTime(text, { monthFirst, maxYear, defaultOffset: isUtc ? 'Z' : undefined });
+    if (result.error !== undefined) return result;
+    if (suspicion === 'none' || getDateOrder(text) !== 'ambiguous')
+      return cell.endsWith(text) ? result : { ...result, notice: 'has a remark, which is kept under Other columns' };
     if (suspicion === 'strong')
       return { error: 'could be either of two dates, as others in this column have the month first' };
     return { ...result, notice: 'is read day first, although another date in this column has the month first' };
@@ -81,14 +115,9 @@ function findIdentifierError(text: string, paddedLength: number): string | undef
   return undefined;
 }
 
-function createTextParser(
-  { definition, hints }: Target,
-  { texts }: ColumnEvidence,
-  context: ImportContext,
-): CellParser {
+function createTextParser({ definition, hints, spellings }: Target, { texts }: ColumnEvidence): CellParser {
   const { max, long } = definition.kind === 'text' ? definition : { max: 0, long: false };
   const paddedLength = hints.isIdentifier ? getPaddedLength(texts) : 0;
-  const spellings = new Map(hints.getSpellings?.(context).map((name) => [normaliseText(name), name]));
   const getSpelling = memoise((text) => spellings.get(normaliseText(text)) ?? text);
   return (cell) => {
     const error = hints.isIdentifier ? findIdentifierError(cell, paddedLength) : undefined;
@@ -142,7 +171,7 @@ function createValueParser(target: Target, evidence: ColumnEvidence, context: Im
     case 'option':
       return memoise((text) => parseOption(target, text));
     case 'text':
-      return createTextParser(target, evidence, context);
+      return createTextParser(target, evidence);
   }
 }
 
@@ -151,7 +180,13 @@ export function createCellParser(target: Target, evidence: ColumnEvidence, conte
   // In prose, "None" and "N/A" are answers.
   const isProse = target.type === 'text' && !target.hints.isIdentifier;
   return (text) => {
-    if (text === '' || text === 'NULL' || (!isProse && isBlank(text)) || target.hints.blankPattern?.test(text))
+    if (
+      text === '' ||
+      text === 'NULL' ||
+      text === '-' ||
+      (!isProse && isBlank(text)) ||
+      target.hints.blankPattern?.test(text)
+    )
       return blank;
     return isSpreadsheetError(text)
       ? { error: 'is an error that the spreadsheet shows in place of a value' }

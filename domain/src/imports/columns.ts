@@ -1,11 +1,13 @@
-import { parseInteger, parseTimeCell, removeDatePrefix } from './cells';
-import { isDateText, resemblesDate } from './dates';
+import { extractDateText, parseInteger, parseTimeCell } from './cells';
+import { isDateText, parseDateTime, resemblesDate } from './dates';
 import { type HeadingMatch, type HeadingMatcher, hasExcludedWord } from './headings';
 import type { Column } from './profile';
 import type { Target } from './targets';
-import { getFraction, isPlaceholder } from './text';
+import { getFraction, isPlaceholder, normaliseText } from './text';
 
 const minScore = 35;
+/** Above this, the heading is a synonym with no unknown word. */
+const wholeHeadingScore = 90;
 const dynamicScore = 85;
 const valuesOnlyScore = 36;
 /** Values that name a field's choices are stronger evidence than a keyword or a last-resort match in a heading. */
@@ -15,14 +17,22 @@ const tieBreakScore = 0.01;
 /** An unused column that reaches this fraction of the used column's score is pointed out to the user. */
 const minAlternativeRatio = 0.85;
 
-const isYesOrNo = (text: string) => /^(y|n|yes|no|true|false)$/i.test(text);
+const isYesOrNo = (text: string) => /^(y|n|yes|no|true|false|x|✓|✔)$/i.test(text);
+
+function fitsDateTarget({ hints, latestDay, isRequired }: Target, cell: string): boolean {
+  const text = extractDateText(cell, hints);
+  const day = parseDateTime(text).value?.day;
+  if (day) return isRequired || !latestDay || day <= latestDay;
+  return resemblesDate(text) && !/^\d\d?\.\d\d?$/.test(text);
+}
 
 function fitsTarget(target: Target, text: string): boolean {
   if (target.hints.blankPattern?.test(text)) return true;
+  if (target.hints.unlikelyPattern?.test(text)) return false;
   switch (target.type) {
     case 'date':
     case 'instant':
-      return resemblesDate(removeDatePrefix(text, target.hints)) && !/^\d\d?\.\d\d?$/.test(text);
+      return fitsDateTarget(target, text);
     case 'time':
       return !parseTimeCell(text).error;
     case 'integer':
@@ -41,9 +51,10 @@ function weightByValues(target: Target, { samples }: Column, { score, isCertain 
   if (values.length === 0) return score * 0.7;
   const fit = getFraction(values, (text) => fitsTarget(target, text));
   if (fit < 0.3 && !isCertain) return 0;
-  const { pattern } = target.hints;
+  const { pattern, requiresPattern } = target.hints;
   const patternFit = pattern && getFraction(values, (text) => pattern.test(text.slice(0, 200)));
   if (target.key === 'sourceId' && patternFit !== 1) return 0;
+  if (requiresPattern && !isCertain && (patternFit ?? 0) < 0.3) return 0;
   // Any text fits a text field, so a typed field that fits equally well wins.
   let specificity = target.definition.kind === 'text' || target.definition.kind === 'user' ? 0.92 : 1;
   if (patternFit !== undefined) specificity = 0.84 + 0.14 * patternFit;
@@ -52,10 +63,16 @@ function weightByValues(target: Target, { samples }: Column, { score, isCertain 
 
 /** Recognises a column by its values alone, such as a choice with distinctive values or the date that every record needs. */
 function isRecognisedByValues(target: Target, column: Column): boolean {
-  const { key, type, isRequired, definition, hints } = target;
+  const { key, type, isRequired, definition, hints, spellings } = target;
   if (column.samples.length === 0) return false;
   const isMostly = (predicate: (text: string) => boolean) => getFraction(column.samples, predicate) >= 0.6;
   if (hasExcludedWord(column.heading, target)) return false;
+  if (
+    type === 'text' &&
+    spellings.size > 0 &&
+    isMostly((text) => text.length < 80 && spellings.has(normaliseText(text)))
+  )
+    return true;
   if (hints.recogniseColumn) return hints.recogniseColumn(column);
   if (isRequired && (type === 'instant' || type === 'date'))
     return isMostly((text) => /\D/.test(text) && isDateText(text));
@@ -90,7 +107,7 @@ function listCandidates(column: Column, { targets, matchHeading }: ColumnMatcher
       index,
       key: target.key,
       score: weightByValues(target, column, match),
-      isShared: target.hints.acceptsManyColumns && match.score > 90,
+      isShared: target.hints.acceptsManyColumns && match.score > wholeHeadingScore,
       isWeak: match.isWeak,
     })),
     ...(dynamicKey
@@ -158,6 +175,8 @@ export interface ColumnProposal {
   weakIndexes: number[];
   /** For a column that gives a required target, the index of an unused column that fits it almost as well. */
   alternativeIndexes?: Map<number, number>;
+  /** For an unused column, the key of the unused date or time target that its heading names but its values do not fit. */
+  unreadableKeys?: Map<number, string>;
   score: number;
 }
 
@@ -203,6 +222,20 @@ function findAlternatives(candidates: readonly Candidate[], { keys }: ColumnProp
   return alternativeIndexes;
 }
 
+function findUnreadableKeys(columns: readonly Column[], { keys }: ColumnProposal, { matchHeading }: ColumnMatcher) {
+  const usedKeys = new Set(keys.values());
+  const unreadableKeys = new Map<number, string>();
+  for (const column of columns) {
+    if (keys.has(column.index) || column.samples.every(isYesOrNo)) continue;
+    for (const [target, match] of matchHeading(column)) {
+      const isNamed = ['date', 'instant', 'time'].includes(target.type) && match.score > wholeHeadingScore;
+      if (isNamed && !usedKeys.has(target.key) && weightByValues(target, column, match) === 0)
+        unreadableKeys.set(column.index, target.key);
+    }
+  }
+  return unreadableKeys;
+}
+
 export function proposeColumns(sheetColumns: readonly Column[], matcher: ColumnMatcher): ColumnProposal {
   const exportCandidates = listExportCandidates(sheetColumns, matcher);
   if (exportCandidates) return assignCandidates(exportCandidates);
@@ -218,5 +251,9 @@ export function proposeColumns(sheetColumns: readonly Column[], matcher: ColumnM
     .filter(({ score }) => score >= minScore);
   const ranked = rankCandidates(candidates, matcher.targets);
   const proposal = assignWithRequirements(ranked, matcher.targets);
-  return { ...proposal, alternativeIndexes: findAlternatives(ranked, proposal, matcher.targets) };
+  return {
+    ...proposal,
+    alternativeIndexes: findAlternatives(ranked, proposal, matcher.targets),
+    unreadableKeys: findUnreadableKeys(columns, proposal, matcher),
+  };
 }

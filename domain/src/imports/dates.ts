@@ -9,6 +9,8 @@ export interface DateOptions {
   monthFirst?: boolean;
   /** The latest year that a two-digit year can stand for. */
   maxYear?: number;
+  /** The offset of a time that states none. */
+  defaultOffset?: string;
 }
 
 export interface DateTimeParts {
@@ -56,6 +58,8 @@ function parseThreeParts([first = '', second = '', third = '']: string[], option
 
   const monthNumber = getMonthNumber(month) || Number(month);
   if ([dayOfMonth, monthNumber, year].some((part) => Number.isNaN(Number(part)))) return notADate;
+  // A code such as 3017-2281-9940.
+  if (dayOfMonth.length > 2 && monthNumber > 99) return notADate;
   const day = buildDay(year, monthNumber, dayOfMonth, maxYear);
   if (day) return day < '1910' || day > '2100' ? { error: 'has an unlikely year' } : { value: day };
   if (!isYearFirst && !getMonthNumber(month) && buildDay(year, dayOfMonth, month, maxYear)) {
@@ -150,8 +154,14 @@ export function parseDateTime(text: string, options: DateOptions = {}): ParseRes
   if (!groups?.time) return { value: { day: day.value } };
   const time = parseTime(groups.time);
   if (time.error) return { error: 'has an impossible time of day' };
-  return { value: { day: day.value, time: time.value, offset: groups.zone && parseOffset(groups.zone) } };
+  return {
+    value: { day: day.value, time: time.value, offset: groups.zone ? parseOffset(groups.zone) : options.defaultOffset },
+  };
 }
+
+/** What a date formula shows when its input cell is empty: `0/01/1900`, or that day plus a few years. */
+export const isEmptyFormulaDate = (text: string) =>
+  /^(\d\d?[/.-]\w{1,3}[/.-](1899|190[0-5])|(1899|190[0-5])-\d\d-\d\d|00:00:00)$/.test(text);
 
 export const isDateText = (text: string) => !parseDateTime(text).error;
 

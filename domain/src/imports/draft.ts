@@ -1,4 +1,4 @@
-import type { RowMessage, SheetRow } from './import';
+import { type RowMessage, type SheetRow, wholeRowTarget } from './import';
 import type { Mapping } from './mapping';
 import type { Draft } from './profile';
 import { getFieldName } from './targets';
@@ -28,6 +28,13 @@ export class RowDraft implements Draft {
     return this.corrections?.get(key) ?? this.getSourceText(key);
   }
 
+  listUnmappedCells() {
+    const { keysByColumn, columnNames } = this.mapping;
+    return this.row.cells
+      .map((text, index) => ({ index, heading: columnNames.get(index) ?? '', text }))
+      .filter(({ index, text }) => text && !keysByColumn.has(index));
+  }
+
   isRejected(key: string): boolean {
     return this.rejectedKeys.has(key);
   }
@@ -38,7 +45,8 @@ export class RowDraft implements Draft {
 
   rejectValue(key: string, cause: string): void {
     const target = this.mapping.bindings.get(key)?.target;
-    const sentence = `${quoteCell(this.getText(key))} ${cause}.`;
+    const text = this.getText(key);
+    const sentence = `${text ? quoteCell(text) : 'The cell'} ${cause}.`;
     this.values[key] = null;
     this.rejectedKeys.add(key);
     this.keepSource(key);
@@ -54,6 +62,11 @@ export class RowDraft implements Draft {
 
   addProblem(key: string, message: string): void {
     this.problems.push(this.createMessage(key, message));
+  }
+
+  requireAcceptance(message: string, columnIndex?: number): void {
+    if (this.mapping.settings.includedLines.includes(this.row.line)) return;
+    this.problems.push(this.createMessage(wholeRowTarget, message, columnIndex));
   }
 
   addNotice(key: string, message: string): void {
@@ -92,8 +105,7 @@ export class RowDraft implements Draft {
     return indexes[0] === undefined ? '' : (cells[indexes[0]] ?? '');
   }
 
-  private createMessage(key: string, sentence: string): RowMessage {
-    const [index = -1] = this.getColumnIndexes(key);
+  private createMessage(key: string, sentence: string, index = this.getColumnIndexes(key)[0] ?? -1): RowMessage {
     const column = this.mapping.columnNames.get(index) ?? null;
     const location = [`Row ${this.row.line}`, column ?? this.mapping.bindings.get(key)?.target.label].filter(Boolean);
     return { field: getFieldName(key), target: key, column, message: `${location.join(', ')}: ${sentence}` };

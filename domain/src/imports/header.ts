@@ -1,5 +1,5 @@
 import { type ColumnMatcher, proposeColumns } from './columns';
-import { isDateText } from './dates';
+import { isDateText, isEmptyFormulaDate } from './dates';
 import { maxHeadingLength } from './heading-tokens';
 import { maxHeadingScore } from './headings';
 import type { SheetRow } from './import';
@@ -8,6 +8,7 @@ import { getColumnLetter, isBlank, truncate } from './text';
 
 const maxHeaderSearchRows = 40;
 const maxTitleRows = 3;
+const maxTitleCellCount = 4;
 const maxSampleRows = 200;
 
 export interface Header {
@@ -38,19 +39,35 @@ function buildHeadings([top, bottom]: readonly SheetRow[]): Column[] {
 const scoreHeader = (rows: readonly SheetRow[], matcher: ColumnMatcher) =>
   proposeColumns(buildHeadings(rows), matcher).score;
 
+const titleWords =
+  /\b(register|log|matrix|tracker|version|v\d|updated|as at|page \d|pty|ltd|inc|services|prepared|confidential|20\d\d)\b/i;
+
+/** A title can share its row with a version or a date. */
+function isTitleAbove(top: SheetRow, bottom: SheetRow): boolean {
+  if (countFilled(top) <= maxTitleCellCount && top.cells.some((text) => titleWords.test(text))) return true;
+  return countFilled(top) === 1 && top.cells.findIndex(Boolean) <= bottom.cells.findIndex(Boolean);
+}
+
+const hasRepeats = (texts: readonly string[]) => new Set(texts).size < texts.length;
+
+/** A group that changes what the dates below it mean, and not how well their headings match. */
+const dateGroup = /^(dates? (of )?)?(expiry|expires|completed|completion|issued?|renewal|due)( dates?| due)?$/i;
+
 /** Whether two adjacent rows are groups above subheadings, rather than a title above a header or a header above data. */
 function isTwoRowHeader(top: SheetRow, bottom: SheetRow, matcher: ColumnMatcher): boolean {
   if (bottom.line !== top.line + 1 || countFilled(bottom) < 2) return false;
   if ([...top.cells, ...bottom.cells].some(isDataValue)) return false;
   const hasSpanningGroup = bottom.cells.some((text, index) => text && !top.cells[index]);
-  const isTitle = countFilled(top) === 1 && top.cells.findIndex(Boolean) <= bottom.cells.findIndex(Boolean);
-  if (!hasSpanningGroup || isTitle) return false;
+  if (!hasSpanningGroup || isTitleAbove(top, bottom)) return false;
+
+  const groupedColumns = buildHeadings([top, bottom]).filter(({ subheading }) => subheading);
+  if (hasRepeats(groupedColumns.map(({ heading }) => heading))) return false;
 
   const [topScore, bottomScore] = [scoreHeader([top], matcher), scoreHeader([bottom], matcher)];
   const pairScore = scoreHeader([top, bottom], matcher);
   if (pairScore > Math.max(topScore, bottomScore) + 1) return true;
-  const hasRepeatedSubheadings = new Set(bottom.cells.filter(Boolean)).size < countFilled(bottom);
-  return hasRepeatedSubheadings && bottomScore > topScore;
+  const needsGroups = hasRepeats(bottom.cells.filter(Boolean)) || top.cells.some((text) => dateGroup.test(text));
+  return needsGroups && bottomScore > topScore;
 }
 
 /** The first row with the highest score. Dates and numbers in a row lower its score. */
@@ -91,7 +108,14 @@ export function findHeader(rows: readonly SheetRow[], matcher: ColumnMatcher, he
     const samples: string[] = [];
     for (const { cells } of fullRows) {
       const text = cells[index];
-      if (text && text !== heading && !isBlank(text) && samples.push(text) === maxSampleRows) break;
+      if (
+        text &&
+        text !== heading &&
+        !isBlank(text) &&
+        !isEmptyFormulaDate(text) &&
+        samples.push(text) === maxSampleRows
+      )
+        break;
     }
     return [{ index, heading: truncate(heading, maxHeadingLength), subheading, sheetTitle, samples }];
   });

@@ -13,7 +13,7 @@ export const fillerWords = new Set(
   splitList(`did, do, doe, what, which, you, us, they, them, their, our, about, tell, enter, select, provide, give, roughly,
     approx, approximate, exact, brief, short, detailed, full, main, primary, overall, case, ticket, record, if, known, text,
     i, my, can, could, would, there, that, these, own, word, optional, best, actual, again, already, approximately,
-    briefly, list, all, tick, apply, applicable, factual`),
+    briefly, list, all, tick, apply, applicable, factual, local, utc`),
 );
 
 const abbreviations = new Map(
@@ -27,6 +27,7 @@ const abbreviations = new Map(
     descr: 'description',
     dt: 'date',
     dte: 'date',
+    tm: 'time',
     exp: 'expiry',
     expire: 'expiry',
     expiring: 'expiry',
@@ -76,13 +77,14 @@ export function tokeniseHeading(heading: string): string[] {
   const spaced = heading
     .slice(0, maxHeadingLength)
     .replace(/\b(y(es)? ?(\/|or) ?no?|dd\W?mm\W?yy(yy)?|hh:mm|am\/pm|24 ?hr?|1 ?(-|–|to) ?5)\b/gi, ' ')
-    .replace(/^(q?\d{1,2}[a-z]?[.):]\s|(for )?(office|admin)( use)?( only)? ?[:–-])/i, ' ')
+    .replace(/^(q?\d{1,2}[a-z]?[.):]\s|(for )?(office|admin|manager|management)( use)?( only)? ?[:–-])/i, ' ')
     .replace(/\b(takes?|took|taken) place\b/gi, 'occurred')
     .replace(/\be-mail/gi, 'email')
     .replace(/\b[A-Z]([./][A-Z])+\b/g, (initials) => initials.replace(/\W/g, ''))
     .replace(/WorkSafe|SafeWork|WorkCover/g, (name) => name.toLowerCase())
     .replace(/([a-z]{2}|Of|On|To|By|At|Is)([A-Z])/g, '$1 $2')
     .replace(/([A-Z]{2})([A-Z][a-z]{2}|No\b)/g, '$1 $2')
+    .replace(/%/g, ' percent ')
     .replace(/datetime/gi, 'date time')
     .replace(/[#№]/g, ' number ');
   return normaliseText(spaced)
@@ -110,6 +112,8 @@ const equivalentWords = [
   'acknowledged, acknowledge',
   'resolved, resolve',
   'managed, manage, managing',
+  'control, controlled, controlling',
+  'exception, exemption',
   'mitigation, mitigate, mitigating',
 ].map(splitList);
 

@@ -8,7 +8,7 @@ import {
   tokeniseHeading,
 } from './heading-tokens';
 import type { Column } from './profile';
-import type { Target } from './targets';
+import { isDateTarget, type Target } from './targets';
 import { splitList } from './text';
 
 export const maxHeadingScore = 100;
@@ -28,6 +28,7 @@ const propertyWords = splitList(
 
 interface Synonym {
   tokens: string[];
+  joinedTokens: string;
   isGeneric: boolean;
   isWeak: boolean;
 }
@@ -42,11 +43,10 @@ export interface HeadingMatch {
 
 function listSynonyms({ key, label, hints }: Target): Synonym[] {
   return [...splitList(hints.headings), `=${label}`, `=${key}`]
-    .map((text) => ({
-      tokens: listCanonicalTokens(text),
-      isGeneric: /^[=~]/.test(text),
-      isWeak: text.startsWith('~'),
-    }))
+    .map((text) => {
+      const tokens = listCanonicalTokens(text);
+      return { tokens, joinedTokens: tokens.join(''), isGeneric: /^[=~]/.test(text), isWeak: text.startsWith('~') };
+    })
     .filter(({ tokens }) => tokens.length > 0);
 }
 
@@ -101,11 +101,12 @@ function scoreSynonym(
   vocabulary: TargetVocabulary,
   subjectTokens: Set<string>,
 ): HeadingMatch | undefined {
+  const isRunTogether = tokens.length === 1 && tokens[0] === synonym.joinedTokens;
+  if (!isRunTogether && !synonym.tokens.every((token) => tokens.includes(token))) return undefined;
   const { target, singleWords, excludedWords } = vocabulary;
   const { isGeneric, isWeak } = synonym;
   const exact = { score: isWeak ? weakScore : maxHeadingScore, isCertain: !isGeneric, isWeak };
-  if (tokens.length === 1 && tokens[0] === synonym.tokens.join('')) return exact;
-  if (!synonym.tokens.every((token) => tokens.includes(token))) return undefined;
+  if (isRunTogether) return exact;
 
   const added = tokens.filter((token) => !synonym.tokens.includes(token) && !subjectTokens.has(token));
   const isFiller = (token: string) => fillerWords.has(token) && !excludedWords.has(token);
@@ -192,7 +193,7 @@ export function createHeadingMatcher(targets: readonly Target[], subjectWords = 
     function listMatches(vocabulary: TargetVocabulary): HeadingMatch[] {
       const { target } = vocabulary;
       const matches = forms.flatMap((tokens, formIndex) => scoreSynonyms(tokens, vocabulary, formIndex));
-      if ((target.type === 'date' || target.type === 'instant') && allTokens.length > 1) {
+      if (isDateTarget(target) && allTokens.length > 1) {
         const dateMatches = scoreSynonyms(replaceDateWords(allTokens), vocabulary, forms.length);
         matches.push(...dateMatches.map((match) => ({ ...match, isCertain: false })));
       }

@@ -52,8 +52,8 @@ export interface RowMessage extends FieldProblem {
   column: string | null;
 }
 
-/** The `target` of a problem with a row's cell count, which the setting `includedLines` accepts. */
-export const overflowTarget = 'cells';
+/** The `target` of a problem that no correction resolves, and that the setting `includedLines` accepts. */
+export const wholeRowTarget = 'cells';
 
 export interface PreviewRow {
   line: number;
@@ -83,6 +83,8 @@ export interface ColumnMatch {
   heading: string;
   /** A target's key. Null for a column that is stored in `otherColumns`. */
   field: string | null;
+  /** `field` is only the closest fit, so the user should check it. */
+  isUncertain: boolean;
   samples: string[];
   /** Some value is a date only when read month first. */
   hasMonthFirstDates: boolean;

@@ -1,6 +1,7 @@
-import { resemblesDate } from './dates';
+import { isDateText, isEmptyFormulaDate, resemblesDate } from './dates';
 import type { SheetRow } from './import';
 import type { Mapping } from './mapping';
+import { isDateTarget } from './targets';
 import { getFraction, isBlank, isSpreadsheetError } from './text';
 
 const maxRowsPerRecord = 100;
@@ -8,11 +9,21 @@ const maxRowsPerRecord = 100;
 const totalPattern = /^(\S+ ){0,2}(sub-? ?)?totals?\b|^(count|number of|no\. of|sum|average|summary)\b/i;
 const footerPattern =
   /^(\*|#\s|(notes?|key|legend|nb|source|version)\b\s*(:|$|\d)|(prepared|reviewed|approved|checked|signed|printed|generated|exported|updated)( off)?( by| on| at|:)|last (updated|reviewed)|next review|page \d|end of (report|register|list)|confidential\b)/i;
+/** Starts a legend or a summary table below the records. */
+const appendixPattern =
+  /^((colour )?key|legend|notes?|summary|definitions|likelihood|consequence|risk (rating )?matrix|totals? by \w+)( (scale|key|table))?:?$/i;
 const examplePattern = /^[[(]?(e\.g\.?\s|eg[.:]\s|(example|sample)( only| row| entry)?\s*([:\])–-]|$))/i;
 const instructionPattern = /^[[(]?(dd\/mm\/yy|hh:mm|y\/n$|yes\/no$|(enter|select|choose|insert|describe) )/i;
 
+/** A count, a percentage or a renewal period. */
+const figurePattern =
+  /^(\d{1,3}(\.\d+)?%|\d{1,3}|(every )?\d\d? ?(years?|yearly|yrs?|months?|monthly|mths?)|annual(ly)?|yearly|once)$/i;
+
+/** A formula's result for an empty row: zero, the days from today back to 1900, or a date near 1900. */
+const isFormulaResidue = (text: string) => /^(0|-4\d,?\d{3})$/.test(text) || isEmptyFormulaDate(text);
+
 const isFilled = (text: string | undefined): text is string =>
-  text !== undefined && text !== '' && text !== '0' && !isBlank(text) && !isSpreadsheetError(text);
+  text !== undefined && text !== '' && !isFormulaResidue(text) && !isBlank(text) && !isSpreadsheetError(text);
 
 function getTypicalFilledCount(rows: readonly SheetRow[]): number {
   const counts = rows
@@ -22,13 +33,15 @@ function getTypicalFilledCount(rows: readonly SheetRow[]): number {
   return counts[Math.floor(counts.length * 0.75)] ?? 0;
 }
 
+/** Omits references and IDs, which a template fills in for rows that are still empty. */
 const getIdentityIndexes = ({ profile, bindings }: Mapping) =>
-  profile.identity.flatMap((key) => (key === 'oldReference' ? [] : (bindings.get(key)?.columnIndexes ?? [])));
+  profile.identity
+    .flatMap((key) => bindings.get(key) ?? [])
+    .flatMap(({ target, columnIndexes }) => (target.hints.isIdentifier ? [] : columnIndexes));
 
 /** Returns a function that gives the reason why a row below the header is not a record, or undefined if it is one. */
-function createLineClassifier(mapping: Mapping) {
-  const { header, dataRows, bindings, keysByColumn, profile } = mapping;
-  const typicalCount = getTypicalFilledCount(dataRows);
+function createLineClassifier(mapping: Mapping, typicalCount: number) {
+  const { header, bindings, keysByColumn, profile } = mapping;
   const mapped = [...bindings.values()].filter(({ columnIndexes }) => columnIndexes.length > 0);
   const identityIndexes = getIdentityIndexes(mapping);
   const headerCells = header.rows.map(({ cells }) => cells.map((text) => text.toLowerCase()));
@@ -45,10 +58,15 @@ function createLineClassifier(mapping: Mapping) {
     mapped.some(({ target, columnIndexes: [index = 0] }) => {
       const text = cells[index];
       if (!isFilled(text) || /^\d{1,4}$/.test(text)) return false;
-      return target.type === 'date' || target.type === 'instant'
-        ? resemblesDate(text)
-        : Boolean(target.matchOption?.(text).length);
+      return isDateTarget(target) ? resemblesDate(text) : Boolean(target.matchOption?.(text).length);
     });
+
+  const dateIndexes = mapped.flatMap(({ target, columnIndexes }) => (isDateTarget(target) ? columnIndexes : []));
+
+  function hasFiguresForDates(cells: string[]): boolean {
+    const texts = dateIndexes.map((index) => cells[index]).filter(isFilled);
+    return texts.length >= 2 && texts.every((text) => figurePattern.test(text));
+  }
 
   const isRecordOnItsOwn = (cells: string[]) =>
     cells.some((text, index) => text && profile.isRecordOnItsOwn?.(keysByColumn.get(index) ?? '', text));
@@ -69,7 +87,11 @@ function createLineClassifier(mapping: Mapping) {
       /^(grand |sub-? ?)?totals?:?$/i.test(first) ||
       (totalPattern.test(first) && hasOnlyFigures && !hasTypedValue(cells));
     if (isTotal) return 'It is a total.';
+    if (hasFiguresForDates(cells) && !hasTypedValue(cells) && !isRecordOnItsOwn(cells))
+      return 'It describes the columns.';
     if (isSparse && footerPattern.test(first)) return 'It is a note.';
+    if (keysByColumn.size > 0 && !cells.some((text, index) => text && keysByColumn.has(index)))
+      return 'It has nothing in a matched column.';
     if (!isSparse || isRecordOnItsOwn(cells)) return undefined;
 
     const hasIdentity = identityIndexes.length === 0 || identityIndexes.some((index) => isFilled(cells[index]));
@@ -77,25 +99,48 @@ function createLineClassifier(mapping: Mapping) {
       return /^\S*\d$/.test(first) ? 'It has no details.' : 'It is a heading or a note.';
     if (filled.length === 2 && typicalCount >= 5 && !hasTypedValue(cells) && (!hasIdentity || !/\d/.test(first)))
       return 'It is a heading or a note.';
-    return !hasIdentity && filled.length <= 3 ? 'It has no details.' : undefined;
+    return !hasIdentity && filled.length <= 3 && !filled.some(isDateText) ? 'It has no details.' : undefined;
   };
+}
+
+/** The lines of each block of short rows that follows a blank row and starts with a word such as "Legend". */
+function findAppendixLines(rows: readonly SheetRow[], typicalCount: number): Set<number> {
+  const lines = new Set<number>();
+  rows.forEach(({ line, cells }, index) => {
+    const followsGap = line > (rows[index - 1]?.line ?? line) + 1;
+    const isInBlock = lines.has(line - 1) || (followsGap && appendixPattern.test(cells.find(Boolean) ?? ''));
+    if (isInBlock && cells.filter(isFilled).length <= typicalCount / 2) lines.add(line);
+  });
+  return lines;
 }
 
 const isDittoMark = (text: string) => text.length <= 5 && /^(["”〃]|''|ditto)$/i.test(text);
 
-/** Returns a function that fills a row's ditto marks, and the profile's `fillDown` cells, from the previous record. */
-function createRowFiller({ profile: { fillDown }, bindings }: Mapping) {
+/** Whether a column gives each value once, above blank cells, as merged cells do once they are saved as CSV. */
+function isGroupedColumn(rows: readonly SheetRow[], index: number): boolean {
+  const texts = rows.map(({ cells }) => cells[index]).filter(Boolean);
+  return texts.length <= rows.length * 0.75 && new Set(texts).size === texts.length;
+}
+
+/** Returns a function that fills a row's ditto marks, and the blank cells that it inherits, from the previous record. */
+function createRowFiller({ profile: { fillDown, groupKeys = [] }, bindings, dataRows }: Mapping) {
   const getIndexes = (keys: readonly string[]) => keys.flatMap((key) => bindings.get(key)?.columnIndexes ?? []);
   const triggerIndexes = getIndexes(fillDown ? [fillDown.trigger] : []);
-  const inheritedIndexes = getIndexes(fillDown?.keys ?? []);
+  const fillDownIndexes = getIndexes(fillDown?.keys ?? []);
+  const groupIndexes = getIndexes(groupKeys).filter((index) => isGroupedColumn(dataRows, index));
+
+  function listInheritedIndexes(cells: readonly string[]): number[] {
+    if (triggerIndexes.some((index) => cells[index]) && fillDownIndexes.every((index) => !cells[index]))
+      return fillDownIndexes;
+    return groupIndexes.filter((index) => index < cells.findIndex(Boolean));
+  }
 
   return (row: SheetRow, previous: SheetRow | undefined): SheetRow => {
-    const inherits =
-      triggerIndexes.some((index) => row.cells[index]) && inheritedIndexes.every((index) => !row.cells[index]);
-    if (!previous || (!inherits && !row.cells.some(isDittoMark))) return row;
+    const inheritedIndexes = listInheritedIndexes(row.cells);
+    if (!previous || (inheritedIndexes.length === 0 && !row.cells.some(isDittoMark))) return row;
     const cells = Array.from({ length: Math.max(row.cells.length, previous.cells.length) }, (_, index) => {
       const text = row.cells[index] ?? '';
-      return isDittoMark(text) || (inherits && inheritedIndexes.includes(index)) ? (previous.cells[index] ?? '') : text;
+      return isDittoMark(text) || inheritedIndexes.includes(index) ? (previous.cells[index] ?? '') : text;
     });
     return { line: row.line, cells };
   };
@@ -139,7 +184,9 @@ export interface ClassifiedRow {
 
 /** Classifies each row below the header, and completes the records that span several rows. */
 export function classifyRows(mapping: Mapping): ClassifiedRow[] {
-  const classifyLine = createLineClassifier(mapping);
+  const typicalCount = getTypicalFilledCount(mapping.dataRows);
+  const classifyLine = createLineClassifier(mapping, typicalCount);
+  const appendixLines = findAppendixLines(mapping.dataRows, typicalCount);
   const fillRow = createRowFiller(mapping);
   const isContinuation = createContinuationTest(mapping);
   const includedLines = new Set(mapping.settings.includedLines);
@@ -148,6 +195,8 @@ export function classifyRows(mapping: Mapping): ClassifiedRow[] {
 
   return mapping.dataRows.map((source) => {
     const isIncluded = includedLines.has(source.line);
+    if (!isIncluded && appendixLines.has(source.line))
+      return { row: source, reason: 'It is part of a legend or summary.' };
     const isAdjacent =
       source.line === lastRecordEnd + 1 && source.line - (lastRecord?.row.line ?? 0) < maxRowsPerRecord;
     if (lastRecord && isAdjacent && !isIncluded && isContinuation(source)) {

@@ -1,28 +1,48 @@
 import type { Mapping } from './mapping';
+import type { Column } from './profile';
 import { formatValue, getFallback } from './record';
 import { type Encoding, encodings } from './settings';
 import { getColumnLetter, quoteCell } from './text';
 
-/** Returns a notice if the importer proposed `key` for the column at `index` without being sure of it. */
-function getColumnNotice(mapping: Mapping, index: number, key: string): string | undefined {
-  const { proposal, profile, settings, bindings, columnNames } = mapping;
-  if (settings.columns.some((override) => override.index === index)) return undefined;
-  const name = columnNames.get(index) ?? '';
-  const label = bindings.get(key)?.target.label;
+/** Whether the column has a match that the importer is unsure of, and that the user has not set. */
+export function isUncertainMatch(
+  { proposal, profile, settings, keysByColumn, context }: Mapping,
+  column: Column,
+): boolean {
+  const { index } = column;
+  const key = keysByColumn.get(index);
+  if (!key || settings.columns.some((override) => override.index === index)) return false;
+  return Boolean(
+    proposal.alternativeIndexes?.has(index) ||
+      proposal.inferredIndexes.includes(index) ||
+      proposal.weakIndexes.includes(index) ||
+      profile.dynamicFields?.isAssumed(column, key, context),
+  );
+}
 
-  const alternativeIndex = proposal.alternativeIndexes?.get(index);
-  if (alternativeIndex !== undefined) {
-    const describeColumn = (columnIndex: number) =>
-      `"${columnNames.get(columnIndex)}" (column ${getColumnLetter(columnIndex)})`;
-    return `${label} is taken from ${describeColumn(index)}, not ${describeColumn(alternativeIndex)}. Check that this is right.`;
+function listUncertainMatchNotices(mapping: Mapping): string[] {
+  const { header, proposal, bindings, columnNames, keysByColumn } = mapping;
+  const describeColumn = (index: number) => `"${columnNames.get(index)}" (column ${getColumnLetter(index)})`;
+  const notices: string[] = [];
+  const closestFits: string[] = [];
+  for (const { index } of header.columns.filter((column) => isUncertainMatch(mapping, column))) {
+    const label = bindings.get(keysByColumn.get(index) ?? '')?.target.label;
+    const alternativeIndex = proposal.alternativeIndexes?.get(index);
+    if (alternativeIndex === undefined) closestFits.push(`"${columnNames.get(index)}" as ${label}`);
+    else notices.push(`${label} is taken from ${describeColumn(index)}, not ${describeColumn(alternativeIndex)}.`);
   }
-  const isUncertain =
-    proposal.inferredIndexes.includes(index) ||
-    proposal.weakIndexes.includes(index) ||
-    profile.dynamicFields?.isAssumed(name, key);
-  return isUncertain
-    ? `The column "${name}" is matched to ${label} as the closest fit. Check that this is right.`
-    : undefined;
+  if (closestFits.length > 0)
+    notices.push(`Matched as the closest fit, so check under Columns: ${closestFits.join('; ')}.`);
+  return notices;
+}
+
+function listUnreadableColumnNotices({ proposal, keysByColumn, columnNames, bindings }: Mapping): string[] {
+  return [...(proposal.unreadableKeys ?? [])]
+    .filter(([index]) => !keysByColumn.has(index))
+    .map(
+      ([index, key]) =>
+        `The values in "${columnNames.get(index)}" cannot be read as ${bindings.get(key)?.target.label}, so they are kept under Other columns.`,
+    );
 }
 
 function listFallbackNotices(mapping: Mapping): string[] {
@@ -53,6 +73,7 @@ function listEncodingNotices({ sheet, settings }: Mapping, encoding: Encoding | 
 /** The assumptions that apply to the whole sheet. */
 export const listMappingNotices = (mapping: Mapping, encoding: Encoding | null): string[] => [
   ...listEncodingNotices(mapping, encoding),
-  ...[...mapping.keysByColumn].flatMap(([index, key]) => getColumnNotice(mapping, index, key) ?? []),
+  ...listUncertainMatchNotices(mapping),
+  ...listUnreadableColumnNotices(mapping),
   ...listFallbackNotices(mapping),
 ];

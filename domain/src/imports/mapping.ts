@@ -4,9 +4,10 @@ import { type CellParser, createCellParser } from './cells';
 import { findChildProfile } from './child-rows';
 import { type ColumnMatcher, type ColumnProposal, proposeColumns } from './columns';
 import { findHeader, getColumnName, type Header } from './header';
-import { createHeadingMatcher } from './headings';
+import { tokeniseHeading } from './heading-tokens';
+import { createHeadingMatcher, maxHeadingScore } from './headings';
 import type { Sheet, SheetRow } from './import';
-import type { ImportContext, ImportProfile } from './profile';
+import type { Column, ImportContext, ImportProfile } from './profile';
 import { getProfile } from './profiles';
 import { importableRegisters } from './registers';
 import type { ImportSettings } from './settings';
@@ -90,10 +91,11 @@ function findBetterRegister({ sheet, proposal }: SheetMatch, register: Register,
     .filter((other) => other !== register)
     .map((other) => ({ other, score: matchSheet(excerpt, createColumnMatcher(other, context), null).proposal.score }))
     .sort((a, b) => b.score - a.score);
-  return best && best.score > Math.max(300, proposal.score * 1.5) ? best.other : undefined;
+  const ownScore = proposal.score + proposal.inferredIndexes.length * maxHeadingScore;
+  return best && best.score > Math.max(3 * maxHeadingScore, ownScore * 1.5) ? best.other : undefined;
 }
 
-/** Throws unless the headings name four fields, or two of which one identifies a record. */
+/** Throws unless the headings name four fields, or fewer if a column identifies a record. */
 function requireRegister(match: SheetMatch, register: Register, matcher: ColumnMatcher, context: ImportContext): void {
   const { keys, inferredIndexes } = match.proposal;
   const { identity } = getProfile(register);
@@ -108,8 +110,10 @@ function requireRegister(match: SheetMatch, register: Register, matcher: ColumnM
       `This file looks like a register of ${better.noun.many}, not of ${many}. Import it as ${better.noun.many}.`,
     );
   }
-  const hasIdentity = namedKeys.some((key) => key !== 'oldReference' && identity.includes(key));
-  if (namedKeys.length < (hasIdentity ? 2 : 4)) {
+  const isIdentity = (key: string) => key !== 'oldReference' && identity.includes(key);
+  const evidenceCount =
+    namedKeys.length + Number(namedKeys.some(isIdentity)) + Number([...keys.values()].some(isIdentity));
+  if (evidenceCount < 4) {
     const examples = required.slice(0, 3).map(({ label }) => `"${label}"`);
     throw new Problem(
       422,
@@ -139,15 +143,17 @@ function applyColumnOverrides({ header, proposal }: SheetMatch, targets: readonl
 
 function createBinding(
   target: Target,
-  columnIndexes: number[],
+  columns: readonly Column[],
   dataRows: SheetRow[],
   settings: ImportSettings,
   context: ImportContext,
 ): Binding {
+  const columnIndexes = columns.map((column) => column.index);
   const [index] = columnIndexes;
+  const isUtc = tokeniseHeading(columns[0]?.heading ?? '').includes('utc');
   const texts = index === undefined ? [] : dataRows.map(({ cells }) => cells[index] ?? '');
   const monthFirst = index !== undefined && settings.monthFirstColumns.includes(index);
-  const parseCell = createCellParser(target, { texts, monthFirst }, context);
+  const parseCell = createCellParser(target, { texts, monthFirst, isUtc }, context);
   const overrides = new Map(
     settings.values.filter(({ field }) => field === target.key).map(({ text = '', value = null }) => [text, { value }]),
   );
@@ -186,10 +192,8 @@ export function createMapping(
   const keysByColumn = applyColumnOverrides(match, targets, settings);
   const bindings = new Map(
     targets.map((target) => {
-      const indexes = header.columns
-        .map(({ index }) => index)
-        .filter((index) => keysByColumn.get(index) === target.key);
-      return [target.key, createBinding(target, indexes, dataRows, settings, context)];
+      const columns = header.columns.filter(({ index }) => keysByColumn.get(index) === target.key);
+      return [target.key, createBinding(target, columns, dataRows, settings, context)];
     }),
   );
   const columnNames = new Map(header.columns.map((column) => [column.index, getColumnName(column)]));

@@ -21,7 +21,7 @@ export const booleanOptions: readonly AliasedOption[] = [
 const maxTextLength = 300;
 const uncertainty = /\?|\b(tb[acd]|maybe|possibly|probably|unsure|unknown|unclear|idea)\b/i;
 const negation =
-  /\b(not?|non|never|un|re|to be|yet|awaiting|pending|almost|nearly|part(ly|ially)?|very|highly|ready|needs?|if|until|or)\b/;
+  /\b(not?|non|never|un|re|to be|yet|awaiting|pending|almost|nearly|part(ly|ially)?|very|highly|ready|needs?|if|until|or|mostly|mainly|largely|substantially|somewhat|semi|once|when|will)\b/;
 
 const replaceSymbols = (text: string) => text.replace(/[✓✔☑✅√]/gu, ' yes ').replace(/[✗✘✕❌☐]/gu, ' no ');
 
@@ -41,13 +41,22 @@ function indexOptions(options: readonly AliasedOption[]): Map<string, Scalar[]> 
   return new Map([...indexBy(({ aliases }) => aliases), ...indexBy(({ value, label }) => [String(value), label])]);
 }
 
-/** Matches a whole name, with or without a remark in brackets. Similar names are different people, so it is never fuzzy. */
+function findName(index: ReadonlyMap<string, Scalar[]>, text: string): Scalar[] {
+  const exact = index.get(normaliseText(text)) ?? index.get(normaliseText(text.split(/\(| - /)[0] ?? ''));
+  if (exact) return exact;
+  // One word is not enough here: the "Dana" of "Voss, Dana" is not the user Dana Whitlock.
+  const segments = text.split(/[(),:<>–]| - /).map(normaliseText);
+  const values = getDistinct(segments.flatMap((segment) => (segment.includes(' ') && index.get(segment)) || []));
+  return values.length === 1 ? values : [];
+}
+
+/** Matches a whole name, with or without a title or remark. Similar names are different people, so it is never fuzzy. */
 export function createNameMatcher(options: readonly AliasedOption[]): OptionMatcher {
   // Most user fields have no column, so an organisation's thousands of names are indexed only on first use.
   let index: Map<string, Scalar[]> | undefined;
   return memoise((text) => {
     index ??= indexOptions(options);
-    return index.get(normaliseText(text)) ?? index.get(normaliseText(text.split(/\(| - /)[0] ?? '')) ?? [];
+    return findName(index, text);
   });
 }
 

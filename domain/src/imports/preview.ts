@@ -5,10 +5,11 @@ import type { Deduplicator } from './duplicates';
 import { createRowCounts, type PreviewRow, type PreviewSummary, type SheetRow, type ValueMatch } from './import';
 import { classifyRows } from './lines';
 import type { Binding, Mapping } from './mapping';
-import { listMappingNotices } from './mapping-notices';
+import { isUncertainMatch, listMappingNotices } from './mapping-notices';
 import { isOpenReportable } from './profiles/incidents';
 import { createRowParser, getFallback, type ParsedRow } from './record';
 import type { Encoding, ImportSettings } from './settings';
+import { isDateTarget } from './targets';
 import { truncate } from './text';
 
 const maxValuesPerField = 100;
@@ -62,14 +63,16 @@ function describeMapping(mapping: Mapping, recordRows: readonly SheetRow[]) {
     sheet: sheet.name,
     childField: mapping.profile.childField,
     headerLine: header.rows[0]?.line ?? 1,
-    columns: header.columns.map(({ index, samples }) => {
+    columns: header.columns.map((column) => {
+      const { index, samples } = column;
       const field = keysByColumn.get(index) ?? null;
-      const type = mapping.bindings.get(field ?? '')?.target.type;
-      const isDate = type === 'date' || type === 'instant';
+      const target = mapping.bindings.get(field ?? '')?.target;
+      const isDate = target !== undefined && isDateTarget(target);
       return {
         index,
         heading: columnNames.get(index) ?? '',
         field,
+        isUncertain: isUncertainMatch(mapping, column),
         samples: [...new Set(samples)].slice(0, 3).map((text) => truncate(text, 60)),
         hasMonthFirstDates: isDate && recordRows.some(({ cells }) => getDateOrder(cells[index] ?? '') === 'monthFirst'),
       };

@@ -54,6 +54,10 @@ export interface FieldHints {
   requiresOneOf?: readonly string[];
   /** What the values of a text field usually look like. It decides between fields that share a heading. */
   pattern?: RegExp;
+  /** Values that count against a column holding this field. */
+  unlikelyPattern?: RegExp;
+  /** A heading that is not a specific synonym counts only if some values match `pattern`. */
+  requiresPattern?: boolean;
   /** Whether a column whose heading matches nothing holds this field, judging by its values. */
   recogniseColumn?(column: Column): boolean;
   /** Values that mean "no value" in this field only. */
@@ -102,6 +106,7 @@ export interface Draft {
   hasColumn(key: string): boolean;
   /** The cell's text, or the user's correction of it. */
   getText(key: string): string;
+  listUnmappedCells(): { index: number; heading: string; text: string }[];
   /** Whether the value was rejected, even if the user has since chosen to clear it. */
   isRejected(key: string): boolean;
   /** Whether the value was rejected and still blocks the commit. */
@@ -110,6 +115,8 @@ export interface Draft {
   rejectValue(key: string, cause: string): void;
   /** Unlike a rejected optional value, this problem cannot be cleared in bulk. */
   addProblem(key: string, message: string): void;
+  /** Adds a problem unless the user has accepted the row as it is. */
+  requireAcceptance(message: string, columnIndex?: number): void;
   addNotice(key: string, message: string): void;
   /** Stores the cell in `otherColumns` too. */
   keepSource(key: string): void;
@@ -135,12 +142,14 @@ export interface ImportProfile {
   dynamicFields?: {
     /** Returns target keys by column index. */
     proposeKeys(columns: readonly Column[], context: ImportContext): Map<number, string>;
-    /** Whether `key` was proposed without a word of `heading` to confirm it. */
-    isAssumed(heading: string, key: string): boolean;
+    /** Whether `key` was proposed although neither the column's heading nor its values confirm it. */
+    isAssumed(column: Column, key: string, context: ImportContext): boolean;
     list(columns: readonly Column[], context: ImportContext): DynamicField[];
   };
   /** Where a row has a value for `trigger` and none for `keys`, it takes `keys` from the row above. */
   fillDown?: { trigger: string; keys: readonly string[] };
+  /** Fields by which a sheet may group its rows, giving the value only in the first row of each group. */
+  groupKeys?: readonly string[];
   /** Whether a row is a record although `key` is its only value. */
   isRecordOnItsOwn?(key: string, text: string): boolean;
   deriveValues?(draft: Draft, context: ImportContext): void;

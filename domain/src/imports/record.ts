@@ -3,9 +3,9 @@ import { formatCount } from '../records/wording';
 import { createInstantConverter, type DateTimeParts } from './dates';
 import { RowDraft } from './draft';
 import { maxOtherColumnsLength } from './fields';
-import { overflowTarget, type SheetRow } from './import';
+import type { SheetRow } from './import';
 import type { Binding, Mapping } from './mapping';
-import { type Target, timeSuffix } from './targets';
+import { isDateTarget, type Target, timeSuffix } from './targets';
 import { getFraction, quoteCell } from './text';
 
 /** The value of a required field that a row does not give. Undefined if the user must supply it. */
@@ -96,7 +96,7 @@ export function createRowParser(mapping: Mapping, { isDelimited }: { isDelimited
     ({ target, columnIndexes }) => columnIndexes.length > 0 || target.isRequired || overriddenKeys.has(target.key),
   );
   const targets = bindings.map(({ target }) => target);
-  const dateTargets = targets.filter(({ type }) => type === 'date' || type === 'instant');
+  const dateTargets = targets.filter(isDateTarget);
   const optionTargets = targets.filter(({ type }) => type === 'option');
   const requiredTargets = targets.filter(({ isRequired }) => isRequired);
   const overflowIndex = isDelimited ? findOverflowIndex(mapping) : Number.POSITIVE_INFINITY;
@@ -131,9 +131,8 @@ export function createRowParser(mapping: Mapping, { isDelimited }: { isDelimited
 
   return (row: SheetRow, corrections?: ReadonlyMap<string, string>): ParsedRow => {
     const draft = new RowDraft(mapping, row, corrections);
-    if (row.cells.slice(overflowIndex).some(Boolean) && !settings.includedLines.includes(row.line)) {
-      draft.addProblem(
-        overflowTarget,
+    if (row.cells.slice(overflowIndex).some(Boolean)) {
+      draft.requireAcceptance(
         'This row has more cells than there are headings, so its values may be in the wrong columns.',
       );
     }

@@ -1,6 +1,7 @@
 import * as field from '../records/fields';
 import { memoise } from '../records/memoise';
 import type { Register } from '../records/register';
+import type { Day } from '../time/dates';
 import { isDateText } from './dates';
 import type { TargetSummary } from './import';
 import {
@@ -12,11 +13,17 @@ import {
   type OptionMatcher,
 } from './options';
 import type { DynamicField, FieldHints, ImportContext, ImportProfile } from './profile';
-import { getFraction, splitList, truncate } from './text';
+import { getFraction, normaliseText, splitList, truncate } from './text';
 
 export interface Target extends TargetSummary, DynamicField {
   matchOption?: OptionMatcher;
+  /** Set for a date that cannot be in the future. */
+  latestDay?: Day;
+  /** The result of `hints.getSpellings`, by normalised text. */
+  spellings: ReadonlyMap<string, string>;
 }
+
+export const isDateTarget = ({ type }: Target) => type === 'date' || type === 'instant';
 
 /** The columns by which the product's own CSVs identify a record and mark it deleted. */
 const exportFields = {
@@ -30,7 +37,8 @@ const commonHints: Readonly<Record<string, FieldHints>> = {
       =register number, =report number, =case number, =log number, =item number, =entry number, =file number,
       =ticket number, =form number, =serial number, =tracking number, =report id, =case id, =ticket id, =record id,
       =unique id, =response id, =submission id, =our reference, =internal reference, =identifier, =code, =ticket,
-      =case, =reg number, =sr number, =internal id, =form id, =entry id, =uid, =seq, =sequence`,
+      =case, =reg number, =sr number, =internal id, =form id, =entry id, =uid, =seq, =sequence, =log id,
+      =register id, =report reference, =sn, =sl number`,
     excludedWords: 'commission, ndis, police, participant, client, policy, standard, evidence, claim, related, linked',
     pattern: /^\S*\s?\d\S*$/,
     recogniseColumn: ({ index, samples }) =>
@@ -98,7 +106,13 @@ function getValueType({ key, definition: { kind } }: DynamicField): Target['type
 }
 
 export function createTarget(source: DynamicField, context: ImportContext): Target {
-  const target = { ...source, label: source.definition.label, isRequired: !('blank' in source.definition) };
+  const target = {
+    ...source,
+    label: source.definition.label,
+    isRequired: !('blank' in source.definition),
+    latestDay: source.hints.isPast ? context.today : undefined,
+    spellings: new Map(source.hints.getSpellings?.(context).map((name) => [normaliseText(name), name])),
+  };
   const options = listOptions(source, context);
   if (!options) return { ...target, type: getValueType(source) };
   return {

@@ -1,4 +1,5 @@
 import { asText } from '../exports/csv';
+import { truncateText } from '../records/excerpt';
 import { wordsIn } from '../records/words';
 
 /** Control characters other than tab and line feed, lone surrogates, and zero-width spaces. */
@@ -28,10 +29,7 @@ export const splitList = (list = '') => list.split(',').flatMap((item) => item.t
 
 export function truncate(text: string, maxLength: number): string {
   if (text.length <= maxLength) return text;
-  return `${text
-    .slice(0, maxLength - 1)
-    .replace(/[\ud800-\udbff]$/, '')
-    .trimEnd()}…`;
+  return `${truncateText(text, maxLength - 1).trimEnd()}…`;
 }
 
 export const quoteCell = (text: string) => `"${truncate(text, 60).replace(/\s+/g, ' ')}"`;

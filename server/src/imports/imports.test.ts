@@ -194,6 +194,13 @@ describeApi(
         ]);
       });
 
+      test('that are added between the preview and the commit are not duplicated', async () => {
+        const { body } = await postImport(t.compliance, 'workers', 'Name,CPR expiry\nLee Voss,1/3/2027');
+        await t.compliance.create('/workers', { name: 'Lee Voss' });
+        await t.compliance.create(`/imports/${body.id}/commit`);
+        expect(await listRecords('workers')).toMatchObject([{ credentials: [{ kind: 'CPR' }] }]);
+      });
+
       test('that exist gain credentials and keep their own details', async () => {
         await t.compliance.create('/workers', { name: 'Isolde Karavan', position: 'Coordinator' });
         await importFile(t.compliance, 'workers', 'Name,Role,CPR expiry\n"Karavan, Isolde",Driver,1/3/2027');

@@ -1,20 +1,4 @@
-import { previewFile, readFixture } from '../../test/imports';
-
-const baseColumns = {
-  incidents: { Date: '5/3/2026', Description: 'A fall', Reportable: 'No' },
-  complaints: { Received: '5/3/2026', Summary: 'A late shift' },
-  risks: { Risk: 'Fire', Likelihood: '1', Consequence: '2' },
-  tasks: { Task: 'Fire drill', Due: '5/3/2027' },
-  obligations: { Module: 'Core', Requirement: 'Keep records' },
-  workers: { Name: 'Lee Voss', Role: 'Driver' },
-};
-
-/** Previews one valid row with `columns` added or replaced. */
-async function previewRow(register, columns, settings) {
-  const cells = { ...baseColumns[register], ...columns };
-  const csv = [Object.keys(cells), Object.values(cells)].map((row) => row.map((text) => `"${text}"`).join()).join('\n');
-  return (await previewFile(register, csv, settings)).rows[0];
-}
+import { previewFile, previewRow, readFixture } from '../../test/imports';
 
 const buildIncidentsCsv = (dates) =>
   ['Date,Description,Reportable', ...dates.map((date) => `${date},A fall,No`)].join('\n');
@@ -53,6 +37,18 @@ test.each([
     'Exp 12/3/28',
     { credentials: [{ kind: 'Working with Children Check', expiresAt: '2028-03-12' }] },
   ],
+  ['incidents', 'Time', '2:30pm - 3pm', { occurredAt: '2026-03-05T03:30:00.000Z' }],
+  ['incidents', 'Date closed', '0/01/1900', { status: 'reported', closedAt: null }],
+  ['incidents', 'Created (UTC)', '2026-03-06 01:00', { reportedAt: '2026-03-06T01:00:00.000Z' }],
+  ['tasks', 'Status', 'Closed', { status: 'done' }],
+  ['incidents', 'Injury', 'x', { otherColumns: 'Injury: x' }],
+  ['complaints', 'Date acknowledged', '6/3/26 (by phone)', { acknowledgedAt: '2026-03-05T13:00:00.000Z' }],
+  ['complaints', 'Acknowledged?', 'Y', { status: 'acknowledged' }],
+  ['complaints', 'Type', 'Billing', { complainantKind: 'Not recorded' }],
+  ['risks', 'Owner', 'CEO - Dana Whitlock', { ownerId: 'dana' }],
+  ['risks', 'Owner', 'Voss, Dana', { ownerId: null }],
+  ['risks', 'Bucket', 'finance', { category: 'Finance' }],
+  ['tasks', 'Revised due', '9/4/2027', { dueDate: '2027-04-09', otherColumns: 'Due: 5/3/2027' }],
   ['tasks', 'Reminder', '2 weeks', { reminderDays: 14 }],
 ])('%s: %s "%s" is read without a problem', async (register, heading, text, record) => {
   expect(await previewRow(register, { [heading]: text })).toMatchObject({ record, problems: [] });
@@ -71,6 +67,9 @@ test.each([
   ['risks', 'Likelihood', '1 - Almost certain', 'could mean 1 Rare or 5 Almost certain'],
   ['risks', 'Likelihood', '2.5', 'is not one of'],
   ['risks', 'Review date', '#######', 'is an error'],
+  ['risks', 'Review date', '5/3/27 (TBC)', 'is not a date'],
+  ['incidents', 'Incident time', '2:30 - 3pm', 'is not a time of day'],
+  ['obligations', 'Status', 'Largely compliant', 'is not one of'],
   ['tasks', 'Frequency', 'Bi-monthly', 'is not one of'],
   ['workers', 'WWCC number', '1.23457E+11', 'its digits are lost'],
 ])('%s: %s "%s" is a problem', async (register, heading, text, cause) => {
@@ -91,6 +90,58 @@ test.each(['Reportable to WorkSafe', 'Family notification required'])(
 test('an unused column that fits a required field is pointed out', async () => {
   const { notices } = await previewFile('risks', 'Risk,Likelihood,Consequence,Residual likelihood\nFire,3,2,1');
   expect(notices).toContainEqual(expect.stringContaining('"Likelihood" (column B), not "Residual likelihood"'));
+});
+
+test('a column that is only the closest fit is marked as uncertain', async () => {
+  const { columns } = await previewFile('tasks', 'Task,Due,Actioned by\nFire drill,5/3/2027,Dana');
+  expect(columns.map(({ isUncertain }) => isUncertain)).toEqual([false, false, true]);
+});
+
+test('a time column without a readable value is pointed out', async () => {
+  const { notices } = await previewFile('incidents', 'Date,Time,Description,Reportable\n5/3/2026,Morning,A fall,No');
+  expect(notices).toContainEqual(expect.stringContaining('The values in "Time" cannot be read'));
+});
+
+test('"Notes" gives the description if no other column does', async () => {
+  const { rows } = await previewFile('incidents', 'Date,Notes,Reportable\n5/3/2026,A fall,No');
+  expect(rows[0].record).toMatchObject({ description: 'A fall', notes: [] });
+});
+
+test('future dates under "Completion date" are due dates', async () => {
+  const { rows } = await previewFile('tasks', 'Task,Completion date\nFire drill,5/3/2027');
+  expect(rows[0].record).toMatchObject({ dueDate: '2027-03-05', status: 'open' });
+});
+
+test('a compliment among complaints gets a notice', async () => {
+  const { notices } = await previewRow('complaints', { Type: 'Compliment' });
+  expect(notices).toMatchObject([{ column: 'Type', message: expect.stringContaining('saved as a complaint') }]);
+});
+
+test('a legend below the records is left out', async () => {
+  const record = 'Fire,1,2,Alarms,Dana,Open';
+  const csv = `Risk,Likelihood,Consequence,Controls,Owner,Status\n${record}\n\nLikelihood,1,Rare\n,2,Unlikely`;
+  expect((await previewFile('risks', csv)).ignored).toMatchObject([{ line: 4 }, { line: 5 }]);
+});
+
+test('a row of a table beside the register is left out', async () => {
+  const csv = 'Risk,Likelihood,Consequence,,Matrix,Minor,Major\nFire,1,2,,Likely,M,E\n,,,,Rare,L,M,H';
+  expect((await previewFile('risks', csv)).ignored).toMatchObject([{ line: 3 }]);
+});
+
+describe('a blank category', () => {
+  async function listCategories(categories) {
+    const lines = categories.map((category, index) => `${category},Hazard ${index},1,2`);
+    const { rows } = await previewFile('risks', ['Category,Risk,Likelihood,Consequence', ...lines].join('\n'));
+    return rows.map(({ record }) => record.category);
+  }
+
+  test('is inherited if the sheet gives each category once', async () => {
+    expect(await listCategories(['Sites', '', 'Money'])).toEqual(['Sites', 'Sites', 'Money']);
+  });
+
+  test('is not inherited if the sheet repeats categories', async () => {
+    expect(await listCategories(['Sites', 'Sites', ''])).toEqual(['Sites', 'Sites', 'Not recorded']);
+  });
 });
 
 test('an unknown name among the users whom a report concerns cannot be cleared in bulk', async () => {

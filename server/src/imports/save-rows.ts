@@ -22,13 +22,10 @@ import type { Import } from './tables';
 type ChangeBatches = AsyncGenerator<Change<BaseRecord>[]>;
 
 /** The number of records in one `saveAll`, and so the longest that a commit occupies the main thread. */
-const saveBatchSize = 50;
-
-/** With its credentials and checklist, a worker takes about twice as long to save as another record. */
-const workerSaveBatchSize = 25;
+const saveBatchSize = 25;
 
 /** Several queued batches keep the database busy while the main thread answers other requests. */
-const maxPendingSaveCount = 4;
+const maxPendingSaveCount = 8;
 
 const buildParticulars = ({ fileName }: Import, [line = 0, ...otherLines]: readonly number[]): Particulars => ({
   file: fileName,
@@ -105,7 +102,7 @@ async function* mergeWorkers(work: Work, stored: Import, previewBytes: Uint8Arra
     while (entries.length > 0) {
       await setImmediate();
       yield entries
-        .splice(0, workerSaveBatchSize)
+        .splice(0, saveBatchSize)
         .map(({ before, after, lines }) => ({ before, after, particulars: buildParticulars(stored, lines) }));
     }
   }

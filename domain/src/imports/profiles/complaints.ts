@@ -1,6 +1,7 @@
 import { complainantKinds, complaintStatuses, complaints } from '../../complaints/complaint';
 import * as field from '../../records/fields';
 import type { Draft, ImportProfile } from '../profile';
+import { quoteCell } from '../text';
 import { concernColumnFields, concernColumnHints, deriveConcerns } from './concerns';
 import { createNamePartHints, deriveFullName, namePartFields } from './names';
 import {
@@ -37,6 +38,14 @@ function refineOpenStatus(draft: Draft): void {
   draft.addNotice('status', 'It is open and has been acknowledged, so it is saved as "Acknowledged".');
 }
 
+/** Many providers keep compliments in the same register. */
+function warnOfCompliment(draft: Draft): void {
+  const text = draft.getText('feedbackType');
+  draft.keepSource('feedbackType');
+  if (/^(compliment|praise|positive|thank)/i.test(text))
+    draft.addNotice('feedbackType', `${quoteCell(text)} is saved as a complaint, unless you leave this row out.`);
+}
+
 export const complaintProfile: ImportProfile = {
   subjectWords: 'complaint, feedback, grievance, concern, compliment',
   identity: ['oldReference', 'receivedAt', 'summary', 'complainantName'],
@@ -47,7 +56,9 @@ export const complaintProfile: ImportProfile = {
     ...concernColumnFields,
     notes: notesField,
     isClosed: closedFlagField,
+    isAcknowledged: field.optional(field.yesNo('Acknowledged (yes or no)')),
     isResolved: field.optional(field.yesNo('Resolved (yes or no)')),
+    feedbackType: field.optional(field.text('Complaint or compliment')),
   },
   hints: {
     ...concernColumnHints,
@@ -71,11 +82,12 @@ export const complaintProfile: ImportProfile = {
       excludedWords: 'preferred, response, resolution, acknowledged',
       values: {
         verbal:
-          'verbally, face to face, f2f, spoken, oral, orally, conversation, meeting, walk in, visit, home visit, told, front desk',
+          'verbally, face to face, f2f, spoken, oral, orally, conversation, meeting, walk in, visit, home visit, told, front desk, to staff',
         written: `writing, letter, post, mail, form, complaint form, complaints form, feedback form, paper, note,
-          feedback box, suggestion box, web form, webform, online form, website form, survey, fax, card, hard copy`,
+          feedback box, complaints box, suggestion box, web form, webform, online form, website form, survey, fax, card, hard copy`,
         email: 'emailed, emails',
-        phone: 'telephone, call, phone call, phoned, called, rang, tel, ph, mobile, voicemail, voice mail, hotline',
+        phone:
+          'telephone, call, phone call, phoned, called, rang, tel, ph, mobile, voicemail, voice mail, voice message, hotline',
         other:
           'social media, facebook, google review, sms, text, text message, website, web, online, portal, app, ndis commission, third party',
       },
@@ -89,21 +101,28 @@ export const complaintProfile: ImportProfile = {
       ...createPatternHints(
         /^(a |the )?(participant|client|resident|family|parent|mother|father|mum|dad|sister|brother|carer|advocate|guardian|nominee|worker|staff|support|provider|public|member|community|neighbour|self|relative|friend|plan manager|anon|other)/i,
       ),
+      requiresPattern: true,
       keywords: 'connection, role, capacity, complainant who',
       excludedWords: 'category, about, against, staff, handler',
       getSpellings: () => complainantKinds,
     },
+    feedbackType: {
+      headings: '=type, =category, =kind',
+      ...createPatternHints(/^(complaint|compliment|suggestion|feedback|concern|praise|positive|negative|thank)/i),
+      requiresPattern: true,
+    },
     complainantName: {
       headings: `complainant name, =complainant, person making, person complaining, =who complained, =raised by,
         =made by, =lodged by, =submitted by, =received from, =from, =name, =full name, =contact name, ~who,
-        =who raised, =who made, person raised, person lodged, ~participant name, ~participant`,
+        =who raised, =who made, person raised, person lodged, ~participant name, ~participant, person providing,
+        =from whom, =provided by, =given by, =caller, =originator, ~reported by, ~person`,
       keywords: 'complainant, name person, who complaining, who gave',
       excludedWords:
         'staff, about, against, responsible, received, handling, satisfied, satisfaction, advised, informed, form',
     },
     complainantContact: {
       headings:
-        'contact details, complainant contact, =contact, =contact number, =phone, phone number, =email, =email address, =phone email',
+        'contact details, complainant contact, =contact, =contact number, =phone, phone number, =email, =email address, =phone email, contact info, contact information',
       keywords: 'phone, mobile, email, how contact, reach',
       excludedWords: 'staff, agent, manager, method',
       pattern: /@|\d{3}/,
@@ -112,40 +131,46 @@ export const complaintProfile: ImportProfile = {
     summary: {
       headings: `summary, description, =details, nature of complaint, complaint details, brief details, what happened,
         =what about, ~nature, =issue, issue raised, issue details, =complaint, =concern, =feedback, ~what, ~subject,
-        =matter, =problem, =narrative, =message, ~comments, concern raised, outline, particulars, =like to tell, what went wrong`,
+        =matter, =problem, =narrative, =message, ~comments, ~notes, concern raised, outline, particulars, =like to tell, what went wrong,
+        what said, substance`,
       keywords: 'tell us, unhappy, issue, problem, allegation',
       recogniseColumn: isProseColumn,
-      excludedWords: 'outcome, action, resolution, investigation, response, contact, complainant',
+      excludedWords: 'outcome, action, resolution, investigation, response, contact, complainant, next, after',
     },
     outcomeSought: {
       headings: `outcome sought, desired outcome, outcome requested, outcome wanted, expected outcome,
         preferred outcome, resolution sought, desired resolution, requested resolution, remedy sought,
         action requested, what want, what wanted, would like, =request, =wants, preferred resolution,
         expected resolution, asked for, expectations, sought, desired, =remedy, requested remedy, =like us to do,
-        =like to occur, =want to occur`,
-      keywords: 'want, hoping, put right, suggested',
+        =like to occur, =want to occur, suggested solution`,
+      keywords: 'want, hoping, put right, make right, suggested',
       excludedWords: 'tell, contacted, anonymous, advocate',
     },
     acknowledgedAt: {
-      headings: 'date acknowledged, acknowledged sent, =acknowledged, first response date, initial response date',
-      keywords: 'acknowledged, replied, reply, responded, first response, complainant contacted',
+      headings: '=acknowledged, acknowledged sent, date acknowledged, first response date, initial response date',
+      keywords: 'acknowledged, replied, reply, responded, first response, complainant contacted, initial contact',
       excludedWords: 'due, by, target, deadline, final, outcome',
       ...afterReceipt,
     },
     resolution: {
       headings: `resolution, outcome, outcome resolution, final outcome, how resolved, =result, =decision, =response,
-        resolution action taken, outcome action taken`,
+        resolution action taken, outcome action taken, =final response, =response given, remedy provided, =conclusion`,
       keywords: 'resolved, fixed, solution, result, how ended',
       excludedWords: 'sought, preferred, desired, requested, wanted, expected, satisfied, days',
     },
     resolvedAt: {
       headings: 'date resolved, resolution date, outcome date, =resolved, date sorted, date fixed',
-      keywords: 'resolved, resolution',
+      keywords: 'resolved, resolution, res',
       excludedWords: 'target, expected, due, deadline, planned, proposed, estimated, by',
       ...afterReceipt,
     },
     closedAt: { ...closedAtHints, ...afterReceipt },
-    isClosed: { ...closedFlagHints, headings: '=closed, =closed out, =complete, =completed, =finalised' },
+    isClosed: {
+      ...closedFlagHints,
+      headings:
+        '=closed, =closed out, =complete, =completed, =finalised, =done, =finished, =matter closed, =file closed',
+    },
+    isAcknowledged: { headings: '=acknowledged, =acknowledged sent' },
     isResolved: { headings: '=resolved, =sorted, =fixed', values: { false: 'not yet, ongoing, in progress' } },
     status: {
       headings: statusHeadings,
@@ -164,7 +189,8 @@ export const complaintProfile: ImportProfile = {
     },
     notes: {
       headings: `investigation notes, action taken, =investigation, investigation details, findings, =action,
-        steps taken, progress notes, =what did`,
+        steps taken, progress notes, =what did, investigation summary, =follow up action, =corrective action, =what occurred next`,
+      requiresOneOf: ['summary'],
       acceptsManyColumns: true,
     },
   },
@@ -176,8 +202,10 @@ export const complaintProfile: ImportProfile = {
       isResolved: 'resolved',
       resolvedAt: 'resolved',
       acknowledgedAt: 'acknowledged',
+      isAcknowledged: 'acknowledged',
     });
     refineOpenStatus(draft);
+    warnOfCompliment(draft);
     if (values.status === 'resolved' && values.closedAt && !values.resolvedAt) {
       Object.assign(values, { resolvedAt: values.closedAt, closedAt: null });
     }

@@ -1,8 +1,9 @@
 import { tokeniseHeading } from '../heading-tokens';
 import type { Column, ImportContext } from '../profile';
 import { getFraction } from '../text';
-import { isPartOnly, parseDynamicKey, proposeCredentialKey } from './credential-columns';
+import { extractKind, isPartOnly, proposeCredentialKey } from './credential-columns';
 import { findCredentialKind } from './credential-kinds';
+import { parseDynamicKey } from './credential-targets';
 
 const maxKindSampleCount = 20;
 
@@ -28,14 +29,20 @@ const isKindHeading = (column: Column) =>
   hasHeading(column, /^(credential|qualification|certificate|training|course|document)( (name|type|title))?$/);
 
 const isOutcomeColumn = (column: Column) =>
-  hasHeading(column, /^(worker |check )?(outcome|result|decision|status)$/) &&
-  column.samples.some((text) => /^(clear|exclu|interim bar)/i.test(text));
+  hasHeading(column, /^(worker |check |verification |current |card )?(outcome|result|decision|status)$/) &&
+  column.samples.some((text) => /^(clear|exclu|interim bar|barred|expir|valid)/i.test(text));
 
 /** Unlike "Date" or "ID", these headings describe a credential wherever they stand. */
 const isCredentialPart = (column: Column) =>
   isOutcomeColumn(column) ||
   (isPartOnly(column.heading) &&
     hasHeading(column, /\b(expiry|issued?|valid|renewal|granted|card|certificate|check)\b/));
+
+/** Whether an expiry's heading starts with a word of `previousName`: "Registration renewal" after "AHPRA registration". */
+function isAbbreviatedExpiry(column: Column, previousName: string): boolean {
+  const [firstToken = ''] = tokeniseHeading(column.heading);
+  return hasHeading(column, /\b(expiry|renewal|until)\b/) && tokeniseHeading(previousName).includes(firstToken);
+}
 
 /**
  * Adds a kind to each heading that names only a part, such as "Expiry". The kind is that of the column to its left.
@@ -44,22 +51,37 @@ const isCredentialPart = (column: Column) =>
 function qualifyPartColumns(columns: readonly Column[], hasKindColumn: boolean, context: ImportContext): Column[] {
   let latestKind = findCredentialKind(columns[0]?.sheetTitle ?? '', context);
   let latestIndex: number | undefined;
-  return columns.map((source) => {
-    const isAdjacentPart = latestIndex === source.index - 1 && isPartOnly(source.heading);
-    const inheritsKind = latestKind && (isAdjacentPart || (!hasKindColumn && isCredentialPart(source)));
-    const column = inheritsKind
-      ? { ...source, heading: `${latestKind} ${source.heading}`, subheading: undefined }
-      : source;
-    const key = parseDynamicKey(proposeCredentialKey(column, context) ?? '');
-    if (key?.list === 'credentials') [latestKind, latestIndex] = [key.name, column.index];
+  const kindsWithExpiry = new Set<string>();
+
+  function findInheritedKind(column: Column, previous: Column | undefined): string | undefined {
+    if (!latestKind) return undefined;
+    const isAdjacent = latestIndex === column.index - 1;
+    if (isAdjacent && isPartOnly(column.heading)) return latestKind;
+    const namesKind = column.heading.includes(latestKind) || findCredentialKind(column.heading, context);
+    const awaitsExpiry = isAdjacent && !namesKind && !kindsWithExpiry.has(latestKind);
+    if (awaitsExpiry && isAbbreviatedExpiry(column, `${latestKind} ${previous?.heading}`)) return latestKind;
+    if (hasKindColumn || !isCredentialPart(column)) return undefined;
+    // A second expiry column belongs to a kind outside the vocabulary: "Epilepsy | Expiry".
+    const isSecondExpiry = kindsWithExpiry.has(latestKind) && hasHeading(column, /\bexpiry\b/);
+    return (isSecondExpiry && extractKind(previous?.heading ?? '')) || latestKind;
+  }
+
+  return columns.map((source, position) => {
+    const kind = findInheritedKind(source, columns[position - 1]);
+    const part = isCredentialPart(source) || isPartOnly(source.heading) ? source.heading : 'expiry';
+    const column = kind ? { ...source, heading: `${kind} ${part}`, subheading: undefined } : source;
+    const key = proposeCredentialKey(column, context) ?? '';
+    const { list, name = '' } = parseDynamicKey(key) ?? {};
+    if (list === 'credentials') [latestKind, latestIndex] = [name, column.index];
+    if (key.endsWith('.expiresAt')) kindsWithExpiry.add(name);
     return column;
   });
 }
 
 export function clarifyCredentialHeadings(columns: readonly Column[], context: ImportContext): readonly Column[] {
-  const isKnownKind = (text: string) => !/^\S*\d{3}\S*$/.test(text) && Boolean(findCredentialKind(text, context));
+  const namesKnownKind = (text: string) => !/^\S*\d{3}\S*$/.test(text) && Boolean(findCredentialKind(text, context));
   const kindColumn = columns.find(
-    ({ samples }) => getFraction(samples.slice(0, maxKindSampleCount), isKnownKind) >= 0.6,
+    ({ samples }) => getFraction(samples.slice(0, maxKindSampleCount), namesKnownKind) >= 0.6,
   );
   if (!kindColumn) return qualifyPartColumns(columns, columns.some(isKindHeading), context);
   return qualifyPartColumns(renamePeriodColumns(columns, kindColumn), true, context);

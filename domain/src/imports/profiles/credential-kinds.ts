@@ -11,22 +11,25 @@ const orientationKind = 'NDIS Worker Orientation Module';
 const credentialKinds: Vocabulary = [
   [
     orientationKind,
-    /\b(orientation module|(ndis|worker) orientation|quality safety you|ndis module|nwom)\b|^orientation( completed?| date| done)*$/,
+    /\b(orientation module|(ndis|worker) orientation|quality safety you|ndis (induction )?module|ndis e ?learning|qsy|nwom)\b|^orientation( completed?| date| done)*$/,
   ],
-  ['Working with Children Check', /\b(wwcc?|working w(ith)? child(ren)?|blue card|ochre card|child(ren)? check)\b/],
+  [
+    'Working with Children Check',
+    /\b(wwcc?|working w(ith)? (child(ren)?|kid)|child related|blue ?card|ochre|child(ren)? check)\b/,
+  ],
   ['Working with Vulnerable People registration', /\b(r?wwvp|rwvp|vulnerable (people|person))\b/],
   [
     clearanceKind,
-    /\b((ndis|worker|disability) (worker )?(screening|screen|check|clearance|card)|screening (check|clearance)|ndis ?w(s|c|sc)|n?wsc|nwsd|yellow card)\b|^(date )?(screening|clearance|ndis( worker)?)( (expiry|number|id|reference|date|status|outcome|result|granted|issued?|renewal|due|valid|until|to))+$|^screening$/,
+    /\b((ndis|worker|disability) (worker )?(screening|screen|check|clearance|card|endorsement)|screening (check|clearance)|ndis ?w(s|c|sc)|n?wsc|nwsd|yellow card)\b|^(date )?(screening|clearance|ndis( worker)?)( (expiry|number|id|reference|date|status|outcome|result|granted|issued?|renewal|due|valid|until|to))+$|^screening$/,
   ],
   ['International police check', /\b(international|overseas) (police|criminal)\b/],
-  ['Police check', /\b(police|criminal (history|record)|npc|ncchc|afp check|crim check)\b/],
+  ['Police check', /\b(police|criminal (history|record)|npc|ncchc|afp check|crim check|crim ?trac)\b/],
   ['Mental health first aid', /\b(mental health first aid|mhfa)\b/],
   ['First aid', /\b(first ?aid|1 st aid|hltaid (3|11|12))\b|^fa\b/],
   ['CPR', /\b(cpr|resuscitation|hltaid (1|9))\b/],
   [
     'Driver licence',
-    /\b(driver|driving|car) licence\b|^(licence|dl)( (expiry|number|date|renewal|due|valid|until|to|sighted))*$/,
+    /\b(driver|driving|car) licence\b|^((nsw|vic|qld|sa|wa|tas|nt|act|australian|current) )?(licence|m?dl)( (expiry|number|date|renewal|due|valid|until|to|sighted))*$/,
   ],
   ['Vehicle insurance', /\b(car|vehicle|motor|comprehensive) insurance\b/],
   ['Vehicle registration', /\b((car|vehicle) (registration|reg)|rego)\b/],
@@ -48,7 +51,10 @@ const checklistItems: Vocabulary = [
     /\b(100 (point|pt)|identity|right to work|work right|vevo|id (check|checked|sighted|verified)|proof id)\b/,
   ],
   ['References and qualifications checked', /\b(reference|referee) (qualification )?(check|checked)\b/],
-  ['Contract signed', /\b((contract|agreement) signed|signed contract|employment (contract|agreement))\b|^contract$/],
+  [
+    'Contract signed',
+    /\b((contract|agreement) (signed|returned)|signed contract|employment (contract|agreement))\b|^contract$/,
+  ],
   ['NDIS Code of Conduct read', /\b(code conduct|coc)\b/],
   ['Infection control training completed', /\binfection (prevention|control)\b/],
   ['Site induction completed', /\b(induction|inducted)\b/],
@@ -70,6 +76,14 @@ function findName(text: string, ownNames: readonly string[], vocabulary: Vocabul
 
 export const findCredentialKind = (text: string, context: ImportContext) =>
   findName(text, context.credentialKinds, credentialKinds);
+
+export const isKnownKind = memoise((kind) => findName(kind, [], credentialKinds) !== undefined, 1000);
+
+/** The number of distinct known kinds among the parts of `heading` that "/", "&", "+" or "and" separate. */
+export function countCredentialKinds(heading: string): number {
+  const findKnownKind = (text: string) => findName(text, [], credentialKinds) ?? [];
+  return new Set([heading, ...heading.split(/[/&+]| and /i)].flatMap(findKnownKind)).size;
+}
 
 export const findChecklistItem = (text: string, context: ImportContext) =>
   findName(text, context.onboardingChecklist, checklistItems);

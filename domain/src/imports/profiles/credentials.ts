@@ -5,9 +5,11 @@ import { isClearance, keyOf } from '../../workers/kinds';
 import { parseDateTime } from '../dates';
 import type { Draft, ImportContext } from '../profile';
 import { isNotApplicable, truncate } from '../text';
-import { getChecklistKey, getCredentialKeys, noExpiryPattern, parseDynamicKey } from './credential-columns';
-import { isOrientation } from './credential-kinds';
+import { parseCredentialDetails } from './credential-details';
+import { isKnownKind, isOrientation } from './credential-kinds';
+import { getChecklistKey, getCredentialKeys, noExpiryPattern, parseDynamicKey } from './credential-targets';
 
+type CredentialKeys = ReturnType<typeof getCredentialKeys>;
 type ChecklistItem = NonNullable<WorkerInput['checklist']>[number];
 
 /** The names in brackets of the draft's keys for `list`. */
@@ -28,14 +30,32 @@ function readCompletionDay(draft: Draft, key: string, today: string): string | n
   return day && day <= today ? day : null;
 }
 
-/** `isRowKind` is true in a sheet with a row for each credential, and false in one with columns for each. */
+/** Fills in the parts of a credential from a cell that holds several of them. */
+function applyCombinedDetails(draft: Draft, keys: CredentialKeys, today: string): void {
+  const { values } = draft;
+  const { numberKey, issuedKey, expiryKey, detailsKey } = keys;
+  if (!values[detailsKey]) return;
+  const { value: details, error } = parseCredentialDetails(String(values[detailsKey]), today);
+  if (error !== undefined) {
+    draft.rejectValue(detailsKey, error);
+    return;
+  }
+  values[numberKey] ??= details.number;
+  values[issuedKey] ??= details.issuedAt;
+  values[expiryKey] ??= details.expiresAt;
+  draft.keepSource(detailsKey);
+}
+
 function readCredential(
   draft: Draft,
   kind: string,
-  isRowKind: boolean,
+  keys: CredentialKeys,
   today: string,
 ): CredentialInput | 'notRequired' | undefined {
-  const { numberKey, issuedKey, expiryKey, heldKey } = getCredentialKeys(isRowKind ? '' : kind);
+  applyCombinedDetails(draft, keys, today);
+  const { kindKey, numberKey, issuedKey, expiryKey, heldKey, detailsKey } = keys;
+  const isExport = draft.hasColumn('sourceId');
+  if (!isExport && /^\D+$/.test(String(draft.values[numberKey] ?? ''))) draft.rejectValue(numberKey, 'is not a number');
   const getValue = (key: string) => (draft.values[key] ?? null) as string | null;
   const issuedAt = getValue(issuedKey) ?? readCompletionDay(draft, heldKey, today);
   const credential = { kind, number: getValue(numberKey) ?? '', issuedAt, expiresAt: getValue(expiryKey) };
@@ -45,16 +65,18 @@ function readCredential(
     credential.number || credential.issuedAt || credential.expiresAt || neverExpires || isHeld,
   );
 
-  if (!hasDetails && [numberKey, issuedKey, expiryKey, heldKey].some((key) => isNotApplicable(draft.getText(key)))) {
+  if (!hasDetails && Object.values(keys).some((key) => isNotApplicable(draft.getText(key)))) {
     return draft.isRejected(expiryKey) ? undefined : 'notRequired';
   }
-  if (!hasDetails && !isRowKind) return undefined;
+  if (!hasDetails && !draft.values[kindKey]) return undefined;
+  // Reports list the checks that a worker lacks too. A qualification, unlike a check, is often listed with no dates.
+  if (!hasDetails && !isExport && isHeld !== false && !draft.isRejected(expiryKey) && isKnownKind(kind))
+    draft.rejectValue(expiryKey, `gives no date, and nothing else shows that ${kind} is held`);
   // Saved with a cleared expiry or status, the credential would count as valid indefinitely.
-  const isCleared = [expiryKey, heldKey].some((key) => draft.isRejected(key) && !draft.hasProblem(key));
+  const isCleared = [expiryKey, heldKey, detailsKey].some((key) => draft.isRejected(key) && !draft.hasProblem(key));
   const isExpired = credential.expiresAt !== null && credential.expiresAt < today;
   if (isCleared || (isHeld === false && !isExpired)) {
-    if (isRowKind) draft.keepSource('credentials.kind');
-    for (const key of [numberKey, issuedKey, expiryKey, heldKey]) draft.keepSource(key);
+    for (const key of Object.values(keys)) draft.keepSource(key);
     draft.addNotice(expiryKey, `${kind} is not recorded as held. Its details are kept under Other columns.`);
     return undefined;
   }
@@ -65,24 +87,27 @@ function readCredential(
   return credential;
 }
 
-export function deriveCredentials(draft: Draft, { today }: ImportContext): void {
-  const sources = listNames(draft, 'credentials').map((kind) => ({ kind, isRowKind: false }));
-  const rowKind = draft.values['credentials.kind'] as string | null | undefined;
-  if (rowKind) {
-    sources.push({ kind: rowKind, isRowKind: true });
-    draft.sourceLabel = rowKind;
-  } else {
-    for (const part of ['number', 'issuedAt', 'isHeld']) draft.keepSource(`credentials.${part}`);
-    if (draft.values['credentials.expiresAt'])
-      draft.rejectValue('credentials.expiresAt', 'is an expiry date, but the row names no credential');
-  }
+/** The kind that the row names in a cell, or else `headingKind`, which the column's heading names. */
+function readKind(draft: Draft, keys: CredentialKeys, headingKind: string): string | undefined {
+  const { kindKey, expiryKey } = keys;
+  const kind = (draft.values[kindKey] as string | null | undefined) ?? (draft.hasColumn(kindKey) ? '' : headingKind);
+  if (kind) return kind;
+  for (const key of Object.values(keys)) draft.keepSource(key);
+  if (draft.values[expiryKey]) draft.rejectValue(expiryKey, 'is an expiry date, but the row names no credential');
+  return undefined;
+}
 
+export function deriveCredentials(draft: Draft, { today }: ImportContext): void {
+  draft.sourceLabel = (draft.values['credentials.kind'] ?? undefined) as string | undefined;
   const credentials: CredentialInput[] = [];
   const notRequired = String(draft.values.notRequired ?? '')
     .split(';')
     .flatMap((kind) => truncate(kind.trim(), limits.text) || []);
-  for (const { kind, isRowKind } of sources) {
-    const result = readCredential(draft, kind, isRowKind, today);
+  for (const headingKind of [...listNames(draft, 'credentials'), '']) {
+    const keys = getCredentialKeys(headingKind);
+    const kind = readKind(draft, keys, headingKind);
+    if (!kind) continue;
+    const result = readCredential(draft, kind, keys, today);
     if (result === 'notRequired') notRequired.push(kind);
     else if (result) credentials.push(result);
   }

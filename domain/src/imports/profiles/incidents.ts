@@ -2,7 +2,7 @@ import { incidentStatuses, incidents } from '../../incidents/incident';
 import * as field from '../../records/fields';
 import { parseTime } from '../dates';
 import type { Draft, ImportProfile } from '../profile';
-import { getFraction } from '../text';
+import { getFraction, truncate } from '../text';
 import { concernColumnFields, concernColumnHints, deriveConcerns } from './concerns';
 import { createNamePartHints, deriveFullName, namePartFields } from './names';
 import {
@@ -12,6 +12,7 @@ import {
   closedFlagField,
   closedFlagHints,
   closedValues,
+  copyIfMissing,
   createPatternHints,
   deriveNotes,
   deriveStatus,
@@ -79,14 +80,14 @@ export const incidentProfile: ImportProfile = {
     location: {
       headings: `location, where, place, site, venue, =address, =house, =home, =setting, =facility, =premises,
         =property, =residence, =outlet, =service location, =sil house, ~area, =room, ~branch, ~service, ~program,
-        =centre, =sil home, =group home, =office`,
+        =centre, =sil home, =group home, =office, =worksite, =workplace, =sil, =accommodation, =dwelling, =cottage, =hub, =campus, ~unit`,
       keywords: 'house, address, suburb, area, program',
       excludedWords: 'injury, body, file, document, evidence, manager',
       getSpellings: ({ sites }) => sites,
     },
     type: {
       headings: `incident type, =type, incident category, =category, classification, =nature, =kind, =class, what type,
-        what kind, primary category, main category, type category, =sort`,
+        what kind, primary category, main category, type category, =sort, ~sub type, ~subcategory`,
       ...createPatternHints(
         /\b(injury|fall|illness|medication|behaviou?r|abuse|neglect|restrictive|missing|abscond|property|near miss|assault|seizure|vehicle)/i,
       ),
@@ -110,16 +111,19 @@ export const incidentProfile: ImportProfile = {
         impacted person, injured person, person with disability, participant initials, client initials, =participant,
         =client, =resident, =customer, =consumer, =service user, =person supported, involved, =initials, =people, =individual,
         =person, ~who, ~name, ~participant id, ~client id, who affected, client affected, who hurt, who injured,
-        participant concerned, participant code, client code, impacted participant, impacted client, =ndis participant`,
+        participant concerned, participant code, client code, impacted participant, impacted client, =ndis participant,
+        =young person, =tenant, =guest, =patient, =care recipient, =pwd, injured party, =party, =participant details,
+        =client details, ~participant identifier, ~member, ~member name`,
       keywords: 'affected, which participant, who participant, name person',
       excludedWords:
-        'reporting, completing, filling, notified, police, vehicle, equipment, body, witness, form, report, area',
+        'reporting, completing, filling, notified, police, vehicle, equipment, body, witness, form, report, area, support',
     },
     immediateActions: {
       headings: `immediate action, immediate action taken, immediate response, initial action, initial response,
         action taken, first response, what done, =what did, =what did do, =what did staff do, straight away,
         immediately, staff response, steps taken, =action, =response, =first aid given, =treatment given,
-        action taken at the time, immediate, =first aid action, =staff action, =worker action`,
+        action taken at the time, immediate, =first aid action, =staff action, =worker action, initial management,
+        strategies used, de escalation`,
       keywords: 'what did, respond, responded, response, intervention, first aid, treatment, how managed, how handled',
       excludedWords: 'corrective, further, follow, prevent, preventive, manager',
     },
@@ -130,18 +134,22 @@ export const incidentProfile: ImportProfile = {
         ~reported to commission, ~reported to ndis, ~ndis commission notified, ~commission notified, ~ndis notified,
         ~ndis commission, ~nqsc, need reported, must reported, require notification, need notified,
         commission notifiable, required notify, =notify commission, =notify ndis commission, =notify ndis,
-        ~ndis report, ~ndis`,
-      keywords: 'commission, ndis, nqsc, qsc, external report',
+        ~ndis report, ~ndis, =reportability, ~ndis notification type, ~notification type, mandatory reporting, ~external reporting required`,
+      keywords: 'commission, ndis, nqsc, qsc, ndisqsc, external report',
       excludedWords:
         'participant, funded, plan, family, guardian, manager, insurer, breach, workcover, category, type, police, worksafe, safework, sure',
-      valuePatterns: { true: /^yes (?!.*\b(no|not|if)\b)/, false: /^not (a |an )?(ndis )?reportable\b/ },
+      valuePatterns: {
+        true: /^yes (?!.*\b(no|not|if)\b)|^report(ed|able) to (the )?(ndis|commission|ndis commission)$/,
+        false: /^(not|non) (a |an )?(ndis )?reportable\b/,
+      },
       values: {
-        true: 'required, reportable, reportable incident, ndis reportable, notifiable, ri, 24 hours, 24 hour, 24 hr, 24 hrs, 5 days, 5 day, 5 business days, reported, notified',
-        false: 'not reportable, non reportable, nonreportable, not notifiable, internal, internal only, nr',
+        true: 'required, reportable, reportable incident, ndis reportable, ndis reportable incident, notifiable, ri, 24 hours, 24 hour, 24 hr, 24 hrs, 5 days, 5 day, 5 business days, reported, notified',
+        false:
+          'not reportable, non reportable, nonreportable, not notifiable, internal, internal only, internal incident, nr',
       },
     },
     category: {
-      headings: '=reportable category, =reportable type, =ndis category, =commission category',
+      headings: '=reportable category, =reportable type, =ndis category, =commission category, =ri category, =ri type',
       blankPattern: notReportablePattern,
       values: {
         death: 'death',
@@ -159,23 +167,31 @@ export const incidentProfile: ImportProfile = {
       tieBreakers: { under_investigation: /^open\b/i, closed: /^closed ?[-–(:]/i },
       values: {
         reported:
-          'open, opened, new, logged, lodged, submitted, received, recorded, raised, not started, unresolved, outstanding, active',
+          'open, opened, new, logged, lodged, submitted, received, recorded, raised, not started, unresolved, outstanding, active, to do, todo',
         under_investigation: `${inProgressValues}, investigating, investigation, being investigated, under review,
           in review, reviewing, open under investigation, open investigating, follow up, monitoring, escalated,
-          action required, actions pending, actions outstanding, looking into, looked into`,
+          action required, actions pending, actions outstanding, looking into, looked into, being reviewed`,
         closed: `${closedValues}, resolved`,
       },
     },
     reportedAt: {
       headings: `date reported, date time reported, report date, date logged, date entered, date recorded,
         date submitted, date lodged, =reported, =submitted, =logged, =timestamp, =completion time, =created,
-        =created date, =date received, =entry date, date form received`,
+        =created date, =date received, =entry date, date form received, =submission date, =date raised, =lodged,
+        =entered, =recorded, =date added, =date registered, =date opened, =todays date, =date form completed,
+        =date report completed, =report completed`,
       excludedWords: `${externalParties}, final, day, due`,
       isPast: true,
       notBefore: 'occurredAt',
     },
     'reportedAt.time': { headings: '=time reported, =report time, =time logged' },
-    awareAt: { headings: 'became aware, date aware, made aware, =aware', isPast: true, notBefore: 'occurredAt' },
+    awareAt: {
+      headings: 'became aware, date aware, made aware, =aware, awareness date, ~date identified, ~date discovered',
+      keywords: 'aware',
+      excludedWords: externalParties,
+      isPast: true,
+      notBefore: 'occurredAt',
+    },
     closedAt: {
       ...closedAtHints,
       headings: `${closedAtHints.headings}, date resolved, resolution date, =resolved`,
@@ -186,23 +202,45 @@ export const incidentProfile: ImportProfile = {
     notes: {
       headings:
         'investigation notes, investigation details, investigation summary, =investigation, manager comments, manager notes, review notes',
+      // Without another column for the description, "Notes" holds it.
+      requiresOneOf: ['description'],
       acceptsManyColumns: true,
     },
-    harm: { headings: '=anyone harmed, =harm, =harm caused' },
-    impact: {
-      headings:
-        '=impact, =harm, injury details, injury description, injury sustained, nature of injury, =injury, =injury type',
+    // "Injured?" is no synonym: a person can be harmed without an injury, and harm decides a deadline.
+    harm: {
+      headings: `=anyone harmed, =harm, =harm caused, =harm to participant, =participant harmed`,
     },
-    supportGiven: { headings: 'support provided, support given, support offered' },
+    impact: {
+      headings: `=impact, =harm, injury details, injury description, =injury sustained, nature of injury, =injury, =injury type,
+        extent of injury, =harm caused, =impact on participant, =impact on person, =effect on participant`,
+    },
+    supportGiven: { headings: 'support provided, support given, support offered, support to, assistance provided' },
+    consultation: { headings: 'consultation, =participant consulted, =participant views' },
+    findingsShared: { headings: 'given findings, findings shared, findings provided' },
+    reporterContact: {
+      headings: 'reporter contact, contact details person making record, contact details person reporting',
+    },
+    preventability: { headings: 'could prevented, =preventable' },
     remedialAction: {
       headings: `corrective action, follow up action, further action, preventive action, preventative action,
-        remedial action, prevent recurrence, =follow up, lessons learned, =recommendations, =action taken`,
+        remedial action, prevent recurrence, =follow up, lessons learned, =recommendations, =action taken,
+        prevent reoccurrence, preventative measures, preventive measures, =prevention, =future prevention, =next steps,
+        =action plan, =action required, =follow up required, =improvements identified, =changes made, =learnings, =capa`,
     },
     othersToNotify: {
-      headings: '=who notified, =people notified, =person notified, =party notified, =notifications, =others notified',
+      headings: `=who notified, =people notified, =person notified, =party notified, =notifications, =others notified,
+        =who informed, =person informed, =stakeholders notified, =agencies notified, =external agencies notified,
+        =notified to, =reported to`,
     },
-    investigator: { headings: 'investigator, investigated by, investigating officer' },
-    outcome: { headings: 'outcome, investigation outcome, findings, =resolution, =result, root cause' },
+    investigator: {
+      headings: `investigator, investigated by, investigating officer, investigating manager, investigation lead,
+        person investigating, investigation conducted by`,
+    },
+    outcome: {
+      headings: `outcome, investigation outcome, findings, =resolution, =result, root cause, investigation result,
+        =resolution details, =conclusion`,
+    },
+    state: { headings: '=jurisdiction' },
   },
   deriveValues(draft, context) {
     const { values } = draft;
@@ -212,6 +250,7 @@ export const incidentProfile: ImportProfile = {
     deriveConcerns(draft, context);
     deriveFullName(draft, 'peopleInvolved');
     deriveReportable(draft);
+    copyIfMissing(draft, 'type', 'category', () => truncate(draft.getText('category'), field.limits.text));
     values.reportedAt ??= values.occurredAt;
     values.awareAt ??= values.reportedAt;
     if (isOpenReportable(values)) {

@@ -21,13 +21,15 @@ export const namePartHints: Readonly<Record<string, FieldHints>> = {
 
 /** Hints for the name parts of one kind of person, among several that a sheet names: "Client first name". */
 export function createNamePartHints(people: string): Record<string, FieldHints> {
-  const combine = (parts: string) =>
+  const combine = (parts: string, marker = '') =>
     splitList(people)
-      .flatMap((person) => splitList(parts).map((part) => `${person} ${part}`))
+      .flatMap((person) => splitList(parts).map((part) => `${marker}${person} ${part}`))
       .join();
   return {
-    firstName: { headings: `${combine('first name, given name')}, =first name` },
-    lastName: { headings: `${combine('last name, surname, family name')}, =last name, =surname` },
+    firstName: { headings: `${combine('first name, given name')}, ${combine('first', '=')}, =first name, =first` },
+    lastName: {
+      headings: `${combine('last name, surname, family name')}, ${combine('last', '=')}, =last name, =surname, =last`,
+    },
   };
 }
 

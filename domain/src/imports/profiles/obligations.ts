@@ -14,25 +14,27 @@ import {
 export const obligationProfile: ImportProfile = {
   subjectWords: 'obligation, compliance, ndis',
   identity: ['oldReference', 'number', 'title', 'requirement'],
+  groupKeys: ['module', 'number', 'title'],
   hints: {
     module: {
       headings: `module, practice standard module, =division, =category, =area, =domain, =framework, legislation, =act,
-        =source, =regulation, =instrument, =practice standard, =standard, ~topic, ~type, =regulator`,
+        =source, =regulation, =instrument, =practice standard, =standard, ~topic, ~type, =regulator, =law,
+        =authority, source document`,
       getSpellings: () => standardModules.map(({ title }) => title),
     },
     number: {
       headings:
-        'standard number, standard reference, clause, section number, indicator number, outcome number, =section, =standard, =indicator',
+        'standard number, standard reference, clause, section number, indicator number, outcome number, =section, =standard, =indicator, outcome reference, indicator reference, =provision, =qi',
       pattern: /^\S{0,8} ?\d\S*$/,
       isIdentifier: true,
     },
     title: {
       headings:
-        'title, =name, standard name, short name, =practice standard, =standard, =outcome, =topic, =subject, =obligation',
+        'title, =name, standard name, short name, outcome name, outcome title, =practice standard, =standard, =outcome, =topic, =subject, =obligation',
     },
     requirement: {
-      headings: `requirement, description, what required, what must, what need, =obligation, quality indicator,
-        =indicator, =details, =summary, =duty, =criteria, =criterion, =expectation, =condition, =item`,
+      headings: `requirement, description, what required, what must, what need, quality indicator, =details,
+        =summary, =obligation, =indicator, =duty, =criteria, =criterion, =expectation, =condition, =item`,
       recogniseColumn: isProseColumn,
       excludedWords: 'evidence, action, gap, met',
     },
@@ -44,11 +46,12 @@ export const obligationProfile: ImportProfile = {
           'not yet started, to do, todo, not assessed, not yet assessed, not commenced, new, planned, yet to start',
         in_progress: `${inProgressValues}, partial, partly, partially, partially met, partly met, part met,
           partially compliant, partly compliant, working towards, under review, in development, developing, draft,
-          amber`,
-        met: 'compliant, fully compliant, complies, yes, y, true, complete, completed, done, achieved, conforms, conforming, conformity, fully met, in place, ok, green',
+          amber, partially implemented, mostly compliant, substantially compliant, needs improvement, on track`,
+        met: 'c, compliant, fully compliant, complies, yes, y, true, complete, completed, done, achieved, conforms, conforming, conformity, fully met, in place, ok, green, implemented, fully implemented, meets, satisfactory, best practice, lodged, submitted, up to date',
         not_met: `non compliant, noncompliant, not compliant, non compliance, no, n, false, unmet, gap, not achieved,
           fail, failed, breach, non conformity, non conformance, non conforming, minor non conformity,
-          major non conformity, nc, minor nc, major nc, red`,
+          major non conformity, nc, minor nc, major nc, red, does not comply, not in place, not implemented,
+          non conformant, minor non conformance, major non conformance, overdue`,
       },
     },
     ownerId: ownerHints,

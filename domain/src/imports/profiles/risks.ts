@@ -19,7 +19,12 @@ import {
 
 /** Where a sheet rates a risk both before and after its controls, the rating with controls is preferred. */
 const qualifyHeadings = (names: string) =>
-  ['', ...splitList('current, residual, after controls, with controls, net, inherent, initial, before controls, gross')]
+  [
+    '',
+    ...splitList(
+      'current, residual, revised, after controls, with controls, net, inherent, initial, before controls, gross',
+    ),
+  ]
     .flatMap((qualifier) => splitList(names).map((name) => `${name} ${qualifier}`))
     .join();
 
@@ -55,6 +60,7 @@ const comparedOnly = {
 export const riskProfile: ImportProfile = {
   subjectWords: 'risk, hazard',
   identity: ['oldReference', 'title'],
+  groupKeys: ['category'],
   virtualFields: {
     score: field.optional(field.text('Score')),
     level: field.optional(field.text('Level')),
@@ -68,40 +74,41 @@ export const riskProfile: ImportProfile = {
         description, what go wrong, what could happen, what can happen, =what risk, =details, =summary, ~name, =issue,
         =threat, =scenario, =event, =key risk, =potential risk`,
       recogniseColumn: isProseColumn,
-      excludedWords: 'control, treatment, consequence, impact, owner, action, cause',
+      keywords: 'risk, hazard',
+      excludedWords: 'control, treatment, consequence, impact, owner, action, cause, level, inherent, residual',
     },
     category: {
       headings: `category, =type, =area, =domain, =class, classification, =group, =theme, business area, =function,
-        ~department, ~source, business unit`,
+        ~department, business unit, pillar`,
       keywords: 'area, function, domain, kind',
       getSpellings: ({ riskCategories }) => riskCategories,
     },
     likelihood: {
       headings: `${qualifyHeadings('likelihood, probability, =l')}, how likely, chance, =frequency, =prob, =like,
-        =lhood, =lik, =p`,
+        =lhood, =lh, =lik, =p`,
       keywords: 'likely, how often',
       followsKey: 'controls',
       excludedWords: 'target',
       values: {
         1: 'very unlikely, highly unlikely, extremely unlikely, remote, improbable, very low, very rare, rarely, almost never',
         2: 'low, seldom, not likely',
-        3: 'moderate, medium, med, occasional, occasionally, sometimes, could happen, might happen, may happen, could occur, might occur, may occur, moderately likely, somewhat likely',
+        3: 'moderate, medium, med, occasional, occasionally, sometimes, could happen, might happen, may happen, could occur, might occur, may occur, moderately likely, somewhat likely, poss, possibly',
         4: 'probable, high, often',
         5: 'certain, very likely, highly likely, extremely likely, very high, frequent, expected, almost certainly, near certain',
       },
     },
     consequence: {
       headings: `${qualifyHeadings('consequence, =impact, =c')}, severity, impact rating, impact score, impact level,
-        how bad, how serious, how severe, =s, =i, =cons, =conseq, potential impact`,
+        how bad, how serious, how severe, =s, =i, =cons, =conseq, =csq, level of harm, potential impact`,
       keywords: 'impact, harm, seriousness, effect',
       followsKey: 'controls',
       excludedWords: 'target',
       values: {
-        1: 'negligible, minimal, trivial, very low, not significant',
+        1: 'negligible, minimal, trivial, very low, not significant, very minor, insig',
         2: 'low, marginal, slight',
         3: 'medium, med, mod',
         4: 'high, significant, serious',
-        5: 'catastrophic, extreme, critical, very high, fatal, disastrous',
+        5: 'catastrophic, extreme, critical, very high, fatal, death, disastrous',
       },
     },
     score: { headings: `${qualifyHeadings('score')}, =l x c, =lxc, =total`, ...comparedOnly },
@@ -110,8 +117,8 @@ export const riskProfile: ImportProfile = {
       headings: `existing controls, current controls, controls, controls in place, control measures, mitigation,
         mitigation strategy, safeguards, management strategy, how managed, =what place,
         treatment, =strategy, =management, ~action, already doing, what doing, currently doing, preventative measures,
-        preventive measures`,
-      keywords: 'managed, reduce, minimise, prevent, precaution, measure',
+        preventive measures, management plan, =prevention, ~response`,
+      keywords: 'managed, reduce, minimise, prevent, precaution, measure, safe',
       excludedWords: 'further, additional, proposed, else, owner, before, after, adequacy, type',
     },
     ownerId: { ...ownerHints, excludedWords: 'control' },
@@ -124,7 +131,7 @@ export const riskProfile: ImportProfile = {
       values: {
         open: `${inProgressValues}, active, current, live, new, identified, monitor, monitoring, monitored,
           under review, accepted, being treated, treating, managed, controlled, escalated, emerging, reopened, overdue,
-          on track, tolerated, not started, planned, pending`,
+          on track, tolerated, not started, planned, pending, under control, in treatment, acceptable, stable`,
         closed: `${closedValues}, retired, resolved, eliminated, inactive, removed, no longer applicable,
           no longer relevant`,
       },

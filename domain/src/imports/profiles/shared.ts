@@ -11,11 +11,11 @@ export const createPatternHints = (pattern: RegExp): FieldHints => ({
   recogniseColumn: ({ samples }) => getFraction(samples, (text) => text.length < 40 && pattern.test(text)) >= 0.6,
 });
 
-export const closedValues = `close, closed out, complete, completed, done, finalised, finalized, finished, signed off, archived,
+export const closedValues = `closed, close, closed out, complete, completed, done, finalised, finalized, finished, signed off, archived,
   concluded, no further action, nfa`;
 
 export const inProgressValues =
-  'in progress, progressing, in process, underway, under way, ongoing, on going, wip, started, commenced';
+  'in progress, progressing, in process, underway, under way, ongoing, on going, wip, started, commenced, working on it, in train, in hand';
 
 /** A status such as "Awaiting manager review", which no one has acted on yet. */
 export const awaitingReviewPattern =
@@ -32,13 +32,13 @@ export const ownerHints: FieldHints = {
   headings: `owner, responsible person, responsible officer, responsible manager, responsible, responsibility,
     assigned to, assignee, allocated to, accountable, accountability, by whom, by who, =assigned, =who, =lead,
     =manager, =officer, managed by, owned by, action by, =person, =staff, =staff member, =delegate, person in charge,
-    custodian`,
+    custodian, =allocated, who doing, monitored by`,
   keywords: 'owns, in charge, who manage, who look after, sponsor',
 };
 
 export const reviewDateHints: FieldHints = {
   headings: `next review date, next review, review due, review date, review by, to be reviewed, next due, next check,
-    next assessment, reassessment date, =review, =due date, =due`,
+    next assessment, reassessment date, =review, =due date, =due, ~target date, ~follow up date, ~monitoring date`,
   keywords: 'review, next, reassess, revisit, recheck, check again, look again',
   excludedWords: 'last, previous, prior, completed, frequency, recent',
 };
@@ -53,7 +53,7 @@ export const dueDateHints: FieldHints = {
 
 export const closedAtHints: FieldHints = {
   headings: `date closed, closure date, close date, close out date, closed out, date finalised, date completed,
-    completion date, sign off date, date signed off, =closed, =closure, =finalised, =completed`,
+    completion date, sign off date, date signed off, date concluded, =closed, =closure, =finalised, =completed`,
   keywords: 'closed, signed off, sign off',
   datePrefix: stepDatePrefix,
   excludedWords: 'target, expected, due, form, report, planned, proposed, estimated, deadline',
@@ -69,7 +69,8 @@ export const statusKeywords = 'stage, state, progress, workflow';
 export const closedFlagField = field.optional(field.yesNo('Finished (yes or no)'));
 
 export const closedFlagHints: FieldHints = {
-  headings: '=closed, =closed out, =complete, =completed, =done, =finalised, =finished, =resolved, =actioned',
+  headings:
+    '=closed, =closed out, =complete, =completed, =done, =finalised, =finished, =resolved, =actioned, =sorted, =signed off, =matter closed, =file closed',
   values: { true: 'done, closed, complete, completed', false: 'not yet, open, ongoing, in progress' },
 };
 

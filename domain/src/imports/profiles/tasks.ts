@@ -30,42 +30,70 @@ function deriveLink(draft: Draft, context: ImportContext): void {
   }
 }
 
+function applyRevisedDueDate(draft: Draft): void {
+  if (!draft.values.revisedDueDate) return;
+  draft.values.dueDate = draft.values.revisedDueDate;
+  draft.keepSource('dueDate');
+}
+
 export const taskProfile: ImportProfile = {
   subjectWords: 'task, action, compliance',
   identity: ['oldReference', 'title', 'dueDate'],
   // Only the product raises a regulator's task, so one from an export is imported as an ordinary task.
   omittedFields: ['dueAt', 'duty', 'working', 'noticeGivenAt', 'noticeGivenBy', 'noticeLate', 'commissionReference'],
-  virtualFields: { isClosed: closedFlagField, linkedId: field.optional(field.text('Linked record ID')) },
+  virtualFields: {
+    revisedDueDate: field.optional(field.date('Revised due date')),
+    isClosed: closedFlagField,
+    linkedId: field.optional(field.text('Linked record ID')),
+  },
   restoredLinkRegisters,
   hints: {
     oldReference: { headings: 'task id, task number, action number, =item' },
     title: {
       headings: `title, task name, =task, =action, action item, action required, agreed action, =to, =todo, what needs,
         =what, =activity, =subject, description, =item, =job, ~name, =summary, ~details, =requirement, =obligation,
-        =reminder, =event, =deliverable, action arising`,
+        =reminder, =event, =deliverable, action arising, =check, =inspection, =audit, =milestone, =recommendation`,
       recogniseColumn: isProseColumn,
     },
-    dueDate: { ...dueDateHints, headings: `${dueDateHints.headings}, =date, =by` },
-    assigneeId: { ...ownerHints, getFallback: ({ userId }) => userId },
+    dueDate: { ...dueDateHints, headings: `${dueDateHints.headings}, =date, =by, =completion date` },
+    revisedDueDate: {
+      headings:
+        'revised due date, revised due, revised date, revised target, new due date, extended to, extension date',
+      requiresOneOf: ['dueDate'],
+    },
+    assigneeId: {
+      ...ownerHints,
+      headings: `${ownerHints.headings}, ~actioned by`,
+      getFallback: ({ userId }) => userId,
+    },
     status: {
       headings: `${statusHeadings}, ~complete, ~percent complete`,
       valuePatterns: { open: /^\d\d?$|^(awaiting|waiting|pending)\b/ },
       values: {
         open: `${inProgressValues}, to do, todo, not started, not yet started, not done, not complete, not completed,
           incomplete, pending, outstanding, overdue, due, due soon, new, active, scheduled, planned, upcoming, waiting,
-          on hold, on track, blocked, deferred, booked, carried over, carried forward`,
-        done: `${closedValues}, actioned, resolved, submitted, lodged, 100`,
+          on hold, on track, blocked, deferred, booked, carried over, carried forward, no, n, stuck,
+          doing, backlog, behind, delayed, at risk, partially complete, partly done`,
+        done: `${closedValues}, actioned, resolved, submitted, lodged, 100, yes, y, achieved, implemented`,
       },
     },
     repeat: {
-      headings: 'repeat, frequency, recurrence, recurring, recurs, how often, =cycle, =interval, =schedule',
+      headings:
+        'repeat, frequency, recurrence, recurring, recurs, how often, =cycle, =interval, =schedule, =timing, =period, =cadence',
       values: {
         none: 'no, n, false, never, once, once only, one off, once off, one time, single, ad hoc, adhoc, as needed, as required, no repeat',
         weekly: 'every week, each week, once a week',
         monthly: 'every month, each month, once a month, mthly',
         quarterly:
-          'every quarter, each quarter, every 3 months, every three months, 3 monthly, three monthly, 3 months, qtrly, qtly',
-        yearly: 'annual, annually, every year, each year, once a year, every 12 months, 12 monthly, 12 months',
+          'every quarter, each quarter, every 3 months, every three months, 3 monthly, three monthly, 3 months, qtrly, qtly, qtr, 3 mths, every 3 mths',
+        yearly:
+          'annual, annually, every year, each year, once a year, every 12 months, 12 monthly, 12 months, 12 mths, 1 year, pa',
+      },
+      valuePatterns: {
+        weekly: /^yes weekly$/,
+        monthly: /^yes monthly$/,
+        quarterly: /^yes quarterly$/,
+        yearly: /^yes (yearly|annual(ly)?)$|^(yearly|annually) (in|by|on) /,
       },
       matchesExactly: true,
     },
@@ -74,7 +102,8 @@ export const taskProfile: ImportProfile = {
     },
     doneAt: {
       ...closedAtHints,
-      headings: `date done, date actioned, date finished, ${closedAtHints.headings}, =done`,
+      headings: `date done, date actioned, date finished, ${closedAtHints.headings}, =done, =finished, actual completion,
+        date achieved`,
       excludedWords: `${closedAtHints.excludedWords}, last`,
     },
     doneBy: { headings: '=completed by, =closed by' },
@@ -84,6 +113,7 @@ export const taskProfile: ImportProfile = {
   },
   deriveValues(draft, context) {
     deriveLink(draft, context);
+    applyRevisedDueDate(draft);
     deriveStatus(draft, taskStatuses, 'open', { isClosed: 'done', doneAt: 'done' });
     clearUnlessStatus(draft, 'doneAt', ['done']);
     clearUnlessStatus(draft, 'doneBy', ['done']);

@@ -3,11 +3,12 @@ import { credentialFields } from '../../workers/credentials';
 import { checklistFields } from '../../workers/onboarding';
 import type { ImportProfile } from '../profile';
 import { getFraction } from '../text';
-import { credentialParts, isAssumedExpiry, listCredentialFields, proposeCredentialKeys } from './credential-columns';
+import { isAssumedKey, listCredentialFields, proposeCredentialKeys } from './credential-columns';
 import { clarifyCredentialHeadings } from './credential-headings';
-import { findCredentialKind } from './credential-kinds';
+import { credentialParts, kindHints } from './credential-targets';
 import { deriveChecklist, deriveCredentials } from './credentials';
 import { deriveFullName, namePartFields, namePartHints, otherPeopleWords } from './names';
+import { checkForBars } from './screening-bars';
 import { createPatternHints, currentFlagField, currentFlagHints, warnOfMissingEnd } from './shared';
 
 const relabel = (label: string, definition: field.Field) => field.optional({ ...definition, label });
@@ -21,9 +22,16 @@ const isPersonName = (text: string) => text.length < 60 && personNamePattern.tes
 const credentialWords =
   'check, screening, certificate, course, training, licence, card, qualification, credential, document, visa';
 
+/** The application fields are those of the NDIS check alone. */
+const otherCheckWords = 'wwcc, wwc, children, blue, ochre, police, visa, job';
+
 /** Matches the name of a credential, but not the name of a file that holds one. */
 const credentialNamePattern =
-  /(check|aid|cpr|wwc|screening|licen[cs]e|cert|training|module|card|diploma)(?!.*\.\w{3,4}$)/i;
+  /(check|aid|cpr|wwc|screening|licen[cs]e|cert|training|module|card|diploma|clearance|hltaid|orientation|handling|competen)(?!.*\.\w{3,4}$)/i;
+
+/** A class of credentials, or how a course is delivered. */
+const credentialClassPattern =
+  /^(check|licen[cs]e|cert\w*|training|qualification|module|course|compliance|internal|external|in[- ]house|online|e-?learning|face to face|mandatory|optional)s?$/i;
 
 export const workerProfile: ImportProfile = {
   subjectWords: 'worker, staff, employee, member, personnel, person, learner, team, user',
@@ -48,20 +56,22 @@ export const workerProfile: ImportProfile = {
     name: {
       headings: `full name, worker name, staff name, employee name, =name, =worker, =employee, =staff, =staff member,
         =team member, legal name, =person, =person name, =support worker, =support worker name, =carer, =carer name,
-        =display name, =volunteer, =contractor, =who`,
+        =display name, =volunteer, =contractor, =who, =support staff, =attendee, =trainee, =learner, =practitioner, =clinician,
+        =card holder, =holder, =applicant, =candidate, ~contact person, ~contact name`,
       recogniseColumn: ({ index, samples }) => index <= 2 && getFraction(samples, isPersonName) >= 0.6,
-      excludedWords: `${otherPeopleWords}, ${credentialWords}, first, last, given, family`,
+      excludedWords: `${otherPeopleWords}, ${credentialWords}, first, last, given, family, business, company, trading, organisation`,
     },
     staffId: {
       headings:
-        'staff id, employee id, worker id, staff number, employee number, payroll number, payroll id, personnel number, worker number, employee code, =id, =id number, =code, =payroll, =eid',
+        'staff id, employee id, worker id, staff number, employee number, payroll number, payroll id, personnel number, worker number, employee code, =id, =id number, =code, =payroll, =eid, employee reference, staff reference, =external id, =badge number, =hr id, =export code',
       excludedWords: `${credentialWords}, ndis, phone, mobile, contact`,
       isIdentifier: true,
     },
     position: {
-      headings: 'position, role, job title, position title, =job, designation, occupation, ~title, ~classification',
+      headings:
+        'position, role, job title, position title, =job, designation, occupation, =discipline, =profession, office held, ~title, ~classification',
       ...createPatternHints(
-        /\b(worker|leader|manager|coordinator|nurse|driver|officer|assistant|director|therapist|volunteer|supervisor|dsw)\b/i,
+        /\b(worker|leader|manager|coordinator|nurse|driver|officer|assistant|director|therapist|volunteer|supervisor|dsw|mentor|carer)\b/i,
       ),
       blankPattern: /^(mr|mrs|ms|miss|mx|dr)\.?$/i,
       excludedWords: 'description, key',
@@ -69,39 +79,49 @@ export const workerProfile: ImportProfile = {
     startDate: {
       headings: `start date, employment start date, commencement date, date commenced, date started, hire date,
         date hired, date joined, joining date, date employed, employment date, engagement date, employed since,
-        first day, =commenced, =commencement, =started, =start, =hired, =joined, date engaged, employed from, =doh, =doj,
-        employment commenced, employment start`,
-      keywords: 'start, started, commenced, commencement, joined, hired, engaged, appointed, onboarded',
-      excludedWords: `${credentialWords}, exception, leave`,
+        first day, =commenced, =commencement, =started, =start, =hired, =joined, date engaged, employed from, =doh, =doj, ~doe,
+        employment commenced, employment start, =commence date, =first shift`,
+      keywords: 'start, started, began, since, commenced, commencement, joined, hired, engaged, appointed, onboarded',
+      excludedWords: `${credentialWords}, exception, leave, link, probation`,
     },
     endDate: {
       headings: `=end date, employment end date, termination date, finish date, date left, leaving date, exit date,
         date ceased, cessation date, separation date, resignation date, last day, =left, =terminated, =finished,
-        =ceased`,
+        =ceased, =finish, =end, =exit, =resigned, =offboarded, =term date, employment end, departure date,
+        date resigned, date terminated, =date finished`,
       excludedWords: `${credentialWords}, probation`,
       blankPattern: /^(current|ongoing|present|active|still employed)$/i,
       notBefore: 'startDate',
     },
     email: {
       headings: 'email, email address, work email',
+      ...createPatternHints(/^\S+@\S+$/),
       excludedWords: otherPeopleWords,
       blankPattern: /^(-|n\/?a|none|nil)$/i,
     },
     phone: {
-      headings: 'mobile, mobile number, phone, phone number, mobile phone, contact number, =contact',
+      headings: 'mobile, mobile number, phone, phone number, mobile phone, contact number, =contact, =cell',
       excludedWords: otherPeopleWords,
       isIdentifier: true,
     },
-    dateOfBirth: { headings: 'date of birth, dob, birthday, =born', isPast: true },
+    dateOfBirth: { headings: 'date of birth, dob, birthday, birthdate, =born', isPast: true },
     address: { headings: 'address, home address, residential address', excludedWords: `${otherPeopleWords}, email` },
-    suppliedBy: { headings: '=agency, =agency name, labour hire, =supplier, =contractor company' },
+    suppliedBy: { headings: '=agency, =agency name, labour hire, =supplier, =contractor company, ~business name' },
     secondaryEmployment: { headings: 'secondary employment, other employment, other employer, second job' },
     applicationNumber: {
       headings: 'application number, application id, application reference',
-      excludedWords: 'wwcc, children, police',
+      excludedWords: otherCheckWords,
       isIdentifier: true,
     },
-    appliedOn: { headings: 'application date, date applied', excludedWords: 'wwcc, children, police', isPast: true },
+    appliedOn: {
+      headings: 'application date, date applied',
+      keywords: 'applied, application',
+      excludedWords: otherCheckWords,
+      isPast: true,
+    },
+    conductNotes: { headings: 'misconduct allegations, =misconduct', blankPattern: /^(no|none|nil|n\/?a)$/i },
+    exceptionStart: { headings: 'exception start' },
+    exceptionEnd: { headings: 'exception end' },
     isCurrent: {
       ...currentFlagHints,
       headings: '=employment status, =active, =currently employed, =active inactive, =status',
@@ -111,14 +131,15 @@ export const workerProfile: ImportProfile = {
         document name, certificate type, certificate name, training name, course name, compliance item, =credential,
         =qualification, =check, =certificate, =certification, =training, =course, =requirement, =clearance type,
         =licence type, =check training, =check certificate, =training course, =training module, =competency, =kind,
-        =document, =type, =item, document category, course title, =category`,
-      keywords: 'credential, qualification, course, training, certificate, competency, module, skill',
+        =document, =type, =item, document category, course title, =category, certification name, certification type,
+        check name, licence name, skill name, =topic, training title, training topic, qualification title, document title`,
+      keywords: 'credential, qualification, course, training, certificate, competency, module, skill, learning',
       excludedWords: 'provider, file, result, outcome',
       pattern: credentialNamePattern,
+      unlikelyPattern: credentialClassPattern,
       recogniseColumn: ({ samples }) =>
         getFraction(samples, (text) => text.length < 80 && credentialNamePattern.test(text)) >= 0.6,
-      getSpellings: ({ credentialKinds }) => credentialKinds,
-      getCanonicalName: (text, context) => findCredentialKind(text, context) ?? text.replace(/\s+/g, ' '),
+      ...kindHints,
       requiresOneOf: ['credentials.expiresAt', 'credentials.issuedAt'],
     },
     'credentials.number': {
@@ -132,19 +153,22 @@ export const workerProfile: ImportProfile = {
     'credentials.issuedAt': {
       ...credentialParts.issuedAt.hints,
       headings:
-        'issue date, date issued, date completed, completion date, date obtained, date attained, valid from, =issued, =completed, =obtained, =training date, =date',
+        'issue date, date issued, date completed, completion date, date obtained, date attained, valid from, =issued, =completed, =obtained, =training date, =date, date attended, date achieved, date granted, =effective, =effective date, =effective from',
       requiresOneOf: ['credentials.kind'],
     },
     'credentials.expiresAt': {
       ...credentialParts.expiresAt.hints,
       headings:
-        'expiry date, expiry, valid until, valid to, renewal date, renewal due, renew by, refresher due, next due, =due date, =due, =renewal',
+        'expiry date, expiry, valid until, valid to, renewal date, renewal due, renew by, refresher due, next due, =due date, =due, =renewal, =compliant until, =current until, =current to, =good until',
+      keywords: 'until, renewal, refresher',
       notBefore: 'credentials.issuedAt',
       requiresOneOf: ['credentials.kind'],
     },
     'credentials.isHeld': {
       values: credentialParts.isHeld.hints.values,
       headings: '=status, =held, =current',
+      keywords: 'status, result',
+      excludedWords: 'employment, employee, staff, worker, user, account',
       requiresOneOf: ['credentials.kind'],
     },
     'checklist.item': {
@@ -155,7 +179,7 @@ export const workerProfile: ImportProfile = {
     'checklist.doneAt': { headings: '=done, =date done', isPast: true, requiresOneOf: ['checklist.item'] },
   },
   clarifyHeadings: clarifyCredentialHeadings,
-  dynamicFields: { proposeKeys: proposeCredentialKeys, isAssumed: isAssumedExpiry, list: listCredentialFields },
+  dynamicFields: { proposeKeys: proposeCredentialKeys, isAssumed: isAssumedKey, list: listCredentialFields },
   fillDown: { trigger: 'credentials.kind', keys: ['name', 'firstName', 'middleName', 'lastName', 'staffId'] },
   isRecordOnItsOwn: (key, text) => key === 'lastName' || (key === 'name' && isPersonName(text)),
   deriveValues(draft, context) {
@@ -163,6 +187,7 @@ export const workerProfile: ImportProfile = {
     warnOfMissingEnd(draft, 'endDate');
     deriveCredentials(draft, context);
     deriveChecklist(draft, context);
+    checkForBars(draft);
     if (/^[2-478]\d{8}$/.test(String(draft.values.phone)))
       draft.addNotice('phone', 'This number may have lost its leading zero.');
   },

@@ -1,0 +1,88 @@
+import { previewFile, previewRow } from '../../test/imports';
+
+const formatCredentials = ({ record }) =>
+  record.credentials.map(({ kind, number, issuedAt, expiresAt }) => [kind, number, issuedAt, expiresAt].join('|'));
+
+test.each([
+  [{ 'Police check': 'P4471 exp 12/02/2028' }, ['Police check|P4471||2028-02-12']],
+  [{ 'Police check no. / expiry': '4471/2 9/9/2028' }, ['Police check|4471/2||2028-09-09']],
+  [{ 'Police check': 'Done 03/02/2026' }, ['Police check||2026-02-03|']],
+  [{ CPR: '1/3/26 - 1/3/27' }, ['CPR||2026-03-01|2027-03-01']],
+  [{ 'CPR expiry': 'Current - 5/3/2027' }, ['CPR|||2027-03-05']],
+  [{ 'CPR expiry': '30/12/1900' }, []],
+  [{ 'NDIS clearance': 'Yes', 'NDIS clr exp': '20/2/27' }, ['NDIS Worker Screening Check|||2027-02-20']],
+  [{ 'CPR expiry': '31-Dec-9999' }, ['CPR|||']],
+  [{ 'CPR status': 'Due in 30 days', 'CPR expiry': '1/2/27' }, ['CPR|||2027-02-01']],
+  [{ 'WWCC number': 'No' }, []],
+  [{ 'Reminder date': '5/3/2027' }, []],
+  [{ 'Quality, Safety and You': '12/03/2020' }, ['NDIS Worker Orientation Module||2020-03-12|']],
+  [{ 'AHPRA no.': 'PHY0001', 'Registration renewal': '30/11/2027' }, ['AHPRA registration|PHY0001||2027-11-30']],
+  [{ 'CPR expiry': '1/3/27', Epilepsy: 'Yes', Expiry: '1/4/28' }, ['CPR|||2027-03-01', 'Epilepsy|||2028-04-01']],
+  [{ 'Certification type': 'Training', 'Certification name': 'CPR', Expiry: '1/3/27' }, ['CPR|||2027-03-01']],
+  [{ 'Learning item': 'CPR', 'Enrolment status': 'Not started', 'Compliant until': '' }, []],
+  [
+    { 'Check 1 type': 'CPR', 'Check 1 expiry': '1/3/27', 'Check 2 type': 'First aid', 'Check 2 expiry': '1/4/28' },
+    ['CPR|||2027-03-01', 'First aid|||2028-04-01'],
+  ],
+])('%j gives the credentials %j', async (columns, expected) => {
+  const row = await previewRow('workers', columns);
+  expect({ credentials: formatCredentials(row), problems: row.problems }).toEqual({
+    credentials: expected,
+    problems: [],
+  });
+});
+
+test.each([
+  [{ 'Police check': 'P4471 3/2/2026' }, 'which date is the issue date'],
+  [{ 'Police check': 'Applied 3/12/2026' }, 'does not say clearly'],
+  [{ 'CPR expiry': 'Booked 20/1/27' }, 'is not a date'],
+  [{ 'Licence no.': 'Overseas' }, 'is not a number'],
+  [{ Credential: 'Police check', Expiry: '' }, 'nothing else shows that Police check is held'],
+  [{ Comments: 'Clearance suspended in May' }, 'may mean that this worker is barred'],
+  [{ 'Any interim bar?': 'Yes' }, 'may mean that this worker is barred'],
+])('%j is a problem', async (columns, cause) => {
+  expect((await previewRow('workers', columns)).problems).toMatchObject([{ message: expect.stringContaining(cause) }]);
+});
+
+test.each([{ 'Any interim bar?': 'No' }, { Comments: 'Not excluded' }])('%j suggests no bar', async (columns) => {
+  expect(await previewRow('workers', columns)).toMatchObject({ status: 'ready' });
+});
+
+test('a row that suggests a bar can be accepted', async () => {
+  const row = await previewRow('workers', { Comments: 'Excluded from night shifts' }, { includedLines: [2] });
+  expect(row.status).toBe('ready');
+});
+
+test('a title that asks for completion dates makes bare headings issue dates', async () => {
+  const { rows } = await previewFile('workers', 'Enter the date completed\nName,Role,CPR\nLee Voss,Driver,3/4/26');
+  expect(formatCredentials(rows[0])).toEqual(['CPR||2026-04-03|']);
+});
+
+test('a title and a version above repeated headings are not groups', async () => {
+  const csv = 'Staff register,,,Version 7\nName,WWCC no.,Expiry,CPR done,Expiry\nLee Voss,4410,1/3/28,1/3/26,1/3/27';
+  expect(formatCredentials((await previewFile('workers', csv)).rows[0])).toEqual([
+    'Working with Children Check|4410||2028-03-01',
+    'CPR||2026-03-01|2027-03-01',
+  ]);
+});
+
+test('a group above bare headings says which date they hold', async () => {
+  const { rows } = await previewFile(
+    'workers',
+    ',,Expiry,Completed\nName,Role,CPR,Police check\nLee Voss,Driver,3/4/26,3/4/26',
+  );
+  expect(formatCredentials(rows[0])).toEqual(['Police check||2026-04-03|', 'CPR|||2026-04-03']);
+});
+
+test('a heading that names two kinds is marked as uncertain', async () => {
+  const { columns } = await previewFile('workers', 'Name,First aid / CPR expiry\nLee Voss,3/4/28');
+  expect(columns[1]).toMatchObject({ field: 'credentials[First aid].expiresAt', isUncertain: true });
+});
+
+test.each([',Renewal period,,3 years,,1 year,', ',% compliant,,100%,,50%,', 'S03,,,,-46394,,-46394'])(
+  'the line "%s" is not a record',
+  async (line) => {
+    const csv = `Staff no.,Name,Role,First aid,Days left,CPR,Days left\nS01,Lee Voss,Driver,1/3/28,419,1/3/27,53\n${line}`;
+    expect(await previewFile('workers', csv)).toMatchObject({ rowCount: 1, ignored: [{ line: 3 }] });
+  },
+);
