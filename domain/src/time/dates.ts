@@ -1,4 +1,5 @@
 import { DateTime } from 'luxon';
+import { memoise } from '../records/memoise';
 
 /** A calendar date with no time or zone: `2027-01-31`. Compares as text. */
 export type Day = string;
@@ -113,7 +114,12 @@ export const atTime = (day: Day, time: string, timeZone: string): Instant =>
 /** What the zone's clocks show at that instant, as `HH:mm`. */
 export const clockTimeOf = (at: Instant, timeZone: string) => localPartsOf(at, timeZone).time;
 
-export const startOfDay = (day: Day, timeZone: string) => atTime(day, '00:00', timeZone);
+const maxDayStartCount = 1000;
+
+// Memoised, because finding a zone's offset is slow and a trend needs the start of each month.
+const getDayStarts = memoise((timeZone) => memoise((day) => atTime(day, '00:00', timeZone), maxDayStartCount));
+
+export const startOfDay = (day: Day, timeZone: string) => getDayStarts(timeZone)(day);
 
 export const endOfDay = (day: Day, timeZone: string) => addMilliseconds(startOfDay(addDays(day, 1), timeZone), -1);
 

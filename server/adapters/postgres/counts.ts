@@ -1,30 +1,57 @@
-import { and, atLeast, everything, type Filter } from '@compliance/domain/records/filter';
+import { and, atLeast, everything, type Filter, not, notDeleted } from '@compliance/domain/records/filter';
 import type { Collection } from '@compliance/domain/records/register';
-import type { NamedSelections, Selection } from '../../src/ports/store';
+import type { CountQuery, NamedSelections, Selection } from '../../src/ports/store';
 import { isExclusion, type Values } from './conditions';
-import { buildScan, listConjuncts, omitConjuncts } from './scans';
+import { buildScan, isLongRegister, listConjuncts, omitConjuncts } from './scans';
 import { buildQueryClauses, buildSelectItems } from './statements';
-import { usesWordIndex } from './word-index';
+import { buildWordMatches, usesWordIndex } from './word-index';
 
-/** Returns a statement that subtracts a few hidden records from a count, which is cheaper than testing each row's id. */
-function buildCountDifference(collection: Collection, selection: Selection, values: Values): string | undefined {
-  const exclusion = listConjuncts(selection.where).find((filter) => isExclusion(filter) && filter.part.field === 'id');
-  if (exclusion?.op !== 'not' || selection.asAt || usesWordIndex(collection, selection)) return undefined;
-  const { where } = omitConjuncts(selection, [exclusion]);
-  const [totalCount, hiddenCount] = [where, and(where, exclusion.part)].map(
-    (filter) => `(SELECT count(*) ${buildScan(collection, { where: filter }, values)})`,
-  );
-  return `SELECT ${totalCount} - ${hiddenCount} AS count`;
+const isIdExclusion = (filter: Filter) => isExclusion(filter) && filter.part.field === 'id';
+
+/** Returns terms that subtract the few rows which match `where` but fail some of `filters`. */
+function buildSubtrahends(collection: Collection, where: Filter, filters: readonly Filter[], values: Values): string {
+  const terms = filters.map((filter, index) => {
+    const failingRows = and(where, ...filters.slice(0, index), filter.op === 'not' ? filter.part : not(filter));
+    return ` - (SELECT count(*) ${buildScan(collection, { where: failingRows }, values)})`;
+  });
+  return terms.join('');
 }
 
-export function buildCountStatement(
+/**
+ * Returns an expression that counts without the conditions that nearly every row passes, and subtracts the rows that fail
+ * them. That spares each row a test, and each match of a search a second read. Undefined if it would spare neither.
+ */
+function buildCountDifference(collection: Collection, query: Query, values: Values): string | undefined {
+  if (!isLongRegister(collection) || query.asAt) return undefined;
+  const conjuncts = listConjuncts(query.where);
+  if (!usesWordIndex(collection, query)) {
+    const exclusions = conjuncts.filter(isIdExclusion);
+    const { where } = omitConjuncts(query, exclusions);
+    const total = `(SELECT count(*) ${buildScan(collection, { where }, values)})`;
+    return total + buildSubtrahends(collection, where, exclusions, values);
+  }
+  const searches = conjuncts.filter(({ op }) => op === 'words');
+  const otherFilters = conjuncts.filter(({ op }) => op !== 'words');
+  if (!otherFilters.every((filter) => filter === notDeleted || isExclusion(filter))) return undefined;
+  const total = `cardinality(${buildWordMatches(collection, searches, values)})`;
+  return total + buildSubtrahends(collection, and(...searches), otherFilters, values);
+}
+
+export function buildCountStatement(collection: Collection, query: CountQuery, values: Values): string {
+  if (query.limit !== undefined) {
+    return `SELECT count(*) FROM (SELECT ${buildQueryClauses(collection, [], query, values)}) page`;
+  }
+  const selection = { where: query.where, asAt: query.asAt };
+  const difference = buildCountDifference(collection, selection, values);
+  return difference ? `SELECT ${difference} AS count` : buildGroupCountStatement(collection, [], selection, values);
+}
+
+export function buildGroupCountStatement(
   collection: Collection,
   groupFields: readonly string[],
   { where, asAt }: Selection,
   values: Values,
 ): string {
-  const difference = groupFields.length === 0 && buildCountDifference(collection, { where, asAt }, values);
-  if (difference) return difference;
   const items = [...buildSelectItems(collection, groupFields), 'count(*)'];
   const groupClause = groupFields.length > 0 ? `GROUP BY ${groupFields.map((_, index) => index + 1)}` : '';
   return `SELECT ${items} ${buildQueryClauses(collection, groupFields, { where, asAt }, values)} ${groupClause}`;
@@ -50,12 +77,7 @@ function addLowerBounds(filter: Filter, dateFields: readonly string[]): Filter {
 export function buildNamedCountsStatement(selections: NamedSelections, values: Values): string {
   const items = Object.entries(selections).map(([name, selection]) => {
     const { collection, where = everything, asAt, deadlineFields = [] } = selection;
-    const statement = buildCountStatement(
-      collection,
-      [],
-      { where: addLowerBounds(where, deadlineFields), asAt },
-      values,
-    );
+    const statement = buildCountStatement(collection, { where: addLowerBounds(where, deadlineFields), asAt }, values);
     return `(${statement}) AS "${name}"`;
   });
   return `SELECT ${items}`;

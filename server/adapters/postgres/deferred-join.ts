@@ -32,13 +32,7 @@ const getCoveringOrder = (register: Register, sort: Sort): Sort => ({ ...sort, f
 const buildTidLookup = (register: Register, scan: string) =>
   `array(SELECT ctid FROM ${namesOf(register).table} WHERE id = ANY(array(SELECT t.id ${scan})))`;
 
-/** Returns the range conditions on fields that the sort's index does not hold. */
-function listUnindexedRanges(register: Register, { where, sort }: PageQuery): Filter[] {
-  if (sort.field === getDefaultSortField(register)) return [];
-  const hasUniqueIndex = sort.field === 'id' || sort.field === 'reference';
-  const indexedFields = hasUniqueIndex ? [sort.field] : [sort.field, getDefaultSortField(register), 'updatedAt'];
-  return listConjuncts(where).filter((filter) => isRange(filter) && !indexedFields.includes(filter.field));
-}
+const listRanges = ({ where }: Query) => listConjuncts(where).filter(isRange);
 
 /**
  * Returns an expression for the page's ctids. The matches of `clusteredFilters`, which are conjuncts of `query.where`,
@@ -58,19 +52,26 @@ function buildClusteredPage(register: Register, query: PageQuery, clusteredFilte
 }
 
 /**
- * Returns an expression for the ctids of a page of the rows that have a sort value. The page ends no later than the
- * last of any `limit` such rows, and the covering index applies that bound much faster than a sort would.
+ * Returns an expression for the ctids of a page of the rows that have a sort value. The page ends no later than the last
+ * of any `limit` such rows, and the covering index applies that bound several times faster than a sort would.
  */
 function buildNonNullPage(register: Register, query: PageQuery, values: Values): string {
   const { where = everything, sort, after, limit } = query;
-  const key = buildSortKey(register, sort.field);
+  const coveringOrder = getCoveringOrder(register, sort);
+  const [key, coveringKey] = [sort, coveringOrder].map(({ field }) => buildSortKey(register, field));
   const conditions = [conditionOf(register, where, values)];
   if (after) conditions.push(buildValueCursorCondition(register, sort, after, values));
-  const rows = `SELECT * FROM ${namesOf(register).table} t WHERE ${conditions.join(' AND ')}`;
-  const anyRows = `${rows} AND ${key} IS NOT NULL ${buildPaging(register, { sort: getCoveringOrder(register, sort), limit })}`;
-  const lastRowPaging = buildPaging(register, { sort: { ...sort, descending: !sort.descending }, limit: 1 });
-  const boundedRows = `(${rows} AND ${key} ${sort.descending ? '>=' : '<='} (SELECT ${key} FROM (${anyRows}) t ${lastRowPaging}))`;
-  return buildTidLookup(register, buildScan(register, { sort, limit }, values, boundedRows));
+  const rows = `FROM ${namesOf(register).table} t WHERE ${conditions.join(' AND ')}`;
+  const bounds = sort.descending
+    ? `${coveringKey} <= (SELECT max(covering_key) FROM sample) AND ${key} >= (SELECT key FROM sample ORDER BY key LIMIT 1)`
+    : `${coveringKey} >= (SELECT min(covering_key) FROM sample) AND ${key} <= (SELECT key FROM sample ORDER BY key DESC LIMIT 1)`;
+  return `(
+    WITH sample AS (
+      SELECT ${key} AS key, ${coveringKey} AS covering_key
+      ${rows} AND ${key} IS NOT NULL ${buildPaging(register, { sort: coveringOrder, limit })}
+    )
+    SELECT ${buildTidLookup(register, `${rows} AND ${bounds} ${buildPaging(register, { sort, limit })}`)}
+  )`;
 }
 
 /** Returns an expression for the ctids of a page of the rows that have no sort value, which are in the order of their ids. */
@@ -82,13 +83,14 @@ function buildNullPage(register: Register, { where = everything, sort, after, li
     after: after && [after[1], after[1]],
     limit,
   };
-  return buildClusteredPage(register, query, [isNull, ...listUnindexedRanges(register, query)], values);
+  return buildClusteredPage(register, query, [isNull, ...listRanges(query)], values);
 }
 
 /** Returns an expression for the page's ctids, for a sort by a field that is not declared with `sort`. */
 function buildUnindexedSortPage(register: Register, query: PageQuery, values: Values): string {
   const { sort, after, limit } = query;
-  if (register.fields[sort.field]?.blank !== null) return buildNonNullPage(register, query, values);
+  const hasRange = listRanges(query).some(({ field }) => field === sort.field);
+  if (hasRange || register.fields[sort.field]?.blank !== null) return buildNonNullPage(register, query, values);
   const [buildFirstPart, buildLastPart] = sort.descending
     ? [buildNullPage, buildNonNullPage]
     : [buildNonNullPage, buildNullPage];
@@ -102,14 +104,25 @@ function buildUnindexedSortPage(register: Register, query: PageQuery, values: Va
   )`;
 }
 
-/** `buildScan` for a page whose sort has no index, or an index without a filtered range. Undefined for any other query. */
+/** Returns an expression for a superset of the page's ctids, or undefined if a plain scan of the sort's index is cheap. */
+function buildPageTids(register: Register, query: PageQuery, values: Values): string | undefined {
+  const { field: sortField } = query.sort;
+  if (sortField === getDefaultSortField(register)) return undefined;
+  if (!register.fields[sortField]?.sort) return buildUnindexedSortPage(register, query, values);
+  const ranges = listRanges(query);
+  // Each sort's index holds the dates that are themselves sorts.
+  const unindexedRanges = ranges.filter(({ field }) => !register.fields[field]?.sort);
+  if (unindexedRanges.length > 0) return buildClusteredPage(register, query, unindexedRanges, values);
+  // The reference's index is unique, so its dates are INCLUDE columns, by which only an index-only scan can filter.
+  const needsIndexOnlyScan = sortField === 'reference' && ranges.length > 0;
+  return needsIndexOnlyScan ? buildTidLookup(register, buildScan(register, query, values)) : undefined;
+}
+
+/** `buildScan` for a page that no index can both filter and sort. Undefined for any other query. */
 export function buildDeferredJoinScan(collection: Collection, query: Query, values: Values): string | undefined {
   // Only batch reads sort by id, and they read every row in any case.
   if (!isLongRegister(collection) || !isPageQuery(query) || query.sort.field === 'id') return undefined;
   const { sort, limit } = query;
-  const buildPageScan = (tids: string) =>
-    buildScan(collection, { sort, limit }, values, buildTidSource(collection, tids));
-  if (!collection.fields[sort.field]?.sort) return buildPageScan(buildUnindexedSortPage(collection, query, values));
-  const ranges = listUnindexedRanges(collection, query);
-  return ranges.length > 0 ? buildPageScan(buildClusteredPage(collection, query, ranges, values)) : undefined;
+  const tids = buildPageTids(collection, query, values);
+  return tids && buildScan(collection, { sort, limit }, values, buildTidSource(collection, tids));
 }

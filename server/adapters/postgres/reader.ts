@@ -1,13 +1,24 @@
 import { everything, nothing } from '@compliance/domain/records/filter';
 import type { Collection, Row } from '@compliance/domain/records/register';
 import type { Queries } from '../../src/ports/queries';
-import type { NamedCounts, NamedSelections, Query, Reader, Selection, SignedIn } from '../../src/ports/store';
+import type {
+  CountQuery,
+  NamedCounts,
+  NamedSelections,
+  Query,
+  Reader,
+  Selection,
+  SignedIn,
+} from '../../src/ports/store';
 import { Values } from './conditions';
-import { buildCountStatement, buildNamedCountsStatement } from './counts';
+import { buildCountStatement, buildGroupCountStatement, buildNamedCountsStatement } from './counts';
 import { namedQueries } from './queries';
 import { type EncodedRow, getRowDecoder, unencodedCollections } from './rows';
 import type { Run } from './session';
 import { buildFindStatement, hasConflictingChoices } from './statements';
+
+/** Up to this many fields, ordinary columns cost PostgreSQL and pg less than a JSON array does. */
+const maxPlainFieldCount = 4;
 
 /** Reads one organisation's rows. No statement names the organisation: row-level security adds it. */
 export class PostgresReader implements Reader {
@@ -21,18 +32,18 @@ export class PostgresReader implements Reader {
   }
 
   async find<R extends Row>(collection: Collection<R>, query: Query = {}): Promise<R[]> {
-    if (unencodedCollections.has(collection)) {
-      return this.select<R>(collection, query, (values) => buildFindStatement(collection, query, values));
-    }
+    const buildStatement = (values: Values) => buildFindStatement(collection, query, values);
+    const isNarrow = query.fields !== undefined && query.fields.length <= maxPlainFieldCount;
+    if (isNarrow || unencodedCollections.has(collection)) return this.select(collection, query, buildStatement);
     const { wrapStatement, decodeRow } = getRowDecoder(collection, query.fields);
-    const rows = await this.select<EncodedRow>(collection, query, (values) =>
-      wrapStatement(buildFindStatement(collection, query, values)),
-    );
+    const rows = await this.select<EncodedRow>(collection, query, (values) => wrapStatement(buildStatement(values)));
     return rows.map(decodeRow<R>);
   }
 
-  async count(collection: Collection, selection: Selection = {}): Promise<number> {
-    const [row] = await this.countBy(collection, [], selection);
+  async count(collection: Collection, query: CountQuery = {}): Promise<number> {
+    const [row] = await this.select<{ count: number }>(collection, query, (values) =>
+      buildCountStatement(collection, query, values),
+    );
     return row?.count ?? 0;
   }
 
@@ -48,7 +59,7 @@ export class PostgresReader implements Reader {
     selection: Selection = {},
   ) {
     return this.select<Pick<R, K> & { count: number }>(collection, selection, (values) =>
-      buildCountStatement(collection, fields, selection, values),
+      buildGroupCountStatement(collection, fields, selection, values),
     );
   }
 

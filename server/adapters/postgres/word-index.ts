@@ -79,15 +79,22 @@ const listIndexedFilters = (collection: Collection, { where }: Query) =>
 export const usesWordIndex = (collection: Collection, query: Query) =>
   namesOf(collection).searched && listIndexedFilters(collection, query).length > 0;
 
+/**
+ * Returns an expression for the ctids of the rows that have the words of all `filters`. Row-level security stops a
+ * statement from using the word index, so `find_word_matches` reads it as the owner.
+ */
+export function buildWordMatches(collection: Collection, filters: readonly Filter[], values: Values): string {
+  const query = filters.map((filter) => buildTextQuery(collection, filter)).join(' & ');
+  return `find_word_matches('${namesOf(collection).table}', ${values.add(query)})`;
+}
+
 /** `buildScan` for a query that `usesWordIndex`. */
 export function buildWordScan(collection: Collection, query: Query, values: Values): string {
   const { table } = namesOf(collection);
   const indexedFilters = listIndexedFilters(collection, query);
-  const textQueries = indexedFilters.map((filter) => buildTextQuery(collection, filter));
   const otherQuery = omitConjuncts(query, indexedFilters);
   const scannedTids = buildCommonWordScan(collection, otherQuery, and(...indexedFilters), values);
-  // Row-level security stops a statement from using the word index, so `find_word_matches` reads it as the owner.
-  const matchingTids = `find_word_matches('${table}', ${values.add(textQueries.join(' & '))})`;
+  const matchingTids = buildWordMatches(collection, indexedFilters, values);
   if (indexedFilters.every(({ op }) => op === 'words')) {
     const source = buildTidSource(collection, `coalesce(${scannedTids}, ${matchingTids})`);
     return buildScan(collection, otherQuery, values, source);

@@ -54,10 +54,13 @@ export interface Query extends Selection {
   lock?: boolean | 'shared' | 'exclusive';
 }
 
+/** With `limit`, counting stops there. `sort` then names the order in which the rows are cheapest to read. */
+export type CountQuery = Pick<Query, 'where' | 'asAt' | 'sort' | 'limit'>;
+
 export interface Reader {
   readonly orgId: string;
   find<R extends Row>(collection: Collection<R>, query?: Query): Promise<R[]>;
-  count(collection: Collection, selection?: Selection): Promise<number>;
+  count(collection: Collection, query?: CountQuery): Promise<number>;
   /** Several counts in one statement, for a frequent request. */
   countEach<Selections extends NamedSelections>(selections: Selections): Promise<NamedCounts<Selections>>;
   countBy<R extends Row, K extends keyof R & string>(

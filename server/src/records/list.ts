@@ -15,7 +15,7 @@ import { isId } from '@compliance/domain/records/schemas';
 import type { Reading } from '../context';
 import { requireStorable } from '../http/guards';
 import type { QueryParams } from '../http/route';
-import type { Query, Reader } from '../ports/store';
+import type { CountQuery, Query, Reader } from '../ports/store';
 
 const usualLimit = 50;
 const maxLimit = 1000;
@@ -62,12 +62,13 @@ export const buildListFilter = (reading: Reading, register: Register, params: Li
 /** Where a list's rows come from: a stored collection, or code that works them out. */
 export interface RowSource<R> {
   find(query: Pick<Query, 'after' | 'fields'> & { where: Filter; sort: Sort; limit: number }): Promise<R[]>;
-  count(selection: { where: Filter }): Promise<number>;
+  /** May stop counting at `limit`. */
+  count(query: Pick<CountQuery, 'sort' | 'limit'> & { where: Filter }): Promise<number>;
 }
 
 export const storedRows = <R extends Row>({ tx, asAt }: Reading, collection: Collection<R>): RowSource<R> => ({
   find: (query) => tx.find(collection, { ...query, asAt }),
-  count: ({ where }) => tx.count(collection, { where, asAt }),
+  count: (query) => tx.count(collection, { ...query, asAt }),
 });
 
 export const listPage = <R extends Row>(
@@ -86,8 +87,8 @@ function readCountMode(value: QueryParams[string]) {
 
 /** Returns undefined if more than `countCap` rows match, without reading the rest of them. */
 async function countUpToCap(rows: RowSource<unknown>, where: Filter, sort: Sort): Promise<number | undefined> {
-  const { length } = await rows.find({ where, sort, fields: [], limit: countCap + 1 });
-  return length > countCap ? undefined : length;
+  const rowCount = await rows.count({ where, sort, limit: countCap + 1 });
+  return rowCount > countCap ? undefined : rowCount;
 }
 
 /** One page of the rows `within` a filter, as the query parameters ask. */

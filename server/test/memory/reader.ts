@@ -52,8 +52,8 @@ export class MemoryReader {
     return copy(rows.slice(0, limit).map((row) => (fields ? pick(row, ['id', ...fields]) : row)));
   }
 
-  async count(collection, selection) {
-    return this.select(collection, selection).length;
+  async count(collection, query = {}) {
+    return this.select(collection, query).slice(0, query.limit).length;
   }
 
   async countEach(selections) {
