@@ -45,6 +45,19 @@ describeApi('every store', (t) => {
     expect(await read(sealedLog, { where })).toHaveLength(expectedCount);
   });
 
+  test('stops counting at a limit', async () => {
+    await Promise.all([addTask(), addTask(), addTask()]);
+    expect(await work(({ tx }) => tx.count(tasks, { sort: { field: 'dueDate' }, limit: 2 }))).toBe(2);
+  });
+
+  test("leaves deleted and excluded rows out of a search's count, once each", async () => {
+    const [, deleted, excluded, both] = await Promise.all([addTask(), addTask(), addTask(), addTask()]);
+    await Promise.all([deleted, both].map((task) => edit(task, { deletedAt: testStart })));
+    const isExcluded = filter.matchSparseRelation('id', tasks, 'id', filter.oneOf('id', [excluded.id, both.id]));
+    const where = filter.and(filter.not(isExcluded), filter.notDeleted, searchFor('smoke', true));
+    expect(await work(({ tx }) => tx.count(tasks, { where }))).toBe(1);
+  });
+
   test('returns each of several named counts', async () => {
     await Promise.all(['2027-01-31', '2027-02-01', '2027-02-02'].map((dueDate) => addTask({ dueDate })));
     const selections = {

@@ -1,5 +1,5 @@
 import type { Field } from '@compliance/domain/records/fields';
-import type { Filter, Scalar } from '@compliance/domain/records/filter';
+import { type Filter, notDeleted, type Scalar } from '@compliance/domain/records/filter';
 import type { Collection } from '@compliance/domain/records/register';
 import { restrictedMark } from '@compliance/domain/records/words';
 import type { Instant } from '@compliance/domain/time/dates';
@@ -28,6 +28,8 @@ function buildChoiceLiterals(field: Field | undefined, operands: readonly Scalar
 /** Whether `filter` omits only a few rows, by a sparse relation. */
 export const isExclusion = (filter: Filter): filter is { op: 'not'; part: Filter & { op: 'related'; sparse: true } } =>
   filter.op === 'not' && filter.part.op === 'related' && filter.part.sparse === true;
+
+export const omitsFewRows = (filter: Filter) => filter === notDeleted || isExclusion(filter);
 
 export const isRange = (filter: Filter): filter is Filter & { field: string } =>
   ['<', '<=', '>', '>='].includes(filter.op);

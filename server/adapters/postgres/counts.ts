@@ -1,10 +1,10 @@
-import { and, atLeast, everything, type Filter, not, notDeleted } from '@compliance/domain/records/filter';
+import { and, atLeast, everything, type Filter, not } from '@compliance/domain/records/filter';
 import type { Collection } from '@compliance/domain/records/register';
 import type { CountQuery, NamedSelections, Selection } from '../../src/ports/store';
-import { isExclusion, type Values } from './conditions';
+import { isExclusion, omitsFewRows, type Values } from './conditions';
 import { buildScan, isLongRegister, listConjuncts, omitConjuncts } from './scans';
 import { buildQueryClauses, buildSelectItems } from './statements';
-import { buildWordMatches, usesWordIndex } from './word-index';
+import { buildWordMatches, isExactInIndex, listIndexedFilters } from './word-index';
 
 const isIdExclusion = (filter: Filter) => isExclusion(filter) && filter.part.field === 'id';
 
@@ -19,28 +19,32 @@ function buildSubtrahends(collection: Collection, where: Filter, filters: readon
 
 /**
  * Returns an expression that counts without the conditions that nearly every row passes, and subtracts the rows that fail
- * them. That spares each row a test, and each match of a search a second read. Undefined if it would spare neither.
+ * them. That spares each row a test, and each match of a search a second read. Undefined if a plain count is needed.
  */
-function buildCountDifference(collection: Collection, query: Query, values: Values): string | undefined {
+function buildCountDifference(collection: Collection, query: Selection, values: Values): string | undefined {
   if (!isLongRegister(collection) || query.asAt) return undefined;
-  const conjuncts = listConjuncts(query.where);
-  if (!usesWordIndex(collection, query)) {
-    const exclusions = conjuncts.filter(isIdExclusion);
+  const searches = listIndexedFilters(collection, query);
+  if (searches.length === 0) {
+    const exclusions = listConjuncts(query.where).filter(isIdExclusion);
     const { where } = omitConjuncts(query, exclusions);
     const total = `(SELECT count(*) ${buildScan(collection, { where }, values)})`;
     return total + buildSubtrahends(collection, where, exclusions, values);
   }
-  const searches = conjuncts.filter(({ op }) => op === 'words');
-  const otherFilters = conjuncts.filter(({ op }) => op !== 'words');
-  if (!otherFilters.every((filter) => filter === notDeleted || isExclusion(filter))) return undefined;
-  const total = `cardinality(${buildWordMatches(collection, searches, values)})`;
+  const otherFilters = listConjuncts(omitConjuncts(query, searches).where);
+  if (!searches.every((filter) => isExactInIndex(collection, filter)) || !otherFilters.every(omitsFewRows))
+    return undefined;
+  const total = `cardinality(${buildWordMatches(collection, { filters: searches }, values)})`;
   return total + buildSubtrahends(collection, and(...searches), otherFilters, values);
 }
 
+function buildLimitedCountStatement(collection: Collection, query: CountQuery, values: Values): string {
+  // Any of a search's matches will do, and they can be far apart in the sort's order.
+  const sort = listIndexedFilters(collection, query).length > 0 ? undefined : query.sort;
+  return `SELECT count(*) FROM (SELECT ${buildQueryClauses(collection, [], { ...query, sort }, values)}) page`;
+}
+
 export function buildCountStatement(collection: Collection, query: CountQuery, values: Values): string {
-  if (query.limit !== undefined) {
-    return `SELECT count(*) FROM (SELECT ${buildQueryClauses(collection, [], query, values)}) page`;
-  }
+  if (query.limit !== undefined) return buildLimitedCountStatement(collection, query, values);
   const selection = { where: query.where, asAt: query.asAt };
   const difference = buildCountDifference(collection, selection, values);
   return difference ? `SELECT ${difference} AS count` : buildGroupCountStatement(collection, [], selection, values);

@@ -5,7 +5,8 @@ import { buildPastSource, type Values } from './conditions';
 import { buildDeferredJoinScan } from './deferred-join';
 import { columnOf } from './names';
 import { buildPaging, buildScan, listConjuncts } from './scans';
-import { buildWordScan, usesWordIndex } from './word-index';
+import { buildSearchScan } from './search-scan';
+import { listIndexedFilters } from './word-index';
 
 const lockModes = { shared: 'KEY SHARE', true: 'NO KEY UPDATE', exclusive: 'UPDATE' };
 
@@ -28,7 +29,8 @@ export const buildSelectItems = (collection: Collection, fields: readonly string
   fields.map((field) => `t.${columnOf(collection, field)} AS "${field}"`);
 
 function buildCurrentRowScan(collection: Collection, query: Query, values: Values): string {
-  if (usesWordIndex(collection, query)) return buildWordScan(collection, query, values);
+  const indexedFilters = listIndexedFilters(collection, query);
+  if (indexedFilters.length > 0) return buildSearchScan(collection, query, indexedFilters, values);
   return buildDeferredJoinScan(collection, query, values) ?? buildScan(collection, query, values);
 }
 
@@ -49,7 +51,9 @@ export function buildQueryClauses(
     buildCurrentRowScan(collection, { ...query, where: and(where, atMost('updatedAt', asAt)) }, values),
     buildScan(collection, query, values, buildPastSource(collection, asAt, values)),
   ];
-  const columns = [...new Set(sort ? [...fields, sort.field] : fields)].map((field) => columnOf(collection, field));
+  const columns = [...new Set(sort ? [...fields, sort.field, 'id'] : fields)].map((field) =>
+    columnOf(collection, field),
+  );
   const union = scans.map((scan) => `(SELECT ${columns} ${scan})`).join(' UNION ALL ');
   return `FROM (${union}) t ${buildPaging(collection, query)}`;
 }

@@ -1,10 +1,11 @@
+import { is } from '@compliance/domain/records/filter';
 import { invitationInput, userChanges } from '@compliance/domain/users/inputs';
 import { everyone } from '@compliance/domain/users/roles';
 import { type User, users } from '@compliance/domain/users/user';
 import { removeAuthenticator } from '../accounts/authenticator';
 import { endSignIns, listSignIns } from '../accounts/sign-ins';
 import { forgiveCodeGuesses } from '../accounts/throttle';
-import type { Context } from '../context';
+import type { Context, Reading } from '../context';
 import type { Feature } from '../feature';
 import { sendWithEtag } from '../http/etag';
 import { rawRoute, route } from '../http/route';
@@ -19,6 +20,16 @@ const roles = users.permissions.update;
 async function userToManage(ctx: Context, id: string): Promise<User> {
   await startManaging(ctx);
   return loadToChange(ctx, users, id);
+}
+
+async function listPeople({ tx, asAt }: Reading) {
+  // The second query is cheaper than decoding every user's `joinedAt`.
+  const [people, invitedUsers] = await Promise.all([
+    tx.find(users, { asAt, sort: { field: 'name' }, fields: ['name', 'role', 'active'] }),
+    tx.find(users, { asAt, where: is('joinedAt', null), fields: [] }),
+  ]);
+  const invitedIds = new Set(invitedUsers.map(({ id }) => id));
+  return people.map(({ id, name, role, active }) => ({ id, name, role, active, joined: !invitedIds.has(id) }));
 }
 
 export const usersFeature: Feature = {
@@ -86,20 +97,7 @@ export const usersFeature: Feature = {
       roles: everyone,
       query: asAtParam,
       async handle({ asUser, query, request, reply }) {
-        const people = await asUser((ctx) =>
-          ctx.tx.find(users, {
-            asAt: readingAsAt(ctx, query.asAt).asAt,
-            sort: { field: 'name' },
-            fields: ['name', 'role', 'active', 'joinedAt'],
-          }),
-        );
-        const items = people.map(({ id, name, role, active, joinedAt }) => ({
-          id,
-          name,
-          role,
-          active,
-          joined: joinedAt !== null,
-        }));
+        const items = await asUser((ctx) => listPeople(readingAsAt(ctx, query.asAt)));
         return sendWithEtag(request, reply, { items, nextCursor: null });
       },
     }),
