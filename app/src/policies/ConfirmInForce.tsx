@@ -32,7 +32,7 @@ import { useConfirmable } from './notices';
 /** What is typed, by policy id, so that it still fits when drafts come or go. Only the ticked rows are checked. */
 type Rows = Record<string, Partial<Confirmation> & { ticked: boolean }>;
 
-const anyRows = json<Rows>('Policies').schema;
+const anyRows = json<Rows>('Policies').getSchema();
 
 export function ConfirmInForce() {
   const [send, router, { toast }] = [useSend(), useRouter(), useAnnouncer()];

@@ -2,6 +2,7 @@ import { string } from 'yup';
 import { organisations } from '../organisation/organisation';
 import * as field from '../records/fields';
 import { type InputOf, input } from '../records/input';
+import { memoiseOnce } from '../records/memoise';
 import { emailAddress as email } from '../users/email';
 import { users } from '../users/user';
 
@@ -16,7 +17,7 @@ function password(label: string, min = 0): field.Field<string> {
     .required(`${label} is required.`)
     .max(max, `${label} must be ${max} characters or fewer.`)
     .test('long', `${label} must be at least ${min} characters.`, (value) => !value || [...value].length >= min);
-  return { ...field.text(label, { max }), schema };
+  return { ...field.text(label, { max }), getSchema: () => schema };
 }
 
 const newPassword = (label = 'Password') => password(label, passwordLength.min);
@@ -42,7 +43,7 @@ export const setUpInput = input({
   code,
   organisation: {
     ...field.json<InputOf<typeof newOrganisation>>('Organisation'),
-    schema: newOrganisation.typeError(notFields).nonNullable(notFields) as typeof newOrganisation,
+    getSchema: memoiseOnce(() => newOrganisation.typeError(notFields).nonNullable(notFields) as typeof newOrganisation),
   },
   name: users.own.name,
   email,

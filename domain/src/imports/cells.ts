@@ -156,7 +156,7 @@ function parseOption({ definition, options = [], matchOption, isRequired }: Targ
 function parseBoundedInteger({ definition }: Target, text: string): CellResult {
   const value = parseInteger(text);
   if (value === undefined) return { error: 'is not a whole number' };
-  return definition.schema.isValidSync(value) ? { value } : { error: 'is outside the allowed range' };
+  return definition.getSchema().isValidSync(value) ? { value } : { error: 'is outside the allowed range' };
 }
 
 function createValueParser(target: Target, evidence: ColumnEvidence, context: ImportContext): CellParser {

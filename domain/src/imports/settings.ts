@@ -2,6 +2,7 @@ import { mixed, type Schema } from 'yup';
 import * as field from '../records/fields';
 import type { Scalar } from '../records/filter';
 import { type InputOf, input } from '../records/input';
+import { memoiseOnce } from '../records/memoise';
 import { listSchema } from '../records/schemas';
 
 export const encodings = {
@@ -17,7 +18,12 @@ export type Encoding = keyof typeof encodings;
 const maxOverrideCount = 5000;
 
 function defineOverrides<F extends field.Fields>(label: string, fields: F): field.Blankable<field.NewValuesOf<F>[]> {
-  return { kind: 'json', label, blank: [], schema: listSchema(label, input(fields), maxOverrideCount) };
+  return {
+    kind: 'json',
+    label,
+    blank: [],
+    getSchema: memoiseOnce(() => listSchema(label, input(fields), maxOverrideCount)),
+  };
 }
 
 const isScalar = (value: unknown): value is Scalar => ['string', 'number', 'boolean'].includes(typeof value);
@@ -29,7 +35,9 @@ const cellText = field.orEmpty(field.longText('Text'));
 const scalar: field.Field<Scalar> = {
   kind: 'json',
   label: 'Value',
-  schema: mixed(isScalar).typeError('Value must be text, a number, or yes or no.') as Schema<Scalar>,
+  getSchema: memoiseOnce(
+    () => mixed(isScalar).typeError('Value must be text, a number, or yes or no.') as Schema<Scalar>,
+  ),
 };
 
 /** The user's overrides of what the importer proposes. */

@@ -1,5 +1,6 @@
 import * as field from '../records/fields';
 import { changesInput, type InputOf, input, pick } from '../records/input';
+import { memoiseOnce } from '../records/memoise';
 import { reasonField, sendingFields } from '../records/report';
 import { listSchema } from '../records/schemas';
 import { incidents } from './incident';
@@ -29,7 +30,7 @@ const { label } = reviewFields.contacts;
 const contacts: field.Field<ContactInput[]> = {
   kind: 'json',
   label,
-  schema: listSchema(label, contactInput, mostContacts),
+  getSchema: memoiseOnce(() => listSchema(label, contactInput, mostContacts)),
 };
 
 /** Asked at every review and never stored, since a phone call may have come days before the report. */

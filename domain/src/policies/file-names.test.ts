@@ -26,9 +26,9 @@ test('any file name gives a title and a version that a policy can have', () => {
   fc.assert(
     fc.property(fc.array(part, { maxLength: 80, size: 'max' }), (parts) => {
       const { title, version } = readFileName(`${parts.join('')}.pdf`);
-      expect(policies.own.title.schema.validateSync(title)).toBe(title);
+      expect(policies.own.title.getSchema().validateSync(title)).toBe(title);
       expect(title.isWellFormed()).toBe(true);
-      expect(policies.own.version.schema.isValidSync(version)).toBe(true);
+      expect(policies.own.version.getSchema().isValidSync(version)).toBe(true);
     }),
     { seed: 1, numRuns: 300 },
   );

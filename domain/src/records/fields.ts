@@ -1,7 +1,7 @@
 import { mixed, type Schema, type StringSchema } from 'yup';
 import type { Day, Instant } from '../time/dates';
 import type { Role } from '../users/roles';
-import { memoiseByIdentity } from './memoise';
+import { memoiseByIdentity, memoiseOnce } from './memoise';
 import {
   booleanSchema,
   choiceSchema,
@@ -44,14 +44,20 @@ export type FieldKind =
   | { kind: 'rows'; fields: Fields; max: number };
 
 /** One field of a record: what it is called, what it holds, and how input for it is checked. */
-export type Field<T = unknown> = FieldKind & FieldTraits & { label: string; schema: Schema<T>; blank?: T };
+export type Field<T = unknown> = FieldKind &
+  FieldTraits & {
+    label: string;
+    blank?: T;
+    /** Built on first use, because building every field's schema would slow the app's start. */
+    getSchema(): Schema<T>;
+  };
 
 export type Fields = Readonly<Record<string, Field>>;
 
 /** A field that a new record may leave out. */
 export type Blankable<T> = Field<T> & { blank: T };
 
-export type ValueOf<F> = F extends { schema: Schema<infer T> } ? T : never;
+export type ValueOf<F> = F extends { getSchema(): Schema<infer T> } ? T : never;
 export type ValuesOf<F extends Fields> = { -readonly [K in keyof F]: ValueOf<F[K]> };
 
 type BlankableKeys<F extends Fields> = { [K in keyof F]: F[K] extends { blank: unknown } ? K : never }[keyof F];
@@ -76,13 +82,18 @@ const textOf =
     long,
     max,
     label,
-    schema: textSchema(label, max),
+    getSchema: memoiseOnce(() => textSchema(label, max)),
     ...traits,
   });
 
 const simple =
   <T>(kind: 'date' | 'instant' | 'boolean' | 'id' | 'document', schemaFor: (label: string) => Schema<T>) =>
-  (label: string, traits: FieldTraits = {}): Field<T> => ({ kind, label, schema: schemaFor(label), ...traits });
+  (label: string, traits: FieldTraits = {}): Field<T> => ({
+    kind,
+    label,
+    getSchema: memoiseOnce(() => schemaFor(label)),
+    ...traits,
+  });
 
 export const text = textOf(false, limits.text);
 export const longText = textOf(true, limits.longText);
@@ -100,7 +111,7 @@ export function integer(
   label: string,
   { min, max, ...traits }: FieldTraits & { min: number; max: number; names?: Readonly<Record<number, string>> },
 ): Field<number> {
-  return { kind: 'integer', label, schema: integerSchema(label, min, max), ...traits };
+  return { kind: 'integer', label, getSchema: memoiseOnce(() => integerSchema(label, min, max)), ...traits };
 }
 
 export function choice<V extends string>(
@@ -108,22 +119,22 @@ export function choice<V extends string>(
   choices: Readonly<Record<V, string>>,
   traits: FieldTraits = {},
 ): Field<V> {
-  const schema = choiceSchema(label, Object.keys(choices) as V[]) as unknown as Schema<V>;
-  return { kind: 'choice', label, choices, schema, ...traits };
+  const getSchema = memoiseOnce(() => choiceSchema(label, Object.keys(choices) as V[]) as unknown as Schema<V>);
+  return { kind: 'choice', label, choices, getSchema, ...traits };
 }
 
 export function user(label: string, traits: FieldTraits & { roles?: readonly Role[] } = {}): Field<string> {
-  return { kind: 'user', label, schema: idSchema(label), ...traits };
+  return { kind: 'user', label, getSchema: memoiseOnce(() => idSchema(label)), ...traits };
 }
 
 /** The id of a record in another register. Whoever sets it must be able to see that record. */
 export function link(label: string, register: string, traits: FieldTraits = {}): Field<string> {
-  return { kind: 'link', label, register, schema: idSchema(label), ...traits };
+  return { kind: 'link', label, register, getSchema: memoiseOnce(() => idSchema(label)), ...traits };
 }
 
 /** A link into whichever register another field names. The two are set together or not at all. */
 export function linkInto(label: string, registerIn: string, traits: FieldTraits = {}): Field<string> {
-  return { kind: 'id', label, registerIn, schema: idSchema(label), ...traits };
+  return { kind: 'id', label, registerIn, getSchema: memoiseOnce(() => idSchema(label)), ...traits };
 }
 
 export function list<T>(
@@ -131,7 +142,8 @@ export function list<T>(
   item: Field<T>,
   { max = limits.listItems, ...traits }: Sized = {},
 ): Blankable<T[]> {
-  return { kind: 'list', label, item, schema: listSchema(label, item.schema, max), blank: [], ...traits };
+  const getSchema = memoiseOnce(() => listSchema(label, item.getSchema(), max));
+  return { kind: 'list', label, item, getSchema, blank: [], ...traits };
 }
 
 /** Child rows, such as notes or credentials. Each has an `id` that it keeps for life. */
@@ -141,31 +153,36 @@ export function rows<F extends Fields>(
   { max = limits.childRows, ...traits }: Sized = {},
 ): Blankable<(ValuesOf<F> & { id: string })[]> {
   const fields: Fields = { id: id('Id', { internal: true }), ...ownFields };
-  const shape = Object.fromEntries(Object.entries(fields).map(([name, field]) => [name, field.schema]));
-  const row = objectSchema(shape, label) as unknown as Schema<ValuesOf<F> & { id: string }>;
-  return { kind: 'rows', label, fields, max, schema: listSchema(label, row, max), blank: [], ...traits };
+  const getSchema = memoiseOnce(() => {
+    const shape = Object.fromEntries(Object.entries(fields).map(([name, field]) => [name, field.getSchema()]));
+    const row = objectSchema(shape, label) as unknown as Schema<ValuesOf<F> & { id: string }>;
+    return listSchema(label, row, max);
+  });
+  return { kind: 'rows', label, fields, max, getSchema, blank: [], ...traits };
 }
 
 /** A value that the server builds itself and stores whole. */
 export function json<T>(label: string, traits: FieldTraits = {}): Field<T> {
-  return { kind: 'json', label, schema: mixed() as unknown as Schema<T>, ...traits };
+  return { kind: 'json', label, getSchema: memoiseOnce(() => mixed() as unknown as Schema<T>), ...traits };
 }
 
 /** The field may be null, and starts so. */
 export const optional = <T>(field: Field<T>): Blankable<T | null> => ({
   ...field,
-  schema: field.schema.nullable(),
+  getSchema: memoiseOnce(() => field.getSchema().nullable()),
   blank: null,
 });
 
 /** The text may be empty, and starts so. */
 export const orEmpty = (field: Field<string>): Blankable<string> => ({
   ...field,
-  schema: (field.schema as StringSchema)
-    .notRequired()
-    .transform((value: unknown) => value ?? '')
-    .defined()
-    .nonNullable(),
+  getSchema: memoiseOnce(() =>
+    (field.getSchema() as StringSchema)
+      .notRequired()
+      .transform((value: unknown) => value ?? '')
+      .defined()
+      .nonNullable(),
+  ),
   blank: '',
 });
 

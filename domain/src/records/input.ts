@@ -14,7 +14,10 @@ export function pick<T extends object, K extends keyof T>(from: T, names: readon
 
 const shapeOf = (fields: Fields, mayOmit: (field: Fields[string]) => boolean) =>
   Object.fromEntries(
-    Object.entries(fields).map(([name, field]) => [name, mayOmit(field) ? field.schema.optional() : field.schema]),
+    Object.entries(fields).map(([name, field]) => [
+      name,
+      mayOmit(field) ? field.getSchema().optional() : field.getSchema(),
+    ]),
   );
 
 /** A body that gives these fields. Those with a blank value may be left out. */
@@ -24,7 +27,7 @@ export function input<F extends Fields>(fields: F): Input<NewValuesOf<F>> {
 
 /** A `PATCH` body: any of these fields, and the `updatedAt` that its sender saw. */
 export function changesInput<F extends Fields>(fields: F) {
-  const shape = { ...shapeOf(fields, () => true), updatedAt: instant('updatedAt').schema };
+  const shape = { ...shapeOf(fields, () => true), updatedAt: instant('updatedAt').getSchema() };
   return objectSchema(shape) as unknown as Input<Partial<ValuesOf<F>> & { updatedAt: string }>;
 }
 

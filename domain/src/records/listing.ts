@@ -29,7 +29,9 @@ const isOrdinal = ({ kind }: Field) => kind === 'date' || kind === 'instant' || 
 
 const isSortable = (field: Field) => Boolean(field.sort || field.sortedBy) || isOrdinal(field);
 
-const getValueSchema = memoiseByIdentity(({ schema, label }: Field) => schema.nonNullable(`${label} needs a value.`));
+const getValueSchema = memoiseByIdentity(({ getSchema, label }: Field) =>
+  getSchema().nonNullable(`${label} needs a value.`),
+);
 
 function readValue(param: string, field: Field, text: string): Scalar {
   const typed: Partial<Record<Field['kind'], Scalar>> = {

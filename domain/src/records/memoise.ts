@@ -23,3 +23,12 @@ export function memoiseByIdentity<K extends object, T extends object>(compute: (
     return result;
   };
 }
+
+/** Calls `compute` on first use, and returns the same result from then on. */
+export function memoiseOnce<T extends object>(compute: () => T): () => T {
+  let result: T | undefined;
+  return () => {
+    result ??= compute();
+    return result;
+  };
+}

@@ -1,4 +1,5 @@
 import type { Field } from './fields';
+import { memoiseOnce } from './memoise';
 import type { Register } from './register';
 
 /** Common names that are neither a register's `name` nor its singular noun. */
@@ -15,6 +16,8 @@ const listAliases = ({ name, noun }: Register) => [name, noun.one, ...(extraAlia
 export function acceptRegisterAliases(registers: readonly Register[], field: Field<string>): Field<string> {
   const resolveAlias = (alias: string) =>
     registers.find((register) => listAliases(register).includes(normaliseAlias(alias)))?.name ?? alias;
-  const schema = field.schema.transform((value: unknown) => (typeof value === 'string' ? resolveAlias(value) : value));
-  return { ...field, schema };
+  const getSchema = memoiseOnce(() =>
+    field.getSchema().transform((value: unknown) => (typeof value === 'string' ? resolveAlias(value) : value)),
+  );
+  return { ...field, getSchema };
 }

@@ -1,4 +1,5 @@
 import { type Field, text } from '../records/fields';
+import { memoiseOnce } from '../records/memoise';
 import { textSchema } from '../records/schemas';
 
 const label = 'E-mail address';
@@ -7,7 +8,9 @@ const max = 254;
 /** Stored and compared trimmed and in lower case. */
 export const emailAddress: Field<string> = {
   ...text(label, { max }),
-  schema: textSchema(label, max)
-    .transform((value: unknown) => (typeof value === 'string' ? value.toLowerCase() : value))
-    .email('Enter an e-mail address like name@example.org.'),
+  getSchema: memoiseOnce(() =>
+    textSchema(label, max)
+      .transform((value: unknown) => (typeof value === 'string' ? value.toLowerCase() : value))
+      .email('Enter an e-mail address like name@example.org.'),
+  ),
 };

@@ -1,5 +1,6 @@
 import * as field from '../records/fields';
 import { changesInput, type InputOf, input, pick } from '../records/input';
+import { memoiseOnce } from '../records/memoise';
 import { listSchema } from '../records/schemas';
 import { screeningFields } from '../screening/particulars';
 import { credentialFields } from './credentials';
@@ -9,7 +10,7 @@ import { detailFields, earlierPositionFields, enteredFields, handInFields } from
 /** Child rows as a client sends them: the id, and any field that has a blank value, may be left out. */
 function sentRows<F extends field.Fields>(stored: field.Field, fields: F) {
   const row = input({ id: field.optional(field.id('Id')), ...fields });
-  return { ...stored, blank: [], schema: listSchema(stored.label, row, field.limits.childRows) };
+  return { ...stored, blank: [], getSchema: memoiseOnce(() => listSchema(stored.label, row, field.limits.childRows)) };
 }
 
 const editable = {

@@ -39,7 +39,7 @@ function readCursor({ fields }: Collection, sort: Sort, cursor: string): Positio
     requireStorable(value);
     const field = fields[sort.field];
     const fits =
-      field?.kind === 'text' ? typeof value === 'string' : field?.schema.isValidSync(value, { strict: true });
+      field?.kind === 'text' ? typeof value === 'string' : field?.getSchema().isValidSync(value, { strict: true });
     if (isId(id) && (value === null || fits)) return [value, id];
   } catch {
     // Refused below, like a cursor of the wrong shape.
