@@ -10,9 +10,10 @@ const reactNativeWeb = dirname(createRequire(import.meta.url).resolve('react-nat
 // React Native libraries keep their browser code in `.web.*` files.
 const extensions = ['.web.tsx', '.web.ts', '.web.mjs', '.web.js', '.tsx', '.ts', '.mjs', '.js', '.json'];
 
-/** Each group includes its modules' static imports. Two large chunks compress and load faster than one a screen. */
+/** Each group includes its modules' static imports. A few large chunks compress and load faster than one a screen. */
 const chunkGroups = [
-  { name: 'sign-in', test: /app\/(browser|src\/accounts\/SignIn)\.tsx$/, priority: 1 },
+  { name: 'sign-in', test: /app\/(browser|src\/accounts\/SignIn)\.tsx$/, priority: 2 },
+  { name: 'dashboard', test: /app\/src\/dashboard\/Dashboard\.tsx$/, priority: 1 },
   { name: 'screens', test: /app\/src\// },
 ];
 

@@ -3,7 +3,7 @@ import { addDays } from '@compliance/domain/time/dates';
 import { asSystem } from '../server/src/context';
 import { create } from '../server/src/records/save';
 import { aTask } from '../server/test/samples';
-import { expect, heading, link, signIn, test } from './support';
+import { button, expect, heading, link, signIn, test, toast } from './support';
 
 const taskCount = 140;
 
@@ -24,14 +24,22 @@ test.beforeEach(async ({ page, server, provider }) => {
   await link(page, 'Room 1').hover();
 });
 
-test('in a fully loaded list, a row keeps the focus when it is scrolled far out of view', async ({ page }) => {
+test('a row keeps the focus while it is scrolled far out of view and more pages load', async ({ page }) => {
+  await link(page, 'Room 2').focus();
   await scrollToRow(page, 'Room 140');
-  await link(page, 'Room 140').focus();
-  await page.mouse.wheel(0, -100_000);
-  await expect(link(page, 'Room 1')).toBeInViewport();
-  await expect(link(page, 'Room 20')).toBeAttached();
-  await expect(link(page, 'Room 100')).toHaveCount(0);
-  await expect(link(page, 'Room 140')).toBeFocused();
+  await expect(link(page, 'Room 20')).toHaveCount(0);
+  await expect(link(page, 'Room 2')).toBeFocused();
+});
+
+test('after a write, Back returns to a row on a later page', async ({ page }) => {
+  await scrollToRow(page, 'Room 140');
+  await link(page, 'Room 135').click();
+  await expect(heading(page, 'Room 135')).toBeVisible();
+  await button(page, 'Mark done').click();
+  await expect(toast(page)).toHaveText('Task done.');
+  await page.goBack();
+  await expect(page.getByText('139 tasks', { exact: true })).toBeAttached();
+  await expect(link(page, 'Room 136')).toBeInViewport();
 });
 
 test('after Back to the end of a list, a jump to its top shows the first row', async ({ page }) => {

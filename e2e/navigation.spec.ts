@@ -38,6 +38,13 @@ test('on a phone, tabs, Back, Forward and reload keep the address, the title and
   await at('/tasks', 'Tasks');
 });
 
+test('on a phone, a screen that is listed under More has a Back button', async ({ page, provider: { admin } }) => {
+  await page.setViewportSize(phone);
+  await signIn(page, admin, '/risks');
+  await link(page, 'Back').click();
+  await expect(heading(page, 'More')).toBeVisible();
+});
+
 test('an unknown address, a closed screen, a hidden record and a screen that fails each say so', async ({
   page,
   provider: { admin, staff },

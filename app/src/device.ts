@@ -22,6 +22,8 @@ export interface Device {
   exclusively<T>(name: string, work: () => Promise<T>): Promise<T>;
   Sheet: ComponentType<SheetProps>;
   DatePicker: ComponentType<DatePickerProps>;
+  TabNavigator: ComponentType<TabNavigatorProps>;
+  StackNavigator: ComponentType<StackNavigatorProps>;
 }
 
 /** Whose data it is: a user's id, or `device` for what belongs to nobody. Each owner has a key of its own. */
@@ -135,6 +137,18 @@ export interface Inactivity {
 export interface CrashReports {
   setScreen(name: string): void;
   record(error: unknown): void;
+}
+
+/** One navigator serves both widths, so that turning a tablet loses neither the place nor what was typed. */
+export interface TabNavigatorProps {
+  /** The path of each tab's first screen, which is also the tab's route name. */
+  tabPaths: readonly string[];
+  menuPosition: 'left' | 'bottom';
+  renderMenu(currentHref: string): ReactNode;
+}
+
+export interface StackNavigatorProps {
+  firstHref: string;
 }
 
 /** A modal surface for filters, choices and confirmations. */

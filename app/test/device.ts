@@ -109,6 +109,8 @@ export function createTestDevice({
     exclusively: oneAtATime(),
     Sheet: ({ open, children }) => (open ? children : null),
     DatePicker: () => null,
+    TabNavigator: () => null,
+    StackNavigator: () => null,
     ...parts,
   };
 

@@ -4,6 +4,7 @@ import { act, configure, fireEvent, render, screen } from '@testing-library/reac
 import { AppState, Linking, Platform } from 'react-native';
 import { configureReanimatedLogger, ReanimatedLogLevel } from 'react-native-reanimated';
 import { apiClient } from '../../server/test/client';
+import { StackNavigator, TabNavigator } from '../device/native/navigators';
 import { Sheet } from '../device/native/Sheet';
 import { App } from '../src/App';
 import { createTestDevice } from './device';
@@ -22,7 +23,12 @@ configureReanimatedLogger({ level: ReanimatedLogLevel.error });
 const metrics = { frame: { x: 0, y: 0, width: 390, height: 844 }, insets: { top: 47, bottom: 34, left: 0, right: 0 } };
 
 // Android's date picker is a native dialog, which cannot be imported without its native code.
-const nativeParts = { Sheet, ...(Platform.OS === 'ios' && require('../device/native/DatePicker')) };
+const nativeParts = {
+  Sheet,
+  TabNavigator,
+  StackNavigator,
+  ...(Platform.OS === 'ios' && require('../device/native/DatePicker')),
+};
 
 /** Gives each test a new organisation: `url`, an `invitationLink`, and `admin` and `staff` as API clients. */
 export function withProvider() {

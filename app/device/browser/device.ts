@@ -3,6 +3,7 @@ import { browserConnectivity } from './connectivity';
 import { DatePicker } from './DatePicker';
 import { browserFiles } from './files';
 import { browserInactivity } from './inactivity';
+import { StackNavigator, TabNavigator } from './navigators';
 import { browserReminders } from './reminders';
 import { Sheet } from './Sheet';
 import { browserSharing } from './sharing';
@@ -27,5 +28,7 @@ export function createBrowserDevice(): Device {
     exclusively: (name, work) => navigator.locks.request(name, work),
     Sheet,
     DatePicker,
+    TabNavigator,
+    StackNavigator,
   };
 }

@@ -43,6 +43,34 @@ body {
   flex-direction: column;
 }
 
+.tabs,
+.stack {
+  position: relative;
+  display: flex;
+  flex: 1;
+  flex-direction: column;
+  min-width: 0;
+  min-height: 0;
+}
+
+.tabs[data-menu="left"] {
+  flex-direction: row;
+}
+
+/* A change inside a screen needs no layout outside it. */
+.screen {
+  position: absolute;
+  inset: 0;
+  display: flex;
+  flex-direction: column;
+  contain: strict;
+}
+
+/* Cheaper than `display: none`, which discards the layout of every descendant. */
+.screen[aria-hidden] {
+  content-visibility: hidden;
+}
+
 .date-picker {
   box-sizing: border-box;
   max-width: 100%;

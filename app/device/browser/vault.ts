@@ -87,6 +87,9 @@ export function openVault() {
     return inTurn(JSON.stringify(path), () => result);
   }
 
+  // Opens the database while the app's first render runs. After a failure, the first operation tries again.
+  connect().catch(() => {});
+
   return {
     read: (shelf: Shelf, owner: Owner, name: string) =>
       readEntry([shelf, owner, name], async (database) => {

@@ -3,6 +3,7 @@ import type { Device } from '../../src/device';
 import { oneAtATime } from '../oneAtATime';
 import { DatePicker } from './DatePicker';
 import { nativeFiles } from './files';
+import { StackNavigator, TabNavigator } from './navigators';
 import { Sheet } from './Sheet';
 import { nativeSharing } from './sharing';
 import { removeLeftovers } from './temporary';
@@ -23,5 +24,7 @@ export function createNativeDevice(started: Pick<Device, 'serverUrl' | 'crashRep
     exclusively: oneAtATime(),
     Sheet,
     DatePicker,
+    TabNavigator,
+    StackNavigator,
   };
 }

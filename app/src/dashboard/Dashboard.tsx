@@ -8,7 +8,7 @@ import { FirstSteps } from '../readiness/FirstSteps';
 import { useMoment } from '../records/moment';
 import { UnsentReports } from '../reports/UnsentReports';
 import { useSignedIn } from '../sync';
-import { Button, Grid, Notice, Screen, sizes, Text, useDesk, useRoom } from '../ui';
+import { Button, Deferred, Grid, Notice, Screen, sizes, Text, useDesk, useRoom } from '../ui';
 import { Counts } from './Counts';
 import { Deadlines, useDeadlines } from './Deadlines';
 import { KeyDateList } from './KeyDateList';
@@ -55,10 +55,12 @@ export function Dashboard() {
         <FirstSteps />
         {!isStaff && <Counts />}
         <Overdue />
-        <Grid min={340} gap={32}>
-          {worksHere && <Waiting queues={queues} />}
-          <KeyDateList omittedPaths={shownTaskPaths} />
-        </Grid>
+        <Deferred isUrgent={isStaff}>
+          <Grid min={340} gap={32}>
+            {worksHere && <Waiting queues={queues} />}
+            <KeyDateList omittedPaths={shownTaskPaths} />
+          </Grid>
+        </Deferred>
         {isStaff && <Counts />}
         {!canPinDisclaimer && (
           <Notice tone="neutral">

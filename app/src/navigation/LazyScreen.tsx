@@ -4,6 +4,11 @@ import type { ScreenDeclaration } from './declaration';
 
 const loadedComponents = new Map<ScreenDeclaration, ComponentType>();
 
+let reportScreenMounted: () => void;
+const firstScreenMounted = new Promise<void>((resolve) => {
+  reportScreenMounted = resolve;
+});
+
 async function loadScreen(screen: ScreenDeclaration): Promise<void> {
   const component = await screen.load();
   if (!loadedComponents.has(screen)) loadedComponents.set(screen, component);
@@ -16,6 +21,8 @@ export async function preloadScreen(screen: ScreenDeclaration | undefined): Prom
 
 /** Loads the code of `screens`, one screen a task, so that each renders at once when it is opened. */
 export async function preloadScreens(screens: readonly ScreenDeclaration[], signal: AbortSignal): Promise<void> {
+  // Evaluating their code would delay the first screen.
+  await firstScreenMounted;
   for (const screen of screens) {
     await new Promise((resolve) => setTimeout(resolve));
     if (signal.aborted) return;
@@ -28,7 +35,7 @@ export const LazyScreen = memo(function LazyScreen({ screen }: { screen: ScreenD
   const [outcome, setOutcome] = useState<{ error?: unknown }>();
   const Content = loadedComponents.get(screen);
   useEffect(() => {
-    if (Content) return;
+    if (Content) return reportScreenMounted();
     loadScreen(screen).then(
       () => setOutcome({}),
       (error: unknown) => setOutcome({ error }),

@@ -20,7 +20,6 @@ import { basePath, hrefOf, placeOf } from './href';
 import { createJourney } from './journey';
 import { type Router, RouterContext } from './router';
 import { getScreenTitle } from './ScreenHost';
-import { ScreenStack } from './ScreenStack';
 import { SignedIn } from './SignedIn';
 import { hrefIn, pushing, replacing, stateAt } from './stack';
 
@@ -84,7 +83,7 @@ interface ContainerProps {
 }
 
 function Container({ role, start, onArrive, children }: ContainerProps) {
-  const { serverUrl } = useDevice();
+  const { serverUrl, StackNavigator } = useDevice();
   const { dark, page } = useTheme();
   const container = useNavigationContainerRef<ParamListBase>();
   const router = useMemo(() => routerOn(container), [container]);
@@ -129,7 +128,7 @@ function Container({ role, start, onArrive, children }: ContainerProps) {
           setReady(true);
         }}
       >
-        {role ? <SignedIn role={role} /> : <ScreenStack first="/" />}
+        {role ? <SignedIn role={role} /> : <StackNavigator firstHref="/" />}
       </NavigationContainer>
       {ready && children}
     </RouterContext>

@@ -1,10 +1,11 @@
 import type { Role } from '@compliance/domain/users/roles';
+import { useIsFocused } from '@react-navigation/native';
 import { type ReactNode, useDeferredValue, useEffect, useMemo } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SearchShortcut } from '../search/SearchShortcut';
 import { useDevice, useSession } from '../sync';
-import { ScreenPlaceholder, useDesk } from '../ui';
+import { AfterPaint, ScreenPlaceholder, useDesk } from '../ui';
 import { useAddressFragment } from './address';
 import { ConnectionBar } from './ConnectionBar';
 import { isInMenu, mayOpen, needsSignIn, screenAt, tabsFor } from './catalogue';
@@ -14,7 +15,6 @@ import { hrefOf, matchPath, paths, placeOf } from './href';
 import { LazyScreen } from './LazyScreen';
 import { Masthead } from './Masthead';
 import { More } from './More';
-import { Opening } from './Opening';
 import { DefaultBackContext, RouteContext, type Router, RouterContext, useRouter } from './router';
 import type { StackedProps } from './stack';
 
@@ -51,6 +51,16 @@ function whileFocused(router: Router, isFocused: () => boolean): Router {
   };
 }
 
+/** A separate component, so that losing the focus does not render the rest of a screen. */
+function CrashReportLabel({ title }: { title: string }) {
+  const { crashReports } = useDevice();
+  const isFocused = useIsFocused();
+  useEffect(() => {
+    if (isFocused) crashReports.setScreen(title);
+  }, [crashReports, title, isFocused]);
+  return null;
+}
+
 function removeSearchText(href: string): string {
   const { path, query } = placeOf(href);
   return hrefOf(path, { ...query, q: null });
@@ -59,10 +69,10 @@ function removeSearchText(href: string): string {
 /** Returns `href`. A change to its search text alone is rendered as a transition, so that it cannot delay typing. */
 function useDeferredSearch(href: string): string {
   const deferredHref = useDeferredValue(href);
-  return removeSearchText(href) === removeSearchText(deferredHref) ? deferredHref : href;
+  return href === deferredHref || removeSearchText(href) === removeSearchText(deferredHref) ? deferredHref : href;
 }
 
-export function ScreenHost({ route: { key, params }, navigation, focused }: StackedProps & { focused: boolean }) {
+export function ScreenHost({ route: { key, params }, navigation }: StackedProps) {
   const { user } = useSession();
   const { crashReports } = useDevice();
   const insets = useSafeAreaInsets();
@@ -81,20 +91,17 @@ export function ScreenHost({ route: { key, params }, navigation, focused }: Stac
   const isTopLevel = isDesk ? isMenuScreen : user !== null && tabsFor(user.role).includes(route.path);
   const placeholder = <ScreenPlaceholder title={title} hasBack={!isTopLevel} />;
 
-  useEffect(() => {
-    if (focused) crashReports.setScreen(title);
-  }, [crashReports, title, focused]);
-
   return (
     <RouterContext value={router}>
       <RouteContext value={route}>
+        <CrashReportLabel title={title} />
         {!user && <Masthead />}
         {user && <SearchShortcut />}
         <View role="main" style={{ flex: 1, paddingBottom: user ? 0 : insets.bottom }}>
           <ConnectionBar />
           <ErrorBoundary key={route.path + fragment} crashReports={crashReports}>
             <DefaultBackContext value={isMenuScreen && !isTopLevel ? paths.more : undefined}>
-              {user ? <Opening placeholder={placeholder}>{content}</Opening> : content}
+              {user ? <AfterPaint placeholder={placeholder}>{content}</AfterPaint> : content}
             </DefaultBackContext>
           </ErrorBoundary>
         </View>

@@ -1,21 +1,17 @@
 import type { Role } from '@compliance/domain/users/roles';
-import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useCallback, useEffect } from 'react';
 import { PeopleProvider } from '../records/PeopleProvider';
+import { useDevice } from '../sync';
 import { useDesk } from '../ui';
 import { currentItem, listOpenableScreens, mayOpen, menuFor, screenAt, tabAt, tabsFor } from './catalogue';
 import { placeOf } from './href';
 import { preloadScreens } from './LazyScreen';
 import { OpenableContext } from './router';
-import { ScreenStack } from './ScreenStack';
 import { Sidebar } from './Sidebar';
-import { hrefIn } from './stack';
 import { TabBar } from './TabBar';
 
-const Tabs = createBottomTabNavigator();
-
-/** One navigator serves both widths, so that turning a tablet loses neither the place nor what was typed. */
 export function SignedIn({ role }: { role: Role }) {
+  const { TabNavigator } = useDevice();
   const desk = useDesk();
   useEffect(() => {
     const controller = new AbortController();
@@ -29,26 +25,17 @@ export function SignedIn({ role }: { role: Role }) {
     },
     [role],
   );
+
+  function renderMenu(currentHref: string) {
+    const { path } = placeOf(currentHref);
+    if (desk) return <Sidebar currentPath={currentItem(menuFor(role), path)?.path} />;
+    return <TabBar currentPath={tabAt(role, path)} />;
+  }
+
   return (
     <OpenableContext value={openable}>
       <PeopleProvider>
-        <Tabs.Navigator
-          screenOptions={{ headerShown: false, tabBarPosition: desk ? 'left' : 'bottom' }}
-          tabBar={({ state }) => {
-            const { path } = placeOf(hrefIn(state));
-            return desk ? (
-              <Sidebar currentPath={currentItem(menuFor(role), path)?.path} />
-            ) : (
-              <TabBar currentPath={tabAt(role, path)} />
-            );
-          }}
-        >
-          {tabsFor(role).map((tab) => (
-            <Tabs.Screen key={tab} name={tab}>
-              {() => <ScreenStack first={tab} />}
-            </Tabs.Screen>
-          ))}
-        </Tabs.Navigator>
+        <TabNavigator tabPaths={tabsFor(role)} menuPosition={desk ? 'left' : 'bottom'} renderMenu={renderMenu} />
       </PeopleProvider>
     </OpenableContext>
   );

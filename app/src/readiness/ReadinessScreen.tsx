@@ -13,6 +13,7 @@ import { useGet, useSignedIn } from '../sync';
 import {
   Button,
   Columns,
+  Deferred,
   Empty,
   Grid,
   Loaded,
@@ -122,8 +123,10 @@ function Assessment({ readiness }: { readiness: Readiness }) {
         </Grid>
         <AssignOwner unowned={inView.filter(fits(query.gap)).flatMap(({ id, ownerId }) => (ownerId ? [] : id))} />
       </Stack>
-      {modules.map((module) => (
-        <ModuleSection key={module.module} module={module} shown={module.obligations.filter(fits(query.gap))} />
+      {modules.map((module, index) => (
+        <Deferred key={module.module} isUrgent={index === 0}>
+          <ModuleSection module={module} shown={module.obligations.filter(fits(query.gap))} />
+        </Deferred>
       ))}
       {countOf(query.gap) === 0 && (
         <Empty

@@ -34,11 +34,18 @@ export function PeopleProvider({ children }: { children: ReactNode }) {
   return <PeopleContext value={value}>{children}</PeopleContext>;
 }
 
+function usePeopleContext() {
+  const context = useContext(PeopleContext);
+  if (!context) throw new Error('usePeople and useNameOf must be called inside a PeopleProvider.');
+  return context;
+}
+
 /** Everyone who has, or once had, an account in the organisation. Mounting a caller refreshes them from the server. */
 export function usePeople(): Directory {
-  const context = useContext(PeopleContext);
-  if (!context) throw new Error('usePeople must be called inside a PeopleProvider.');
-  const { directory, scheduleRefresh } = context;
+  const { directory, scheduleRefresh } = usePeopleContext();
   useEffect(() => scheduleRefresh(), [scheduleRefresh]);
   return directory;
 }
+
+/** Causes no refresh. For the rows and facts of a screen that calls `usePeople`, as every list and record does. */
+export const useNameOf = () => usePeopleContext().directory.nameOf;

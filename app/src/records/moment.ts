@@ -1,6 +1,6 @@
 import { type Day, endOfDay, isDay, type Moment, momentAt } from '@compliance/domain/time/dates';
 import { seesRestricted } from '@compliance/domain/users/roles';
-import { useEffect, useMemo, useState } from 'react';
+import { useCallback, useEffect, useMemo, useState } from 'react';
 import { hrefOf, useRoute } from '../navigation';
 import { useSignedIn } from '../sync';
 
@@ -31,5 +31,5 @@ export function useMoment(): Moment {
 /** Gives a record's path, which stays on the past day in view. */
 export function useRecordPath() {
   const asAt = useAsAt();
-  return (register: { name: string }, id: string) => hrefOf(`/${register.name}/${id}`, { asAt });
+  return useCallback((register: { name: string }, id: string) => hrefOf(`/${register.name}/${id}`, { asAt }), [asAt]);
 }

@@ -13,12 +13,12 @@ import { registerNamed } from '@compliance/domain/registers';
 import { type ReactNode, useCallback, useMemo } from 'react';
 import { useGet, useSignedIn } from '../sync';
 import { useAsAt } from './moment';
-import { usePeople } from './people';
+import { useNameOf } from './PeopleProvider';
 
 /** Knows the organisation's time zone and its people's names. */
 export function useWording(): Wording {
   const { timeZone } = useSignedIn().organisation;
-  const { nameOf } = usePeople();
+  const nameOf = useNameOf();
   return useMemo(
     () => ({ timeZone, nameOf: (id, { kind }) => (kind === 'user' ? nameOf(id) : undefined) }),
     [timeZone, nameOf],

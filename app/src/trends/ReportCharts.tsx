@@ -1,5 +1,5 @@
 import { metrics, type Trends } from '@compliance/domain/trends/metrics';
-import { Grid } from '../ui';
+import { Deferred, Grid } from '../ui';
 import { GroupChart } from './GroupChart';
 import { CountChart, DurationChart } from './MonthlyChart';
 
@@ -13,19 +13,21 @@ export function IncidentCharts({ trends, asTable }: { trends: Trends<'incidents'
         <GroupChart title="Incidents by type" groupField="type" groups={groups.type} {...groupProps} />
         <GroupChart title="Incidents by place" groupField="location" groups={groups.location} {...groupProps} />
       </Grid>
-      <CountChart
-        title="Reportable incidents"
-        metric={metrics.reportableIncidents}
-        series={series.reportableIncidents}
-        asTable={asTable}
-      />
-      <DurationChart
-        title="Time to close"
-        definition="from report to closing, by the month of closing"
-        metric={metrics.incidentsClosed}
-        series={series.incidentsClosed}
-        asTable={asTable}
-      />
+      <Deferred>
+        <CountChart
+          title="Reportable incidents"
+          metric={metrics.reportableIncidents}
+          series={series.reportableIncidents}
+          asTable={asTable}
+        />
+        <DurationChart
+          title="Time to close"
+          definition="from report to closing, by the month of closing"
+          metric={metrics.incidentsClosed}
+          series={series.incidentsClosed}
+          asTable={asTable}
+        />
+      </Deferred>
     </>
   );
 }
@@ -50,20 +52,22 @@ export function ComplaintCharts({ trends, asTable }: { trends: Trends<'complaint
         />
         <GroupChart title="How they complained" groupField="channel" groups={groups.channel} {...groupProps} />
       </Grid>
-      <DurationChart
-        title="Time to acknowledge"
-        definition="from receipt to acknowledgement, by the month of acknowledgement"
-        metric={metrics.complaintsAcknowledged}
-        series={series.complaintsAcknowledged}
-        asTable={asTable}
-      />
-      <DurationChart
-        title="Time to close"
-        definition="from receipt to closing, by the month of closing"
-        metric={metrics.complaintsClosed}
-        series={series.complaintsClosed}
-        asTable={asTable}
-      />
+      <Deferred>
+        <DurationChart
+          title="Time to acknowledge"
+          definition="from receipt to acknowledgement, by the month of acknowledgement"
+          metric={metrics.complaintsAcknowledged}
+          series={series.complaintsAcknowledged}
+          asTable={asTable}
+        />
+        <DurationChart
+          title="Time to close"
+          definition="from receipt to closing, by the month of closing"
+          metric={metrics.complaintsClosed}
+          series={series.complaintsClosed}
+          asTable={asTable}
+        />
+      </Deferred>
     </>
   );
 }

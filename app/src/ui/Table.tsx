@@ -40,8 +40,8 @@ const sizeStylesByKey = new Map<string, Pick<ViewStyle, 'width' | 'flexGrow' | '
 function getSizeStyle({ width, flex = 1 }: ColumnSize) {
   const key = `${width} ${flex}`;
   if (!sizeStylesByKey.has(key)) {
-    // Padding counts towards a cell's basis, so this basis aligns the cells that have padding with those that have none.
-    const size = width ? { width: scaled(width) } : { flexGrow: flex, flexBasis: 2 * cellPadding };
+    // A basis below a cell's padding would be raised to it, and so misalign the cells that have no padding.
+    const size = width ? { width: scaled(width) } : { flexGrow: flex, flexBasis: flex * 4 * cellPadding };
     sizeStylesByKey.set(key, StyleSheet.create({ size }).size);
   }
   return sizeStylesByKey.get(key);

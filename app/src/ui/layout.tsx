@@ -1,6 +1,7 @@
 import { Children, isValidElement, type ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import { browserProps } from './access';
+import { Deferred } from './painting';
 import { useIsNarrow, useRoom, useTextScale } from './room';
 import { Heading, Text } from './Text';
 import { makeStyles, type Space, spaces } from './theme';
@@ -143,7 +144,7 @@ export function Columns({ side, children }: { side: ReactNode; children: ReactNo
       </Stack>
       {side ? (
         <Stack gap={32} style={beside && styles.side}>
-          {side}
+          <Deferred isUrgent={beside}>{side}</Deferred>
         </Stack>
       ) : null}
     </Stack>

@@ -1,5 +1,5 @@
 import { messageOf, Problem } from '@compliance/domain/records/problem';
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { Button } from './Button';
 import { useHost } from './host';
@@ -9,11 +9,20 @@ import { Notice } from './Notice';
 import { Text } from './Text';
 import { useTheme } from './theme';
 
+/** A spinner that showed for less time would only flash, and rendering it would delay the data. */
+const spinnerDelayMs = 400;
+
 export function Loading({ label = 'Loading' }: { label?: string }) {
+  const theme = useTheme();
+  const [isSlow, setIsSlow] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setIsSlow(true), spinnerDelayMs);
+    return () => clearTimeout(timer);
+  }, []);
   return (
     <Row accessible role="progressbar" aria-label={label} aria-busy justify="center" style={styles.loading}>
-      <ActivityIndicator aria-hidden color={useTheme().quiet} />
-      <Text colour="quiet">{label}…</Text>
+      {isSlow && <ActivityIndicator aria-hidden color={theme.quiet} />}
+      {isSlow && <Text colour="quiet">{label}…</Text>}
     </Row>
   );
 }
@@ -74,7 +83,7 @@ export function Loaded<T>({ query, children }: LoadedProps<T>) {
 }
 
 const styles = StyleSheet.create({
-  loading: { paddingVertical: 24 },
+  loading: { minHeight: 72, paddingVertical: 24 },
   empty: { paddingVertical: 48 },
   words: { width: '100%', maxWidth: 440 },
   centred: { textAlign: 'center' },

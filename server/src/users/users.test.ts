@@ -101,6 +101,17 @@ describeApi(
       ).toHaveLength(1);
     });
 
+    test('/people returns 304 for its current ETag', async () => {
+      const { headers } = await t.staff.get('/people');
+      await t.staff.get('/people').set('if-none-match', headers.etag).expect(304);
+    });
+
+    test('/people returns the list for an outdated ETag', async () => {
+      const { headers } = await t.staff.get('/people');
+      await t.org.addUser('staff');
+      await t.staff.get('/people').set('if-none-match', headers.etag).expect(200);
+    });
+
     test("an auditor's access ends with its last day in the organisation's zone", async () => {
       await edit(t.admin, t.staff, { accessEndsOn: '2027-01-08' }).expect(400);
       await edit(t.admin, t.auditor, { accessEndsOn: '2027-01-06' }).expect(400);

@@ -10,6 +10,17 @@ registerRoute(new NavigationRoute(createHandlerBoundToURL('index.html')));
 // A later release waits until every tab has closed, since taking over deletes the files of their lazy screens.
 clientsClaim();
 
+interface InstallEvent extends ExtendableEvent {
+  /** The static routing API, which not every browser has. */
+  addRoutes?(rule: { condition: object; source: 'network' }): Promise<void>;
+}
+
+// Without this rule, each API request would first wait for this worker to start and to decline it.
+self.addEventListener('install', (event: InstallEvent) => {
+  const condition = { not: { urlPattern: `${self.registration.scope}*` } };
+  event.waitUntil(Promise.allSettled([event.addRoutes?.({ condition, source: 'network' })]));
+});
+
 async function openTabs() {
   const tabs = await self.clients.matchAll({ type: 'window', includeUncontrolled: true });
   return tabs.filter(({ url }) => url.startsWith(self.registration.scope));

@@ -1,7 +1,7 @@
 import type { BaseRecord, Register } from '@compliance/domain/records/register';
 import { seesRestricted } from '@compliance/domain/users/roles';
 import Plus from 'lucide-react-native/icons/plus';
-import type { ReactNode } from 'react';
+import { type ReactNode, useCallback } from 'react';
 import { ImportButton } from '../../imports/ImportButton';
 import { useSignedIn } from '../../sync';
 import { Button, Empty, type IconShape, useDesk } from '../../ui';
@@ -33,13 +33,14 @@ export function RegisterList<R extends BaseRecord>({
 }: RegisterListProps<R>) {
   const [asAt, can, pathOf, { user }] = [useAsAt(), useCan(register), useRecordPath(), useSignedIn()];
   const isDesk = useDesk();
+  const linkOf = useCallback(({ id }: R) => pathOf(register, id), [pathOf, register]);
   const newButton = (label: string, kind: 'primary' | 'secondary') =>
     can('create') && (
       <Button label={label} kind={kind} icon={Plus} to={`/${register.name}/new`} needsConnection={!newWorksOffline} />
     );
   return (
     <ListScreen
-      linkOf={({ id }) => pathOf(register, id)}
+      linkOf={linkOf}
       {...props}
       register={register}
       actions={

@@ -3,15 +3,17 @@ import { useWindowDimensions } from 'react-native';
 import type { Rows } from './rowLayouts';
 import type { ScrollState } from './scrollState';
 
-/** All in viewport heights. Overscan is the distance that is rendered on each side of the viewport. */
+/** All in viewport heights. Overscan is the distance that is rendered beyond the viewport. */
 const distances = {
-  /** Scrolling this far moves the window. */
-  scrollStep: 0.25,
-  /** Each move of the window adds this much overscan, so that no single render is long. */
-  overscanStep: 0.5,
-  maxOverscan: 2,
+  /** On both sides of a list at rest, and behind one that is scrolling. */
+  restOverscan: 1,
+  /** Ahead of a list that is scrolling. It grows a step at a time, so that no single render is long. */
+  maxOverscan: 2.5,
+  overscanStep: 0.25,
+  /** Once the overscan is at its maximum, scrolling this far moves the window. */
+  scrollStep: 0.4,
   /** Once the user has scrolled, the next page is loaded this far from the end. */
-  loadAhead: 4,
+  loadAhead: 6,
 };
 
 /** New rows get no overscan for this long, because the next key of a search may replace them. */
@@ -32,16 +34,14 @@ function useIsSettled(rows: Rows): boolean {
 export function useRowWindow(rows: Rows, scrollState: ScrollState) {
   const { layouts } = scrollState;
   const viewportHeight = useWindowDimensions().height;
-  const [position, setPosition] = useState({ offset: scrollState.offset, overscan: 0, focusedId: '' });
+  const [position, setPosition] = useState({ offset: scrollState.offset, overscan: 0, isUpward: false, focusedId: '' });
   const focusedId = useRef('');
-  const overscan = Math.max(position.overscan, useIsSettled(rows) ? distances.overscanStep : 0);
+  const overscan = Math.max(position.overscan, useIsSettled(rows) ? distances.restOverscan : 0);
+  const overscanBehind = Math.min(overscan, distances.restOverscan);
+  const [above, below] = position.isUpward ? [overscan, overscanBehind] : [overscanBehind, overscan];
 
   const findRange = () =>
-    layouts.findRange(
-      rows,
-      position.offset - overscan * viewportHeight,
-      position.offset + (1 + overscan) * viewportHeight,
-    );
+    layouts.findRange(rows, position.offset - above * viewportHeight, position.offset + (1 + below) * viewportHeight);
   const { start, end } = findRange();
   const indexes = Array.from({ length: end - start }, (_, index) => start + index);
   const focusedIndex = position.focusedId ? rows.findIndex(({ id }) => id === position.focusedId) : -1;
@@ -55,7 +55,7 @@ export function useRowWindow(rows: Rows, scrollState: ScrollState) {
     indexes,
     offset: position.offset,
     viewportHeight,
-    isNearEnd: distanceFromEnd < (position.offset > 0 ? distances.loadAhead : distances.overscanStep),
+    isNearEnd: distanceFromEnd < (position.offset > 0 ? distances.loadAhead : distances.restOverscan),
 
     recordFocus: useCallback((id: string) => {
       focusedId.current = id;
@@ -64,11 +64,11 @@ export function useRowWindow(rows: Rows, scrollState: ScrollState) {
     recordScroll(offset: number): void {
       scrollState.offset = offset;
       const distance = Math.abs(offset - position.offset) / viewportHeight;
-      if (overscan > 0 && distance < distances.scrollStep) return;
+      if (overscan === distances.maxOverscan && distance < distances.scrollStep) return;
       // After a jump no rendered row is of use, so the window starts small again.
       const keptOverscan = distance > 1 + overscan ? 0 : overscan;
       const nextOverscan = Math.min(keptOverscan + distances.overscanStep, distances.maxOverscan);
-      setPosition({ offset, overscan: nextOverscan, focusedId: focusedId.current });
+      setPosition({ offset, overscan: nextOverscan, isUpward: offset < position.offset, focusedId: focusedId.current });
     },
 
     /** Renders more rows if those that have been measured are shorter than their estimate. */

@@ -24,6 +24,19 @@ describeLab('saved data', (t) => {
     );
   const idsOf = (page) => page.items.map(({ id }) => id);
 
+  const requestPeople = () => t.lab.finish(t.lab.app.send('GET', '/people'));
+
+  test('an unchanged people list is reused after a 304', async () => {
+    const firstResponse = await requestPeople();
+    expect(await requestPeople()).toBe(firstResponse);
+  });
+
+  test('a changed people list replaces the previous one', async () => {
+    const { items } = await requestPeople();
+    await t.org.addUser('staff');
+    expect((await requestPeople()).items).toHaveLength(items.length + 1);
+  });
+
   test('lists never opened are there after a restart, and answer as the server would', async () => {
     for (const [day, location, type] of [
       [3, 'Wattle House', 'Injury'],

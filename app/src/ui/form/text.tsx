@@ -44,7 +44,7 @@ export function TextControl(props: TextControlProps) {
   return (
     <Labelled {...frame}>
       {above}
-      <View>
+      <View style={styles.block}>
         <TextInput
           ref={input}
           aria-label={name}
@@ -58,6 +58,7 @@ export function TextControl(props: TextControlProps) {
           onSubmitEditing={inBrowser && !typing.multiline ? submit : undefined}
           {...typing}
           style={[
+            styles.block,
             box.box,
             box.typed,
             Boolean(error) && box.invalid,
@@ -140,6 +141,8 @@ export const SearchControl = (props: TextControlProps) => (
 );
 
 const styles = StyleSheet.create({
+  // If the input were a flex item, a browser would lay out all its ancestors for each key.
+  block: browserProps({ display: 'block', width: '100%' }),
   long: { lineHeight: typeScale.body.lineHeight, textAlignVertical: 'top' },
   number: { width: 112 },
   afterIcon: { paddingLeft: 40 },

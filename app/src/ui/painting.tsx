@@ -1,0 +1,27 @@
+import { type ReactNode, useDeferredValue, useEffect, useState } from 'react';
+import { View } from 'react-native';
+
+/** Returns `value` as it was in the last painted frame, or `initialValue` before the first. */
+export function usePaintedValue<T>(value: T, initialValue = value): T {
+  const [paintedValue, setPaintedValue] = useState(initialValue);
+  useEffect(() => {
+    if (value === paintedValue) return;
+    // React renders this update in a later task, and so after the frame has been painted.
+    const frameId = requestAnimationFrame(() => setPaintedValue(value));
+    return () => cancelAnimationFrame(frameId);
+  }, [value, paintedValue]);
+  return paintedValue;
+}
+
+/** Renders `children` only after `placeholder` has been painted. */
+export function AfterPaint({ placeholder, children }: { placeholder: ReactNode; children: ReactNode }) {
+  return usePaintedValue(true, false) ? children : placeholder;
+}
+
+/**
+ * For content that starts outside the viewport. Unless `isUrgent`, it is rendered as a transition, after whatever mounts
+ * with it has been painted.
+ */
+export function Deferred({ isUrgent = false, children }: { isUrgent?: boolean; children: ReactNode }) {
+  return useDeferredValue(usePaintedValue(true, isUrgent)) ? children : <View aria-busy />;
+}
