@@ -30,7 +30,7 @@ export function IncidentList() {
       actions={!staff && <Button label="Deadlines" icon={AlarmClock} to="/tasks?view=regulator" />}
       above={<UnsentReports register="incidents" />}
       filters={[
-        viewFilter,
+        staff ? { ...viewFilter, options: optionsOf({ open: 'Open' }) } : viewFilter,
         'status',
         'reportable',
         textFilter('type', 'Type', organisation.incidentTypes),

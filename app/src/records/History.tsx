@@ -44,7 +44,7 @@ export function EntryDetails({ entry, wording }: { entry: LogEntry; wording: Wor
           label={null}
           aria-expanded={expanded}
           onPress={() => setExpanded(!expanded)}
-          style={{ alignSelf: 'flex-start', marginVertical: -8 }}
+          style={{ alignSelf: 'flex-start', marginVertical: -8, paddingVertical: 8 }}
           activeStyle={false}
         >
           <Text size="small" bold colour="accent">

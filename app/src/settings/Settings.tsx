@@ -49,7 +49,7 @@ function Notifications() {
     <Section title="Notifications">
       <SwitchControl
         label="Remind me of what is due"
-        hint="E-mail about your account, or a new deadline for the regulator, is sent either way."
+        hint="Task reminders and the morning e-mail. Other e-mail is sent either way."
         value={user.notifications}
         disabled={!online}
         onChange={turn}

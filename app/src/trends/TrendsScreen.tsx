@@ -88,7 +88,7 @@ function IncompleteComparisonNotice({ previousRange }: { previousRange: DateRang
   return (
     <Notice tone="neutral">
       <Text size="small">
-        {`You began using this app on ${formatDay(setUpDay)}. Before that day, only records that were imported or entered later are counted.`}
+        {`Records here began on ${formatDay(setUpDay)}. Before that day, only records that were imported or entered later are counted.`}
       </Text>
     </Notice>
   );

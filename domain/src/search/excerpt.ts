@@ -1,6 +1,7 @@
 import type { Fields } from '../records/fields';
 import { valueAt } from '../records/register';
 import { normaliseText } from '../records/words';
+import { formatDay } from '../time/format';
 
 const charactersBeforeMatch = 40;
 const charactersAfterMatch = 110;
@@ -31,20 +32,22 @@ function sliceAround(text: string, index: number): string {
   return slice;
 }
 
-/** The start of the record's `description`, which tells apart records with similar titles, such as incidents. */
-function quoteDescription(fields: Fields, record: object): string {
+/** Tells apart records with similar titles: incidents by their `description`, and repeating tasks by their `dueDate`. */
+function describeRecord(fields: Fields, record: object): string {
   const description = 'description' in fields && valueAt(record, 'description');
-  return description ? sliceAround(String(description), 0) : '';
+  if (description) return sliceAround(String(description), 0);
+  const dueDate = 'dueDate' in fields && valueAt(record, 'dueDate');
+  return dueDate ? `Due ${formatDay(String(dueDate))}` : '';
 }
 
 /**
- * Quotes the first field of `record` that matches a pattern which `title` does not, or its description if `title`
+ * Quotes the first field of `record` that matches a pattern which `title` does not, or describes it if `title`
  * matches every pattern. Returns '' if there is nothing to quote.
  */
 export function buildExcerpt(fields: Fields, record: object, patterns: readonly RegExp[], title: string): string {
   const normalisedTitle = normaliseText(title);
   const unmatchedPatterns = patterns.filter((pattern) => !pattern.test(normalisedTitle));
-  if (unmatchedPatterns.length === 0) return quoteDescription(fields, record);
+  if (unmatchedPatterns.length === 0) return describeRecord(fields, record);
   for (const { label, text } of iterateSearchableTexts(fields, record)) {
     const normalised = normaliseText(text);
     const matchIndexes = unmatchedPatterns.map((pattern) => normalised.search(pattern)).filter((index) => index >= 0);

@@ -17,7 +17,7 @@ export interface Hit {
   title: string;
   /** The label of the record's status, or '' if its register has no status. */
   status: string;
-  /** The match, if it is not in the title: `What happened: …on the wet floor`. Otherwise the description, if any. */
+  /** The match, if it is not in the title: `What happened: …on the wet floor`. Otherwise any description or due date. */
   excerpt: string;
   /** True if the query is the record's reference. */
   exact: boolean;

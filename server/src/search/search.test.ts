@@ -80,6 +80,11 @@ describeApi('search', (t) => {
     expect((await searchAs(t.admin, 'medication')).items).toMatchObject([{ excerpt: 'A dose was missed.' }]);
   });
 
+  test("gives a task's due date when the title holds the match", async () => {
+    await t.admin.create('/tasks', aTask(t.staff, { title: 'Restock the van', dueDate: '2027-02-04' }));
+    expect((await searchAs(t.admin, 'restock')).items).toMatchObject([{ excerpt: 'Due 4 Feb 2027' }]);
+  });
+
   test('omits deleted records', async () => {
     const { id } = await t.admin.create('/risks', aRisk());
     await t.admin.delete(`/risks/${id}`);
