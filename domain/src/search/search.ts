@@ -41,11 +41,14 @@ export function parseReferences(query: string): { register: Register; reference:
   });
 }
 
-/** The fields that `buildHit` reads: searchable text, the status, and integers such as a version in the title. */
+/** The fields that `buildHit` reads: searchable text, status, due date, and integers such as a version in the title. */
 export const getHitFieldNames = (register: Register): string[] =>
   Object.entries(register.own)
     .filter(([, field]) => !field.internal)
-    .filter(([name, field]) => field.search || name === 'status' || field.kind === 'rows' || field.kind === 'integer')
+    .filter(
+      ([name, field]) =>
+        field.search || ['status', 'dueDate'].includes(name) || field.kind === 'rows' || field.kind === 'integer',
+    )
     .map(([name]) => name);
 
 export function buildHit(
