@@ -8,7 +8,12 @@ const libraries = Object.keys({ ...serverPackage.dependencies, ...domainPackage.
 
 await rm('dist', { recursive: true, force: true });
 await build({
-  entryPoints: { main: 'main.ts', admin: 'admin.ts', 'import-worker': 'src/imports/worker.ts' },
+  entryPoints: {
+    main: 'main.ts',
+    admin: 'admin.ts',
+    'bag-worker': 'bag-worker.ts',
+    'import-worker': 'src/imports/worker.ts',
+  },
   outdir: 'dist',
   bundle: true,
   // Otherwise the libraries behind each import() would be loaded at start.

@@ -6,10 +6,14 @@ import { smtpMailer } from './adapters/smtp';
 import { systemClock } from './adapters/system-clock';
 import { createFileStore, volumeFileStore } from './adapters/volume';
 import type { Settings } from './settings';
+import { startBagThread } from './src/exports/bag/thread';
 import { arrived } from './src/integrity/files';
 import type { FileStore } from './src/ports/file-store';
 import type { Store } from './src/ports/store';
 import type { Parts } from './src/services';
+
+/** This module runs from server/dist. */
+const bagWorkerUrl = new URL('bag-worker.js', import.meta.url);
 
 export const rethrowForSetting = (setting: string) => (error: Error & { code?: string }) => {
   throw new Error(`${setting} cannot be used: ${error.message || error.code}`);
@@ -47,5 +51,6 @@ export async function openParts(settings: Settings, { skipSetup = false } = {}):
     mailer: smtpMailer(settings.smtpUrl, settings.mailFrom),
     files,
     store,
+    createBag: (wallClock) => startBagThread(bagWorkerUrl, { filesDir: settings.filesDir, wallClock }),
   };
 }

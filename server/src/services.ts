@@ -1,3 +1,4 @@
+import type { CreateBag } from './ports/bag';
 import type { Clock } from './ports/clock';
 import type { FileStore } from './ports/file-store';
 import type { Mailer } from './ports/mailer';
@@ -15,6 +16,8 @@ export interface Parts {
   secretKey: string;
   /** The module that the importer's parser processes load. An entry that runs from TypeScript source must provide it. */
   importWorkerUrl?: URL;
+  /** Starts an audit pack's bag in `files`. By default it is written on the main thread. */
+  createBag?: CreateBag;
 }
 
 export interface Services extends Parts {

@@ -1,18 +1,12 @@
-import type { Document } from '@compliance/domain/documents/document';
 import type { FileKey, FileStore } from '../ports/file-store';
 import { loadAhead } from '../records/prefetch';
-import { fileKeyOf } from './commands';
 
-const prefetchedFileCount = 16;
+const prefetchedFileCount = 8;
 
 /** A larger file is streamed when its turn comes. */
 export const maxPrefetchedFileBytes = 512 * 1024;
 
-export interface DocumentFile {
-  document: Document;
-  /** Undefined if the file is not in storage. */
-  content?: Buffer | AsyncIterable<Buffer>;
-}
+export type FileContent = Uint8Array | AsyncIterable<Uint8Array>;
 
 /** Opens the file only when it is iterated, so that a consumer that stops early leaves no descriptor open. */
 async function* streamFile(files: FileStore, key: FileKey): AsyncGenerator<Buffer> {
@@ -21,7 +15,7 @@ async function* streamFile(files: FileStore, key: FileKey): AsyncGenerator<Buffe
   yield* file.bytes;
 }
 
-async function prefetchContent(files: FileStore, key: FileKey): Promise<DocumentFile['content']> {
+async function prefetchContent(files: FileStore, key: FileKey): Promise<FileContent | undefined> {
   const file = await files.open(key);
   if (!file) return undefined;
   if (file.sizeBytes > maxPrefetchedFileBytes) {
@@ -32,9 +26,12 @@ async function prefetchContent(files: FileStore, key: FileKey): Promise<Document
   return chunks.length === 1 ? chunks[0] : Buffer.concat(chunks);
 }
 
-/** Yields each document with its file, in order. Small files are read ahead, because their cost is mostly latency. */
-export const readDocumentFiles = (files: FileStore, documents: readonly Document[]): AsyncGenerator<DocumentFile> =>
-  loadAhead(documents, prefetchedFileCount, async (document) => ({
-    document,
-    content: await prefetchContent(files, fileKeyOf(document)),
+/**
+ * Yields each item in order with its file's content, which is undefined if the file is not in storage. Small files are
+ * read ahead, because their cost is mostly latency.
+ */
+export const readFiles = <T>(files: FileStore, items: readonly T[], getKey: (item: T) => FileKey) =>
+  loadAhead(items, prefetchedFileCount, async (item) => ({
+    item,
+    content: await prefetchContent(files, getKey(item)),
   }));

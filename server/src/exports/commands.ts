@@ -8,74 +8,21 @@ import {
   receiptFields,
   type ShownExport,
   scopeFrom,
-  wordPeriod,
-  wordScope,
 } from '@compliance/domain/exports/export';
-import { examiners, shownRunFields } from '@compliance/domain/exports/run';
+import { shownRunFields } from '@compliance/domain/exports/run';
 import { modules } from '@compliance/domain/modules';
 import { visible } from '@compliance/domain/records/access';
 import { withBlanks } from '@compliance/domain/records/fields';
-import { and, atLeast, atMost, is, not, oneOf } from '@compliance/domain/records/filter';
+import { and, atLeast, is, not, oneOf } from '@compliance/domain/records/filter';
 import { pick } from '@compliance/domain/records/input';
 import { invalid, notFound, Problem } from '@compliance/domain/records/problem';
 import { unknownId } from '@compliance/domain/records/schemas';
-import { addHours, momentAt } from '@compliance/domain/time/dates';
-import { users, withAccess } from '@compliance/domain/users/user';
-import { logEvent } from '../audit-log/log';
 import { hasLostReportAccess } from '../concerns/exclusions';
-import { type Context, loadOrganisation } from '../context';
-import { type Job, runInEachOrganisation } from '../jobs';
-import type { FileKey } from '../ports/file-store';
-import { defineRuns, loadRun } from '../runs';
-
-export const packKeyOf = ({ orgId, id }: AuditExport): FileKey => ({ area: 'exports', orgId, id });
+import type { Context } from '../context';
+import { loadRun } from '../runs';
+import { exportRuns } from './jobs';
 
 const modulesIn = (scope: Pick<AuditExport, 'modules'>) => modules.filter(({ name }) => scope.modules.includes(name));
-
-const runs = defineRuns(auditExports, async ({ store, files, clock }, { run, report, finish }) => {
-  // Most servers seldom make a pack, so its code and libraries wait until one does.
-  const { buildPack } = await import('./pack/build');
-  const takenAt = clock.now();
-  const built = await store.snapshot(run.orgId, async (tx) => {
-    const organisation = await loadOrganisation({ tx });
-    const moment = momentAt(takenAt, organisation.timeZone);
-    const [maker] = await tx.find(users, {
-      where: and(is('id', run.userId), oneOf('role', examiners), withAccess(moment.today)),
-    });
-    if (!maker) return undefined;
-    const reading = { tx, viewer: pick(maker, ['id', 'role']), ...moment };
-    return { maker, ...(await buildPack({ reading, files, organisation, maker, order: run, report })) };
-  });
-  if (!built) return finish(async () => ({ status: 'failed' }));
-  const { maker, file, ...outcome } = built;
-  await finish(async (work) => {
-    await file.keepAs(packKeyOf(run));
-    await logEvent({ ...work, viewer: maker, source: 'user' }, 'export', auditExports.name, run.id, {
-      period: wordPeriod(run),
-      scope: wordScope({ ...run, chosenRecords: run.recordIds.length }),
-      fingerprint: outcome.fingerprint,
-      contentsFingerprint: outcome.contentsFingerprint,
-    });
-    return { ...outcome, takenAt, role: maker.role, expiresAt: addHours(work.now, daysKept * 24) };
-  }).finally(file.discard);
-});
-
-const removeExpired: Job = {
-  name: 'remove-expired-exports',
-  schedule: '20 * * * *',
-  async run(services) {
-    await runInEachOrganisation(services, async ({ tx, now }) => {
-      for (const old of await tx.find(auditExports, {
-        where: and(is('status', 'ready'), atMost('expiresAt', now)),
-      })) {
-        await services.files.remove(packKeyOf(old));
-        await tx.put(auditExports, [{ ...old, status: 'expired', fileProblems: [] }]);
-      }
-    });
-  },
-};
-
-export const exportJobs = [...runs.jobs, removeExpired];
 
 /** A pack copies every file in its scope, so without this limit a few small requests could fill the volume. */
 export const maxStoredPacksPerUser = 50;
@@ -102,7 +49,7 @@ export async function requestExport(ctx: Context, given: ExportInput): Promise<A
   const found = counts.reduce((sum, count) => sum + count, 0);
   if (found < scope.recordIds.length) throw invalid('recordIds', unknownId('A chosen record'));
   await checkStoredPackLimit(ctx);
-  return runs.start(ctx, scope);
+  return exportRuns.start(ctx, scope);
 }
 
 const statusOf = ({ status, expiresAt }: AuditExport, { now }: Context) =>

@@ -14,7 +14,7 @@ import { sendFile } from '../http/downloads';
 import type { Exchange, QueryParams } from '../http/route';
 import { describeListParams } from '../records/list';
 import { asAtParam, readingAsAt } from '../records/load';
-import { loadBatchesAhead } from '../records/prefetch';
+import { loadBatchesAhead } from '../records/load-batches';
 import { listedRecords } from '../records/routes';
 import { namerFor } from './names';
 import { offer } from './offers';

@@ -9,7 +9,8 @@ import { asUrlHolder, sendFile, signedUrl } from '../http/downloads';
 import { rawRoute, route } from '../http/route';
 import { describeListParams, listPage } from '../records/list';
 import { loadRun } from '../runs';
-import { exportJobs, loadToDownload, packKeyOf, presentExport, requestExport } from './commands';
+import { loadToDownload, presentExport, requestExport } from './commands';
+import { exportJobs, getPackKey } from './jobs';
 import { listCsvRoutes } from './list-csv';
 import { recordPdfRoutes } from './record-pdf';
 
@@ -87,7 +88,7 @@ export const exportsFeature: Feature = {
           await logEvent(ctx, 'download', auditExports.name, found.id, { file: packFileName(found) });
           return found;
         });
-        const file = await exchange.services.files.open(packKeyOf(made));
+        const file = await exchange.services.files.open(getPackKey(made));
         if (!file) throw new Problem(410, 'This export is no longer in storage. Create a new one.');
         return sendFile(
           exchange.reply,

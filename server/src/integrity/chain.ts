@@ -15,7 +15,7 @@ import { digestOf, linkAfter } from '../audit-log/log';
 import type { Reader } from '../ports/store';
 import { groupRows } from '../records/group-rows';
 import { inBatches } from '../records/list';
-import { loadBatchesAhead } from '../records/prefetch';
+import { loadBatchesAhead } from '../records/load-batches';
 import { type Examination, readEntry, subjectOf } from './examination';
 
 function problemWithEntry(sealed: SealedEntry, { digest }: ChainLink): string | undefined {

@@ -19,7 +19,7 @@ import { holdersAfter } from '../documents/holders';
 import type { Reader } from '../ports/store';
 import { groupRows } from '../records/group-rows';
 import { inBatches } from '../records/list';
-import { loadBatchesAhead } from '../records/prefetch';
+import { loadBatchesAhead } from '../records/load-batches';
 import type { Examination } from './examination';
 
 /** The table in which the save path keeps each version that it replaces. */

@@ -1,7 +1,4 @@
 import { setImmediate } from 'node:timers/promises';
-import type { Collection, Row } from '@compliance/domain/records/register';
-import type { Query, Reader } from '../ports/store';
-import { inBatches } from './list';
 
 /** Requests the next item of `source` before yielding the current one, so that the database and the consumer overlap. */
 export async function* prefetchItems<T>(source: AsyncGenerator<T>): AsyncGenerator<T> {
@@ -35,11 +32,3 @@ export async function* loadAhead<T, R>(
   }
   yield* pendingLoads;
 }
-
-/** Yields `load(rows)` for each batch of `query`. The next batches are read and loaded while the consumer works. */
-export const loadBatchesAhead = <R extends Row, T>(
-  tx: Reader,
-  collection: Collection<R>,
-  query: Query,
-  load: (rows: R[]) => Promise<T>,
-) => loadAhead(prefetchItems(inBatches(tx, collection, query)), 1, load);

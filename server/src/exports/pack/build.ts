@@ -1,12 +1,10 @@
 import { registers } from '@compliance/domain/registers';
-import { wallClockOf } from '@compliance/domain/time/dates';
 import { fullTitleOf, namerFor } from '../names';
-import { Bag } from './bag';
 import { planFiles, writeFiles } from './files';
 import { writeIndex, writeReport } from './front';
 import { type PackLog, startLog } from './log';
 import { getExcludedTitle } from './narrowing';
-import { type Commission, type Pack, recordsLikeOneFile } from './pack';
+import { type Pack, type PackInput, recordsLikeOneFile } from './pack';
 import { type Written, writeRegister } from './registers';
 import { writeStandards } from './standards';
 import { surveyRecords } from './survey';
@@ -24,11 +22,40 @@ async function writeRegisters(pack: Pack, log: PackLog): Promise<Written[]> {
   return written;
 }
 
-async function writeContents(pack: Pack) {
+async function preparePack(input: PackInput): Promise<Pack> {
+  const { reading, order, report } = input;
+  const survey = await surveyRecords(reading, order);
+  const filePaths: Pack['filePaths'] = new Map();
+  const faults: Pack['faults'] = new Map();
+  const isInPack = (id: string) => survey.pageOf.has(id) || filePaths.has(id) || faults.has(id);
+  const namer = await namerFor(reading, (register, record) =>
+    isInPack(record.id) ? fullTitleOf(register, record) : getExcludedTitle(order, register, record),
+  );
+  const totalWork = survey.recordCount + survey.documentIds.length * recordsLikeOneFile;
+  let completedWork = 0;
+  return {
+    ...input,
+    survey,
+    namer,
+    filePaths,
+    faults,
+    hrefOf(id) {
+      const page = survey.pageOf.get(id);
+      return page ? `${page.path}#${id}` : filePaths.get(id);
+    },
+    advance(recordCount) {
+      completedWork += recordCount;
+      report((completedWork / totalWork) * recordsShare);
+    },
+  };
+}
+
+/** Writes a whole pack from one snapshot into `input.bag`, and finishes the bag. */
+export async function buildPack(input: PackInput) {
+  const pack = await preparePack(input);
   const { survey, bag, organisation, order } = pack;
   const log = startLog(pack);
   await planFiles(pack, log);
-  // Copying files mostly waits for the disk, and writing records mostly uses the CPU.
   const [problems, written] = await Promise.all([writeFiles(pack), writeRegisters(pack, log)]);
   const contents = { registers: written, problems, standards: await writeStandards(pack), log: await log.close() };
   pack.report(0.95);
@@ -36,41 +63,9 @@ async function writeContents(pack: Pack) {
   await writeIndex(pack, contents);
   return {
     ...(await bag.finish({ 'Source-Organization': organisation.name, 'External-Identifier': order.id })),
+    recordCount: survey.recordCount,
     fileCount: survey.documentIds.length,
     fileProblemCount: pack.faults.size,
     fileProblems: problems,
   };
-}
-
-/** Writes a whole pack from one snapshot. Its caller keeps or discards the file. */
-export async function buildPack(commission: Commission) {
-  const { reading, files, order, report } = commission;
-  const survey = await surveyRecords(reading, order);
-  const recordCount = [...survey.parts.values()].reduce((sum, ids) => sum + ids.length, survey.pageOf.size);
-  const work = recordCount + survey.documentIds.length * recordsLikeOneFile;
-  const [filePaths, faults]: [Pack['filePaths'], Pack['faults']] = [new Map(), new Map()];
-  const isInPack = (id: string) => survey.pageOf.has(id) || filePaths.has(id) || faults.has(id);
-  const namer = await namerFor(reading, (register, record) =>
-    isInPack(record.id) ? fullTitleOf(register, record) : getExcludedTitle(order, register, record),
-  );
-  let done = 0;
-
-  const bag = new Bag(files, wallClockOf(reading.now, reading.timeZone));
-  const hrefOf = (id: string) => {
-    const page = survey.pageOf.get(id);
-    return page ? `${page.path}#${id}` : filePaths.get(id);
-  };
-  const advance = (records: number) => {
-    done += records;
-    report((done / work) * recordsShare);
-  };
-  try {
-    return {
-      recordCount,
-      ...(await writeContents({ ...commission, bag, survey, namer, filePaths, faults, hrefOf, advance })),
-    };
-  } catch (error) {
-    await bag.discard();
-    throw error;
-  }
 }

@@ -9,6 +9,7 @@ import { counted, formatBytes } from '@compliance/domain/records/wording';
 import { formatInstant } from '@compliance/domain/time/format';
 import { aside, type Cell, type Phrase, paragraph } from '../../pdf/blocks';
 import { groupRows } from '../../records/group-rows';
+import { createDraft } from './draft';
 import { longTable } from './html';
 import { paths } from './layout';
 import type { Pack } from './pack';
@@ -72,7 +73,7 @@ function buildIndexEntry(pack: Pack, document: Document, holders: DocumentHolder
 export function startFileIndex(pack: Pack) {
   const { bag, reading, survey, namer } = pack;
   const count = survey.documentIds.length;
-  const csv = bag.createDraft(paths.fileIndex, csvHead(headings));
+  const csv = createDraft(bag, paths.fileIndex, csvHead(headings));
   const head = ['File', 'Uploaded', 'Uploaded by', 'Used by', 'Size'];
   const list = longTable(pack, { name: 'files', title: 'Files', head, count });
 

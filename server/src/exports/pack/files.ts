@@ -1,7 +1,7 @@
 import { type Document, documents } from '@compliance/domain/documents/document';
 import type { FileFault, FileProblem } from '@compliance/domain/exports/export';
 import { fileKeyOf } from '../../documents/commands';
-import { type DocumentFile, readDocumentFiles } from '../../documents/read-files';
+import { loadAhead } from '../../records/prefetch';
 import { startFileIndex } from './file-index';
 import { filePath } from './layout';
 import type { PackLog } from './log';
@@ -32,30 +32,36 @@ export async function planFiles(pack: Pack, log: PackLog): Promise<void> {
   }
 }
 
-/** An altered file is copied as it was found. */
-async function copyFile({ bag, filePaths, faults }: Pack, { document, content }: DocumentFile): Promise<void> {
-  const path = filePaths.get(document.id);
-  if (!path) return;
-  // Pages already link to the file. The next attempt reports it as missing.
-  if (!content) throw new Error(`The file of document ${document.id} was removed from storage during the export.`);
-  const sha256 = await bag.add(path, content, { store: true });
-  if (sha256 !== document.sha256) faults.set(document.id, 'altered');
+/**
+ * Copies the planned files of these documents, and returns the documents. An altered file is copied as it was found.
+ * One that has been removed since `planFiles` fails the attempt, because pages already link to it.
+ */
+async function copyFiles(pack: Pack, documentIds: readonly string[]): Promise<Document[]> {
+  const batch = await recordsWithIds(pack, documents, documentIds);
+  const plannedFiles = batch.flatMap((document) => {
+    const path = pack.filePaths.get(document.id);
+    return path ? { document, path } : [];
+  });
+  const hashes = await pack.bag.addStoredFiles(
+    plannedFiles.map(({ document, path }) => ({ key: fileKeyOf(document), path })),
+  );
+  for (const [index, { document }] of plannedFiles.entries()) {
+    if (hashes[index] !== document.sha256) pack.faults.set(document.id, 'altered');
+  }
+  return batch;
 }
 
 /** Copies each planned file, checks it against the hash taken at upload, and writes the file index. */
 export async function writeFiles(pack: Pack): Promise<FileProblem[]> {
   const fileIndex = startFileIndex(pack);
   const problems: FileProblem[] = [];
-  for (const ids of inSlices(pack.survey.documentIds)) {
-    const batch = await recordsWithIds(pack, documents, ids);
-    for await (const file of readDocumentFiles(pack.files, batch)) {
-      await copyFile(pack, file);
-      const { id: documentId, fileName } = file.document;
+  for await (const batch of loadAhead(inSlices(pack.survey.documentIds), 1, (ids) => copyFiles(pack, ids))) {
+    for (const { id: documentId, fileName } of batch) {
       const fault = pack.faults.get(documentId);
       if (fault && problems.length < maxListedProblemCount) problems.push({ documentId, fileName, fault });
-      pack.advance(recordsLikeOneFile);
     }
     await fileIndex.add(batch);
+    pack.advance(batch.length * recordsLikeOneFile);
   }
   await fileIndex.close();
   return problems;

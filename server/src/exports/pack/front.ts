@@ -169,5 +169,5 @@ export async function writeReport(pack: Pack, contents: Contents): Promise<void>
     heading(1, 'Checking this pack'),
     ...checking(pack, contents),
   ]);
-  await pack.bag.add(paths.report, pdf);
+  await pack.bag.addFile(paths.report, pdf);
 }

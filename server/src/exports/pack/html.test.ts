@@ -3,7 +3,7 @@ import { longTable } from './html';
 test('a long list is split into pages of a thousand, which its own page leads to', async () => {
   const pages = {};
   const pack = {
-    bag: { add: async (path, html) => Object.assign(pages, { [path]: String(html) }) },
+    bag: { addFile: async (path, html) => Object.assign(pages, { [path]: String(html) }) },
     organisation: { name: 'Banksia Supports' },
     order: { from: '2027-01-01', to: '2027-12-31' },
   };

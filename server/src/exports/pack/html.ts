@@ -90,7 +90,7 @@ ${renderBlock(heading(1, title), root)}
     },
     async close(): Promise<void> {
       html.append('</main>\n</html>\n');
-      await bag.add(path, html.takeBytes());
+      await bag.addFile(path, html.takeBytes());
     },
   };
 }

@@ -1,6 +1,7 @@
 import type { ChainHead } from '@compliance/domain/audit-log/chain';
 import { type Document, fileTypes } from '@compliance/domain/documents/document';
 import type { Instant } from '@compliance/domain/time/dates';
+import { manifestPaths } from '../bag/manifest-paths';
 
 // Where everything is in a pack. Auditors keep packs for years, and `verify` must read them all.
 
@@ -8,8 +9,7 @@ export const packFormat = 1;
 
 export const paths = {
   index: 'index.html',
-  manifest: 'manifest-sha256.txt',
-  tagManifest: 'tagmanifest-sha256.txt',
+  ...manifestPaths,
   report: 'data/report.pdf',
   log: 'data/csv/audit-log.csv',
   fileIndex: 'data/csv/file-index.csv',

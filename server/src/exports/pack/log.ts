@@ -10,6 +10,7 @@ import { inBatches } from '../../records/list';
 import { prefetchItems } from '../../records/prefetch';
 import type { Dossier } from '../dossiers';
 import { fullTitleOf } from '../names';
+import { createDraft } from './draft';
 import { type AboutPack, type ProvenEntry, packFormat, paths } from './layout';
 import type { Pack } from './pack';
 import type { RecordBatch } from './record-batches';
@@ -40,19 +41,19 @@ async function writeChain({ bag, reading: { tx } }: Pack, firstSeq: number) {
   });
   const chainAfter: ChainHead = previous ? pick(previous, ['seq', 'link']) : { seq: 0, link: chainStart };
   let chainHead = chainAfter;
-  async function* formatLinks() {
-    const batches = inBatches(tx, logChain, {
-      sort: { field: 'seq' },
-      after: previous && [previous.seq, previous.id],
-      fields: ['seq', 'digest', 'link'],
-      limit: chainBatchSize,
-    });
-    for await (const links of prefetchItems(batches)) {
-      chainHead = pick(links.at(-1) ?? chainHead, ['seq', 'link']);
-      yield Buffer.from(links.map(({ seq, digest, link }) => `${seq} ${digest} ${link}\n`).join(''));
-    }
+  const chain = createDraft(bag, paths.chain);
+  const batches = inBatches(tx, logChain, {
+    sort: { field: 'seq' },
+    after: previous && [previous.seq, previous.id],
+    fields: ['seq', 'digest', 'link'],
+    limit: chainBatchSize,
+  });
+  for await (const links of prefetchItems(batches)) {
+    chainHead = pick(links.at(-1) ?? chainHead, ['seq', 'link']);
+    chain.append(links.map(({ seq, digest, link }) => `${seq} ${digest} ${link}\n`).join(''));
+    await chain.flush();
   }
-  await bag.add(paths.chain, formatLinks());
+  await chain.close();
   return { chainAfter, chainHead };
 }
 
@@ -61,7 +62,7 @@ export type PackLog = ReturnType<typeof startLog>;
 /** The log entries of a pack's records: in words for people, and as they were sealed, with the links that prove them. */
 export function startLog(pack: Pack) {
   const { bag, order, reading } = pack;
-  const [csv, proof] = [bag.createDraft(paths.log, csvHead(headings)), bag.createDraft(paths.entries)];
+  const [csv, proof] = [createDraft(bag, paths.log, csvHead(headings)), createDraft(bag, paths.entries)];
   let [count, firstSeq] = [0, Number.MAX_SAFE_INTEGER];
 
   function add(register: Register, { record, history }: Dossier, { naming, seqByEntryId }: RecordBatch): void {
@@ -102,7 +103,7 @@ export function startLog(pack: Pack) {
       takenAt: reading.now,
       ...(await writeChain(pack, firstSeq)),
     };
-    await bag.add(paths.about, `${JSON.stringify(about, null, 2)}\n`);
+    await bag.addFile(paths.about, Buffer.from(`${JSON.stringify(about, null, 2)}\n`));
     return { count, head: about.chainHead };
   }
 

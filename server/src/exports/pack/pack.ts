@@ -4,16 +4,17 @@ import { oneOf } from '@compliance/domain/records/filter';
 import type { BaseRecord, Register } from '@compliance/domain/records/register';
 import type { User } from '@compliance/domain/users/user';
 import type { Reading } from '../../context';
+import type { Bag } from '../../ports/bag';
 import type { FileStore } from '../../ports/file-store';
 import type { ReportProgress } from '../../runs';
 import type { Namer } from '../names';
-import type { Bag } from './bag';
 import type { Survey } from './survey';
 
-export interface Commission {
+export interface PackInput {
   /** The snapshot, as its maker sees it. */
   reading: Reading;
   files: FileStore;
+  bag: Bag;
   organisation: Organisation;
   maker: User;
   order: AuditExport;
@@ -21,8 +22,7 @@ export interface Commission {
 }
 
 /** What every part of a pack is written with. */
-export interface Pack extends Commission {
-  bag: Bag;
+export interface Pack extends PackInput {
   survey: Survey;
   namer: Namer;
   /** Where each document's file went, once it is written. */

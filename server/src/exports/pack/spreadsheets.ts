@@ -12,8 +12,9 @@ import { listReadableFields } from '@compliance/domain/records/fields';
 import { type BaseRecord, type Register, valueAt } from '@compliance/domain/records/register';
 import { capitalised } from '@compliance/domain/records/wording';
 import type { Phrase } from '../../pdf/blocks';
+import type { Bag } from '../../ports/bag';
 import { fullTitleOf } from '../names';
-import type { Bag } from './bag';
+import { createDraft } from './draft';
 import { paths } from './layout';
 
 /** Starts a register's CSV, and one for each kind of child row. */
@@ -21,7 +22,7 @@ export function startSpreadsheets(bag: Bag, register: Register, name: string, ti
   const links: Phrase[] = [];
   function createSheet(label: string, path: string, header: string) {
     links.push({ text: `${label} (CSV)`, href: path });
-    return bag.createDraft(path, header);
+    return createDraft(bag, path, header);
   }
   const recordColumns = registerColumns(register);
   const recordSheet = createSheet(title, paths.csv(name), csvHeadOf(recordColumns));

@@ -48,6 +48,8 @@ export interface Survey {
   parts: Map<Register, string[]>;
   pageOf: Map<string, RecordPage>;
   documentIds: string[];
+  /** The records of the sections and the parts together. */
+  recordCount: number;
 }
 
 const recordsPerPage = 100;
@@ -164,5 +166,6 @@ export async function surveyRecords(reading: Reading, scope: Scope): Promise<Sur
   await scanRows(tx, documentHolders, { fields: ['documentId', 'recordId'] }, ({ documentId, recordId }) => {
     if (pageOf.has(recordId)) documentIds.add(documentId);
   });
-  return { sections, parts, pageOf, documentIds: [...documentIds].sort() };
+  const recordCount = [...parts.values()].reduce((sum, ids) => sum + ids.length, pageOf.size);
+  return { sections, parts, pageOf, recordCount, documentIds: [...documentIds].sort() };
 }

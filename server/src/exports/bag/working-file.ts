@@ -6,11 +6,11 @@ export class WorkingFile {
   /** Resolves after `stream` ends. */
   readonly received: Promise<ReceivedFile>;
   private failure?: { error: unknown };
-  private rejectOperation?: (error: unknown) => void;
+  private readonly pendingRejects = new Set<(error: unknown) => void>();
 
   constructor(
     files: FileStore,
-    private readonly stream: Transform,
+    readonly stream: Transform,
     options?: ReceiveOptions,
   ) {
     // `received` reports the stream's errors.
@@ -18,16 +18,20 @@ export class WorkingFile {
     this.received = files.receive(stream, options);
     this.received.catch((error: unknown) => {
       this.failure = { error };
-      this.rejectOperation?.(error);
+      for (const reject of this.pendingRejects) reject(error);
     });
   }
 
-  /** Runs one callback-style write at a time. Rejects if the file fails, because the callback would then never run. */
+  /** Runs a callback-style write. Rejects if the file fails, because the callback would then never run. */
   runWrite(write: (callback: (error?: Error | null) => void) => void): Promise<void> {
     return new Promise((resolve, reject) => {
-      this.rejectOperation = reject;
-      if (this.failure) reject(this.failure.error);
-      else write((error) => (error ? reject(error) : resolve()));
+      if (this.failure) throw this.failure.error;
+      this.pendingRejects.add(reject);
+      write((error) => {
+        this.pendingRejects.delete(reject);
+        if (error) reject(error);
+        else resolve();
+      });
     });
   }
 

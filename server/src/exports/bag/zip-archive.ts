@@ -51,12 +51,11 @@ export interface EntryOptions {
 export class ZipArchive {
   private readonly zip = new ZipStream({ zlib: { level: 1, chunkSize: 256 * 1024 } });
   private readonly hash = createHash('sha256');
-  private readonly output: WorkingFile;
+  readonly output: WorkingFile;
   private lastEntry = Promise.resolve();
   private queuedBytes = 0;
   private sizeBytes = 0;
 
-  /** A ZIP's times have no zone, so `wallClock` is the organisation's local time. */
   constructor(
     files: FileStore,
     private readonly wallClock: string,
@@ -70,17 +69,17 @@ export class ZipArchive {
   }
 
   /** Resolves at once while the queue has room, so that the caller can continue. A later call reports any failure. */
-  async addBuffer(path: string, content: Buffer, options: EntryOptions): Promise<void> {
+  async addBytes(path: string, content: Uint8Array, options: EntryOptions): Promise<void> {
     this.queuedBytes += content.length;
     const entry = this.enqueueEntry(async () => {
-      await this.writeEntry(path, content, options);
+      await this.writeEntry(path, Buffer.from(content.buffer, content.byteOffset, content.length), options);
       this.queuedBytes -= content.length;
     });
     if (this.queuedBytes > maxBufferedBytes) await entry;
   }
 
   /** Resolves once `chunks` has been read to its end. */
-  addStream(path: string, chunks: AsyncIterable<Buffer>, options: EntryOptions): Promise<void> {
+  addStream(path: string, chunks: AsyncIterable<Uint8Array>, options: EntryOptions): Promise<void> {
     return this.enqueueEntry(() => {
       const source = Readable.from(chunks, { objectMode: false });
       return this.writeEntry(path, source, options).finally(() => source.destroy());
@@ -90,8 +89,8 @@ export class ZipArchive {
   async finish() {
     await this.lastEntry;
     this.zip.finalize();
-    const file = await this.output.received;
-    return { file, sha256: this.hash.digest('hex'), sizeBytes: this.sizeBytes };
+    await this.output.received;
+    return { sha256: this.hash.digest('hex'), sizeBytes: this.sizeBytes };
   }
 
   discard(): Promise<void> {

@@ -1,0 +1,1 @@
+export const manifestPaths = { manifest: 'manifest-sha256.txt', tagManifest: 'tagmanifest-sha256.txt' };
