@@ -21,7 +21,7 @@ type Response = { id: number } & ({ result: unknown } | { error: Error; code: un
 const maxUnwrittenBytes = 4 * 1024 * 1024;
 
 /** The worker allocates few objects, and frequent collections free its buffers sooner. */
-const resourceLimits = { maxYoungGenerationSizeMb: 6 };
+const resourceLimits = { maxYoungGenerationSizeMb: 3 };
 
 /** The worker's side: runs each request from `port` on `bag`. */
 export function serveBag(port: MessagePort, bag: Bag): void {
