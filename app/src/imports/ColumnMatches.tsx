@@ -1,7 +1,19 @@
 import type { ColumnMatch } from '@compliance/domain/imports/import';
 import { encodings } from '@compliance/domain/imports/settings';
-import { CheckboxControl, Grid, optionsOf, RuledList, Section, SelectControl, Text, toggled } from '../ui';
-import type { ImportEditor } from './editor';
+import {
+  Badge,
+  Button,
+  CheckboxControl,
+  Grid,
+  optionsOf,
+  Row,
+  RuledList,
+  Section,
+  SelectControl,
+  Text,
+  toggled,
+} from '../ui';
+import { type ImportEditor, updatingMessage } from './editor';
 import { MatchRow } from './MatchRow';
 
 const selectableHeaderLineCount = 30;
@@ -12,6 +24,8 @@ function ColumnControl({ editor, column }: { editor: ImportEditor; column: Colum
   const { index } = column;
   const samples = column.samples.join(' · ').replace(/\s+/g, ' ');
   const isMonthFirst = monthFirstColumns.includes(index);
+  const selectField = (field: string | null) =>
+    tryUpdateSettings({ columns: [...columns.filter((other) => other.index !== index), { index, field }] });
   return (
     <MatchRow source={column.heading} detail={samples || 'No values'}>
       <SelectControl
@@ -20,15 +34,21 @@ function ColumnControl({ editor, column }: { editor: ImportEditor; column: Colum
         noneLabel="Keep as text"
         options={preview.targets.map(({ key, label }) => ({ value: key, label }))}
         value={column.field}
-        onChange={(field) =>
-          tryUpdateSettings({ columns: [...columns.filter((other) => other.index !== index), { index, field }] })
-        }
+        onChange={selectField}
         disabled={isUpdating}
       />
       {column.isUncertain && (
-        <Text size="small" colour="warning">
-          This is the closest fit. Check that it is right.
-        </Text>
+        <Row wrap justify="space-between">
+          <Badge label="Closest fit" tone="warning" />
+          <Button
+            label="Keep this match"
+            about={column.heading}
+            kind="plain"
+            needsConnection
+            disabledBecause={isUpdating && updatingMessage}
+            onPress={() => selectField(column.field)}
+          />
+        </Row>
       )}
       {(column.hasMonthFirstDates || isMonthFirst) && (
         <CheckboxControl

@@ -1,7 +1,7 @@
 import type { PreviewRow, TargetSummary } from '@compliance/domain/imports/import';
 import { useState } from 'react';
 import { Button, Facts, LongTextControl, Section, SelectControl, TextControl } from '../ui';
-import type { ImportEditor } from './editor';
+import { type ImportEditor, removeRowPrefix } from './editor';
 import { useRowFacts } from './useRowFacts';
 
 const formatHints: Partial<Record<TargetSummary['type'], string>> = {
@@ -54,7 +54,8 @@ export function RowCorrection({ editor, row, onClose }: { editor: ImportEditor; 
 
   function getError(key: string): string | undefined {
     const isEdited = texts[key] !== savedCorrections.find(({ field }) => field === key)?.text;
-    return isEdited ? undefined : row.problems.find(({ target }) => target === key)?.message;
+    const problem = row.problems.find(({ target }) => target === key);
+    return problem && !isEdited ? removeRowPrefix(problem.message) : undefined;
   }
 
   async function saveCorrections() {

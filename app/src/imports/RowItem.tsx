@@ -2,7 +2,7 @@ import { type PreviewRow, type RowStatus, rowStatuses, wholeRowTarget } from '@c
 import type { ImportSettings, SettingsChanges } from '@compliance/domain/imports/settings';
 import { StyleSheet } from 'react-native';
 import { Badge, Button, Row, Stack, sizes, Text, type Tone } from '../ui';
-import { type ImportEditor, updatingMessage } from './editor';
+import { type ImportEditor, removeRowPrefix, updatingMessage } from './editor';
 import { useRowFacts } from './useRowFacts';
 
 const statusTones: Record<RowStatus, Tone> = {
@@ -15,9 +15,6 @@ const statusTones: Record<RowStatus, Tone> = {
 
 /** Fields that are omitted from the row's summary, as they are long or usually repeat other text. */
 const secondaryFields = ['oldReference', 'otherColumns', 'awareAt', 'reportedAt'];
-
-/** The row's heading already gives its number. */
-const removeRowPrefix = (message: string) => message.replace(/^Row \d+[,:] /, '');
 
 function listRowActions(
   { line, status, problems }: PreviewRow,
@@ -54,7 +51,7 @@ export function RowItem({ editor, row, onOpen }: { editor: ImportEditor; row: Pr
         <Row wrap gap={0}>
           {isEditable && (
             <Button
-              label={row.problems.length > 0 ? 'Correct' : 'Details'}
+              label={row.problems.some(({ target }) => target !== wholeRowTarget) ? 'Correct' : 'Details'}
               about={title}
               kind="plain"
               onPress={onOpen}

@@ -22,6 +22,9 @@ export const updatingMessage = 'Wait for the preview to update.';
 
 export const rowNoun = { one: 'row', many: 'rows' };
 
+/** For a message that is shown under a heading with the row's number. */
+export const removeRowPrefix = (message: string) => message.replace(/^Row \d+[,:] /, '');
+
 export function useImportEditor(preview: ImportResponse): ImportEditor {
   const send = useSend();
   const [isUpdating, setIsUpdating] = useState(false);

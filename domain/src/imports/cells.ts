@@ -21,6 +21,8 @@ export type CellParser = (text: string) => CellResult;
 /** What a parser needs to know of the whole column to detect a value that contradicts it. */
 export interface ColumnEvidence {
   texts: readonly string[];
+  /** Samples of all the sheet's date columns, for a column whose own dates do not show their order. */
+  sheetDates?: readonly string[];
   monthFirst: boolean;
   /** The heading says that its times are in UTC. */
   isUtc?: boolean;
@@ -76,10 +78,13 @@ function assessMonthFirstEvidence(texts: readonly string[]): 'none' | 'weak' | '
 
 function createDateParser(
   { hints }: Target,
-  { texts, monthFirst, isUtc }: ColumnEvidence,
+  { texts, sheetDates = [], monthFirst, isUtc }: ColumnEvidence,
   { today }: ImportContext,
 ): CellParser {
-  const suspicion = monthFirst ? 'none' : assessMonthFirstEvidence(texts.map((cell) => removeDatePrefix(cell, hints)));
+  const ownDates = texts.map((cell) => removeDatePrefix(cell, hints));
+  const showsOrder = ownDates.some((text) => (getDateOrder(text) ?? 'ambiguous') !== 'ambiguous');
+  const dates = showsOrder || ownDates.length === 0 ? ownDates : sheetDates;
+  const suspicion = monthFirst ? 'none' : assessMonthFirstEvidence(dates);
   // A near-future year is more likely a typing error than a date a century ago, and must be reported as one.
   const maxYear = hints.isPast ? Number(today.slice(0, 4)) + 10 : undefined;
   return memoise((cell): CellResult => {
@@ -90,8 +95,8 @@ function createDateParser(
     if (suspicion === 'none' || getDateOrder(text) !== 'ambiguous')
       return cell.endsWith(text) ? result : { ...result, notice: 'has a remark, which is kept under Other columns' };
     if (suspicion === 'strong')
-      return { error: 'could be either of two dates, as others in this column have the month first' };
-    return { ...result, notice: 'is read day first, although another date in this column has the month first' };
+      return { error: 'could be either of two dates, as others in this sheet have the month first' };
+    return { ...result, notice: 'is read day first, although another date in this sheet has the month first' };
   });
 }
 

@@ -17,7 +17,7 @@ export class RowDraft implements Draft {
   constructor(
     private readonly mapping: Mapping,
     private readonly row: SheetRow,
-    readonly corrections?: ReadonlyMap<string, string>,
+    private readonly corrections?: ReadonlyMap<string, string>,
   ) {}
 
   hasColumn(key: string): boolean {
@@ -26,6 +26,10 @@ export class RowDraft implements Draft {
 
   getText(key: string): string {
     return this.corrections?.get(key) ?? this.getSourceText(key);
+  }
+
+  isCorrected(key: string): boolean {
+    return this.corrections?.has(key) ?? false;
   }
 
   listUnmappedCells() {

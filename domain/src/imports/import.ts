@@ -86,7 +86,7 @@ export interface ColumnMatch {
   /** `field` is only the closest fit, so the user should check it. */
   isUncertain: boolean;
   samples: string[];
-  /** Some value is a date only when read month first. */
+  /** Some date in it is valid only month first, or one in another column is and this column does not contradict it. */
   hasMonthFirstDates: boolean;
 }
 

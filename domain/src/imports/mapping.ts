@@ -11,7 +11,7 @@ import type { Column, ImportContext, ImportProfile } from './profile';
 import { getProfile } from './profiles';
 import { importableRegisters } from './registers';
 import type { ImportSettings } from './settings';
-import { createTarget, listTargets, type Target } from './targets';
+import { createTarget, isDateTarget, listTargets, type Target } from './targets';
 
 /** A target with the columns that supply it, which may be none. */
 export interface Binding {
@@ -144,16 +144,15 @@ function applyColumnOverrides({ header, proposal }: SheetMatch, targets: readonl
 function createBinding(
   target: Target,
   columns: readonly Column[],
-  dataRows: SheetRow[],
-  settings: ImportSettings,
-  context: ImportContext,
+  { dataRows, settings, context }: Pick<Mapping, 'dataRows' | 'settings' | 'context'>,
+  sheetDates: readonly string[],
 ): Binding {
   const columnIndexes = columns.map((column) => column.index);
   const [index] = columnIndexes;
   const isUtc = tokeniseHeading(columns[0]?.heading ?? '').includes('utc');
   const texts = index === undefined ? [] : dataRows.map(({ cells }) => cells[index] ?? '');
   const monthFirst = index !== undefined && settings.monthFirstColumns.includes(index);
-  const parseCell = createCellParser(target, { texts, monthFirst, isUtc }, context);
+  const parseCell = createCellParser(target, { texts, sheetDates, monthFirst, isUtc }, context);
   const overrides = new Map(
     settings.values.filter(({ field }) => field === target.key).map(({ text = '', value = null }) => [text, { value }]),
   );
@@ -190,11 +189,14 @@ export function createMapping(
   const dynamicFields = profile.dynamicFields?.list(matcher.clarifyHeadings(header.columns), context) ?? [];
   const targets = [...matcher.targets, ...dynamicFields.map((source) => createTarget(source, context))];
   const keysByColumn = applyColumnOverrides(match, targets, settings);
+  const listColumns = ({ key }: Target) => header.columns.filter(({ index }) => keysByColumn.get(index) === key);
+  const dateColumns = targets.filter(isDateTarget).flatMap(listColumns);
+  const sheetDates = dateColumns.flatMap(({ samples }) => samples);
   const bindings = new Map(
-    targets.map((target) => {
-      const columns = header.columns.filter(({ index }) => keysByColumn.get(index) === target.key);
-      return [target.key, createBinding(target, columns, dataRows, settings, context)];
-    }),
+    targets.map((target) => [
+      target.key,
+      createBinding(target, listColumns(target), { dataRows, settings, context }, sheetDates),
+    ]),
   );
   const columnNames = new Map(header.columns.map((column) => [column.index, getColumnName(column)]));
   return {

@@ -59,6 +59,13 @@ function listValueMatches(
 function describeMapping(mapping: Mapping, recordRows: readonly SheetRow[]) {
   const { sheet, header, columnNames, keysByColumn } = mapping;
   const bindings = [...mapping.bindings.values()];
+  const dateIndexes = bindings.flatMap(({ target, columnIndexes }) => (isDateTarget(target) ? columnIndexes : []));
+  const hasDateOrder = (index: number, order: string) =>
+    recordRows.some(({ cells }) => getDateOrder(cells[index] ?? '') === order);
+  const monthFirstIndexes = dateIndexes.filter((index) => hasDateOrder(index, 'monthFirst'));
+  const mayBeMonthFirst = (index: number) =>
+    monthFirstIndexes.includes(index) ||
+    (monthFirstIndexes.length > 0 && dateIndexes.includes(index) && !hasDateOrder(index, 'dayFirst'));
   return {
     sheet: sheet.name,
     childField: mapping.profile.childField,
@@ -66,15 +73,13 @@ function describeMapping(mapping: Mapping, recordRows: readonly SheetRow[]) {
     columns: header.columns.map((column) => {
       const { index, samples } = column;
       const field = keysByColumn.get(index) ?? null;
-      const target = mapping.bindings.get(field ?? '')?.target;
-      const isDate = target !== undefined && isDateTarget(target);
       return {
         index,
         heading: columnNames.get(index) ?? '',
         field,
         isUncertain: isUncertainMatch(mapping, column),
         samples: [...new Set(samples)].slice(0, 3).map((text) => truncate(text, 60)),
-        hasMonthFirstDates: isDate && recordRows.some(({ cells }) => getDateOrder(cells[index] ?? '') === 'monthFirst'),
+        hasMonthFirstDates: mayBeMonthFirst(index),
       };
     }),
     targets: bindings.map(({ target }) => pick(target, ['key', 'label', 'type', 'isRequired', 'options'])),

@@ -106,6 +106,7 @@ export interface Draft {
   hasColumn(key: string): boolean;
   /** The cell's text, or the user's correction of it. */
   getText(key: string): string;
+  isCorrected(key: string): boolean;
   listUnmappedCells(): { index: number; heading: string; text: string }[];
   /** Whether the value was rejected, even if the user has since chosen to clear it. */
   isRejected(key: string): boolean;

@@ -19,7 +19,7 @@ export const formatValue = ({ options }: Target, value: unknown) =>
 
 function parseCell(draft: RowDraft, { target: { key }, parseCell, parseCorrection }: Binding): void {
   const text = draft.getText(key);
-  const isCorrected = draft.corrections?.has(key);
+  const isCorrected = draft.isCorrected(key);
   const result = isCorrected ? parseCorrection(text) : parseCell(text);
   if (result.error !== undefined) {
     draft.rejectValue(key, result.error);

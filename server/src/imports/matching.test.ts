@@ -161,6 +161,11 @@ describe('a column with month-first dates', () => {
     expect(await listStatuses(['3/25/2026', '3/4/2026', '4/25/2026'])).toEqual(['invalid', 'invalid', 'invalid']);
   });
 
+  test('puts the ambiguous dates of another column in doubt', async () => {
+    const { rows } = await previewFile('workers', 'Name,CPR expiry,WWCC expiry\nLee Voss,3/25/2027,3/4/2028');
+    expect(rows[0].problems).toContainEqual(expect.objectContaining({ column: 'WWCC expiry' }));
+  });
+
   test('can be read month first', async () => {
     const { rows } = await previewFile('incidents', buildIncidentsCsv(['6/2/2026 10:00']), { monthFirstColumns: [0] });
     expect(rows[0].record.occurredAt).toBe('2026-06-02T00:00:00.000Z');

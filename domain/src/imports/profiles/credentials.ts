@@ -8,6 +8,7 @@ import { isNotApplicable, truncate } from '../text';
 import { parseCredentialDetails } from './credential-details';
 import { isKnownKind, isOrientation } from './credential-kinds';
 import { getChecklistKey, getCredentialKeys, noExpiryPattern, parseDynamicKey } from './credential-targets';
+import { isExport } from './shared';
 
 type CredentialKeys = ReturnType<typeof getCredentialKeys>;
 type ChecklistItem = NonNullable<WorkerInput['checklist']>[number];
@@ -46,45 +47,49 @@ function applyCombinedDetails(draft: Draft, keys: CredentialKeys, today: string)
   draft.keepSource(detailsKey);
 }
 
-function readCredential(
+function readCredential(draft: Draft, kind: string, keys: CredentialKeys, today: string) {
+  const { numberKey, issuedKey, expiryKey, heldKey } = keys;
+  const getValue = (key: string) => (draft.values[key] ?? null) as string | null;
+  applyCombinedDetails(draft, keys, today);
+  if (/^\D+$/.test(getValue(numberKey) ?? '') && !isExport(draft)) draft.rejectValue(numberKey, 'is not a number');
+  const issuedAt = getValue(issuedKey) ?? readCompletionDay(draft, heldKey, today);
+  return { kind, number: getValue(numberKey) ?? '', issuedAt, expiresAt: getValue(expiryKey) };
+}
+
+/** `absent` means that the row says nothing of the credential. */
+function assessCredential(
   draft: Draft,
-  kind: string,
+  { kind, number, issuedAt, expiresAt }: CredentialInput,
   keys: CredentialKeys,
   today: string,
-): CredentialInput | 'notRequired' | undefined {
-  applyCombinedDetails(draft, keys, today);
-  const { kindKey, numberKey, issuedKey, expiryKey, heldKey, detailsKey } = keys;
-  const isExport = draft.hasColumn('sourceId');
-  if (!isExport && /^\D+$/.test(String(draft.values[numberKey] ?? ''))) draft.rejectValue(numberKey, 'is not a number');
-  const getValue = (key: string) => (draft.values[key] ?? null) as string | null;
-  const issuedAt = getValue(issuedKey) ?? readCompletionDay(draft, heldKey, today);
-  const credential = { kind, number: getValue(numberKey) ?? '', issuedAt, expiresAt: getValue(expiryKey) };
+): 'held' | 'notHeld' | 'notRequired' | 'absent' {
+  const { kindKey, expiryKey, heldKey, detailsKey } = keys;
   const isHeld = draft.values[heldKey];
-  const neverExpires = noExpiryPattern.test(draft.getText(expiryKey));
-  const hasDetails = Boolean(
-    credential.number || credential.issuedAt || credential.expiresAt || neverExpires || isHeld,
-  );
-
-  if (!hasDetails && Object.values(keys).some((key) => isNotApplicable(draft.getText(key)))) {
-    return draft.isRejected(expiryKey) ? undefined : 'notRequired';
+  const hasDetails = number || issuedAt || expiresAt || isHeld || noExpiryPattern.test(draft.getText(expiryKey));
+  if (!hasDetails) {
+    if (Object.values(keys).some((key) => isNotApplicable(draft.getText(key))))
+      return draft.isRejected(expiryKey) ? 'absent' : 'notRequired';
+    if (!draft.values[kindKey]) return 'absent';
+    if (isHeld === false || draft.isCorrected(expiryKey)) return 'notHeld';
+    // Reports also list the checks that a worker lacks. A qualification, unlike a check, is often held with no dates.
+    if (isKnownKind(kind) && !isExport(draft) && !draft.isRejected(expiryKey))
+      draft.rejectValue(expiryKey, `gives no date, and nothing else shows that ${kind} is held`);
   }
-  if (!hasDetails && !draft.values[kindKey]) return undefined;
-  // Reports list the checks that a worker lacks too. A qualification, unlike a check, is often listed with no dates.
-  if (!hasDetails && !isExport && isHeld !== false && !draft.isRejected(expiryKey) && isKnownKind(kind))
-    draft.rejectValue(expiryKey, `gives no date, and nothing else shows that ${kind} is held`);
   // Saved with a cleared expiry or status, the credential would count as valid indefinitely.
   const isCleared = [expiryKey, heldKey, detailsKey].some((key) => draft.isRejected(key) && !draft.hasProblem(key));
-  const isExpired = credential.expiresAt !== null && credential.expiresAt < today;
-  if (isCleared || (isHeld === false && !isExpired)) {
-    for (const key of Object.values(keys)) draft.keepSource(key);
-    draft.addNotice(expiryKey, `${kind} is not recorded as held. Its details are kept under Other columns.`);
-    return undefined;
-  }
-  if (!credential.expiresAt && !neverExpires && !draft.isRejected(expiryKey) && !isOrientation(kind)) {
-    const effect = isClearance(kind) ? 'it does not count as a clearance yet' : 'it is saved as not expiring';
-    draft.addNotice(expiryKey, `${kind} has no expiry date, so ${effect}.`);
-  }
-  return credential;
+  const isExpired = expiresAt && expiresAt < today;
+  return isCleared || (isHeld === false && !isExpired) ? 'notHeld' : 'held';
+}
+
+function warnOfMissingExpiry(draft: Draft, { kind, expiresAt }: CredentialInput, expiryKey: string): void {
+  if (expiresAt || noExpiryPattern.test(draft.getText(expiryKey)) || draft.isRejected(expiryKey) || isOrientation(kind))
+    return;
+  const effect = isClearance(kind) ? 'it does not count as a clearance yet' : 'it is saved as not expiring';
+  draft.addNotice(expiryKey, `${kind} has no expiry date, so ${effect}.`);
+}
+
+function keepSources(draft: Draft, keys: CredentialKeys): void {
+  for (const key of Object.values(keys)) draft.keepSource(key);
 }
 
 /** The kind that the row names in a cell, or else `headingKind`, which the column's heading names. */
@@ -92,7 +97,7 @@ function readKind(draft: Draft, keys: CredentialKeys, headingKind: string): stri
   const { kindKey, expiryKey } = keys;
   const kind = (draft.values[kindKey] as string | null | undefined) ?? (draft.hasColumn(kindKey) ? '' : headingKind);
   if (kind) return kind;
-  for (const key of Object.values(keys)) draft.keepSource(key);
+  keepSources(draft, keys);
   if (draft.values[expiryKey]) draft.rejectValue(expiryKey, 'is an expiry date, but the row names no credential');
   return undefined;
 }
@@ -107,9 +112,17 @@ export function deriveCredentials(draft: Draft, { today }: ImportContext): void 
     const keys = getCredentialKeys(headingKind);
     const kind = readKind(draft, keys, headingKind);
     if (!kind) continue;
-    const result = readCredential(draft, kind, keys, today);
-    if (result === 'notRequired') notRequired.push(kind);
-    else if (result) credentials.push(result);
+    const credential = readCredential(draft, kind, keys, today);
+    const state = assessCredential(draft, credential, keys, today);
+    if (state === 'held') {
+      credentials.push(credential);
+      warnOfMissingExpiry(draft, credential, keys.expiryKey);
+    } else if (state === 'notHeld') {
+      keepSources(draft, keys);
+      draft.addNotice(keys.expiryKey, `${kind} is not recorded as held. Its details are kept under Other columns.`);
+    } else if (state === 'notRequired') {
+      notRequired.push(kind);
+    }
   }
   Object.assign(draft.values, { credentials, notRequired });
 }

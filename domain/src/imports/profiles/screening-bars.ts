@@ -1,5 +1,6 @@
 import type { Draft } from '../profile';
 import { quoteCell } from '../text';
+import { isExport } from './shared';
 
 const barWords =
   /(?<!\b(no|not|never|nil) )\b(barred|interim bar|excluded|exclusion|suspended|suspension|revoked|negative notice|not cleared|banning order)\b/i;
@@ -9,7 +10,7 @@ const barWords =
  * accept each row that suggests one in an unmapped cell. An export has its own file of bars.
  */
 export function checkForBars(draft: Draft): void {
-  if (draft.hasColumn('sourceId')) return;
+  if (isExport(draft)) return;
   for (const { index, heading, text } of draft.listUnmappedCells()) {
     if (!barWords.test(/^(y|yes|true)\b/i.test(text) ? `${heading} ${text}` : text)) continue;
     draft.requireAcceptance(

@@ -2,6 +2,9 @@ import * as field from '../../records/fields';
 import type { Column, Draft, FieldHints, ImportContext } from '../profile';
 import { getFraction, isBlank, quoteCell } from '../text';
 
+/** Whether the row is from the product's own export. */
+export const isExport = (draft: Draft) => draft.hasColumn('sourceId');
+
 export const isProseColumn = ({ samples }: Column) =>
   getFraction(samples, (text) => text.split(' ', 4).length === 4) >= 0.6;
 

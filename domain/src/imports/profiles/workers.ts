@@ -134,7 +134,7 @@ export const workerProfile: ImportProfile = {
         =document, =type, =item, document category, course title, =category, certification name, certification type,
         check name, licence name, skill name, =topic, training title, training topic, qualification title, document title`,
       keywords: 'credential, qualification, course, training, certificate, competency, module, skill, learning',
-      excludedWords: 'provider, file, result, outcome',
+      excludedWords: 'provider, file, result, outcome, number, status',
       pattern: credentialNamePattern,
       unlikelyPattern: credentialClassPattern,
       recogniseColumn: ({ samples }) =>
