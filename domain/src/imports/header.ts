@@ -77,7 +77,8 @@ function findHeaderIndex(rows: readonly SheetRow[], matcher: ColumnMatcher): num
     const divisor = 1 + row.cells.filter(isDataValue).length / 2;
     // Scoring is slow, so it is skipped for a row that cannot win.
     if ((countFilled(row) * maxHeadingScore) / divisor <= best.score) continue;
-    const score = scoreHeader([row], matcher) / divisor;
+    const cells = row.cells.map((text) => (isDataValue(text) ? '' : text));
+    const score = scoreHeader([{ ...row, cells }], matcher) / divisor;
     if (score > best.score) best = { index, score };
   }
   return best.index;

@@ -98,7 +98,7 @@ export function tokeniseHeading(heading: string): string[] {
 const equivalentWords = [
   'occurred, occur, occuring, occurring, occured, happen, happened',
   'participant, client, resident, customer, consumer',
-  'complainant, requester, requestor, complainer',
+  'complainant, requester, requestor, complainer, submitter',
   'closed, close, closure, closing, closeout, finalised, finalisation',
   'affected, impacted',
   'description, describe',

@@ -13,6 +13,13 @@ test.each([
   [{ 'NDIS clearance': 'Yes', 'NDIS clr exp': '20/2/27' }, ['NDIS Worker Screening Check|||2027-02-20']],
   [{ 'CPR expiry': '31-Dec-9999' }, ['CPR|||']],
   [{ 'CPR status': 'Due in 30 days', 'CPR expiry': '1/2/27' }, ['CPR|||2027-02-01']],
+  [
+    { Check: 'Police check', 'Clearance number': '4410', Outcome: 'Cleared', 'End date': '1/3/28' },
+    ['Police check|4410||2028-03-01'],
+  ],
+  [{ 'Record type': 'Safety', 'Record name': 'CPR', Expiry: '1/3/27' }, ['CPR|||2027-03-01']],
+  [{ Qualification: 'CPR', 'Start date': '1/3/26', Expiry: '1/3/27' }, ['CPR||2026-03-01|2027-03-01']],
+  [{ 'Screening exp': '4/3/28', Notes: 'Chasing WWCC' }, ['NDIS Worker Screening Check|||2028-03-04']],
   [{ 'WWCC number': 'No' }, []],
   [{ 'Reminder date': '5/3/2027' }, []],
   [{ 'Quality, Safety and You': '12/03/2020' }, ['NDIS Worker Orientation Module||2020-03-12|']],
@@ -72,6 +79,14 @@ test('a group above bare headings says which date they hold', async () => {
     ',,Expiry,Completed\nName,Role,CPR,Police check\nLee Voss,Driver,3/4/26,3/4/26',
   );
   expect(formatCredentials(rows[0])).toEqual(['Police check||2026-04-03|', 'CPR|||2026-04-03']);
+});
+
+test('a row whose values resemble headings is not taken for the header', async () => {
+  const csv =
+    'First aid register\nName,Area,Certificate no.,Provider,Date completed,Expires\nLee Voss,Office,FA-5520,Coastal Training,2025-03-03,2028-03-03';
+  expect((await previewFile('workers', csv)).rows.map(formatCredentials)).toEqual([
+    ['First aid|FA-5520|2025-03-03|2028-03-03'],
+  ]);
 });
 
 test('a heading that names two kinds is marked as uncertain', async () => {

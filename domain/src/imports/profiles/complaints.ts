@@ -114,7 +114,7 @@ export const complaintProfile: ImportProfile = {
     complainantName: {
       headings: `complainant name, =complainant, person making, person complaining, =who complained, =raised by,
         =made by, =lodged by, =submitted by, =received from, =from, =name, =full name, =contact name, ~who,
-        =who raised, =who made, person raised, person lodged, ~participant name, ~participant, person providing,
+        =who raised, =who made, person raised, person lodged, ~participant name, ~participant, person providing, person giving,
         =from whom, =provided by, =given by, =caller, =originator, ~reported by, ~person`,
       keywords: 'complainant, name person, who complaining, who gave',
       excludedWords:
@@ -153,7 +153,7 @@ export const complaintProfile: ImportProfile = {
       ...afterReceipt,
     },
     resolution: {
-      headings: `resolution, outcome, outcome resolution, final outcome, how resolved, =result, =decision, =response,
+      headings: `resolution, outcome, outcome resolution, final outcome, how resolved, =result, =decision, ~response,
         resolution action taken, outcome action taken, =final response, =response given, remedy provided, =conclusion`,
       keywords: 'resolved, fixed, solution, result, how ended',
       excludedWords: 'sought, preferred, desired, requested, wanted, expected, satisfied, days',

@@ -21,9 +21,9 @@ import {
 
 const expiryWords = /\b(expiry|expired|due|renewal|renew|refresher|until|(valid|current) to|end|next|recheck)\b/;
 const issueWords =
-  /\b(issued?|completed?|completion|obtained|attained|granted|done|start|from|last|conducted|trained|cleared|received|attended|assessed)\b/;
+  /\b(issued?|completed?|completion|obtained|attained|granted|done|start|from|last|conducted|trained|cleared|received|attended|assessed|dated|acquired|achieved|awarded)\b/;
 const unrelatedWords =
-  /\b(application|applied|required|needed|visa status|state|class|type|provider|note|comment|day|link|file|copy|evidence|level|count|by|sighted|verified|verification|checked)\b/;
+  /\b(application|applied|required|needed|visa status|state|class|type|provider|note|comment|day|link|linked|rto|issuer|issuing|file|copy|evidence|level|count|by|sighted|verified|verification|checked)\b/;
 
 const licenceClass = /^((class )?(c|ca|lr|mr|hr)|p[12]|open|full|provisional)$/i;
 

@@ -9,20 +9,53 @@ const maxKindSampleCount = 20;
 
 const hasHeading = ({ heading }: Column, pattern: RegExp) => pattern.test(tokeniseHeading(heading).join(' '));
 
-/** In a sheet with a row for each credential, "Start date" and "End date" are the credential's, not the worker's. */
-function renamePeriodColumns(columns: readonly Column[], kindColumn: Column): readonly Column[] {
+/** A sheet whose headings name this many kinds has columns for each credential, whatever its cells mention. */
+const minWideKindCount = 3;
+
+/** The column whose values name kinds of credential, in a sheet with a row for each. */
+function findKindColumn(columns: readonly Column[], context: ImportContext): Column | undefined {
+  const headingKinds = new Set(columns.flatMap(({ heading }) => findCredentialKind(heading, context) ?? []));
+  if (headingKinds.size >= minWideKindCount) return undefined;
+  const isCodeOrFileName = (text: string) => /^\S*\d{3}\S*$|\.\w{3,4}$/.test(text);
+  const namesKind = (text: string) => !isCodeOrFileName(text) && Boolean(findCredentialKind(text, context));
+  const rowCount = Math.max(...columns.map(({ samples }) => samples.length));
+  const [best] = columns
+    .filter((column) => column.samples.length * 2 > rowCount && !hasHeading(column, /\b(note|comment|\d)\b/))
+    .map((column) => ({ column, fraction: getFraction(column.samples.slice(0, maxKindSampleCount), namesKind) }))
+    .sort((a, b) => b.fraction - a.fraction);
+  return best && best.fraction >= 0.6 ? best.column : undefined;
+}
+
+/** In a sheet with a row for each credential, "Start date" and "End date" can be the credential's, not the worker's. */
+function renameRowColumns(columns: readonly Column[], kindColumn: Column): readonly Column[] {
   const findColumn = (pattern: RegExp) => columns.find((column) => hasHeading(column, pattern));
-  const startColumn = findColumn(/^(date |effective )?(start|from|effective)( date)?$/);
+  const startColumn = findColumn(/^(date |effective )?(start|from|effective)( date)?$|^(outcome date|date outcome)$/);
   const endColumn = findColumn(/^(date |effective )?(end|to|until)( date)?$/);
   // Most credentials have an end date, and few employees do.
-  const isMostlyFilled = endColumn && endColumn.samples.length * 2 >= kindColumn.samples.length;
-  if (!isMostlyFilled || findColumn(/\bexpiry\b/)) return columns;
+  const isEndExpiry =
+    endColumn && endColumn.samples.length * 2 >= kindColumn.samples.length && !findColumn(/\bexpiry\b/);
+  const isStartIssue =
+    isEndExpiry || (startColumn && startColumn.index > kindColumn.index && !findColumn(/\b(issued?|complet\w+)\b/));
 
-  const headings = new Map([
-    [startColumn, 'Issue date'],
-    [endColumn, 'Expiry date'],
-  ]);
+  const headings = new Map<Column | undefined, string>([[kindColumn, 'Credential type']]);
+  if (isStartIssue) headings.set(startColumn, 'Issue date');
+  if (isEndExpiry) headings.set(endColumn, 'Expiry date');
   return columns.map((column) => ({ ...column, heading: headings.get(column) ?? column.heading }));
+}
+
+/** In such a sheet, "Clearance number" is the number of the row's own credential, unless another column gives that. */
+function renameGenericPartColumns(columns: readonly Column[]): readonly Column[] {
+  return columns.map((column) => {
+    const partTokens = tokeniseHeading(column.heading).filter(
+      (token) => !/^(clearance|screening|licence)$/.test(token),
+    );
+    if (!hasHeading(column, /\b(clearance|screening|licence)\b/) || !isPartOnly(partTokens.join(' '))) return column;
+    const isSamePart = ({ index, heading }: Column) =>
+      index !== column.index &&
+      isPartOnly(heading) &&
+      tokeniseHeading(heading).some((token) => token !== 'date' && partTokens.includes(token));
+    return columns.some(isSamePart) ? column : { ...column, heading: `Certificate ${partTokens.join(' ')}` };
+  });
 }
 
 const isKindHeading = (column: Column) =>
@@ -49,7 +82,8 @@ function isAbbreviatedExpiry(column: Column, previousName: string): boolean {
  * Unless rows name their own kind, it can also be that of an earlier column or of the sheet's title.
  */
 function qualifyPartColumns(columns: readonly Column[], hasKindColumn: boolean, context: ImportContext): Column[] {
-  let latestKind = findCredentialKind(columns[0]?.sheetTitle ?? '', context);
+  const titleKind = findCredentialKind(columns[0]?.sheetTitle ?? '', context);
+  let latestKind = titleKind;
   let latestIndex: number | undefined;
   const kindsWithExpiry = new Set<string>();
 
@@ -60,7 +94,8 @@ function qualifyPartColumns(columns: readonly Column[], hasKindColumn: boolean, 
     const namesKind = column.heading.includes(latestKind) || findCredentialKind(column.heading, context);
     const awaitsExpiry = isAdjacent && !namesKind && !kindsWithExpiry.has(latestKind);
     if (awaitsExpiry && isAbbreviatedExpiry(column, `${latestKind} ${previous?.heading}`)) return latestKind;
-    if (hasKindColumn || !isCredentialPart(column)) return undefined;
+    const completesTitleKind = latestKind === titleKind && isPartOnly(column.heading) && hasHeading(column, /complet/);
+    if (hasKindColumn || !(isCredentialPart(column) || completesTitleKind)) return undefined;
     // A second expiry column belongs to a kind outside the vocabulary: "Epilepsy | Expiry".
     const isSecondExpiry = kindsWithExpiry.has(latestKind) && hasHeading(column, /\bexpiry\b/);
     return (isSecondExpiry && extractKind(previous?.heading ?? '')) || latestKind;
@@ -79,10 +114,7 @@ function qualifyPartColumns(columns: readonly Column[], hasKindColumn: boolean, 
 }
 
 export function clarifyCredentialHeadings(columns: readonly Column[], context: ImportContext): readonly Column[] {
-  const namesKnownKind = (text: string) => !/^\S*\d{3}\S*$/.test(text) && Boolean(findCredentialKind(text, context));
-  const kindColumn = columns.find(
-    ({ samples }) => getFraction(samples.slice(0, maxKindSampleCount), namesKnownKind) >= 0.6,
-  );
+  const kindColumn = findKindColumn(columns, context);
   if (!kindColumn) return qualifyPartColumns(columns, columns.some(isKindHeading), context);
-  return qualifyPartColumns(renamePeriodColumns(columns, kindColumn), true, context);
+  return qualifyPartColumns(renameGenericPartColumns(renameRowColumns(columns, kindColumn)), true, context);
 }

@@ -30,11 +30,12 @@ export const obligationProfile: ImportProfile = {
     },
     title: {
       headings:
-        'title, =name, standard name, short name, outcome name, outcome title, =practice standard, =standard, =outcome, =topic, =subject, =obligation',
+        'title, =name, standard name, short name, outcome name, outcome title, =outcome, =practice standard, =standard, =topic, =subject, =obligation',
     },
     requirement: {
       headings: `requirement, description, what required, what must, what need, quality indicator, =details,
         =summary, =obligation, =indicator, =duty, =criteria, =criterion, =expectation, =condition, =item`,
+      keywords: 'look for, must, expected',
       recogniseColumn: isProseColumn,
       excludedWords: 'evidence, action, gap, met',
     },
@@ -47,10 +48,10 @@ export const obligationProfile: ImportProfile = {
         in_progress: `${inProgressValues}, partial, partly, partially, partially met, partly met, part met,
           partially compliant, partly compliant, working towards, under review, in development, developing, draft,
           amber, partially implemented, mostly compliant, substantially compliant, needs improvement, on track`,
-        met: 'c, compliant, fully compliant, complies, yes, y, true, complete, completed, done, achieved, conforms, conforming, conformity, fully met, in place, ok, green, implemented, fully implemented, meets, satisfactory, best practice, lodged, submitted, up to date',
+        met: 'c, compliant, fully compliant, complies, yes, y, true, complete, completed, done, achieved, conforms, conforming, conformity, fully met, in place, ok, green, implemented, fully implemented, meets, meeting, satisfactory, best practice, lodged, submitted, up to date',
         not_met: `non compliant, noncompliant, not compliant, non compliance, no, n, false, unmet, gap, not achieved,
           fail, failed, breach, non conformity, non conformance, non conforming, minor non conformity,
-          major non conformity, nc, minor nc, major nc, red, does not comply, not in place, not implemented,
+          major non conformity, nc, minor nc, major nc, red, does not comply, not meeting, not in place, not implemented,
           non conformant, minor non conformance, major non conformance, overdue`,
       },
     },

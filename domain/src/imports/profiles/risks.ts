@@ -138,7 +138,7 @@ export const riskProfile: ImportProfile = {
     },
     closedAt: { ...closedAtHints, headings: 'date closed, closure date, date retired, =closed' },
     isClosed: { headings: '=closed, =retired' },
-    isOpen: { headings: '=open, =active, =still open, =still active' },
+    isOpen: { headings: '=open, =active, =still open, =still active, =current' },
   },
   deriveValues(draft) {
     draft.values.isClosed ??= draft.values.isOpen === false;

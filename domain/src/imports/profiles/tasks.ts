@@ -103,11 +103,11 @@ export const taskProfile: ImportProfile = {
     doneAt: {
       ...closedAtHints,
       headings: `date done, date actioned, date finished, ${closedAtHints.headings}, =done, =finished, actual completion,
-        date achieved`,
+        date achieved, ~date lodged`,
       excludedWords: `${closedAtHints.excludedWords}, last`,
     },
     doneBy: { headings: '=completed by, =closed by' },
-    isClosed: closedFlagHints,
+    isClosed: { ...closedFlagHints, keywords: 'done, complete, completed', excludedWords: 'not, percent' },
     linkedType: { requiresOneOf: ['sourceId'] },
     linkedId: { requiresOneOf: ['sourceId'] },
   },

@@ -31,7 +31,7 @@ const credentialNamePattern =
 
 /** A class of credentials, or how a course is delivered. */
 const credentialClassPattern =
-  /^(check|licen[cs]e|cert\w*|training|qualification|module|course|compliance|internal|external|in[- ]house|online|e-?learning|face to face|mandatory|optional)s?$/i;
+  /^(check|clearance|licen[cs]e|cert\w*|training|qualification|module|course|compliance|internal|external|in[- ]house|online|e-?learning|face to face|mandatory|optional)s?$/i;
 
 export const workerProfile: ImportProfile = {
   subjectWords: 'worker, staff, employee, member, personnel, person, learner, team, user',
@@ -73,6 +73,7 @@ export const workerProfile: ImportProfile = {
       ...createPatternHints(
         /\b(worker|leader|manager|coordinator|nurse|driver|officer|assistant|director|therapist|volunteer|supervisor|dsw|mentor|carer)\b/i,
       ),
+      unlikelyPattern: /\b(check|screening|clearance)\b/i,
       blankPattern: /^(mr|mrs|ms|miss|mx|dr)\.?$/i,
       excludedWords: 'description, key',
     },
@@ -81,7 +82,8 @@ export const workerProfile: ImportProfile = {
         date hired, date joined, joining date, date employed, employment date, engagement date, employed since,
         first day, =commenced, =commencement, =started, =start, =hired, =joined, date engaged, employed from, =doh, =doj, ~doe,
         employment commenced, employment start, =commence date, =first shift`,
-      keywords: 'start, started, began, since, commenced, commencement, joined, hired, engaged, appointed, onboarded',
+      keywords:
+        'start, started, began, since, commenced, commencement, joined, hired, engaged, appointed, appointment, onboarded',
       excludedWords: `${credentialWords}, exception, leave, link, probation`,
     },
     endDate: {
@@ -134,7 +136,7 @@ export const workerProfile: ImportProfile = {
         =document, =type, =item, document category, course title, =category, certification name, certification type,
         check name, licence name, skill name, =topic, training title, training topic, qualification title, document title`,
       keywords: 'credential, qualification, course, training, certificate, competency, module, skill, learning',
-      excludedWords: 'provider, file, result, outcome, number, status',
+      excludedWords: 'provider, file, result, outcome, number, status, note, comment',
       pattern: credentialNamePattern,
       unlikelyPattern: credentialClassPattern,
       recogniseColumn: ({ samples }) =>
@@ -146,7 +148,8 @@ export const workerProfile: ImportProfile = {
       ...credentialParts.number.hints,
       headings: `certificate number, credential number, document number, card number, check number, =licence number,
         =registration number, =clearance number, =certificate id, =reference number, =number reference, =number,
-        =reference, document reference, certificate reference`,
+        =reference, document reference, certificate reference, accreditation number,
+        qualification number, credential id, =identifier`,
       pattern: /\d{3}/,
       requiresOneOf: ['credentials.kind'],
     },
@@ -154,6 +157,7 @@ export const workerProfile: ImportProfile = {
       ...credentialParts.issuedAt.hints,
       headings:
         'issue date, date issued, date completed, completion date, date obtained, date attained, valid from, =issued, =completed, =obtained, =training date, =date, date attended, date achieved, date granted, =effective, =effective date, =effective from',
+      keywords: 'issued, acquired, achieved, awarded, attained, obtained, completed, granted',
       requiresOneOf: ['credentials.kind'],
     },
     'credentials.expiresAt': {
@@ -167,7 +171,7 @@ export const workerProfile: ImportProfile = {
     'credentials.isHeld': {
       values: credentialParts.isHeld.hints.values,
       headings: '=status, =held, =current',
-      keywords: 'status, result',
+      keywords: 'status, result, outcome',
       excludedWords: 'employment, employee, staff, worker, user, account',
       requiresOneOf: ['credentials.kind'],
     },
