@@ -76,7 +76,10 @@ const abbreviations = new Map(
 export function tokeniseHeading(heading: string): string[] {
   const spaced = heading
     .slice(0, maxHeadingLength)
-    .replace(/\b(y(es)? ?(\/|or) ?no?|dd\W?mm\W?yy(yy)?|hh:mm|am\/pm|24 ?hr?|1 ?(-|–|to) ?5)\b/gi, ' ')
+    .replace(
+      /\b(y(es)? ?(\/|or) ?no?|dd\W?mm\W?yy(yy)?|hh:mm|am\/pm|24 ?hr?(?! (report|notif|form))|1 ?(-|–|to) ?5)\b/gi,
+      ' ',
+    )
     .replace(/^(q?\d{1,2}[a-z]?[.):]\s|(for )?(office|admin|manager|management)( use)?( only)? ?[:–-])/i, ' ')
     .replace(/\b(takes?|took|taken) place\b/gi, 'occurred')
     .replace(/\be-mail/gi, 'email')

@@ -76,7 +76,7 @@ export function hasExcludedWord(heading: string, target: Target): boolean {
 interface TargetVocabulary {
   target: Target;
   synonyms: Synonym[];
-  /** The one-word synonyms. A heading can combine them: "Site / Venue". */
+  /** The one-word synonyms that are not weak. A heading can combine them: "Site / Venue". */
   singleWords: Set<string>;
   keywordGroups: string[][];
   excludedWords: Set<string>;
@@ -89,7 +89,7 @@ function createVocabulary(target: Target): TargetVocabulary {
   return {
     target,
     synonyms,
-    singleWords: new Set(synonyms.flatMap(({ tokens }) => (tokens.length === 1 ? tokens : []))),
+    singleWords: new Set(synonyms.flatMap(({ tokens, isWeak }) => (tokens.length === 1 && !isWeak ? tokens : []))),
     keywordGroups: splitList(target.hints.keywords).map(listCanonicalTokens),
     excludedWords: new Set([...listExcludedWords(target), ...(acceptsAnyText ? propertyWords : [])]),
   };

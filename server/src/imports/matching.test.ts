@@ -40,6 +40,7 @@ test.each([
   ['incidents', 'Time', '2:30pm - 3pm', { occurredAt: '2026-03-05T03:30:00.000Z' }],
   ['incidents', 'Date closed', '0/01/1900', { status: 'reported', closedAt: null }],
   ['incidents', 'Created (UTC)', '2026-03-06 01:00', { reportedAt: '2026-03-06T01:00:00.000Z' }],
+  ['incidents', '24 hr report date', '6/3/2026', { otherColumns: '24 hr report date: 6/3/2026' }],
   ['tasks', 'Status', 'Closed', { status: 'done' }],
   ['incidents', 'Injury', 'x', { otherColumns: 'Injury: x' }],
   ['complaints', 'Date acknowledged', '6/3/26 (by phone)', { acknowledgedAt: '2026-03-05T13:00:00.000Z' }],
@@ -110,6 +111,11 @@ test('"Notes" gives the description if no other column does', async () => {
 test('future dates under "Completion date" are due dates', async () => {
   const { rows } = await previewFile('tasks', 'Task,Completion date\nFire drill,5/3/2027');
   expect(rows[0].record).toMatchObject({ dueDate: '2027-03-05', status: 'open' });
+});
+
+test('the participant is not taken for the complainant if another column names one', async () => {
+  const { record } = await previewRow('complaints', { 'Complaint from': 'Ana Voss', 'Participant name': 'Lee Voss' });
+  expect(record.complainantName).toBe('Ana Voss');
 });
 
 test('a compliment among complaints gets a notice', async () => {

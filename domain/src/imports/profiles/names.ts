@@ -13,7 +13,7 @@ export const otherPeopleWords =
 
 export const namePartHints: Readonly<Record<string, FieldHints>> = {
   firstName: {
-    headings: 'first name, given name, forename, christian name, =first, =given, =fname',
+    headings: 'first name, given name, forename, christian name, =first, =given, =fname, ~preferred first name',
     excludedWords: `${otherPeopleWords}, aid`,
   },
   lastName: { headings: 'last name, surname, family name, =last, =family, =lname', excludedWords: otherPeopleWords },
