@@ -26,7 +26,7 @@ export interface Written {
 }
 
 /** Requests, prefetched batches and file copies advance only between ticks of the event loop. */
-const recordsPerTick = 20;
+const recordsPerTick = 10;
 
 /** Writes a section's record pages and list, and collects its chapter of the report. */
 function startSection(pack: Pack, { register, pages, count }: Section, spreadsheets: Phrase[]) {
