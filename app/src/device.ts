@@ -124,7 +124,7 @@ export interface Shortcuts {
 }
 
 export interface Connectivity {
-  /** Reports whether there is a network, at once and then on each change. */
+  /** Reports whether there is a network, as soon as that is known and then on each change. */
   watch(listener: (connected: boolean) => void): () => void;
 }
 

@@ -89,7 +89,7 @@ export function ScreenHost({ route: { key, params }, navigation }: StackedProps)
   const isDesk = useDesk();
   const isMenuScreen = user !== null && isInMenu(user.role, route.path);
   const isTopLevel = isDesk ? isMenuScreen : user !== null && tabsFor(user.role).includes(route.path);
-  const placeholder = <ScreenPlaceholder title={title} hasBack={!isTopLevel} />;
+  const placeholder = user && <ScreenPlaceholder title={title} hasBack={!isTopLevel} />;
 
   return (
     <RouterContext value={router}>
@@ -101,7 +101,7 @@ export function ScreenHost({ route: { key, params }, navigation }: StackedProps)
           <ConnectionBar />
           <ErrorBoundary key={route.path + fragment} crashReports={crashReports}>
             <DefaultBackContext value={isMenuScreen && !isTopLevel ? paths.more : undefined}>
-              {user ? <AfterPaint placeholder={placeholder}>{content}</AfterPaint> : content}
+              <AfterPaint placeholder={placeholder}>{content}</AfterPaint>
             </DefaultBackContext>
           </ErrorBoundary>
         </View>

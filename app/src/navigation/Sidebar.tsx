@@ -1,6 +1,6 @@
 import { roleNames } from '@compliance/domain/users/roles';
 import { NavigationContainerRefContext } from '@react-navigation/native';
-import { Fragment, memo, useContext, useState } from 'react';
+import { createContext, Fragment, memo, useContext, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSignedIn } from '../sync';
 import { Icon, inBrowser, makeStyles, Row, scaled, sizes, Text, Touch } from '../ui';
@@ -50,12 +50,27 @@ const Item = memo(function Item({ path, label, icon, here }: MenuItem & { here: 
   );
 });
 
-/** `currentPath` is the path of the item to highlight. */
-export const Sidebar = memo(function Sidebar({ currentPath }: { currentPath: string | undefined }) {
+const CurrentPathContext = createContext<string | undefined>(undefined);
+
+function ItemSlot({ item }: { item: MenuItem }) {
+  return <Item {...item} here={useContext(CurrentPathContext) === item.path} />;
+}
+
+const renderItem = (item: MenuItem) => <ItemSlot key={item.path} item={item} />;
+
+/** `currentPath` is the path of the item to highlight. A change to it renders only the two items that it affects. */
+export function Sidebar({ currentPath }: { currentPath: string | undefined }) {
+  return (
+    <CurrentPathContext value={currentPath}>
+      <SidebarContent />
+    </CurrentPathContext>
+  );
+}
+
+const SidebarContent = memo(function SidebarContent() {
   const styles = useStyles();
   const { user, organisation } = useSignedIn();
   const menu = menuFor(user.role);
-  const renderItem = (item: MenuItem) => <Item key={item.path} {...item} here={item.path === currentPath} />;
   const footerItems = menu.filter(({ group }) => group === 'manage');
   const groups = grouped(menu).filter(({ name }) => name !== 'manage');
   return (

@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { nanoid } from '@reduxjs/toolkit';
-import { useEffect, useRef, useState } from 'react';
+import { memo, useEffect, useRef, useState } from 'react';
 import type { Person } from '../records/people';
 import {
   type Draft,
@@ -51,7 +51,8 @@ export function ReportForm(props: ReportFormProps) {
   return <FormFromDraft key={visit.number} {...props} />;
 }
 
-function FormFromDraft(props: ReportFormProps) {
+/** Memoised, so that leaving the screen does not render the whole form again. */
+const FormFromDraft = memo(function FormFromDraft(props: ReportFormProps) {
   // The queue first clears any draft that was sent just before the app last closed.
   const { ready } = useOutbox();
   const draft = useDraft<ReportDraft>(ready ? props.draftName : null, props.authorId);
@@ -65,7 +66,7 @@ function FormFromDraft(props: ReportFormProps) {
       onDiscarded={() => setDiscarded(true)}
     />
   );
-}
+});
 
 function OpenForm({
   register,

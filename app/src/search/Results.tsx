@@ -3,10 +3,10 @@ import type { Register } from '@compliance/domain/records/register';
 import { capitalised, counted } from '@compliance/domain/records/wording';
 import { type Hit, type SearchResults, searchableRegisters } from '@compliance/domain/search/search';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { useEffect } from 'react';
+import { memo, useEffect } from 'react';
 import { DocumentList } from '../documents';
 import { hrefOf } from '../navigation';
-import { Empty, Link, ListItem, RuledList, Section, Text, useAnnouncer } from '../ui';
+import { Empty, Link, ListItem, RuledList, Section, Text, useAnnouncer, useDeferredPaintedValue } from '../ui';
 
 /** Query parameters that lift a list's default filter, by register name. */
 const unfilteredListParams: Readonly<Record<string, Record<string, string>>> = {
@@ -33,15 +33,35 @@ export function Results({ searchText, results }: { searchText: string; results: 
           <HitList label="Exact reference" hits={exactHits} />
         </Section>
       )}
-      {searchableRegisters.map((register) => (
-        <RegisterHits
-          key={register.name}
-          searchText={searchText}
-          register={register}
-          hits={items.filter((hit) => hit.register === register.name && !hit.exact)}
-          hasMore={more.includes(register.name)}
-        />
-      ))}
+      <RegisterSections registerIndex={0} searchText={searchText} results={results} />
+    </>
+  );
+}
+
+interface RegisterSectionsProps {
+  registerIndex: number;
+  searchText: string;
+  results: SearchResults;
+}
+
+/** Renders the registers from `registerIndex` on. Each section takes a frame of its own, so none delays a key for long. */
+function RegisterSections({ registerIndex, searchText, results }: RegisterSectionsProps) {
+  const paintedResults = useDeferredPaintedValue<SearchResults | null>(results, null);
+  const register = searchableRegisters[registerIndex];
+  if (!register) return null;
+  const hits = results.items.filter((hit) => hit.register === register.name && !hit.exact);
+  const nextResults = hits.length > 0 ? paintedResults : results;
+  return (
+    <>
+      <RegisterHits
+        searchText={searchText}
+        register={register}
+        hits={hits}
+        hasMore={results.more.includes(register.name)}
+      />
+      {nextResults && (
+        <RegisterSections registerIndex={registerIndex + 1} searchText={searchText} results={nextResults} />
+      )}
     </>
   );
 }
@@ -73,10 +93,12 @@ function RegisterHits({ searchText, register: { name, noun }, hits, hasMore }: R
   );
 }
 
+const MemoisedListItem = memo(ListItem);
+
 const HitList = ({ label, hits }: { label: string; hits: Hit[] }) => (
   <RuledList label={label}>
     {hits.map(({ register, id, title, excerpt, status }) => (
-      <ListItem key={id} title={title} detail={excerpt} aside={status} to={`/${register}/${id}`} />
+      <MemoisedListItem key={id} title={title} detail={excerpt} aside={status} to={`/${register}/${id}`} />
     ))}
   </RuledList>
 );

@@ -13,6 +13,10 @@ export function usePaintedValue<T>(value: T, initialValue = value): T {
   return paintedValue;
 }
 
+/** Like `usePaintedValue`, but a new value is rendered as a transition, which yields to input. */
+export const useDeferredPaintedValue = <T,>(value: T, initialValue: T): T =>
+  useDeferredValue(usePaintedValue(value, initialValue));
+
 /** Renders `children` only after `placeholder` has been painted. */
 export function AfterPaint({ placeholder, children }: { placeholder: ReactNode; children: ReactNode }) {
   return usePaintedValue(true, false) ? children : placeholder;
@@ -23,5 +27,5 @@ export function AfterPaint({ placeholder, children }: { placeholder: ReactNode; 
  * with it has been painted.
  */
 export function Deferred({ isUrgent = false, children }: { isUrgent?: boolean; children: ReactNode }) {
-  return useDeferredValue(usePaintedValue(true, isUrgent)) ? children : <View aria-busy />;
+  return useDeferredPaintedValue(true, isUrgent) ? children : <View aria-busy />;
 }

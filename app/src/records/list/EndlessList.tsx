@@ -43,7 +43,7 @@ interface ItemProps<T> {
   heading: string | undefined;
   inTable: boolean;
   render(item: T): ReactElement;
-  onHeight(id: string, height: number): void;
+  onHeight(index: number, height: number): void;
   onFocus(id: string): void;
 }
 
@@ -51,7 +51,7 @@ function Item<T extends { id: string }>({ item, index, heading, inTable, render,
   const reportFocus = () => onFocus(item.id);
   return (
     <View
-      onLayout={createHeightListener((height) => onHeight(item.id, height))}
+      onLayout={createHeightListener((height) => onHeight(index, height))}
       // react-native-web has no `onFocusCapture`.
       {...(inBrowser ? { onFocus: reportFocus, dataSet: { rowIndex: index } } : { onFocusCapture: reportFocus })}
     >
@@ -119,8 +119,8 @@ export function EndlessList<T extends { id: string }>({
     rowWindow.fillWindow();
   }
 
-  const recordRowHeight = useStableCallback((id: string, height: number) => {
-    layouts.setRowHeight(id, height);
+  const recordRowHeight = useStableCallback((index: number, height: number) => {
+    layouts.setRowHeight(items, index, height);
     rowWindow.fillWindow();
   });
 

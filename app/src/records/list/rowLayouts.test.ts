@@ -9,7 +9,7 @@ test('an unmeasured row has the estimated height', () => {
 test('measuring a row moves the rows below it', () => {
   const layouts = createRowLayouts(50);
   layouts.getOffset(rows, 2);
-  layouts.setRowHeight('a', 80);
+  layouts.setRowHeight(rows, 0, 80);
   expect(layouts.getOffset(rows, 2)).toBe(130);
 });
 
@@ -21,7 +21,7 @@ test('the first row starts below the header', () => {
 
 test('a row keeps its height when its index changes', () => {
   const layouts = createRowLayouts(50);
-  layouts.setRowHeight('b', 80);
+  layouts.setRowHeight(rows, 1, 80);
   expect(layouts.getOffset(rows.slice(1), 1)).toBe(80);
 });
 

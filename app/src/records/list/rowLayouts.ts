@@ -23,8 +23,14 @@ export function createRowLayouts(estimatedHeight: number, estimatedHeaderHeight 
 
   /** Returns the number of rows whose top is at or above `offset`. */
   function countRowsUntil(rows: Rows, offset: number): number {
-    const rowCount = getOffsets(rows).findIndex((top) => top > offset);
-    return rowCount < 0 ? rows.length : rowCount;
+    const offsets = getOffsets(rows);
+    let [low, high] = [0, rows.length];
+    while (low < high) {
+      const middle = Math.floor((low + high) / 2);
+      if ((offsets[middle] as number) > offset) high = middle;
+      else low = middle + 1;
+    }
+    return low;
   }
 
   return {
@@ -33,10 +39,14 @@ export function createRowLayouts(estimatedHeight: number, estimatedHeaderHeight 
       cache = undefined;
     },
 
-    setRowHeight(id: string, height: number): void {
-      if (height === (heightsById.get(id) ?? estimatedHeight)) return;
-      heightsById.set(id, height);
-      cache = undefined;
+    setRowHeight(rows: Rows, index: number, height: number): void {
+      const row = rows[index];
+      if (!row) return;
+      const offsets = getOffsets(rows);
+      const change = height - (heightsById.get(row.id) ?? estimatedHeight);
+      if (change === 0) return;
+      heightsById.set(row.id, height);
+      for (let below = index + 1; below < offsets.length; below++) (offsets[below] as number) += change;
     },
 
     /** Returns the offset of the top of the row at `index`. At `rows.length`, that is the bottom of the last row. */

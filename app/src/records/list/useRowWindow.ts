@@ -19,15 +19,14 @@ const distances = {
 /** New rows get no overscan for this long, because the next key of a search may replace them. */
 const overscanDelayMs = 250;
 
-/** Whether `rows` have had the same first row for `overscanDelayMs`. */
+/** Becomes true when `rows` have not changed for `overscanDelayMs`, and false when their first row changes. */
 function useIsSettled(rows: Rows): boolean {
-  const firstId = rows[0]?.id;
   const [settledId, setSettledId] = useState<string>();
   useEffect(() => {
-    const timer = setTimeout(() => startTransition(() => setSettledId(firstId)), overscanDelayMs);
+    const timer = setTimeout(() => startTransition(() => setSettledId(rows[0]?.id)), overscanDelayMs);
     return () => clearTimeout(timer);
-  }, [firstId]);
-  return settledId === firstId;
+  }, [rows]);
+  return settledId === rows[0]?.id;
 }
 
 /** Decides which of `rows` to render: those near the viewport, and the one that last had the focus. */

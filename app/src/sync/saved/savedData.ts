@@ -60,6 +60,8 @@ export function createSavedData({ shelf, surroundings, dispatch, getState }: Con
       const sections = await Promise.all(
         keys.map(async (key) => [key.slice(sectionPrefix.length), (await read<Answer[]>(key)) ?? []] as const),
       );
+      // Immer would otherwise visit and freeze every saved value before the first screen is rendered.
+      for (const [, answers] of sections) answers.forEach(Object.freeze);
       dispatch(connectionChanged({ lastSyncAt: await lastSyncAt }));
       dispatch(savedOpened({ owner, sections: Object.fromEntries(sections) }));
     },
