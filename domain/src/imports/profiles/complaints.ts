@@ -114,8 +114,8 @@ export const complaintProfile: ImportProfile = {
     complainantName: {
       headings: `complainant name, =complainant, person making, person complaining, =who complained, =raised by,
         =made by, =lodged by, =submitted by, =received from, =from, =name, =full name, =contact name, ~who,
-        =who raised, =who made, person raised, person lodged, ~participant name, ~participant, person providing, person giving,
-        =from whom, =provided by, =given by, =caller, =originator, ~reported by, ~person`,
+        =who raised, =who made, person raised, person lodged, ~participant name, ~participant, person providing,
+        person giving, =from whom, =who from, =provided by, =given by, =caller, =originator, ~reported by, ~person`,
       keywords: 'complainant, name person, who complaining, who gave',
       excludedWords:
         'staff, about, against, responsible, received, handling, satisfied, satisfaction, advised, informed, form',
