@@ -1,3 +1,4 @@
+import { memoiseByIdentity } from '@compliance/domain/records/memoise';
 import type { Collection } from '@compliance/domain/records/register';
 import { isSearched } from '@compliance/domain/records/words';
 
@@ -14,20 +15,13 @@ interface Names {
   searched: boolean;
 }
 
-const known = new WeakMap<Collection, Names>();
-
-export function namesOf(collection: Collection): Names {
-  let names = known.get(collection);
-  if (!names) {
-    names = {
-      table: snakeCase(collection.name),
-      columns: new Map(Object.keys(collection.fields).map((field) => [field, snakeCase(field)])),
-      searched: Object.values(collection.fields).some(isSearched),
-    };
-    known.set(collection, names);
-  }
-  return names;
-}
+export const namesOf = memoiseByIdentity(
+  (collection: Collection): Names => ({
+    table: snakeCase(collection.name),
+    columns: new Map(Object.keys(collection.fields).map((field) => [field, snakeCase(field)])),
+    searched: Object.values(collection.fields).some(isSearched),
+  }),
+);
 
 /** The quoted column of a declared field. */
 export function columnOf(collection: Collection, field: string): string {

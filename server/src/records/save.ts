@@ -2,6 +2,7 @@ import { actionOf, diffOf } from '@compliance/domain/audit-log/diff';
 import type { Particulars } from '@compliance/domain/audit-log/entry';
 import { type Fields, limits, type NewValuesOf, withBlanks } from '@compliance/domain/records/fields';
 import { oneOf } from '@compliance/domain/records/filter';
+import { memoiseByIdentity } from '@compliance/domain/records/memoise';
 import { invalid } from '@compliance/domain/records/problem';
 import { type BaseRecord, formatReference, type Register, valueAt } from '@compliance/domain/records/register';
 import { addMilliseconds } from '@compliance/domain/time/dates';
@@ -85,17 +86,15 @@ function keepDerived<R extends BaseRecord>({ tx }: Work, { derived = [] }: Regis
   ]);
 }
 
-const blankRecords = new WeakMap<object, Record<string, unknown>>();
-
 /** V8 copies a prebuilt object much faster than it adds as many properties one at a time. */
-function getBlankRecord({ own }: Register): Record<string, unknown> {
-  let blankRecord = blankRecords.get(own);
-  if (!blankRecord) {
-    blankRecord = { id: '', orgId: '', ...withBlanks(own, {}), createdAt: '', updatedAt: '', deletedAt: null };
-    blankRecords.set(own, blankRecord);
-  }
-  return blankRecord;
-}
+const getBlankRecord = memoiseByIdentity(({ own }: Register) => ({
+  id: '',
+  orgId: '',
+  ...withBlanks(own, {}),
+  createdAt: '',
+  updatedAt: '',
+  deletedAt: null,
+}));
 
 /** A record that is ready for `saveAll`, with a new id unless it is given one. */
 export function newRecord<R extends BaseRecord, F extends Fields>(
