@@ -59,12 +59,16 @@ function wordChange(field: Field, change: FieldChange, wording: Wording): string
   return change.order && lines.length === 0 ? [`${field.label} put in a new order`] : lines;
 }
 
+/** Most of a new record's fields are blank, and have no words. */
+const isInitialBlank = (change: FieldChange) =>
+  'to' in change && change.from === undefined && (change.to === null || change.to === '');
+
 /** `Likelihood 3 → 4`: one line for each change, in the order in which the register declares its fields. */
 export function wordChanges(fields: Fields, diff: Diff, wording: Wording): string[] {
   const lines: string[] = [];
   for (const [name, field] of listReadableFields(fields)) {
     const change = diff[name];
-    if (!change || name === 'deletedAt') continue;
+    if (!change || name === 'deletedAt' || isInitialBlank(change)) continue;
     for (const line of wordChange(field, change, wording)) lines.push(line);
   }
   return lines;

@@ -1,5 +1,5 @@
 import type { ChainHead } from '@compliance/domain/audit-log/chain';
-import type { Queries } from '../../src/ports/queries';
+import type { NumberedEntry, Queries } from '../../src/ports/queries';
 import { createAggregateQueries } from './aggregates';
 import { namesOf } from './names';
 import type { Run } from './session';
@@ -8,6 +8,13 @@ export const namedQueries = (run: Run): Queries => ({
   ...createAggregateQueries(run),
 
   chainHead: async () => (await run<ChainHead>('SELECT seq, link FROM log_heads', []))[0],
+
+  findNumberedEntries: (recordIds) =>
+    run<NumberedEntry>(
+      `SELECT at, entity, entity_id AS "entityId", action, body, salt, (SELECT seq FROM log_chain WHERE id = entry.id)
+       FROM audit_log entry WHERE entity_id = ANY($1)`,
+      [recordIds],
+    ),
 
   async searchWords(collection, ids) {
     const { table, searched } = namesOf(collection);

@@ -4,6 +4,7 @@ import { visibleFields } from '@compliance/domain/records/access';
 import type { BaseRecord, Register } from '@compliance/domain/records/register';
 import { capitalised } from '@compliance/domain/records/wording';
 import { formatInstant } from '@compliance/domain/time/format';
+import { findEntries } from '../audit-log/histories';
 import { logEvent } from '../audit-log/log';
 import { type Context, loadOrganisation, type Reading } from '../context';
 import { aside, heading, notice, paragraph } from '../pdf/blocks';
@@ -16,7 +17,9 @@ import { offerPdf } from './pdf-offers';
 
 async function compose(ctx: Context, reading: Reading, register: Register, record: BaseRecord) {
   const [{ name }, namer] = await Promise.all([loadOrganisation(ctx), namerFor(reading)]);
-  const { buildDossier, naming } = await loadDossiers(reading, namer, register, [record]);
+  const { buildDossier, naming } = await loadDossiers(reading, namer, register, [record], (ids) =>
+    findEntries(reading.tx, ids),
+  );
   const title = fullTitleOf(register, record);
   const saved = `Saved by ${naming.nameOf(ctx.viewer.id)} on ${formatInstant(ctx.now, ctx.timeZone)}`;
   return {

@@ -14,7 +14,7 @@ import {
 } from '@compliance/domain/records/register';
 import { wordsOf } from '@compliance/domain/records/words';
 import { registers } from '@compliance/domain/registers';
-import { loadHistories } from '../audit-log/histories';
+import { findEntries, groupHistories } from '../audit-log/histories';
 import { holdersAfter } from '../documents/holders';
 import type { Reader } from '../ports/store';
 import { groupRows } from '../records/group-rows';
@@ -89,7 +89,7 @@ async function loadBatch(tx: Reader, register: Register, past: Collection<PastVe
     getStoredRows: await findRowsBy(dependant.table, 'recordId'),
   });
   const [getHistory, getPastVersions, searchWords, dependants] = await Promise.all([
-    loadHistories(tx, register, ids),
+    findEntries(tx, ids).then((entries) => groupHistories(register, entries)),
     findRowsBy(past, 'id'),
     tx.queries.searchWords(register, ids),
     Promise.all(dependantsOf(register).map(loadDependant)),

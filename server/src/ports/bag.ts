@@ -6,6 +6,11 @@ export interface StoredFile {
   path: string;
 }
 
+export interface EntryOptions {
+  /** Skips compression, from which photos and PDFs gain nothing. */
+  store?: boolean;
+}
+
 export interface BagSummary {
   /** The SHA-256 of the ZIP. */
   fingerprint: string;
@@ -17,7 +22,7 @@ export interface BagSummary {
 /**
  * A BagIt bag (RFC 8493) that is being written to the file store as a ZIP. The files under `data/` are its payload.
  *
- * `addFile`, `appendToDraft` and `closeDraft` may resolve before their work is done, in which case a later call reports
+ * `addFile` and a draft's methods may resolve before their work is done, in which case a later call reports
  * their failure. The bag takes ownership of `bytes`.
  */
 export interface Bag {
@@ -26,7 +31,9 @@ export interface Bag {
   addStoredFiles(storedFiles: readonly StoredFile[]): Promise<string[]>;
   /** A draft is a file that grows while others are added. A ZIP takes one file at a time, so it is buffered on disk. */
   appendToDraft(path: string, bytes: Uint8Array): Promise<void>;
-  closeDraft(path: string): Promise<void>;
+  /** Appends each value to a draft as one line of JSON. */
+  appendJsonLines(path: string, values: readonly object[]): Promise<void>;
+  closeDraft(path: string, options?: EntryOptions): Promise<void>;
   /** Writes the manifests, and `bag-info.txt` with `tags`. */
   finish(tags: Readonly<Record<string, string>>): Promise<BagSummary>;
   /** Stores the finished ZIP durably. */

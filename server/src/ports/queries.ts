@@ -1,4 +1,4 @@
-import type { ChainHead } from '@compliance/domain/audit-log/chain';
+import type { ChainHead, SealedEntry } from '@compliance/domain/audit-log/chain';
 import type { Filter } from '@compliance/domain/records/filter';
 import type { Collection } from '@compliance/domain/records/register';
 import type { Instant, Period } from '@compliance/domain/time/dates';
@@ -25,10 +25,17 @@ export interface AggregateQueries {
   ): Promise<Record<string, Group[]>>;
 }
 
+export interface NumberedEntry extends Pick<SealedEntry, 'at' | 'entity' | 'entityId' | 'action' | 'body' | 'salt'> {
+  /** Its number in the chain, or null if the chain lacks it. */
+  seq: number | null;
+}
+
 /** Queries that `Reader` cannot express. The in-memory store implements only `AggregateQueries`. */
 export interface Queries extends AggregateQueries {
   /** Where the organisation's log ends. */
   chainHead(): Promise<ChainHead | undefined>;
+  /** The log entries about these records, in no order. */
+  findNumberedEntries(recordIds: readonly string[]): Promise<NumberedEntry[]>;
   /** The words by which each of these rows is found, as they are stored. */
   searchWords(collection: Collection, ids: readonly string[]): Promise<Map<string, string[]>>;
 }

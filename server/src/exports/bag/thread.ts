@@ -20,6 +20,8 @@ type Response = { id: number } & ({ result: unknown } | { error: Error; code: un
 /** How far the main thread may run ahead of the worker. */
 const maxUnwrittenBytes = 4 * 1024 * 1024;
 
+const typicalLineBytes = 1000;
+
 /** The worker allocates few objects, and frequent collections free its buffers sooner. */
 const resourceLimits = { maxYoungGenerationSizeMb: 3 };
 
@@ -69,24 +71,30 @@ export function startBagThread(workerUrl: URL, workerData: BagWorkerData): Bag {
   let allWrites = Promise.resolve();
   let unwrittenBytes = 0;
 
-  async function sendBytes(method: 'addFile' | 'appendToDraft', path: string, bytes: Uint8Array): Promise<void> {
-    const { buffer, length } = bytes;
-    // A small Buffer is a view of a shared pool, which must be copied instead.
-    const transferList = length === buffer.byteLength ? [buffer as ArrayBuffer] : [];
-    unwrittenBytes += length;
-    allWrites = Promise.all([allWrites, callWorker(method, [path, bytes], transferList)]).then(() => {
-      unwrittenBytes -= length;
+  async function trackWrite(write: Promise<void>, byteCount: number): Promise<void> {
+    unwrittenBytes += byteCount;
+    allWrites = Promise.all([allWrites, write]).then(() => {
+      unwrittenBytes -= byteCount;
     });
     // Prevents an unhandled rejection before a later call awaits it.
     allWrites.catch(() => {});
     if (unwrittenBytes > maxUnwrittenBytes) await allWrites;
   }
 
+  function sendBytes(method: 'addFile' | 'appendToDraft', path: string, bytes: Uint8Array): Promise<void> {
+    const { buffer, length } = bytes;
+    // A small Buffer is a view of a shared pool, which must be copied instead.
+    const transferList = length === buffer.byteLength ? [buffer as ArrayBuffer] : [];
+    return trackWrite(callWorker(method, [path, bytes], transferList), length);
+  }
+
   return {
     addFile: (path, bytes) => sendBytes('addFile', path, bytes),
     appendToDraft: (path, bytes) => sendBytes('appendToDraft', path, bytes),
+    appendJsonLines: (path, values) =>
+      trackWrite(callWorker('appendJsonLines', [path, values]), values.length * typicalLineBytes),
     addStoredFiles: (storedFiles) => callWorker('addStoredFiles', [storedFiles]),
-    closeDraft: (path) => callWorker('closeDraft', [path]),
+    closeDraft: (path, options) => callWorker('closeDraft', [path, options]),
     finish: (tags) => allWrites.then(() => callWorker('finish', [tags])),
     keepAs: (key) => callWorker('keepAs', [key]),
     dispose: () => callWorker('dispose', []).finally(() => worker.terminate()),

@@ -1,6 +1,7 @@
 import { createHash } from 'node:crypto';
 import { Readable, Transform } from 'node:stream';
 import ZipStream from 'zip-stream';
+import type { EntryOptions } from '../../ports/bag';
 import type { FileStore } from '../../ports/file-store';
 import { WorkingFile } from './working-file';
 
@@ -40,11 +41,6 @@ function createBlockStream(onBlock: (block: Buffer) => void): Transform {
     },
   });
   return stream;
-}
-
-export interface EntryOptions {
-  /** Skips compression, from which photos and PDFs gain nothing. */
-  store?: boolean;
 }
 
 /** Writes a ZIP to a working file. Entries are queued, and written one at a time. */

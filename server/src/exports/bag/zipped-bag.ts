@@ -2,11 +2,12 @@ import { createHash } from 'node:crypto';
 import { PassThrough } from 'node:stream';
 import { isUint8Array } from 'node:util/types';
 import { type FileContent, readFiles } from '../../documents/read-files';
-import type { Bag, BagSummary, StoredFile } from '../../ports/bag';
+import type { Bag, BagSummary, EntryOptions, StoredFile } from '../../ports/bag';
 import type { FileKey, FileStore } from '../../ports/file-store';
+import { TextBuffer } from '../text-buffer';
 import { manifestPaths } from './manifest-paths';
 import { WorkingFile } from './working-file';
-import { type EntryOptions, ZipArchive } from './zip-archive';
+import { ZipArchive } from './zip-archive';
 
 const maxBufferedDraftBytes = 1024 * 1024;
 
@@ -36,6 +37,7 @@ export class ZippedBag implements Bag {
   private readonly draftCopies: Promise<void>[] = [];
   private readonly payloadHashes = new Map<string, string>();
   private readonly tagHashes = new Map<string, string>();
+  private readonly lineBuffer = new TextBuffer();
   private payloadBytes = 0;
   private isDisposed = false;
 
@@ -64,10 +66,15 @@ export class ZippedBag implements Bag {
     await draft.runWrite((callback) => draft.stream.write(bytes, callback));
   }
 
-  async closeDraft(path: string): Promise<void> {
+  appendJsonLines(path: string, values: readonly object[]): Promise<void> {
+    for (const value of values) this.lineBuffer.append(`${JSON.stringify(value)}\n`);
+    return this.appendToDraft(path, this.lineBuffer.takeBytes());
+  }
+
+  async closeDraft(path: string, options?: EntryOptions): Promise<void> {
     const draft = this.openDraft(path);
     draft.stream.end();
-    const copy = this.addEntry(path, draft.readChunks()).then(() => draft.discard());
+    const copy = this.addEntry(path, draft.readChunks(), options).then(() => draft.discard());
     // Prevents an unhandled rejection before `finish` awaits it.
     copy.catch(() => {});
     this.draftCopies.push(copy);

@@ -6,6 +6,7 @@ import { below } from '@compliance/domain/records/filter';
 import { pick } from '@compliance/domain/records/input';
 import type { Register } from '@compliance/domain/records/register';
 import { capitalised } from '@compliance/domain/records/wording';
+import type { NumberedEntry } from '../../ports/queries';
 import { inBatches } from '../../records/list';
 import { prefetchItems } from '../../records/prefetch';
 import type { Dossier } from '../dossiers';
@@ -53,7 +54,8 @@ async function writeChain({ bag, reading: { tx } }: Pack, firstSeq: number) {
     chain.append(links.map(({ seq, digest, link }) => `${seq} ${digest} ${link}\n`).join(''));
     await chain.flush();
   }
-  await chain.close();
+  // Hashes compress slowly, and only by half.
+  await chain.close({ store: true });
   return { chainAfter, chainHead };
 }
 
@@ -62,21 +64,22 @@ export type PackLog = ReturnType<typeof startLog>;
 /** The log entries of a pack's records: in words for people, and as they were sealed, with the links that prove them. */
 export function startLog(pack: Pack) {
   const { bag, order, reading } = pack;
-  const [csv, proof] = [createDraft(bag, paths.log, csvHead(headings)), createDraft(bag, paths.entries)];
+  const csv = createDraft(bag, paths.log, csvHead(headings));
+  const provenEntries: ProvenEntry[] = [];
   let [count, firstSeq] = [0, Number.MAX_SAFE_INTEGER];
 
-  function add(register: Register, { record, history }: Dossier, { naming, seqByEntryId }: RecordBatch): void {
+  function add(register: Register, { record, history }: Dossier<NumberedEntry>, { naming }: RecordBatch): void {
     const registerName = capitalised(register.noun.many);
     const title = asText(fullTitleOf(register, record));
     for (const { sealed, entry, changeLines } of history) {
-      const seq = seqByEntryId.get(sealed.id) ?? null;
+      const { seq, salt, body } = sealed;
       firstSeq = Math.min(firstSeq, seq ?? firstSeq);
-      proof.append(`${JSON.stringify({ seq, salt: sealed.salt, entry: sealed.body } satisfies ProvenEntry)}\n`);
+      provenEntries.push({ seq, salt, entry: body });
       const cells = [
         String(seq ?? ''),
         localTime(entry.at, naming.timeZone),
         asText(wordActor(entry, naming)),
-        sealed.userId ?? '',
+        entry.userId ?? '',
         sources[entry.source],
         registerName,
         title,
@@ -84,18 +87,19 @@ export function startLog(pack: Pack) {
         wordAction(entry),
         asText(changeLines.join('\n')),
         asText(wordParticulars(entry).join('\n')),
-        sealed.id,
+        entry.id,
       ];
       csv.append(csvRow(cells));
     }
     count += history.length;
   }
 
-  const flush = () => Promise.all([csv.flush(), proof.flush()]);
+  const flush = () => Promise.all([csv.flush(), bag.appendJsonLines(paths.entries, provenEntries.splice(0))]);
 
   async function close(): Promise<{ count: number; head: ChainHead }> {
+    await flush();
     await csv.close();
-    await proof.close();
+    await bag.closeDraft(paths.entries);
     const about: AboutPack = {
       format: packFormat,
       exportId: order.id,

@@ -12,6 +12,7 @@ import {
   everything,
   type Filter,
   is,
+  not,
   notDeleted,
   oneOf,
   or,
@@ -81,11 +82,10 @@ async function filterByPeriod(
   );
   // A record's own times count as well, so that taking entries out of the log cannot take it out of a pack.
   const where = or(inForce, between('createdAt', start, end), between('updatedAt', start, end));
-  const unmatchedIds = new Set(ids);
-  for (const asAt of end < now ? [undefined, end] : [undefined]) {
-    await scanRows(tx, register, { where, asAt, fields: [] }, ({ id }) => unmatchedIds.delete(id));
-    if (unmatchedIds.size === 0) return ids;
-  }
+  const unmatchedIds = new Set<string>();
+  await scanRows(tx, register, { where: not(where), fields: [] }, ({ id }) => unmatchedIds.add(id));
+  if (unmatchedIds.size === 0) return ids;
+  if (end < now) await scanRows(tx, register, { where, asAt: end, fields: [] }, ({ id }) => unmatchedIds.delete(id));
   const changes = and(
     is('entity', register.name),
     between('at', start, end),
@@ -100,9 +100,9 @@ async function filterByPeriod(
 async function findRecordIds(reading: Reading, scope: Scope, register: Register, narrowing: Filter): Promise<string[]> {
   const { tx, viewer, timeZone } = reading;
   const { sort } = readListParams(register, {}, viewer, reading);
-  const query = { where: and(visible(register, viewer), narrowing), sort, fields: [sort.field] };
-  const ids: string[] = [];
-  await scanRows(tx, register, query, ({ id }) => ids.push(id));
+  // Not in batches: the sort's index omits deleted records, so each batch would sort the whole register again.
+  const rows = await tx.find(register, { where: and(visible(register, viewer), narrowing), sort, fields: [] });
+  const ids = rows.map(({ id }) => id);
   if (scope.recordIds.length > 0 || ids.length === 0) return ids;
   return filterByPeriod(reading, register, periodOf(scope.from, scope.to, timeZone), ids);
 }
