@@ -1,11 +1,11 @@
 import { waitForRequestQueue } from './job-runner';
 
 test('a job waits until no request is queued', async () => {
-  const queueLengths = [3, 0, 7];
-  await waitForRequestQueue({ countWaitingRequests: () => queueLengths.shift() });
-  expect(queueLengths).toEqual([7]);
+  const pollResults = [true, false, true];
+  await waitForRequestQueue({ hasQueuedRequestWithin: () => pollResults.shift() });
+  expect(pollResults).toEqual([true]);
 });
 
 test('a job starts even if requests stay queued', async () => {
-  await expect(waitForRequestQueue({ countWaitingRequests: () => 100 })).resolves.toBeUndefined();
+  await expect(waitForRequestQueue({ hasQueuedRequestWithin: () => true })).resolves.toBeUndefined();
 });

@@ -9,8 +9,8 @@ const pollIntervalMs = 250;
 const maxPollCount = 4;
 
 /** Gives queued requests priority over a job. The wait is bounded, so that jobs progress under sustained load. */
-export async function waitForRequestQueue(store: Pick<Store, 'countWaitingRequests'>): Promise<void> {
-  for (let pollCount = 0; pollCount < maxPollCount && store.countWaitingRequests() > 0; pollCount++) {
+export async function waitForRequestQueue(store: Pick<Store, 'hasQueuedRequestWithin'>): Promise<void> {
+  for (let pollCount = 0; pollCount < maxPollCount && store.hasQueuedRequestWithin(pollIntervalMs); pollCount++) {
     await setTimeout(pollIntervalMs);
   }
 }

@@ -54,6 +54,11 @@ export async function openPostgresStore(
     (text, values) =>
       withConnection(pool, limitMs, (run) => run(text, values));
 
+  let lastQueuedMs = Number.NEGATIVE_INFINITY;
+  pools.requests.on('release', () => {
+    if (pools.requests.waitingCount > pools.requests.idleCount) lastQueuedMs = performance.now();
+  });
+
   return {
     transaction: (orgId, work, { long = false } = {}) =>
       withConnection(long ? pools.long : pools.requests, long ? null : limitMs, async (run) => {
@@ -80,6 +85,7 @@ export async function openPostgresStore(
     runJobs: async (handlers, onOutage) => runJobs(poolConfig, handlers, onOutage),
     countJobs: () => withOwner({ ...getClientConfig(), connectionTimeoutMillis: 3000, query_timeout: 3000 }, countJobs),
     countWaitingRequests: () => pools.requests.waitingCount,
+    hasQueuedRequestWithin: (durationMs) => performance.now() - lastQueuedMs < durationMs,
     close: async () => void (await Promise.all(Object.values(pools).map((pool) => pool.end()))),
   };
 }

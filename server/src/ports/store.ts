@@ -20,6 +20,8 @@ export interface Store {
   countJobs(): Promise<JobCounts>;
   /** How many of this server's requests are waiting for a connection. */
   countWaitingRequests(): number;
+  /** Whether a request has waited for a connection in the last `durationMs`. */
+  hasQueuedRequestWithin(durationMs: number): boolean;
   close(): Promise<void>;
 }
 

@@ -34,6 +34,7 @@ export function memoryStore() {
       return jobs;
     },
     countWaitingRequests: () => 0,
+    hasQueuedRequestWithin: () => false,
     close: async () => {},
   };
 }
