@@ -33,9 +33,13 @@ export interface EncodedRow {
 /** The connection's time zone is UTC. */
 const instantFormat = 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"';
 
+/** `to_char` returns NULL for infinity and drops BC, which would hide such an edit from the integrity check. */
+const buildInstantCell = (column: string) =>
+  `CASE WHEN ${column} >= '0001-01-01' AND isfinite(${column}) THEN to_char(${column}, '${instantFormat}') ELSE ${column}::text END`;
+
 function createRowDecoder({ fields }: Collection, fieldNames: readonly string[]) {
   const cells = fieldNames.map((name) =>
-    fields[name]?.kind === 'instant' ? `to_char("${name}", '${instantFormat}')` : `"${name}"`,
+    fields[name]?.kind === 'instant' ? buildInstantCell(`"${name}"`) : `"${name}"`,
   );
   const selectClause = `SELECT json_build_array(${cells}) AS cells`;
   // V8 copies a parsed object much faster than one that was built a property at a time.

@@ -115,6 +115,16 @@ describeApi(
       );
     });
 
+    test('page a date range in the order of its references', async () => {
+      for (const day of ['2026-03-01', '2025-03-01', '2026-02-01', '2026-04-01'])
+        await t.staff.create('/incidents', anIncident({ occurredAt: `${day}T00:00:00Z` }));
+      const params = { occurredAtFrom: '2026-01-01', sort: '-reference', limit: 2 };
+      const firstPage = await t.admin.read('/incidents', params);
+      const secondPage = await t.admin.read('/incidents', { ...params, cursor: firstPage.nextCursor });
+      const references = [firstPage, secondPage].map(({ items }) => items.map(({ reference }) => reference));
+      expect(references).toEqual([['INC-0004', 'INC-0003'], ['INC-0001']]);
+    });
+
     test("find a text value that was truncated from the row's words", async () => {
       const incident = await t.staff.create('/incidents', anIncident());
       const text = Array.from({ length: 9000 }, (_, index) => `1${String(index).padStart(39, '0')}`).join(' ');

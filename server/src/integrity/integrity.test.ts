@@ -114,6 +114,18 @@ describeApi(
         'It differs from the log in: Deleted.',
       ],
       [
+        'a record marked deleted at infinity',
+        'incident',
+        "UPDATE incidents SET deleted_at = 'infinity' WHERE id = $1",
+        'It differs from the log in: Deleted.',
+      ],
+      [
+        'a record moved to the same date BC',
+        'task',
+        "UPDATE tasks SET created_at = ((created_at AT TIME ZONE 'UTC')::text || '+00 BC')::timestamptz WHERE id = $1",
+        'It differs from the log in: Created.',
+      ],
+      [
         'a backdated record',
         'task',
         "UPDATE tasks SET created_at = '2020-01-01' WHERE id = $1",
