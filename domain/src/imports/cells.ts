@@ -24,8 +24,8 @@ export interface ColumnEvidence {
   /** Samples of all the sheet's date columns, for a column whose own dates do not show their order. */
   sheetDates?: readonly string[];
   monthFirst: boolean;
-  /** The heading says that its times are in UTC. */
-  isUtc?: boolean;
+  /** The UTC offset that the heading states. */
+  defaultOffset?: string;
 }
 
 const blank = { value: null };
@@ -56,11 +56,13 @@ const removeDatePrefix = (text: string, { datePrefix }: FieldHints) =>
 
 const dateWithRemark = /^(.{5,40}?\d) ?(\(\D{1,80}\)|[*✓✔]+| [-–] \D{1,80}| by \D{1,40})$/;
 const doubtfulRemark = /\?|\b(tb[acd]|book|plan|expect|schedul|due|pend|await|confirm|check|not|or|[ap]m|night)/i;
+const barRemark = /\b(bar\b|barred|bann|suspen|revo[kc]|exclu|cancel|withdr|negative)/i;
 
 /** Removes the "(by phone)" of "6/3/26 (by phone)", unless the remark could change what the date means. */
 function removeDateRemark(text: string): string {
   const [, date, remark = ''] = dateWithRemark.exec(text) ?? [];
-  return date && !doubtfulRemark.test(remark) && !isDateText(text) ? date : text;
+  const changesMeaning = doubtfulRemark.test(remark) || barRemark.test(remark);
+  return date && !changesMeaning && !isDateText(text) ? date : text;
 }
 
 /** The part of a cell that is parsed as a date. */
@@ -78,7 +80,7 @@ function assessMonthFirstEvidence(texts: readonly string[]): 'none' | 'weak' | '
 
 function createDateParser(
   { hints }: Target,
-  { texts, sheetDates = [], monthFirst, isUtc }: ColumnEvidence,
+  { texts, sheetDates = [], monthFirst, defaultOffset }: ColumnEvidence,
   { today }: ImportContext,
 ): CellParser {
   const ownDates = texts.map((cell) => removeDatePrefix(cell, hints));
@@ -90,7 +92,7 @@ function createDateParser(
   return memoise((cell): CellResult => {
     if (isEmptyFormulaDate(cell)) return blank;
     const text = extractDateText(cell, hints);
-    const result = parseDateTime(text, { monthFirst, maxYear, defaultOffset: isUtc ? 'Z' : undefined });
+    const result = parseDateTime(text, { monthFirst, maxYear, defaultOffset });
     if (result.error !== undefined) return result;
     if (suspicion === 'none' || getDateOrder(text) !== 'ambiguous')
       return cell.endsWith(text) ? result : { ...result, notice: 'has a remark, which is kept under Other columns' };

@@ -134,6 +134,14 @@ function parseOffset(zone: string): string {
   return zoneOffsets[zone.toLowerCase()] ?? `${sign}${padNumber(hours)}:${minutes}`;
 }
 
+const headingZone = /(?<![A-Z])(?:UTC|Utc|(?<![a-z])utc)(?![A-Za-z])(?: ?[+-] ?(?:1[0-4]|0?\d)(?::?[0-5]\d)?)?/;
+
+/** Returns the offset of a heading such as "Created (UTC)" or "Submitted (UTC+10:00)". */
+export function findHeadingOffset(heading: string): string | undefined {
+  const [zone] = headingZone.exec(heading) ?? [];
+  return zone && parseOffset(zone.replaceAll(' ', ''));
+}
+
 /** Excel's serial numbers from 1954 to 2064, which remain when a date cell loses its format. */
 const serialPattern = /^[2-5]\d{4}(\.\d+)?$/;
 

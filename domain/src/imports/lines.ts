@@ -119,20 +119,29 @@ const isDittoMark = (text: string) => text.length <= 5 && /^(["”〃]|''|ditto)
 /** Whether a column gives each value once, above blank cells, as merged cells do once they are saved as CSV. */
 function isGroupedColumn(rows: readonly SheetRow[], index: number): boolean {
   const texts = rows.map(({ cells }) => cells[index]).filter(Boolean);
-  return texts.length <= rows.length * 0.75 && new Set(texts).size === texts.length;
+  return texts.length > 0 && texts.length <= rows.length * 0.75 && new Set(texts).size === texts.length;
 }
 
+export const listGroupIndexes = ({ profile: { groupKeys = [] }, bindings, dataRows }: Mapping) =>
+  groupKeys
+    .flatMap((key) => bindings.get(key)?.columnIndexes ?? [])
+    .filter((index) => isGroupedColumn(dataRows, index));
+
+export const isLeadingBlank = (cells: readonly string[], index: number) => index < cells.findIndex(Boolean);
+
 /** Returns a function that fills a row's ditto marks, and the blank cells that it inherits, from the previous record. */
-function createRowFiller({ profile: { fillDown, groupKeys = [] }, bindings, dataRows }: Mapping) {
+function createRowFiller(mapping: Mapping) {
+  const { bindings } = mapping;
+  const { fillDown } = mapping.profile;
   const getIndexes = (keys: readonly string[]) => keys.flatMap((key) => bindings.get(key)?.columnIndexes ?? []);
   const triggerIndexes = getIndexes(fillDown ? [fillDown.trigger] : []);
   const fillDownIndexes = getIndexes(fillDown?.keys ?? []);
-  const groupIndexes = getIndexes(groupKeys).filter((index) => isGroupedColumn(dataRows, index));
+  const groupIndexes = listGroupIndexes(mapping);
 
   function listInheritedIndexes(cells: readonly string[]): number[] {
     if (triggerIndexes.some((index) => cells[index]) && fillDownIndexes.every((index) => !cells[index]))
       return fillDownIndexes;
-    return groupIndexes.filter((index) => index < cells.findIndex(Boolean));
+    return groupIndexes.filter((index) => isLeadingBlank(cells, index));
   }
 
   return (row: SheetRow, previous: SheetRow | undefined): SheetRow => {

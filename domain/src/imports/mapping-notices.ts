@@ -1,3 +1,4 @@
+import { isLeadingBlank, listGroupIndexes } from './lines';
 import type { Mapping } from './mapping';
 import type { Column } from './profile';
 import { formatValue, getFallback } from './record';
@@ -45,6 +46,12 @@ function listUnreadableColumnNotices({ proposal, keysByColumn, columnNames, bind
     );
 }
 
+function listGroupNotices(mapping: Mapping): string[] {
+  return listGroupIndexes(mapping)
+    .filter((index) => mapping.dataRows.some(({ cells }) => isLeadingBlank(cells, index)))
+    .map((index) => `A blank "${mapping.columnNames.get(index)}" takes the value from the row above.`);
+}
+
 function listFallbackNotices(mapping: Mapping): string[] {
   return [...mapping.bindings.values()].flatMap(({ target, columnIndexes, parseCell }) => {
     if (columnIndexes.length > 0 || parseCell('').value !== null) return [];
@@ -75,5 +82,6 @@ export const listMappingNotices = (mapping: Mapping, encoding: Encoding | null):
   ...listEncodingNotices(mapping, encoding),
   ...listUncertainMatchNotices(mapping),
   ...listUnreadableColumnNotices(mapping),
+  ...listGroupNotices(mapping),
   ...listFallbackNotices(mapping),
 ];

@@ -3,8 +3,8 @@ import type { Register } from '../records/register';
 import { type CellParser, createCellParser } from './cells';
 import { findChildProfile } from './child-rows';
 import { type ColumnMatcher, type ColumnProposal, proposeColumns } from './columns';
+import { findHeadingOffset } from './dates';
 import { findHeader, getColumnName, type Header } from './header';
-import { tokeniseHeading } from './heading-tokens';
 import { createHeadingMatcher, maxHeadingScore } from './headings';
 import type { Sheet, SheetRow } from './import';
 import type { Column, ImportContext, ImportProfile } from './profile';
@@ -149,10 +149,10 @@ function createBinding(
 ): Binding {
   const columnIndexes = columns.map((column) => column.index);
   const [index] = columnIndexes;
-  const isUtc = tokeniseHeading(columns[0]?.heading ?? '').includes('utc');
+  const defaultOffset = findHeadingOffset(columns[0]?.heading ?? '');
   const texts = index === undefined ? [] : dataRows.map(({ cells }) => cells[index] ?? '');
   const monthFirst = index !== undefined && settings.monthFirstColumns.includes(index);
-  const parseCell = createCellParser(target, { texts, sheetDates, monthFirst, isUtc }, context);
+  const parseCell = createCellParser(target, { texts, sheetDates, monthFirst, defaultOffset }, context);
   const overrides = new Map(
     settings.values.filter(({ field }) => field === target.key).map(({ text = '', value = null }) => [text, { value }]),
   );

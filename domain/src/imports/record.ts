@@ -1,6 +1,7 @@
 import type { Scalar } from '../records/filter';
+import { memoise } from '../records/memoise';
 import { formatCount } from '../records/wording';
-import { createInstantConverter, type DateTimeParts } from './dates';
+import { createInstantConverter, type DateTimeParts, findHeadingOffset } from './dates';
 import { RowDraft } from './draft';
 import { maxOtherColumnsLength } from './fields';
 import type { SheetRow } from './import';
@@ -100,6 +101,10 @@ export function createRowParser(mapping: Mapping, { isDelimited }: { isDelimited
   const optionTargets = targets.filter(({ type }) => type === 'option');
   const requiredTargets = targets.filter(({ isRequired }) => isRequired);
   const overflowIndex = isDelimited ? findOverflowIndex(mapping) : Number.POSITIVE_INFINITY;
+  const getHeadingOffset = memoise((key) => {
+    const [index = -1] = mapping.bindings.get(key)?.columnIndexes ?? [];
+    return findHeadingOffset(mapping.columnNames.get(index) ?? '');
+  });
 
   function convertDate(draft: RowDraft, { key, type }: Target): void {
     const parts = draft.values[key] as DateTimeParts | null;
@@ -109,7 +114,8 @@ export function createRowParser(mapping: Mapping, { isDelimited }: { isDelimited
     if (!time && !parts.time && draft.hasColumn(timeKey) && !draft.isRejected(timeKey)) {
       draft.addNotice(timeKey, 'No time is given, so it is saved at the start of the day.');
     }
-    draft.values[key] = type === 'date' ? parts.day : toInstant(time ? { day: parts.day, time } : parts);
+    const offset = getHeadingOffset(timeKey) ?? getHeadingOffset(key);
+    draft.values[key] = type === 'date' ? parts.day : toInstant(time ? { day: parts.day, time, offset } : parts);
   }
 
   function buildRecord(draft: RowDraft): Record<string, unknown> {

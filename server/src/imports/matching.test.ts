@@ -40,6 +40,7 @@ test.each([
   ['incidents', 'Time', '2:30pm - 3pm', { occurredAt: '2026-03-05T03:30:00.000Z' }],
   ['incidents', 'Date closed', '0/01/1900', { status: 'reported', closedAt: null }],
   ['incidents', 'Created (UTC)', '2026-03-06 01:00', { reportedAt: '2026-03-06T01:00:00.000Z' }],
+  ['incidents', 'Date reported (UTC+10)', '2026-03-06 11:00', { reportedAt: '2026-03-06T01:00:00.000Z' }],
   ['incidents', '24 hr report date', '6/3/2026', { otherColumns: '24 hr report date: 6/3/2026' }],
   ['tasks', 'Status', 'Closed', { status: 'done' }],
   ['incidents', 'Injury', 'x', { otherColumns: 'Injury: x' }],
@@ -103,6 +104,11 @@ test('a time column without a readable value is pointed out', async () => {
   expect(notices).toContainEqual(expect.stringContaining('The values in "Time" cannot be read'));
 });
 
+test('a separate time column is read in the zone that its heading states', async () => {
+  const { record } = await previewRow('incidents', { 'Time (UTC)': '01:00' });
+  expect(record.occurredAt).toBe('2026-03-05T01:00:00.000Z');
+});
+
 test('"Notes" gives the description if no other column does', async () => {
   const { rows } = await previewFile('incidents', 'Date,Notes,Reportable\n5/3/2026,A fall,No');
   expect(rows[0].record).toMatchObject({ description: 'A fall', notes: [] });
@@ -143,6 +149,11 @@ describe('a blank category', () => {
 
   test('is inherited if the sheet gives each category once', async () => {
     expect(await listCategories(['Sites', '', 'Money'])).toEqual(['Sites', 'Sites', 'Money']);
+  });
+
+  test('gets a notice if it is inherited', async () => {
+    const { notices } = await previewFile('risks', 'Category,Risk,Likelihood,Consequence\nSites,Fire,1,2\n,Flood,1,2');
+    expect(notices).toContain('A blank "Category" takes the value from the row above.');
   });
 
   test('is not inherited if the sheet repeats categories', async () => {

@@ -43,6 +43,8 @@ test.each([
   [{ 'Police check': 'P4471 3/2/2026' }, 'which date is the issue date'],
   [{ 'Police check': 'Applied 3/12/2026' }, 'does not say clearly'],
   [{ 'CPR expiry': 'Booked 20/1/27' }, 'is not a date'],
+  [{ 'NDIS screening expiry': '12/3/2028 (suspended)' }, 'is not a date'],
+  [{ 'NDIS screening expiry': '12/3/2028 - interim bar' }, 'is not a date'],
   [{ 'Licence no.': 'Overseas' }, 'is not a number'],
   [{ Credential: 'Police check', Expiry: '' }, 'nothing else shows that Police check is held'],
   [{ Comments: 'Clearance suspended in May' }, 'may mean that this worker is barred'],
