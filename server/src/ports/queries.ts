@@ -30,7 +30,7 @@ export interface NumberedEntry extends Pick<SealedEntry, 'at' | 'entity' | 'enti
   seq: number | null;
 }
 
-/** Queries that `Reader` cannot express. The in-memory store implements only `AggregateQueries`. */
+/** Queries that `Reader` cannot express. The in-memory store lacks those that only the integrity check uses. */
 export interface Queries extends AggregateQueries {
   /** Where the organisation's log ends. */
   chainHead(): Promise<ChainHead | undefined>;

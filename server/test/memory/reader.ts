@@ -1,5 +1,6 @@
+import { logChain, sealedLog } from '@compliance/domain/audit-log/chain';
 import { organisations } from '@compliance/domain/organisation/organisation';
-import { everything } from '@compliance/domain/records/filter';
+import { everything, oneOf } from '@compliance/domain/records/filter';
 import { pick } from '@compliance/domain/records/input';
 import { comparePositions, matches, positionOf } from '@compliance/domain/records/matching';
 import { users } from '@compliance/domain/users/user';
@@ -21,7 +22,12 @@ export class MemoryReader {
 
   /** The other named queries exist only on PostgreSQL. */
   get queries() {
-    return createAggregateQueries(this);
+    return { ...createAggregateQueries(this), findNumberedEntries: (ids) => this.findNumberedEntries(ids) };
+  }
+
+  async findNumberedEntries(recordIds) {
+    const entries = await this.find(sealedLog, { where: oneOf('entityId', recordIds) });
+    return entries.map((entry) => ({ ...entry, seq: this.table(logChain).get(entry.id)?.seq ?? null }));
   }
 
   table({ name }) {
