@@ -1,9 +1,11 @@
+import { randomUUID } from 'node:crypto';
 import { momentAt } from '@compliance/domain/time/dates';
 import { anIncident, aTask } from '../../../../server/test/samples';
 import { answering, describeLab } from '../../../test/simulation/describe-lab';
 import { problem } from '../../../test/simulation/network';
 import { api } from '../api';
 import { listFromSaved } from './lists';
+import { readManagers } from './managers';
 import { savedLimits } from './savedData';
 
 describeLab('saved data', (t) => {
@@ -35,6 +37,31 @@ describeLab('saved data', (t) => {
     const { items } = await requestPeople();
     await t.org.addUser('staff');
     expect((await requestPeople()).items).toHaveLength(items.length + 1);
+  });
+
+  test('a people list of 5,000 users is there after a restart', async () => {
+    const person = { name: 'Alexandra Nguyen', role: 'staff', active: true, joined: true };
+    const items = Array.from({ length: 5000 }, () => ({ id: randomUUID(), ...person }));
+    t.lab.interfere = answering(/^GET \/people/, { status: 200, body: JSON.stringify({ items, nextCursor: null }) });
+    await read('/people');
+    t.lab.setConnected(false);
+    await t.lab.restart();
+    expect(answers('people').map(({ body }) => body.items.length)).toEqual([5000]);
+  });
+
+  test('reading an unchanged people list writes nothing to the device', async () => {
+    await read('/people');
+    const write = jest.spyOn(t.lab.app.shelf, 'write');
+    await read('/people');
+    expect(write).not.toHaveBeenCalled();
+  });
+
+  test('a new manager is added to the stored managers', async () => {
+    await read('/people');
+    const manager = await t.org.addUser('compliance');
+    await read('/people');
+    const storedManagers = await t.lab.finish(readManagers(t.lab.app.shelf, t.staff.id));
+    expect(storedManagers.map(({ id }) => id)).toContain(manager.id);
   });
 
   test('lists never opened are there after a restart, and answer as the server would', async () => {

@@ -9,6 +9,9 @@ import { type Answer, isSearchUrl, pathOf, savedClosed, savedOpened, sectionChan
 /** For each section, so that a busy register cannot push the others out. */
 export const savedLimits = { answers: 150, characters: 500_000 };
 
+/** `/people` is one unpaged response of about 115 characters a user, and every name on a screen comes from it. */
+const maxPeopleCharacters = 3_000_000;
+
 /** Whatever is stored under this is cleared when a sign-in ends. */
 export const savedPrefix = 'saved/';
 const sectionPrefix = `${savedPrefix}answers/`;
@@ -18,12 +21,13 @@ const truncateToMinute = (instant: Instant) => instant.slice(0, '2027-01-31T04:1
 
 const isSearch = ({ url }: Answer) => isSearchUrl(url);
 
-/** Searches give way first, and then whatever was read longest ago. */
-function withinLimits(answers: Answer[]): Answer[] {
+/** Evicts searches first, and then the least recently read responses. */
+function applyLimits(section: string, answers: Answer[]): Answer[] {
+  const maxCharacters = section === 'people' ? maxPeopleCharacters : savedLimits.characters;
   const kept = new Set<Answer>();
   let characters = 0;
   for (const answer of [...answers.filter((one) => !isSearch(one)), ...answers.filter(isSearch)]) {
-    if (kept.size === savedLimits.answers || characters + answer.size > savedLimits.characters) continue;
+    if (kept.size === savedLimits.answers || characters + answer.size > maxCharacters) continue;
     characters += answer.size;
     kept.add(answer);
   }
@@ -39,7 +43,8 @@ export function createSavedData({ shelf, surroundings, dispatch, getState }: Con
   }
 
   function replace(owner: string, url: string, all: Answer[], { write }: { write: boolean }) {
-    const [section, answers] = [sectionOf(url), withinLimits(all)];
+    const section = sectionOf(url);
+    const answers = applyLimits(section, all);
     dispatch(sectionChanged({ section, answers }));
     if (write) void succeeds(shelf.write(owner, sectionPrefix + section, answers));
   }
