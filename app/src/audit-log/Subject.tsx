@@ -7,7 +7,8 @@ import { capitalised } from '@compliance/domain/records/wording';
 import { registerNamed } from '@compliance/domain/registers';
 import { users } from '@compliance/domain/users/user';
 import { useHasScreen } from '../navigation';
-import { RecordLink, usePeople, useRecordsById } from '../records';
+import { RecordLink, useRecordsById } from '../records';
+import { useNameOf } from '../records/PeopleProvider';
 import { useGet } from '../sync';
 import { InlineLink, Text } from '../ui';
 
@@ -16,7 +17,7 @@ const namedTogether = 50;
 /** What an entry is about, under the name that it has today. */
 export function Subject({ entry, entries }: { entry: LogEntry; entries: readonly LogEntry[] }) {
   const { entity, entityId } = entry;
-  const { nameOf } = usePeople();
+  const nameOf = useNameOf();
   const register = registerNamed(entity);
   const path = `/${entity}/${entityId}`;
   const linked = useHasScreen(path);

@@ -1,3 +1,4 @@
+import type { KeyDates, OverdueList } from '@compliance/domain/dashboard/dashboard';
 import { disclaimer } from '@compliance/domain/disclaimer';
 import { incidents } from '@compliance/domain/incidents/incident';
 import { may } from '@compliance/domain/records/access';
@@ -7,7 +8,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { FirstSteps } from '../readiness/FirstSteps';
 import { useMoment } from '../records/moment';
 import { UnsentReports } from '../reports/UnsentReports';
-import { useSignedIn } from '../sync';
+import { useGet, useSignedIn } from '../sync';
 import { Button, Deferred, Grid, Notice, Screen, sizes, Text, useDesk, useRoom } from '../ui';
 import { Counts } from './Counts';
 import { Deadlines, useDeadlines } from './Deadlines';
@@ -23,6 +24,8 @@ export function Dashboard() {
   const canPinDisclaimer = useRoom() >= sizes.desk;
   const deadlines = useDeadlines();
   const queues = useQueues();
+  // A response that release 0.1.0 saved on the device has no `overdue`.
+  const keyDates = useGet<KeyDates & { overdue?: OverdueList[] }>('/dashboard/key-dates');
   const shownTaskPaths = [
     ...deadlines.items.map(({ id }) => `/tasks/${id}`),
     ...queues.flatMap(({ rows }) => rows.map(({ to }) => to)).filter((path) => path.startsWith('/tasks/')),
@@ -54,11 +57,11 @@ export function Dashboard() {
         {(!isStaff || deadlines.items.length > 0) && <Deadlines {...deadlines} />}
         <FirstSteps />
         {!isStaff && <Counts />}
-        <Overdue />
+        <Overdue lists={keyDates.data?.overdue ?? []} />
         <Deferred isUrgent={isStaff}>
           <Grid min={340} gap={32}>
             {worksHere && <Waiting queues={queues} />}
-            <KeyDateList omittedPaths={shownTaskPaths} />
+            <KeyDateList query={keyDates} omittedPaths={shownTaskPaths} />
           </Grid>
         </Deferred>
         {isStaff && <Counts />}

@@ -4,7 +4,7 @@ import { type Day, daysBetween } from '@compliance/domain/time/dates';
 import { formatNearDay, formatWeekday } from '@compliance/domain/time/format';
 import { useState } from 'react';
 import { useMoment } from '../records/moment';
-import { useGet } from '../sync';
+import type { Got } from '../sync';
 import { Button, Loaded, RuledList, Section, Text } from '../ui';
 import { DashboardRow } from './DashboardRow';
 
@@ -27,10 +27,10 @@ function Dates({ label, dates }: { label: string; dates: KeyDate[] }) {
 }
 
 /** `omittedPaths` are those of the tasks that the dashboard already shows elsewhere. */
-export function KeyDateList({ omittedPaths }: { omittedPaths: readonly string[] }) {
+export function KeyDateList({ query, omittedPaths }: { query: Got<KeyDates>; omittedPaths: readonly string[] }) {
   return (
     <Section title={`Next ${keyDateDays} days`}>
-      <Loaded query={useGet<KeyDates>('/dashboard/key-dates')}>
+      <Loaded query={query}>
         {(keyDates) => (
           <ExpandableDates {...keyDates} items={keyDates.items.filter(({ path }) => !omittedPaths.includes(path))} />
         )}
