@@ -1,14 +1,14 @@
 export { useCan, useChange } from './changing';
 export { DraftForm } from './DraftForm';
 export { EntryDetails, History } from './History';
-export { RecordControl, RecordField, RecordLink, RecordsControl, RecordsField } from './links';
+export { RecordField, RecordLink, RecordsControl } from './links';
 export { EndlessList } from './list/EndlessList';
 export { type ListFilter, textFilter } from './list/filters';
 export { type ListColumn, ListScreen } from './list/ListScreen';
 export { RegisterList } from './list/RegisterList';
 export { useAsAt, useMoment, useRecordPath } from './moment';
 export { PastDayButton, PastDayNotice } from './PastDay';
-export { PeopleControl, PeopleField, type Person, PersonControl, PersonField, PersonName, usePeople } from './people';
+export { type Person, PersonField, usePeople } from './people';
 export { RecordFacts } from './RecordFacts';
 export { RecordForm } from './RecordForm';
 export { RecordLayout } from './RecordLayout';

@@ -48,7 +48,7 @@ function useSearchable({ register, params }: Source, chosen: readonly string[]) 
   };
 }
 
-export function RecordControl({ register, params, ...props }: ControlProps<string, string | null> & Source) {
+function RecordControl({ register, params, ...props }: ControlProps<string, string | null> & Source) {
   return <SelectControl {...props} {...useSearchable({ register, params }, props.value ? [props.value] : [])} />;
 }
 
@@ -57,4 +57,3 @@ export function RecordsControl({ register, params, ...props }: ControlProps<read
 }
 
 export const RecordField = asField(RecordControl);
-export const RecordsField = asField(RecordsControl);

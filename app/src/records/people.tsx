@@ -1,13 +1,11 @@
 import { type Role, roleNames } from '@compliance/domain/users/roles';
 import type { Person } from '@compliance/domain/users/user';
-import { asField, type ControlProps, MultiSelectControl, SelectControl, Text } from '../ui';
+import { asField, type ControlProps, SelectControl } from '../ui';
 import { usePeople } from './PeopleProvider';
 
 export type { Person };
 
 export { usePeople };
-
-export const PersonName = ({ id }: { id: string | null }) => <Text>{usePeople().nameOf(id)}</Text>;
 
 interface Eligible {
   /** Offers only people with these roles. */
@@ -22,16 +20,8 @@ function useChoosable(roles: Eligible['roles'], chosen: readonly unknown[]) {
   return { options, loading };
 }
 
-export function PersonControl({
-  roles,
-  ...props
-}: ControlProps<string, string | null> & Eligible & { noneLabel?: string }) {
+function PersonControl({ roles, ...props }: ControlProps<string, string | null> & Eligible & { noneLabel?: string }) {
   return <SelectControl {...props} {...useChoosable(roles, [props.value])} />;
 }
 
-export function PeopleControl({ roles, ...props }: ControlProps<readonly string[], string[]> & Eligible) {
-  return <MultiSelectControl {...props} {...useChoosable(roles, props.value ?? [])} />;
-}
-
 export const PersonField = asField(PersonControl);
-export const PeopleField = asField(PeopleControl);

@@ -1,6 +1,6 @@
 import { type ComponentType, useContext, useEffect } from 'react';
 import { useController } from 'react-hook-form';
-import { CheckboxControl, CheckboxesControl, RadiosControl, SwitchControl } from './choices';
+import { CheckboxControl, CheckboxesControl, RadiosControl } from './choices';
 import { DateControl, DateTimeControl } from './dates';
 import { problemsIn } from './problems';
 import { SuggestControl } from './SuggestControl';
@@ -35,6 +35,5 @@ export const DateTimeField = asField(DateTimeControl);
 export const RadiosField = asField(RadiosControl);
 export const CheckboxField = asField(CheckboxControl);
 export const CheckboxesField = asField(CheckboxesControl);
-export const SwitchField = asField(SwitchControl);
 export const SelectField = asField(SelectControl);
 export const MultiSelectField = asField(MultiSelectControl);
