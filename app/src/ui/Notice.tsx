@@ -2,13 +2,13 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Info from 'lucide-react-native/icons/info';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { memo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon, type IconShape } from './Icon';
 import { Row, Stack } from './layout';
 import { useTextScale } from './room';
-import { asText, Text } from './Text';
-import { makeStyles, scaled, type Tone, useDesk, useTheme } from './theme';
+import { asText } from './Text';
+import { scaled, type Tone, useDesk, useTheme } from './theme';
 
 export const toneIcons: Readonly<Record<Tone, IconShape>> = {
   danger: CircleAlert,
@@ -53,49 +53,10 @@ export function Notice({ tone = 'info', title, icon, urgent, actions, children }
   );
 }
 
-interface BadgeProps {
-  label: string;
-  tone?: Tone;
-  icon?: IconShape;
-}
-
-/** A status: always a word, with its tone. */
-export const Badge = memo(function Badge({ label, tone = 'neutral', icon }: BadgeProps) {
-  const boxStyle = [styles.badge, useBackgroundStyles()[tone]];
-  const text = (
-    <Text size="caption" bold colour={tone} style={!icon && boxStyle}>
-      {label}
-    </Text>
-  );
-  return (
-    <View style={styles.badgePlace}>
-      {icon ? (
-        <View style={[boxStyle, styles.badgeWithIcon]}>
-          <Icon icon={icon} colour={tone} size={14} />
-          {text}
-        </View>
-      ) : (
-        text
-      )}
-    </View>
-  );
-});
-
-const useBackgroundStyles = makeStyles(({ tones }) => ({
-  danger: { backgroundColor: tones.danger.wash },
-  warning: { backgroundColor: tones.warning.wash },
-  success: { backgroundColor: tones.success.wash },
-  info: { backgroundColor: tones.info.wash },
-  neutral: { backgroundColor: tones.neutral.wash },
-}));
-
 const styles = StyleSheet.create({
   notice: { flexDirection: 'row', gap: 12, padding: 12, borderLeftWidth: 4 },
   icon: { justifyContent: 'center' },
   inlineNotice: { alignItems: 'center', paddingVertical: 8 },
   inlineBody: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
   inlineText: { flexBasis: scaled(280), flexGrow: 1, flexShrink: 1 },
-  badgePlace: { flexDirection: 'row', maxWidth: '100%' },
-  badge: { paddingHorizontal: 8, paddingVertical: 2, borderRadius: 4 },
-  badgeWithIcon: { flexDirection: 'row', alignItems: 'center', flexShrink: 1, gap: 4 },
 });
