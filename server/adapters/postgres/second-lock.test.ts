@@ -20,6 +20,11 @@ describeApi(
       expect(unguarded).toEqual([]);
     });
 
+    test('refuses a write after its transaction has ended', async () => {
+      const tx = await t.services.store.transaction(t.org.id, async (transaction) => transaction);
+      await expect(tx.enqueue('send-mail', {})).rejects.toThrow('The transaction is over');
+    });
+
     test('meets foreign keys that all include the organisation', async () => {
       const loose = await t.sql(
         `SELECT conname FROM pg_constraint WHERE contype = 'f' AND connamespace = 'public'::regnamespace

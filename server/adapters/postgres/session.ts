@@ -44,9 +44,9 @@ const runOn =
 export async function withConnection<T>(
   pool: pg.Pool,
   limitMs: number | null,
-  work: (run: Run) => Promise<T>,
+  work: (run: Run, deadlineMs?: number) => Promise<T>,
 ): Promise<T> {
-  const startedAt = performance.now();
+  const deadlineMs = limitMs === null ? undefined : performance.now() + limitMs;
   const client = await pool.connect().catch((error: unknown) => {
     throw unavailable(error);
   });
@@ -58,15 +58,24 @@ export async function withConnection<T>(
         stalled = true;
         reject(unavailable());
       };
-      if (limitMs !== null)
-        timer = setTimeout(giveUp, Math.max(1, Math.ceil(limitMs - (performance.now() - startedAt))));
-      work(runOn(client)).then(resolve, reject);
+      if (deadlineMs) timer = setTimeout(giveUp, Math.max(1, Math.ceil(deadlineMs - performance.now())));
+      work(runOn(client), deadlineMs).then(resolve, reject);
     });
   } finally {
     clearTimeout(timer);
     client.release(stalled);
   }
 }
+
+interface TransactionOptions {
+  orgId: string;
+  mode?: string;
+  /** The value of `performance.now()` after which the transaction must not commit. */
+  deadlineMs?: number;
+}
+
+const buildCommitStatement = (maxDurationMs: number) =>
+  `SELECT limit_transaction_duration(${Math.floor(maxDurationMs)}); COMMIT`;
 
 interface StartedWork<T> {
   result: Promise<T>;
@@ -77,7 +86,7 @@ interface StartedWork<T> {
 /** Runs work in a transaction that can see one organisation. */
 export async function inOrganisation<T>(
   run: Run,
-  { orgId, mode = 'READ COMMITTED' }: { orgId: string; mode?: string },
+  { orgId, mode = 'READ COMMITTED', deadlineMs }: TransactionOptions,
   startWork: (run: Run) => StartedWork<T>,
 ): Promise<T> {
   // After one failure, PostgreSQL refuses every later statement with an error that hides the cause.
@@ -92,14 +101,18 @@ export async function inOrganisation<T>(
   const runWhileOpen: Run = <R>(text: string, values?: readonly unknown[]) =>
     isOpen ? run<R>(text, values).catch(throwFirstError) : Promise.reject(new Error('The transaction is over'));
   try {
-    runWhileOpen(`BEGIN ISOLATION LEVEL ${mode}; SET LOCAL compliance.org_id = ${pg.escapeLiteral(orgId)}`).catch(
-      () => {},
-    );
+    let begunMs = performance.now();
+    runWhileOpen(`BEGIN ISOLATION LEVEL ${mode}; SET LOCAL compliance.org_id = ${pg.escapeLiteral(orgId)}`)
+      .then(() => {
+        // PostgreSQL's own start time is no later than this, so it reaches the deadline first.
+        begunMs = performance.now();
+      })
+      .catch(() => {});
     const { result, finishWrites = async () => {} } = startWork(runWhileOpen);
     const value = await result;
     if (firstError) throw firstError;
     const finishing = finishWrites();
-    const committing = runWhileOpen('COMMIT');
+    const committing = runWhileOpen(finishing && deadlineMs ? buildCommitStatement(deadlineMs - begunMs) : 'COMMIT');
     isOpen = false;
     // A read's result does not depend on its commit. The connection's next statements are pipelined behind it.
     if (finishing) await Promise.all([finishing, committing]);

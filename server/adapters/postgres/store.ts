@@ -61,9 +61,9 @@ export async function openPostgresStore(
 
   return {
     transaction: (orgId, work, { long = false } = {}) =>
-      withConnection(long ? pools.long : pools.requests, long ? null : limitMs, async (run) => {
+      withConnection(long ? pools.long : pools.requests, long ? null : limitMs, async (run, deadlineMs) => {
         let tx: PostgresTransaction | undefined;
-        const result = await inOrganisation(run, { orgId }, (scoped) => {
+        const result = await inOrganisation(run, { orgId, deadlineMs }, (scoped) => {
           tx = new PostgresTransaction(orgId, new WriteBuffer(scoped), async ({ name }, count) => {
             const reserve = 'SELECT reserve_references($1, $2, $3) AS first';
             const [reserved] = await alone(pools.references)<{ first: number }>(reserve, [orgId, name, count]);

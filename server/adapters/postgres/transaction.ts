@@ -17,6 +17,7 @@ export class PostgresTransaction extends PostgresReader implements Transaction {
   hasBacklog = false;
   /** False while the transaction has used only `PostgresReader`'s methods. */
   private mayHaveWritten = false;
+  private isFinished = false;
   private readonly unlinked = { ids: [] as string[], digests: [] as string[] };
 
   constructor(
@@ -81,6 +82,7 @@ export class PostgresTransaction extends PostgresReader implements Transaction {
    * the chain's head, so the commit must follow in the same round trip.
    */
   finishWrites(): Promise<unknown> | undefined {
+    this.isFinished = true;
     if (!this.mayHaveWritten) return undefined;
     const { ids, digests } = this.unlinked;
     if (ids.length === 0) return this.buffer.flush();
@@ -92,7 +94,8 @@ export class PostgresTransaction extends PostgresReader implements Transaction {
     return this.buffer.run(text, values);
   };
 
-  private write(text: string, values: readonly unknown[]): Promise<void> {
+  private async write(text: string, values: readonly unknown[]): Promise<void> {
+    if (this.isFinished) throw new Error('The transaction is over');
     this.mayHaveWritten = true;
     return this.buffer.add(text, values);
   }
