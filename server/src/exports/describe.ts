@@ -41,7 +41,8 @@ function cellOf(field: Field, value: unknown, linking: Linking): Cell {
   if (field.kind === 'rows') return (value as object[]).map((row) => summariseChildRow(field.fields, row, linking));
   if (holdsIds(field)) {
     const text = linking.nameOf(String(value));
-    return text ? { text, href: linking.hrefOf?.(String(value)) } : { text: 'Not shown', colour: 'quiet' };
+    if (!text) return { text: 'Not shown', colour: 'quiet' };
+    return { text, href: field.kind === 'user' ? undefined : linking.hrefOf?.(String(value)) };
   }
   const stepName = field.kind === 'integer' && field.names?.[Number(value)];
   return stepName ? `${value} (${stepName})` : wordValue(field, value, linking);

@@ -18,7 +18,7 @@ interface Request {
 type Response = { id: number } & ({ result: unknown } | { error: Error; code: unknown });
 
 /** How far the main thread may run ahead of the worker. */
-const maxUnwrittenBytes = 4 * 1024 * 1024;
+const maxUnwrittenBytes = 8 * 1024 * 1024;
 
 const typicalLineBytes = 1000;
 

@@ -1,4 +1,5 @@
 import { wordPeriod } from '@compliance/domain/exports/export';
+import { memoise } from '@compliance/domain/records/memoise';
 import { formatCount } from '@compliance/domain/records/wording';
 import escapeHtml from 'escape-html';
 import { type Cell, type Content, heading, type Phrase, paragraph, phrasesOf, table } from '../../pdf/blocks';
@@ -35,6 +36,9 @@ ${Object.entries(colours)
   .map(([name, colour]) => `.${name}{color:${colour}}`)
   .join('')}`;
 
+const maxCachedLabelCount = 1000;
+const escapeLabel = memoise(escapeHtml, maxCachedLabelCount);
+
 /** Several times faster than `items.map(render).join('')`, which copies the text at each level of nesting. */
 function renderEach<T>(items: readonly T[], render: (item: T, index: number) => string): string {
   let html = '';
@@ -61,9 +65,9 @@ function renderBlock(block: Content, root: string): string {
     case 'notice':
       return `<p class="notice ${block.tone}">${escapeHtml(block.text)}</p>`;
     case 'facts':
-      return `<table>${renderEach(block.facts, ([label, value]) => `<tr><th scope="row">${escapeHtml(label)}</th>${renderDataCell(value)}</tr>`)}</table>`;
+      return `<table>${renderEach(block.facts, ([label, value]) => `<tr><th scope="row">${escapeLabel(label)}</th>${renderDataCell(value)}</tr>`)}</table>`;
     case 'table': {
-      const head = renderEach(block.head, (label) => `<th scope="col">${escapeHtml(label)}</th>`);
+      const head = renderEach(block.head, (label) => `<th scope="col">${escapeLabel(label)}</th>`);
       const rows = renderEach(block.rows, (row) => `<tr>${renderEach(row, renderDataCell)}</tr>`);
       return `<table><thead><tr>${head}</tr></thead>${rows}</table>`;
     }
