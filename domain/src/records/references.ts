@@ -13,10 +13,14 @@ export interface Reference {
   restricted: boolean;
 }
 
-function canHoldReference(field: Field): boolean {
-  if (field.kind === 'list') return canHoldReference(field.item);
-  if (field.kind === 'rows') return Object.values(field.fields).some(canHoldReference);
-  return field.kind === 'user' || field.kind === 'link' || field.kind === 'document';
+/** Whether `field`, its items or its child rows can hold an id of one of `kinds`. */
+export function canHoldReference(
+  field: Field,
+  kinds: readonly Field['kind'][] = ['user', 'link', 'document'],
+): boolean {
+  if (field.kind === 'list') return canHoldReference(field.item, kinds);
+  if (field.kind === 'rows') return Object.values(field.fields).some((child) => canHoldReference(child, kinds));
+  return kinds.includes(field.kind);
 }
 
 const listReferenceFields = memoiseByIdentity((fields: Fields) =>

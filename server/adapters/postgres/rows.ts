@@ -3,6 +3,7 @@ import { memoise, memoiseByIdentity } from '@compliance/domain/records/memoise';
 import { type Collection, type Row, valueAt } from '@compliance/domain/records/register';
 import { wordsOf } from '@compliance/domain/records/words';
 import { namesOf } from './names';
+import { listSelectedFields } from './statements';
 
 // Rows travel to and from PostgreSQL as JSON. pg describes and decodes each column of a result separately, which for a
 // record of fifty fields costs more than one JSON.parse.
@@ -60,11 +61,11 @@ const maxDecoderCount = 100;
 
 const getDecoderCache = memoiseByIdentity((collection: Collection) =>
   memoise(
-    (key) => createRowDecoder(collection, key ? key.split(',') : Object.keys(collection.fields)),
+    (key) => createRowDecoder(collection, key ? key.split(',') : listSelectedFields(collection)),
     maxDecoderCount,
   ),
 );
 
 /** Returns the decoder for `fields` and the id, or for every field. PostgreSQL allows at most 100. */
 export const getRowDecoder = (collection: Collection, fields?: readonly string[]) =>
-  getDecoderCache(collection)(fields ? [...new Set(['id', ...fields])].join() : '');
+  getDecoderCache(collection)(fields ? listSelectedFields(collection, fields).join() : '');

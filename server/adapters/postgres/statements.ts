@@ -58,7 +58,11 @@ export function buildQueryClauses(
   return `FROM (${union}) t ${buildPaging(collection, query)}`;
 }
 
+/** Returns `fields` and the id, or every field. */
+export const listSelectedFields = (collection: Collection, fields?: readonly string[]) =>
+  fields ? [...new Set(['id', ...fields])] : Object.keys(collection.fields);
+
 export function buildFindStatement(collection: Collection, query: Query, values: Values): string {
-  const fieldNames = query.fields ? [...new Set(['id', ...query.fields])] : Object.keys(collection.fields);
+  const fieldNames = listSelectedFields(collection, query.fields);
   return `SELECT ${buildSelectItems(collection, fieldNames)} ${buildQueryClauses(collection, fieldNames, query, values)}`;
 }

@@ -12,6 +12,7 @@ import { hasAccess, users } from '@compliance/domain/users/user';
 import { type Worker, workers } from '@compliance/domain/workers/worker';
 import { loadOrganisation, type Reading } from '../context';
 import { inBatches } from '../records/list';
+import { inSlices } from '../records/slices';
 
 export const readBatchSize = 5000;
 /** A whole worker is about a hundred times as large as the fields that identify a record. */
@@ -80,8 +81,8 @@ export function loadExistingRecords(
 
 export async function loadWorkers({ tx }: Pick<Reading, 'tx'>, ids: readonly string[]): Promise<Worker[]> {
   const loaded: Worker[] = [];
-  for (let start = 0; start < ids.length; start += workerBatchSize) {
-    loaded.push(...(await tx.find(workers, { where: oneOf('id', ids.slice(start, start + workerBatchSize)) })));
+  for (const batchIds of inSlices(ids, workerBatchSize)) {
+    loaded.push(...(await tx.find(workers, { where: oneOf('id', batchIds) })));
   }
   return loaded;
 }

@@ -1,6 +1,7 @@
 import type { Filter } from '@compliance/domain/records/filter';
 import { workers } from '@compliance/domain/workers/worker';
 import type { Reader } from '../ports/store';
+import { inSlices } from '../records/slices';
 
 // What the save path derives from a worker also holds on the days since their last change. A past day's answer therefore
 // comes from the store for most workers, and is recomputed only for the rest.
@@ -20,9 +21,6 @@ export async function partitionWorkers<T>(tx: Reader, recomputedFilter: Filter, 
     ]);
     if (laterCount !== recomputedWorkers.length) continue;
     const ids = recomputedWorkers.map(({ id }) => id);
-    const idBatches = Array.from({ length: Math.ceil(ids.length / batchSize) }, (_, index) =>
-      ids.slice(index * batchSize, (index + 1) * batchSize),
-    );
-    return { idBatches, storedResult };
+    return { idBatches: [...inSlices(ids, batchSize)], storedResult };
   }
 }

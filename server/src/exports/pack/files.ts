@@ -2,10 +2,11 @@ import { type Document, documents } from '@compliance/domain/documents/document'
 import type { FileFault, FileProblem } from '@compliance/domain/exports/export';
 import { fileKeyOf } from '../../documents/commands';
 import { loadAhead } from '../../records/prefetch';
+import { inSlices } from '../../records/slices';
 import { startFileIndex } from './file-index';
 import { filePath } from './layout';
 import type { PackLog } from './log';
-import { inSlices, type Pack, recordsLikeOneFile, recordsWithIds } from './pack';
+import { type Pack, recordsLikeOneFile, recordsWithIds } from './pack';
 import { readRecordBatches } from './record-batches';
 
 const maxListedProblemCount = 200;

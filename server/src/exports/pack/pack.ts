@@ -37,10 +37,6 @@ export interface Pack extends PackInput {
 /** A file takes about as long as this many records. */
 export const recordsLikeOneFile = 5;
 
-export function* inSlices<T>(items: readonly T[], size = 100): Generator<T[]> {
-  for (let start = 0; start < items.length; start += size) yield items.slice(start, start + size);
-}
-
 /** In the order of the ids. */
 export async function recordsWithIds<R extends BaseRecord>(
   { reading }: Pack,
