@@ -6,6 +6,7 @@ import { pipeline } from 'node:stream/promises';
 import { unavailable } from '@compliance/domain/records/problem';
 import { isId } from '@compliance/domain/records/schemas';
 import type { FileKey, FileStore } from '../src/ports/file-store';
+import { createFileWriter } from './file-writer';
 
 const getErrorCode = (error: unknown) => (error as NodeJS.ErrnoException).code ?? '';
 
@@ -24,7 +25,6 @@ function ignoreMissingFile(error: unknown): undefined {
 }
 
 const largeReads = { highWaterMark: 256 * 1024 };
-const writeBufferBytes = 1024 * 1024;
 
 /** Creates `root` if necessary, and returns its file store. */
 export async function volumeFileStore(root: string): Promise<FileStore> {
@@ -42,12 +42,17 @@ export function createFileStore(root: string): FileStore {
   };
 
   return {
-    async receive(bytes, { isTemporary = false } = {}) {
+    async receive(bytes, { isTemporary = false, onWritten } = {}) {
       const path = join(incoming, randomUUID());
       const discard = () => rm(path, { force: true });
       try {
         const file = await open(path, 'wx', 0o600);
-        await pipeline(bytes, file.createWriteStream({ highWaterMark: writeBufferBytes, flush: !isTemporary }));
+        try {
+          await pipeline(bytes, createFileWriter(file, onWritten));
+          if (!isTemporary) await file.sync();
+        } finally {
+          await file.close();
+        }
       } catch (error) {
         await discard();
         throw mapVolumeError(error);

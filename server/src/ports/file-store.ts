@@ -22,6 +22,8 @@ export interface ReceivedFile {
 export interface ReceiveOptions {
   /** The file will be read back and discarded, never kept, so it need not be flushed to disk. */
   isTemporary?: boolean;
+  /** Called with each chunk once the store no longer needs it. */
+  onWritten?(chunk: Uint8Array): void;
 }
 
 export interface FileStore {
