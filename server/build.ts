@@ -12,6 +12,7 @@ await build({
     main: 'main.ts',
     admin: 'admin.ts',
     'bag-worker': 'bag-worker.ts',
+    'formatter-worker': 'formatter-worker.ts',
     'import-worker': 'src/imports/worker.ts',
   },
   outdir: 'dist',

@@ -7,6 +7,7 @@ import { systemClock } from './adapters/system-clock';
 import { createFileStore, volumeFileStore } from './adapters/volume';
 import type { Settings } from './settings';
 import { startBagThread } from './src/exports/bag/thread';
+import { startFormatterThread } from './src/exports/formatter/thread';
 import { arrived } from './src/integrity/files';
 import type { FileStore } from './src/ports/file-store';
 import type { Store } from './src/ports/store';
@@ -14,6 +15,7 @@ import type { Parts } from './src/services';
 
 /** This module runs from server/dist. */
 const bagWorkerUrl = new URL('bag-worker.js', import.meta.url);
+const formatterWorkerUrl = new URL('formatter-worker.js', import.meta.url);
 
 export const rethrowForSetting = (setting: string) => (error: Error & { code?: string }) => {
   throw new Error(`${setting} cannot be used: ${error.message || error.code}`);
@@ -52,5 +54,6 @@ export async function openParts(settings: Settings, { skipSetup = false } = {}):
     files,
     store,
     createBag: (wallClock) => startBagThread(bagWorkerUrl, { filesDir: settings.filesDir, wallClock }),
+    createPackFormatter: (options) => startFormatterThread(formatterWorkerUrl, options),
   };
 }

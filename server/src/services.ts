@@ -2,6 +2,7 @@ import type { CreateBag } from './ports/bag';
 import type { Clock } from './ports/clock';
 import type { FileStore } from './ports/file-store';
 import type { Mailer } from './ports/mailer';
+import type { CreatePackFormatter } from './ports/pack-formatter';
 import type { Store } from './ports/store';
 import { createSigner, type Signer } from './signer';
 
@@ -18,6 +19,8 @@ export interface Parts {
   importWorkerUrl?: URL;
   /** Starts an audit pack's bag in `files`. By default it is written on the main thread. */
   createBag?: CreateBag;
+  /** Starts the formatter of an audit pack's log entries. By default it runs on the main thread. */
+  createPackFormatter?: CreatePackFormatter;
 }
 
 export interface Services extends Parts {

@@ -1,5 +1,6 @@
 import type { ChainHead } from '@compliance/domain/audit-log/chain';
-import type { NumberedEntry, Queries } from '../../src/ports/queries';
+import { eventActions } from '@compliance/domain/audit-log/entry';
+import type { ChainLines, NumberedEntry, Queries } from '../../src/ports/queries';
 import { createAggregateQueries } from './aggregates';
 import { namesOf } from './names';
 import type { Run } from './session';
@@ -12,9 +13,18 @@ export const namedQueries = (run: Run): Queries => ({
   findNumberedEntries: (recordIds) =>
     run<NumberedEntry>(
       `SELECT at, entity, entity_id AS "entityId", action, body, salt, (SELECT seq FROM log_chain WHERE id = entry.id)
-       FROM audit_log entry WHERE entity_id = ANY($1)`,
-      [recordIds],
+       FROM audit_log entry WHERE entity_id = ANY($1) AND action <> ALL($2)`,
+      [recordIds, Object.keys(eventActions)],
     ),
+
+  async readChainLines(afterSeq, limit) {
+    const [batch] = await run<ChainLines>(
+      `SELECT string_agg(seq || ' ' || digest || ' ' || link || E'\\n', '' ORDER BY seq) AS lines, max(seq) AS "lastSeq"
+       FROM (SELECT seq, digest, link FROM log_chain WHERE seq > $1 ORDER BY seq LIMIT $2) links HAVING count(*) > 0`,
+      [afterSeq, limit],
+    );
+    return batch;
+  },
 
   async searchWords(collection, ids) {
     const { table, searched } = namesOf(collection);

@@ -200,26 +200,32 @@ describeApi('an audit export', (t) => {
     expect(transactionCount).toBe(0);
   });
 
-  test('leaves nothing behind when the disk fills, and succeeds once there is room', async () => {
-    const { receive } = t.services.files;
-    t.services.files.receive = (bytes) =>
-      receive(
-        (async function* () {
-          for await (const chunk of bytes) {
-            if (chunk.includes('Entry number')) throw Object.assign(new Error('full'), { code: 'ENOSPC' });
-            yield chunk;
-          }
-        })(),
-      );
-    const { id } = await t.admin.create('/exports', { ...year, modules: ['tasks'] });
-    await t.settle();
-    t.services.files.receive = receive;
-    expect(await t.admin.read(`/exports/${id}`)).toMatchObject({ status: 'queued' });
-    expect(await readdir(join(t.filesDir, 'incoming'))).toEqual([]);
-    await t.hurry();
-    await t.settle();
-    expect(await t.admin.read(`/exports/${id}`)).toMatchObject({ status: 'ready' });
-  });
+  test.each([
+    ['a draft', true],
+    ['the ZIP', false],
+  ])(
+    'leaves nothing behind when the disk fills under %s, and succeeds once there is room',
+    async (_name, failDrafts) => {
+      const { receive } = t.services.files;
+      t.services.files.receive = (bytes, { isTemporary = false }) =>
+        receive(
+          (async function* () {
+            for await (const chunk of bytes) {
+              if (isTemporary === failDrafts) throw Object.assign(new Error('full'), { code: 'ENOSPC' });
+              yield chunk;
+            }
+          })(),
+        );
+      const { id } = await t.admin.create('/exports', { ...year, modules: ['tasks'] });
+      await t.settle();
+      t.services.files.receive = receive;
+      expect(await t.admin.read(`/exports/${id}`)).toMatchObject({ status: 'queued' });
+      expect(await readdir(join(t.filesDir, 'incoming'))).toEqual([]);
+      await t.hurry();
+      await t.settle();
+      expect(await t.admin.read(`/exports/${id}`)).toMatchObject({ status: 'ready' });
+    },
+  );
 
   test('waits its turn when others are being built', async () => {
     await Promise.all([1, 2, 3, 4].map(() => t.admin.create('/exports', { ...year, modules: ['tasks'] })));

@@ -11,6 +11,7 @@ import type { Bag } from '../ports/bag';
 import type { FileKey } from '../ports/file-store';
 import type { Reader } from '../ports/store';
 import { defineRuns } from '../runs';
+import { createLocalFormatter } from './formatter/formatter';
 
 export const getPackKey = ({ orgId, id }: AuditExport): FileKey => ({ area: 'exports', orgId, id });
 
@@ -28,6 +29,7 @@ export const exportRuns = defineRuns(auditExports, async (services, { run, repor
   // Most servers seldom build a pack, so its code and libraries are loaded on first use.
   const [{ buildPack }, { ZippedBag }] = await Promise.all([import('./pack/build'), import('./bag/zipped-bag')]);
   const { store, files, clock, createBag = (wallClock) => new ZippedBag(files, wallClock) } = services;
+  const { createPackFormatter = createLocalFormatter } = services;
   const takenAt = clock.now();
   let bag: Bag | undefined;
   try {
@@ -35,7 +37,8 @@ export const exportRuns = defineRuns(auditExports, async (services, { run, repor
       const context = await loadPackContext(tx, run, takenAt);
       if (!context) return undefined;
       bag = createBag(wallClockOf(takenAt, context.organisation.timeZone));
-      return { bag, maker: context.maker, outcome: await buildPack({ ...context, files, bag, order: run, report }) };
+      const outcome = await buildPack({ ...context, files, bag, createPackFormatter, order: run, report });
+      return { bag, maker: context.maker, outcome };
     });
     await finish(async (work) => {
       if (!result) return { status: 'failed' };

@@ -16,7 +16,7 @@ import { describeListParams } from '../records/list';
 import { asAtParam, readingAsAt } from '../records/load';
 import { loadBatchesAhead } from '../records/load-batches';
 import { listedRecords } from '../records/routes';
-import { namerFor } from './names';
+import { createNamer } from './names';
 import { offer } from './offers';
 import { TextBuffer } from './text-buffer';
 
@@ -34,13 +34,13 @@ function readList(ctx: Reading, register: Register, { asAt, deleted, ...params }
 }
 
 async function* generateCsv(register: Register, { reading, where, sort }: ReturnType<typeof readList>) {
-  const [columns, namer] = [registerColumns(register), await namerFor(reading)];
+  const [columns, namer] = [registerColumns(register), await createNamer(reading)];
   const fields = [...listReadableFields(register.fields).map(([name]) => name), 'createdAt', 'updatedAt', sort.field];
   yield csvHeadOf(columns);
   const query = { where, sort, fields, asAt: reading.asAt, limit: batchSize };
   const batches = loadBatchesAhead(reading.tx, register, query, async (records) => ({
     records,
-    naming: await namer(register.own, records),
+    naming: await namer.loadNaming({ fields: register.own, rows: records }),
   }));
   const buffer = new TextBuffer();
   for await (const { records, naming } of batches) {

@@ -57,23 +57,40 @@ function collectIds(idsByRegister: Map<Register, Set<string>>, fields: Fields, r
   }
 }
 
-/** Answers the names of all that some rows point to. */
-export type Namer = (fields: Fields, rows: readonly object[]) => Promise<Naming>;
+export interface RowNaming extends Naming {
+  /** The titles of the records and documents that the rows refer to, by id. */
+  titles: ReadonlyMap<string, string | undefined>;
+}
+
+export const createNaming = (
+  timeZone: string,
+  userNames: ReadonlyMap<string, string>,
+  titles: RowNaming['titles'],
+): RowNaming => ({ timeZone, titles, nameOf: (id) => userNames.get(id) ?? titles.get(id) });
+
+export interface Namer {
+  userNames: ReadonlyMap<string, string>;
+  /** Loads the names of everything that the rows of `rowSets` refer to. */
+  loadNaming(...rowSets: { fields: Fields; rows: readonly object[] }[]): Promise<RowNaming>;
+}
 
 type GetTitle = (register: Register, record: BaseRecord) => string | undefined;
 
 /** Names only what the reader can see today. `getTitle` can shorten or withhold a record's name. */
-export async function namerFor({ tx, viewer, timeZone }: Reading, getTitle: GetTitle = fullTitleOf): Promise<Namer> {
-  const people = new Map((await tx.find(users, { fields: ['name'] })).map(({ id, name }) => [id, name]));
-  return async (fields, rows) => {
-    const [idsByRegister, titles] = [new Map<Register, Set<string>>(), new Map<string, string | undefined>()];
-    collectIds(idsByRegister, fields, rows);
-    await Promise.all(
-      [...idsByRegister].map(async ([register, ids]) => {
-        const where = and(oneOf('id', [...ids]), visible(register, viewer));
-        for (const record of await tx.find(register, { where })) titles.set(record.id, getTitle(register, record));
-      }),
-    );
-    return { timeZone, nameOf: (id) => people.get(id) ?? titles.get(id) };
+export async function createNamer({ tx, viewer, timeZone }: Reading, getTitle: GetTitle = fullTitleOf): Promise<Namer> {
+  const userNames = new Map((await tx.find(users, { fields: ['name'] })).map(({ id, name }) => [id, name]));
+  return {
+    userNames,
+    async loadNaming(...rowSets) {
+      const [idsByRegister, titles] = [new Map<Register, Set<string>>(), new Map<string, string | undefined>()];
+      for (const { fields, rows } of rowSets) collectIds(idsByRegister, fields, rows);
+      await Promise.all(
+        [...idsByRegister].map(async ([register, ids]) => {
+          const where = and(oneOf('id', [...ids]), visible(register, viewer));
+          for (const record of await tx.find(register, { where })) titles.set(record.id, getTitle(register, record));
+        }),
+      );
+      return createNaming(timeZone, userNames, titles);
+    },
   };
 }

@@ -11,15 +11,18 @@ import { aside, heading, notice, paragraph } from '../pdf/blocks';
 import { renderPdf } from '../pdf/render';
 import { asAtParam, load, readingAsAt } from '../records/load';
 import { describeRecord } from './describe';
-import { loadDossiers } from './dossiers';
-import { fullTitleOf, namerFor } from './names';
+import { buildDossier } from './dossiers';
+import { createNamer, fullTitleOf } from './names';
 import { offerPdf } from './pdf-offers';
+import { loadRelatedRows } from './related-rows';
 
 async function compose(ctx: Context, reading: Reading, register: Register, record: BaseRecord) {
-  const [{ name }, namer] = await Promise.all([loadOrganisation(ctx), namerFor(reading)]);
-  const { buildDossier, naming } = await loadDossiers(reading, namer, register, [record], (ids) =>
+  const [{ name }, namer] = await Promise.all([loadOrganisation(ctx), createNamer(reading)]);
+  const { naming, getEntries, getParts } = await loadRelatedRows(reading, namer, register, [record], (ids) =>
     findEntries(reading.tx, ids),
   );
+  const source = { record, entries: getEntries(record.id), partsByRegister: getParts(record.id) };
+  const dossier = buildDossier(register, source, naming);
   const title = fullTitleOf(register, record);
   const saved = `Saved by ${naming.nameOf(ctx.viewer.id)} on ${formatInstant(ctx.now, ctx.timeZone)}`;
   return {
@@ -30,7 +33,7 @@ async function compose(ctx: Context, reading: Reading, register: Register, recor
       paragraph(name, { size: 11, bold: true, colour: 'accent' }),
       aside(`${saved}. Times are those of ${ctx.timeZone}.`),
       ...(reading.asAt ? [notice('info', `As it was recorded on ${formatInstant(reading.now, ctx.timeZone)}.`)] : []),
-      ...describeRecord(visibleFields(register.own, ctx.viewer), buildDossier(record), naming),
+      ...describeRecord(visibleFields(register.own, ctx.viewer), dossier, naming),
     ],
   };
 }

@@ -6,9 +6,9 @@ export interface StoredFile {
   path: string;
 }
 
-export interface EntryOptions {
-  /** Skips compression, from which photos and PDFs gain nothing. */
-  store?: boolean;
+export interface DraftOptions {
+  /** `store` skips compression. The default is `deflate`. */
+  method?: 'store' | 'deflate';
 }
 
 export interface BagSummary {
@@ -29,11 +29,12 @@ export interface Bag {
   addFile(path: string, bytes: Uint8Array): Promise<void>;
   /** Copies the files without compression, and returns their SHA-256 hashes. Rejects if one is not in storage. */
   addStoredFiles(storedFiles: readonly StoredFile[]): Promise<string[]>;
-  /** A draft is a file that grows while others are added. A ZIP takes one file at a time, so it is buffered on disk. */
-  appendToDraft(path: string, bytes: Uint8Array): Promise<void>;
-  /** Appends each value to a draft as one line of JSON. */
-  appendJsonLines(path: string, values: readonly object[]): Promise<void>;
-  closeDraft(path: string, options?: EntryOptions): Promise<void>;
+  /**
+   * A draft is a file that grows while others are added. A ZIP takes one file at a time, so it is buffered on disk.
+   * The first call for a `path` sets its `options`.
+   */
+  appendToDraft(path: string, bytes: Uint8Array, options?: DraftOptions): Promise<void>;
+  closeDraft(path: string): Promise<void>;
   /** Writes the manifests, and `bag-info.txt` with `tags`. */
   finish(tags: Readonly<Record<string, string>>): Promise<BagSummary>;
   /** Stores the finished ZIP durably. */

@@ -30,12 +30,19 @@ export interface NumberedEntry extends Pick<SealedEntry, 'at' | 'entity' | 'enti
   seq: number | null;
 }
 
+export interface ChainLines {
+  lines: string;
+  lastSeq: number;
+}
+
 /** Queries that `Reader` cannot express. The in-memory store lacks those that only the integrity check uses. */
 export interface Queries extends AggregateQueries {
   /** Where the organisation's log ends. */
   chainHead(): Promise<ChainHead | undefined>;
-  /** The log entries about these records, in no order. */
+  /** The log entries about these records, in no order. Omits sign-ins, downloads and exports. */
   findNumberedEntries(recordIds: readonly string[]): Promise<NumberedEntry[]>;
+  /** Up to `limit` links after `afterSeq`, as lines of `seq digest link`. Undefined at the end of the chain. */
+  readChainLines(afterSeq: number, limit: number): Promise<ChainLines | undefined>;
   /** The words by which each of these rows is found, as they are stored. */
   searchWords(collection: Collection, ids: readonly string[]): Promise<Map<string, string[]>>;
 }

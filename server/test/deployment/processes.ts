@@ -17,7 +17,12 @@ export const buildSettings = <T extends Record<'DATABASE_URL' | 'FILES_DIR' | 'S
 
 /** Returns the arguments that an npm script passes to node, so that a child process has production's flags. */
 export const getScriptArguments = (script: 'start' | 'admin') =>
-  manifest.scripts[script].replace(/^(exec )?node /, '').split(' ');
+  manifest.scripts[script].replace(/^.*?node /, '').split(' ');
+
+/** The environment variables that `npm start` sets. */
+export const startVariables: Record<string, string> = Object.fromEntries(
+  Array.from(manifest.scripts.start.matchAll(/\b([A-Z_]+)=(\S+)/g), ([, name, value]) => [name, value]),
+);
 
 /** Runs node in the repository's root, with no environment variable but those in `env`. */
 export function spawnNode(nodeArguments: readonly string[], env: NodeJS.ProcessEnv) {

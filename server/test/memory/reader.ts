@@ -1,10 +1,11 @@
-import { logChain, sealedLog } from '@compliance/domain/audit-log/chain';
+import { logChain } from '@compliance/domain/audit-log/chain';
 import { organisations } from '@compliance/domain/organisation/organisation';
-import { everything, oneOf } from '@compliance/domain/records/filter';
+import { atLeast, everything } from '@compliance/domain/records/filter';
 import { pick } from '@compliance/domain/records/input';
 import { comparePositions, matches, positionOf } from '@compliance/domain/records/matching';
 import { users } from '@compliance/domain/users/user';
 import { signIns } from '../../src/accounts/sign-ins';
+import { findEntries } from '../../src/audit-log/histories';
 import { createAggregateQueries } from './aggregates';
 
 export const copy = (value) => JSON.parse(JSON.stringify(value));
@@ -22,12 +23,22 @@ export class MemoryReader {
 
   /** The other named queries exist only on PostgreSQL. */
   get queries() {
-    return { ...createAggregateQueries(this), findNumberedEntries: (ids) => this.findNumberedEntries(ids) };
+    return {
+      ...createAggregateQueries(this),
+      findNumberedEntries: (ids) => this.findNumberedEntries(ids),
+      readChainLines: (afterSeq, limit) => this.readChainLines(afterSeq, limit),
+    };
   }
 
   async findNumberedEntries(recordIds) {
-    const entries = await this.find(sealedLog, { where: oneOf('entityId', recordIds) });
+    const entries = await findEntries(this, recordIds);
     return entries.map((entry) => ({ ...entry, seq: this.table(logChain).get(entry.id)?.seq ?? null }));
+  }
+
+  async readChainLines(afterSeq, limit) {
+    const links = await this.find(logChain, { where: atLeast('seq', afterSeq + 1), sort: { field: 'seq' }, limit });
+    const lines = links.map(({ seq, digest, link }) => `${seq} ${digest} ${link}\n`).join('');
+    return links.length > 0 ? { lines, lastSeq: links.at(-1).seq } : undefined;
   }
 
   table({ name }) {

@@ -1,7 +1,8 @@
 import type { Transform } from 'node:stream';
 import type { FileStore, ReceivedFile, ReceiveOptions } from '../../ports/file-store';
+import { freeBytes } from '../byte-ownership';
 
-/** Receives the output of `stream` into the file store. */
+/** Receives the output of `stream` into the file store, and frees each chunk once it is written. */
 export class WorkingFile {
   /** Resolves after `stream` ends. */
   readonly received: Promise<ReceivedFile>;
@@ -15,7 +16,7 @@ export class WorkingFile {
   ) {
     // `received` reports the stream's errors.
     stream.on('error', () => {});
-    this.received = files.receive(stream, options);
+    this.received = files.receive(stream, { ...options, onWritten: freeBytes });
     this.received.catch((error: unknown) => {
       this.failure = { error };
       for (const reject of this.pendingRejects) reject(error);

@@ -1,15 +1,21 @@
-import { createHash } from 'node:crypto';
 import { PassThrough } from 'node:stream';
 import { isUint8Array } from 'node:util/types';
+import { createDeflateRaw, deflateRawSync } from 'node:zlib';
 import { type FileContent, readFiles } from '../../documents/read-files';
-import type { Bag, BagSummary, EntryOptions, StoredFile } from '../../ports/bag';
+import type { Bag, BagSummary, DraftOptions, StoredFile } from '../../ports/bag';
 import type { FileKey, FileStore } from '../../ports/file-store';
-import { TextBuffer } from '../text-buffer';
+import { freeBytes } from '../byte-ownership';
+import { Checksums } from './checksums';
 import { manifestPaths } from './manifest-paths';
 import { WorkingFile } from './working-file';
-import { ZipArchive } from './zip-archive';
+import { ZipArchive, type ZipEntry } from './zip-archive';
 
-const maxBufferedDraftBytes = 1024 * 1024;
+const zlibOptions = { level: 1, chunkSize: 64 * 1024 };
+
+/** A draft is compressed as it grows, so that little work is left when it is closed. */
+interface Draft extends Pick<ZipEntry, 'method' | 'checksums'> {
+  file: WorkingFile;
+}
 
 /** Sorted by path, because files that are added concurrently arrive in no fixed order. */
 const formatManifest = (hashesByPath: ReadonlyMap<string, string>) =>
@@ -23,9 +29,9 @@ const formatTags = (tags: Readonly<Record<string, string>>) =>
     .map(([label, value]) => `${label}: ${value.replace(/[\s\p{Cc}]+/gu, ' ')}\n`)
     .join('');
 
-async function* observeChunks(chunks: AsyncIterable<Uint8Array>, onChunk: (chunk: Uint8Array) => void) {
-  for await (const chunk of chunks) {
-    onChunk(chunk);
+async function* measureContent(content: FileContent, checksums: Checksums) {
+  for await (const chunk of isUint8Array(content) ? [content] : content) {
+    checksums.addChunk(chunk);
     yield chunk;
   }
 }
@@ -33,11 +39,10 @@ async function* observeChunks(chunks: AsyncIterable<Uint8Array>, onChunk: (chunk
 /** Writes a bag on the current thread. */
 export class ZippedBag implements Bag {
   private readonly archive: ZipArchive;
-  private readonly drafts = new Map<string, WorkingFile>();
+  private readonly drafts = new Map<string, Draft>();
   private readonly draftCopies: Promise<void>[] = [];
   private readonly payloadHashes = new Map<string, string>();
   private readonly tagHashes = new Map<string, string>();
-  private readonly lineBuffer = new TextBuffer();
   private payloadBytes = 0;
   private isDisposed = false;
 
@@ -49,32 +54,32 @@ export class ZippedBag implements Bag {
   }
 
   async addFile(path: string, bytes: Uint8Array): Promise<void> {
-    await this.addEntry(path, bytes);
+    await this.addBytes(path, bytes);
   }
 
   async addStoredFiles(storedFiles: readonly StoredFile[]): Promise<string[]> {
     const hashes: string[] = [];
     for await (const { item, content } of readFiles(this.files, storedFiles, ({ key }) => key)) {
       if (!content) throw new Error(`File ${item.key.id} is not in storage.`);
-      hashes.push(await this.addEntry(item.path, content, { store: true }));
+      const checksums = new Checksums();
+      const chunks = measureContent(content, checksums);
+      hashes.push(await this.addEntry({ path: item.path, method: 'store', chunks, checksums }));
     }
     return hashes;
   }
 
-  async appendToDraft(path: string, bytes: Uint8Array): Promise<void> {
-    const draft = this.openDraft(path);
-    await draft.runWrite((callback) => draft.stream.write(bytes, callback));
+  async appendToDraft(path: string, bytes: Uint8Array, options?: DraftOptions): Promise<void> {
+    const { file, method, checksums } = this.openDraft(path, options);
+    checksums.addChunk(bytes);
+    await file.runWrite((callback) => file.stream.write(bytes, callback));
+    // Uncompressed bytes are still on their way to `file`, which frees them.
+    if (method === 'deflate') freeBytes(bytes);
   }
 
-  appendJsonLines(path: string, values: readonly object[]): Promise<void> {
-    for (const value of values) this.lineBuffer.append(`${JSON.stringify(value)}\n`);
-    return this.appendToDraft(path, this.lineBuffer.takeBytes());
-  }
-
-  async closeDraft(path: string, options?: EntryOptions): Promise<void> {
-    const draft = this.openDraft(path);
-    draft.stream.end();
-    const copy = this.addEntry(path, draft.readChunks(), options).then(() => draft.discard());
+  async closeDraft(path: string): Promise<void> {
+    const { file, method, checksums } = this.openDraft(path);
+    file.stream.end();
+    const copy = this.addEntry({ path, method, chunks: file.readChunks(), checksums }).then(() => file.discard());
     // Prevents an unhandled rejection before `finish` awaits it.
     copy.catch(() => {});
     this.draftCopies.push(copy);
@@ -82,7 +87,7 @@ export class ZippedBag implements Bag {
 
   async finish(tags: Readonly<Record<string, string>>): Promise<BagSummary> {
     await Promise.all(this.draftCopies);
-    const addText = (path: string, text: string) => this.addEntry(path, Buffer.from(text));
+    const addText = (path: string, text: string) => this.addBytes(path, Buffer.from(text));
     const ownTags = {
       'Bagging-Date': this.wallClock.slice(0, 10),
       'Payload-Oxum': `${this.payloadBytes}.${this.payloadHashes.size}`,
@@ -101,36 +106,40 @@ export class ZippedBag implements Bag {
 
   async dispose(): Promise<void> {
     this.isDisposed = true;
-    await Promise.all([this.archive, ...this.drafts.values()].map((file) => file.discard()));
+    const draftFiles = [...this.drafts.values()].map(({ file }) => file);
+    await Promise.all([this.archive.output, ...draftFiles].map((file) => file.discard()));
   }
 
-  private openDraft(path: string): WorkingFile {
+  private openDraft(path: string, { method = 'deflate' }: DraftOptions = {}): Draft {
     // When one of several concurrent writers fails, the others can still be running.
     if (this.isDisposed) throw new Error(`Cannot write ${path} to a disposed bag.`);
     let draft = this.drafts.get(path);
     if (!draft) {
-      const stream = new PassThrough({ highWaterMark: maxBufferedDraftBytes });
-      draft = new WorkingFile(this.files, stream, { isTemporary: true });
+      const stream = method === 'deflate' ? createDeflateRaw(zlibOptions) : new PassThrough();
+      draft = { file: new WorkingFile(this.files, stream, { isTemporary: true }), method, checksums: new Checksums() };
       this.drafts.set(path, draft);
     }
     return draft;
   }
 
-  /** Returns the SHA-256 of `content`. */
-  private async addEntry(path: string, content: FileContent, options: EntryOptions = {}): Promise<string> {
-    const isPayload = path.startsWith('data/');
-    const hashesByPath = isPayload ? this.payloadHashes : this.tagHashes;
-    const hash = createHash('sha256');
-    const measureChunk = (chunk: Uint8Array) => {
-      hash.update(chunk);
-      if (isPayload) this.payloadBytes += chunk.length;
-    };
-    if (isUint8Array(content)) {
-      measureChunk(content);
-      await this.archive.addBytes(path, content, options);
-    } else await this.archive.addStream(path, observeChunks(content, measureChunk), options);
-    const sha256 = hash.digest('hex');
-    hashesByPath.set(path, sha256);
+  /** Returns the SHA-256 of `bytes`. */
+  private addBytes(path: string, bytes: Uint8Array): Promise<string> {
+    const checksums = new Checksums();
+    checksums.addChunk(bytes);
+    const chunks = [deflateRawSync(bytes, zlibOptions)];
+    freeBytes(bytes);
+    return this.addEntry({ path, method: 'deflate', chunks, checksums });
+  }
+
+  /** Returns the SHA-256 of the entry's content. */
+  private async addEntry(entry: ZipEntry): Promise<string> {
+    await this.archive.addEntry(entry);
+    const { path, checksums } = entry;
+    const sha256 = checksums.finishSha256();
+    if (path.startsWith('data/')) {
+      this.payloadHashes.set(path, sha256);
+      this.payloadBytes += checksums.sizeBytes;
+    } else this.tagHashes.set(path, sha256);
     return sha256;
   }
 }

@@ -1,5 +1,5 @@
 import { registers } from '@compliance/domain/registers';
-import { fullTitleOf, namerFor } from '../names';
+import { createNamer, fullTitleOf } from '../names';
 import { planFiles, writeFiles } from './files';
 import { writeIndex, writeReport } from './front';
 import { type PackLog, startLog } from './log';
@@ -28,7 +28,7 @@ async function preparePack(input: PackInput): Promise<Pack> {
   const filePaths: Pack['filePaths'] = new Map();
   const faults: Pack['faults'] = new Map();
   const isInPack = (id: string) => survey.pageOf.has(id) || filePaths.has(id) || faults.has(id);
-  const namer = await namerFor(reading, (register, record) =>
+  const namer = await createNamer(reading, (register, record) =>
     isInPack(record.id) ? fullTitleOf(register, record) : getExcludedTitle(order, register, record),
   );
   const totalWork = survey.recordCount + survey.documentIds.length * recordsLikeOneFile;
@@ -37,6 +37,7 @@ async function preparePack(input: PackInput): Promise<Pack> {
     ...input,
     survey,
     namer,
+    formatter: input.createPackFormatter({ timeZone: reading.timeZone, userNames: namer.userNames }),
     filePaths,
     faults,
     hrefOf(id) {
@@ -50,16 +51,20 @@ async function preparePack(input: PackInput): Promise<Pack> {
   };
 }
 
+async function writeFilesAndRegisters(pack: Pack, log: PackLog) {
+  await planFiles(pack, log);
+  return Promise.all([writeFiles(pack), writeRegisters(pack, log)]);
+}
+
 /** Writes a whole pack from one snapshot into `input.bag`, and finishes the bag. */
 export async function buildPack(input: PackInput) {
   const pack = await preparePack(input);
   const { survey, bag, organisation, order } = pack;
   const log = startLog(pack);
-  await planFiles(pack, log);
-  const [problems, written] = await Promise.all([writeFiles(pack), writeRegisters(pack, log)]);
-  const contents = { registers: written, problems, standards: await writeStandards(pack), log: await log.close() };
+  const [problems, written] = await writeFilesAndRegisters(pack, log).finally(() => pack.formatter.dispose());
+  const contents = { registers: written, problems, standards: await writeStandards(pack), log: await log.getSummary() };
+  await Promise.all([log.close(contents.log.head), writeReport(pack, contents)]);
   pack.report(0.95);
-  await writeReport(pack, contents);
   await writeIndex(pack, contents);
   return {
     ...(await bag.finish({ 'Source-Organization': organisation.name, 'External-Identifier': order.id })),

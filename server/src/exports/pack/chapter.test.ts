@@ -3,7 +3,7 @@ import { startChapter } from './chapter';
 
 function buildBlocks({ recordCount, textLength }) {
   const chapter = startChapter(conflicts, recordCount);
-  for (let index = 0; index < recordCount; index++) chapter.add({ kind: 'actual' }, ['a'.repeat(textLength)], []);
+  for (let index = 0; index < recordCount; index++) chapter.addRecord({ kind: 'actual' }, ['a'.repeat(textLength)]);
   return chapter.blocks();
 }
 

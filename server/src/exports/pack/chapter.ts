@@ -21,7 +21,7 @@ export function startChapter(register: Register, count: number) {
   const isListable = () => count <= reportLimits.listed && listedLength <= reportLimits.charactersListed;
   const fitsInFull = () => count <= reportLimits.inFull && characters <= reportLimits.charactersInFull;
 
-  function add(record: BaseRecord, summaryRow: Cell[], recordBlocks: readonly Content[]): void {
+  function addRecord(record: BaseRecord, summaryRow: Cell[]): void {
     if (record.deletedAt) deleted += 1;
     for (const { field, counts } of record.deletedAt ? [] : tallies) {
       const value = String(valueAt(record, field));
@@ -31,10 +31,12 @@ export function startChapter(register: Register, count: number) {
       listedLength += JSON.stringify(summaryRow).length;
       listed.push(summaryRow);
     }
-    if (reportedInFull && fitsInFull()) {
-      characters += JSON.stringify(recordBlocks).length;
-      inFull.push(...recordBlocks);
-    }
+  }
+
+  function addBlocks(recordBlocks: readonly Content[]): void {
+    if (!fitsInFull()) return;
+    characters += JSON.stringify(recordBlocks).length;
+    inFull.push(...recordBlocks);
   }
 
   function whatIsLeftOut(): string | undefined {
@@ -75,5 +77,5 @@ export function startChapter(register: Register, count: number) {
     ];
   }
 
-  return { add, blocks };
+  return { addRecord, addBlocks, blocks, needsBlocks: Boolean(reportedInFull) && fitsInFull() };
 }

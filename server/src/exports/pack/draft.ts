@@ -1,4 +1,4 @@
-import type { Bag, EntryOptions } from '../../ports/bag';
+import type { Bag } from '../../ports/bag';
 import { TextBuffer } from '../text-buffer';
 
 /** Starts a text file of the bag that grows while others are added. */
@@ -15,6 +15,6 @@ export function createDraft(bag: Bag, path: string, header = '') {
     /** Buffers `text` in memory, until `flush` or `close`. */
     append: (text: string) => buffer.append(text),
     flush,
-    close: (options?: EntryOptions) => flush().then(() => bag.closeDraft(path, options)),
+    close: () => flush().then(() => bag.closeDraft(path)),
   };
 }

@@ -84,7 +84,7 @@ export function startFileIndex(pack: Pack) {
         .filter(({ recordId }) => survey.pageOf.has(recordId))
         .sort((a, b) => (a.recordId < b.recordId ? -1 : 1));
       const getHolders = groupRows(holders, ({ documentId }) => documentId);
-      const naming = await namer(pick(documentHolders.fields, ['recordId']), holders);
+      const naming = await namer.loadNaming({ fields: pick(documentHolders.fields, ['recordId']), rows: holders });
       const entries = documents.map((document) => buildIndexEntry(pack, document, getHolders(document.id), naming));
       for (const { csvLine } of entries) csv.append(csvLine);
       await csv.flush();

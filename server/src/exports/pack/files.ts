@@ -7,7 +7,7 @@ import { startFileIndex } from './file-index';
 import { filePath } from './layout';
 import type { PackLog } from './log';
 import { type Pack, recordsLikeOneFile, recordsWithIds } from './pack';
-import { readRecordBatches } from './record-batches';
+import { readRecordBatches, splitIntoBatches } from './record-batches';
 
 const maxListedProblemCount = 200;
 
@@ -20,16 +20,15 @@ async function findAbsenceReason({ files }: Pack, document: Document): Promise<F
 /** Assigns a path to each stored file, so that pages can link to it before it is copied, and logs each document. */
 export async function planFiles(pack: Pack, log: PackLog): Promise<void> {
   let fileNumber = 0;
-  for await (const batch of readRecordBatches(pack, documents, inSlices(pack.survey.documentIds))) {
+  for await (const batch of readRecordBatches(pack, documents, splitIntoBatches(pack.survey.documentIds))) {
     const faults = await Promise.all(batch.records.map((document) => findAbsenceReason(pack, document)));
     for (const [index, document] of batch.records.entries()) {
       const fault = faults[index];
       fileNumber += 1;
       if (fault) pack.faults.set(document.id, fault);
       else pack.filePaths.set(document.id, filePath(fileNumber, document));
-      log.add(documents, batch.buildDossier(document), batch);
     }
-    await log.flush();
+    await log.addBatch(batch);
   }
 }
 

@@ -74,8 +74,23 @@ function renderBlock(block: Content, root: string): string {
   }
 }
 
-export function startPage({ bag, organisation, order }: Pack, path: string, title: string) {
-  const root = '../'.repeat(path.split('/').length - 1);
+const getRelativeRoot = (pagePath: string) => '../'.repeat(pagePath.split('/').length - 1);
+
+/** Appends the markup of `blocks`, with links that are relative to the page at `pagePath`. */
+export function appendBlocks(html: TextBuffer, pagePath: string, blocks: readonly Content[]): void {
+  const root = getRelativeRoot(pagePath);
+  for (const block of blocks) html.append(`${renderBlock(block, root)}\n`);
+}
+
+/** `trailingHtml` is markup from `appendBlocks`, and follows `blocks`. */
+export function writePage(
+  { bag, organisation, order }: Pack,
+  path: string,
+  title: string,
+  blocks: readonly Content[],
+  trailingHtml: Uint8Array = new Uint8Array(),
+): Promise<void> {
+  const root = getRelativeRoot(path);
   const html = new TextBuffer();
   html.append(`<!doctype html>
 <html lang="en-AU">
@@ -88,21 +103,8 @@ export function startPage({ bag, organisation, order }: Pack, path: string, titl
 <main>
 ${renderBlock(heading(1, title), root)}
 `);
-  return {
-    add(blocks: readonly Content[]): void {
-      for (const block of blocks) html.append(`${renderBlock(block, root)}\n`);
-    },
-    async close(): Promise<void> {
-      html.append('</main>\n</html>\n');
-      await bag.addFile(path, html.takeBytes());
-    },
-  };
-}
-
-export function writePage(pack: Pack, path: string, title: string, blocks: readonly Content[]): Promise<void> {
-  const page = startPage(pack, path, title);
-  page.add(blocks);
-  return page.close();
+  appendBlocks(html, path, blocks);
+  return bag.addFile(path, Buffer.concat([html.takeBytes(), trailingHtml, Buffer.from('</main>\n</html>\n')]));
 }
 
 /** Links to the pages before and after one of several, and to the page above them. */

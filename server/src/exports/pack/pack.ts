@@ -6,6 +6,7 @@ import type { User } from '@compliance/domain/users/user';
 import type { Reading } from '../../context';
 import type { Bag } from '../../ports/bag';
 import type { FileStore } from '../../ports/file-store';
+import type { CreatePackFormatter, PackFormatter } from '../../ports/pack-formatter';
 import type { ReportProgress } from '../../runs';
 import type { Namer } from '../names';
 import type { Survey } from './survey';
@@ -15,6 +16,7 @@ export interface PackInput {
   reading: Reading;
   files: FileStore;
   bag: Bag;
+  createPackFormatter: CreatePackFormatter;
   organisation: Organisation;
   maker: User;
   order: AuditExport;
@@ -25,6 +27,7 @@ export interface PackInput {
 export interface Pack extends PackInput {
   survey: Survey;
   namer: Namer;
+  formatter: PackFormatter;
   /** Where each document's file went, once it is written. */
   filePaths: Map<string, string>;
   faults: Map<string, FileFault>;

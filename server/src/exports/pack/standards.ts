@@ -46,7 +46,7 @@ const gapsIn = ({ hrefOf }: Pack, { gaps }: ObligationReadiness): Cell =>
 async function linkedRecords(pack: Pack, register: Register, all: readonly BaseRecord[]): Promise<Content[]> {
   const records = all.filter(({ id }) => pack.hrefOf(id));
   if (records.length === 0) return [];
-  const linking = { ...(await pack.namer(register.own, records)), hrefOf: pack.hrefOf };
+  const linking = { ...(await pack.namer.loadNaming({ fields: register.own, rows: records })), hrefOf: pack.hrefOf };
   return [
     heading(2, capitalised(register.noun.many)),
     table(
@@ -63,7 +63,7 @@ async function evidenceFor(pack: Pack, obligation: Obligation, assessed: Obligat
     recordsWithIds(pack, documents, obligation.evidenceIds),
     tx.find(policies, { where: oneOf('seriesId', obligation.policyIds), sort: { field: 'title' } }),
     recordsWithIds(pack, risks, obligation.riskIds),
-    pack.namer({}, []),
+    pack.namer.loadNaming(),
   ]);
   const files = evidence.map((document) => [
     buildFileLink(pack, document),

@@ -1,0 +1,20 @@
+import { createHash } from 'node:crypto';
+import { crc32 } from 'node:zlib';
+
+/** Measures a file's content for the ZIP and for the bag's manifest. */
+export class Checksums {
+  crc = 0;
+  sizeBytes = 0;
+  private readonly hash = createHash('sha256');
+
+  addChunk(chunk: Uint8Array): void {
+    this.crc = crc32(chunk, this.crc);
+    this.sizeBytes += chunk.length;
+    this.hash.update(chunk);
+  }
+
+  /** Can be called once, after the last chunk. */
+  finishSha256(): string {
+    return this.hash.digest('hex');
+  }
+}
