@@ -12,7 +12,7 @@ import {
 } from './dates';
 import type { FieldHints, ImportContext } from './profile';
 import type { Target } from './targets';
-import { getFraction, isBlank, isPlaceholder, isSpreadsheetError, normaliseText, truncate } from './text';
+import { hasFraction, isBlank, isPlaceholder, isSpreadsheetError, normaliseText, truncate } from './text';
 
 /** A null value means that the cell is blank. */
 export type CellResult = ParseResult<Scalar | DateTimeParts | null>;
@@ -70,11 +70,12 @@ export const extractDateText = (cell: string, hints: FieldHints) => removeDateRe
 
 /** How strongly a column's unambiguous dates suggest that its ambiguous ones have the month first. */
 function assessMonthFirstEvidence(texts: readonly string[]): 'none' | 'weak' | 'strong' {
+  if (!texts.some((text) => getDateOrder(text) === 'monthFirst')) return 'none';
   const orders = texts.filter((text) => !isBlank(text)).map(getDateOrder);
   const countOrder = (expected: string) => orders.filter((order) => order === expected).length;
   const monthFirstCount = countOrder('monthFirst');
   if (monthFirstCount <= countOrder('dayFirst')) return 'none';
-  const hasOneFormat = getFraction(orders, Boolean) >= 0.7;
+  const hasOneFormat = hasFraction(orders, 0.7, Boolean);
   return monthFirstCount > 1 || hasOneFormat ? 'strong' : 'weak';
 }
 
@@ -89,7 +90,7 @@ function createDateParser(
   const suspicion = monthFirst ? 'none' : assessMonthFirstEvidence(dates);
   // A near-future year is more likely a typing error than a date a century ago, and must be reported as one.
   const maxYear = hints.isPast ? Number(today.slice(0, 4)) + 10 : undefined;
-  return memoise((cell): CellResult => {
+  return (cell) => {
     if (isEmptyFormulaDate(cell)) return blank;
     const text = extractDateText(cell, hints);
     const result = parseDateTime(text, { monthFirst, maxYear, defaultOffset });
@@ -99,7 +100,7 @@ function createDateParser(
     if (suspicion === 'strong')
       return { error: 'could be either of two dates, as others in this sheet have the month first' };
     return { ...result, notice: 'is read day first, although another date in this sheet has the month first' };
-  });
+  };
 }
 
 /** The length of the column's zero-padded numbers, if they are the majority of its numbers and all equally long. */
@@ -122,14 +123,17 @@ function findIdentifierError(text: string, paddedLength: number): string | undef
   return undefined;
 }
 
+/** Any run of whitespace within a line, other than a single space. */
+const irregularSpacing = /[^\S\n]{2,}|[^\S\n ]/g;
+
 function createTextParser({ definition, hints, spellings }: Target, { texts }: ColumnEvidence): CellParser {
   const { max, long } = definition.kind === 'text' ? definition : { max: 0, long: false };
   const paddedLength = hints.isIdentifier ? getPaddedLength(texts) : 0;
-  const getSpelling = memoise((text) => spellings.get(normaliseText(text)) ?? text);
+  const getSpelling = (text: string) => spellings.get(normaliseText(text)) ?? text;
   return (cell) => {
     const error = hints.isIdentifier ? findIdentifierError(cell, paddedLength) : undefined;
     if (error) return { error };
-    const text = long ? cell : cell.replace(/[^\S\n]+/g, ' ');
+    const text = long ? cell : cell.replace(irregularSpacing, ' ');
     if (text.length <= max) return { value: spellings.size > 0 ? getSpelling(text) : text };
     return {
       value: truncate(text, max),
@@ -172,11 +176,11 @@ function createValueParser(target: Target, evidence: ColumnEvidence, context: Im
     case 'instant':
       return createDateParser(target, evidence, context);
     case 'time':
-      return memoise(parseTimeCell);
+      return parseTimeCell;
     case 'integer':
-      return memoise((text) => parseBoundedInteger(target, text));
+      return (text) => parseBoundedInteger(target, text);
     case 'option':
-      return memoise((text) => parseOption(target, text));
+      return (text) => parseOption(target, text);
     case 'text':
       return createTextParser(target, evidence);
   }
@@ -186,7 +190,7 @@ export function createCellParser(target: Target, evidence: ColumnEvidence, conte
   const parseValue = createValueParser(target, evidence, context);
   // In prose, "None" and "N/A" are answers.
   const isProse = target.type === 'text' && !target.hints.isIdentifier;
-  return (text) => {
+  const parseCell: CellParser = (text) => {
     if (
       text === '' ||
       text === 'NULL' ||
@@ -199,4 +203,6 @@ export function createCellParser(target: Target, evidence: ColumnEvidence, conte
       ? { error: 'is an error that the spreadsheet shows in place of a value' }
       : parseValue(text);
   };
+  const hasRepeatedValues = target.type !== 'text' || target.spellings.size > 0;
+  return hasRepeatedValues ? memoise(parseCell) : parseCell;
 }

@@ -1,14 +1,17 @@
 import { extractDateText, parseInteger, parseTimeCell } from './cells';
-import { isDateText, parseDateTime, resemblesDate } from './dates';
-import { type HeadingMatch, type HeadingMatcher, hasExcludedWord } from './headings';
+import { isDateText, parseSampleDate, resemblesDate } from './dates';
+import { type HeadingMatch, type HeadingMatcher, hasExcludedWord, maxHeadingScore } from './headings';
 import type { Column } from './profile';
 import type { Target } from './targets';
-import { getFraction, isPlaceholder, normaliseText } from './text';
+import { getFraction, hasFraction, isPlaceholder, normaliseText } from './text';
 
 const minScore = 35;
 /** Above this, the heading is a synonym with no unknown word. */
 const wholeHeadingScore = 90;
 const dynamicScore = 85;
+const exportScore = 100;
+/** The weight of a heading's score where the column has no values to confirm it. */
+const emptyColumnWeight = 0.7;
 const valuesOnlyScore = 36;
 /** Values that name a field's choices are stronger evidence than a keyword or a last-resort match in a heading. */
 const choiceValuesScore = 47;
@@ -21,7 +24,7 @@ const isYesOrNo = (text: string) => /^(y|n|yes|no|true|false|x|✓|✔)$/i.test(
 
 function fitsDateTarget({ hints, latestDay, isRequired }: Target, cell: string): boolean {
   const text = extractDateText(cell, hints);
-  const day = parseDateTime(text).value?.day;
+  const day = parseSampleDate(text).value?.day;
   if (day) return isRequired || !latestDay || day <= latestDay;
   return resemblesDate(text) && !/^\d\d?\.\d\d?$/.test(text);
 }
@@ -48,7 +51,7 @@ function fitsTarget(target: Target, text: string): boolean {
 /** Weights a heading's score by how well the column's values fit the target. */
 function weightByValues(target: Target, { samples }: Column, { score, isCertain }: HeadingMatch): number {
   const values = samples.filter((text) => !isPlaceholder(text));
-  if (values.length === 0) return score * 0.7;
+  if (values.length === 0) return score * emptyColumnWeight;
   const fit = getFraction(values, (text) => fitsTarget(target, text));
   if (fit < 0.3 && !isCertain) return 0;
   const { pattern, requiresPattern } = target.hints;
@@ -65,7 +68,7 @@ function weightByValues(target: Target, { samples }: Column, { score, isCertain 
 function isRecognisedByValues(target: Target, column: Column): boolean {
   const { key, type, isRequired, definition, hints, spellings } = target;
   if (column.samples.length === 0) return false;
-  const isMostly = (predicate: (text: string) => boolean) => getFraction(column.samples, predicate) >= 0.6;
+  const isMostly = (predicate: (text: string) => boolean) => hasFraction(column.samples, 0.6, predicate);
   if (hasExcludedWord(column.heading, target)) return false;
   if (
     type === 'text' &&
@@ -111,7 +114,7 @@ function listCandidates(column: Column, { targets, matchHeading }: ColumnMatcher
       isWeak: match.isWeak,
     })),
     ...(dynamicKey
-      ? [{ index, key: dynamicKey, score: column.samples.length > 0 ? dynamicScore : dynamicScore * 0.7 }]
+      ? [{ index, key: dynamicKey, score: column.samples.length > 0 ? dynamicScore : dynamicScore * emptyColumnWeight }]
       : []),
     ...targets
       .filter((target) => isRecognisedByValues(target, column))
@@ -155,15 +158,23 @@ function rankCandidates(candidates: readonly Candidate[], targets: readonly Targ
   return [...ranked].sort((a, b) => getRankScore(b) - getRankScore(a));
 }
 
+const exportIdHeading = 'Record ID';
+
 /** The product's own CSVs use each field's label as its heading, so they need no synonyms. */
 function listExportCandidates(columns: readonly Column[], { targets }: ColumnMatcher): Candidate[] | undefined {
   const hasHeading = (text: string) => columns.some(({ heading }) => heading === text);
   const isChildFile = targets.some(({ label }) => label === 'Row ID');
-  if (!hasHeading('Record ID') || !(isChildFile || hasHeading('Last changed'))) return undefined;
+  if (!hasHeading(exportIdHeading) || !(isChildFile || hasHeading('Last changed'))) return undefined;
   return columns.flatMap(({ index, heading }) => {
     const key = heading === 'Reference' ? 'oldReference' : targets.find(({ label }) => label === heading)?.key;
-    return key ? { index, key, score: 100 } : [];
+    return key ? { index, key, score: exportScore } : [];
   });
+}
+
+/** An upper bound on the `score` that `proposeColumns` gives to columns with these headings and no samples. */
+export function getMaxProposalScore(headings: readonly string[]): number {
+  const maxColumnScore = headings.includes(exportIdHeading) ? exportScore : maxHeadingScore * emptyColumnWeight;
+  return headings.filter(Boolean).length * maxColumnScore;
 }
 
 export interface ColumnProposal {

@@ -69,8 +69,7 @@ function parseThreeParts([first = '', second = '', third = '']: string[], option
   return { error: 'is not a day in the calendar' };
 }
 
-export function parseDay(text: string, options: DateOptions): ParseResult<Day> {
-  const parts = splitDate(text);
+function parseDayParts(parts: string[], options: DateOptions): ParseResult<Day> {
   const [first = '', second = ''] = parts;
   if (parts.length === 3) return parseThreeParts(parts, options);
   if (parts.length === 2 && parts.every((part) => /^\d+$/.test(part) || getMonthNumber(part))) {
@@ -82,6 +81,8 @@ export function parseDay(text: string, options: DateOptions): ParseResult<Day> {
   if (compact) return parseThreeParts(compact.slice(1), options);
   return /^(19|20)\d\d$/.test(first) ? { error: 'is a year with no day or month' } : notADate;
 }
+
+export const parseDay = (text: string, options: DateOptions) => parseDayParts(splitDate(text), options);
 
 /** Converts a spreadsheet's fraction of a day to `HH:mm:ss`, to the nearest minute. */
 const formatDayFraction = (fraction: number) =>
@@ -155,9 +156,10 @@ function parseSerial(serial: number): ParseResult<DateTimeParts> {
 export function parseDateTime(text: string, options: DateOptions = {}): ParseResult<DateTimeParts> {
   if (text.length > maxTextLength || !/\d/.test(text)) return notADate;
   if (serialPattern.test(text)) return parseSerial(Number(text));
-  const hasTime = splitDate(text).length > 3;
+  const parts = splitDate(text);
+  const hasTime = parts.length > 3;
   const groups = hasTime ? (dateThenTime.exec(text) ?? timeThenDate.exec(text))?.groups : undefined;
-  const day = parseDay(groups?.date ?? text, options);
+  const day = groups?.date ? parseDay(groups.date, options) : parseDayParts(parts, options);
   if (day.error !== undefined) return day;
   if (!groups?.time) return { value: { day: day.value } };
   const time = parseTime(groups.time);
@@ -171,10 +173,15 @@ export function parseDateTime(text: string, options: DateOptions = {}): ParseRes
 export const isEmptyFormulaDate = (text: string) =>
   /^(\d\d?[/.-]\w{1,3}[/.-](1899|190[0-5])|(1899|190[0-5])-\d\d-\d\d|00:00:00)$/.test(text);
 
-export const isDateText = (text: string) => !parseDateTime(text).error;
+const maxCachedSampleCount = 10_000;
+
+/** `parseDateTime` with its default options. Memoised, because matching tests each sample against many targets. */
+export const parseSampleDate = memoise((text) => parseDateTime(text), maxCachedSampleCount);
+
+export const isDateText = (text: string) => !parseSampleDate(text).error;
 
 /** Whether `text` is meant as a date, even an incomplete or impossible one. */
-export const resemblesDate = (text: string) => parseDateTime(text).error !== notADate.error;
+export const resemblesDate = (text: string) => parseSampleDate(text).error !== notADate.error;
 
 /** The readings under which a numeric date is valid. Undefined if the order makes no difference. */
 export function getDateOrder(text: string): 'dayFirst' | 'monthFirst' | 'ambiguous' | undefined {
@@ -187,20 +194,33 @@ export function getDateOrder(text: string): 'dayFirst' | 'monthFirst' | 'ambiguo
   return second > 12 ? 'monthFirst' : 'ambiguous';
 }
 
-const weekMs = 7 * 86_400_000;
+const dayMs = 86_400_000;
 
-/** Zone lookups are slow, so the UTC offset is cached for each week, and used unless the next week's differs. */
+/** In descending order. No zone changes its offset twice within the longest. */
+const offsetSpansInDays = [27, 9, 3, 1];
+
+/** Zone lookups are slow, so a UTC offset is reused throughout any span of days that starts and ends with it. */
 export function createInstantConverter(timeZone: string): (parts: DateTimeParts) => Instant {
-  const getOffsetMs = memoise((weekNumber) => {
-    const day = addDays('1970-01-01', Number(weekNumber) * 7);
+  const getOffsetMs = memoise((dayNumber) => {
+    const day = addDays('1970-01-01', Number(dayNumber));
     return Date.parse(day) - Date.parse(startOfDay(day, timeZone));
   });
+  /** Undefined if the offset changes during `day`. */
+  const findDayStartMs = memoise((day) => {
+    const wallClockMs = Date.parse(day);
+    for (const span of offsetSpansInDays) {
+      const firstDayNumber = Math.floor(wallClockMs / dayMs / span) * span;
+      const offsetMs = getOffsetMs(String(firstDayNumber));
+      if (offsetMs === getOffsetMs(String(firstDayNumber + span))) return wallClockMs - offsetMs;
+    }
+    return undefined;
+  });
+  const getTimeMs = memoise((time) => Date.parse(`1970-01-01T${time}Z`));
+
   return ({ day, time = '00:00:00', offset }) => {
     if (offset) return new Date(`${day}T${time}${offset}`).toISOString();
-    const wallClockMs = Date.parse(`${day}T${time}Z`);
-    const weekNumber = Math.floor(wallClockMs / weekMs);
-    const offsetMs = getOffsetMs(String(weekNumber));
-    if (offsetMs !== getOffsetMs(String(weekNumber + 1))) return atTime(day, time, timeZone);
-    return new Date(wallClockMs - offsetMs).toISOString();
+    const dayStartMs = findDayStartMs(day);
+    if (dayStartMs === undefined) return atTime(day, time, timeZone);
+    return new Date(dayStartMs + getTimeMs(time)).toISOString();
   };
 }

@@ -1,6 +1,6 @@
 import { type RowMessage, type SheetRow, wholeRowTarget } from './import';
 import type { Mapping } from './mapping';
-import type { Draft } from './profile';
+import type { Draft, UnmappedCell } from './profile';
 import { getFieldName } from './targets';
 import { quoteCell } from './text';
 
@@ -11,11 +11,13 @@ export class RowDraft implements Draft {
   sourceLabel?: string;
   /** The number of `problems` that are in optional fields. */
   clearableCount = 0;
-  private readonly rejectedKeys = new Set<string>();
-  private readonly keptKeys = new Set<string>();
+  // Most rows need neither set, so each is created on first use.
+  private rejectedKeys?: Set<string>;
+  private keptKeys?: Set<string>;
 
   constructor(
     private readonly mapping: Mapping,
+    readonly parsedKeys: readonly string[],
     private readonly row: SheetRow,
     private readonly corrections?: ReadonlyMap<string, string>,
   ) {}
@@ -32,15 +34,17 @@ export class RowDraft implements Draft {
     return this.corrections?.has(key) ?? false;
   }
 
-  listUnmappedCells() {
+  listUnmappedCells(): UnmappedCell[] {
     const { keysByColumn, columnNames } = this.mapping;
-    return this.row.cells
-      .map((text, index) => ({ index, heading: columnNames.get(index) ?? '', text }))
-      .filter(({ index, text }) => text && !keysByColumn.has(index));
+    const unmappedCells: UnmappedCell[] = [];
+    this.row.cells.forEach((text, index) => {
+      if (text && !keysByColumn.has(index)) unmappedCells.push({ index, heading: columnNames.get(index) ?? '', text });
+    });
+    return unmappedCells;
   }
 
   isRejected(key: string): boolean {
-    return this.rejectedKeys.has(key);
+    return this.rejectedKeys?.has(key) ?? false;
   }
 
   hasProblem(key: string): boolean {
@@ -52,6 +56,7 @@ export class RowDraft implements Draft {
     const text = this.getText(key);
     const sentence = `${text ? quoteCell(text) : 'The cell'} ${cause}.`;
     this.values[key] = null;
+    this.rejectedKeys ??= new Set();
     this.rejectedKeys.add(key);
     this.keepSource(key);
     if (target?.isRequired || key === 'status') {
@@ -78,6 +83,8 @@ export class RowDraft implements Draft {
   }
 
   keepSource(key: string): void {
+    if (!this.hasColumn(key)) return;
+    this.keptKeys ??= new Set();
     this.keptKeys.add(key);
   }
 
@@ -88,7 +95,7 @@ export class RowDraft implements Draft {
     const lines = this.values.otherColumns ? [this.values.otherColumns] : [];
     this.row.cells.forEach((text, index) => {
       const key = keysByColumn.get(index);
-      if (text && (key === undefined || this.keptKeys.has(key)))
+      if (text && (key === undefined || this.keptKeys?.has(key)))
         lines.push(`${prefix}${columnNames.get(index)}: ${text}`);
     });
     return lines.join('\n');

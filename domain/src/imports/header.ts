@@ -1,7 +1,6 @@
-import { type ColumnMatcher, proposeColumns } from './columns';
+import { type ColumnMatcher, getMaxProposalScore, proposeColumns } from './columns';
 import { isDateText, isEmptyFormulaDate } from './dates';
 import { maxHeadingLength } from './heading-tokens';
-import { maxHeadingScore } from './headings';
 import type { SheetRow } from './import';
 import type { Column } from './profile';
 import { getColumnLetter, isBlank, truncate } from './text';
@@ -75,9 +74,9 @@ function findHeaderIndex(rows: readonly SheetRow[], matcher: ColumnMatcher): num
   let best = { index: 0, score: 0 };
   for (const [index, row] of rows.slice(0, maxHeaderSearchRows).entries()) {
     const divisor = 1 + row.cells.filter(isDataValue).length / 2;
-    // Scoring is slow, so it is skipped for a row that cannot win.
-    if ((countFilled(row) * maxHeadingScore) / divisor <= best.score) continue;
     const cells = row.cells.map((text) => (isDataValue(text) ? '' : text));
+    // Scoring is slow, so it is skipped for a row that cannot win.
+    if (getMaxProposalScore(cells) / divisor <= best.score) continue;
     const score = scoreHeader([{ ...row, cells }], matcher) / divisor;
     if (score > best.score) best = { index, score };
   }
@@ -97,7 +96,7 @@ export function findHeader(rows: readonly SheetRow[], matcher: ColumnMatcher, he
   const headerRows = findHeaderRows(rows, matcher, headerLine);
   const lastLine = headerRows.at(-1)?.line ?? Number.POSITIVE_INFINITY;
   const dataRows = rows.filter(({ line }) => line > lastLine);
-  const fullRows = dataRows.filter((row) => countFilled(row) > 1);
+  const fullRows = dataRows.filter(({ cells }) => cells.findIndex(Boolean) < cells.findLastIndex(Boolean));
   const headings = buildHeadings(headerRows);
   const titleRows = rows.slice(0, Math.max(0, rows.indexOf(headerRows[0] as SheetRow))).slice(0, maxTitleRows);
   const sheetTitle = titleRows.flatMap(({ cells }) => cells.filter(Boolean)).join(' ');

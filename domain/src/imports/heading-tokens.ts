@@ -1,3 +1,4 @@
+import { memoise } from '../records/memoise';
 import { normaliseText, splitList } from './text';
 
 export const maxHeadingLength = 250;
@@ -73,7 +74,7 @@ const abbreviations = new Map(
   }),
 );
 
-export function tokeniseHeading(heading: string): string[] {
+function splitHeading(heading: string): string[] {
   const spaced = heading
     .slice(0, maxHeadingLength)
     .replace(
@@ -96,6 +97,11 @@ export function tokeniseHeading(heading: string): string[] {
     .map((word) => word.replace(/(?<=\w\w[^siu])s$/, ''))
     .map((word) => abbreviations.get(word) ?? word);
 }
+
+const maxCachedHeadingCount = 5000;
+
+/** Memoised, because each heading is compared with every target. */
+export const tokeniseHeading = memoise<readonly string[]>(splitHeading, maxCachedHeadingCount);
 
 /** Each list holds words that mean the same in a heading. The first is the canonical one. */
 const equivalentWords = [

@@ -1,5 +1,5 @@
 import { distance } from 'fastest-levenshtein';
-import { memoise } from '../records/memoise';
+import { memoise, memoiseByIdentity } from '../records/memoise';
 import {
   fillerWords,
   getCanonicalWord,
@@ -66,7 +66,9 @@ function listHeadingForms({ heading, subheading }: Pick<Column, 'heading' | 'sub
   ];
 }
 
-const listExcludedWords = ({ hints }: Target) => splitList(hints.excludedWords).flatMap(listCanonicalTokens);
+const listExcludedWords = memoiseByIdentity(({ hints }: Target) =>
+  splitList(hints.excludedWords).flatMap(listCanonicalTokens),
+);
 
 export function hasExcludedWord(heading: string, target: Target): boolean {
   const tokens = listCanonicalTokens(heading);

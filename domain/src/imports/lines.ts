@@ -2,7 +2,7 @@ import { isDateText, isEmptyFormulaDate, resemblesDate } from './dates';
 import type { SheetRow } from './import';
 import type { Mapping } from './mapping';
 import { isDateTarget } from './targets';
-import { getFraction, isBlank, isSpreadsheetError } from './text';
+import { getFraction, hasFraction, isBlank, isSpreadsheetError } from './text';
 
 const maxRowsPerRecord = 100;
 
@@ -76,7 +76,7 @@ function createLineClassifier(mapping: Mapping, typicalCount: number) {
     const [first = '', ...rest] = filled;
     if (filled.length === 0) return 'It has no details.';
     if (isRepeatedHeader(cells, filled.length)) return 'It repeats the headings.';
-    if (examplePattern.test(first) || getFraction(filled, (text) => examplePattern.test(text)) >= 0.5)
+    if (examplePattern.test(first) || hasFraction(filled, 0.5, (text) => examplePattern.test(text)))
       return 'It is an example.';
     if (getFraction(filled, (text) => instructionPattern.test(text)) > 0.3 && !hasTypedValue(cells))
       return 'It holds instructions.';

@@ -98,16 +98,24 @@ export interface DynamicField {
   hints: FieldHints;
 }
 
+export interface UnmappedCell {
+  index: number;
+  heading: string;
+  text: string;
+}
+
 /** One row while it is converted to a record. Keys are target keys. */
 export interface Draft {
   readonly values: Record<string, unknown>;
+  /** The keys of `values` that were parsed and not derived. Every row of a sheet has the same array. */
+  readonly parsedKeys: readonly string[];
   /** Prefixes the row's entries in `otherColumns`. */
   sourceLabel?: string;
   hasColumn(key: string): boolean;
   /** The cell's text, or the user's correction of it. */
   getText(key: string): string;
   isCorrected(key: string): boolean;
-  listUnmappedCells(): { index: number; heading: string; text: string }[];
+  listUnmappedCells(): UnmappedCell[];
   /** Whether the value was rejected, even if the user has since chosen to clear it. */
   isRejected(key: string): boolean;
   /** Whether the value was rejected and still blocks the commit. */

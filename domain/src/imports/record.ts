@@ -1,6 +1,6 @@
 import type { Scalar } from '../records/filter';
-import { memoise } from '../records/memoise';
 import { formatCount } from '../records/wording';
+import type { Day, Instant } from '../time/dates';
 import { createInstantConverter, type DateTimeParts, findHeadingOffset } from './dates';
 import { RowDraft } from './draft';
 import { maxOtherColumnsLength } from './fields';
@@ -34,30 +34,52 @@ function parseCell(draft: RowDraft, { target: { key }, parseCell, parseCorrectio
 /** A choice such as "Yes - notified 3/7" holds more than its value. */
 const hasRemark = (text: string) => /[,;:(\n]|\s[-–]\s|(\S+\s+){3}/.test(text.slice(0, 200));
 
-function validateDates(draft: RowDraft, dateTargets: readonly Target[], { context, bindings }: Mapping): void {
-  const getDay = (key: string) => (draft.values[key] as DateTimeParts | null | undefined)?.day;
-  for (const { key, hints } of dateTargets) {
-    const day = getDay(key);
-    if (day && hints.isPast && day > context.today) draft.rejectValue(key, 'is in the future');
-  }
-  for (const {
-    key,
-    hints: { notBefore = '' },
-  } of dateTargets) {
-    const [day, earliest] = [getDay(key), getDay(notBefore)];
-    if (day && earliest && day < earliest) {
-      draft.rejectValue(
-        key,
-        `is earlier than ${bindings.get(notBefore)?.target.label}, ${quoteCell(draft.getText(notBefore))}`,
-      );
-    }
-  }
+const getDay = ({ values }: RowDraft, key: string) => (values[key] as DateTimeParts | null | undefined)?.day;
+
+function rejectFutureDate(draft: RowDraft, key: string, today: Day): void {
+  const day = getDay(draft, key);
+  if (day && day > today) draft.rejectValue(key, 'is in the future');
+}
+
+/** The date in `key` cannot precede the one in `earlier`. */
+interface DateConstraint {
+  key: string;
+  earlier: Target;
+}
+
+function rejectEarlyDate(draft: RowDraft, { key, earlier }: DateConstraint): void {
+  const day = getDay(draft, key);
+  const earliestDay = getDay(draft, earlier.key);
+  if (day && earliestDay && day < earliestDay)
+    draft.rejectValue(key, `is earlier than ${earlier.label}, ${quoteCell(draft.getText(earlier.key))}`);
 }
 
 /** A date without a time is stored as midnight, which would precede an earlier step on the same day. */
-function clampToEarlierInstant({ values }: RowDraft, { key, hints: { notBefore = '' } }: Target): void {
-  const [value, earliest] = [values[key], values[notBefore]];
+function clampToEarlierInstant({ values }: RowDraft, { key, earlier }: DateConstraint): void {
+  const value = values[key];
+  const earliest = values[earlier.key];
   if (value && earliest && value < earliest) values[key] = earliest;
+}
+
+/** Returns a function that replaces the target's parsed date with a day or, with its time column, an instant. */
+function createDateConverter(
+  { key, type }: Target,
+  { bindings, columnNames }: Mapping,
+  toInstant: (parts: DateTimeParts) => Instant,
+) {
+  const getHeading = (targetKey: string) => columnNames.get(bindings.get(targetKey)?.columnIndexes[0] ?? -1) ?? '';
+  const timeKey = bindings.get(key + timeSuffix)?.target.key;
+  const offset = findHeadingOffset(getHeading(key + timeSuffix)) ?? findHeadingOffset(getHeading(key));
+
+  return (draft: RowDraft): void => {
+    const parts = draft.values[key] as DateTimeParts | null;
+    if (!parts) return;
+    const time = timeKey && (draft.values[timeKey] as string | null | undefined);
+    if (timeKey && !time && !parts.time && draft.hasColumn(timeKey) && !draft.isRejected(timeKey)) {
+      draft.addNotice(timeKey, 'No time is given, so it is saved at the start of the day.');
+    }
+    draft.values[key] = type === 'date' ? parts.day : toInstant(time ? { day: parts.day, time, offset } : parts);
+  };
 }
 
 function applyFallback(draft: RowDraft, target: Target, mapping: Mapping): void {
@@ -73,13 +95,12 @@ function applyFallback(draft: RowDraft, target: Target, mapping: Mapping): void 
   else if (hasColumn) draft.addNotice(key, `${cause}, so it is saved as ${formatValue(target, fallback)}.`);
 }
 
+const hasCellsFrom = ({ cells }: SheetRow, index: number) => cells.length > index && cells.slice(index).some(Boolean);
+
 /** The index from which cells have no heading, if so few rows reach it that they are probably shifted by a stray delimiter. */
 function findOverflowIndex({ header, dataRows }: Mapping): number {
   const width = Math.max(...header.rows.map(({ cells }) => cells.length));
-  const overflowFraction = getFraction(
-    dataRows,
-    ({ cells }) => cells.length > width && cells.slice(width).some(Boolean),
-  );
+  const overflowFraction = getFraction(dataRows, (row) => hasCellsFrom(row, width));
   return overflowFraction < 0.5 ? width : Number.POSITIVE_INFINITY;
 }
 
@@ -97,26 +118,17 @@ export function createRowParser(mapping: Mapping, { isDelimited }: { isDelimited
     ({ target, columnIndexes }) => columnIndexes.length > 0 || target.isRequired || overriddenKeys.has(target.key),
   );
   const targets = bindings.map(({ target }) => target);
+  const parsedKeys = targets.map(({ key }) => key);
   const dateTargets = targets.filter(isDateTarget);
-  const optionTargets = targets.filter(({ type }) => type === 'option');
+  const pastDateKeys = dateTargets.filter(({ hints }) => hints.isPast).map(({ key }) => key);
+  const dateConstraints = dateTargets.flatMap(({ key, hints }) => {
+    const earlier = dateTargets.find((target) => target.key === hints.notBefore);
+    return earlier ? { key, earlier } : [];
+  });
+  const dateConverters = dateTargets.map((target) => createDateConverter(target, mapping, toInstant));
+  const optionKeys = targets.filter(({ type }) => type === 'option').map(({ key }) => key);
   const requiredTargets = targets.filter(({ isRequired }) => isRequired);
   const overflowIndex = isDelimited ? findOverflowIndex(mapping) : Number.POSITIVE_INFINITY;
-  const getHeadingOffset = memoise((key) => {
-    const [index = -1] = mapping.bindings.get(key)?.columnIndexes ?? [];
-    return findHeadingOffset(mapping.columnNames.get(index) ?? '');
-  });
-
-  function convertDate(draft: RowDraft, { key, type }: Target): void {
-    const parts = draft.values[key] as DateTimeParts | null;
-    if (!parts) return;
-    const timeKey = key + timeSuffix;
-    const time = draft.values[timeKey] as string | null | undefined;
-    if (!time && !parts.time && draft.hasColumn(timeKey) && !draft.isRejected(timeKey)) {
-      draft.addNotice(timeKey, 'No time is given, so it is saved at the start of the day.');
-    }
-    const offset = getHeadingOffset(timeKey) ?? getHeadingOffset(key);
-    draft.values[key] = type === 'date' ? parts.day : toInstant(time ? { day: parts.day, time, offset } : parts);
-  }
 
   function buildRecord(draft: RowDraft): Record<string, unknown> {
     const record: Record<string, unknown> = {};
@@ -136,17 +148,18 @@ export function createRowParser(mapping: Mapping, { isDelimited }: { isDelimited
   }
 
   return (row: SheetRow, corrections?: ReadonlyMap<string, string>): ParsedRow => {
-    const draft = new RowDraft(mapping, row, corrections);
-    if (row.cells.slice(overflowIndex).some(Boolean)) {
+    const draft = new RowDraft(mapping, parsedKeys, row, corrections);
+    if (hasCellsFrom(row, overflowIndex)) {
       draft.requireAcceptance(
         'This row has more cells than there are headings, so its values may be in the wrong columns.',
       );
     }
     for (const binding of bindings) parseCell(draft, binding);
-    for (const { key } of optionTargets) if (hasRemark(draft.getText(key))) draft.keepSource(key);
-    validateDates(draft, dateTargets, mapping);
-    for (const target of dateTargets) convertDate(draft, target);
-    for (const target of dateTargets) clampToEarlierInstant(draft, target);
+    for (const key of optionKeys) if (hasRemark(draft.getText(key))) draft.keepSource(key);
+    for (const key of pastDateKeys) rejectFutureDate(draft, key, context.today);
+    for (const constraint of dateConstraints) rejectEarlyDate(draft, constraint);
+    for (const convertDate of dateConverters) convertDate(draft);
+    for (const constraint of dateConstraints) clampToEarlierInstant(draft, constraint);
     profile.deriveValues?.(draft, context);
     for (const target of requiredTargets) applyFallback(draft, target, mapping);
     return { draft, record: buildRecord(draft) };

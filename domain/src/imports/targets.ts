@@ -13,7 +13,7 @@ import {
   type OptionMatcher,
 } from './options';
 import type { DynamicField, FieldHints, ImportContext, ImportProfile } from './profile';
-import { getFraction, normaliseText, splitList, truncate } from './text';
+import { hasFraction, normaliseText, splitList, truncate } from './text';
 
 export interface Target extends TargetSummary, DynamicField {
   matchOption?: OptionMatcher;
@@ -44,7 +44,7 @@ const commonHints: Readonly<Record<string, FieldHints>> = {
     recogniseColumn: ({ index, samples }) =>
       index === 0 &&
       new Set(samples).size === samples.length &&
-      getFraction(samples, (text) => /^([A-Z]{1,5}[-#_ /]?){0,2}#?\d{1,8}([-/]\d{1,6})?$/.test(text)) >= 0.8,
+      hasFraction(samples, 0.8, (text) => /^([A-Z]{1,5}[-#_ /]?){0,2}#?\d{1,8}([-/]\d{1,6})?$/.test(text)),
     isIdentifier: true,
   },
   sourceId: { pattern: /^[0-9a-f]{8}-[0-9a-f-]{27}$/ },

@@ -18,7 +18,7 @@ export function cleanCell(raw: string): string {
     : raw.trim();
   if (text.startsWith("'") && (asText(text.slice(1)) === text || /^'\d[\d\s/.:-]*$/.test(text)))
     return text.slice(1).trim();
-  return /^="[^"]*"$/.test(text) ? text.slice(2, -1) : text;
+  return text.startsWith('=') && /^="[^"]*"$/.test(text) ? text.slice(2, -1) : text;
 }
 
 /** Lower-case words without accents or punctuation, for comparing values. */
@@ -56,3 +56,16 @@ export const getColumnLetter = (index: number): string =>
 /** The fraction of `items` that satisfy `predicate`, or 0 if there are none. */
 export const getFraction = <T>(items: readonly T[], predicate: (item: T) => boolean) =>
   items.filter(predicate).length / (items.length || 1);
+
+/** Whether at least `minFraction` of `items` satisfy `predicate`. It stops as soon as the result is certain. */
+export function hasFraction<T>(items: readonly T[], minFraction: number, predicate: (item: T) => boolean): boolean {
+  let matchCount = 0;
+  let maxMatchCount = items.length;
+  for (const item of items) {
+    if (predicate(item)) matchCount += 1;
+    else maxMatchCount -= 1;
+    if (matchCount / items.length >= minFraction) return true;
+    if (maxMatchCount / items.length < minFraction) return false;
+  }
+  return false;
+}

@@ -108,8 +108,14 @@ export class WorkerMerger {
 
   private createEntry(record: WorkerRecord, line: number): WorkerEntry {
     const { now, newId } = this.occasion;
-    const baseValues = { id: newId(), orgId: this.orgId, createdAt: now, updatedAt: now, deletedAt: null };
-    const after = Object.assign(newWorker(record, [], this.occasion), baseValues);
+    const after = {
+      id: newId(),
+      orgId: this.orgId,
+      createdAt: now,
+      updatedAt: now,
+      deletedAt: null,
+      ...newWorker(record, [], this.occasion),
+    };
     const entry = { before: null, after, lines: [line] };
     this.entries.set(after.id, entry);
     this.index.setWorker(after);
@@ -146,7 +152,7 @@ export function createWorkerDeduplicator(merger: WorkerMerger): Deduplicator {
       }
       const { before, after, lines } = entry;
       record.name = after.name;
-      const conflicts = listConflicts(after, record as WorkerRecord);
+      const conflicts = !before && lines[0] === line ? [] : listConflicts(after, record as WorkerRecord);
       if (conflicts.length > 0)
         draft.addNotice('name', `This worker's record keeps its own details in place of: ${conflicts.join('; ')}.`);
       if (lines.at(-1) !== line) return false;

@@ -34,5 +34,5 @@ export function settleScreening<W extends EnteredWorker>(before: EnteredWorker, 
     const barred = after.bars.some(({ kind, liftedOn }) => kind === 'excluded' && !liftedOn);
     if (!barred) return imposeBar(after, { kind: 'excluded', imposedOn: outcomeOn ?? occasion.today }, occasion);
   }
-  return decided ? after : { ...after, outcomeOn: null };
+  return decided || outcomeOn === null ? after : { ...after, outcomeOn: null };
 }

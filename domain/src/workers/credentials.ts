@@ -37,6 +37,7 @@ export function expiryState(expiresAt: Day | null, today: Day): 'current' | 'exp
  * must have an expiry, so one without never displaces one with.
  */
 function newestOf(held: readonly Credential[], isClearance: boolean): Credential {
+  if (held.length === 1) return held[0] as Credential;
   const allDated = held.every(({ issuedAt }) => issuedAt);
   function rank(credential: Credential) {
     if (isClearance && !credential.expiresAt) return '';
@@ -53,7 +54,9 @@ export function newestOfEachKind(credentials: readonly Credential[]): Map<string
     const key = kindKeyOf(credential.kind);
     if (!kinds.get(key)?.push(credential)) kinds.set(key, [credential]);
   }
-  return new Map([...kinds].map(([key, held]) => [key, newestOf(held, key === clearanceKey)]));
+  const newest = new Map<string, Credential>();
+  for (const [key, held] of kinds) newest.set(key, newestOf(held, key === clearanceKey));
+  return newest;
 }
 
 /** Workers whose last day has not passed. It fits `workers` and `countedCredentials` alike, as does `ownOrAll`. */

@@ -10,6 +10,32 @@ export interface Occasion extends Moment {
 type Sent<F extends Fields> = NewValuesOf<F> & { id?: string | null };
 type Stored<F extends Fields> = ValuesOf<F> & { id: string };
 
+type GetSignature<F extends Fields> = (row: Sent<F>) => string;
+
+/** Returns the held row that each sent row stands for, at the sent row's index. */
+function matchHeldRows<F extends Fields>(
+  held: readonly Stored<F>[],
+  sent: readonly Sent<F>[],
+  signatures: readonly GetSignature<F>[],
+): (Stored<F> | undefined)[] {
+  const unmatched = new Set(held);
+  const matches: (Stored<F> | undefined)[] = [];
+  for (const getSignature of [(row: Sent<F>) => row.id, ...signatures]) {
+    if (unmatched.size === 0) break;
+    const rowsBySignature = new Map<unknown, Stored<F>[]>();
+    for (const row of unmatched) {
+      const signature = getSignature(row);
+      if (!rowsBySignature.get(signature)?.push(row)) rowsBySignature.set(signature, [row]);
+    }
+    sent.forEach((row, index) => {
+      const match = matches[index] ?? rowsBySignature.get(getSignature(row))?.shift();
+      matches[index] = match;
+      if (match) unmatched.delete(match);
+    });
+  }
+  return matches;
+}
+
 /**
  * Turns the rows that a client sent into stored ones. A row is a held one if it has that id or, failing
  * that, the same signature, trying each in turn. It then keeps its id and whatever the client left out.
@@ -18,29 +44,16 @@ export function withStableIds<F extends Fields>(
   fields: F,
   held: readonly Stored<F>[],
   sent: readonly Sent<F>[],
-  signatures: readonly ((row: Sent<F>) => string)[],
+  signatures: readonly GetSignature<F>[],
   { newId }: Occasion,
 ): Stored<F>[] {
   if ((sent as unknown) === held) return [...held];
-  const unclaimed = new Set(held);
-  const claimed: (Stored<F> | undefined)[] = [];
-  for (const signatureOf of [(row: Sent<F>) => row.id, ...signatures]) {
-    if (unclaimed.size === 0) break;
-    const alike = new Map<unknown, Stored<F>[]>();
-    for (const row of unclaimed) {
-      const signature = signatureOf(row);
-      if (!alike.get(signature)?.push(row)) alike.set(signature, [row]);
-    }
-    sent.forEach((row, index) => {
-      const match = claimed[index] ?? alike.get(signatureOf(row))?.shift();
-      claimed[index] = match;
-      if (match) unclaimed.delete(match);
-    });
-  }
-  return sent.map((row, index) => ({
-    id: claimed[index]?.id ?? newId(),
-    ...withBlanks(fields, claimed[index] ? { ...claimed[index], ...row } : row),
-  }));
+  const matches = held.length > 0 ? matchHeldRows(held, sent, signatures) : [];
+  return sent.map((row, index) => {
+    const match = matches[index];
+    if (!match) return { id: newId(), ...withBlanks(fields, row) };
+    return (row as unknown) === match ? match : { id: match.id, ...withBlanks(fields, { ...match, ...row }) };
+  });
 }
 
 export function rowWithId<R extends { id: string }>(rows: readonly R[], id: string): R {

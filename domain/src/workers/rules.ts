@@ -1,4 +1,5 @@
 import { withBlanks } from '../records/fields';
+import { memoiseOnce } from '../records/memoise';
 import { invalid } from '../records/problem';
 import { clearedUntil } from '../screening/clearance';
 import { settleScreening } from '../screening/rules';
@@ -11,18 +12,26 @@ import { checklistFields, onboardingPercentage } from './onboarding';
 import { type Occasion, rowWithId, withStableIds } from './rows';
 import { type EnteredWorker, earlierPositionFields, enteredFields, type Worker, type WorkerValues } from './worker';
 
+function findFirstExpiry(credentials: Iterable<Credential>): Day | null {
+  let firstExpiry: Day | null = null;
+  for (const { expiresAt } of credentials) {
+    if (expiresAt && (firstExpiry === null || expiresAt < firstExpiry)) firstExpiry = expiresAt;
+  }
+  return firstExpiry;
+}
+
 /** The last step of every change to a worker. */
 export function summarised<W extends EnteredWorker>(worker: W): W & WorkerValues {
   const newest = newestOfEachKind(worker.credentials);
-  // In Node 20, adding properties after a spread takes several times as long as Object.assign.
-  return Object.assign({}, worker, {
+  return {
+    ...worker,
     onboardingPercentage: onboardingPercentage(worker.checklist),
     positionKey: keyOf(worker.position),
     clearedUntil: clearedUntil(worker),
-    firstExpiry: [...newest.values()].flatMap(({ expiresAt }) => expiresAt ?? []).sort()[0] ?? null,
+    firstExpiry: findFirstExpiry(newest.values()),
     coveredKinds: [...new Set([...newest.keys(), ...worker.notRequired.map(kindKeyOf)])].sort(),
     handInWaits: worker.handIns.some(({ status }) => status === 'waiting'),
-  });
+  };
 }
 
 /** `path` leads to the credential within the request. */
@@ -32,13 +41,20 @@ export function requireCredentialDates({ issuedAt, expiresAt }: Partial<Credenti
 }
 
 function withChanges<W extends EnteredWorker>(before: W, changes: Partial<WorkerInput>, occasion: Occasion): W {
-  const { checklist, credentials, earlierPositions } = { ...before, ...changes };
+  const {
+    checklist = before.checklist,
+    credentials = before.credentials,
+    earlierPositions = before.earlierPositions,
+  } = changes;
   const after = {
     ...before,
     ...changes,
     notRequired: distinctKinds(changes.notRequired ?? before.notRequired),
     checklist: withStableIds(checklistFields, before.checklist, checklist, [({ item }) => keyOf(item)], occasion).map(
-      (row) => ({ ...row, doneAt: row.done ? (row.doneAt ?? occasion.now) : null }),
+      (row) => {
+        const doneAt = row.done ? (row.doneAt ?? occasion.now) : null;
+        return doneAt === row.doneAt ? row : { ...row, doneAt };
+      },
     ),
     credentials: withStableIds(
       credentialFields,
@@ -68,10 +84,13 @@ function withChanges<W extends EnteredWorker>(before: W, changes: Partial<Worker
   return settleScreening(before, after, occasion);
 }
 
+/** It has the summary fields too: in Node 20, adding a property after a spread is many times slower than replacing one. */
+const getBlankWorker = memoiseOnce(() => summarised(withBlanks(enteredFields, { name: '' })));
+
 /** A new worker's values. One who is given no checklist starts from the organisation's `template`. */
 export function newWorker(input: WorkerInput, template: readonly string[], occasion: Occasion): WorkerValues {
   const checklist = input.checklist ?? template.map((item) => ({ item }));
-  return summarised(withChanges(withBlanks(enteredFields, { name: input.name }), { ...input, checklist }, occasion));
+  return summarised(withChanges(getBlankWorker(), { ...input, checklist }, occasion));
 }
 
 /** A position that was on the record before today becomes an earlier one. Any other change to it is a correction. */

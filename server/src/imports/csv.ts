@@ -38,8 +38,10 @@ const parserOptions: Options = {
 
 /** Picks the delimiter that splits the most rows into one number of cells, which ignores title rows. */
 function selectDelimiter(text: string): string {
+  const sample = text.slice(0, sampleLength);
   const scores = delimiters.map((delimiter) => {
-    const records = parse(text.slice(0, sampleLength), { ...parserOptions, delimiter, skip_records_with_error: true });
+    if (!sample.includes(delimiter)) return 0;
+    const records = parse(sample, { ...parserOptions, delimiter, skip_records_with_error: true });
     const rowCounts = new Map<number, number>();
     for (const { length } of records) rowCounts.set(length, (rowCounts.get(length) ?? 0) + 1);
     return Math.max(0, ...[...rowCounts].map(([width, rowCount]) => (width - 1) * rowCount ** 2));

@@ -9,8 +9,9 @@ export function appendRow(
   rawCells: readonly (string | undefined)[],
   mergedIndexes?: number[],
 ): void {
-  const cells = Array.from(rawCells, (text) => (text ? cleanCell(text) : ''));
-  cells.length = cells.findLastIndex(Boolean) + 1;
+  const cells: string[] = [];
+  for (const text of rawCells) cells.push(text ? cleanCell(text) : '');
+  while (cells.at(-1) === '') cells.pop();
   if (cells.length === 0) return;
   if (cells.length > importLimits.maxColumnCount) throw new Problem(413, limitMessages.columnCount);
   if (rows.push({ line, cells, mergedIndexes }) > importLimits.maxRowCount)

@@ -1,8 +1,8 @@
-import { buffer } from 'node:stream/consumers';
+import { constants, inflateRawSync } from 'node:zlib';
 import { importLimits, limitMessages, type Sheet, type SheetRow } from '@compliance/domain/imports/import';
 import { Problem } from '@compliance/domain/records/problem';
 import { type CellObject, CFB, type Range, read, SSF, type WorkBook, type WorkSheet } from '@e965/xlsx';
-import yauzl from 'yauzl';
+import yauzl, { type Entry, type ZipFile } from 'yauzl';
 import { isZip } from './file-signatures';
 import { appendRow, createFormatError } from './sheet-rows';
 
@@ -14,6 +14,23 @@ function checkRowLimit(xml: Buffer): void {
   let rowCount = 0;
   for (let offset = xml.indexOf(rowEnd); offset >= 0; offset = xml.indexOf(rowEnd, offset + 1)) rowCount += 1;
   if (rowCount > importLimits.maxRowCount) throw new Problem(413, limitMessages.rowCount);
+}
+
+/**
+ * Throws unless the content has the entry's `uncompressedSize`. It inflates in one call, because the archive's own
+ * stream waits for the thread pool once for every 16 kB.
+ */
+async function readEntry(zip: ZipFile, entry: Entry): Promise<Buffer> {
+  if (!entry.canDecodeFileData()) throw createFormatError();
+  const stream = await zip.openReadStreamPromise(entry, { decodeFileData: false });
+  const fileData = Buffer.concat(await stream.toArray());
+  const bufferSize = entry.uncompressedSize + constants.Z_MIN_CHUNK;
+  const isStored = entry.compressionMethod === 0 || fileData.length === 0;
+  const content = isStored
+    ? fileData
+    : inflateRawSync(fileData, { chunkSize: bufferSize, maxOutputLength: bufferSize });
+  if (content.length !== entry.uncompressedSize) throw createFormatError();
+  return content;
 }
 
 /**
@@ -29,7 +46,7 @@ async function inflateArchive(bytes: Buffer): Promise<Buffer> {
     if (!/\.(xml|rels|bin)$/i.test(entry.fileName)) continue;
     unpackedBytes += entry.uncompressedSize;
     if (unpackedBytes > importLimits.maxUnpackedBytes) throw new Problem(413, limitMessages.unpackedSize);
-    const content = await buffer(await zip.openReadStreamPromise(entry));
+    const content = await readEntry(zip, entry);
     checkRowLimit(content);
     CFB.utils.cfb_add(archive, entry.fileName, content, { unsafe: true });
   }

@@ -1,4 +1,4 @@
-import { hash, randomUUID } from 'node:crypto';
+import { hash } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
 import { createChildDeduplicator } from '@compliance/domain/imports/child-rows';
 import { createKeyDeduplicator, type Deduplicator, type ExistingRecord } from '@compliance/domain/imports/duplicates';
@@ -54,7 +54,9 @@ function createDeduplicator(
 ): Deduplicator {
   if (profile.childField) return createChildDeduplicator(register, existingRecords);
   if (register.name === workers.name) {
-    const merger = new WorkerMerger(orgId, { ...context, newId: randomUUID });
+    // The preview discards the workers that it builds, so their ids need only be distinct.
+    let idCount = 0;
+    const merger = new WorkerMerger(orgId, { ...context, newId: () => `new:${idCount++}` });
     merger.addIdentities(existingRecords as (ExistingRecord & WorkerIdentity)[]);
     merger.addStoredWorkers(storedWorkers);
     return createWorkerDeduplicator(merger);

@@ -1,8 +1,8 @@
 import * as field from '../../records/fields';
-import { parseDateTime, resemblesDate } from '../dates';
+import { parseSampleDate, resemblesDate } from '../dates';
 import { tokeniseHeading } from '../heading-tokens';
 import type { Column, DynamicField, ImportContext } from '../profile';
-import { getFraction, isPlaceholder, splitList, truncate } from '../text';
+import { getFraction, hasFraction, isPlaceholder, splitList, truncate } from '../text';
 import { containsDate, containsNumberAndDate } from './credential-details';
 import { countCredentialKinds, findChecklistItem, findCredentialKind, isOrientation } from './credential-kinds';
 import {
@@ -32,7 +32,8 @@ const joinTokens = (heading: string) => tokeniseHeading(heading).join(' ');
 const isAssumedExpiry = (heading: string, key: string) =>
   key.endsWith('].expiresAt') && !expiryWords.test(joinTokens(heading));
 
-const isFutureDate = (text: string, today: string) => /\D/.test(text) && (parseDateTime(text).value?.day ?? '') > today;
+const isFutureDate = (text: string, today: string) =>
+  /\D/.test(text) && (parseSampleDate(text).value?.day ?? '') > today;
 
 const hasMostlyFutureDates = ({ samples }: Column, today: string) =>
   getFraction(samples, (text) => isFutureDate(text, today)) > 0.5;
@@ -55,16 +56,16 @@ function getCredentialPart(column: Column, kind: string | undefined, today: stri
   );
   const hasDates = values.length === 0 || dateFraction >= 0.3;
   const hasEmbeddedDates = values.some(containsDate);
-  if (getFraction(values, containsNumberAndDate) >= 0.3 && !unrelatedWords.test(words)) return 'details';
+  if (hasFraction(values, 0.3, containsNumberAndDate) && !unrelatedWords.test(words)) return 'details';
   if (expiryWords.test(words)) return hasDates || hasEmbeddedDates ? 'expiresAt' : undefined;
   if (hasDates && values.some((text) => expiryPrefix.test(text)) && !issueWords.test(words)) return 'expiresAt';
-  const isNumeric = getFraction(values, (text) => /\d/.test(text)) >= 0.5;
+  const isNumeric = hasFraction(values, 0.5, (text) => /\d/.test(text));
   if (isOrientation(kind ?? '') && /\b(file|copy|evidence)\b/.test(words) && !isNumeric) return 'isHeld';
   if (unrelatedWords.test(words))
     return /\b(sighted|verified|checked)$/.test(words) && !isNumeric ? 'isHeld' : undefined;
   if (!hasDates && hasEmbeddedDates && isNumeric) return issueWords.test(words) ? 'issuedAt' : 'details';
   if (/\b(number|id|reference|srn)\b/.test(words)) return 'number';
-  if (getFraction(values, (text) => licenceClass.test(text)) >= 0.6) return undefined;
+  if (hasFraction(values, 0.6, (text) => licenceClass.test(text))) return undefined;
   if (!hasDates) return isNumeric && !/\b(status|outcome|result)\b/.test(words) ? 'number' : 'isHeld';
   const hasYesOrNo = values.some((text) => /^(y|n|yes|no|true|false|done|completed?|✓|✔)$/i.test(text));
   const completionPart = hasYesOrNo ? 'isHeld' : 'issuedAt';

@@ -75,7 +75,7 @@ export const getCredentialKeys = memoise((kind) => {
 }, maxCachedKeyCount);
 
 /** Splits `credentials[First aid].number` into its list and the name in brackets. */
-export const parseDynamicKey = memoise((key) => {
+export function parseDynamicKey(key: string) {
   const start = key.indexOf('[');
   return start < 0 ? undefined : { list: key.slice(0, start), name: key.slice(start + 1, key.lastIndexOf(']')) };
-}, maxCachedKeyCount);
+}

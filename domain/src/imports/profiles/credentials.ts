@@ -1,4 +1,5 @@
 import { limits } from '../../records/fields';
+import { memoiseByIdentity } from '../../records/memoise';
 import { startOfDay } from '../../time/dates';
 import type { CredentialInput, WorkerInput } from '../../workers/inputs';
 import { isClearance, keyOf } from '../../workers/kinds';
@@ -13,15 +14,15 @@ import { isExport } from './shared';
 type CredentialKeys = ReturnType<typeof getCredentialKeys>;
 type ChecklistItem = NonNullable<WorkerInput['checklist']>[number];
 
-/** The names in brackets of the draft's keys for `list`. */
-function listNames({ values }: Draft, list: string): string[] {
-  const names = new Set<string>();
-  for (const key in values) {
-    const parsed = parseDynamicKey(key);
-    if (parsed?.list === list) names.add(parsed.name);
-  }
-  return [...names];
+/** The distinct names in brackets of those `keys` that belong to `list`. */
+function listNames(keys: readonly string[], list: string): string[] {
+  const dynamicKeys = keys.flatMap((key) => parseDynamicKey(key) ?? []);
+  return [...new Set(dynamicKeys.filter((key) => key.list === list).map(({ name }) => name))];
 }
+
+/** Ends with an empty kind, for the credential that a row names itself. */
+const listHeadingKinds = memoiseByIdentity((keys: readonly string[]) => [...listNames(keys, 'credentials'), '']);
+const listHeadingItems = memoiseByIdentity((keys: readonly string[]) => listNames(keys, 'checklist'));
 
 /** The date that a yes-or-no cell holds in place of "yes". A future date is rejected, as it is only a booking. */
 function readCompletionDay(draft: Draft, key: string, today: string): string | null {
@@ -102,13 +103,13 @@ function readKind(draft: Draft, keys: CredentialKeys, headingKind: string): stri
   return undefined;
 }
 
+const splitKinds = (text: string) => text.split(';').flatMap((kind) => truncate(kind.trim(), limits.text) || []);
+
 export function deriveCredentials(draft: Draft, { today }: ImportContext): void {
   draft.sourceLabel = (draft.values['credentials.kind'] ?? undefined) as string | undefined;
   const credentials: CredentialInput[] = [];
-  const notRequired = String(draft.values.notRequired ?? '')
-    .split(';')
-    .flatMap((kind) => truncate(kind.trim(), limits.text) || []);
-  for (const headingKind of [...listNames(draft, 'credentials'), '']) {
+  const notRequired = draft.values.notRequired ? splitKinds(String(draft.values.notRequired)) : [];
+  for (const headingKind of listHeadingKinds(draft.parsedKeys)) {
     const keys = getCredentialKeys(headingKind);
     const kind = readKind(draft, keys, headingKind);
     if (!kind) continue;
@@ -124,17 +125,19 @@ export function deriveCredentials(draft: Draft, { today }: ImportContext): void 
       notRequired.push(kind);
     }
   }
-  Object.assign(draft.values, { credentials, notRequired });
+  draft.values.credentials = credentials;
+  draft.values.notRequired = notRequired;
 }
 
 /** Builds the organisation's checklist, ticked from the row's columns. Call it after `deriveCredentials`. */
 export function deriveChecklist(draft: Draft, { onboardingChecklist, today, timeZone }: ImportContext): void {
   const { values } = draft;
-  const items = new Map<string, ChecklistItem>(onboardingChecklist.map((item) => [item, { item, done: false }]));
+  const items = new Map<string, ChecklistItem>();
+  for (const item of onboardingChecklist) items.set(item, { item, done: false });
   const setItem = (item: string, done: boolean, day?: string | null) =>
     items.set(item, { item, done, doneAt: day ? startOfDay(day, timeZone) : null });
 
-  for (const item of listNames(draft, 'checklist')) {
+  for (const item of listHeadingItems(draft.parsedKeys)) {
     const key = getChecklistKey(item);
     const day = readCompletionDay(draft, key, today);
     if (isNotApplicable(draft.getText(key))) items.delete(item);

@@ -2,7 +2,7 @@ import { incidentStatuses, incidents } from '../../incidents/incident';
 import * as field from '../../records/fields';
 import { parseTime } from '../dates';
 import type { Draft, ImportProfile } from '../profile';
-import { getFraction, truncate } from '../text';
+import { hasFraction, truncate } from '../text';
 import { concernColumnFields, concernColumnHints, deriveConcerns } from './concerns';
 import { createNamePartHints, deriveFullName, namePartFields } from './names';
 import {
@@ -73,7 +73,7 @@ export const incidentProfile: ImportProfile = {
         approx time, approximate time, time of day, =time, =occurred, =hour`,
       recogniseColumn: ({ heading, samples }) =>
         !/report|notif|end|finish|duration/i.test(heading) &&
-        getFraction(samples, (text) => /:|m$/i.test(text) && !parseTime(text).error) >= 0.6,
+        hasFraction(samples, 0.6, (text) => /:|m$/i.test(text) && !parseTime(text).error),
       excludedWords: laterEvents,
       blankPattern: /^(unknown|not (known|recorded))$/i,
     },

@@ -1,17 +1,17 @@
 import * as field from '../../records/fields';
 import type { Column, Draft, FieldHints, ImportContext } from '../profile';
-import { getFraction, isBlank, quoteCell } from '../text';
+import { hasFraction, isBlank, quoteCell } from '../text';
 
 /** Whether the row is from the product's own export. */
 export const isExport = (draft: Draft) => draft.hasColumn('sourceId');
 
 export const isProseColumn = ({ samples }: Column) =>
-  getFraction(samples, (text) => text.split(' ', 4).length === 4) >= 0.6;
+  hasFraction(samples, 0.6, (text) => text.split(' ', 4).length === 4);
 
 /** Hints for a text field whose values identify it. */
 export const createPatternHints = (pattern: RegExp): FieldHints => ({
   pattern,
-  recogniseColumn: ({ samples }) => getFraction(samples, (text) => text.length < 40 && pattern.test(text)) >= 0.6,
+  recogniseColumn: ({ samples }) => hasFraction(samples, 0.6, (text) => text.length < 40 && pattern.test(text)),
 });
 
 export const closedValues = `closed, close, closed out, complete, completed, done, finalised, finalized, finished, signed off, archived,

@@ -2,7 +2,7 @@ import * as field from '../../records/fields';
 import { credentialFields } from '../../workers/credentials';
 import { checklistFields } from '../../workers/onboarding';
 import type { ImportProfile } from '../profile';
-import { getFraction } from '../text';
+import { hasFraction } from '../text';
 import { isAssumedKey, listCredentialFields, proposeCredentialKeys } from './credential-columns';
 import { clarifyCredentialHeadings } from './credential-headings';
 import { credentialParts, kindHints } from './credential-targets';
@@ -58,7 +58,7 @@ export const workerProfile: ImportProfile = {
         =team member, legal name, =person, =person name, =support worker, =support worker name, =carer, =carer name,
         =display name, =volunteer, =contractor, =who, =support staff, =attendee, =trainee, =learner, =practitioner, =clinician,
         =card holder, =holder, =applicant, =candidate, ~contact person, ~contact name`,
-      recogniseColumn: ({ index, samples }) => index <= 2 && getFraction(samples, isPersonName) >= 0.6,
+      recogniseColumn: ({ index, samples }) => index <= 2 && hasFraction(samples, 0.6, isPersonName),
       excludedWords: `${otherPeopleWords}, ${credentialWords}, first, last, given, family, business, company, trading, organisation`,
     },
     staffId: {
@@ -140,7 +140,7 @@ export const workerProfile: ImportProfile = {
       pattern: credentialNamePattern,
       unlikelyPattern: credentialClassPattern,
       recogniseColumn: ({ samples }) =>
-        getFraction(samples, (text) => text.length < 80 && credentialNamePattern.test(text)) >= 0.6,
+        hasFraction(samples, 0.6, (text) => text.length < 80 && credentialNamePattern.test(text)),
       ...kindHints,
       requiresOneOf: ['credentials.expiresAt', 'credentials.issuedAt'],
     },
