@@ -3,26 +3,26 @@ import { memoise, memoiseByIdentity } from '@compliance/domain/records/memoise';
 import { type Collection, type Row, valueAt } from '@compliance/domain/records/register';
 import { wordsOf } from '@compliance/domain/records/words';
 import { namesOf } from './names';
+import { compileObjectBuilder } from './object-builder';
 import { listSelectedFields } from './statements';
 
 // Rows travel to and from PostgreSQL as JSON. pg describes and decodes each column of a result separately, which for a
 // record of fifty fields costs more than one JSON.parse.
 
-/** Returns the argument for `json_populate_recordset`, in which a missing key is NULL. */
-export function encodeRows(collection: Collection, rows: readonly Row[]): string {
+const getRowEncoder = memoiseByIdentity((collection: Collection) => {
   const { columns, searched } = namesOf(collection);
-  return JSON.stringify(
-    rows.map((row) => {
-      const stored: Record<string, unknown> = {};
-      for (const [field, column] of columns) {
-        const value = valueAt(row, field);
-        if (value !== null) stored[column] = value;
-      }
-      if (searched) stored.words = wordsOf(collection.fields, row).join(' ');
-      return stored;
-    }),
-  );
-}
+  const fieldNames = [...columns.keys()];
+  const buildObject = compileObjectBuilder([...columns.values(), ...(searched ? ['words'] : [])]);
+  return (row: Row) => {
+    const values = fieldNames.map((name) => valueAt(row, name) ?? undefined);
+    if (searched) values.push(wordsOf(collection.fields, row).join(' '));
+    return buildObject(values);
+  };
+});
+
+/** Returns the argument for `json_populate_recordset`, in which a missing key is NULL. */
+export const encodeRows = (collection: Collection, rows: readonly Row[]) =>
+  JSON.stringify(rows.map(getRowEncoder(collection)));
 
 /** These have few columns and long values. Escaping them as JSON would more than double the time to read the log. */
 export const unencodedCollections = new Set<Collection>([sealedLog, logChain]);
@@ -43,16 +43,11 @@ function createRowDecoder({ fields }: Collection, fieldNames: readonly string[])
     fields[name]?.kind === 'instant' ? buildInstantCell(`"${name}"`) : `"${name}"`,
   );
   const selectClause = `SELECT json_build_array(${cells}) AS cells`;
-  // V8 copies a parsed object much faster than one that was built a property at a time.
-  const blankRow = JSON.parse(JSON.stringify(Object.fromEntries(fieldNames.map((name) => [name, null]))));
+  const buildRow = compileObjectBuilder(fieldNames);
   return {
     /** `select` must name its columns after the fields. As a subquery it is sorted and limited before any encoding. */
     wrapStatement: (select: string) => `${selectClause} FROM (${select}) found`,
-    decodeRow<R>({ cells }: EncodedRow): R {
-      const row = { ...blankRow };
-      for (let index = 0; index < cells.length; index++) row[fieldNames[index] as string] = cells[index];
-      return row;
-    },
+    decodeRow: <R>({ cells }: EncodedRow) => buildRow<R>(cells),
   };
 }
 

@@ -1,5 +1,7 @@
+import { memoise } from '@compliance/domain/records/memoise';
 import { createVersionConflict, unavailable } from '@compliance/domain/records/problem';
 import pg from 'pg';
+import { compileObjectBuilder } from './object-builder';
 import { getPreparedName } from './prepared';
 
 /** Runs one statement and answers its rows. Statements sent together travel together. */
@@ -25,13 +27,20 @@ function corkUntilNextTick({ connection: { stream } }: pg.Client): void {
   process.nextTick(() => stream.uncork());
 }
 
+const maxRowBuilderCount = 1000;
+
+/** The key is the column names, joined by NUL. */
+const getRowBuilder = memoise((key) => compileObjectBuilder(key.split('\0')), maxRowBuilderCount);
+
 const runOn =
   (client: pg.PoolClient): Run =>
   async (text, values) => {
     try {
       corkUntilNextTick(client);
-      const statement = values ? { name: getPreparedName(text), text } : text;
-      return (await client.query(statement, values as unknown[])).rows;
+      if (!values) return (await client.query(text)).rows;
+      const statement = { name: getPreparedName(text), text, rowMode: 'array' } as const;
+      const { rows, fields } = await client.query(statement, values as unknown[]);
+      return rows.length > 0 ? rows.map(getRowBuilder(fields.map(({ name }) => name).join('\0'))) : [];
     } catch (error) {
       throw translateError(error);
     }

@@ -1,4 +1,4 @@
-import { type SealedEntry, sealedLog } from '@compliance/domain/audit-log/chain';
+import type { SealedEntry } from '@compliance/domain/audit-log/chain';
 import { type Filter, nothing } from '@compliance/domain/records/filter';
 import type { BaseRecord, Collection, Register, Row, Table } from '@compliance/domain/records/register';
 import type { Instant } from '@compliance/domain/time/dates';
@@ -10,7 +10,7 @@ import { PostgresReader } from './reader';
 import { encodeRows } from './rows';
 import type { Run } from './session';
 import type { WriteBuffer } from './write-buffer';
-import { getWriteStatements } from './write-statements';
+import { encodeLogEntries, getWriteStatements, insertLogStatement } from './write-statements';
 
 export class PostgresTransaction extends PostgresReader implements Transaction {
   /** Whether `linkBacklog` must follow the commit. */
@@ -72,7 +72,7 @@ export class PostgresTransaction extends PostgresReader implements Transaction {
       this.unlinked.digests.push(digest);
     }
     await Promise.all([
-      this.writeRows('insert', sealedLog, entries),
+      entries.length > 0 && this.write(insertLogStatement, encodeLogEntries(entries)),
       this.unlinked.ids.length >= backlogBatchSize && this.moveToBacklog(),
     ]);
   }

@@ -1,6 +1,8 @@
+import { type SealedEntry, sealedLog } from '@compliance/domain/audit-log/chain';
 import { memoiseByIdentity } from '@compliance/domain/records/memoise';
 import type { Collection } from '@compliance/domain/records/register';
 import { columnOf, namesOf } from './names';
+import { encodeRows } from './rows';
 
 function listStoredColumns(collection: Collection, fields = Object.keys(collection.fields)): string[] {
   const hasEveryField = fields.length === Object.keys(collection.fields).length;
@@ -40,3 +42,20 @@ export const getWriteStatements = memoiseByIdentity((collection: Collection) => 
     keepPast: buildKeepPastStatement(collection),
   };
 });
+
+const { body: _body, ...shortLogFields } = sealedLog.fields;
+const logWithoutBodies: Collection = { ...sealedLog, fields: shortLogFields };
+const shortLogColumns = listStoredColumns(logWithoutBodies);
+
+/**
+ * Takes the values of `encodeLogEntries`. The bodies are JSON, and so have no line break. They are sent as lines of
+ * text, because escaping and unescaping them as JSON strings takes a tenth of an import's time.
+ */
+export const insertLogStatement = `INSERT INTO audit_log (${shortLogColumns}, body)
+  SELECT ${shortLogColumns}, string_to_table
+  FROM ROWS FROM (json_populate_recordset(NULL::audit_log, $1), string_to_table($2, E'\\n'))`;
+
+export const encodeLogEntries = (entries: readonly SealedEntry[]) => [
+  encodeRows(logWithoutBodies, entries),
+  entries.map(({ body }) => body).join('\n'),
+];
