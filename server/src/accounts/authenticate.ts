@@ -1,8 +1,9 @@
 import { Problem } from '@compliance/domain/records/problem';
-import { momentAt } from '@compliance/domain/time/dates';
+import { dayOf, type Instant, momentAt } from '@compliance/domain/time/dates';
 import { hasAccess, type User } from '@compliance/domain/users/user';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import type { Context } from '../context';
+import type { SignedIn, Transaction } from '../ports/store';
 import type { Services } from '../services';
 
 /** What a token says: whose it is, in which organisation, and from which sign-in. Never the role. */
@@ -44,20 +45,38 @@ export function requireClaims({ claims }: FastifyRequest): Claims {
   return claims;
 }
 
+export type Identity = Pick<SignedIn, 'id' | 'role' | 'timeZone'>;
+
+type SignInClaims = Omit<Claims, 'sub'> & Partial<Claims>;
+
+/** Reads the sign-in and its user, and rejects with a 401 unless both are valid at `now`. */
+export async function verifySignIn(tx: Transaction, { sub, sid }: SignInClaims, now: Instant): Promise<Identity> {
+  const found = await tx.signedIn(sid);
+  if (!found || (sub && sub !== found.authSubject)) throw signInNeeded();
+  if (found.expiresAt <= now || !hasAccess(found, dayOf(now, found.timeZone))) throw signInNeeded();
+  return found;
+}
+
+export function createContext(
+  tx: Transaction,
+  signInId: string,
+  { id, role, timeZone }: Identity,
+  now: Instant,
+): Context {
+  return { tx, viewer: { id, role }, source: 'user', signInId, ...momentAt(now, timeZone) };
+}
+
 /**
  * One transaction as the user behind a sign-in. The sign-in and the user are read afresh each time, so
  * that disabling someone or changing their role takes effect on their next request.
  */
 export function asSignedIn<T>(
   { store, clock }: Services,
-  { sub, org, sid }: Omit<Claims, 'sub'> & Partial<Claims>,
+  claims: SignInClaims,
   work: (ctx: Context) => Promise<T>,
 ): Promise<T> {
-  return store.transaction(org, async (tx) => {
-    const found = await tx.signedIn(sid);
-    if (!found || (sub && sub !== found.authSubject)) throw signInNeeded();
-    const moment = momentAt(clock.now(), found.timeZone);
-    if (found.expiresAt <= moment.now || !hasAccess(found, moment.today)) throw signInNeeded();
-    return work({ tx, viewer: { id: found.id, role: found.role }, source: 'user', signInId: sid, ...moment });
+  return store.transaction(claims.org, async (tx) => {
+    const now = clock.now();
+    return work(createContext(tx, claims.sid, await verifySignIn(tx, claims, now), now));
   });
 }

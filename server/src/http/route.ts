@@ -5,6 +5,7 @@ import type { Collection } from '@compliance/domain/records/register';
 import type { Role } from '@compliance/domain/users/roles';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import { asSignedIn, requireClaims } from '../accounts/authenticate';
+import { readAsSignedIn } from '../accounts/optimistic-read';
 import type { Context } from '../context';
 import type { Services } from '../services';
 import { addJsonParser, requireStorable } from './guards';
@@ -47,6 +48,8 @@ export interface Exchange<Path = string, Body = unknown> extends Asked<Path> {
   bytes: Readable;
   /** One transaction as the signed-in user, once their sign-in and role are checked. */
   asUser<T>(work: (ctx: Context) => Promise<T>): Promise<T>;
+  /** The same for `work` that has no effect outside its transaction, and so may be run twice or discarded. */
+  readAsUser<T>(work: (ctx: Context) => Promise<T>): Promise<T>;
 }
 
 export interface Route<Path extends string = string, Body = unknown> extends Description<Path, Body> {
@@ -71,11 +74,13 @@ export const route = <Path extends string, Body = undefined>(
 ) =>
   rawRoute<Path, Body>({
     ...definition,
-    handle: ({ asUser, readBody, request, params, query, services }) =>
-      asUser(async (ctx) => {
+    handle: ({ asUser, readAsUser, readBody, request, params, query, services }) => {
+      const runAsUser = definition.method === 'GET' ? readAsUser : asUser;
+      return runAsUser(async (ctx) => {
         const rawBody = definition.prepareBody ? await definition.prepareBody(ctx, request.body, params) : request.body;
         return definition.handle(ctx, { request, params, query, services, body: readBody(rawBody) });
-      }),
+      });
+    },
   });
 
 function readBody({ body: schema, serverKept = [] }: Route, sent: unknown): unknown {
@@ -88,6 +93,12 @@ function readBody({ body: schema, serverKept = [] }: Route, sent: unknown): unkn
 
 function add(http: FastifyInstance, services: Services, definition: Route): void {
   const { method, path, roles, status = 200 } = definition;
+  const guardByRole =
+    <T>(work: (ctx: Context) => Promise<T>) =>
+    async (ctx: Context) => {
+      if (roles !== 'anyone' && !roles.includes(ctx.viewer.role)) throw forbidden();
+      return work(ctx);
+    };
   http.route({
     method,
     url: path,
@@ -103,11 +114,8 @@ function add(http: FastifyInstance, services: Services, definition: Route): void
         query: request.query as QueryParams,
         bytes: request.raw,
         readBody: (rawBody = request.body) => readBody(definition, rawBody),
-        asUser: (work) =>
-          asSignedIn(services, requireClaims(request), (ctx) => {
-            if (roles !== 'anyone' && !roles.includes(ctx.viewer.role)) throw forbidden();
-            return work(ctx);
-          }),
+        asUser: (work) => asSignedIn(services, requireClaims(request), guardByRole(work)),
+        readAsUser: (work) => readAsSignedIn(services, requireClaims(request), guardByRole(work)),
       });
     },
   });
