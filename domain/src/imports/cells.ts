@@ -6,8 +6,10 @@ import {
   getDateOrder,
   isDateText,
   isEmptyFormulaDate,
+  isMonthFirstDate,
   type ParseResult,
   parseDateTime,
+  parseDefaultDateTime,
   parseTime,
 } from './dates';
 import type { FieldHints, ImportContext } from './profile';
@@ -20,7 +22,7 @@ export type CellParser = (text: string) => CellResult;
 
 /** What a parser needs to know of the whole column to detect a value that contradicts it. */
 export interface ColumnEvidence {
-  texts: readonly string[];
+  listTexts(): readonly string[];
   /** Samples of all the sheet's date columns, for a column whose own dates do not show their order. */
   sheetDates?: readonly string[];
   monthFirst: boolean;
@@ -70,7 +72,7 @@ export const extractDateText = (cell: string, hints: FieldHints) => removeDateRe
 
 /** How strongly a column's unambiguous dates suggest that its ambiguous ones have the month first. */
 function assessMonthFirstEvidence(texts: readonly string[]): 'none' | 'weak' | 'strong' {
-  if (!texts.some((text) => getDateOrder(text) === 'monthFirst')) return 'none';
+  if (!texts.some(isMonthFirstDate)) return 'none';
   const orders = texts.filter((text) => !isBlank(text)).map(getDateOrder);
   const countOrder = (expected: string) => orders.filter((order) => order === expected).length;
   const monthFirstCount = countOrder('monthFirst');
@@ -81,19 +83,22 @@ function assessMonthFirstEvidence(texts: readonly string[]): 'none' | 'weak' | '
 
 function createDateParser(
   { hints }: Target,
-  { texts, sheetDates = [], monthFirst, defaultOffset }: ColumnEvidence,
+  { listTexts, sheetDates = [], monthFirst, defaultOffset }: ColumnEvidence,
   { today }: ImportContext,
 ): CellParser {
-  const ownDates = texts.map((cell) => removeDatePrefix(cell, hints));
+  const ownDates = listTexts().map((cell) => removeDatePrefix(cell, hints));
   const showsOrder = ownDates.some((text) => (getDateOrder(text) ?? 'ambiguous') !== 'ambiguous');
   const dates = showsOrder || ownDates.length === 0 ? ownDates : sheetDates;
   const suspicion = monthFirst ? 'none' : assessMonthFirstEvidence(dates);
   // A near-future year is more likely a typing error than a date a century ago, and must be reported as one.
   const maxYear = hints.isPast ? Number(today.slice(0, 4)) + 10 : undefined;
+  const hasOptions = monthFirst || maxYear || defaultOffset;
   return (cell) => {
     if (isEmptyFormulaDate(cell)) return blank;
     const text = extractDateText(cell, hints);
-    const result = parseDateTime(text, { monthFirst, maxYear, defaultOffset });
+    const result = hasOptions
+      ? parseDateTime(text, { monthFirst, maxYear, defaultOffset })
+      : parseDefaultDateTime(text);
     if (result.error !== undefined) return result;
     if (suspicion === 'none' || getDateOrder(text) !== 'ambiguous')
       return cell.endsWith(text) ? result : { ...result, notice: 'has a remark, which is kept under Other columns' };
@@ -126,9 +131,9 @@ function findIdentifierError(text: string, paddedLength: number): string | undef
 /** Any run of whitespace within a line, other than a single space. */
 const irregularSpacing = /[^\S\n]{2,}|[^\S\n ]/g;
 
-function createTextParser({ definition, hints, spellings }: Target, { texts }: ColumnEvidence): CellParser {
+function createTextParser({ definition, hints, spellings }: Target, { listTexts }: ColumnEvidence): CellParser {
   const { max, long } = definition.kind === 'text' ? definition : { max: 0, long: false };
-  const paddedLength = hints.isIdentifier ? getPaddedLength(texts) : 0;
+  const paddedLength = hints.isIdentifier ? getPaddedLength(listTexts()) : 0;
   const getSpelling = (text: string) => spellings.get(normaliseText(text)) ?? text;
   return (cell) => {
     const error = hints.isIdentifier ? findIdentifierError(cell, paddedLength) : undefined;

@@ -1,5 +1,5 @@
 import { extractDateText, parseInteger, parseTimeCell } from './cells';
-import { isDateText, parseSampleDate, resemblesDate } from './dates';
+import { isDateText, parseDefaultDateTime, resemblesDate } from './dates';
 import { type HeadingMatch, type HeadingMatcher, hasExcludedWord, maxHeadingScore } from './headings';
 import type { Column } from './profile';
 import type { Target } from './targets';
@@ -24,7 +24,7 @@ const isYesOrNo = (text: string) => /^(y|n|yes|no|true|false|x|✓|✔)$/i.test(
 
 function fitsDateTarget({ hints, latestDay, isRequired }: Target, cell: string): boolean {
   const text = extractDateText(cell, hints);
-  const day = parseSampleDate(text).value?.day;
+  const day = parseDefaultDateTime(text).value?.day;
   if (day) return isRequired || !latestDay || day <= latestDay;
   return resemblesDate(text) && !/^\d\d?\.\d\d?$/.test(text);
 }

@@ -173,25 +173,28 @@ export function parseDateTime(text: string, options: DateOptions = {}): ParseRes
 export const isEmptyFormulaDate = (text: string) =>
   /^(\d\d?[/.-]\w{1,3}[/.-](1899|190[0-5])|(1899|190[0-5])-\d\d-\d\d|00:00:00)$/.test(text);
 
-const maxCachedSampleCount = 10_000;
+const maxCachedDateCount = 10_000;
 
-/** `parseDateTime` with its default options. Memoised, because matching tests each sample against many targets. */
-export const parseSampleDate = memoise((text) => parseDateTime(text), maxCachedSampleCount);
+/** `parseDateTime` with its default options. Memoised, because a sample is tested against many targets, and columns share dates. */
+export const parseDefaultDateTime = memoise((text) => parseDateTime(text), maxCachedDateCount);
 
-export const isDateText = (text: string) => !parseSampleDate(text).error;
+export const isDateText = (text: string) => !parseDefaultDateTime(text).error;
 
 /** Whether `text` is meant as a date, even an incomplete or impossible one. */
-export const resemblesDate = (text: string) => parseSampleDate(text).error !== notADate.error;
+export const resemblesDate = (text: string) => parseDefaultDateTime(text).error !== notADate.error;
+
+/** Whether a numeric date can be read only with its month first. */
+export const isMonthFirstDate = (text: string) => /^(0?\d|1[0-2])[/.-](1[3-9]|[2-9]\d)[/.-]\d\d/.test(text);
 
 /** The readings under which a numeric date is valid. Undefined if the order makes no difference. */
 export function getDateOrder(text: string): 'dayFirst' | 'monthFirst' | 'ambiguous' | undefined {
+  if (isMonthFirstDate(text)) return 'monthFirst';
   const match = /^(\d\d?)[/.-](\d\d?)[/.-]\d\d/.exec(text);
   if (!match) return undefined;
   const first = Number(match[1]);
   const second = Number(match[2]);
-  if (first === second || Math.min(first, second) > 12) return undefined;
-  if (first > 12) return 'dayFirst';
-  return second > 12 ? 'monthFirst' : 'ambiguous';
+  if (first === second || second > 12) return undefined;
+  return first > 12 ? 'dayFirst' : 'ambiguous';
 }
 
 const dayMs = 86_400_000;

@@ -64,8 +64,14 @@ function createLineClassifier(mapping: Mapping, typicalCount: number) {
   const dateIndexes = mapped.flatMap(({ target, columnIndexes }) => (isDateTarget(target) ? columnIndexes : []));
 
   function hasFiguresForDates(cells: string[]): boolean {
-    const texts = dateIndexes.map((index) => cells[index]).filter(isFilled);
-    return texts.length >= 2 && texts.every((text) => figurePattern.test(text));
+    let figureCount = 0;
+    for (const index of dateIndexes) {
+      const text = cells[index];
+      if (!isFilled(text)) continue;
+      if (!figurePattern.test(text)) return false;
+      figureCount += 1;
+    }
+    return figureCount >= 2;
   }
 
   const isRecordOnItsOwn = (cells: string[]) =>
@@ -73,7 +79,7 @@ function createLineClassifier(mapping: Mapping, typicalCount: number) {
 
   return ({ cells }: SheetRow): string | undefined => {
     const filled = cells.filter(isFilled);
-    const [first = '', ...rest] = filled;
+    const first = filled[0] ?? '';
     if (filled.length === 0) return 'It has no details.';
     if (isRepeatedHeader(cells, filled.length)) return 'It repeats the headings.';
     if (examplePattern.test(first) || hasFraction(filled, 0.5, (text) => examplePattern.test(text)))
@@ -82,7 +88,8 @@ function createLineClassifier(mapping: Mapping, typicalCount: number) {
       return 'It holds instructions.';
 
     const isSparse = filled.length <= Math.max(1, typicalCount / 2);
-    const hasOnlyFigures = filled.length < typicalCount && rest.every((text) => /\d/.test(text) && text.length < 30);
+    const hasOnlyFigures =
+      filled.length < typicalCount && filled.slice(1).every((text) => /\d/.test(text) && text.length < 30);
     const isTotal =
       /^(grand |sub-? ?)?totals?:?$/i.test(first) ||
       (totalPattern.test(first) && hasOnlyFigures && !hasTypedValue(cells));

@@ -150,9 +150,9 @@ function createBinding(
   const columnIndexes = columns.map((column) => column.index);
   const [index] = columnIndexes;
   const defaultOffset = findHeadingOffset(columns[0]?.heading ?? '');
-  const texts = index === undefined ? [] : dataRows.map(({ cells }) => cells[index] ?? '');
+  const listTexts = () => (index === undefined ? [] : dataRows.map(({ cells }) => cells[index] ?? ''));
   const monthFirst = index !== undefined && settings.monthFirstColumns.includes(index);
-  const parseCell = createCellParser(target, { texts, sheetDates, monthFirst, defaultOffset }, context);
+  const parseCell = createCellParser(target, { listTexts, sheetDates, monthFirst, defaultOffset }, context);
   const overrides = new Map(
     settings.values.filter(({ field }) => field === target.key).map(({ text = '', value = null }) => [text, { value }]),
   );
@@ -165,7 +165,7 @@ function createBinding(
     target,
     columnIndexes,
     parseCell: overrides.size === 0 ? parseCell : (text) => overrides.get(text) ?? parseCell(text),
-    parseCorrection: createCellParser(target, { texts: [], monthFirst: false }, context),
+    parseCorrection: createCellParser(target, { listTexts: () => [], monthFirst: false }, context),
   };
 }
 

@@ -60,6 +60,11 @@ export function createNameMatcher(options: readonly AliasedOption[]): OptionMatc
   });
 }
 
+const isTypoOf = (text: string, key: string) =>
+  key.length >= 6 && key[0] === text[0] && Math.abs(key.length - text.length) <= 1 && distance(key, text) <= 1;
+
+const containsPhrase = (text: string, phrase: string) => text.includes(phrase) && ` ${text} `.includes(` ${phrase} `);
+
 /** Matches the whole cell, then its punctuated segments (`4 - Likely`), then, if `isFuzzy`, typos and phrases, then patterns. */
 export function createOptionMatcher(options: readonly AliasedOption[], { isFuzzy = true } = {}): OptionMatcher {
   const index = indexOptions(options);
@@ -82,10 +87,10 @@ export function createOptionMatcher(options: readonly AliasedOption[], { isFuzzy
     if (!isFuzzy) return startsWithOption ? bySegment : byPattern;
     if (bySegment.length > 0) return bySegment;
 
-    const byTypo = findValues((key) => key.length >= 6 && key[0] === normalised[0] && distance(key, normalised) <= 1);
+    const byTypo = findValues((key) => isTypoOf(normalised, key));
     if (byTypo.length > 0) return byTypo;
 
-    const byPhrase = findValues((key) => key.length > 3 && ` ${normalised} `.includes(` ${key} `));
+    const byPhrase = findValues((key) => key.length > 3 && containsPhrase(normalised, key));
     return byPhrase.length > 0 && !negation.test(normalised) ? byPhrase : byPattern;
   }
 

@@ -1,6 +1,6 @@
 import { pick } from '../records/input';
 import { Problem } from '../records/problem';
-import { getDateOrder } from './dates';
+import { getDateOrder, isMonthFirstDate } from './dates';
 import type { Deduplicator } from './duplicates';
 import { createRowCounts, type PreviewRow, type PreviewSummary, type SheetRow, type ValueMatch } from './import';
 import { classifyRows } from './lines';
@@ -60,12 +60,13 @@ function describeMapping(mapping: Mapping, recordRows: readonly SheetRow[]) {
   const { sheet, header, columnNames, keysByColumn } = mapping;
   const bindings = [...mapping.bindings.values()];
   const dateIndexes = bindings.flatMap(({ target, columnIndexes }) => (isDateTarget(target) ? columnIndexes : []));
-  const hasDateOrder = (index: number, order: string) =>
-    recordRows.some(({ cells }) => getDateOrder(cells[index] ?? '') === order);
-  const monthFirstIndexes = dateIndexes.filter((index) => hasDateOrder(index, 'monthFirst'));
+  const hasCell = (index: number, predicate: (text: string) => boolean) =>
+    recordRows.some(({ cells }) => predicate(cells[index] ?? ''));
+  const isDayFirstDate = (text: string) => getDateOrder(text) === 'dayFirst';
+  const monthFirstIndexes = dateIndexes.filter((index) => hasCell(index, isMonthFirstDate));
   const mayBeMonthFirst = (index: number) =>
     monthFirstIndexes.includes(index) ||
-    (monthFirstIndexes.length > 0 && dateIndexes.includes(index) && !hasDateOrder(index, 'dayFirst'));
+    (monthFirstIndexes.length > 0 && dateIndexes.includes(index) && !hasCell(index, isDayFirstDate));
   return {
     sheet: sheet.name,
     childField: mapping.profile.childField,

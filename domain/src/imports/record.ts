@@ -32,7 +32,7 @@ function parseCell(draft: RowDraft, { target: { key }, parseCell, parseCorrectio
 }
 
 /** A choice such as "Yes - notified 3/7" holds more than its value. */
-const hasRemark = (text: string) => /[,;:(\n]|\s[-–]\s|(\S+\s+){3}/.test(text.slice(0, 200));
+const hasRemark = (text: string) => /[,;:(\n]|\s[-–]\s|\S\s+\S+\s+\S+\s/.test(text.slice(0, 200));
 
 const getDay = ({ values }: RowDraft, key: string) => (values[key] as DateTimeParts | null | undefined)?.day;
 

@@ -22,7 +22,9 @@ export function cleanCell(raw: string): string {
 }
 
 /** Lower-case words without accents or punctuation, for comparing values. */
-export const normaliseText = (text: string) => wordsIn(text.replace(/['’]/g, '')).join(' ');
+export const splitWords = (text: string) => wordsIn(text.replace(/['’]/g, ''));
+
+export const normaliseText = (text: string) => splitWords(text).join(' ');
 
 /** Splits a comma-separated vocabulary list. */
 export const splitList = (list = '') => list.split(',').flatMap((item) => item.trim() || []);
@@ -34,12 +36,14 @@ export function truncate(text: string, maxLength: number): string {
 
 export const quoteCell = (text: string) => `"${truncate(text, 60).replace(/\s+/g, ' ')}"`;
 
-export const isNotApplicable = (text: string) =>
-  /^(n[/\\. ]?a\.?|n\/r|not (applicable|required|needed|req'?d?\.?)|exempt|does ?n[o']t drive|non[- ]driver)( ?[-–(].*)?$/i.test(
-    text,
-  );
+const notApplicablePattern =
+  /^(n[/\\. ]?a\.?|n\/r|not (applicable|required|needed|req'?d?\.?)|exempt|does ?n[o']t drive|non[- ]driver)( ?[-–(].*)?$/i;
+const noValuePattern = /^([-–—_.]*|nil|none|null|\(blank\))$/i;
+const blankPattern = new RegExp(`${noValuePattern.source}|${notApplicablePattern.source}`, 'i');
 
-export const isBlank = (text: string) => /^([-–—_.]*|nil|none|null|\(blank\))$/i.test(text) || isNotApplicable(text);
+export const isNotApplicable = (text: string) => notApplicablePattern.test(text);
+
+export const isBlank = (text: string) => blankPattern.test(text);
 
 export const isPlaceholder = (text: string) =>
   /^(\?+|t\.?b\.?[acd]\.?|to be (confirmed|advised|determined)|pending|awaiting.*|applied( for)?|unknown|unsure|not sure)$/i.test(
@@ -47,7 +51,7 @@ export const isPlaceholder = (text: string) =>
   );
 
 export const isSpreadsheetError = (text: string) =>
-  /^(#{3,}|#(REF!|VALUE!|DIV\/0!|NAME\?|NUM!|NULL!|N\/A|SPILL!))$/.test(text);
+  text.startsWith('#') && /^(#{3,}|#(REF!|VALUE!|DIV\/0!|NAME\?|NUM!|NULL!|N\/A|SPILL!))$/.test(text);
 
 /** `A` for 0, `AA` for 26. */
 export const getColumnLetter = (index: number): string =>

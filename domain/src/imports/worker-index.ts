@@ -2,7 +2,7 @@ import { memoise } from '../records/memoise';
 import { invalid } from '../records/problem';
 import { keyOf } from '../workers/kinds';
 import type { Worker } from '../workers/worker';
-import { normaliseText } from './text';
+import { normaliseText, splitWords } from './text';
 
 /** Two workers with one name are different people if they differ in any of these. */
 const distinguishingFields = ['staffId', 'email', 'dateOfBirth', 'startDate', 'importKey'] as const;
@@ -18,12 +18,17 @@ const maxNamesakeCount = 100;
 
 const maxCachedKeyCount = 1000;
 
-const splitName = (name: string) => normaliseText(name).split(' ');
-const getNameKey = memoise((name) => `name:${splitName(name).sort().join(' ')}`, maxCachedKeyCount);
-const getStaffIdKey = memoise((staffId) => `staffId:${normaliseText(staffId)}`, maxCachedKeyCount);
+const getNameKey = memoise((name) => splitWords(name).sort().join(' '), maxCachedKeyCount);
+const getStaffIdKey = memoise(normaliseText, maxCachedKeyCount);
 
-const listKeys = ({ id, importKey, name, staffId }: RowIdentity) =>
-  [id, importKey, getNameKey(name), staffId && getStaffIdKey(staffId)].filter(Boolean) as string[];
+const splitName = (name: string) => normaliseText(name).split(' ');
+
+type IdentitiesByKey = Map<string, readonly WorkerIdentity[]>;
+
+function setIdentity(identitiesByKey: IdentitiesByKey, key: string, identity: WorkerIdentity): void {
+  const others = identitiesByKey.get(key)?.filter(({ id }) => id !== identity.id);
+  identitiesByKey.set(key, others ? [...others, identity] : [identity]);
+}
 
 /** Whether each word of the shorter name abbreviates, or is abbreviated by, a word of the other: `J. Maddern`. */
 function isSimilarName(first: string, second: string): boolean {
@@ -34,29 +39,33 @@ function isSimilarName(first: string, second: string): boolean {
 
 /** Finds the worker that a row belongs to. */
 export class WorkerIndex {
-  private readonly identitiesByKey = new Map<string, WorkerIdentity[]>();
+  /** Keyed by both `id` and `importKey`. */
+  private readonly bySourceId: IdentitiesByKey = new Map();
+  private readonly byStaffId: IdentitiesByKey = new Map();
+  private readonly byName: IdentitiesByKey = new Map();
 
   /** Adds a worker, or replaces the one with its id. Retains only the identifying fields. */
   setWorker({ id, name, staffId, email, dateOfBirth, startDate, importKey }: WorkerIdentity): void {
     const identity = { id, name, staffId, email, dateOfBirth, startDate, importKey };
-    for (const key of listKeys(identity)) {
-      this.identitiesByKey.set(key, [...this.getIdentities(key).filter((other) => other.id !== id), identity]);
-    }
+    setIdentity(this.bySourceId, id, identity);
+    if (importKey) setIdentity(this.bySourceId, importKey, identity);
+    if (staffId) setIdentity(this.byStaffId, getStaffIdKey(staffId), identity);
+    setIdentity(this.byName, getNameKey(name), identity);
   }
 
   /** Throws a `Problem` if the row contradicts a worker, or fits several. */
   findWorkerId(row: RowIdentity): string | undefined {
-    const [bySourceId] = this.getIdentities(row.importKey ?? '');
+    const bySourceId = this.listBySourceId(row)[0];
     if (bySourceId) return bySourceId.id;
 
-    const [byStaffId] = row.staffId ? this.getIdentities(getStaffIdKey(row.staffId)) : [];
+    const byStaffId = this.listByStaffId(row)[0];
     if (byStaffId) {
       if (!isSimilarName(byStaffId.name, row.name))
         throw invalid('staffId', `This staff ID belongs to ${byStaffId.name}.`);
       return byStaffId.id;
     }
 
-    const namesakes = this.getIdentities(getNameKey(row.name));
+    const namesakes = this.listNamesakes(row.name);
     if (namesakes.length >= maxNamesakeCount)
       throw invalid('name', `${maxNamesakeCount} workers already have this name.`);
     const candidates = namesakes.filter((worker) =>
@@ -69,14 +78,24 @@ export class WorkerIndex {
 
   /** Every id that `findWorkerId` could return for `row`. */
   listCandidateIds(row: RowIdentity): string[] {
-    return listKeys(row).flatMap((key) => this.getIdentities(key).map(({ id }) => id));
+    return [...this.listBySourceId(row), ...this.listNamesakes(row.name), ...this.listByStaffId(row)].map(
+      ({ id }) => id,
+    );
   }
 
   countNamesakes(name: string): number {
-    return this.getIdentities(getNameKey(name)).length;
+    return this.listNamesakes(name).length;
   }
 
-  private getIdentities(key: string): readonly WorkerIdentity[] {
-    return this.identitiesByKey.get(key) ?? [];
+  private listBySourceId({ importKey }: RowIdentity): readonly WorkerIdentity[] {
+    return (importKey && this.bySourceId.get(importKey)) || [];
+  }
+
+  private listByStaffId({ staffId }: RowIdentity): readonly WorkerIdentity[] {
+    return (staffId && this.byStaffId.get(getStaffIdKey(staffId))) || [];
+  }
+
+  private listNamesakes(name: string): readonly WorkerIdentity[] {
+    return this.byName.get(getNameKey(name)) ?? [];
   }
 }

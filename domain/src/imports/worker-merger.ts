@@ -1,4 +1,5 @@
 import { limits } from '../records/fields';
+import { pick } from '../records/input';
 import { invalid } from '../records/problem';
 import { valueAt } from '../records/register';
 import type { CredentialInput, WorkerInput } from '../workers/inputs';
@@ -27,16 +28,15 @@ const isSameCredential = (existing: CredentialInput, added: CredentialInput) =>
 
 const nonDetailFields = new Set(['name', 'credentials', 'checklist', 'notRequired', 'otherColumns', 'importKey']);
 
-/** The row's non-blank single values, such as its position and start date. */
-const listDetails = (record: WorkerRecord) =>
-  Object.entries(record).filter(([name, value]) => value && !nonDetailFields.has(name));
+/** The names of the row's non-blank single values, such as its position and start date. */
+const listDetailFields = (record: WorkerRecord) =>
+  Object.keys(record).filter((name) => !nonDetailFields.has(name) && valueAt(record, name));
 
 /** What `record` adds to `worker`. An import fills blanks and appends, and never overwrites. */
 function getAdditions(worker: Worker, record: WorkerRecord): Partial<WorkerInput> {
   const { credentials = [], checklist = [], notRequired = [] } = record;
-  const changes: Partial<WorkerInput> = Object.fromEntries(
-    listDetails(record).filter(([name]) => !valueAt(worker, name)),
-  );
+  const blankFields = listDetailFields(record).filter((name) => !valueAt(worker, name));
+  const changes: Partial<WorkerInput> = pick(record, blankFields as (keyof WorkerInput)[]);
 
   const newCredentials = credentials.filter(
     (added) => !worker.credentials.some((existing) => isSameCredential(existing, added)),
@@ -55,13 +55,14 @@ function getAdditions(worker: Worker, record: WorkerRecord): Partial<WorkerInput
 
 /** `Position: Driver` for each detail that `worker` already has with another value. */
 function listConflicts(worker: Worker, record: WorkerRecord): string[] {
-  return listDetails(record)
-    .filter(([name, value]) => {
+  return listDetailFields(record)
+    .filter((name) => {
+      const value = valueAt(record, name);
       const existing = valueAt(worker, name);
       if (typeof value !== 'string' || !existing || existing === value) return false;
       return normaliseText(String(existing)) !== normaliseText(value);
     })
-    .map(([name, value]) => `${workers.fields[name]?.label}: ${value}`);
+    .map((name) => `${workers.fields[name]?.label}: ${valueAt(record, name)}`);
 }
 
 /**
@@ -71,11 +72,17 @@ function listConflicts(worker: Worker, record: WorkerRecord): string[] {
 export class WorkerMerger {
   readonly index = new WorkerIndex();
   private readonly entries = new Map<string, WorkerEntry>();
+  /** Each new worker starts as a copy, which is several times faster than adding the base fields to its values. */
+  private readonly blankWorker: Worker;
 
   constructor(
-    private readonly orgId: string,
+    orgId: string,
     private readonly occasion: Occasion,
-  ) {}
+  ) {
+    const { now } = occasion;
+    const values = newWorker({ name: '' }, [], occasion);
+    this.blankWorker = { id: '', orgId, createdAt: now, updatedAt: now, deletedAt: null, ...values };
+  }
 
   addIdentities(identities: readonly WorkerIdentity[]): void {
     for (const identity of identities) this.index.setWorker(identity);
@@ -107,15 +114,7 @@ export class WorkerMerger {
   }
 
   private createEntry(record: WorkerRecord, line: number): WorkerEntry {
-    const { now, newId } = this.occasion;
-    const after = {
-      id: newId(),
-      orgId: this.orgId,
-      createdAt: now,
-      updatedAt: now,
-      deletedAt: null,
-      ...newWorker(record, [], this.occasion),
-    };
+    const after = changeWorker({ ...this.blankWorker, id: this.occasion.newId() }, record, this.occasion);
     const entry = { before: null, after, lines: [line] };
     this.entries.set(after.id, entry);
     this.index.setWorker(after);

@@ -1,5 +1,6 @@
 import type { Instant } from '../time/dates';
 import type { Filter, Position, Scalar, Sort } from './filter';
+import { memoiseOnce } from './memoise';
 import { type Collection, type Row, valueAt } from './register';
 import { restrictedMark, wordsOf } from './words';
 
@@ -54,7 +55,8 @@ export const positionOf = (row: Pick<Row, 'id'>, sort: Sort): Position => [
   row.id,
 ];
 
-const readingOrder = new Intl.Collator('en', { numeric: true });
+// Created on first use, because loading the collation data slows a process's start.
+const getCollator = memoiseOnce(() => new Intl.Collator('en', { numeric: true }));
 
 const plainOrder = (a: Scalar, b: Scalar) => Number(a > b) - Number(a < b);
 
@@ -64,6 +66,6 @@ export function comparePositions(collection: Collection, sort: Sort, [a, aId]: P
   const byValue =
     a === null || b === null
       ? plainOrder(a === null, b === null)
-      : (asText && readingOrder.compare(String(a), String(b))) || plainOrder(a, b);
+      : (asText && getCollator().compare(String(a), String(b))) || plainOrder(a, b);
   return (byValue || plainOrder(aId, bId)) * (sort.descending ? -1 : 1);
 }

@@ -18,8 +18,8 @@ const twoDigits = (number: number) => (number < 10 ? `0${number}` : `${number}`)
 /** Whether the text is a real date between the years 1900 and 2999. */
 export function isDay(text: string): boolean {
   if (!dayShape.test(text)) return false;
-  const ms = Date.parse(text);
-  return !Number.isNaN(ms) && dayAt(ms) === text;
+  // `Date` moves a day that its month lacks into the next month.
+  return new Date(text).getUTCDate() === Number(text.slice(8));
 }
 
 /** Reads an ISO 8601 time that states its offset. One without an offset is ambiguous, and gives null. */

@@ -95,11 +95,11 @@ export function newWorker(input: WorkerInput, template: readonly string[], occas
 
 /** A position that was on the record before today becomes an earlier one. Any other change to it is a correction. */
 function keepEarlierPosition(before: Worker, after: Worker, { today, timeZone, newId }: Occasion): Worker {
+  if (before.position === '' || keyOf(after.position) === before.positionKey) return after;
   const until = addDays(today, -1);
-  const moved = before.position !== '' && keyOf(after.position) !== before.positionKey;
-  const setToday =
+  const wasSetToday =
     dayOf(before.createdAt, timeZone) > until || before.earlierPositions.some((row) => row.until >= until);
-  if (!moved || setToday) return after;
+  if (wasSetToday) return after;
   return { ...after, earlierPositions: [...after.earlierPositions, { id: newId(), position: before.position, until }] };
 }
 

@@ -25,7 +25,8 @@ function detectEncoding(bytes: Buffer): Encoding {
   return encoding;
 }
 
-const delimiters = [',', ';', '\t', '|'];
+const defaultDelimiter = ',';
+const delimiters = [defaultDelimiter, ';', '\t', '|'];
 const sampleLength = 64 * 1024;
 
 const parserOptions: Options = {
@@ -39,14 +40,15 @@ const parserOptions: Options = {
 /** Picks the delimiter that splits the most rows into one number of cells, which ignores title rows. */
 function selectDelimiter(text: string): string {
   const sample = text.slice(0, sampleLength);
-  const scores = delimiters.map((delimiter) => {
-    if (!sample.includes(delimiter)) return 0;
+  const candidates = delimiters.filter((delimiter) => delimiter === defaultDelimiter || sample.includes(delimiter));
+  if (candidates.length === 1) return defaultDelimiter;
+  const scores = candidates.map((delimiter) => {
     const records = parse(sample, { ...parserOptions, delimiter, skip_records_with_error: true });
     const rowCounts = new Map<number, number>();
     for (const { length } of records) rowCounts.set(length, (rowCounts.get(length) ?? 0) + 1);
     return Math.max(0, ...[...rowCounts].map(([width, rowCount]) => (width - 1) * rowCount ** 2));
   });
-  return delimiters[scores.indexOf(Math.max(...scores))] ?? ',';
+  return candidates[scores.indexOf(Math.max(...scores))] ?? defaultDelimiter;
 }
 
 export function readCsv(bytes: Buffer, selectedEncoding: Encoding | null): { sheets: Sheet[]; encoding: Encoding } {

@@ -11,10 +11,8 @@ import { registerNamed } from '@compliance/domain/registers';
 import { hasAccess, users } from '@compliance/domain/users/user';
 import { type Worker, workers } from '@compliance/domain/workers/worker';
 import { loadOrganisation, type Reading } from '../context';
-import { inBatches } from '../records/list';
 import { inSlices } from '../records/slices';
 
-export const readBatchSize = 5000;
 /** A whole worker is about a hundred times as large as the fields that identify a record. */
 const workerBatchSize = 200;
 
@@ -57,12 +55,11 @@ export async function loadImportContext(reading: Reading, register: Register): P
   };
 }
 
-/** Reads in batches, so that a large register does not block the event loop. Omits deleted and hidden records. */
+/** Omits deleted and hidden records. It reads them in one statement, because a page in id order scans the register. */
 async function loadRecords({ tx, viewer }: Reading, register: Register, filter: Filter): Promise<ExistingRecord[]> {
   const fields = register.name === workers.name ? workerIdentityFields : ['importKey', 'oldReference'];
   const where = and(filter, notDeleted, visible(register, viewer));
-  const records: unknown[] = [];
-  for await (const batch of inBatches(tx, register, { where, fields, limit: readBatchSize })) records.push(...batch);
+  const records: unknown[] = await tx.find(register, { where, fields });
   return records as ExistingRecord[];
 }
 

@@ -17,6 +17,7 @@ const timeoutMs = 120_000;
 const idleTimeoutMs = 60_000;
 
 const pools = new WeakMap<Services, Tinypool>();
+const parserStarts = new WeakMap<Services, Promise<unknown>>();
 
 function createPool(services: Services): Tinypool {
   const pool = new Tinypool({
@@ -49,9 +50,16 @@ async function runTask<T>(services: Services, name: 'default' | 'preloadParser',
   return pool.run(argument, { filename: importWorkerUrl.href, name, signal: AbortSignal.timeout(timeoutMs) });
 }
 
-/** Starts a parser process unless one is running. It never rejects, because `runPreview` reports the same failure. */
+/**
+ * Starts a parser process unless one exists, and resolves once it is ready. It never rejects, because `runPreview`
+ * reports the same failure.
+ */
 export async function startParser(services: Services, fileName: string): Promise<void> {
-  if (!pools.get(services)?.threads.length) await runTask(services, 'preloadParser', fileName).catch(() => {});
+  if (!pools.get(services)?.threads.length) {
+    const start = runTask(services, 'preloadParser', fileName).catch(() => {});
+    parserStarts.set(services, start);
+  }
+  await parserStarts.get(services);
 }
 
 /** Parses and matches the file at `filePath`, which the server itself never holds in memory. */

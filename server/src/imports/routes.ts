@@ -18,6 +18,7 @@ import { type Exchange, type QueryParams, rawRoute, route } from '../http/route'
 import { withUpload } from '../http/uploads';
 import type { PageRequest } from './batches';
 import { commitJobs, getImportState, startCommit } from './commit';
+import { startParser } from './parser-pool';
 import { createImport, updateImport } from './previews';
 import { defaultPageSize, getRowPage, presentImport } from './responses';
 import { loadImport, removeExpiredImports } from './storage';
@@ -65,6 +66,8 @@ export const importsFeature: Feature = {
           check(uploadQuery, { register: query.register, fileName: query.fileName }),
         );
         const { name } = getImportableRegister(register);
+        // The process starts while the body is received.
+        void startParser(services, fileName);
         const limit = { maxBytes: importLimits.maxFileBytes, message: limitMessages.fileSize };
         const created = await withUpload(exchange, limit, ({ file }) => createImport(exchange, name, fileName, file));
         return asUser((ctx) => presentImport(ctx, services.files, created));

@@ -16,7 +16,7 @@ import { inBatches } from '../records/list';
 import { type Change, newRecord, saveAll } from '../records/save';
 import type { ReportProgress } from '../runs';
 import { readBatch } from './batches';
-import { loadWorkers, readBatchSize } from './load-context';
+import { loadWorkers } from './load-context';
 import type { Import } from './tables';
 
 type ChangeBatches = AsyncGenerator<Change<BaseRecord>[]>;
@@ -45,12 +45,8 @@ async function* readReadyRows({ batches }: Import, previewBytes: Uint8Array): As
 }
 
 async function loadImportKeys({ tx }: Work, register: Register): Promise<Set<unknown>> {
-  const keys = new Set<unknown>();
-  const query = { where: and(isNot('importKey', null), notDeleted), fields: ['importKey'], limit: readBatchSize };
-  for await (const records of inBatches(tx, register, query)) {
-    for (const record of records) keys.add(valueAt(record, 'importKey'));
-  }
-  return keys;
+  const records = await tx.find(register, { where: and(isNot('importKey', null), notDeleted), fields: ['importKey'] });
+  return new Set(records.map((record) => valueAt(record, 'importKey')));
 }
 
 /** Rows are deduplicated again, as another import may have committed since the preview. */

@@ -1,5 +1,5 @@
 import * as field from '../../records/fields';
-import { parseSampleDate, resemblesDate } from '../dates';
+import { parseDefaultDateTime, resemblesDate } from '../dates';
 import { tokeniseHeading } from '../heading-tokens';
 import type { Column, DynamicField, ImportContext } from '../profile';
 import { getFraction, hasFraction, isPlaceholder, splitList, truncate } from '../text';
@@ -33,7 +33,7 @@ const isAssumedExpiry = (heading: string, key: string) =>
   key.endsWith('].expiresAt') && !expiryWords.test(joinTokens(heading));
 
 const isFutureDate = (text: string, today: string) =>
-  /\D/.test(text) && (parseSampleDate(text).value?.day ?? '') > today;
+  /\D/.test(text) && (parseDefaultDateTime(text).value?.day ?? '') > today;
 
 const hasMostlyFutureDates = ({ samples }: Column, today: string) =>
   getFraction(samples, (text) => isFutureDate(text, today)) > 0.5;
