@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { DateTime } from 'luxon';
 import { addDays, atTime } from '../time/dates';
-import { createInstantConverter, parseDateTime, parseTime } from './dates';
+import { createInstantConverter, getDateOrder, parseDateTime, parseTime } from './dates';
 
 const anyDay = fc.integer({ min: 0, max: 20_000 }).map((dayCount) => addDays('1990-01-01', dayCount));
 
@@ -63,10 +63,22 @@ test.each(['morning', '7', '9.3', '25:00', '14:00 am', '2-3pm'])('rejects the ti
   expect(parseTime(text)).toHaveProperty('error');
 });
 
-test.each(['2026-04-05', '2026-07-01', '2026-10-04'])(
-  'converts a local time on %s as the time zone library does',
-  (day) => {
-    const timeZone = 'Australia/Adelaide';
-    expect(createInstantConverter(timeZone)({ day, time: '09:30:00' })).toBe(atTime(day, '09:30', timeZone));
+test.each(['Australia/Adelaide', 'Australia/Lord_Howe', 'Australia/Perth'])(
+  'converts local times on each day of a year in %s as the time zone library does',
+  (timeZone) => {
+    const toInstant = createInstantConverter(timeZone);
+    const days = Array.from({ length: 365 }, (_, index) => addDays('2026-01-01', index));
+    const localTimes = days.flatMap((day) => ['00:30:00', '23:30:00'].map((time) => ({ day, time })));
+    expect(localTimes.map(toInstant)).toEqual(localTimes.map(({ day, time }) => atTime(day, time, timeZone)));
   },
 );
+
+test.each([
+  ['13/12/2026', 'dayFirst'],
+  ['12/13/2026', 'monthFirst'],
+  ['03-31-26', 'monthFirst'],
+  ['3/12/2026', 'ambiguous'],
+  ['03/3/2026', undefined],
+  ['13/14/2026', undefined],
+  ['2026-12-13', undefined],
+])('gives the order of %s as %s', (text, expected) => expect(getDateOrder(text)).toBe(expected));

@@ -81,18 +81,25 @@ interface TargetVocabulary {
   /** The one-word synonyms that are not weak. A heading can combine them: "Site / Venue". */
   singleWords: Set<string>;
   keywordGroups: string[][];
+  /** A heading that has none of these can match no synonym or keyword. */
+  leadingWords: Set<string | undefined>;
   excludedWords: Set<string>;
 }
 
 function createVocabulary(target: Target): TargetVocabulary {
   const { type, definition } = target;
   const synonyms = listSynonyms(target);
+  const keywordGroups = splitList(target.hints.keywords).map(listCanonicalTokens);
   const acceptsAnyText = type === 'text' || definition.kind === 'user' || definition.kind === 'link';
   return {
     target,
     synonyms,
     singleWords: new Set(synonyms.flatMap(({ tokens, isWeak }) => (tokens.length === 1 && !isWeak ? tokens : []))),
-    keywordGroups: splitList(target.hints.keywords).map(listCanonicalTokens),
+    keywordGroups,
+    leadingWords: new Set([
+      ...synonyms.flatMap(({ tokens, joinedTokens }) => [tokens[0], joinedTokens]),
+      ...keywordGroups.map((words) => words[0]),
+    ]),
     excludedWords: new Set([...listExcludedWords(target), ...(acceptsAnyText ? propertyWords : [])]),
   };
 }
@@ -151,10 +158,11 @@ const getFirstSubject = (heading: string) => /^(.+?)(?: and |[&/+,])/i.exec(head
 const sortLetters = (word: string) => [...word].sort().join('');
 
 /** One wrong letter, or two transposed. A different last letter is a different word: "reporter", "reported". */
-const isTypoOf = (token: string, word: string) =>
-  Math.abs(word.length - token.length) <= 1 &&
-  word.at(-1) === token.at(-1) &&
-  distance(word, token) <= (sortLetters(word) === sortLetters(token) ? 2 : 1);
+function isTypoOf(token: string, word: string): boolean {
+  if (Math.abs(word.length - token.length) > 1 || word.at(-1) !== token.at(-1)) return false;
+  const editCount = distance(word, token);
+  return editCount <= 1 || (editCount === 2 && sortLetters(word) === sortLetters(token));
+}
 
 /** Returns a function that scores how well a column's heading names each of `targets`. */
 export function createHeadingMatcher(targets: readonly Target[], subjectWords = '') {
@@ -208,8 +216,10 @@ export function createHeadingMatcher(targets: readonly Target[], subjectWords = 
       return [...matches, ...scoreKeywords(allTokens, vocabulary)];
     }
 
+    const headingWords = [...new Set([...forms.flat(), ...replaceDateWords(allTokens), ...firstSubjectTokens])];
     const bestMatches = new Map<Target, HeadingMatch>();
     for (const vocabulary of vocabularies) {
+      if (!headingWords.some((word) => vocabulary.leadingWords.has(word))) continue;
       const [best] = listMatches(vocabulary).sort((a, b) => b.score - a.score);
       if (best) bestMatches.set(vocabulary.target, best);
     }

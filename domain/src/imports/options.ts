@@ -2,7 +2,7 @@ import { distance } from 'fastest-levenshtein';
 import type { Scalar } from '../records/filter';
 import { memoise } from '../records/memoise';
 import type { ValueOption } from './import';
-import { normaliseText, splitList } from './text';
+import { containsPhrase, normaliseText, splitList } from './text';
 
 export interface AliasedOption extends ValueOption {
   aliases: readonly string[];
@@ -33,7 +33,9 @@ function indexOptions(options: readonly AliasedOption[]): Map<string, Scalar[]> 
     const index = new Map<string, Scalar[]>();
     for (const option of options) {
       for (const key of getNames(option).map(normaliseText)) {
-        if (key) index.set(key, getDistinct([...(index.get(key) ?? []), option.value]));
+        const values = index.get(key) ?? [];
+        if (values.at(-1) !== option.value) values.push(option.value);
+        if (key) index.set(key, values);
       }
     }
     return index;
@@ -51,19 +53,17 @@ function findName(index: ReadonlyMap<string, Scalar[]>, text: string): Scalar[] 
 }
 
 /** Matches a whole name, with or without a title or remark. Similar names are different people, so it is never fuzzy. */
-export function createNameMatcher(options: readonly AliasedOption[]): OptionMatcher {
+export function createNameMatcher(listOptions: () => readonly AliasedOption[]): OptionMatcher {
   // Most user fields have no column, so an organisation's thousands of names are indexed only on first use.
   let index: Map<string, Scalar[]> | undefined;
   return memoise((text) => {
-    index ??= indexOptions(options);
+    index ??= indexOptions(listOptions());
     return findName(index, text);
   });
 }
 
 const isTypoOf = (text: string, key: string) =>
   key.length >= 6 && key[0] === text[0] && Math.abs(key.length - text.length) <= 1 && distance(key, text) <= 1;
-
-const containsPhrase = (text: string, phrase: string) => text.includes(phrase) && ` ${text} `.includes(` ${phrase} `);
 
 /** Matches the whole cell, then its punctuated segments (`4 - Likely`), then, if `isFuzzy`, typos and phrases, then patterns. */
 export function createOptionMatcher(options: readonly AliasedOption[], { isFuzzy = true } = {}): OptionMatcher {
@@ -103,7 +103,7 @@ export function createOptionMatcher(options: readonly AliasedOption[], { isFuzzy
 }
 
 /** The forms in which a spreadsheet names a person: `Sam Okoro`, `Okoro, Sam`, `S. Okoro`, `Sam O`, `Sam`. */
-export function getNameAliases(name: string): string[] {
+function getNameAliases(name: string): string[] {
   const words = normaliseText(name).split(' ');
   const [first = '', ...rest] = words;
   const last = rest.join(' ');
@@ -117,3 +117,9 @@ export function getNameAliases(name: string): string[] {
     first,
   ];
 }
+
+export const addNameAliases = ({ value, label, aliases }: AliasedOption): AliasedOption => ({
+  value,
+  label,
+  aliases: [...aliases, ...getNameAliases(label)],
+});

@@ -6,10 +6,10 @@ import { isDateText } from './dates';
 import type { TargetSummary } from './import';
 import {
   type AliasedOption,
+  addNameAliases,
   booleanOptions,
   createNameMatcher,
   createOptionMatcher,
-  getNameAliases,
   type OptionMatcher,
 } from './options';
 import type { DynamicField, FieldHints, ImportContext, ImportProfile } from './profile';
@@ -78,7 +78,7 @@ function listOptions({ definition, hints }: DynamicField, context: ImportContext
     case 'user':
       return context.users
         .filter(({ role, hasAccess }) => !definition.roles || (hasAccess && definition.roles.includes(role)))
-        .map(({ id, name, email }) => ({ value: id, label: name, aliases: [email, ...getNameAliases(name)] }));
+        .map(({ id, name, email }) => ({ value: id, label: name, aliases: [email] }));
     case 'link':
       return context.links[definition.register] ?? [];
     default:
@@ -95,7 +95,8 @@ function createMatcher(
 ): OptionMatcher {
   const { getCanonicalName } = hints;
   if (getCanonicalName) return memoise((text) => [truncate(getCanonicalName(text, context), field.limits.text)]);
-  if (definition.kind === 'user' || definition.kind === 'link') return createNameMatcher(options);
+  if (definition.kind === 'user') return createNameMatcher(() => options.map(addNameAliases));
+  if (definition.kind === 'link') return createNameMatcher(() => options);
   const matchOption = createOptionMatcher(options, { isFuzzy: definition.kind !== 'boolean' && !hints.matchesExactly });
   return hints.acceptsDate ? memoise((text) => (isDateText(text) ? [true] : matchOption(text))) : matchOption;
 }

@@ -26,6 +26,10 @@ export const splitWords = (text: string) => wordsIn(text.replace(/['’]/g, ''))
 
 export const normaliseText = (text: string) => splitWords(text).join(' ');
 
+/** Whether `phrase` occurs in `text` as whole words. Both must be normalised. */
+export const containsPhrase = (text: string, phrase: string) =>
+  text.includes(phrase) && ` ${text} `.includes(` ${phrase} `);
+
 /** Splits a comma-separated vocabulary list. */
 export const splitList = (list = '') => list.split(',').flatMap((item) => item.trim() || []);
 

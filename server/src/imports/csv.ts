@@ -34,8 +34,23 @@ const parserOptions: Options = {
   relax_column_count: true,
   relax_quotes: true,
   ltrim: true,
+  skip_empty_lines: true,
   max_record_size: 1024 * 1024,
 };
+
+/**
+ * The parser constructs an error for each row whose width differs from the first row's, although it then accepts the
+ * row. Below a title that is every row, and capturing their stack traces would take longer than parsing.
+ */
+function parseRecords(text: string, options: Options): string[][] {
+  const { stackTraceLimit } = Error;
+  Error.stackTraceLimit = 0;
+  try {
+    return parse(text, { ...parserOptions, ...options });
+  } finally {
+    Error.stackTraceLimit = stackTraceLimit;
+  }
+}
 
 /** Picks the delimiter that splits the most rows into one number of cells, which ignores title rows. */
 function selectDelimiter(text: string): string {
@@ -43,7 +58,7 @@ function selectDelimiter(text: string): string {
   const candidates = delimiters.filter((delimiter) => delimiter === defaultDelimiter || sample.includes(delimiter));
   if (candidates.length === 1) return defaultDelimiter;
   const scores = candidates.map((delimiter) => {
-    const records = parse(sample, { ...parserOptions, delimiter, skip_records_with_error: true });
+    const records = parseRecords(sample, { delimiter, skip_records_with_error: true });
     const rowCounts = new Map<number, number>();
     for (const { length } of records) rowCounts.set(length, (rowCounts.get(length) ?? 0) + 1);
     return Math.max(0, ...[...rowCounts].map(([width, rowCount]) => (width - 1) * rowCount ** 2));
@@ -55,22 +70,20 @@ export function readCsv(bytes: Buffer, selectedEncoding: Encoding | null): { she
   const encoding = selectedEncoding ?? detectEncoding(bytes);
   const text = iconv.decode(bytes, encoding);
   const rows: SheetRow[] = [];
-  let line = 0;
   try {
-    parse(text, {
-      ...parserOptions,
+    parseRecords(text, {
       delimiter: selectDelimiter(text),
-      on_record(cells) {
-        line += 1;
-        appendRow(rows, line, cells);
+      on_record(cells, info) {
+        appendRow(rows, info.records + info.empty_lines, cells);
         return null;
       },
     });
   } catch (error) {
     if (!(error instanceof CsvError)) throw error;
+    const line = Number(error.records) + Number(error.empty_lines) + 1;
     throw new Problem(
       422,
-      `Row ${line + 1} has a quotation mark that is never closed, or holds more than 1 MB. Correct it, and try again.`,
+      `Row ${line} has a quotation mark that is never closed, or holds more than 1 MB. Correct it, and try again.`,
     );
   }
   return { sheets: [{ name: 'Sheet 1', isHidden: false, rows }], encoding };

@@ -40,6 +40,11 @@ describe('CSV', () => {
     expect(notices).toContainEqual(expect.stringContaining('Excel on Mac. If "Zoë’s" looks wrong'));
   });
 
+  test('numbers its rows as a spreadsheet program does', async () => {
+    const { rows } = await previewFile('risks', `Risks\n\n${headings}\n"Fire\nor smoke",1,2\n\n \nFlood,2,2`);
+    expect(rows.map(({ line }) => line)).toEqual([4, 7]);
+  });
+
   test('can be given its encoding', async () => {
     const bytes = iconv.encode(`${headings}\nCafé,1,2`, 'cp850');
     expect(await listRecords('risks', bytes, { encoding: 'cp850' })).toMatchObject([{ title: 'Café' }]);
@@ -120,7 +125,7 @@ test.each([
   ['a table that is no register', () => 'Product,Price\nMilk,3', 'does not look like a register of risks'],
   ['another register', () => readFixture('complaints.csv'), 'looks like a register of complaints'],
   ['headings alone', () => headings.join(), 'has headings, but no risks'],
-  ['an unclosed quotation mark', () => `${headings}\n"Fire,1,2\nFlood,2,2`, 'Row 2 has a quotation mark'],
+  ['an unclosed quotation mark', () => `${headings}\n\n"Fire,1,2\nFlood,2,2`, 'Row 3 has a quotation mark'],
   ['too many rows', () => 'a\n'.repeat(150_001), 'too many rows'],
   ['too many columns', () => 'a,'.repeat(301), 'too many columns'],
 ])('%s is rejected', async (_description, buildContent, message) => {

@@ -1,5 +1,6 @@
 import { constants, inflateRawSync } from 'node:zlib';
 import { importLimits, limitMessages, type Sheet, type SheetRow } from '@compliance/domain/imports/import';
+import { memoise } from '@compliance/domain/records/memoise';
 import { Problem } from '@compliance/domain/records/problem';
 import { type CellObject, CFB, type Range, read, SSF, type WorkBook, type WorkSheet } from '@e965/xlsx';
 import yauzl, { type Entry, type ZipFile } from 'yauzl';
@@ -7,6 +8,7 @@ import { isZip } from './file-signatures';
 import { appendRow, createFormatError } from './sheet-rows';
 
 const maxEntryCount = 2000;
+const maxCachedNumberCount = 10_000;
 
 /** Counts the rows that end in a value, which rejects an oversized sheet long before the parser could. */
 function checkRowLimit(xml: Buffer): void {
@@ -90,10 +92,17 @@ function formatNumber(value: number, cellFormat: string, date1904: boolean): str
   }
 }
 
-function formatCell({ t: type, v: value, z: cellFormat = 'General' }: CellObject, date1904: boolean): string {
-  if (type === 'e') return '#VALUE!';
-  if (type === 'b') return value ? 'TRUE' : 'FALSE';
-  return typeof value === 'number' ? formatNumber(value, String(cellFormat), date1904) : String(value ?? '');
+function createCellFormatter(date1904: boolean): (cell: CellObject) => string {
+  // Memoised, because `SSF` parses the format code on every call and a sheet repeats its dates.
+  const getNumberFormatter = memoise((cellFormat) =>
+    memoise((digits) => formatNumber(Number(digits), cellFormat, date1904), maxCachedNumberCount),
+  );
+  return ({ t: type, v: value, z: cellFormat = 'General' }) => {
+    if (type === 'e') return '#VALUE!';
+    if (type === 'b') return value ? 'TRUE' : 'FALSE';
+    const text = String(value ?? '');
+    return typeof value === 'number' ? getNumberFormatter(String(cellFormat))(text) : text;
+  };
 }
 
 /** Copies each vertically merged value into the other non-blank rows of its range. Returns the filled columns by row. */
@@ -114,7 +123,8 @@ function fillMergedCells(grid: string[][], merges: readonly Range[]): Map<number
 function readRows(worksheet: WorkSheet, date1904: boolean): SheetRow[] {
   // Both dimensions are sparse arrays, whose holes `map` and `forEach` skip.
   const data: CellObject[][] = worksheet['!data'] ?? [];
-  const grid = data.map((cells) => cells.map((cell) => formatCell(cell, date1904)));
+  const formatCell = createCellFormatter(date1904);
+  const grid = data.map((cells) => cells.map(formatCell));
   const mergedIndexes = fillMergedCells(grid, worksheet['!merges'] ?? []);
   const rows: SheetRow[] = [];
   grid.forEach((cells, index) => {

@@ -1,7 +1,8 @@
 import { concernFields } from '../../records/concerns';
 import * as field from '../../records/fields';
+import { memoiseByIdentity } from '../../records/memoise';
 import type { Draft, FieldHints, ImportContext } from '../profile';
-import { normaliseText, quoteCell } from '../text';
+import { containsPhrase, normaliseText, quoteCell } from '../text';
 
 // An imported report must be hidden from the users whom it is about, as one that is entered here is.
 
@@ -24,8 +25,60 @@ type ImportUser = ImportContext['users'][number];
 
 const splitItems = (text: string) => text.split(';').flatMap((item) => item.trim() || []);
 
-const findUsersByName = (users: readonly ImportUser[], text: string) =>
-  users.filter(({ name, email }) => [name, email].map(normaliseText).includes(normaliseText(text)));
+interface IndexedUser {
+  user: ImportUser;
+  /** Its index in `ImportContext.users`. */
+  userIndex: number;
+  normalisedName: string;
+  normalisedEmail: string;
+}
+
+/** Indexes users by the first word of their name, and by that of their e-mail address. */
+const indexUsers = memoiseByIdentity((users: readonly ImportUser[]) => {
+  const usersByWord = new Map<string | undefined, IndexedUser[]>();
+  users.forEach((user, userIndex) => {
+    const entry = {
+      user,
+      userIndex,
+      normalisedName: normaliseText(user.name),
+      normalisedEmail: normaliseText(user.email),
+    };
+    for (const text of [entry.normalisedName, entry.normalisedEmail]) {
+      const [word] = text.split(' ');
+      if (!usersByWord.get(word)?.push(entry)) usersByWord.set(word, [entry]);
+    }
+  });
+  return usersByWord;
+});
+
+/** Filters `users`, testing only those whose name or e-mail address starts with a word of `normalisedText`. */
+function filterUsers(
+  users: readonly ImportUser[],
+  normalisedText: string,
+  predicate: (entry: IndexedUser) => boolean,
+): ImportUser[] {
+  const usersByWord = indexUsers(users);
+  const matches = [...new Set(normalisedText.split(' '))].flatMap(
+    (word) => usersByWord.get(word)?.filter(predicate) ?? [],
+  );
+  return [...new Set(matches)].sort((a, b) => a.userIndex - b.userIndex).map(({ user }) => user);
+}
+
+/** The users whose name or e-mail address is the whole of `text`. */
+function findUsersByName(users: readonly ImportUser[], text: string): ImportUser[] {
+  const key = normaliseText(text);
+  return filterUsers(
+    users,
+    key,
+    ({ normalisedName, normalisedEmail }) => key === normalisedName || key === normalisedEmail,
+  );
+}
+
+/** The users whose whole name is anywhere in `text`. */
+function findMentionedUsers(users: readonly ImportUser[], text: string): ImportUser[] {
+  const normalisedText = normaliseText(text);
+  return filterUsers(users, normalisedText, ({ normalisedName }) => containsPhrase(normalisedText, normalisedName));
+}
 
 /** A name that matches no single user is a problem that `clearInvalidValues` does not clear. */
 function readExportedUsers(draft: Draft, users: readonly ImportUser[]): ImportUser[] {
@@ -47,8 +100,7 @@ function readExportedUsers(draft: Draft, users: readonly ImportUser[]): ImportUs
 
 function readSubjectUsers(draft: Draft, users: readonly ImportUser[]): ImportUser[] {
   if (!draft.values.subjectName) return [];
-  const words = ` ${normaliseText(draft.getText('subjectName'))} `;
-  const matchedUsers = users.filter(({ name }) => words.includes(` ${normaliseText(name)} `));
+  const matchedUsers = findMentionedUsers(users, draft.getText('subjectName'));
   draft.keepSource('subjectName');
   for (const { name } of matchedUsers)
     draft.addNotice('subjectName', `It names ${name}, so it will be hidden from them.`);
