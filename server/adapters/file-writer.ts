@@ -5,7 +5,7 @@ import { callbackify } from 'node:util';
 const writeBufferBytes = 1024 * 1024;
 
 /**
- * Left alone, the kernel writes a large file in bursts of up to a gigabyte, and every other `fsync` on the disk, such
+ * Without periodic flushes, the kernel writes a large file in bursts of up to a gigabyte, and every other `fsync` on the disk, such
  * as a commit's, waits behind them.
  */
 const syncIntervalBytes = 16 * 1024 * 1024;

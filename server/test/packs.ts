@@ -1,6 +1,7 @@
 import { mkdir, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import { buffer } from 'node:stream/consumers';
+import { crc32 } from 'node:zlib';
 import { parse } from 'csv-parse/sync';
 import yauzl from 'yauzl';
 
@@ -10,8 +11,12 @@ export const readCsv = (bytes) => parse(bytes, { bom: true, columns: true });
 export async function openPack(bytes) {
   const zip = await yauzl.fromBufferPromise(bytes);
   const files = new Map();
-  for await (const entry of zip.eachEntry())
-    files.set(entry.fileName, await buffer(await zip.openReadStreamPromise(entry)));
+  for await (const entry of zip.eachEntry()) {
+    const content = await buffer(await zip.openReadStreamPromise(entry));
+    // yauzl does not check it.
+    if (crc32(content) !== entry.crc32) throw new Error(`${entry.fileName} has a wrong CRC-32.`);
+    files.set(entry.fileName, content);
+  }
   return {
     bytes,
     files,

@@ -51,10 +51,10 @@ type SignInClaims = Omit<Claims, 'sub'> & Partial<Claims>;
 
 /** Reads the sign-in and its user, and rejects with a 401 unless both are valid at `now`. */
 export async function verifySignIn(tx: Transaction, { sub, sid }: SignInClaims, now: Instant): Promise<Identity> {
-  const found = await tx.signedIn(sid);
-  if (!found || (sub && sub !== found.authSubject)) throw signInNeeded();
-  if (found.expiresAt <= now || !hasAccess(found, dayOf(now, found.timeZone))) throw signInNeeded();
-  return found;
+  const signIn = await tx.signedIn(sid);
+  if (!signIn || (sub && sub !== signIn.authSubject)) throw signInNeeded();
+  if (signIn.expiresAt <= now || !hasAccess(signIn, dayOf(now, signIn.timeZone))) throw signInNeeded();
+  return signIn;
 }
 
 export function createContext(

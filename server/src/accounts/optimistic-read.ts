@@ -8,7 +8,7 @@ const maxIdentityCount = 10_000;
 /** The identity that each sign-in had at its last read on this server. It is only a prediction, and grants nothing. */
 const getLastIdentities = memoiseByIdentity((_: Services) => new Map<string, Identity>());
 
-const identityChanged = new Error('The stored identity differs from the expected one');
+const identityChangedError = new Error('The stored identity differs from the expected one');
 
 const isSameIdentity = (a: Identity, b: Identity) => a.id === b.id && a.role === b.role && a.timeZone === b.timeZone;
 
@@ -45,12 +45,12 @@ export async function readAsSignedIn<T>(
         lastIdentities.delete(claims.sid);
         throw verification.reason;
       }
-      if (!isSameIdentity(verification.value, expected)) throw identityChanged;
+      if (!isSameIdentity(verification.value, expected)) throw identityChangedError;
       if (outcome.status === 'rejected') throw outcome.reason;
       return outcome.value;
     });
   } catch (error) {
-    if (error !== identityChanged) throw error;
+    if (error !== identityChangedError) throw error;
     return readAfterVerifying();
   }
 }

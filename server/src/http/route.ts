@@ -63,7 +63,10 @@ export interface Route<Path extends string = string, Body = unknown> extends Des
 export const rawRoute = <Path extends string, Body = undefined>(definition: Route<Path, Body>) =>
   definition as unknown as Route;
 
-/** The usual route: sign-in, role and body are checked in that order, and then it runs in one transaction. */
+/**
+ * The usual route, in one transaction. A failed sign-in takes precedence over a wrong role, and that over a bad body.
+ * A GET runs through `readAsUser`, so its `handle` must have no effect outside the transaction.
+ */
 export const route = <Path extends string, Body = undefined>(
   definition: Description<Path, Body> & {
     roles: readonly Role[];

@@ -8,6 +8,8 @@ export class Checksums {
   private readonly hash = createHash('sha256');
 
   addChunk(chunk: Uint8Array): void {
+    // On Node 20, crc32 returns 0 for an empty array that has no memory, such as a cloned one.
+    if (chunk.length === 0) return;
     this.crc = crc32(chunk, this.crc);
     this.sizeBytes += chunk.length;
     this.hash.update(chunk);

@@ -29,6 +29,7 @@ test('a worker thread writes the same files as the main thread', async () => {
     await bag.addFile('index.html', Buffer.from('Hỗ trợ'));
     await bag.addStoredFiles([{ key, path: 'data/photo.png' }]);
     for (const letter of 'abcdef') await bag.appendToDraft('data/log.csv', Buffer.alloc(2 ** 20, letter));
+    await bag.appendToDraft('data/log.csv', Buffer.alloc(0));
     await bag.closeDraft('data/log.csv');
     await bag.addFile('data/report.pdf', Buffer.alloc(3 * 2 ** 20, 'g'));
     await bag.finish({});

@@ -7,14 +7,14 @@ import { WorkingFile } from './working-file';
 
 export interface ZipEntry {
   path: string;
-  method: keyof typeof methodCodes;
-  /** The data as the ZIP holds it, so already compressed if `method` is `deflate`. */
+  /** The content as a raw DEFLATE stream. */
   chunks: AsyncIterable<Uint8Array> | Iterable<Uint8Array>;
   /** Of the uncompressed content. It must be complete once `chunks` ends. */
   checksums: Checksums;
 }
 
-const methodCodes = { store: 0, deflate: 8 };
+/** fflate writes sizes after the data, so a sequential reader could not find the end of an entry of method 0. */
+const deflateMethod = 8;
 
 /** A regular file with mode 644, made on Unix. */
 const fileAttributes = { os: 3, attrs: 0o100644 * 2 ** 16 };
@@ -57,12 +57,11 @@ export class ZipArchive {
     return { sha256: this.hash.digest('hex'), sizeBytes: this.sizeBytes };
   }
 
-  private async writeEntry({ path, method, chunks, checksums }: ZipEntry): Promise<void> {
+  private async writeEntry({ path, chunks, checksums }: ZipEntry): Promise<void> {
     const { stream } = this.output;
-    const compression = methodCodes[method];
     const file: ZipInputFile = {
       filename: path,
-      compression,
+      compression: deflateMethod,
       mtime: this.wallClock,
       size: 0,
       crc: 0,

@@ -7,13 +7,15 @@ import type { FileKey, FileStore } from '../../ports/file-store';
 import { freeBytes } from '../byte-ownership';
 import { Checksums } from './checksums';
 import { manifestPaths } from './manifest-paths';
+import { encodeStoredBlocks } from './stored-blocks';
 import { WorkingFile } from './working-file';
 import { ZipArchive, type ZipEntry } from './zip-archive';
 
 const zlibOptions = { level: 1, chunkSize: 64 * 1024 };
 
 /** A draft is compressed as it grows, so that little work is left when it is closed. */
-interface Draft extends Pick<ZipEntry, 'method' | 'checksums'> {
+interface Draft extends Required<DraftOptions> {
+  checksums: Checksums;
   file: WorkingFile;
 }
 
@@ -62,8 +64,8 @@ export class ZippedBag implements Bag {
     for await (const { item, content } of readFiles(this.files, storedFiles, ({ key }) => key)) {
       if (!content) throw new Error(`File ${item.key.id} is not in storage.`);
       const checksums = new Checksums();
-      const chunks = measureContent(content, checksums);
-      hashes.push(await this.addEntry({ path: item.path, method: 'store', chunks, checksums }));
+      const chunks = encodeStoredBlocks(measureContent(content, checksums));
+      hashes.push(await this.addEntry({ path: item.path, chunks, checksums }));
     }
     return hashes;
   }
@@ -72,14 +74,15 @@ export class ZippedBag implements Bag {
     const { file, method, checksums } = this.openDraft(path, options);
     checksums.addChunk(bytes);
     await file.runWrite((callback) => file.stream.write(bytes, callback));
-    // Uncompressed bytes are still on their way to `file`, which frees them.
+    // With `store`, `file` still holds `bytes`, and frees it after writing it.
     if (method === 'deflate') freeBytes(bytes);
   }
 
   async closeDraft(path: string): Promise<void> {
     const { file, method, checksums } = this.openDraft(path);
     file.stream.end();
-    const copy = this.addEntry({ path, method, chunks: file.readChunks(), checksums }).then(() => file.discard());
+    const chunks = method === 'store' ? encodeStoredBlocks(file.readChunks()) : file.readChunks();
+    const copy = this.addEntry({ path, chunks, checksums }).then(() => file.discard());
     // Prevents an unhandled rejection before `finish` awaits it.
     copy.catch(() => {});
     this.draftCopies.push(copy);
@@ -128,7 +131,7 @@ export class ZippedBag implements Bag {
     checksums.addChunk(bytes);
     const chunks = [deflateRawSync(bytes, zlibOptions)];
     freeBytes(bytes);
-    return this.addEntry({ path, method: 'deflate', chunks, checksums });
+    return this.addEntry({ path, chunks, checksums });
   }
 
   /** Returns the SHA-256 of the entry's content. */

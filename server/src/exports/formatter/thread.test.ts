@@ -44,7 +44,10 @@ test('a worker thread copies a sealed entry into the proof unchanged', () => {
   expect(JSON.parse(decodeText(formatted.proofLines))).toEqual({ seq: 7, salt: 'ab', entry: body });
 });
 
-test("a worker thread returns a record's markup and blocks", () => {
+test("a worker thread returns a record's markup", () => {
   expect(decodeText(formatted.html)).toContain('<h2 id="task-1">Gọi Hà</h2>');
+});
+
+test("a worker thread returns a record's blocks for the report", () => {
   expect(formatted.blocks[0]).toMatchObject({ kind: 'heading', text: 'Gọi Hà' });
 });

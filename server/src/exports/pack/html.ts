@@ -4,6 +4,7 @@ import { formatCount } from '@compliance/domain/records/wording';
 import escapeHtml from 'escape-html';
 import { type Cell, type Content, heading, type Phrase, paragraph, phrasesOf, table } from '../../pdf/blocks';
 import { colours, washes } from '../../pdf/colours';
+import { freeBytes } from '../byte-ownership';
 import { TextBuffer } from '../text-buffer';
 import { paths } from './layout';
 import type { Pack } from './pack';
@@ -82,7 +83,7 @@ export function appendBlocks(html: TextBuffer, pagePath: string, blocks: readonl
   for (const block of blocks) html.append(`${renderBlock(block, root)}\n`);
 }
 
-/** `trailingHtml` is markup from `appendBlocks`, and follows `blocks`. */
+/** `trailingHtml` is markup from `appendBlocks`, which follows `blocks` and is then freed. */
 export function writePage(
   { bag, organisation, order }: Pack,
   path: string,
@@ -104,7 +105,9 @@ export function writePage(
 ${renderBlock(heading(1, title), root)}
 `);
   appendBlocks(html, path, blocks);
-  return bag.addFile(path, Buffer.concat([html.takeBytes(), trailingHtml, Buffer.from('</main>\n</html>\n')]));
+  const page = Buffer.concat([html.takeBytes(), trailingHtml, Buffer.from('</main>\n</html>\n')]);
+  freeBytes(trailingHtml);
+  return bag.addFile(path, page);
 }
 
 /** Links to the pages before and after one of several, and to the page above them. */
