@@ -13,6 +13,8 @@ export type WorkerIdentity = Pick<Worker, 'id' | (typeof workerIdentityFields)[n
 
 type RowIdentity = Partial<WorkerIdentity> & Pick<Worker, 'name'>;
 
+type IndexedIdentity = RowIdentity & Pick<Worker, 'id'>;
+
 /** Bounds the comparisons that one row needs. */
 const maxNamesakeCount = 100;
 
@@ -23,9 +25,9 @@ const getStaffIdKey = memoise(normaliseText, maxCachedKeyCount);
 
 const splitName = (name: string) => normaliseText(name).split(' ');
 
-type IdentitiesByKey = Map<string, readonly WorkerIdentity[]>;
+type IdentitiesByKey = Map<string, readonly IndexedIdentity[]>;
 
-function setIdentity(identitiesByKey: IdentitiesByKey, key: string, identity: WorkerIdentity): void {
+function setIdentity(identitiesByKey: IdentitiesByKey, key: string, identity: IndexedIdentity): void {
   const others = identitiesByKey.get(key)?.filter(({ id }) => id !== identity.id);
   identitiesByKey.set(key, others ? [...others, identity] : [identity]);
 }
@@ -44,8 +46,8 @@ export class WorkerIndex {
   private readonly byStaffId: IdentitiesByKey = new Map();
   private readonly byName: IdentitiesByKey = new Map();
 
-  /** Adds a worker, or replaces the one with its id. Retains only the identifying fields. */
-  setWorker({ id, name, staffId, email, dateOfBirth, startDate, importKey }: WorkerIdentity): void {
+  /** Adds a worker, or replaces the one with that `id`. Retains only the identifying fields. */
+  setWorker(id: string, { name, staffId, email, dateOfBirth, startDate, importKey }: RowIdentity): void {
     const identity = { id, name, staffId, email, dateOfBirth, startDate, importKey };
     setIdentity(this.bySourceId, id, identity);
     if (importKey) setIdentity(this.bySourceId, importKey, identity);
@@ -87,15 +89,15 @@ export class WorkerIndex {
     return this.listNamesakes(name).length;
   }
 
-  private listBySourceId({ importKey }: RowIdentity): readonly WorkerIdentity[] {
+  private listBySourceId({ importKey }: RowIdentity): readonly IndexedIdentity[] {
     return (importKey && this.bySourceId.get(importKey)) || [];
   }
 
-  private listByStaffId({ staffId }: RowIdentity): readonly WorkerIdentity[] {
+  private listByStaffId({ staffId }: RowIdentity): readonly IndexedIdentity[] {
     return (staffId && this.byStaffId.get(getStaffIdKey(staffId))) || [];
   }
 
-  private listNamesakes(name: string): readonly WorkerIdentity[] {
+  private listNamesakes(name: string): readonly IndexedIdentity[] {
     return this.byName.get(getNameKey(name)) ?? [];
   }
 }

@@ -1,11 +1,12 @@
 import { limits } from '../records/fields';
 import { pick } from '../records/input';
+import { memoiseOnce } from '../records/memoise';
 import { invalid } from '../records/problem';
 import { valueAt } from '../records/register';
 import type { CredentialInput, WorkerInput } from '../workers/inputs';
 import { keyOf, kindKeyOf } from '../workers/kinds';
 import type { Occasion } from '../workers/rows';
-import { changeWorker, newWorker } from '../workers/rules';
+import { changeWorker, newWorker, validateNewWorker } from '../workers/rules';
 import { type Worker, workers } from '../workers/worker';
 import type { Deduplicator } from './duplicates';
 import { type ImportedValues, maxOtherColumnsLength } from './fields';
@@ -17,7 +18,8 @@ export type WorkerRecord = WorkerInput & Partial<ImportedValues>;
 export interface WorkerEntry {
   /** Null for a worker that the import creates. */
   before: Worker | null;
-  after: Worker;
+  /** A new worker is built on the first call, which a preview makes only if the worker has a second row. */
+  getAfter(): Worker;
   /** The source lines that changed the worker. */
   lines: number[];
 }
@@ -85,12 +87,13 @@ export class WorkerMerger {
   }
 
   addIdentities(identities: readonly WorkerIdentity[]): void {
-    for (const identity of identities) this.index.setWorker(identity);
+    for (const identity of identities) this.index.setWorker(identity.id, identity);
   }
 
   addStoredWorkers(stored: readonly Worker[]): void {
     for (const worker of stored) {
-      if (!this.entries.has(worker.id)) this.entries.set(worker.id, { before: worker, after: worker, lines: [] });
+      if (!this.entries.has(worker.id))
+        this.entries.set(worker.id, { before: worker, getAfter: () => worker, lines: [] });
     }
   }
 
@@ -114,25 +117,28 @@ export class WorkerMerger {
   }
 
   private createEntry(record: WorkerRecord, line: number): WorkerEntry {
-    const after = changeWorker({ ...this.blankWorker, id: this.occasion.newId() }, record, this.occasion);
-    const entry = { before: null, after, lines: [line] };
-    this.entries.set(after.id, entry);
-    this.index.setWorker(after);
+    validateNewWorker(record, this.occasion.today);
+    const id = this.occasion.newId();
+    const getAfter = memoiseOnce(() => changeWorker({ ...this.blankWorker, id }, record, this.occasion));
+    const entry = { before: null, getAfter, lines: [line] };
+    this.entries.set(id, entry);
+    this.index.setWorker(id, record);
     return entry;
   }
 
   private updateEntry(entry: WorkerEntry, record: WorkerRecord, line: number): void {
-    const additions = getAdditions(entry.after, record);
+    const worker = entry.getAfter();
+    const additions = getAdditions(worker, record);
     if (Object.keys(additions).length === 0 && entry.before) return;
-    const texts = [entry.after.otherColumns, record.otherColumns, ...listConflicts(entry.after, record)];
+    const texts = [worker.otherColumns, record.otherColumns, ...listConflicts(worker, record)];
     const otherColumns = [...new Set(texts.flatMap((text) => text?.split('\n') ?? []))].join('\n') || null;
-    const after = Object.assign(changeWorker(entry.after, additions, this.occasion), { otherColumns });
+    const after = Object.assign(changeWorker(worker, additions, this.occasion), { otherColumns });
     if (after.credentials.length > limits.childRows || (otherColumns?.length ?? 0) > maxOtherColumnsLength) {
       throw invalid('name', 'This worker has more rows than one record can hold.');
     }
-    entry.after = after;
+    entry.getAfter = () => after;
     entry.lines.push(line);
-    this.index.setWorker(after);
+    this.index.setWorker(after.id, after);
   }
 }
 
@@ -149,17 +155,21 @@ export function createWorkerDeduplicator(merger: WorkerMerger): Deduplicator {
         for (const id of merger.index.listCandidateIds(record as WorkerRecord)) missingIds.add(id);
         return false;
       }
-      const { before, after, lines } = entry;
+      const { before, getAfter, lines } = entry;
+      if (!before && lines.length === 1) {
+        if (merger.index.countNamesakes(record.name as string) > 1)
+          draft.addNotice('name', 'Another worker has this name, with other details. They are kept apart.');
+        return true;
+      }
+      const after = getAfter();
       record.name = after.name;
-      const conflicts = !before && lines[0] === line ? [] : listConflicts(after, record as WorkerRecord);
+      const conflicts = listConflicts(after, record as WorkerRecord);
       if (conflicts.length > 0)
         draft.addNotice('name', `This worker's record keeps its own details in place of: ${conflicts.join('; ')}.`);
       if (lines.at(-1) !== line) return false;
       if (before) draft.addNotice('name', `This adds to the record that ${after.name} already has.`);
-      else if (lines.length > 1 && !draft.hasColumn('credentials.kind'))
+      else if (!draft.hasColumn('credentials.kind'))
         draft.addNotice('name', `This is taken to be the same worker as in row ${lines[0]}.`);
-      else if (lines.length === 1 && merger.index.countNamesakes(after.name) > 1)
-        draft.addNotice('name', 'Another worker has this name, with other details. They are kept apart.');
       return true;
     },
     countRecords: () => merger.drainChangedEntries().length,

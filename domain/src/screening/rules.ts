@@ -1,5 +1,6 @@
-import { withBlanks } from '../records/fields';
+import { type ValuesOf, withBlanks } from '../records/fields';
 import { invalid, Problem } from '../records/problem';
+import type { Day } from '../time/dates';
 import { requireInOrder, requireNotFuture } from '../workers/dates';
 import { type Occasion, rowWithId } from '../workers/rows';
 import type { EnteredWorker } from '../workers/worker';
@@ -20,19 +21,27 @@ export function liftBar<W extends EnteredWorker>(worker: W, barId: string, input
   return { ...worker, bars: worker.bars.map((row) => (row === bar ? { ...bar, ...input } : row)) };
 }
 
-/** Checks the screening particulars. An application that ends in exclusion becomes a bar, which outlives it. */
-export function settleScreening<W extends EnteredWorker>(before: EnteredWorker, after: W, occasion: Occasion): W {
-  const { appliedOn, applicationOutcome, outcomeOn, exception, exceptionStart, exceptionEnd } = after;
-  requireNotFuture('appliedOn', screeningFields.appliedOn.label, appliedOn, occasion.today);
-  requireNotFuture('outcomeOn', screeningFields.outcomeOn.label, outcomeOn, occasion.today);
-  const decided = applicationOutcome !== null && applicationOutcome !== 'pending';
-  if (decided) requireInOrder('outcomeOn', appliedOn, outcomeOn, 'Date of outcome cannot be before the date applied.');
+type ScreeningValues = Partial<ValuesOf<typeof screeningFields>>;
+
+const isDecided = ({ applicationOutcome }: ScreeningValues) =>
+  Boolean(applicationOutcome) && applicationOutcome !== 'pending';
+
+export function validateScreening(values: ScreeningValues, today: Day): void {
+  const { appliedOn, outcomeOn, exception, exceptionStart, exceptionEnd } = values;
+  requireNotFuture('appliedOn', screeningFields.appliedOn.label, appliedOn, today);
+  requireNotFuture('outcomeOn', screeningFields.outcomeOn.label, outcomeOn, today);
+  if (isDecided(values))
+    requireInOrder('outcomeOn', appliedOn, outcomeOn, 'Date of outcome cannot be before the date applied.');
   if (exception && !exceptionStart) throw invalid('exceptionStart', 'Give the day on which the exception starts.');
   requireInOrder('exceptionEnd', exceptionStart, exceptionEnd, 'The exception cannot end before it starts.');
+}
 
+/** An application that ends in exclusion becomes a bar, which outlives it. An undecided one has no date of outcome. */
+export function settleScreening<W extends EnteredWorker>(before: EnteredWorker, after: W, occasion: Occasion): W {
+  const { applicationOutcome, outcomeOn } = after;
   if (applicationOutcome === 'excluded' && before.applicationOutcome !== 'excluded') {
     const barred = after.bars.some(({ kind, liftedOn }) => kind === 'excluded' && !liftedOn);
     if (!barred) return imposeBar(after, { kind: 'excluded', imposedOn: outcomeOn ?? occasion.today }, occasion);
   }
-  return decided || outcomeOn === null ? after : { ...after, outcomeOn: null };
+  return isDecided(after) || outcomeOn === null ? after : { ...after, outcomeOn: null };
 }

@@ -2,7 +2,7 @@ import { withBlanks } from '../records/fields';
 import { memoiseOnce } from '../records/memoise';
 import { invalid } from '../records/problem';
 import { clearedUntil } from '../screening/clearance';
-import { settleScreening } from '../screening/rules';
+import { settleScreening, validateScreening } from '../screening/rules';
 import { addDays, type Day, dayOf } from '../time/dates';
 import { type Credential, credentialFields, newestOfEachKind } from './credentials';
 import { requireInOrder, requireNotFuture } from './dates';
@@ -35,10 +35,25 @@ export function summarised<W extends EnteredWorker>(worker: W): W & WorkerValues
 }
 
 /** `path` leads to the credential within the request. */
-export function requireCredentialDates({ issuedAt, expiresAt }: Partial<Credential>, today: Day, path = ''): void {
+export function requireCredentialDates({ issuedAt, expiresAt }: Partial<CredentialInput>, today: Day, path = ''): void {
   requireNotFuture(`${path}issuedAt`, 'Issue date', issuedAt, today);
   requireInOrder(`${path}expiresAt`, issuedAt, expiresAt, 'Expiry date cannot be before the issue date.');
 }
+
+/** Throws a `Problem` if `after`, which is a worker's values with `changes` applied, breaks a rule. */
+function validateWorker(after: WorkerInput, changes: Partial<WorkerInput>, today: Day): void {
+  requireInOrder('endDate', after.startDate, after.endDate, 'End date cannot be before the start date.');
+  requireNotFuture('dateOfBirth', 'Date of birth', changes.dateOfBirth, today);
+  if (changes.credentials) {
+    after.credentials?.forEach((credential, index) => {
+      requireCredentialDates(credential, today, `credentials[${index}].`);
+    });
+  }
+  validateScreening(after, today);
+}
+
+/** Throws the `Problem` that `newWorker` would, without building the worker. */
+export const validateNewWorker = (input: WorkerInput, today: Day) => validateWorker(input, input, today);
 
 function withChanges<W extends EnteredWorker>(before: W, changes: Partial<WorkerInput>, occasion: Occasion): W {
   const {
@@ -74,13 +89,7 @@ function withChanges<W extends EnteredWorker>(before: W, changes: Partial<Worker
       occasion,
     ).sort((a, b) => a.until.localeCompare(b.until)),
   };
-  requireInOrder('endDate', after.startDate, after.endDate, 'End date cannot be before the start date.');
-  requireNotFuture('dateOfBirth', 'Date of birth', changes.dateOfBirth, occasion.today);
-  if (changes.credentials) {
-    for (const [index, credential] of after.credentials.entries()) {
-      requireCredentialDates(credential, occasion.today, `credentials[${index}].`);
-    }
-  }
+  validateWorker(after, changes, occasion.today);
   return settleScreening(before, after, occasion);
 }
 

@@ -97,9 +97,11 @@ async function* mergeWorkers(work: Work, stored: Import, previewBytes: Uint8Arra
     const entries = merger.drainChangedEntries();
     while (entries.length > 0) {
       await setImmediate();
-      yield entries
-        .splice(0, saveBatchSize)
-        .map(({ before, after, lines }) => ({ before, after, particulars: buildParticulars(stored, lines) }));
+      yield entries.splice(0, saveBatchSize).map(({ before, getAfter, lines }) => ({
+        before,
+        after: getAfter(),
+        particulars: buildParticulars(stored, lines),
+      }));
     }
   }
 

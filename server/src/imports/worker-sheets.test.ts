@@ -103,3 +103,8 @@ test.each([',Renewal period,,3 years,,1 year,', ',% compliant,,100%,,50%,', 'S03
     expect(await previewFile('workers', csv)).toMatchObject({ rowCount: 1, ignored: [{ line: 3 }] });
   },
 );
+
+test("a new worker's row that breaks one of the register's rules needs attention", async () => {
+  const { problems } = await previewRow('workers', { 'Exception start': '5/3/2026', 'Exception end': '1/3/2026' });
+  expect(problems).toMatchObject([{ field: 'exceptionEnd' }]);
+});

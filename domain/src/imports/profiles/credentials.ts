@@ -26,8 +26,9 @@ const listHeadingItems = memoiseByIdentity((keys: readonly string[]) => listName
 
 /** The date that a yes-or-no cell holds in place of "yes". A future date is rejected, as it is only a booking. */
 function readCompletionDay(draft: Draft, key: string, today: string): string | null {
+  if (!draft.values[key]) return null;
   const text = draft.getText(key);
-  const day = draft.values[key] && /\d\d/.test(text) ? parseDateTime(text).value?.day : undefined;
+  const day = /\d\d/.test(text) ? parseDateTime(text).value?.day : undefined;
   if (day && day > today) draft.rejectValue(key, 'is in the future');
   return day && day <= today ? day : null;
 }
