@@ -56,6 +56,22 @@ describeLab('saved data', (t) => {
     expect(write).not.toHaveBeenCalled();
   });
 
+  test('an unchanged people list keeps the identity of its saved copy after a restart', async () => {
+    await read('/people');
+    await t.lab.restart();
+    const [{ body: savedBody }] = answers('people');
+    await read('/people');
+    expect(await read('/people')).toBe(savedBody);
+  });
+
+  test('a change that keeps the length of a response replaces the saved copy', async () => {
+    for (const name of ['Ana', 'Bob']) {
+      t.lab.interfere = answering(/^GET \/people/, { status: 200, body: JSON.stringify({ items: [{ name }] }) });
+      await read('/people');
+    }
+    expect(answers('people')[0].body.items).toEqual([{ name: 'Bob' }]);
+  });
+
   test('a new manager is added to the stored managers', async () => {
     await read('/people');
     const manager = await t.org.addUser('compliance');

@@ -34,8 +34,29 @@ function applyLimits(section: string, answers: Answer[]): Answer[] {
   return answers.filter((answer) => kept.has(answer));
 }
 
+/** Returns `previous` if `response` equals its body. Otherwise the new body shares each unchanged part with that one. */
+function mergeResponse(url: string, response: unknown, previous: Answer | undefined): Answer {
+  // Comparing JSON is several times faster than the structural comparison.
+  const json = JSON.stringify(response);
+  if (previous?.size === json.length && JSON.stringify(previous.body) === json) return previous;
+  // Immer does not visit the contents of a frozen object.
+  const body: unknown = Object.freeze(copyWithStructuralSharing(previous?.body, response));
+  return previous && previous.body === body ? previous : { url, body, size: json.length };
+}
+
 /** The server's latest answers, held in memory for instant screens and on the device for offline ones. */
 export function createSavedData({ shelf, surroundings, dispatch, getState }: Context) {
+  /** A 304 gives the same response object again, which then needs no comparison. */
+  const answersByResponse = new WeakMap<object, Answer>();
+
+  function getAnswer(url: string, response: unknown, previous: Answer | undefined): Answer {
+    if (!isPage(response)) return mergeResponse(url, response, previous);
+    if (previous && answersByResponse.get(response) === previous) return previous;
+    const answer = mergeResponse(url, response, previous);
+    answersByResponse.set(response, answer);
+    return answer;
+  }
+
   /** Nothing when the owner has signed out, as they may have while a reply was on its way. */
   function answersBeside(owner: string, url: string) {
     const { saved } = getState();
@@ -85,11 +106,10 @@ export function createSavedData({ shelf, surroundings, dispatch, getState }: Con
       if (!answers) return response;
       const previous = answers.find((answer) => answer.url === url);
       const others = answers.filter((answer) => answer !== previous);
-      const body: unknown = copyWithStructuralSharing(previous?.body, response);
-      const current = previous && previous.body === body ? previous : { url, body, size: JSON.stringify(body).length };
+      const current = getAnswer(url, response, previous);
       replace(owner, url, [current, ...others], { write: current !== previous });
       recordSyncTime(owner);
-      return body;
+      return current.body;
     },
 
     /** Drops what has been deleted or closed to the user: its answers, those beneath it, and its row in lists. */
