@@ -1,7 +1,11 @@
+import { memoiseByIdentity } from '@compliance/domain/records/memoise';
 import { startTransition, useEffect, useEffectEvent, useReducer } from 'react';
 import { shallowEqual } from 'react-redux';
 import type { State } from './createSync';
+import { createBatchedSubscribe } from './responseBatching';
 import { useSync } from './SyncProvider';
+
+const getBatchedSubscribe = memoiseByIdentity(createBatchedSubscribe);
 
 /**
  * Like `useSelector` with `shallowEqual`, but a change schedules a normal render where `useSelector` forces a
@@ -22,7 +26,8 @@ export function useBatchedSelector<T extends object>(
     else scheduleRender();
   });
 
-  useEffect(() => store.subscribe(renderIfChanged), [store]);
+  const subscribe = getBatchedSubscribe(store);
+  useEffect(() => subscribe(renderIfChanged), [subscribe]);
   // The store can change between a render and its commit.
   useEffect(() => renderIfChanged());
 

@@ -1,0 +1,39 @@
+import type { Store } from '@reduxjs/toolkit';
+import { QueryStatus } from '@reduxjs/toolkit/query';
+import type { State } from './createSync';
+
+/** How long a response waits for the next one while other reads are pending. */
+export const batchWindowMs = 50;
+
+const countPendingReads = ({ api }: State) =>
+  Object.values(api.queries).filter((query) => query?.status === QueryStatus.pending).length;
+
+/**
+ * Returns a `subscribe` function for changes to reads and saved data. A screen starts several reads at once, and each
+ * separate notification would cost a render, a layout and a paint.
+ */
+export function createBatchedSubscribe(store: Pick<Store<State>, 'getState' | 'subscribe'>) {
+  const listeners = new Set<() => void>();
+  let state = store.getState();
+  let timer: ReturnType<typeof setTimeout> | undefined;
+
+  function notifyListeners() {
+    for (const listener of listeners) listener();
+  }
+
+  store.subscribe(() => {
+    const previousState = state;
+    state = store.getState();
+    if (state.api.queries === previousState.api.queries && state.saved === previousState.saved) return;
+    const pendingCount = countPendingReads(state);
+    const hasReadStarted = pendingCount > countPendingReads(previousState);
+    clearTimeout(timer);
+    if (pendingCount === 0 || hasReadStarted) notifyListeners();
+    else timer = setTimeout(notifyListeners, batchWindowMs);
+  });
+
+  return function subscribe(listener: () => void): () => void {
+    listeners.add(listener);
+    return () => void listeners.delete(listener);
+  };
+}
