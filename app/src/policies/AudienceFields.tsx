@@ -6,7 +6,9 @@ import { usePositionTitles } from '../positions/titles';
 import { CheckboxesField, optionsOf, RadiosField } from '../ui';
 
 export function AudienceFields() {
-  const { audience, positions = [] } = useWatch<PolicyInput>();
+  const [audience, positions = []] = useWatch<PolicyInput, ['audience', 'positions']>({
+    name: ['audience', 'positions'],
+  });
   return (
     <>
       <RadiosField

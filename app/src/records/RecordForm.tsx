@@ -54,15 +54,20 @@ interface Unsaved<R> {
 /** The whole screen for a new or edited record. What is typed outlasts an error, a conflict, a reload and Back. */
 export function RecordForm<R extends BaseRecord, T extends FieldValues>(props: RecordFormProps<R, T>) {
   const { register, record, title = `${record ? 'Edit' : 'New'} ${register.noun.one}` } = props;
-  const { path, query } = useRoute();
-  const draftKey = hrefOf(path, query);
-  const draft = useDraft<Unsaved<R>>(draftKey);
   const back = props.back ?? `/${register.name}${record ? `/${record.id}` : ''}`;
   return (
     <Screen title={title} subtitle={record && register.titleOf(record)} back={back} width="form">
-      {draft.ready ? <Editor key={draftKey} {...props} draft={draft} back={back} /> : <Loading />}
+      <DraftLoader {...props} back={back} />
     </Screen>
   );
+}
+
+/** A separate component, so that reading the draft does not render the screen's header again. */
+function DraftLoader<R extends BaseRecord, T extends FieldValues>(props: RecordFormProps<R, T> & { back: string }) {
+  const { path, query } = useRoute();
+  const draftKey = hrefOf(path, query);
+  const draft = useDraft<Unsaved<R>>(draftKey);
+  return draft.ready ? <Editor key={draftKey} {...props} draft={draft} /> : <Loading />;
 }
 
 function Editor<R extends BaseRecord, T extends FieldValues>({

@@ -2,6 +2,7 @@ import { commissionContact } from '@compliance/domain/complaints/commission';
 import { isEveryManagerConcerned } from '@compliance/domain/records/concerns';
 import { roleNames } from '@compliance/domain/users/roles';
 import Phone from 'lucide-react-native/icons/phone';
+import { memo } from 'react';
 import { useWatch } from 'react-hook-form';
 import { Linking } from 'react-native';
 import type { Person } from '../records/people';
@@ -10,7 +11,7 @@ import { Button, MultiSelectField, Notice, Text } from '../ui';
 const callCommission = () => Linking.openURL(`tel:${commissionContact.phone.replace(/ /g, '')}`);
 
 /** Edits `concernsUserIds`, and warns when a chosen admin will or may still see the report. */
-export function ConcernsQuestion({ people }: { people: readonly Person[] }) {
+export const ConcernsQuestion = memo(function ConcernsQuestion({ people }: { people: readonly Person[] }) {
   const selectedIds: string[] = useWatch({ name: 'concernsUserIds' }) ?? [];
   // Disabled managers are offered, because one who is stood down may be enabled again.
   const options = people
@@ -29,7 +30,7 @@ export function ConcernsQuestion({ people }: { people: readonly Person[] }) {
       <ConcernedAdminWarning selectedIds={selectedIds} people={people} />
     </>
   );
-}
+});
 
 function ConcernedAdminWarning({ selectedIds, people }: { selectedIds: string[]; people: readonly Person[] }) {
   const activePeople = people.filter(({ active, joined }) => active && joined);

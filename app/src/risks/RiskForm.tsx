@@ -43,7 +43,9 @@ function RiskForm({ risk }: { risk?: Risk }) {
 }
 
 function LiveRating() {
-  const { likelihood, consequence } = useWatch<RiskInput>();
+  const [likelihood, consequence] = useWatch<RiskInput, ['likelihood', 'consequence']>({
+    name: ['likelihood', 'consequence'],
+  });
   const { announce } = useAnnouncer();
   const rating = likelihood && consequence ? ratingOf({ likelihood, consequence }) : undefined;
   const words = rating ? `Rating: ${rating.score} ${riskLevels[rating.level]}` : '';

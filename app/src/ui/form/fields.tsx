@@ -1,4 +1,4 @@
-import { type ComponentType, useContext, useEffect } from 'react';
+import { type ComponentType, memo, useContext, useEffect } from 'react';
 import { useController } from 'react-hook-form';
 import { CheckboxControl, CheckboxesControl, RadiosControl } from './choices';
 import { DateControl, DateTimeControl } from './dates';
@@ -17,11 +17,13 @@ export function useField(name: string) {
 
 /** Binds a control to the value called `name` in the `Form` around it. */
 export function asField<P extends object>(Control: ComponentType<P>) {
-  return function Field({ name, ...props }: Omit<P, 'value' | 'onChange' | 'error' | 'ref'> & { name: string }) {
+  function Field({ name, ...props }: Omit<P, 'value' | 'onChange' | 'error' | 'ref'> & { name: string }) {
     const { field, fieldState } = useField(name);
     const error = problemsIn(fieldState.error)[0]?.message;
     return <Control {...({ ...props, value: field.value, onChange: field.onChange, ref: field.ref, error } as P)} />;
-  };
+  }
+  // react-hook-form renders a form's owner a second time as soon as it has mounted.
+  return memo(Field);
 }
 
 export const TextField = asField(TextControl);
