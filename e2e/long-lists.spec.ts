@@ -51,3 +51,8 @@ test('after Back to the end of a list, a jump to its top shows the first row', a
   await heading(page, 'Tasks').scrollIntoViewIfNeeded();
   await expect(link(page, 'Room 1')).toBeInViewport();
 });
+
+test('a row index counts the head, the group heading and the rows that are not rendered', async ({ page }) => {
+  await scrollToRow(page, 'Room 140');
+  await expect(page.getByRole('row', { name: 'Room 140' })).toHaveAttribute('aria-rowindex', '142');
+});

@@ -19,6 +19,8 @@ const viewFilter = {
   }),
 };
 
+const estimatedHeights = { desk: { header: 440, row: 45 }, phone: { header: 260, row: 97 } };
+
 export function RiskList() {
   const [{ today }, { organisation }] = [useMoment(), useSignedIn()];
   return (
@@ -26,6 +28,7 @@ export function RiskList() {
       register={risks}
       title="Risks"
       above={<HeatMap />}
+      estimatedHeights={estimatedHeights}
       filters={[
         viewFilter,
         'level',

@@ -21,6 +21,8 @@ const grid = { ...gridListing, noun: workers.noun };
 
 const widths = { sidebarAndGutters: 312, workerAndClearance: 350, kind: 102 };
 
+const estimatedHeights = { desk: { header: 280, row: 61 }, phone: { header: 280, row: 115 } };
+
 /** As many kinds as fit, with a button for the rest. Scrolling sideways would take the names out of sight. */
 function useKindsInView(kinds: readonly string[]) {
   const [router, { query }, width, desk] = [useRouter(), useRoute(), useRoom(), useDesk()];
@@ -53,6 +55,7 @@ export function ScreeningGrid() {
     <ListScreen<ScreeningRow>
       register={grid}
       title="Screening"
+      estimatedHeights={estimatedHeights}
       mainAction={<Button label="Positions" to={hrefOf('/positions', { asAt })} />}
       above={
         <>

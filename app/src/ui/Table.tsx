@@ -56,7 +56,7 @@ export function TableHead<R>({
 }) {
   const styles = useStyles();
   return (
-    <View role="row" style={[styles.row, styles.head]}>
+    <View role="row" {...browserProps({ 'aria-rowindex': 1 })} style={[styles.row, styles.head]}>
       {columns.map((column) => {
         const sort = sortOf?.(column.key);
         const colour = sort && sort.direction !== 'none' ? 'ink' : 'quiet';
@@ -124,10 +124,19 @@ const Cell = memo(function Cell({ content, to, alignEnd, holdsButton, ...size }:
   );
 });
 
+interface TableRowProps<R> {
+  columns: readonly Column<R>[];
+  row: R;
+  to?: string;
+  /** For a table that renders only some of its rows. The head is row 1. */
+  ariaRowIndex?: number;
+}
+
 /** With `to`, the first cell is a link, and a press anywhere else on the row follows it too. */
-export function TableRow<R>({ columns, row, to }: { columns: readonly Column<R>[]; row: R; to?: string }) {
+export function TableRow<R>({ columns, row, to, ariaRowIndex }: TableRowProps<R>) {
   const styles = useStyles();
   const router = useRouter();
+  const indexProps = browserProps({ 'aria-rowindex': ariaRowIndex });
   const cells = (
     <SmallText>
       {columns.map(({ key, title: _title, cell, ...layout }, index) => (
@@ -137,12 +146,20 @@ export function TableRow<R>({ columns, row, to }: { columns: readonly Column<R>[
   );
   if (!to)
     return (
-      <View role="row" style={styles.row}>
+      <View role="row" {...indexProps} style={styles.row}>
         {cells}
       </View>
     );
   return (
-    <Touch label={null} role="row" accessible={false} tabIndex={-1} onPress={() => router.go(to)} style={styles.row}>
+    <Touch
+      label={null}
+      role="row"
+      {...indexProps}
+      accessible={false}
+      tabIndex={-1}
+      onPress={() => router.go(to)}
+      style={styles.row}
+    >
       {cells}
     </Touch>
   );

@@ -5,7 +5,7 @@ import { type Worker, workers } from '@compliance/domain/workers/worker';
 import IdCard from 'lucide-react-native/icons/id-card';
 import { useRoute } from '../navigation';
 import { positionFilter, usePositionTitles } from '../positions/titles';
-import { RegisterList, useCan } from '../records';
+import { type ListColumn, RegisterList, useCan } from '../records';
 import { useGet, useSignedIn } from '../sync';
 import { Button, Notice, optionsOf, Progress, Row, Text } from '../ui';
 import { OwnRecord } from './OwnRecord';
@@ -52,6 +52,36 @@ function WaitingNotice() {
   );
 }
 
+// Declared outside the component, so that the arrival of the position titles renders no row again.
+const columns: readonly ListColumn<Worker>[] = [
+  { key: 'name', title: 'Name', flex: 2 },
+  { key: 'position', flex: 1.6 },
+  { key: 'staffId' },
+  { key: 'startDate', flex: 1.2 },
+  {
+    key: 'onboardingPercentage',
+    title: 'Onboarding',
+    flex: 1.6,
+    cell: (worker) => <Onboarding worker={worker} />,
+  },
+  {
+    key: 'screening',
+    title: 'Screening',
+    flex: 2,
+    cell: (worker) => (
+      <Row wrap gap={4}>
+        <WorkerBadges worker={worker} />
+      </Row>
+    ),
+  },
+];
+
+const describeWorker = (worker: Worker) => ({
+  title: worker.name,
+  detail: dotted(worker.position, wordOnboarding(worker.onboardingPercentage)),
+  badges: <WorkerBadges worker={worker} />,
+});
+
 function WorkerList() {
   const [{ user }, titles] = [useSignedIn(), usePositionTitles()];
   return (
@@ -66,33 +96,8 @@ function WorkerList() {
         </>
       }
       filters={[viewFilter, positionFilter(titles), 'startDate']}
-      columns={[
-        { key: 'name', title: 'Name', flex: 2 },
-        { key: 'position', flex: 1.6 },
-        { key: 'staffId' },
-        { key: 'startDate', flex: 1.2 },
-        {
-          key: 'onboardingPercentage',
-          title: 'Onboarding',
-          flex: 1.6,
-          cell: (worker) => <Onboarding worker={worker} />,
-        },
-        {
-          key: 'screening',
-          title: 'Screening',
-          flex: 2,
-          cell: (worker) => (
-            <Row wrap gap={4}>
-              <WorkerBadges worker={worker} />
-            </Row>
-          ),
-        },
-      ]}
-      item={(worker) => ({
-        title: worker.name,
-        detail: dotted(worker.position, wordOnboarding(worker.onboardingPercentage)),
-        badges: <WorkerBadges worker={worker} />,
-      })}
+      columns={columns}
+      item={describeWorker}
       empty={{
         icon: IdCard,
         title: 'No workers yet',

@@ -21,7 +21,7 @@ import {
   useStableCallback,
 } from '../../ui';
 import { GroupHeading } from './groups';
-import { getScrollState } from './scrollState';
+import { type EstimatedHeights, getScrollState } from './scrollState';
 import { useRowWindow } from './useRowWindow';
 
 /** Whether a table this wide fits beside the sidebar. In a full-sized window, every table does. */
@@ -37,17 +37,31 @@ const createHeightListener =
     if (layout.height > 0) onHeight(layout.height);
   };
 
+/** Returns an item's position among all of its table's rows, from 1. The head and each group heading are rows too. */
+function getAriaRowIndex(itemIndex: number, headingsByIndex: ReadonlyMap<number, string>): number {
+  const headingCount = [...headingsByIndex.keys()].filter((index) => index <= itemIndex).length;
+  return 2 + itemIndex + headingCount;
+}
+
 interface ItemProps<T> {
   item: T;
   index: number;
   heading: string | undefined;
-  inTable: boolean;
-  render(item: T): ReactElement;
+  ariaRowIndex: number | undefined;
+  render: EndlessListProps<T>['render'];
   onHeight(index: number, height: number): void;
   onFocus(id: string): void;
 }
 
-function Item<T extends { id: string }>({ item, index, heading, inTable, render, onHeight, onFocus }: ItemProps<T>) {
+function Item<T extends { id: string }>({
+  item,
+  index,
+  heading,
+  ariaRowIndex,
+  render,
+  onHeight,
+  onFocus,
+}: ItemProps<T>) {
   const reportFocus = () => onFocus(item.id);
   return (
     <View
@@ -55,8 +69,8 @@ function Item<T extends { id: string }>({ item, index, heading, inTable, render,
       // react-native-web has no `onFocusCapture`.
       {...(inBrowser ? { onFocus: reportFocus, dataSet: { rowIndex: index } } : { onFocusCapture: reportFocus })}
     >
-      {heading !== undefined && <GroupHeading title={heading} inTable={inTable} />}
-      {render(item)}
+      {heading !== undefined && <GroupHeading title={heading} ariaRowIndex={ariaRowIndex && ariaRowIndex - 1} />}
+      {render(item, ariaRowIndex)}
     </View>
   );
 }
@@ -70,9 +84,11 @@ interface EndlessListProps<T> {
   /** Makes the rows a table's, under this head. */
   table?: { label: string; head: ReactNode };
   items: readonly T[];
-  render(item: T): ReactElement;
-  /** The heading above an item that begins a group. */
-  headingOf?(item: T): string | undefined;
+  /** `ariaRowIndex` is given only in a table. */
+  render(item: T, ariaRowIndex: number | undefined): ReactElement;
+  /** The headings above the items that begin a group. */
+  headingsByIndex: ReadonlyMap<number, string>;
+  estimatedHeights?: EstimatedHeights;
   /** Whether more items may follow `items`. */
   isIncomplete: boolean;
   /** Called near the end of `items`, again after each page. */
@@ -89,12 +105,13 @@ export function EndlessList<T extends { id: string }>({
   table,
   items,
   render,
-  headingOf,
+  headingsByIndex,
+  estimatedHeights,
   isIncomplete,
   onEndReached,
 }: EndlessListProps<T>) {
   const [routeKey, isDesk, padding] = [useRoute().key, useDesk(), useScreenPadding()];
-  const [scrollState] = useState(() => getScrollState(routeKey, isDesk));
+  const [scrollState] = useState(() => getScrollState(routeKey, isDesk, estimatedHeights));
   const [initialOffset] = useState({ x: 0, y: scrollState.offset });
   const scrollView = useRef<ComponentRef<typeof ScrollView>>(null);
   const rowWindow = useRowWindow(items, scrollState);
@@ -140,8 +157,8 @@ export function EndlessList<T extends { id: string }>({
         key={item.id}
         item={item}
         index={index}
-        heading={headingOf?.(item)}
-        inTable={table !== undefined}
+        heading={headingsByIndex.get(index)}
+        ariaRowIndex={table && getAriaRowIndex(index, headingsByIndex)}
         render={render}
         onHeight={recordRowHeight}
         onFocus={rowWindow.recordFocus}

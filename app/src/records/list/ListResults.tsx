@@ -6,7 +6,8 @@ import type { Query } from '../../navigation';
 import { type Listed, useList } from '../../sync';
 import { Button, Failed, Loading, Row, Rule, Stack, Text, useAnnouncer, useDesk } from '../../ui';
 import { EndlessList } from './EndlessList';
-import { type Groups, inGroups } from './groups';
+import { type Groups, groupRows } from './groups';
+import type { EstimatedHeights } from './scrollState';
 
 export type ListedRegister<R extends StoredRow> = Collection<R> & {
   defaultSort: string;
@@ -26,7 +27,8 @@ interface ListResultsProps<R extends StoredRow> {
   exportButton: ReactNode;
   tools: ReactNode;
   table: { label: string; head: ReactNode } | undefined;
-  renderRow(row: R, loadedRows: readonly R[]): ReactElement;
+  renderRow(row: R, loadedRows: readonly R[], ariaRowIndex: number | undefined): ReactElement;
+  estimatedHeights: EstimatedHeights | undefined;
   groups: Groups<R> | undefined;
   empty: ReactNode;
 }
@@ -55,8 +57,11 @@ export function ListResults<R extends StoredRow>({ register, renderRow, filterCh
   // A row is rendered again only when it or `renderRow` changes, and not each time a page arrives.
   const loadedRows = useRef(list.items);
   loadedRows.current = list.items;
-  const render = useCallback((row: R) => renderRow(row, loadedRows.current), [renderRow]);
-  const { rows, headings } = inGroups(list.items, props.groups);
+  const render = useCallback(
+    (row: R, ariaRowIndex: number | undefined) => renderRow(row, loadedRows.current, ariaRowIndex),
+    [renderRow],
+  );
+  const { rows, headingsByIndex } = groupRows(list.items, props.groups);
   const table = hasRows ? props.table : undefined;
 
   const header = (
@@ -92,7 +97,8 @@ export function ListResults<R extends StoredRow>({ register, renderRow, filterCh
       table={table}
       items={rows}
       render={render}
-      headingOf={(row) => headings.get(row)}
+      headingsByIndex={headingsByIndex}
+      estimatedHeights={props.estimatedHeights}
       isIncomplete={list.loading || list.refreshing || list.hasMore}
       // After a page has failed to load, only "Show more" tries again.
       onEndReached={list.saved ? undefined : list.loadMore}

@@ -28,6 +28,7 @@ import type { Filtering } from './FilterControls';
 import { filterOn, type ListFilter, wordFilter } from './filters';
 import type { Groups } from './groups';
 import { type ListedRegister, ListResults } from './ListResults';
+import type { EstimatedHeights } from './scrollState';
 import { sortOptions, useColumnSorts } from './sorting';
 
 /** A column whose key names a field takes its title, words and sorting from that field, unless it gives its own. */
@@ -61,6 +62,8 @@ export interface ListScreenProps<R extends StoredRow> {
   params?: Query;
   /** Values in the address that are the screen's own, and no filter: `{ tab }`. */
   own?: Query;
+  /** For a list whose header or rows are much taller than usual. */
+  estimatedHeights?: EstimatedHeights;
   /** Shown when there is nothing, and nothing was asked for. */
   empty: ReactNode;
 }
@@ -106,9 +109,9 @@ export function ListScreen<R extends StoredRow>({ register, own = {}, linkOf, gr
   const isTable = useRoomForTable(leastWidthOf(headColumns));
   const { item } = props;
   const renderRow = useCallback(
-    (row: R, loadedRows: readonly R[]) =>
+    (row: R, loadedRows: readonly R[], ariaRowIndex: number | undefined) =>
       isTable ? (
-        <TableRow columns={getColumns(loadedRows)} row={row} to={linkOf?.(row)} />
+        <TableRow columns={getColumns(loadedRows)} row={row} to={linkOf?.(row)} ariaRowIndex={ariaRowIndex} />
       ) : (
         <>
           <ListItem to={linkOf?.(row)} {...item(row, (name) => word(row, name), loadedRows)} />
@@ -177,6 +180,7 @@ export function ListScreen<R extends StoredRow>({ register, own = {}, linkOf, gr
       table={isTable ? { label: props.title, head } : undefined}
       renderRow={renderRow}
       groups={groups}
+      estimatedHeights={props.estimatedHeights}
       empty={narrowing.length > 0 ? noMatches : props.empty}
     />
   );
