@@ -14,7 +14,7 @@ import {
   StatusTimeline,
   StepButton,
 } from '../records/report';
-import { LongTextField, SheetButton, useAnnouncer } from '../ui';
+import { DeferredOnPhone, LongTextField, SheetButton, useAnnouncer } from '../ui';
 import { LateBadge } from './LateBadge';
 import { LinkedIncidents } from './LinkedIncidents';
 
@@ -73,8 +73,10 @@ function Detail({ complaint }: { complaint: Complaint }) {
         ]}
       />
       <LinkedIncidents complaint={complaint} />
-      <FollowUps {...shown} />
-      <Notes {...shown} />
+      <DeferredOnPhone>
+        <FollowUps {...shown} />
+        <Notes {...shown} />
+      </DeferredOnPhone>
     </RecordLayout>
   );
 }

@@ -5,7 +5,7 @@ import { may } from '@compliance/domain/records/access';
 import { formatWeekday } from '@compliance/domain/time/format';
 import MessageSquare from 'lucide-react-native/icons/message-square';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { FirstSteps } from '../readiness/FirstSteps';
+import { FirstSteps, useUnfinishedFirstSteps } from '../readiness/FirstSteps';
 import { useMoment } from '../records/moment';
 import { UnsentReports } from '../reports/UnsentReports';
 import { useGet, useSignedIn } from '../sync';
@@ -20,10 +20,13 @@ import { useQueues, Waiting } from './Waiting';
 export function Dashboard() {
   const [{ user, organisation }, { today }] = [useSignedIn(), useMoment()];
   const [isStaff, worksHere] = [user.role === 'staff', may(user, 'create', incidents)];
-  const large = !useDesk() || isStaff;
+  const isDesk = useDesk();
+  const large = !isDesk || isStaff;
   const canPinDisclaimer = useRoom() >= sizes.desk;
   const deadlines = useDeadlines();
   const queues = useQueues();
+  const firstStepsDone = useUnfinishedFirstSteps();
+  const areQueuesInViewport = isStaff || (isDesk && !firstStepsDone);
   // A response that release 0.1.0 saved on the device has no `overdue`.
   const keyDates = useGet<KeyDates & { overdue?: OverdueList[] }>('/dashboard/key-dates');
   const shownTaskPaths = [
@@ -55,10 +58,10 @@ export function Dashboard() {
         )}
         <UnsentReports />
         {(!isStaff || deadlines.items.length > 0) && <Deadlines {...deadlines} />}
-        <FirstSteps />
+        {firstStepsDone && <FirstSteps done={firstStepsDone} />}
         {!isStaff && <Counts />}
         <Overdue lists={keyDates.data?.overdue ?? []} />
-        <Deferred isUrgent={isStaff}>
+        <Deferred isUrgent={areQueuesInViewport}>
           <Grid min={340} gap={32}>
             {worksHere && <Waiting queues={queues} />}
             <KeyDateList query={keyDates} omittedPaths={shownTaskPaths} />

@@ -5,13 +5,19 @@ import { Badge, ConfirmButton, ListItem, RuledList, Section } from '../ui';
 
 const steps = Object.keys(firstSteps) as FirstStep[];
 
-/** Leads a director through setting up. It draws nothing for other roles, or once it is done or hidden. */
-export function FirstSteps() {
-  const [{ user, organisation }, send] = [useSignedIn(), useSend()];
-  const wanted = user.role === 'admin' && !organisation.firstStepsHidden;
-  const done = useGet<StepsDone>(wanted ? '/first-steps' : null).data;
-  const doneCount = steps.filter((step) => done?.[step]).length;
-  if (!wanted || !done || doneCount === steps.length) return null;
+/** Returns which steps are done. Undefined for roles other than admin, and once the steps are all done or hidden. */
+export function useUnfinishedFirstSteps(): StepsDone | undefined {
+  const { user, organisation } = useSignedIn();
+  const isEnabled = user.role === 'admin' && !organisation.firstStepsHidden;
+  const { data } = useGet<StepsDone>(isEnabled ? '/first-steps' : null);
+  return data && steps.some((step) => !data[step]) ? data : undefined;
+}
+
+/** Leads a director through setting up. */
+export function FirstSteps({ done }: { done: StepsDone }) {
+  const { organisation } = useSignedIn();
+  const send = useSend();
+  const doneCount = steps.filter((step) => done[step]).length;
   return (
     <Section
       title="First steps"

@@ -125,7 +125,7 @@ function Assessment({ readiness }: { readiness: Readiness }) {
       </Stack>
       {modules.map((module, index) => (
         <Deferred key={module.module} isUrgent={index === 0}>
-          <ModuleSection module={module} shown={module.obligations.filter(fits(query.gap))} />
+          <ModuleSection module={module} shown={module.obligations.filter(fits(query.gap))} isFirst={index === 0} />
         </Deferred>
       ))}
       {countOf(query.gap) === 0 && (

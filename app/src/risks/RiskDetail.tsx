@@ -4,7 +4,7 @@ import { LinkedObligations } from '../obligations/links';
 import { OverdueBadge } from '../obligations/ReviewDate';
 import { ReviewDueNotice } from '../obligations/ReviewDueNotice';
 import { RecordFacts, RecordLayout, useCan, useChange, useMoment, WithRecord } from '../records';
-import { Button, useAnnouncer } from '../ui';
+import { Button, DeferredOnPhone, useAnnouncer } from '../ui';
 import { RatingBadge, RiskStatus } from './badges';
 import { consequenceSteps, likelihoodSteps } from './scales';
 
@@ -58,8 +58,10 @@ function Detail({ risk }: { risk: Risk }) {
           'reviewDate',
         ]}
       />
-      <RecordDocuments register={risks} record={risk} field="documentIds" existing />
-      <LinkedObligations from={risk} field="riskIds" id={risk.id} />
+      <DeferredOnPhone>
+        <RecordDocuments register={risks} record={risk} field="documentIds" existing />
+        <LinkedObligations from={risk} field="riskIds" id={risk.id} />
+      </DeferredOnPhone>
     </RecordLayout>
   );
 }

@@ -1,5 +1,5 @@
 import { metrics, type Trends } from '@compliance/domain/trends/metrics';
-import { Deferred, Grid } from '../ui';
+import { Deferred, DeferredOnPhone, Grid } from '../ui';
 import { GroupChart } from './GroupChart';
 import { CountChart, DurationChart } from './MonthlyChart';
 
@@ -11,7 +11,9 @@ export function IncidentCharts({ trends, asTable }: { trends: Trends<'incidents'
       <CountChart title="Incidents by month" metric={metrics.incidents} series={series.incidents} asTable={asTable} />
       <Grid min={320} gap={32}>
         <GroupChart title="Incidents by type" groupField="type" groups={groups.type} {...groupProps} />
-        <GroupChart title="Incidents by place" groupField="location" groups={groups.location} {...groupProps} />
+        <DeferredOnPhone>
+          <GroupChart title="Incidents by place" groupField="location" groups={groups.location} {...groupProps} />
+        </DeferredOnPhone>
       </Grid>
       <Deferred>
         <CountChart

@@ -23,7 +23,7 @@ export { Columns, Grid, Row, Rule, RuledList, Section, Stack } from './layout';
 export { Notice } from './Notice';
 export { type Option, optionsOf, toggled, yesOrNo } from './options';
 export { Progress } from './Progress';
-export { AfterPaint, Deferred, useDeferredPaintedValue } from './painting';
+export { AfterPaint, Deferred, DeferredOnPhone, useDeferredPaintedValue } from './painting';
 export { useIsNarrow, useRoom } from './room';
 export { Screen, ScreenHeader, ScreenPlaceholder, useScreenPadding } from './Screen';
 export { Confirmation, ConfirmButton, Sheet, SheetButton } from './Sheet';

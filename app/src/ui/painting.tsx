@@ -1,5 +1,6 @@
 import { type ReactNode, useDeferredValue, useEffect, useState } from 'react';
 import { View } from 'react-native';
+import { useDesk } from './theme';
 
 /** Returns `value` as it was in the last painted frame, or `initialValue` before the first. */
 export function usePaintedValue<T>(value: T, initialValue = value): T {
@@ -28,4 +29,9 @@ export function AfterPaint({ placeholder, children }: { placeholder: ReactNode; 
  */
 export function Deferred({ isUrgent = false, children }: { isUrgent?: boolean; children: ReactNode }) {
   return useDeferredPaintedValue(true, isUrgent) ? children : <View aria-busy />;
+}
+
+/** For content that is in a desk's viewport, but starts below a phone's. */
+export function DeferredOnPhone({ children }: { children: ReactNode }) {
+  return <Deferred isUrgent={useDesk()}>{children}</Deferred>;
 }

@@ -6,7 +6,7 @@ import { RecordFacts, RecordLayout, WithRecord } from '../records';
 import { Bars } from '../screening/Bars';
 import { ScreeningSection } from '../screening/ScreeningSection';
 import { useSignedIn } from '../sync';
-import { Section } from '../ui';
+import { DeferredOnPhone, Section } from '../ui';
 import { Checklist } from './Checklist';
 import { Credentials } from './Credentials';
 import { HandInButton, HandIns } from './HandIns';
@@ -40,27 +40,29 @@ export function WorkerSections({ worker }: { worker: ShownWorker }) {
       <Bars worker={worker} />
       <HandIns worker={worker} />
       <Credentials worker={worker} />
-      <Checklist worker={worker} />
-      <ScreeningSection worker={worker} />
-      <Section title="Details">
-        <RecordFacts
-          register={workers}
-          record={worker}
-          items={[
-            worker.staffId !== '' && 'staffId',
-            'startDate',
-            worker.endDate !== null && 'endDate',
-            earlier.length > 0 && { label: 'Earlier positions', value: earlier.join('\n') },
-            'dateOfBirth',
-            'address',
-            'phone',
-            'email',
-            worker.suppliedBy !== '' && 'suppliedBy',
-            'secondaryEmployment',
-            'userId',
-          ]}
-        />
-      </Section>
+      <DeferredOnPhone>
+        <Checklist worker={worker} />
+        <ScreeningSection worker={worker} />
+        <Section title="Details">
+          <RecordFacts
+            register={workers}
+            record={worker}
+            items={[
+              worker.staffId !== '' && 'staffId',
+              'startDate',
+              worker.endDate !== null && 'endDate',
+              earlier.length > 0 && { label: 'Earlier positions', value: earlier.join('\n') },
+              'dateOfBirth',
+              'address',
+              'phone',
+              'email',
+              worker.suppliedBy !== '' && 'suppliedBy',
+              'secondaryEmployment',
+              'userId',
+            ]}
+          />
+        </Section>
+      </DeferredOnPhone>
     </>
   );
 }
