@@ -40,8 +40,8 @@ export function WorkerSections({ worker }: { worker: ShownWorker }) {
       <Bars worker={worker} />
       <HandIns worker={worker} />
       <Credentials worker={worker} />
+      <Checklist worker={worker} />
       <DeferredOnPhone>
-        <Checklist worker={worker} />
         <ScreeningSection worker={worker} />
         <Section title="Details">
           <RecordFacts
