@@ -20,7 +20,7 @@ import {
   StepButton,
 } from '../records/report';
 import { useSignedIn } from '../sync';
-import { Button, DeferredOnPhone, Notice, Section, SheetButton } from '../ui';
+import { Button, Notice, Section, SheetButton } from '../ui';
 import { ReportableBadge } from './ReportableBadge';
 import { Review, wordBlanks } from './Review';
 
@@ -73,11 +73,9 @@ function Detail({ incident }: { incident: Incident }) {
           ]}
         />
       </Section>
-      <DeferredOnPhone>
-        <FollowUps {...shown} />
-        {oversees && <Review incident={incident} />}
-        <Notes {...shown} />
-      </DeferredOnPhone>
+      <FollowUps {...shown} />
+      {oversees && <Review incident={incident} />}
+      <Notes {...shown} />
     </RecordLayout>
   );
 }

@@ -6,17 +6,7 @@ import { GapList } from '../readiness/GapList';
 import { RecordFacts, RecordLayout, useAsAt, useCan, useChange, WithRecord } from '../records';
 import { AboutStandard } from '../standards/AboutStandard';
 import { useGet } from '../sync';
-import {
-  DeferredOnPhone,
-  Form,
-  Loaded,
-  optionsOf,
-  RadiosField,
-  Section,
-  SheetButton,
-  useAnnouncer,
-  useInputForm,
-} from '../ui';
+import { Form, Loaded, optionsOf, RadiosField, Section, SheetButton, useAnnouncer, useInputForm } from '../ui';
 import { LinkedPolicies, LinkedRisks } from './links';
 import { ObligationStatus } from './ObligationStatus';
 
@@ -49,13 +39,11 @@ function Detail({ obligation }: { obligation: Obligation }) {
         </Section>
       )}
       <RecordDocuments register={obligations} record={obligation} field="evidenceIds" existing expiry />
-      <DeferredOnPhone>
-        <Loaded query={readiness}>
-          {({ policies }) => <LinkedPolicies obligation={obligation} versions={policies} />}
-        </Loaded>
-        <LinkedRisks obligation={obligation} />
-        <AboutStandard id={obligation.standardId} />
-      </DeferredOnPhone>
+      <Loaded query={readiness}>
+        {({ policies }) => <LinkedPolicies obligation={obligation} versions={policies} />}
+      </Loaded>
+      <LinkedRisks obligation={obligation} />
+      <AboutStandard id={obligation.standardId} />
     </RecordLayout>
   );
 }
