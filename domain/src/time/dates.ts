@@ -18,8 +18,9 @@ const twoDigits = (number: number) => (number < 10 ? `0${number}` : `${number}`)
 /** Whether the text is a real date between the years 1900 and 2999. */
 export function isDay(text: string): boolean {
   if (!dayShape.test(text)) return false;
-  // `Date` moves a day that its month lacks into the next month.
-  return new Date(text).getUTCDate() === Number(text.slice(8));
+  // Depending on the engine, an out-of-range day or month gives an invalid date or overflows into the next unit.
+  const date = new Date(text);
+  return date.getUTCDate() === Number(text.slice(8)) && date.getUTCMonth() + 1 === Number(text.slice(5, 7));
 }
 
 /** Reads an ISO 8601 time that states its offset. One without an offset is ambiguous, and gives null. */
