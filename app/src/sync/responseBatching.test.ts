@@ -40,6 +40,15 @@ test('a slow read delays another response by no more than the batch window', () 
   expect(listener).toHaveBeenCalledTimes(1);
 });
 
+test('a later response does not extend the batch window', () => {
+  const { listener, setStatuses } = subscribeToReads(['pending', 'pending', 'pending']);
+  setStatuses(['fulfilled', 'pending', 'pending']);
+  jest.advanceTimersByTime(batchWindowMs - 1);
+  setStatuses(['fulfilled', 'fulfilled', 'pending']);
+  jest.advanceTimersByTime(1);
+  expect(listener).toHaveBeenCalledTimes(1);
+});
+
 test('the start of a read is reported at once while another is pending', () => {
   const { listener, setStatuses } = subscribeToReads(['pending', 'fulfilled']);
   setStatuses(['pending', 'pending']);

@@ -18,6 +18,8 @@ export function createBatchedSubscribe(store: Pick<Store<State>, 'getState' | 's
   let timer: ReturnType<typeof setTimeout> | undefined;
 
   function notifyListeners() {
+    clearTimeout(timer);
+    timer = undefined;
     for (const listener of listeners) listener();
   }
 
@@ -27,9 +29,8 @@ export function createBatchedSubscribe(store: Pick<Store<State>, 'getState' | 's
     if (state.api.queries === previousState.api.queries && state.saved === previousState.saved) return;
     const pendingCount = countPendingReads(state);
     const hasReadStarted = pendingCount > countPendingReads(previousState);
-    clearTimeout(timer);
     if (pendingCount === 0 || hasReadStarted) notifyListeners();
-    else timer = setTimeout(notifyListeners, batchWindowMs);
+    else timer ??= setTimeout(notifyListeners, batchWindowMs);
   });
 
   return function subscribe(listener: () => void): () => void {
