@@ -60,11 +60,13 @@ export class WorkerIndex {
     const bySourceId = this.listBySourceId(row)[0];
     if (bySourceId) return bySourceId.id;
 
-    const byStaffId = this.listByStaffId(row)[0];
-    if (byStaffId) {
-      if (!isSimilarName(byStaffId.name, row.name))
-        throw invalid('staffId', `This staff ID belongs to ${byStaffId.name}.`);
-      return byStaffId.id;
+    const staffIdHolders = this.listByStaffId(row);
+    if (staffIdHolders.length > 0) {
+      const [match, otherMatch] = staffIdHolders.filter(({ name }) => isSimilarName(name, row.name));
+      if (!match) throw invalid('staffId', `This staff ID belongs to ${staffIdHolders[0]?.name}.`);
+      if (otherMatch)
+        throw invalid('staffId', 'Several workers have this staff ID and a similar name. Correct their records first.');
+      return match.id;
     }
 
     const namesakes = this.listNamesakes(row.name);

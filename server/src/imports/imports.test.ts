@@ -194,6 +194,21 @@ describeApi(
         ]);
       });
 
+      test('that share a staff ID are told apart by name', async () => {
+        for (const name of ['Rui Tanaka', 'Lee Voss']) await t.compliance.create('/workers', { name, staffId: 'S1' });
+        await importFile(t.compliance, 'workers', 'Name,Staff ID,CPR expiry\nLee Voss,S1,1/3/2027');
+        expect(await listRecords('workers')).toMatchObject([
+          { name: 'Lee Voss', credentials: [{ kind: 'CPR' }] },
+          { name: 'Rui Tanaka', credentials: [] },
+        ]);
+      });
+
+      test('that share a staff ID and a name are a problem', async () => {
+        for (const name of ['Lee Voss', 'L. Voss']) await t.compliance.create('/workers', { name, staffId: 'S1' });
+        const { rows } = await createPreview('workers', 'Name,Staff ID,CPR expiry\nLee Voss,S1,1/3/2027');
+        expect(rows[0].problems).toMatchObject([{ message: expect.stringContaining('Several workers') }]);
+      });
+
       test('that are added between the preview and the commit are not duplicated', async () => {
         const { body } = await postImport(t.compliance, 'workers', 'Name,CPR expiry\nLee Voss,1/3/2027');
         await t.compliance.create('/workers', { name: 'Lee Voss' });
