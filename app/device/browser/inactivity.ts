@@ -4,7 +4,7 @@ import type { Inactivity } from '../../src/device';
 const idleTimeoutMs = signInHours.browser.idle * 3_600_000;
 const checkIntervalMs = 60_000;
 
-/** A broadcast is a message between processes, which is too slow to send for every key. */
+/** A broadcast is a message between processes, which is too slow to send for every keystroke. */
 const minBroadcastIntervalMs = 5000;
 
 /** Input in any tab counts for all of them. Opening the app counts as input. */

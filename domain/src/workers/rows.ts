@@ -12,13 +12,13 @@ type Stored<F extends Fields> = ValuesOf<F> & { id: string };
 
 type GetSignature<F extends Fields> = (row: Sent<F>) => string;
 
-/** Returns the held row that each sent row stands for, at the sent row's index. */
-function matchHeldRows<F extends Fields>(
-  held: readonly Stored<F>[],
-  sent: readonly Sent<F>[],
+/** Returns the element of `storedRows` that each of `inputRows` stands for, at the same index. */
+function matchStoredRows<F extends Fields>(
+  storedRows: readonly Stored<F>[],
+  inputRows: readonly Sent<F>[],
   signatures: readonly GetSignature<F>[],
 ): (Stored<F> | undefined)[] {
-  const unmatched = new Set(held);
+  const unmatched = new Set(storedRows);
   const matches: (Stored<F> | undefined)[] = [];
   for (const getSignature of [(row: Sent<F>) => row.id, ...signatures]) {
     if (unmatched.size === 0) break;
@@ -27,7 +27,7 @@ function matchHeldRows<F extends Fields>(
       const signature = getSignature(row);
       if (!rowsBySignature.get(signature)?.push(row)) rowsBySignature.set(signature, [row]);
     }
-    sent.forEach((row, index) => {
+    inputRows.forEach((row, index) => {
       const match = matches[index] ?? rowsBySignature.get(getSignature(row))?.shift();
       matches[index] = match;
       if (match) unmatched.delete(match);
@@ -48,7 +48,7 @@ export function withStableIds<F extends Fields>(
   { newId }: Occasion,
 ): Stored<F>[] {
   if ((sent as unknown) === held) return [...held];
-  const matches = held.length > 0 ? matchHeldRows(held, sent, signatures) : [];
+  const matches = held.length > 0 ? matchStoredRows(held, sent, signatures) : [];
   return sent.map((row, index) => {
     const match = matches[index];
     if (!match) return { id: newId(), ...withBlanks(fields, row) };

@@ -45,7 +45,9 @@ const indexUsers = memoiseByIdentity((users: readonly ImportUser[]) => {
     };
     for (const text of [entry.normalisedName, entry.normalisedEmail]) {
       const [word] = text.split(' ');
-      if (!usersByWord.get(word)?.push(entry)) usersByWord.set(word, [entry]);
+      const entries = usersByWord.get(word) ?? [];
+      entries.push(entry);
+      usersByWord.set(word, entries);
     }
   });
   return usersByWord;
