@@ -49,7 +49,7 @@ const shortLogColumns = listStoredColumns(logWithoutBodies);
 
 /**
  * Takes the values of `encodeLogEntries`. The bodies are JSON, and so have no line break. They are sent as lines of
- * text, because escaping and unescaping them as JSON strings takes a tenth of an import's time.
+ * text, which spares escaping and unescaping them as JSON strings.
  */
 export const insertLogStatement = `INSERT INTO audit_log (${shortLogColumns}, body)
   SELECT ${shortLogColumns}, string_to_table

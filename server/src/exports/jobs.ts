@@ -11,7 +11,6 @@ import type { Bag } from '../ports/bag';
 import type { FileKey } from '../ports/file-store';
 import type { Reader } from '../ports/store';
 import { defineRuns } from '../runs';
-import { createLocalFormatter } from './formatter/formatter';
 
 export const getPackKey = ({ orgId, id }: AuditExport): FileKey => ({ area: 'exports', orgId, id });
 
@@ -27,7 +26,11 @@ async function loadPackContext(tx: Reader, { userId }: AuditExport, takenAt: Ins
 
 export const exportRuns = defineRuns(auditExports, async (services, { run, report, finish }) => {
   // Most servers seldom build a pack, so its code and libraries are loaded on first use.
-  const [{ buildPack }, { ZippedBag }] = await Promise.all([import('./pack/build'), import('./bag/zipped-bag')]);
+  const [{ buildPack }, { ZippedBag }, { createLocalFormatter }] = await Promise.all([
+    import('./pack/build'),
+    import('./bag/zipped-bag'),
+    import('./formatter/formatter'),
+  ]);
   const { store, files, clock, createBag = (wallClock) => new ZippedBag(files, wallClock) } = services;
   const { createPackFormatter = createLocalFormatter } = services;
   const takenAt = clock.now();
