@@ -1,6 +1,6 @@
 import { Info } from 'luxon';
 import { memoise } from '../records/memoise';
-import { addDays, atTime, type Day, type Instant, isDay, startOfDay } from '../time/dates';
+import { addDays, atTime, type Day, dayMs, type Instant, isDay, startOfDay } from '../time/dates';
 
 /** `error` and `notice` complete a sentence that starts with the quoted cell. */
 export type ParseResult<T> = { value: T; notice?: string; error?: undefined } | { error: string; value?: undefined };
@@ -196,8 +196,6 @@ export function getDateOrder(text: string): 'dayFirst' | 'monthFirst' | 'ambiguo
   if (first === second || second > 12) return undefined;
   return first > 12 ? 'dayFirst' : 'ambiguous';
 }
-
-const dayMs = 86_400_000;
 
 /** In descending order. No zone changes its offset twice within the longest. */
 const offsetSpansInDays = [27, 9, 3, 1];

@@ -7,7 +7,7 @@ export type Day = string;
 /** A moment in UTC, to the millisecond: `2027-01-31T04:15:00.000Z`. Compares as text. */
 export type Instant = string;
 
-const dayMs = 86_400_000;
+export const dayMs = 86_400_000;
 const dayShape = /^(19|2\d)\d\d-\d\d-\d\d$/;
 const timeShape = /^T([01]\d|2[0-3]):[0-5]\d(:[0-5]\d(\.\d{1,9})?)?(Z|[+-](0\d|1[0-4]):[0-5]\d)$/;
 

@@ -3,7 +3,7 @@ import { memoiseByIdentity } from '../../records/memoise';
 import { startOfDay } from '../../time/dates';
 import type { CredentialInput, WorkerInput } from '../../workers/inputs';
 import { isClearance, keyOf } from '../../workers/kinds';
-import { parseDateTime } from '../dates';
+import { parseDefaultDateTime } from '../dates';
 import type { Draft, ImportContext } from '../profile';
 import { isNotApplicable, truncate } from '../text';
 import { parseCredentialDetails } from './credential-details';
@@ -28,7 +28,7 @@ const listHeadingItems = memoiseByIdentity((keys: readonly string[]) => listName
 function readCompletionDay(draft: Draft, key: string, today: string): string | null {
   if (!draft.values[key]) return null;
   const text = draft.getText(key);
-  const day = /\d\d/.test(text) ? parseDateTime(text).value?.day : undefined;
+  const day = /\d\d/.test(text) ? parseDefaultDateTime(text).value?.day : undefined;
   if (day && day > today) draft.rejectValue(key, 'is in the future');
   return day && day <= today ? day : null;
 }
