@@ -23,6 +23,7 @@ export type CellParser = (text: string) => CellResult;
 /** What a parser needs to know of the whole column to detect a value that contradicts it. */
 export interface ColumnEvidence {
   listTexts(): readonly string[];
+  samples?: readonly string[];
   /** Samples of all the sheet's date columns, for a column whose own dates do not show their order. */
   sheetDates?: readonly string[];
   monthFirst: boolean;
@@ -53,6 +54,16 @@ export function parseTimeCell(text: string): ParseResult<string> {
   return value && parseTime(end).value && !sharesMeridiem ? { value, notice: 'is saved as its start time' } : result;
 }
 
+/** Among times that mostly have am or pm, a bare "2:30" could be either. */
+function createTimeParser({ samples = [] }: ColumnEvidence): CellParser {
+  if (!hasFraction(samples, 0.5, (text) => /\d ?[ap]\.?m/i.test(text))) return parseTimeCell;
+  return (text) => {
+    const result = parseTimeCell(text);
+    if (result.error !== undefined || !/^([1-9]|1[01])[:.]\d\d$/.test(text)) return result;
+    return { ...result, notice: 'has no am or pm, unlike others in this column, so it is read as am' };
+  };
+}
+
 const removeDatePrefix = (text: string, { datePrefix }: FieldHints) =>
   datePrefix ? text.replace(datePrefix, '') : text;
 
@@ -81,6 +92,21 @@ function assessMonthFirstEvidence(texts: readonly string[]): 'none' | 'weak' | '
   return monthFirstCount > 1 || hasOneFormat ? 'strong' : 'weak';
 }
 
+/** The month and day of a date in the form that a workbook's date cells are given in. */
+const splitIsoDate = (text: string) => /^\d{4}-(\d\d)-(\d\d)/.exec(text)?.slice(1).map(Number) ?? [];
+
+/**
+ * When Excel opens month-first dates with day-first settings, it makes a wrong date cell of each whose day is at most
+ * 12, and leaves the rest as text.
+ */
+const hasSwappedDateCells = (texts: readonly string[]) =>
+  texts.filter(isMonthFirstDate).length > 1 && texts.every((text) => (splitIsoDate(text)[1] ?? 0) <= 12);
+
+function isChangedBySwap(text: string): boolean {
+  const [month, dayOfMonth] = splitIsoDate(text);
+  return month !== dayOfMonth;
+}
+
 function createDateParser(
   { hints }: Target,
   { listTexts, sheetDates = [], monthFirst, defaultOffset }: ColumnEvidence,
@@ -90,6 +116,7 @@ function createDateParser(
   const showsOrder = ownDates.some((text) => (getDateOrder(text) ?? 'ambiguous') !== 'ambiguous');
   const dates = showsOrder || ownDates.length === 0 ? ownDates : sheetDates;
   const suspicion = monthFirst ? 'none' : assessMonthFirstEvidence(dates);
+  const mayBeSwapped = (monthFirst || suspicion === 'strong') && hasSwappedDateCells(dates);
   // A near-future year is more likely a typing error than a date a century ago, and must be reported as one.
   const maxYear = hints.isPast ? Number(today.slice(0, 4)) + 10 : undefined;
   const hasOptions = monthFirst || maxYear || defaultOffset;
@@ -100,6 +127,8 @@ function createDateParser(
       ? parseDateTime(text, { monthFirst, maxYear, defaultOffset })
       : parseDefaultDateTime(text);
     if (result.error !== undefined) return result;
+    if (mayBeSwapped && isChangedBySwap(text))
+      return { error: 'may have had its day and month swapped by Excel, as others in this sheet have the month first' };
     if (suspicion === 'none' || getDateOrder(text) !== 'ambiguous')
       return cell.endsWith(text) ? result : { ...result, notice: 'has a remark, which is kept under Other columns' };
     if (suspicion === 'strong')
@@ -181,7 +210,7 @@ function createValueParser(target: Target, evidence: ColumnEvidence, context: Im
     case 'instant':
       return createDateParser(target, evidence, context);
     case 'time':
-      return parseTimeCell;
+      return createTimeParser(evidence);
     case 'integer':
       return (text) => parseBoundedInteger(target, text);
     case 'option':

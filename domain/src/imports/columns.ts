@@ -49,9 +49,11 @@ function fitsTarget(target: Target, text: string): boolean {
 }
 
 /** Weights a heading's score by how well the column's values fit the target. */
-function weightByValues(target: Target, { samples }: Column, { score, isCertain }: HeadingMatch): number {
+function weightByValues(target: Target, { heading, samples }: Column, { score, isCertain }: HeadingMatch): number {
   const values = samples.filter((text) => !isPlaceholder(text));
   if (values.length === 0) return score * emptyColumnWeight;
+  // A "Yes" under "Non-reportable" means the opposite.
+  if (!isCertain && /^(non|not)\b/i.test(heading) && values.some(isYesOrNo)) return 0;
   const fit = getFraction(values, (text) => fitsTarget(target, text));
   if (fit < 0.3 && !isCertain) return 0;
   const { pattern, requiresPattern } = target.hints;

@@ -22,6 +22,10 @@ export class RowDraft implements Draft {
     private readonly corrections?: ReadonlyMap<string, string>,
   ) {}
 
+  getClosedSection(): string | undefined {
+    return this.row.closedSection;
+  }
+
   hasColumn(key: string): boolean {
     return this.getColumnIndexes(key).length > 0;
   }

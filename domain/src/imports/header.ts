@@ -52,6 +52,14 @@ const hasRepeats = (texts: readonly string[]) => new Set(texts).size < texts.len
 /** A group that changes what the dates below it mean, and not how well their headings match. */
 const dateGroup = /^(dates? (of )?)?(expiry|expires|completed|completion|issued?|renewal|due)( dates?| due)?$/i;
 
+/** Whether `top` has headings of its own, and `bottom` adds text only below those that span several columns. */
+function hasOnlySubheadings({ cells: top }: SheetRow, { cells: bottom }: SheetRow): boolean {
+  const isSubheading = (index: number) => Boolean(bottom[index]) && bottom[index] !== top[index];
+  const startsGroup = (index: number) => isSubheading(index) && !top[index + 1] && isSubheading(index + 1);
+  const ungroupedIndexes = top.flatMap((text, index) => (text && !startsGroup(index) ? index : []));
+  return ungroupedIndexes.length >= 2 && !ungroupedIndexes.some(isSubheading);
+}
+
 /** Whether two adjacent rows are groups above subheadings, rather than a title above a header or a header above data. */
 function isTwoRowHeader(top: SheetRow, bottom: SheetRow, matcher: ColumnMatcher): boolean {
   if (bottom.line !== top.line + 1 || countFilled(bottom) < 2) return false;
@@ -61,6 +69,7 @@ function isTwoRowHeader(top: SheetRow, bottom: SheetRow, matcher: ColumnMatcher)
 
   const groupedColumns = buildHeadings([top, bottom]).filter(({ subheading }) => subheading);
   if (hasRepeats(groupedColumns.map(({ heading }) => heading))) return false;
+  if (hasOnlySubheadings(top, bottom)) return true;
 
   const [topScore, bottomScore] = [scoreHeader([top], matcher), scoreHeader([bottom], matcher)];
   const pairScore = scoreHeader([top, bottom], matcher);
@@ -91,6 +100,17 @@ function findHeaderRows(rows: readonly SheetRow[], matcher: ColumnMatcher, heade
   return above && headerLine === null && isTwoRowHeader(above, row, matcher) ? [above, row] : [row];
 }
 
+/** A column's first values, without its repeated heading or a footer's label such as "Prepared by:". */
+export function listSamples(rows: readonly SheetRow[], index: number, heading: string): string[] {
+  const samples: string[] = [];
+  for (const { cells } of rows) {
+    const text = cells[index];
+    if (!text || text === heading || text.endsWith(':') || isBlank(text) || isEmptyFormulaDate(text)) continue;
+    if (samples.push(text) === maxSampleRows) break;
+  }
+  return samples;
+}
+
 /** Finds the header, unless `headerLine` gives it, and lists the columns that have a heading or data. */
 export function findHeader(rows: readonly SheetRow[], matcher: ColumnMatcher, headerLine: number | null): Header {
   const headerRows = findHeaderRows(rows, matcher, headerLine);
@@ -105,18 +125,7 @@ export function findHeader(rows: readonly SheetRow[], matcher: ColumnMatcher, he
   const columns = Array.from({ length: width }, (_, index): Column[] => {
     const { heading = '', subheading } = headings[index] ?? {};
     if (!heading && !dataRows.some(({ cells }) => cells[index])) return [];
-    const samples: string[] = [];
-    for (const { cells } of fullRows) {
-      const text = cells[index];
-      if (
-        text &&
-        text !== heading &&
-        !isBlank(text) &&
-        !isEmptyFormulaDate(text) &&
-        samples.push(text) === maxSampleRows
-      )
-        break;
-    }
+    const samples = listSamples(fullRows, index, heading);
     return [{ index, heading: truncate(heading, maxHeadingLength), subheading, sheetTitle, samples }];
   });
   return { rows: headerRows, columns: columns.flat() };

@@ -66,6 +66,10 @@ function listHeadingForms({ heading, subheading }: Pick<Column, 'heading' | 'sub
   ];
 }
 
+/** The upper cell of a two-row heading, or else an empty string. */
+export const getGroup = ({ heading, subheading }: Pick<Column, 'heading' | 'subheading'>) =>
+  subheading ? heading.slice(0, -subheading.length).trim() : '';
+
 const listExcludedWords = memoiseByIdentity(({ hints }: Target) =>
   splitList(hints.excludedWords).flatMap(listCanonicalTokens),
 );
@@ -155,6 +159,8 @@ const replaceDateWords = (tokens: string[]) => [
 /** The first of two subjects in one heading: "Client initials" in "Client initials & NDIS no.". */
 const getFirstSubject = (heading: string) => /^(.+?)(?: and |[&/+,])/i.exec(heading.slice(0, maxHeadingLength))?.[1];
 
+const weakenMatch = ({ score }: HeadingMatch): HeadingMatch => ({ score, isCertain: false, isWeak: true });
+
 const sortLetters = (word: string) => [...word].sort().join('');
 
 /** One wrong letter, or two transposed. A different last letter is a different word: "reporter", "reported". */
@@ -198,11 +204,17 @@ export function createHeadingMatcher(targets: readonly Target[], subjectWords = 
   return (column: Pick<Column, 'heading' | 'subheading'>): Map<Target, HeadingMatch> => {
     const forms = listHeadingForms(column).map(listTokens);
     const [allTokens = []] = forms;
+    const subheadingTokens = column.subheading ? forms.at(-1) : undefined;
     const firstSubjectTokens = listTokens(getFirstSubject(column.heading) ?? '');
 
     function listMatches(vocabulary: TargetVocabulary): HeadingMatch[] {
       const { target } = vocabulary;
-      const matches = forms.flatMap((tokens, formIndex) => scoreSynonyms(tokens, vocabulary, formIndex));
+      const matches = forms.flatMap((tokens, formIndex) => {
+        // "Details" under "Resolution" gives the complaint's details only if no other column does.
+        const contradictsGroup = tokens === subheadingTokens && hasExcludedWord(getGroup(column), target);
+        if (!contradictsGroup) return scoreSynonyms(tokens, vocabulary, formIndex);
+        return scoreSynonyms(tokens, vocabulary, maxHeadingScore - weakScore).map(weakenMatch);
+      });
       if (isDateTarget(target) && allTokens.length > 1) {
         const dateMatches = scoreSynonyms(replaceDateWords(allTokens), vocabulary, forms.length);
         matches.push(...dateMatches.map((match) => ({ ...match, isCertain: false })));
@@ -211,7 +223,7 @@ export function createHeadingMatcher(targets: readonly Target[], subjectWords = 
         const subjectMatches = scoreSynonyms(firstSubjectTokens, vocabulary, maxHeadingScore - weakScore).filter(
           ({ isCertain }) => isCertain || !hasExcludedWord(column.heading, target),
         );
-        matches.push(...subjectMatches.map((match) => ({ ...match, isCertain: false, isWeak: true })));
+        matches.push(...subjectMatches.map(weakenMatch));
       }
       return [...matches, ...scoreKeywords(allTokens, vocabulary)];
     }

@@ -24,6 +24,8 @@ export interface SheetRow {
   cells: string[];
   /** The columns whose value is repeated from a cell that is merged with a row above. */
   mergedIndexes?: number[];
+  /** The heading of the row's section, if it says that its records are finished. */
+  closedSection?: string;
 }
 
 export interface Sheet {

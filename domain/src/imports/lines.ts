@@ -1,6 +1,8 @@
+import { findAppendixLines } from './appendices';
 import { isDateText, isEmptyFormulaDate, resemblesDate } from './dates';
 import type { SheetRow } from './import';
 import type { Mapping } from './mapping';
+import { isOtherHeader, matchClosedSection, otherTableReason } from './sections';
 import { isDateTarget } from './targets';
 import { getFraction, hasFraction, isBlank, isSpreadsheetError } from './text';
 
@@ -9,11 +11,10 @@ const maxRowsPerRecord = 100;
 const totalPattern = /^(\S+ ){0,2}(sub-? ?)?totals?\b|^(count|number of|no\. of|sum|average|summary)\b/i;
 const footerPattern =
   /^(\*|#\s|(notes?|key|legend|nb|source|version)\b\s*(:|$|\d)|(prepared|reviewed|approved|checked|signed|printed|generated|exported|updated)( off)?( by| on| at|:)|last (updated|reviewed)|next review|page \d|end of (report|register|list)|confidential\b)/i;
-/** Starts a legend or a summary table below the records. */
-const appendixPattern =
-  /^((colour )?key|legend|notes?|summary|definitions|likelihood|consequence|risk (rating )?matrix|totals? by \w+)( (scale|key|table))?:?$/i;
 const examplePattern = /^[[(]?(e\.g\.?\s|eg[.:]\s|(example|sample)( only| row| entry)?\s*([:\])–-]|$))/i;
-const instructionPattern = /^[[(]?(dd\/mm\/yy|hh:mm|y\/n$|yes\/no$|(enter|select|choose|insert|describe) )/i;
+const instructionPattern =
+  /^[[(]?(dd\/mm\/yy|hh:mm|y(es)? ?\/ ?no?$|(briefly )?(enter|select|choose|insert|describe) )/i;
+const documentControlPattern = /\buncontrolled (copy )?(when|if|once) printed\b/i;
 
 /** A count, a percentage or a renewal period. */
 const figurePattern =
@@ -21,6 +22,13 @@ const figurePattern =
 
 /** A formula's result for an empty row: zero, the days from today back to 1900, or a date near 1900. */
 const isFormulaResidue = (text: string) => /^(0|-4\d,?\d{3})$/.test(text) || isEmptyFormulaDate(text);
+
+const headingReason = 'It is a heading or a note.';
+const repeatedHeaderReason = 'It repeats the headings.';
+const legendReason = 'It is part of a legend or summary.';
+
+/** "Red = expired". */
+const isLegendEntry = (text: string) => text.includes(' = ');
 
 const isFilled = (text: string | undefined): text is string =>
   text !== undefined && text !== '' && !isFormulaResidue(text) && !isBlank(text) && !isSpreadsheetError(text);
@@ -58,7 +66,7 @@ function createLineClassifier(mapping: Mapping, typicalCount: number) {
     mapped.some(({ target, columnIndexes: [index = 0] }) => {
       const text = cells[index];
       if (!isFilled(text) || /^\d{1,4}$/.test(text)) return false;
-      return isDateTarget(target) ? resemblesDate(text) : Boolean(target.matchOption?.(text).length);
+      return isDateTarget(target) ? resemblesDate(text) : target.matchOption?.(text).length === 1;
     });
 
   const dateIndexes = mapped.flatMap(({ target, columnIndexes }) => (isDateTarget(target) ? columnIndexes : []));
@@ -81,7 +89,7 @@ function createLineClassifier(mapping: Mapping, typicalCount: number) {
     const filled = cells.filter(isFilled);
     const first = filled[0] ?? '';
     if (filled.length === 0) return 'It has no details.';
-    if (isRepeatedHeader(cells, filled.length)) return 'It repeats the headings.';
+    if (isRepeatedHeader(cells, filled.length)) return repeatedHeaderReason;
     if (examplePattern.test(first) || hasFraction(filled, 0.5, (text) => examplePattern.test(text)))
       return 'It is an example.';
     if (getFraction(filled, (text) => instructionPattern.test(text)) > 0.3 && !hasTypedValue(cells))
@@ -96,29 +104,19 @@ function createLineClassifier(mapping: Mapping, typicalCount: number) {
     if (isTotal) return 'It is a total.';
     if (hasFiguresForDates(cells) && !hasTypedValue(cells) && !isRecordOnItsOwn(cells))
       return 'It describes the columns.';
-    if (isSparse && footerPattern.test(first)) return 'It is a note.';
+    if ((isSparse || first.endsWith(':')) && footerPattern.test(first)) return 'It is a note.';
+    if (isSparse && filled.some((text) => documentControlPattern.test(text))) return 'It is a note.';
+    if (filled.every(isLegendEntry)) return legendReason;
     if (keysByColumn.size > 0 && !cells.some((text, index) => text && keysByColumn.has(index)))
       return 'It has nothing in a matched column.';
     if (!isSparse || isRecordOnItsOwn(cells)) return undefined;
 
     const hasIdentity = identityIndexes.length === 0 || identityIndexes.some((index) => isFilled(cells[index]));
-    if (filled.length === 1 && typicalCount >= 3)
-      return /^\S*\d$/.test(first) ? 'It has no details.' : 'It is a heading or a note.';
+    if (filled.length === 1 && typicalCount >= 3) return /^\S*\d$/.test(first) ? 'It has no details.' : headingReason;
     if (filled.length === 2 && typicalCount >= 5 && !hasTypedValue(cells) && (!hasIdentity || !/\d/.test(first)))
-      return 'It is a heading or a note.';
+      return headingReason;
     return !hasIdentity && filled.length <= 3 && !filled.some(isDateText) ? 'It has no details.' : undefined;
   };
-}
-
-/** The lines of each block of short rows that follows a blank row and starts with a word such as "Legend". */
-function findAppendixLines(rows: readonly SheetRow[], typicalCount: number): Set<number> {
-  const lines = new Set<number>();
-  rows.forEach(({ line, cells }, index) => {
-    const followsGap = line > (rows[index - 1]?.line ?? line) + 1;
-    const isInBlock = lines.has(line - 1) || (followsGap && appendixPattern.test(cells.find(Boolean) ?? ''));
-    if (isInBlock && cells.filter(isFilled).length <= typicalCount / 2) lines.add(line);
-  });
-  return lines;
 }
 
 const isDittoMark = (text: string) => text.length <= 5 && /^(["”〃]|''|ditto)$/i.test(text);
@@ -192,6 +190,27 @@ function joinRows(record: SheetRow, { cells, mergedIndexes = [] }: SheetRow): Sh
   };
 }
 
+/** The line above the headings, or the sheet's name, can say that its records are finished. */
+function findInitialClosedSection({ sheet, header }: Mapping): string | undefined {
+  const titleRow = sheet.rows[sheet.rows.indexOf(header.rows[0] as SheetRow) - 1];
+  const title = titleRow?.cells.filter(Boolean).join() ?? '';
+  // A bare "Closed" above the headings is more likely the last entry of a colour key.
+  return (title.includes(' ') && matchClosedSection(title)) || matchClosedSection(sheet.name);
+}
+
+/**
+ * Returns a function, to be called for rows in order, that gives a reason for each row of a later table whose columns
+ * are in another order. Such a table ends where the sheet's own header is repeated.
+ */
+function createOtherTableClassifier({ header }: Mapping, classifyLine: (row: SheetRow) => string | undefined) {
+  let isInOtherTable = false;
+  return (row: SheetRow, followsRecord: boolean): string | undefined => {
+    if (!followsRecord && isOtherHeader(row.cells, header.rows)) isInOtherTable = true;
+    else if (isInOtherTable && classifyLine(row) === repeatedHeaderReason) isInOtherTable = false;
+    return isInOtherTable ? otherTableReason : undefined;
+  };
+}
+
 export interface ClassifiedRow {
   row: SheetRow;
   /** Set if the row is not a record. */
@@ -202,17 +221,22 @@ export interface ClassifiedRow {
 export function classifyRows(mapping: Mapping): ClassifiedRow[] {
   const typicalCount = getTypicalFilledCount(mapping.dataRows);
   const classifyLine = createLineClassifier(mapping, typicalCount);
-  const appendixLines = findAppendixLines(mapping.dataRows, typicalCount);
+  const appendixLines = findAppendixLines(
+    mapping.dataRows,
+    (cells) => cells.filter(isFilled).length <= typicalCount / 2,
+  );
+  const classifyOtherTable = createOtherTableClassifier(mapping, classifyLine);
+  const firstColumnIndex = mapping.header.columns[0]?.index ?? 0;
   const fillRow = createRowFiller(mapping);
   const isContinuation = createContinuationTest(mapping);
   const includedLines = new Set(mapping.settings.includedLines);
   let lastRecord: ClassifiedRow | undefined;
   let lastRecordEnd = 0;
+  let closedSection = findInitialClosedSection(mapping);
 
   return mapping.dataRows.map((source) => {
     const isIncluded = includedLines.has(source.line);
-    if (!isIncluded && appendixLines.has(source.line))
-      return { row: source, reason: 'It is part of a legend or summary.' };
+    if (!isIncluded && appendixLines.has(source.line)) return { row: source, reason: legendReason };
     const isAdjacent =
       source.line === lastRecordEnd + 1 && source.line - (lastRecord?.row.line ?? 0) < maxRowsPerRecord;
     if (lastRecord && isAdjacent && !isIncluded && isContinuation(source)) {
@@ -221,9 +245,10 @@ export function classifyRows(mapping: Mapping): ClassifiedRow[] {
       return { row: source, reason: `It continues row ${lastRecord.row.line}, and is joined to it.` };
     }
     const row = fillRow(source, lastRecord?.row);
-    const reason = isIncluded ? undefined : classifyLine(row);
+    const reason = isIncluded ? undefined : (classifyOtherTable(row, isAdjacent) ?? classifyLine(row));
+    if (reason === headingReason) closedSection = matchClosedSection(source.cells[firstColumnIndex]);
     if (reason) return { row: source, reason };
-    lastRecord = { row };
+    lastRecord = { row: closedSection ? { ...row, closedSection } : row };
     lastRecordEnd = source.line;
     return lastRecord;
   });

@@ -1,7 +1,10 @@
+import type { SheetRow } from './import';
 import { isLeadingBlank, listGroupIndexes } from './lines';
 import type { Mapping } from './mapping';
 import type { Column } from './profile';
 import { formatValue, getFallback } from './record';
+import { findOtherRange } from './scales';
+import { formatOtherTableNotice, isOtherHeader } from './sections';
 import { type Encoding, encodings } from './settings';
 import { getColumnLetter, quoteCell } from './text';
 
@@ -52,9 +55,36 @@ function listGroupNotices(mapping: Mapping): string[] {
     .map((index) => `A blank "${mapping.columnNames.get(index)}" takes the value from the row above.`);
 }
 
+function listJoinedColumnNotices({ header, columnNames }: Mapping): string[] {
+  return header.columns.flatMap(({ index, lastIndex }) =>
+    lastIndex === undefined
+      ? []
+      : `Columns ${getColumnLetter(index)} to ${getColumnLetter(lastIndex)} are read together as "${columnNames.get(index)}".`,
+  );
+}
+
+function listEarlierTableNotices({ sheet, header }: Mapping): string[] {
+  const rowsAbove = sheet.rows.slice(0, sheet.rows.indexOf(header.rows[0] as SheetRow));
+  const otherHeader = rowsAbove.find(({ cells }) => isOtherHeader(cells, header.rows));
+  return otherHeader ? [formatOtherTableNotice(otherHeader)] : [];
+}
+
+function listScaleNotices({ bindings, columnNames }: Mapping): string[] {
+  return [...bindings.values()].flatMap(({ target, scale, columnIndexes: [index = -1] }) => {
+    if (scale) {
+      const highestStep = formatValue(target, scale.codes.length);
+      return `This file has its own scale for ${target.label}, so its "${scale.codes.at(-1)}" is saved as ${highestStep}. Check the rest under Values.`;
+    }
+    const range = target.hints.scaleEnds && findOtherRange(columnNames.get(index) ?? '');
+    return range ? `This file rates ${target.label} from ${range}, not 1 to 5. Match each number under Values.` : [];
+  });
+}
+
 function listFallbackNotices(mapping: Mapping): string[] {
   return [...mapping.bindings.values()].flatMap(({ target, columnIndexes, parseCell }) => {
     if (columnIndexes.length > 0 || parseCell('').value !== null) return [];
+    if (target.key === mapping.sections?.key)
+      return `No column gives ${target.label}, so each row takes it from the heading of its section.`;
     if (target.key === 'status') {
       return `No column gives the status, so rows are saved as ${formatValue(target, target.definition.blank)} unless another column shows a later step.`;
     }
@@ -82,6 +112,9 @@ export const listMappingNotices = (mapping: Mapping, encoding: Encoding | null):
   ...listEncodingNotices(mapping, encoding),
   ...listUncertainMatchNotices(mapping),
   ...listUnreadableColumnNotices(mapping),
+  ...listEarlierTableNotices(mapping),
+  ...listJoinedColumnNotices(mapping),
+  ...listScaleNotices(mapping),
   ...listGroupNotices(mapping),
   ...listFallbackNotices(mapping),
 ];

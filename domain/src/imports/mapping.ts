@@ -1,17 +1,22 @@
+import { memoise } from '../records/memoise';
 import { invalid, Problem } from '../records/problem';
 import type { Register } from '../records/register';
 import { type CellParser, createCellParser } from './cells';
 import { findChildProfile } from './child-rows';
 import { type ColumnMatcher, type ColumnProposal, proposeColumns } from './columns';
-import { findHeadingOffset } from './dates';
+import { findHeadingOffset, isMonthFirstDate, resemblesDate } from './dates';
 import { findHeader, getColumnName, type Header } from './header';
 import { createHeadingMatcher, maxHeadingScore } from './headings';
 import type { Sheet, SheetRow } from './import';
 import type { Column, ImportContext, ImportProfile } from './profile';
 import { getProfile } from './profiles';
 import { importableRegisters } from './registers';
+import { convertCodes, findScale, type Scale } from './scales';
+import { findSections, type Sections } from './sections';
 import type { ImportSettings } from './settings';
+import { joinSplitColumns } from './split-columns';
 import { createTarget, isDateTarget, listTargets, type Target } from './targets';
+import { hasFraction } from './text';
 
 /** A target with the columns that supply it, which may be none. */
 export interface Binding {
@@ -20,6 +25,8 @@ export interface Binding {
   parseCell: CellParser;
   /** A correction is explicit, so it is not checked against the rest of its column. */
   parseCorrection: CellParser;
+  /** Set if the file defines its own codes for the target's steps. */
+  scale?: Scale;
 }
 
 /** How one sheet maps to one register: the importer's proposal with the user's overrides applied. */
@@ -34,6 +41,7 @@ export interface Mapping {
   columnNames: Map<number, string>;
   keysByColumn: Map<number, string>;
   bindings: Map<string, Binding>;
+  sections?: Sections;
   proposal: ColumnProposal;
 }
 
@@ -59,9 +67,10 @@ function createColumnMatcher(
 }
 
 function matchSheet(sheet: Sheet, matcher: ColumnMatcher, headerLine: number | null): SheetMatch {
-  const header = findHeader(sheet.rows, matcher, headerLine);
-  const lastHeaderLine = header.rows.at(-1)?.line ?? Number.POSITIVE_INFINITY;
-  const dataRows = sheet.rows.filter(({ line }) => line > lastHeaderLine);
+  const sourceHeader = findHeader(sheet.rows, matcher, headerLine);
+  const lastHeaderLine = sourceHeader.rows.at(-1)?.line ?? Number.POSITIVE_INFINITY;
+  const sourceRows = sheet.rows.filter(({ line }) => line > lastHeaderLine);
+  const { header, dataRows } = joinSplitColumns(sourceHeader, sourceRows, matcher);
   return { sheet, header, dataRows, proposal: proposeColumns(header.columns, matcher) };
 }
 
@@ -141,18 +150,26 @@ function applyColumnOverrides({ header, proposal }: SheetMatch, targets: readonl
   return keysByColumn;
 }
 
+/** Such a column puts the sheet's ambiguous dates in doubt, even if it is mapped to no field. */
+export const hasMonthFirstSamples = ({ samples }: Column) =>
+  samples.some(isMonthFirstDate) && hasFraction(samples, 0.7, resemblesDate);
+
 function createBinding(
   target: Target,
   columns: readonly Column[],
   { dataRows, settings, context }: Pick<Mapping, 'dataRows' | 'settings' | 'context'>,
-  sheetDates: readonly string[],
+  { sheets, sheetDates }: { sheets: readonly Sheet[]; sheetDates: readonly string[] },
 ): Binding {
   const columnIndexes = columns.map((column) => column.index);
   const [index] = columnIndexes;
   const defaultOffset = findHeadingOffset(columns[0]?.heading ?? '');
   const listTexts = () => (index === undefined ? [] : dataRows.map(({ cells }) => cells[index] ?? ''));
   const monthFirst = index !== undefined && settings.monthFirstColumns.includes(index);
-  const parseCell = createCellParser(target, { listTexts, sheetDates, monthFirst, defaultOffset }, context);
+  const evidence = { listTexts, samples: columns[0]?.samples, sheetDates, monthFirst, defaultOffset };
+  const parseValue = createCellParser(target, evidence, context);
+  const { scaleEnds } = target.hints;
+  const scale = scaleEnds && columns[0] && findScale(scaleEnds, columns[0], sheets);
+  const parseCell = scale ? memoise((text) => parseValue(convertCodes(text, scale))) : parseValue;
   const overrides = new Map(
     settings.values.filter(({ field }) => field === target.key).map(({ text = '', value = null }) => [text, { value }]),
   );
@@ -166,6 +183,7 @@ function createBinding(
     columnIndexes,
     parseCell: overrides.size === 0 ? parseCell : (text) => overrides.get(text) ?? parseCell(text),
     parseCorrection: createCellParser(target, { listTexts: () => [], monthFirst: false }, context),
+    scale,
   };
 }
 
@@ -190,15 +208,20 @@ export function createMapping(
   const targets = [...matcher.targets, ...dynamicFields.map((source) => createTarget(source, context))];
   const keysByColumn = applyColumnOverrides(match, targets, settings);
   const listColumns = ({ key }: Target) => header.columns.filter(({ index }) => keysByColumn.get(index) === key);
-  const dateColumns = targets.filter(isDateTarget).flatMap(listColumns);
-  const sheetDates = dateColumns.flatMap(({ samples }) => samples);
+  const dateColumns = new Set([
+    ...targets.filter(isDateTarget).flatMap(listColumns),
+    ...header.columns.filter(hasMonthFirstSamples),
+  ]);
+  const sheetDates = [...dateColumns].flatMap(({ samples }) => samples);
   const bindings = new Map(
     targets.map((target) => [
       target.key,
-      createBinding(target, listColumns(target), { dataRows, settings, context }, sheetDates),
+      createBinding(target, listColumns(target), { dataRows, settings, context }, { sheets, sheetDates }),
     ]),
   );
   const columnNames = new Map(header.columns.map((column) => [column.index, getColumnName(column)]));
+  const { sectionKey } = profile;
+  const needsSections = sectionKey && ![...keysByColumn.values()].includes(sectionKey);
   return {
     register,
     profile,
@@ -210,6 +233,7 @@ export function createMapping(
     columnNames,
     keysByColumn,
     bindings,
+    sections: needsSections ? findSections(dataRows, sectionKey) : undefined,
     proposal,
   };
 }

@@ -4,10 +4,11 @@ import { getDateOrder, isMonthFirstDate } from './dates';
 import type { Deduplicator } from './duplicates';
 import { createRowCounts, type PreviewRow, type PreviewSummary, type SheetRow, type ValueMatch } from './import';
 import { classifyRows } from './lines';
-import type { Binding, Mapping } from './mapping';
+import { type Binding, hasMonthFirstSamples, type Mapping } from './mapping';
 import { isUncertainMatch, listMappingNotices } from './mapping-notices';
 import { isOpenReportable } from './profiles/incidents';
 import { createRowParser, getFallback, type ParsedRow } from './record';
+import { formatOtherTableNotice, otherTableReason } from './sections';
 import type { Encoding, ImportSettings } from './settings';
 import { isDateTarget } from './targets';
 import { truncate } from './text';
@@ -64,9 +65,10 @@ function describeMapping(mapping: Mapping, recordRows: readonly SheetRow[]) {
     recordRows.some(({ cells }) => predicate(cells[index] ?? ''));
   const isDayFirstDate = (text: string) => getDateOrder(text) === 'dayFirst';
   const monthFirstIndexes = dateIndexes.filter((index) => hasCell(index, isMonthFirstDate));
+  const hasMonthFirstColumn = monthFirstIndexes.length > 0 || header.columns.some(hasMonthFirstSamples);
   const mayBeMonthFirst = (index: number) =>
     monthFirstIndexes.includes(index) ||
-    (monthFirstIndexes.length > 0 && dateIndexes.includes(index) && !hasCell(index, isDayFirstDate));
+    (hasMonthFirstColumn && dateIndexes.includes(index) && !hasCell(index, isDayFirstDate));
   return {
     sheet: sheet.name,
     childField: mapping.profile.childField,
@@ -160,15 +162,17 @@ export function buildPreview(
   for (const row of sheet.rows.slice(0, sheet.rows.indexOf(header.rows[0] as SheetRow))) {
     countAndEmit(createIgnoredRow(row, 'It is above the headings.'));
   }
+  let otherHeader: SheetRow | undefined;
   for (const { row, reason } of classifyRows(mapping)) {
     if (!reason) recordRows.push(row);
+    else if (reason === otherTableReason) otherHeader ??= row;
     countAndEmit(reason ? createIgnoredRow(row, reason) : previewRecord(row));
   }
   return {
     ...describeMapping(mapping, recordRows),
     ...totals,
     encoding,
-    notices: listMappingNotices(mapping, encoding),
+    notices: [...(otherHeader ? [formatOtherTableNotice(otherHeader)] : []), ...listMappingNotices(mapping, encoding)],
     rowCount: recordRows.length,
     recordCount: deduplicator.countRecords(),
   };

@@ -24,6 +24,12 @@ export interface ImportContext extends Moment, Pick<Organisation, (typeof organi
   idsByExportedId?: ReadonlyMap<string, string>;
 }
 
+/** The names of a five-step scale's first and last steps, each as alternatives of a regular expression. */
+export interface ScaleEnds {
+  lowest: string;
+  highest: string;
+}
+
 /** What a field's declaration does not say about its columns. All vocabulary lists are comma-separated. */
 export interface FieldHints {
   /**
@@ -78,10 +84,16 @@ export interface FieldHints {
   acceptsDate?: boolean;
   /** Every column that matches is mapped to it, and their cells are concatenated. */
   acceptsManyColumns?: boolean;
+  /** A text field that a sheet can give as a tick column for each value, as it can any choice. */
+  acceptsTickColumns?: boolean;
+  /** Set for a rating that a sheet can number in reverse, or code with letters. */
+  scaleEnds?: ScaleEnds;
 }
 
 export interface Column {
   index: number;
+  /** Set if the sheet's columns from `index` to this one are joined. */
+  lastIndex?: number;
   heading: string;
   /** The lower cell of a two-row heading. */
   subheading?: string;
@@ -111,6 +123,8 @@ export interface Draft {
   readonly parsedKeys: readonly string[];
   /** Prefixes the row's entries in `otherColumns`. */
   sourceLabel?: string;
+  /** The heading of the row's section, if it says that its records are finished: "Closed risks". */
+  getClosedSection(): string | undefined;
   hasColumn(key: string): boolean;
   /** The cell's text, or the user's correction of it. */
   getText(key: string): string;
@@ -159,6 +173,8 @@ export interface ImportProfile {
   fillDown?: { trigger: string; keys: readonly string[] };
   /** Fields by which a sheet may group its rows, giving the value only in the first row of each group. */
   groupKeys?: readonly string[];
+  /** The field that headings between the rows give, if no column does. */
+  sectionKey?: string;
   /** Whether a row is a record although `key` is its only value. */
   isRecordOnItsOwn?(key: string, text: string): boolean;
   deriveValues?(draft: Draft, context: ImportContext): void;

@@ -6,6 +6,7 @@ import { RowDraft } from './draft';
 import { maxOtherColumnsLength } from './fields';
 import type { SheetRow } from './import';
 import type { Binding, Mapping } from './mapping';
+import type { Sections } from './sections';
 import { isDateTarget, type Target, timeSuffix } from './targets';
 import { getFraction, quoteCell } from './text';
 
@@ -82,6 +83,15 @@ function createDateConverter(
   };
 }
 
+function applySectionHeading(
+  draft: RowDraft,
+  { line }: SheetRow,
+  { key, headingsByLine }: Sections,
+  { bindings }: Mapping,
+): void {
+  draft.values[key] ??= bindings.get(key)?.parseCell(headingsByLine.get(line) ?? '').value;
+}
+
 function applyFallback(draft: RowDraft, target: Target, mapping: Mapping): void {
   const { key, label } = target;
   if ((draft.values[key] ?? null) !== null || draft.isRejected(key)) return;
@@ -111,7 +121,7 @@ export interface ParsedRow {
 
 /** Returns a function that converts a row, with the user's corrections to it, to a record. */
 export function createRowParser(mapping: Mapping, { isDelimited }: { isDelimited: boolean }) {
-  const { register, profile, context, settings } = mapping;
+  const { register, profile, context, settings, sections } = mapping;
   const toInstant = createInstantConverter(context.timeZone);
   const overriddenKeys = new Set([...settings.corrections, ...settings.values].map(({ field }) => field));
   const bindings = [...mapping.bindings.values()].filter(
@@ -160,6 +170,7 @@ export function createRowParser(mapping: Mapping, { isDelimited }: { isDelimited
     for (const constraint of dateConstraints) rejectEarlyDate(draft, constraint);
     for (const convertDate of dateConverters) convertDate(draft);
     for (const constraint of dateConstraints) clampToEarlierInstant(draft, constraint);
+    if (sections) applySectionHeading(draft, row, sections, mapping);
     profile.deriveValues?.(draft, context);
     for (const target of requiredTargets) applyFallback(draft, target, mapping);
     return { draft, record: buildRecord(draft) };

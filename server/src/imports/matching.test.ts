@@ -183,6 +183,12 @@ describe('a column with month-first dates', () => {
     expect(rows[0].problems).toContainEqual(expect.objectContaining({ column: 'WWCC expiry' }));
   });
 
+  test('has a problem at each date cell that Excel may have swapped', async () => {
+    const csv = buildIncidentsCsv(['3/25/2026', '2026-04-03', '4/25/2026']);
+    const { rows } = await previewFile('incidents', csv, { monthFirstColumns: [0] });
+    expect(rows.map(({ status }) => status)).toEqual(['ready', 'invalid', 'ready']);
+  });
+
   test('can be read month first', async () => {
     const { rows } = await previewFile('incidents', buildIncidentsCsv(['6/2/2026 10:00']), { monthFirstColumns: [0] });
     expect(rows[0].record.occurredAt).toBe('2026-06-02T00:00:00.000Z');

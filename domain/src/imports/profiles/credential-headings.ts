@@ -109,7 +109,10 @@ function qualifyPartColumns(columns: readonly Column[], hasKindColumn: boolean, 
     const { list, name = '' } = parseDynamicKey(key) ?? {};
     if (list === 'credentials') [latestKind, latestIndex] = [name, column.index];
     if (key.endsWith('.expiresAt')) kindsWithExpiry.add(name);
-    return column;
+    // Under a credential's group, "ID" is that credential's number and not the staff ID.
+    return list === 'credentials' && isPartOnly(column.subheading ?? '')
+      ? { ...column, subheading: undefined }
+      : column;
   });
 }
 

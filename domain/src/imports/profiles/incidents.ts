@@ -94,6 +94,7 @@ export const incidentProfile: ImportProfile = {
       keywords: 'type, category, kind, nature, best describe',
       excludedWords: 'reportable, risk, severity, sub, secondary, service, support, shift, person, funding',
       getSpellings: ({ incidentTypes }) => incidentTypes,
+      acceptsTickColumns: true,
     },
     description: {
       headings: `description, what occurred, description what occurred, =details, summary, narrative, circumstances,

@@ -15,6 +15,7 @@ export const obligationProfile: ImportProfile = {
   subjectWords: 'obligation, compliance, ndis',
   identity: ['oldReference', 'number', 'title', 'requirement'],
   groupKeys: ['module', 'number', 'title'],
+  sectionKey: 'module',
   hints: {
     module: {
       headings: `module, practice standard module, =division, =category, =area, =domain, =framework, legislation, =act,

@@ -61,6 +61,7 @@ export const riskProfile: ImportProfile = {
   subjectWords: 'risk, hazard',
   identity: ['oldReference', 'title'],
   groupKeys: ['category'],
+  sectionKey: 'category',
   virtualFields: {
     score: field.optional(field.text('Score')),
     level: field.optional(field.text('Level')),
@@ -87,6 +88,7 @@ export const riskProfile: ImportProfile = {
       headings: `${qualifyHeadings('likelihood, probability, =l')}, how likely, chance, =frequency, =prob, =like,
         =lhood, =lh, =lik, =p`,
       keywords: 'likely, how often',
+      scaleEnds: { lowest: 'rare|(very|highly) unlikely', highest: '(almost )?certain|(very|highly) likely' },
       followsKey: 'controls',
       excludedWords: 'target',
       values: {
@@ -101,6 +103,7 @@ export const riskProfile: ImportProfile = {
       headings: `${qualifyHeadings('consequence, =impact, =c')}, severity, impact rating, impact score, impact level,
         how bad, how serious, how severe, =s, =i, =cons, =conseq, =csq, level of harm, potential impact`,
       keywords: 'impact, harm, seriousness, effect',
+      scaleEnds: { lowest: 'insignificant|negligible', highest: 'catastrophic|severe|fatal(ity)?' },
       followsKey: 'controls',
       excludedWords: 'target',
       values: {

@@ -81,7 +81,7 @@ export const notesField = field.optional(field.longText('Investigation notes'));
 
 /**
  * Sets a missing status to the first of `evidence` whose key has a value, or else to `initial`.
- * Each entry of `evidence` is a target key and the status that it implies.
+ * Each entry of `evidence` is a target key and the status that it implies. A closed section counts as `isClosed`.
  */
 export function deriveStatus(
   draft: Draft,
@@ -90,6 +90,12 @@ export function deriveStatus(
   evidence: Readonly<Record<string, string>>,
 ): void {
   if (draft.values.status || draft.isRejected('status')) return;
+  const section = draft.getClosedSection();
+  if (section && evidence.isClosed && !draft.getText('isClosed')) {
+    draft.values.status = evidence.isClosed;
+    draft.addNotice('status', `It is under ${quoteCell(section)}, so it is saved as "${labels[evidence.isClosed]}".`);
+    return;
+  }
   const status = Object.entries(evidence).find(([key]) => draft.values[key])?.[1] ?? initial;
   draft.values.status = status;
   if (draft.hasColumn('status'))
@@ -130,10 +136,9 @@ export const currentFlagHints: FieldHints = {
 
 export function warnOfMissingEnd(draft: Draft, endKey: string): void {
   draft.keepSource('isCurrent');
-  if (draft.values.isCurrent === false && !draft.values[endKey]) {
-    draft.addNotice(
-      endKey,
-      `The row says ${quoteCell(draft.getText('isCurrent'))} but has no end date, so it counts as current until you give one.`,
-    );
-  }
+  const { isCurrent } = draft.values;
+  const section = draft.getClosedSection();
+  if (draft.values[endKey] || (isCurrent ?? !section)) return;
+  const evidence = section ? `is under ${quoteCell(section)}` : `says ${quoteCell(draft.getText('isCurrent'))}`;
+  draft.addNotice(endKey, `The row ${evidence} but has no end date, so it counts as current until you give one.`);
 }
