@@ -5,6 +5,9 @@ import { createAggregateQueries } from './aggregates';
 import { namesOf } from './names';
 import type { Run } from './session';
 
+/** For a row that spans several socket reads, pg allocates buffers of about four times its size. */
+const chainLinesPerRow = 100;
+
 export const namedQueries = (run: Run): Queries => ({
   ...createAggregateQueries(run),
 
@@ -18,12 +21,14 @@ export const namedQueries = (run: Run): Queries => ({
     ),
 
   async readChainLines(afterSeq, limit) {
-    const [batch] = await run<ChainLines>(
+    const rows = await run<ChainLines>(
       `SELECT string_agg(seq || ' ' || digest || ' ' || link || E'\\n', '' ORDER BY seq) AS lines, max(seq) AS "lastSeq"
-       FROM (SELECT seq, digest, link FROM log_chain WHERE seq > $1 ORDER BY seq LIMIT $2) links HAVING count(*) > 0`,
+       FROM (SELECT seq, digest, link FROM log_chain WHERE seq > $1 ORDER BY seq LIMIT $2) links
+       GROUP BY seq / ${chainLinesPerRow} ORDER BY "lastSeq"`,
       [afterSeq, limit],
     );
-    return batch;
+    const lastRow = rows.at(-1);
+    return lastRow && { lines: rows.map(({ lines }) => lines).join(''), lastSeq: lastRow.lastSeq };
   },
 
   async searchWords(collection, ids) {
