@@ -7,7 +7,7 @@ import type { PreviewRequest, PreviewResponse, PreviewResult } from './worker';
 // cannot end the server by exhausting it.
 
 const maxHeapMegabytes = 1024;
-/** Parsing allocates many short-lived strings, which the default of 16 MB collects too often. */
+/** Parsing allocates many short-lived strings, which Node 20's default of 16 MB collects too often. */
 const semiSpaceMegabytes = 64;
 const maxProcessCount = 2;
 const maxQueueSize = 8;

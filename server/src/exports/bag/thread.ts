@@ -1,5 +1,5 @@
-import { Worker } from 'node:worker_threads';
 import type { Bag } from '../../ports/bag';
+import { startWorker } from '../start-worker';
 import { connectToWorker } from '../worker-calls';
 
 export interface BagWorkerData {
@@ -15,7 +15,7 @@ const resourceLimits = { maxYoungGenerationSizeMb: 3 };
 
 /** Returns a bag that a new worker thread writes. The module at `workerUrl` must pass a `Bag` to `serveCalls`. */
 export function startBagThread(workerUrl: URL, workerData: BagWorkerData): Bag {
-  const worker = new Worker(workerUrl, { workerData, resourceLimits });
+  const worker = startWorker(workerUrl, { workerData, resourceLimits });
   const callWorker = connectToWorker<Bag>(worker);
   let allWrites = Promise.resolve();
   let unwrittenBytes = 0;
