@@ -44,13 +44,13 @@ const testContext = {
 };
 
 /** Previews a file in this thread, without a server. `rows` are the data rows, and `ignored` the other lines. */
-export async function previewFile(registerName, content, settings = {}) {
+export async function previewFile(registerName, content, settings = {}, existingRecords = []) {
   const { summary, bytes, batches } = await createPreview(Buffer.from(content), {
     orgId: 'organisation',
     registerName,
     settings: { ...defaultSettings, ...settings },
     context: testContext,
-    existingRecords: [],
+    existingRecords,
     storedWorkers: [],
   });
   const lines = batches.flatMap((batch) => readBatch(bytes, batch));
@@ -67,6 +67,7 @@ const baseColumns = {
   risks: { Risk: 'Fire', Likelihood: '1', Consequence: '2' },
   tasks: { Task: 'Fire drill', Due: '5/3/2027' },
   obligations: { Module: 'Core', Requirement: 'Keep records' },
+  improvements: { Improvement: 'A new roster', Source: 'Feedback', Action: 'Write it' },
   workers: { Name: 'Lee Voss', Role: 'Driver' },
 };
 

@@ -12,6 +12,7 @@ import {
   parseDefaultDateTime,
   parseTime,
 } from './dates';
+import { parseInitials } from './initials';
 import type { FieldHints, ImportContext } from './profile';
 import type { Target } from './targets';
 import { hasFraction, isBlank, isPlaceholder, isSpreadsheetError, normaliseText, truncate } from './text';
@@ -23,6 +24,7 @@ export type CellParser = (text: string) => CellResult;
 /** What a parser needs to know of the whole column to detect a value that contradicts it. */
 export interface ColumnEvidence {
   listTexts(): readonly string[];
+  heading?: string;
   samples?: readonly string[];
   /** Samples of all the sheet's date columns, for a column whose own dates do not show their order. */
   sheetDates?: readonly string[];
@@ -214,7 +216,7 @@ function createValueParser(target: Target, evidence: ColumnEvidence, context: Im
     case 'integer':
       return (text) => parseBoundedInteger(target, text);
     case 'option':
-      return (text) => parseOption(target, text);
+      return (text) => parseInitials(target, text, evidence.heading) ?? parseOption(target, text);
     case 'text':
       return createTextParser(target, evidence);
   }

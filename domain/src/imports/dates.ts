@@ -173,6 +173,10 @@ export function parseDateTime(text: string, options: DateOptions = {}): ParseRes
 export const isEmptyFormulaDate = (text: string) =>
   /^(\d\d?[/.-]\w{1,3}[/.-](1899|190[0-5])|(1899|190[0-5])-\d\d-\d\d|00:00:00)$/.test(text);
 
+/** Captures a day, month and year within other text. */
+export const embeddedDate =
+  /(?<![\d/])(\d{4}-\d\d-\d\d|\d\d?[/.-]\d\d?[/.-]\d{2,4}|\b\d\d?(?:st|nd|rd|th)?[ -][a-z]{3,9}[ -]\d{2,4})(?![\w/])/i;
+
 const maxCachedDateCount = 10_000;
 
 /** `parseDateTime` with its default options. Memoised, because a sample is tested against many targets, and columns share dates. */

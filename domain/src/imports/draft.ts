@@ -1,6 +1,7 @@
 import { type RowMessage, type SheetRow, wholeRowTarget } from './import';
 import type { Mapping } from './mapping';
 import type { Draft, UnmappedCell } from './profile';
+import { statusKeys } from './status-dates';
 import { getFieldName } from './targets';
 import { quoteCell } from './text';
 
@@ -63,7 +64,7 @@ export class RowDraft implements Draft {
     this.rejectedKeys ??= new Set();
     this.rejectedKeys.add(key);
     this.keepSource(key);
-    if (target?.isRequired || key === 'status') {
+    if (target?.isRequired || statusKeys.includes(key)) {
       this.addProblem(key, sentence);
     } else if (this.mapping.settings.clearInvalidValues) {
       this.addNotice(key, `${sentence} It is left blank, and kept under Other columns.`);

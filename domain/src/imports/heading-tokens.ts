@@ -14,7 +14,7 @@ export const fillerWords = new Set(
   splitList(`did, do, doe, what, which, you, us, they, them, their, our, about, tell, enter, select, provide, give, roughly,
     approx, approximate, exact, brief, short, detailed, full, main, primary, overall, case, ticket, record, if, known, text,
     i, my, can, could, would, there, that, these, own, word, optional, best, actual, again, already, approximately,
-    briefly, list, all, tick, apply, applicable, factual, local, utc`),
+    briefly, list, all, tick, apply, applicable, factual, local, utc, still, yet, currently`),
 );
 
 const abbreviations = new Map(
@@ -34,7 +34,9 @@ const abbreviations = new Map(
     expiring: 'expiry',
     expiration: 'expiry',
     recertification: 'renewal',
+    recertify: 'renewal',
     recert: 'renewal',
+    retrain: 'renewal',
     revalidation: 'renewal',
     retraining: 'renewal',
     till: 'until',
@@ -51,6 +53,7 @@ const abbreviations = new Map(
     loc: 'location',
     resp: 'responsible',
     mgr: 'manager',
+    exec: 'executive',
     mgmt: 'management',
     emp: 'employee',
     cert: 'certificate',
@@ -123,7 +126,7 @@ const equivalentWords = [
   'managed, manage, managing',
   'control, controlled, controlling',
   'exception, exemption',
-  'mitigation, mitigate, mitigating',
+  'mitigation, mitigate, mitigating, mitigant',
 ].map(splitList);
 
 const canonicalWords = new Map(equivalentWords.flatMap((words) => words.map((word) => [word, words[0]])));

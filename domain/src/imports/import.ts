@@ -31,6 +31,8 @@ export interface SheetRow {
 export interface Sheet {
   name: string;
   isHidden: boolean;
+  /** Each of `rows` is a column of the file, and its `line` is that column's number. */
+  isTransposed?: boolean;
   rows: SheetRow[];
 }
 

@@ -11,7 +11,7 @@ const maxRowsPerRecord = 100;
 const totalPattern = /^(\S+ ){0,2}(sub-? ?)?totals?\b|^(count|number of|no\. of|sum|average|summary)\b/i;
 const footerPattern =
   /^(\*|#\s|(notes?|key|legend|nb|source|version)\b\s*(:|$|\d)|(prepared|reviewed|approved|checked|signed|printed|generated|exported|updated)( off)?( by| on| at|:)|last (updated|reviewed)|next review|page \d|end of (report|register|list)|confidential\b)/i;
-const examplePattern = /^[[(]?(e\.g\.?\s|eg[.:]\s|(example|sample)( only| row| entry)?\s*([:\])–-]|$))/i;
+const examplePattern = /^[[(]?(e\.g\.?\s|eg[.:]\s|(e\.?g\.?|example|sample)( only| row| entry)?\s*([:\])–-]|$))/i;
 const instructionPattern =
   /^[[(]?(dd\/mm\/yy|hh:mm|y(es)? ?\/ ?no?$|(briefly )?(enter|select|choose|insert|describe) )/i;
 const documentControlPattern = /\buncontrolled (copy )?(when|if|once) printed\b/i;
@@ -104,6 +104,7 @@ function createLineClassifier(mapping: Mapping, typicalCount: number) {
     if (isTotal) return 'It is a total.';
     if (hasFiguresForDates(cells) && !hasTypedValue(cells) && !isRecordOnItsOwn(cells))
       return 'It describes the columns.';
+    if (filled.length === 1 && matchClosedSection(first)) return headingReason;
     if ((isSparse || first.endsWith(':')) && footerPattern.test(first)) return 'It is a note.';
     if (isSparse && filled.some((text) => documentControlPattern.test(text))) return 'It is a note.';
     if (filled.every(isLegendEntry)) return legendReason;
@@ -195,7 +196,13 @@ function findInitialClosedSection({ sheet, header }: Mapping): string | undefine
   const titleRow = sheet.rows[sheet.rows.indexOf(header.rows[0] as SheetRow) - 1];
   const title = titleRow?.cells.filter(Boolean).join() ?? '';
   // A bare "Closed" above the headings is more likely the last entry of a colour key.
-  return (title.includes(' ') && matchClosedSection(title)) || matchClosedSection(sheet.name);
+  return (/[ -]/.test(title) && matchClosedSection(title)) || matchClosedSection(sheet.name);
+}
+
+/** Outside the first column, a bare "Closed" is more likely a stray status than a heading. */
+function findClosedSection({ cells }: SheetRow, { sheet, header }: Mapping): string | undefined {
+  const heading = cells.find((text, index) => text && (index === header.columns[0]?.index || /[ -]/.test(text)));
+  return matchClosedSection(heading) ?? matchClosedSection(sheet.name);
 }
 
 /**
@@ -226,7 +233,6 @@ export function classifyRows(mapping: Mapping): ClassifiedRow[] {
     (cells) => cells.filter(isFilled).length <= typicalCount / 2,
   );
   const classifyOtherTable = createOtherTableClassifier(mapping, classifyLine);
-  const firstColumnIndex = mapping.header.columns[0]?.index ?? 0;
   const fillRow = createRowFiller(mapping);
   const isContinuation = createContinuationTest(mapping);
   const includedLines = new Set(mapping.settings.includedLines);
@@ -246,7 +252,7 @@ export function classifyRows(mapping: Mapping): ClassifiedRow[] {
     }
     const row = fillRow(source, lastRecord?.row);
     const reason = isIncluded ? undefined : (classifyOtherTable(row, isAdjacent) ?? classifyLine(row));
-    if (reason === headingReason) closedSection = matchClosedSection(source.cells[firstColumnIndex]);
+    if (reason === headingReason) closedSection = findClosedSection(source, mapping);
     if (reason) return { row: source, reason };
     lastRecord = { row: closedSection ? { ...row, closedSection } : row };
     lastRecordEnd = source.line;

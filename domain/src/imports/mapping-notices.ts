@@ -56,11 +56,25 @@ function listGroupNotices(mapping: Mapping): string[] {
 }
 
 function listJoinedColumnNotices({ header, columnNames }: Mapping): string[] {
-  return header.columns.flatMap(({ index, lastIndex }) =>
-    lastIndex === undefined
-      ? []
-      : `Columns ${getColumnLetter(index)} to ${getColumnLetter(lastIndex)} are read together as "${columnNames.get(index)}".`,
-  );
+  return header.columns.flatMap(({ index, parts = [] }) => {
+    const letters = parts.map((part) => getColumnLetter(part.index));
+    return letters.length > 1 ? `Columns ${letters.join(', ')} are read together as "${columnNames.get(index)}".` : [];
+  });
+}
+
+function listSharedColumnNotices({ header, bindings, columnNames }: Mapping): string[] {
+  return [...bindings.values()].flatMap(({ target, extractText, columnIndexes: [index = -1] }) => {
+    if (!extractText) return [];
+    const sample = header.columns.find((column) => column.index === index)?.samples.find(extractText) ?? '';
+    return `${target.label} is read from "${columnNames.get(index)}": ${quoteCell(sample)} gives ${quoteCell(extractText(sample))}.`;
+  });
+}
+
+function listTransposedNotices({ sheet, register }: Mapping): string[] {
+  if (!sheet.isTransposed) return [];
+  return [
+    `This sheet has its ${register.noun.many} across the top, so each column is read as a row: row 2 is column B.`,
+  ];
 }
 
 function listEarlierTableNotices({ sheet, header }: Mapping): string[] {
@@ -110,10 +124,12 @@ function listEncodingNotices({ sheet, settings }: Mapping, encoding: Encoding | 
 /** The assumptions that apply to the whole sheet. */
 export const listMappingNotices = (mapping: Mapping, encoding: Encoding | null): string[] => [
   ...listEncodingNotices(mapping, encoding),
+  ...listTransposedNotices(mapping),
   ...listUncertainMatchNotices(mapping),
   ...listUnreadableColumnNotices(mapping),
   ...listEarlierTableNotices(mapping),
   ...listJoinedColumnNotices(mapping),
+  ...listSharedColumnNotices(mapping),
   ...listScaleNotices(mapping),
   ...listGroupNotices(mapping),
   ...listFallbackNotices(mapping),

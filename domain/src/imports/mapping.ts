@@ -1,33 +1,21 @@
-import { memoise } from '../records/memoise';
 import { invalid, Problem } from '../records/problem';
 import type { Register } from '../records/register';
-import { type CellParser, createCellParser } from './cells';
+import { type Binding, createBinding } from './bindings';
 import { findChildProfile } from './child-rows';
 import { type ColumnMatcher, type ColumnProposal, proposeColumns } from './columns';
-import { findHeadingOffset, isMonthFirstDate, resemblesDate } from './dates';
+import { isMonthFirstDate, resemblesDate } from './dates';
 import { findHeader, getColumnName, type Header } from './header';
 import { createHeadingMatcher, maxHeadingScore } from './headings';
 import type { Sheet, SheetRow } from './import';
 import type { Column, ImportContext, ImportProfile } from './profile';
 import { getProfile } from './profiles';
 import { importableRegisters } from './registers';
-import { convertCodes, findScale, type Scale } from './scales';
 import { findSections, type Sections } from './sections';
 import type { ImportSettings } from './settings';
-import { joinSplitColumns } from './split-columns';
+import { joinSplitColumns, listSplitColumns, regroupParts, type SplitColumn, type Table } from './split-columns';
 import { createTarget, isDateTarget, listTargets, type Target } from './targets';
 import { hasFraction } from './text';
-
-/** A target with the columns that supply it, which may be none. */
-export interface Binding {
-  target: Target;
-  columnIndexes: number[];
-  parseCell: CellParser;
-  /** A correction is explicit, so it is not checked against the rest of its column. */
-  parseCorrection: CellParser;
-  /** Set if the file defines its own codes for the target's steps. */
-  scale?: Scale;
-}
+import { orientSheet } from './transposed';
 
 /** How one sheet maps to one register: the importer's proposal with the user's overrides applied. */
 export interface Mapping {
@@ -45,10 +33,11 @@ export interface Mapping {
   proposal: ColumnProposal;
 }
 
-interface SheetMatch {
+interface SheetMatch extends Table {
   sheet: Sheet;
-  header: Header;
-  dataRows: SheetRow[];
+  /** The table before `splits` are joined. */
+  source: Table;
+  splits: SplitColumn[];
   proposal: ColumnProposal;
 }
 
@@ -69,9 +58,10 @@ function createColumnMatcher(
 function matchSheet(sheet: Sheet, matcher: ColumnMatcher, headerLine: number | null): SheetMatch {
   const sourceHeader = findHeader(sheet.rows, matcher, headerLine);
   const lastHeaderLine = sourceHeader.rows.at(-1)?.line ?? Number.POSITIVE_INFINITY;
-  const sourceRows = sheet.rows.filter(({ line }) => line > lastHeaderLine);
-  const { header, dataRows } = joinSplitColumns(sourceHeader, sourceRows, matcher);
-  return { sheet, header, dataRows, proposal: proposeColumns(header.columns, matcher) };
+  const source = { header: sourceHeader, dataRows: sheet.rows.filter(({ line }) => line > lastHeaderLine) };
+  const splits = listSplitColumns(sourceHeader.columns, matcher);
+  const { header, dataRows } = joinSplitColumns(source, splits);
+  return { sheet, source, splits, header, dataRows, proposal: proposeColumns(header.columns, matcher) };
 }
 
 function selectSheet(sheets: readonly Sheet[], register: Register, matcher: ColumnMatcher, name: string | null): Sheet {
@@ -132,60 +122,43 @@ function requireRegister(match: SheetMatch, register: Register, matcher: ColumnM
   if (match.dataRows.length === 0) throw new Problem(422, `This file has headings, but no ${many} below them.`);
 }
 
+const listSourceIndexes = (column: Column) => (column.parts ?? [column]).map(({ index }) => index);
+
+/** Returns target keys by column index. Each part of a joined column has its own entry. */
 function applyColumnOverrides({ header, proposal }: SheetMatch, targets: readonly Target[], settings: ImportSettings) {
-  const keysByColumn = new Map(proposal.keys);
+  const keysByColumn = new Map<number, string>();
+  for (const column of header.columns) {
+    const key = proposal.keys.get(column.index);
+    if (key) for (const index of listSourceIndexes(column)) keysByColumn.set(index, key);
+  }
+  const indexGroups = header.columns.map(listSourceIndexes);
   for (const { index, field: key } of settings.columns) {
-    if (!header.columns.some((column) => column.index === index))
-      throw invalid('columns', 'This sheet has no such column.');
+    const joinedIndexes = indexGroups.find((indexes) => indexes.includes(index));
+    if (!joinedIndexes) throw invalid('columns', 'This sheet has no such column.');
     keysByColumn.delete(index);
     if (!key) continue;
     const target = targets.find((candidate) => candidate.key === key);
     if (!target) throw invalid('columns', 'A column is matched to a field that cannot be imported.');
     // Only prose can be concatenated, so any other target releases its previous column.
     if (target.type !== 'text' || target.hints.isIdentifier) {
-      for (const [otherIndex, otherKey] of keysByColumn) if (otherKey === key) keysByColumn.delete(otherIndex);
+      for (const [otherIndex, otherKey] of keysByColumn) {
+        if (otherKey === key && !joinedIndexes.includes(otherIndex)) keysByColumn.delete(otherIndex);
+      }
     }
     keysByColumn.set(index, key);
   }
   return keysByColumn;
 }
 
+function rejoinColumns({ source, splits, proposal }: SheetMatch, keysByColumn: ReadonlyMap<number, string>): Table {
+  const getProposedKey = ({ parts }: SplitColumn) => proposal.keys.get(parts[0]?.index ?? -1);
+  const regrouped = splits.flatMap((split) => regroupParts(split, keysByColumn, getProposedKey(split)));
+  return joinSplitColumns(source, regrouped);
+}
+
 /** Such a column puts the sheet's ambiguous dates in doubt, even if it is mapped to no field. */
 export const hasMonthFirstSamples = ({ samples }: Column) =>
   samples.some(isMonthFirstDate) && hasFraction(samples, 0.7, resemblesDate);
-
-function createBinding(
-  target: Target,
-  columns: readonly Column[],
-  { dataRows, settings, context }: Pick<Mapping, 'dataRows' | 'settings' | 'context'>,
-  { sheets, sheetDates }: { sheets: readonly Sheet[]; sheetDates: readonly string[] },
-): Binding {
-  const columnIndexes = columns.map((column) => column.index);
-  const [index] = columnIndexes;
-  const defaultOffset = findHeadingOffset(columns[0]?.heading ?? '');
-  const listTexts = () => (index === undefined ? [] : dataRows.map(({ cells }) => cells[index] ?? ''));
-  const monthFirst = index !== undefined && settings.monthFirstColumns.includes(index);
-  const evidence = { listTexts, samples: columns[0]?.samples, sheetDates, monthFirst, defaultOffset };
-  const parseValue = createCellParser(target, evidence, context);
-  const { scaleEnds } = target.hints;
-  const scale = scaleEnds && columns[0] && findScale(scaleEnds, columns[0], sheets);
-  const parseCell = scale ? memoise((text) => parseValue(convertCodes(text, scale))) : parseValue;
-  const overrides = new Map(
-    settings.values.filter(({ field }) => field === target.key).map(({ text = '', value = null }) => [text, { value }]),
-  );
-  for (const { value } of overrides.values()) {
-    if (value !== null && !target.options?.some((option) => option.value === value)) {
-      throw invalid('values', `A value is matched to something that ${target.label} cannot be.`);
-    }
-  }
-  return {
-    target,
-    columnIndexes,
-    parseCell: overrides.size === 0 ? parseCell : (text) => overrides.get(text) ?? parseCell(text),
-    parseCorrection: createCellParser(target, { listTexts: () => [], monthFirst: false }, context),
-    scale,
-  };
-}
 
 export function createMapping(
   sheets: readonly Sheet[],
@@ -194,31 +167,30 @@ export function createMapping(
   context: ImportContext,
 ): Mapping {
   const ownMatcher = createColumnMatcher(register, context);
-  const sheet = selectSheet(sheets, register, ownMatcher, settings.sheet);
+  const sourceSheet = selectSheet(sheets, register, ownMatcher, settings.sheet);
+  // A user who selects the header's row reads the sheet as it is.
+  const sheet =
+    settings.headerLine === null ? orientSheet(sourceSheet, getProfile(register), ownMatcher, context) : sourceSheet;
   const profile = findChildProfile(register, getProfile(register), sheet) ?? getProfile(register);
   const matcher = profile.childField ? createColumnMatcher(register, context, profile) : ownMatcher;
   const match = matchSheet(sheet, matcher, settings.headerLine);
-  const { header, dataRows, proposal } = match;
   // A user who selects the sheet or header can map its columns manually.
   const isAutomatic = settings.sheet === null && settings.headerLine === null;
   if (isAutomatic && !profile.childField) requireRegister(match, register, matcher, context);
-  if (header.rows.length === 0) throw invalid('headerLine', 'This sheet ends before that row.');
+  if (match.header.rows.length === 0) throw invalid('headerLine', 'This sheet ends before that row.');
 
-  const dynamicFields = profile.dynamicFields?.list(matcher.clarifyHeadings(header.columns), context) ?? [];
+  const dynamicFields = profile.dynamicFields?.list(matcher.clarifyHeadings(match.header.columns), context) ?? [];
   const targets = [...matcher.targets, ...dynamicFields.map((source) => createTarget(source, context))];
   const keysByColumn = applyColumnOverrides(match, targets, settings);
-  const listColumns = ({ key }: Target) => header.columns.filter(({ index }) => keysByColumn.get(index) === key);
+  const { header, dataRows } = settings.columns.length > 0 ? rejoinColumns(match, keysByColumn) : match;
+  const listColumns = (key: string) => header.columns.filter(({ index }) => keysByColumn.get(index) === key);
   const dateColumns = new Set([
-    ...targets.filter(isDateTarget).flatMap(listColumns),
+    ...targets.filter(isDateTarget).flatMap(({ key }) => listColumns(key)),
     ...header.columns.filter(hasMonthFirstSamples),
   ]);
   const sheetDates = [...dateColumns].flatMap(({ samples }) => samples);
-  const bindings = new Map(
-    targets.map((target) => [
-      target.key,
-      createBinding(target, listColumns(target), { dataRows, settings, context }, { sheets, sheetDates }),
-    ]),
-  );
+  const bindingInputs = { listColumns, dataRows, sheets, sheetDates, settings, context };
+  const bindings = new Map(targets.map((target) => [target.key, createBinding(target, bindingInputs)]));
   const columnNames = new Map(header.columns.map((column) => [column.index, getColumnName(column)]));
   const { sectionKey } = profile;
   const needsSections = sectionKey && ![...keysByColumn.values()].includes(sectionKey);
@@ -234,6 +206,6 @@ export function createMapping(
     keysByColumn,
     bindings,
     sections: needsSections ? findSections(dataRows, sectionKey) : undefined,
-    proposal,
+    proposal: match.proposal,
   };
 }

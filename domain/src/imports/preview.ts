@@ -1,10 +1,12 @@
 import { pick } from '../records/input';
 import { Problem } from '../records/problem';
+import type { Binding } from './bindings';
 import { getDateOrder, isMonthFirstDate } from './dates';
 import type { Deduplicator } from './duplicates';
+import { getColumnName } from './header';
 import { createRowCounts, type PreviewRow, type PreviewSummary, type SheetRow, type ValueMatch } from './import';
 import { classifyRows } from './lines';
-import { type Binding, hasMonthFirstSamples, type Mapping } from './mapping';
+import { hasMonthFirstSamples, type Mapping } from './mapping';
 import { isUncertainMatch, listMappingNotices } from './mapping-notices';
 import { isOpenReportable } from './profiles/incidents';
 import { createRowParser, getFallback, type ParsedRow } from './record';
@@ -58,7 +60,7 @@ function listValueMatches(
 }
 
 function describeMapping(mapping: Mapping, recordRows: readonly SheetRow[]) {
-  const { sheet, header, columnNames, keysByColumn } = mapping;
+  const { sheet, header, keysByColumn } = mapping;
   const bindings = [...mapping.bindings.values()];
   const dateIndexes = bindings.flatMap(({ target, columnIndexes }) => (isDateTarget(target) ? columnIndexes : []));
   const hasCell = (index: number, predicate: (text: string) => boolean) =>
@@ -73,18 +75,18 @@ function describeMapping(mapping: Mapping, recordRows: readonly SheetRow[]) {
     sheet: sheet.name,
     childField: mapping.profile.childField,
     headerLine: header.rows[0]?.line ?? 1,
-    columns: header.columns.map((column) => {
-      const { index, samples } = column;
-      const field = keysByColumn.get(index) ?? null;
-      return {
-        index,
-        heading: columnNames.get(index) ?? '',
-        field,
-        isUncertain: isUncertainMatch(mapping, column),
-        samples: [...new Set(samples)].slice(0, 3).map((text) => truncate(text, 60)),
-        hasMonthFirstDates: mayBeMonthFirst(index),
-      };
-    }),
+    columns: header.columns
+      .flatMap((column) =>
+        (column.parts ?? [column]).map((part) => ({
+          index: part.index,
+          heading: getColumnName(part),
+          field: keysByColumn.get(column.index) ?? null,
+          isUncertain: part.index === column.index && isUncertainMatch(mapping, column),
+          samples: [...new Set(part.samples)].slice(0, 3).map((text) => truncate(text, 60)),
+          hasMonthFirstDates: mayBeMonthFirst(part.index),
+        })),
+      )
+      .sort((a, b) => a.index - b.index),
     targets: bindings.map(({ target }) => pick(target, ['key', 'label', 'type', 'isRequired', 'options'])),
     values: bindings.flatMap((binding) => listValueMatches(binding, recordRows, mapping)),
   };

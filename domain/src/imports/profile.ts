@@ -88,12 +88,18 @@ export interface FieldHints {
   acceptsTickColumns?: boolean;
   /** Set for a rating that a sheet can number in reverse, or code with letters. */
   scaleEnds?: ScaleEnds;
+  /** Where the target has no column, it is read from part of each cell in the column of one of `keys`. */
+  sharedColumn?: {
+    keys: readonly string[];
+    /** Returns an empty string if `cell` has no such part. */
+    extractText(cell: string, heading: string): string;
+  };
 }
 
 export interface Column {
   index: number;
-  /** Set if the sheet's columns from `index` to this one are joined. */
-  lastIndex?: number;
+  /** The sheet's columns that are joined into this one, which has the index of the first. */
+  parts?: readonly Column[];
   heading: string;
   /** The lower cell of a two-row heading. */
   subheading?: string;
@@ -175,6 +181,8 @@ export interface ImportProfile {
   groupKeys?: readonly string[];
   /** The field that headings between the rows give, if no column does. */
   sectionKey?: string;
+  /** Whether a sheet's first column holds headings. Set if the register's records can run across a sheet. */
+  isHeadingColumn?(texts: readonly string[], context: ImportContext): boolean;
   /** Whether a row is a record although `key` is its only value. */
   isRecordOnItsOwn?(key: string, text: string): boolean;
   deriveValues?(draft: Draft, context: ImportContext): void;

@@ -1,11 +1,12 @@
 import type { Scalar } from '../records/filter';
 import { formatCount } from '../records/wording';
 import type { Day, Instant } from '../time/dates';
+import type { Binding } from './bindings';
 import { createInstantConverter, type DateTimeParts, findHeadingOffset } from './dates';
 import { RowDraft } from './draft';
 import { maxOtherColumnsLength } from './fields';
 import type { SheetRow } from './import';
-import type { Binding, Mapping } from './mapping';
+import type { Mapping } from './mapping';
 import type { Sections } from './sections';
 import { isDateTarget, type Target, timeSuffix } from './targets';
 import { getFraction, quoteCell } from './text';
@@ -33,7 +34,7 @@ function parseCell(draft: RowDraft, { target: { key }, parseCell, parseCorrectio
 }
 
 /** A choice such as "Yes - notified 3/7" holds more than its value. */
-const hasRemark = (text: string) => /[,;:(\n]|\s[-–]\s|\S\s+\S+\s+\S+\s/.test(text.slice(0, 200));
+const hasRemark = (text: string) => /[,;:(\n]|\s[-–]\s|[a-z] \d|\S\s+\S+\s+\S+\s/i.test(text.slice(0, 200));
 
 const getDay = ({ values }: RowDraft, key: string) => (values[key] as DateTimeParts | null | undefined)?.day;
 

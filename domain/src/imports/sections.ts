@@ -1,5 +1,6 @@
 import { resemblesDate } from './dates';
 import type { SheetRow } from './import';
+import { normaliseText } from './text';
 
 /** A field that has no column, and that each row takes from the heading of its section. */
 export interface Sections {
@@ -34,11 +35,33 @@ export function findSections(dataRows: readonly SheetRow[], key: string): Sectio
   return headings.length > 1 && !headings.some(isPeriodOrStatus) ? { key, headingsByLine } : undefined;
 }
 
-const closedSectionPattern =
-  /^(closed|completed|finalised|archived?|retired|former|ex|inactive|terminated)([- ](risks|incidents|complaints|actions|tasks|items|staff|workers|employees))?( \d{4})?:?$/i;
+const finishedWords = 'closed|completed|finalised|archived?|retired|former|ex|inactive|terminated|resigned|exited';
+const workerNouns = '(staff( members)?|(support )?workers|employees|team members|volunteers)';
 
-/** Returns `heading` if it says that the rows below it are finished: "Closed risks", "Former staff". */
-export const matchClosedSection = (heading = '') => (closedSectionPattern.test(heading) ? heading : undefined);
+const closedSectionNames = [
+  `(${finishedWords})( (risks|incidents|complaints|actions|tasks|items|${workerNouns}))?`,
+  // "Previous actions" can still be open.
+  `(past|previous|old|departed) ${workerNouns}`,
+  `(${workerNouns} )?(who (have )?)?(left|no longer (employed|with us|working( here)?))`,
+  'leavers|terminations',
+];
+
+const closedSectionPattern = new RegExp(
+  String.raw`^(${closedSectionNames.join('|')})( register| list)?( \d{2,4}){0,2}$`,
+);
+
+/**
+ * Returns `heading` if it says that the rows below it are finished: "Closed risks", "Former staff (keep 7 years)". One
+ * word is not enough in a longer heading, which can be a colour key: "Green - completed".
+ */
+export function matchClosedSection(heading = ''): string | undefined {
+  if (heading.length > maxSectionHeadingLength) return undefined;
+  const phrases = heading
+    .split(/\(| [-–] /)
+    .map(normaliseText)
+    .filter((phrase) => phrase.includes(' '));
+  return [normaliseText(heading), ...phrases].some((text) => closedSectionPattern.test(text)) ? heading : undefined;
+}
 
 /** Whether `cells` are mostly the header's headings with some in other columns, and so start a different table. */
 export function isOtherHeader(cells: readonly string[], headerRows: readonly SheetRow[]): boolean {

@@ -13,6 +13,7 @@ import {
   type OptionMatcher,
 } from './options';
 import type { DynamicField, FieldHints, ImportContext, ImportProfile } from './profile';
+import { removeStatusDate, statusKeys } from './status-dates';
 import { hasFraction, normaliseText, splitList, truncate } from './text';
 
 export interface Target extends TargetSummary, DynamicField {
@@ -89,7 +90,7 @@ function listOptions({ definition, hints }: DynamicField, context: ImportContext
 }
 
 function createMatcher(
-  { definition, hints }: DynamicField,
+  { key, definition, hints }: DynamicField,
   options: AliasedOption[],
   context: ImportContext,
 ): OptionMatcher {
@@ -98,6 +99,7 @@ function createMatcher(
   if (definition.kind === 'user') return createNameMatcher(() => options.map(addNameAliases));
   if (definition.kind === 'link') return createNameMatcher(() => options);
   const matchOption = createOptionMatcher(options, { isFuzzy: definition.kind !== 'boolean' && !hints.matchesExactly });
+  if (statusKeys.includes(key)) return memoise((text) => matchOption(removeStatusDate(text)));
   return hints.acceptsDate ? memoise((text) => (isDateText(text) ? [true] : matchOption(text))) : matchOption;
 }
 

@@ -41,7 +41,7 @@ export function truncate(text: string, maxLength: number): string {
 export const quoteCell = (text: string) => `"${truncate(text, 60).replace(/\s+/g, ' ')}"`;
 
 const notApplicablePattern =
-  /^(n[/\\. ]?a\.?|n\/r|not (applicable|required|needed|req'?d?\.?)|exempt|does ?n[o']t drive|non[- ]driver)( ?[-–(].*)?$/i;
+  /^(n[/\\. ]?a\.?|n\/r|not (applicable|required|needed|req'?d?\.?)|exempt|does ?n[o']t drive|non[- ]driver|no (car|vehicle))( ?[-–(].*)?$/i;
 const noValuePattern = /^([-–—_.]*|nil|none|null|\(blank\))$/i;
 const blankPattern = new RegExp(`${noValuePattern.source}|${notApplicablePattern.source}`, 'i');
 

@@ -44,6 +44,109 @@ describe('split columns', () => {
   });
 });
 
+describe('the parts of a joined column', () => {
+  const addressCsv = 'Name,Role,Street,Suburb,State\nLee Voss,Driver,1 Gum St,Dubbo,NSW';
+  const dateCsv = 'Task,Day,Month,Year,Status\nFire drill,5,3,2026,Done';
+
+  async function previewRecord(register, csv, fieldsByIndex) {
+    const columns = Object.entries(fieldsByIndex).map(([index, field]) => ({ index: Number(index), field }));
+    return (await previewFile(register, csv, { columns })).rows[0].record;
+  }
+
+  test('are each listed with its field', async () => {
+    const { columns } = await previewFile('workers', addressCsv);
+    expect(columns.slice(2)).toMatchObject(
+      ['Street', 'Suburb', 'State'].map((heading) => ({ heading, field: 'address' })),
+    );
+  });
+
+  test('can each be kept as text', async () => {
+    expect(await previewRecord('workers', addressCsv, { 4: null })).toMatchObject({
+      address: '1 Gum St, Dubbo',
+      otherColumns: 'State: NSW',
+    });
+  });
+
+  test('can each be mapped to another field', async () => {
+    expect(await previewRecord('workers', addressCsv, { 2: 'suppliedBy' })).toMatchObject({
+      suppliedBy: '1 Gum St',
+      address: 'Dubbo, NSW',
+    });
+  });
+
+  test('stay joined when one is mapped to the field that it had', async () => {
+    expect(await previewRecord('tasks', dateCsv, { 2: 'dueDate' })).toMatchObject({ dueDate: '2026-03-05' });
+  });
+
+  test('stay joined when all are mapped to another field', async () => {
+    const record = await previewRecord('tasks', dateCsv, { 1: 'doneAt', 2: 'doneAt', 3: 'doneAt' });
+    expect(record.doneAt).toBe('2026-03-04T13:00:00.000Z');
+  });
+
+  test('give their own ticks when mapped apart', async () => {
+    const csv = 'Date,Description,Incident type,,\n,,Injury,Medication,Other\n5/3/2026,A fall,x,x,';
+    expect(await previewRecord('incidents', csv, { 2: 'harm' })).toMatchObject({ harm: true, type: 'Medication' });
+  });
+});
+
+describe('likelihood and consequence in one cell', () => {
+  const previewRating = (heading, text, settings) =>
+    previewFile('risks', `Risk,${heading},Controls\nFire,"${text}",Alarms`, settings);
+
+  test.each([
+    ['Likelihood / Consequence', 'Likely / Minor'],
+    ['Likelihood / Impact', 'High / Low'],
+    ['Risk rating', 'Likely (4) x Minor (2)'],
+    ['Risk rating', 'Minor, likely'],
+    ['Risk rating', 'Likely - Minor'],
+    ['Rating', '4 x 2'],
+    ['Score', '4×2 = 8'],
+    ['Residual risk level', 'Medium (4x2)'],
+    ['L/C', '4/2'],
+    ['Rating (CxL)', '2 x 4'],
+    ['Consequence x Likelihood', '2 x 4'],
+    ['Matrix position', 'L4 C2'],
+    ['Rating', 'C2/L4'],
+  ])('%s "%s" is likely and minor', async (heading, text) => {
+    const { rows } = await previewRating(heading, text);
+    expect(rows[0]).toMatchObject({ record: { likelihood: 4, consequence: 2 }, problems: [] });
+  });
+
+  test('a notice shows which number is the likelihood', async () => {
+    expect((await previewRating('Rating', '4 x 2')).notices).toContain(
+      'Likelihood is read from "Rating": "4 x 2" gives "4".',
+    );
+  });
+
+  test.each([
+    ['High', ['likelihood', 'consequence']],
+    ['Likely / TBC', ['consequence']],
+    ['7 x 2', ['likelihood']],
+  ])('"%s" has a problem in %j', async (text, expectedFields) => {
+    const { rows } = await previewRating('Likelihood / Consequence', text);
+    expect(rows[0].problems.map(({ field }) => field)).toEqual(expectedFields);
+  });
+
+  test('a value can be matched by the user', async () => {
+    const { rows } = await previewRating('Rating', '4 x 2', {
+      values: [{ field: 'likelihood', text: '4 x 2', value: 5 }],
+    });
+    expect(rows[0].record).toMatchObject({ likelihood: 5, consequence: 2 });
+  });
+
+  test('the residual rating is used before the inherent one', async () => {
+    const lines = ['Risk,Inherent (L x C),Residual (L x C),Controls', 'Fire,4 x 5,2 x 4,Alarms'];
+    expect(await listValues('risks', lines, 'likelihood')).toEqual([2]);
+  });
+
+  test('separate columns take precedence', async () => {
+    expect((await previewRow('risks', { 'Inherent rating': '5 x 5' })).record).toMatchObject({
+      likelihood: 1,
+      otherColumns: 'Inherent rating: 5 x 5',
+    });
+  });
+});
+
 describe("a file's own scale", () => {
   test('is read from a legend below the records', async () => {
     const lines = [
@@ -91,11 +194,6 @@ describe('a section heading', () => {
   test("does not override a row's own status", async () => {
     const lines = ['Task,Due,Status', 'Completed actions', 'Audit,5/3/2026,Open'];
     expect(await listValues('tasks', lines, 'status')).toEqual(['open']);
-  });
-
-  test('of former staff gives a notice to a worker with no end date', async () => {
-    const { rows } = await previewFile('workers', 'Name,Role,CPR expiry\nFormer staff\nLee Voss,Driver,1/3/2025');
-    expect(rows[0].notices).toMatchObject([{ field: 'endDate', message: expect.stringContaining('Former staff') }]);
   });
 });
 

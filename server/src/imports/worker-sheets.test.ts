@@ -108,3 +108,38 @@ test("a new worker's row that breaks one of the register's rules needs attention
   const { problems } = await previewRow('workers', { 'Exception start': '5/3/2026', 'Exception end': '1/3/2026' });
   expect(problems).toMatchObject([{ field: 'exceptionEnd' }]);
 });
+
+describe('a sheet with workers across the top', () => {
+  const buildCsv = (corner) =>
+    `Training matrix\n${corner},Lee Voss,Kim Ng\nRole,Driver,Nurse\nFirst Aid,1/3/28,2/4/28\nPolice Check,N/A,TBC`;
+
+  test.each(['', 'Name', 'Check / Certificate'])(
+    'gives a worker for each column, with "%s" in its corner',
+    async (corner) => {
+      const { rows } = await previewFile('workers', buildCsv(corner));
+      expect(rows.map((row) => [row.record.name, row.record.position, formatCredentials(row)])).toEqual([
+        ['Lee Voss', 'Driver', ['First aid|||2028-03-01']],
+        ['Kim Ng', 'Nurse', ['First aid|||2028-04-02']],
+      ]);
+    },
+  );
+
+  test('gets a notice that explains its row numbers', async () => {
+    const { notices } = await previewFile('workers', buildCsv(''));
+    expect(notices).toContainEqual(expect.stringContaining('row 2 is column B'));
+  });
+
+  test('is refused with its cause if each worker has several columns', async () => {
+    const csv =
+      'Training,Lee Voss,,Kim Ng,\n,Completed,Expiry,Completed,Expiry\nFirst Aid,1/3/25,1/3/28,2/4/25,2/4/28\nPolice Check,1/3/25,1/3/28,,';
+    await expect(previewFile('workers', csv)).rejects.toThrow('workers across the top');
+  });
+
+  test("is not assumed of a sheet whose first column names each row's credential", async () => {
+    const { rows } = await previewFile(
+      'workers',
+      'Credential,Staff Name,Expiry Date\nCPR,Lee Voss,1/3/27\nFirst aid,Kim Ng,2/4/28',
+    );
+    expect(rows.map(({ record }) => record.name)).toEqual(['Lee Voss', 'Kim Ng']);
+  });
+});

@@ -1,27 +1,25 @@
 import { complainantKinds, complaintStatuses, complaints } from '../../complaints/complaint';
 import * as field from '../../records/fields';
 import type { Draft, ImportProfile } from '../profile';
+import { createStatusDateHint } from '../status-dates';
 import { quoteCell } from '../text';
 import { concernColumnFields, concernColumnHints, deriveConcerns } from './concerns';
 import { createNamePartHints, deriveFullName, namePartFields } from './names';
+import { createPatternHints, deriveNotes, isProseColumn, notesField, stepDatePrefix } from './shared';
 import {
   awaitingReviewPattern,
   clearUnlessStatus,
   closedAtHints,
-  closedFlagField,
   closedFlagHints,
   closedValues,
-  createPatternHints,
-  deriveNotes,
   deriveStatus,
   inProgressValues,
-  isProseColumn,
-  notesField,
+  openFlagHints,
+  statusFlagFields,
   statusHeadings,
   statusKeywords,
-  stepDatePrefix,
   waitingPattern,
-} from './shared';
+} from './status';
 
 const afterReceipt = {
   isPast: true,
@@ -55,7 +53,7 @@ export const complaintProfile: ImportProfile = {
     ...namePartFields,
     ...concernColumnFields,
     notes: notesField,
-    isClosed: closedFlagField,
+    ...statusFlagFields,
     isAcknowledged: field.optional(field.yesNo('Acknowledged (yes or no)')),
     isResolved: field.optional(field.yesNo('Resolved (yes or no)')),
     feedbackType: field.optional(field.text('Complaint or compliment')),
@@ -91,6 +89,7 @@ export const complaintProfile: ImportProfile = {
         other:
           'social media, facebook, google review, sms, text, text message, website, web, online, portal, app, ndis commission, third party',
       },
+      valuePatterns: { verbal: /^(came|dropped|popped|walked) (in$|by$|(in ?)?to )/ },
       tieBreakers: { phone: /^verbal(ly)? ?([-–(:]|by|via)/i, email: /^(written|in writing) ?([-–(:]|by|via)/i },
       getFallback: () => 'other',
     },
@@ -150,11 +149,13 @@ export const complaintProfile: ImportProfile = {
       headings: '=acknowledged, acknowledged sent, date acknowledged, first response date, initial response date',
       keywords: 'acknowledged, replied, reply, responded, first response, complainant contacted, initial contact',
       excludedWords: 'due, by, target, deadline, final, outcome',
+      sharedColumn: createStatusDateHint('acknowledged, ack'),
       ...afterReceipt,
     },
     resolution: {
       headings: `resolution, outcome, outcome resolution, final outcome, how resolved, =result, =decision, ~response,
-        resolution action taken, outcome action taken, =final response, =response given, remedy provided, =conclusion`,
+        resolution action taken, outcome action taken, =final response, =response given, remedy provided, =conclusion,
+        =fix, =solution`,
       keywords: 'resolved, fixed, solution, result, how ended',
       excludedWords: 'sought, preferred, desired, requested, wanted, expected, satisfied, days',
     },
@@ -168,8 +169,9 @@ export const complaintProfile: ImportProfile = {
     isClosed: {
       ...closedFlagHints,
       headings:
-        '=closed, =closed out, =complete, =completed, =finalised, =done, =finished, =matter closed, =file closed',
+        '=closed, =closed out, =closed off, =complete, =completed, =finalised, =done, =finished, =matter closed, =file closed',
     },
+    isCurrent: openFlagHints,
     isAcknowledged: { headings: '=acknowledged, =acknowledged sent' },
     isResolved: { headings: '=resolved, =sorted, =fixed', values: { false: 'not yet, ongoing, in progress' } },
     status: {

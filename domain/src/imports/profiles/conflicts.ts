@@ -2,12 +2,20 @@ import type { ConflictInput } from '../../conflicts/inputs';
 import { validateConflict } from '../../conflicts/rules';
 import type { ImportProfile } from '../profile';
 import { deriveFullName, namePartFields, namePartHints } from './names';
-import { closedAtHints, currentFlagField, currentFlagHints, reviewDateHints, warnOfMissingEnd } from './shared';
+import { reviewDateHints } from './shared';
+import {
+  closedAtHints,
+  closedFlagHints,
+  currentFlagHints,
+  endDateHint,
+  requireEndDate,
+  statusFlagFields,
+} from './status';
 
 export const conflictProfile: ImportProfile = {
   subjectWords: 'conflict, interest, coi',
   identity: ['oldReference', 'person', 'interest', 'declaredOn'],
-  virtualFields: { ...namePartFields, isCurrent: currentFlagField },
+  virtualFields: { ...namePartFields, ...statusFlagFields },
   hints: {
     ...namePartHints,
     person: {
@@ -38,12 +46,14 @@ export const conflictProfile: ImportProfile = {
       ...closedAtHints,
       headings: 'date ended, end date, date ceased, date closed, date resolved, =ceased, =closed',
       notBefore: 'declaredOn',
+      sharedColumn: endDateHint,
     },
+    isClosed: { ...closedFlagHints, headings: '=closed, =ended, =ceased' },
     isCurrent: currentFlagHints,
   },
   deriveValues(draft) {
     deriveFullName(draft, 'person');
-    warnOfMissingEnd(draft, 'endedOn');
+    requireEndDate(draft, 'endedOn');
   },
   applyRules: (record, { today }) => validateConflict(record as ConflictInput, today),
 };

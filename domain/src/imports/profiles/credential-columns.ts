@@ -27,6 +27,8 @@ const unrelatedWords =
 
 const licenceClass = /^((class )?(c|ca|lr|mr|hr)|p[12]|open|full|provisional)$/i;
 
+const linkOrFileName = /^https?:|\.(pdf|jpe?g|png|heic|docx?)$/i;
+
 const joinTokens = (heading: string) => tokeniseHeading(heading).join(' ');
 
 const isAssumedExpiry = (heading: string, key: string) =>
@@ -50,6 +52,7 @@ function getCredentialPart(column: Column, kind: string | undefined, today: stri
   const { heading, samples, sheetTitle = '' } = column;
   const words = joinTokens(heading);
   const values = samples.filter((text) => !isPlaceholder(text));
+  if (hasFraction(values, 0.5, (text) => linkOrFileName.test(text))) return undefined;
   const dateFraction = getFraction(
     values,
     (text) => resemblesDate(text.replace(expiryPrefix, '')) || noExpiryPattern.test(text),
@@ -86,7 +89,8 @@ const nonCredentialWords =
 
 const partOnlyWords = new Set(
   splitList(`expiry, date, issue, issued, number, id, reference, valid, from, until, to, next, renewal, refresher, due,
-    obtained, attained, completed, completion, granted, effective, card, certificate, clearance, check, outcome, compliant, current`),
+    obtained, attained, completed, completion, granted, effective, card, certificate, clearance, check, outcome, compliant, current,
+    renew, by`),
 );
 
 /** Whether a heading names a part of a credential but no kind: "Date clearance expires". */

@@ -1,5 +1,5 @@
 import type { Day } from '../../time/dates';
-import { isDateText, type ParseResult, parseDay } from '../dates';
+import { embeddedDate, isDateText, type ParseResult, parseDay } from '../dates';
 
 // A cell that holds several details of one credential: "4471023 exp 12/02/2028".
 
@@ -11,8 +11,6 @@ export interface CredentialDetails {
 
 const maxTextLength = 200;
 
-const embeddedDate =
-  /(?<![\d/])(\d{4}-\d\d-\d\d|\d\d?[/.-]\d\d?[/.-]\d{2,4}|\b\d\d?[ -][a-z]{3,9}[ -]\d{2,4})(?![\w/])/i;
 const expiryLabel = /\b(exp\w*|due|to|until|till|renew\w*)\W*(on|by|date)?\W*$/i;
 const issueLabel = /\b(issued?|done|completed|granted|obtained|from|dated)\W*(on|date)?\W*$/i;
 const doubtWords = /\?|\b(not|tb[acd]|pending|appl|await|booked|suspen|revo[kc]|exclu|interim|barred|cancel)/i;

@@ -3,21 +3,21 @@ import type { ImprovementInput } from '../../improvements/inputs';
 import { buildImprovement } from '../../improvements/rules';
 import * as field from '../../records/fields';
 import type { Draft, ImportProfile } from '../profile';
+import { createStatusDateHint } from '../status-dates';
 import { truncate } from '../text';
 import { restoreLink } from './concerns';
+import { copyIfMissing, dueDateHints, ownerHints } from './shared';
 import {
   clearUnlessStatus,
   closedAtHints,
-  closedFlagField,
   closedFlagHints,
   closedValues,
-  copyIfMissing,
   deriveStatus,
-  dueDateHints,
   inProgressValues,
-  ownerHints,
+  openFlagHints,
+  statusFlagFields,
   statusHeadings,
-} from './shared';
+} from './status';
 
 /** The rules require a standard, rating and due date of an audit finding, which few spreadsheets have. */
 function downgradeIncompleteFinding(draft: Draft): void {
@@ -37,7 +37,7 @@ export const improvementProfile: ImportProfile = {
   subjectWords: 'improvement, continuous, quality, ci, cqi, qi',
   identity: ['oldReference', 'title', 'action'],
   virtualFields: {
-    isClosed: closedFlagField,
+    ...statusFlagFields,
     incidentId: field.optional(field.text('Incident ID')),
     complaintId: field.optional(field.text('Complaint ID')),
   },
@@ -86,6 +86,7 @@ export const improvementProfile: ImportProfile = {
       ...closedAtHints,
       headings:
         'date completed, completion date, date implemented, implementation date, date done, =completed, =implemented, =done',
+      sharedColumn: createStatusDateHint('implemented, actioned, complete, completed, done, finished'),
     },
     checkDate: {
       headings: 'review date, review due, evaluation date, follow up date, check date',
@@ -94,6 +95,7 @@ export const improvementProfile: ImportProfile = {
     checkedOn: {
       ...closedAtHints,
       headings: 'date checked, date verified, date reviewed, date evaluated, date closed, =closed',
+      sharedColumn: createStatusDateHint('closed, closed out, verified, evaluated, signed off, finalised'),
       notBefore: 'doneOn',
     },
     result: {
@@ -116,6 +118,7 @@ export const improvementProfile: ImportProfile = {
       },
     },
     isClosed: closedFlagHints,
+    isCurrent: openFlagHints,
     incidentId: { requiresOneOf: ['sourceId'] },
     complaintId: { requiresOneOf: ['sourceId'] },
   },

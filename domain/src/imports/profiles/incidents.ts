@@ -5,24 +5,21 @@ import type { Draft, ImportProfile } from '../profile';
 import { hasFraction, truncate } from '../text';
 import { concernColumnFields, concernColumnHints, deriveConcerns } from './concerns';
 import { createNamePartHints, deriveFullName, namePartFields } from './names';
+import { copyIfMissing, createPatternHints, deriveNotes, isProseColumn, notesField } from './shared';
 import {
   awaitingReviewPattern,
   clearUnlessStatus,
   closedAtHints,
-  closedFlagField,
   closedFlagHints,
   closedValues,
-  copyIfMissing,
-  createPatternHints,
-  deriveNotes,
   deriveStatus,
   inProgressValues,
-  isProseColumn,
-  notesField,
+  openFlagHints,
+  statusFlagFields,
   statusHeadings,
   statusKeywords,
   waitingPattern,
-} from './shared';
+} from './status';
 
 export const isOpenReportable = ({ reportable, status }: Record<string, unknown>) =>
   reportable === true && status !== 'closed';
@@ -52,7 +49,7 @@ export const incidentProfile: ImportProfile = {
     ...namePartFields,
     ...concernColumnFields,
     notes: notesField,
-    isClosed: closedFlagField,
+    ...statusFlagFields,
   },
   hints: {
     ...concernColumnHints,
@@ -200,6 +197,7 @@ export const incidentProfile: ImportProfile = {
       notBefore: 'occurredAt',
     },
     isClosed: closedFlagHints,
+    isCurrent: openFlagHints,
     notes: {
       headings:
         'investigation notes, investigation details, investigation summary, =investigation, manager comments, manager notes, review notes',

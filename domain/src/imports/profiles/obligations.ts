@@ -1,26 +1,28 @@
 import { obligationStatuses } from '../../obligations/obligation';
 import { standardModules } from '../../standards/standards';
 import type { ImportProfile } from '../profile';
+import { copyIfMissing, isProseColumn, ownerHints, reviewDateHints } from './shared';
 import {
-  copyIfMissing,
+  closedFlagHints,
   deriveStatus,
   inProgressValues,
-  isProseColumn,
-  ownerHints,
-  reviewDateHints,
+  openFlagHints,
+  readClosedFlag,
+  statusFlagFields,
   statusHeadings,
-} from './shared';
+} from './status';
 
 export const obligationProfile: ImportProfile = {
   subjectWords: 'obligation, compliance, ndis',
   identity: ['oldReference', 'number', 'title', 'requirement'],
   groupKeys: ['module', 'number', 'title'],
   sectionKey: 'module',
+  virtualFields: statusFlagFields,
   hints: {
     module: {
       headings: `module, practice standard module, =division, =category, =area, =domain, =framework, legislation, =act,
-        =source, =regulation, =instrument, =practice standard, =standard, ~topic, ~type, =regulator, =law,
-        =authority, source document`,
+        =source, =regulation, =instrument, =practice standard, =standard, ~topic, ~type, ~regulator, =law,
+        ~authority, source document`,
       getSpellings: () => standardModules.map(({ title }) => title),
     },
     number: {
@@ -42,7 +44,9 @@ export const obligationProfile: ImportProfile = {
     },
     status: {
       headings: `${statusHeadings}, =compliant, =compliance, =met, =requirement met, self assessment, =assessment,
-        =rating, =result, conformity, conformance, =in place`,
+        =rating, =result, conformity, conformance, =in place, =comply, =meet`,
+      keywords: 'comply, complying, compliant, meet, met',
+      excludedWords: 'how, not, non, evidence',
       values: {
         not_started:
           'not yet started, to do, todo, not assessed, not yet assessed, not commenced, new, planned, yet to start',
@@ -56,11 +60,15 @@ export const obligationProfile: ImportProfile = {
           non conformant, minor non conformance, major non conformance, overdue`,
       },
     },
+    isClosed: closedFlagHints,
+    isCurrent: openFlagHints,
     ownerId: ownerHints,
     reviewDate: reviewDateHints,
   },
   deriveValues(draft) {
-    deriveStatus(draft, obligationStatuses, 'not_started', {});
+    // The evidence is not `isClosed`, because a section such as "Archived" does not show that an obligation is met.
+    draft.values.isMet = readClosedFlag(draft);
+    deriveStatus(draft, obligationStatuses, 'not_started', { isMet: 'met' });
     copyIfMissing(draft, 'requirement', 'title');
   },
 };

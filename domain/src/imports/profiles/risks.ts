@@ -3,19 +3,20 @@ import { ratingOf, riskLevels } from '../../risks/rating';
 import { riskStatuses } from '../../risks/risk';
 import type { Draft, ImportProfile } from '../profile';
 import { isBlank, normaliseText, quoteCell, splitList } from '../text';
+import { createRatingPairHints, ratingPairPattern } from './rating-pairs';
+import { createPatternHints, isProseColumn, ownerHints, reviewDateHints } from './shared';
 import {
   clearUnlessStatus,
   closedAtHints,
-  closedFlagField,
+  closedFlagHints,
   closedValues,
   deriveStatus,
   inProgressValues,
-  isProseColumn,
-  ownerHints,
-  reviewDateHints,
+  openFlagHints,
+  statusFlagFields,
   statusHeadings,
   statusKeywords,
-} from './shared';
+} from './status';
 
 /** Where a sheet rates a risk both before and after its controls, the rating with controls is preferred. */
 const qualifyHeadings = (names: string) =>
@@ -29,7 +30,8 @@ const qualifyHeadings = (names: string) =>
     .join();
 
 function deriveRating(draft: Draft): void {
-  const { likelihood, consequence } = draft.values;
+  const { likelihood, consequence, ratingPair } = draft.values;
+  if (ratingPair) draft.keepSource('ratingPair');
   const rating =
     typeof likelihood === 'number' && typeof consequence === 'number' ? ratingOf({ likelihood, consequence }) : null;
   for (const key of ['score', 'level']) {
@@ -55,6 +57,7 @@ const comparedOnly = {
   followsKey: 'controls',
   excludedWords: 'target, control, likelihood, consequence, impact',
   blankPattern: /^(#|\d+$)/,
+  unlikelyPattern: ratingPairPattern,
 };
 
 export const riskProfile: ImportProfile = {
@@ -65,8 +68,8 @@ export const riskProfile: ImportProfile = {
   virtualFields: {
     score: field.optional(field.text('Score')),
     level: field.optional(field.text('Level')),
-    isClosed: closedFlagField,
-    isOpen: field.optional(field.yesNo('Still open (yes or no)')),
+    ...statusFlagFields,
+    ratingPair: field.optional(field.text('Likelihood and consequence in one cell')),
   },
   hints: {
     oldReference: { headings: 'risk id, risk number, risk reference, =item, =risk' },
@@ -88,6 +91,7 @@ export const riskProfile: ImportProfile = {
       headings: `${qualifyHeadings('likelihood, probability, =l')}, how likely, chance, =frequency, =prob, =like,
         =lhood, =lh, =lik, =p`,
       keywords: 'likely, how often',
+      ...createRatingPairHints('likelihood'),
       scaleEnds: { lowest: 'rare|(very|highly) unlikely', highest: '(almost )?certain|(very|highly) likely' },
       followsKey: 'controls',
       excludedWords: 'target',
@@ -103,6 +107,7 @@ export const riskProfile: ImportProfile = {
       headings: `${qualifyHeadings('consequence, =impact, =c')}, severity, impact rating, impact score, impact level,
         how bad, how serious, how severe, =s, =i, =cons, =conseq, =csq, level of harm, potential impact`,
       keywords: 'impact, harm, seriousness, effect',
+      ...createRatingPairHints('consequence'),
       scaleEnds: { lowest: 'insignificant|negligible', highest: 'catastrophic|severe|fatal(ity)?' },
       followsKey: 'controls',
       excludedWords: 'target',
@@ -114,11 +119,19 @@ export const riskProfile: ImportProfile = {
         5: 'catastrophic, extreme, critical, very high, fatal, death, disastrous',
       },
     },
+    ratingPair: {
+      headings: `=residual, ${qualifyHeadings('likelihood consequence, =l x c, =lxc, =rating, =score, =level')},
+        likelihood impact, =lc, =inherent, =assessment`,
+      ...createPatternHints(ratingPairPattern),
+      requiresPattern: true,
+      followsKey: 'controls',
+      excludedWords: 'target',
+    },
     score: { headings: `${qualifyHeadings('score')}, =l x c, =lxc, =total`, ...comparedOnly },
     level: { headings: `${qualifyHeadings('rating, level')}, =residual, =inherent, =priority, =rank`, ...comparedOnly },
     controls: {
       headings: `existing controls, current controls, controls, controls in place, control measures, mitigation,
-        mitigation strategy, safeguards, management strategy, how managed, =what place,
+        mitigation strategy, key controls, key mitigation, safeguards, management strategy, how managed, =what place,
         treatment, =strategy, =management, ~action, already doing, what doing, currently doing, preventative measures,
         preventive measures, management plan, =prevention, ~response`,
       keywords: 'managed, reduce, minimise, prevent, precaution, measure, safe',
@@ -140,11 +153,10 @@ export const riskProfile: ImportProfile = {
       },
     },
     closedAt: { ...closedAtHints, headings: 'date closed, closure date, date retired, =closed' },
-    isClosed: { headings: '=closed, =retired' },
-    isOpen: { headings: '=open, =active, =still open, =still active, =current' },
+    isClosed: { ...closedFlagHints, headings: '=closed, =closed out, =closed off, =retired, =archived' },
+    isCurrent: { ...openFlagHints, headings: '=open, =remains open, =active, =current, =live' },
   },
   deriveValues(draft) {
-    draft.values.isClosed ??= draft.values.isOpen === false;
     deriveStatus(draft, riskStatuses, 'open', { isClosed: 'closed', closedAt: 'closed' });
     clearUnlessStatus(draft, 'closedAt', ['closed']);
     deriveRating(draft);

@@ -2,19 +2,18 @@ import * as field from '../../records/fields';
 import { taskStatuses } from '../../tasks/task';
 import type { Draft, ImportContext, ImportProfile } from '../profile';
 import { restoreLink } from './concerns';
+import { dueDateHints, isProseColumn, ownerHints } from './shared';
 import {
   clearUnlessStatus,
   closedAtHints,
-  closedFlagField,
   closedFlagHints,
   closedValues,
   deriveStatus,
-  dueDateHints,
   inProgressValues,
-  isProseColumn,
-  ownerHints,
+  openFlagHints,
+  statusFlagFields,
   statusHeadings,
-} from './shared';
+} from './status';
 
 /** The registers whose records can hide a task. */
 const restoredLinkRegisters = ['incidents', 'complaints', 'improvements'];
@@ -43,7 +42,7 @@ export const taskProfile: ImportProfile = {
   omittedFields: ['dueAt', 'duty', 'working', 'noticeGivenAt', 'noticeGivenBy', 'noticeLate', 'commissionReference'],
   virtualFields: {
     revisedDueDate: field.optional(field.date('Revised due date')),
-    isClosed: closedFlagField,
+    ...statusFlagFields,
     linkedId: field.optional(field.text('Linked record ID')),
   },
   restoredLinkRegisters,
@@ -67,8 +66,8 @@ export const taskProfile: ImportProfile = {
       getFallback: ({ userId }) => userId,
     },
     status: {
-      headings: `${statusHeadings}, ~complete, ~percent complete`,
-      valuePatterns: { open: /^\d\d?$|^(awaiting|waiting|pending)\b/ },
+      headings: `${statusHeadings}, ~complete, ~percent complete, ~update, ~latest update, ~outcome`,
+      valuePatterns: { open: /^\d\d?$|^(awaiting|waiting|pending|not (yet )?(done|started|finished|completed?))\b/ },
       values: {
         open: `${inProgressValues}, to do, todo, not started, not yet started, not done, not complete, not completed,
           incomplete, pending, outstanding, overdue, due, due soon, new, active, scheduled, planned, upcoming, waiting,
@@ -108,6 +107,7 @@ export const taskProfile: ImportProfile = {
     },
     doneBy: { headings: '=completed by, =closed by' },
     isClosed: { ...closedFlagHints, keywords: 'done, complete, completed', excludedWords: 'not, percent' },
+    isCurrent: openFlagHints,
     linkedType: { requiresOneOf: ['sourceId'] },
     linkedId: { requiresOneOf: ['sourceId'] },
   },

@@ -1,15 +1,17 @@
 import * as field from '../../records/fields';
 import { credentialFields } from '../../workers/credentials';
 import { checklistFields } from '../../workers/onboarding';
-import type { ImportProfile } from '../profile';
+import type { ImportContext, ImportProfile } from '../profile';
 import { hasFraction } from '../text';
 import { isAssumedKey, listCredentialFields, proposeCredentialKeys } from './credential-columns';
 import { clarifyCredentialHeadings } from './credential-headings';
+import { findCredentialKind } from './credential-kinds';
 import { credentialParts, kindHints } from './credential-targets';
 import { deriveChecklist, deriveCredentials } from './credentials';
 import { deriveFullName, namePartFields, namePartHints, otherPeopleWords } from './names';
-import { checkForBars } from './screening-bars';
-import { createPatternHints, currentFlagField, currentFlagHints, warnOfMissingEnd } from './shared';
+import { createPatternHints } from './shared';
+import { currentFlagField, currentFlagHints, endDateHint, requireEndDate } from './status';
+import { checkUnmappedCells, departurePattern } from './worker-warnings';
 
 const relabel = (label: string, definition: field.Field) => field.optional({ ...definition, label });
 
@@ -32,6 +34,16 @@ const credentialNamePattern =
 /** A class of credentials, or how a course is delivered. */
 const credentialClassPattern =
   /^(check|clearance|licen[cs]e|cert\w*|training|qualification|module|course|compliance|internal|external|in[- ]house|online|e-?learning|face to face|mandatory|optional)s?$/i;
+
+/** A status column can mix these with "Terminated". */
+const employmentTypePattern =
+  /^(casual|permanent|(full|part)\W?time|fixed term|contractor|volunteer)( (full|part)\W?time)?$/i;
+
+/** Headings name several kinds of credential. Unlike the cells of a sheet with a row for each credential, none repeats. */
+function isHeadingColumn(texts: readonly string[], context: ImportContext): boolean {
+  const kindTexts = texts.filter((text) => findCredentialKind(text, context));
+  return kindTexts.length > 1 && new Set(kindTexts).size === kindTexts.length;
+}
 
 export const workerProfile: ImportProfile = {
   subjectWords: 'worker, staff, employee, member, personnel, person, learner, team, user',
@@ -94,6 +106,7 @@ export const workerProfile: ImportProfile = {
       excludedWords: `${credentialWords}, probation`,
       blankPattern: /^(current|ongoing|present|active|still employed)$/i,
       notBefore: 'startDate',
+      sharedColumn: endDateHint,
     },
     email: {
       headings: 'email, email address, work email',
@@ -107,7 +120,10 @@ export const workerProfile: ImportProfile = {
       isIdentifier: true,
     },
     dateOfBirth: { headings: 'date of birth, dob, birthday, birthdate, =born', isPast: true },
-    address: { headings: 'address, home address, residential address', excludedWords: `${otherPeopleWords}, email` },
+    address: {
+      headings: 'address, home address, residential address, =street',
+      excludedWords: `${otherPeopleWords}, email`,
+    },
     suppliedBy: { headings: '=agency, =agency name, labour hire, =supplier, =contractor company, ~business name' },
     secondaryEmployment: { headings: 'secondary employment, other employment, other employer, second job' },
     applicationNumber: {
@@ -126,7 +142,9 @@ export const workerProfile: ImportProfile = {
     exceptionEnd: { headings: 'exception end' },
     isCurrent: {
       ...currentFlagHints,
-      headings: '=employment status, =active, =currently employed, =active inactive, =status',
+      headings: '=employment status, =active, =employed, =working, =with us, =active inactive, =status, ~current',
+      valuePatterns: { true: employmentTypePattern, false: departurePattern },
+      unlikelyPattern: employmentTypePattern,
     },
     'credentials.kind': {
       headings: `credential type, credential name, qualification name, qualification type, check type, document type,
@@ -164,14 +182,14 @@ export const workerProfile: ImportProfile = {
       ...credentialParts.expiresAt.hints,
       headings:
         'expiry date, expiry, valid until, valid to, renewal date, renewal due, renew by, refresher due, next due, =due date, =due, =renewal, =compliant until, =current until, =current to, =good until',
-      keywords: 'until, renewal, refresher',
+      keywords: 'until, renewal, renew, refresher, refresh, redo, lapse',
       notBefore: 'credentials.issuedAt',
       requiresOneOf: ['credentials.kind'],
     },
     'credentials.isHeld': {
       values: credentialParts.isHeld.hints.values,
       headings: '=status, =held, =current',
-      keywords: 'status, result, outcome',
+      keywords: 'status, result, outcome, progress',
       excludedWords: 'employment, employee, staff, worker, user, account',
       requiresOneOf: ['credentials.kind'],
     },
@@ -184,14 +202,18 @@ export const workerProfile: ImportProfile = {
   },
   clarifyHeadings: clarifyCredentialHeadings,
   dynamicFields: { proposeKeys: proposeCredentialKeys, isAssumed: isAssumedKey, list: listCredentialFields },
-  fillDown: { trigger: 'credentials.kind', keys: ['name', 'firstName', 'middleName', 'lastName', 'staffId'] },
+  fillDown: {
+    trigger: 'credentials.kind',
+    keys: ['name', 'firstName', 'middleName', 'lastName', 'staffId', 'endDate'],
+  },
+  isHeadingColumn,
   isRecordOnItsOwn: (key, text) => key === 'lastName' || (key === 'name' && isPersonName(text)),
   deriveValues(draft, context) {
     deriveFullName(draft, 'name');
-    warnOfMissingEnd(draft, 'endDate');
+    requireEndDate(draft, 'endDate');
     deriveCredentials(draft, context);
     deriveChecklist(draft, context);
-    checkForBars(draft);
+    checkUnmappedCells(draft);
     if (/^[2-478]\d{8}$/.test(String(draft.values.phone)))
       draft.addNotice('phone', 'This number may have lost its leading zero.');
   },
