@@ -39,13 +39,27 @@ export function createKeyDeduplicator(
   const occurrences = new Map<string, { count: number; firstLine: number }>();
   const repeatedLines = new Map<number, number>();
   const linesByReference = new Map<string, number>();
+  const hasUnreferencedRecords = existing.some(({ importKey, oldReference }) => importKey && !oldReference);
   let recordCount = 0;
 
+  function hashIdentity({ draft, record }: ParsedRow): string {
+    const parts = identity.map((key) => (draft.isRejected(key) ? draft.getText(key) : (record[key] ?? '')));
+    return computeHash(parts.join('\0').toLowerCase().replace(irregularWhitespace, ' '));
+  }
+
+  /** The hash under which the row was imported before it had a reference, or before that column was matched. */
+  function findUnreferencedHash({ draft, record }: ParsedRow): string | undefined {
+    const reference = record.oldReference as string | null | undefined;
+    if (!hasUnreferencedRecords || !reference || existingReferences.has(reference)) return undefined;
+    const hash = hashIdentity({ draft, record: { ...record, oldReference: null } });
+    return existingKeys.has(`${hash}.${occurrences.get(hash)?.count ?? 0}`) ? hash : undefined;
+  }
+
   return {
-    createKey({ draft, record }, line) {
-      if (draft.values.sourceId) return draft.values.sourceId as string;
-      const parts = identity.map((key) => (draft.isRejected(key) ? draft.getText(key) : (record[key] ?? '')));
-      const hash = computeHash(parts.join('\0').toLowerCase().replace(irregularWhitespace, ' '));
+    createKey(row, line) {
+      const { sourceId } = row.draft.values;
+      if (sourceId) return sourceId as string;
+      const hash = findUnreferencedHash(row) ?? hashIdentity(row);
       const { count = 0, firstLine = line } = occurrences.get(hash) ?? {};
       occurrences.set(hash, { count: count + 1, firstLine });
       if (count > 0) repeatedLines.set(line, firstLine);
