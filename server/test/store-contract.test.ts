@@ -165,6 +165,11 @@ describeApi('every store', (t) => {
     expect(await work(({ tx }) => tx.putIfAbsent(signIns, { ...row, id: newId() }))).toBe(true);
   });
 
+  test('refuses to insert a row whose id is taken', async () => {
+    const [row] = await read(signIns, { where: is('userId', t.staff.id) });
+    await expect(work(({ tx }) => tx.insert(signIns, [row]))).rejects.toThrow();
+  });
+
   test('filters, sorts, counts and pages as the rules do', async () => {
     const choices = {
       title: ['item 9', 'Item 10', 'item 10', 'Éclair', 'eclair', 'Zebra crossing', '陈思远', 'a-b', 'ab'],

@@ -1,11 +1,20 @@
-import { memoise } from '@compliance/domain/records/memoise';
+import { memoise, memoiseByIdentity } from '@compliance/domain/records/memoise';
 import { createVersionConflict, unavailable } from '@compliance/domain/records/problem';
 import pg from 'pg';
 import { compileObjectBuilder } from './object-builder';
 import { getPreparedName } from './prepared';
 
-/** Runs one statement and answers its rows. Statements sent together travel together. */
-export type Run = <R = Record<string, unknown>>(text: string, values?: readonly unknown[]) => Promise<R[]>;
+/**
+ * Runs one statement and returns its rows. The statements of one tick are sent with one system call. One that
+ * `isDeferrable` waits up to `maxDeferralMs` for the connection's next statement.
+ */
+export type Run = <R = Record<string, unknown>>(
+  text: string,
+  values?: readonly unknown[],
+  options?: { isDeferrable: boolean },
+) => Promise<R[]>;
+
+const maxDeferralMs = 20;
 
 /** Classes of SQLSTATE that say nothing against the request: lost connection, deadlock, no resources, shutdown, a standby. */
 const transientCodes = /^(08|40|53|57|58|55P03|25006|25P03)/;
@@ -20,12 +29,16 @@ function translateError(error: unknown): unknown {
   return error.code === versionConflictCode ? createVersionConflict() : error;
 }
 
-/** Buffers the socket's writes, so that all statements issued in one tick are sent with one system call. */
-function corkUntilNextTick({ connection: { stream } }: pg.Client): void {
-  if (stream.writableCorked) return;
-  stream.cork();
-  process.nextTick(() => stream.uncork());
-}
+/** Returns a function that buffers the writes to the client's socket, until the next tick or for `maxDeferralMs`. */
+const getSocketCorker = memoiseByIdentity(({ connection: { stream } }: pg.Client) => {
+  const uncorkSocket = () => stream.uncork();
+  const deferralTimer = setTimeout(uncorkSocket, maxDeferralMs);
+  return (isDeferrable = false) => {
+    if (!stream.writableCorked) stream.cork();
+    if (isDeferrable) deferralTimer.refresh();
+    else process.nextTick(uncorkSocket);
+  };
+});
 
 const maxRowBuilderCount = 1000;
 
@@ -34,9 +47,9 @@ const getRowBuilder = memoise((key) => compileObjectBuilder(key.split('\0')), ma
 
 const runOn =
   (client: pg.PoolClient): Run =>
-  async (text, values) => {
+  async (text, values, options) => {
     try {
-      corkUntilNextTick(client);
+      getSocketCorker(client)(options?.isDeferrable);
       if (!values) return (await client.query(text)).rows;
       const statement = { name: getPreparedName(text), text, rowMode: 'array' } as const;
       const { rows, fields } = await client.query(statement, values as unknown[]);
@@ -88,7 +101,7 @@ const buildCommitStatement = (maxDurationMs: number) =>
 
 interface StartedWork<T> {
   result: Promise<T>;
-  /** Sends the work's last statements, which travel with the commit. Returns undefined if the work has only read. */
+  /** Sends the work's last statements, which travel with the commit. Returns undefined if the work has neither written nor locked. */
   finishWrites?(): Promise<unknown> | undefined;
 }
 
@@ -121,11 +134,15 @@ export async function inOrganisation<T>(
     const value = await result;
     if (firstError) throw firstError;
     const finishing = finishWrites();
-    const committing = runWhileOpen(finishing && deadlineMs ? buildCommitStatement(deadlineMs - begunMs) : 'COMMIT');
-    isOpen = false;
-    // A read's result does not depend on its commit. The connection's next statements are pipelined behind it.
-    if (finishing) await Promise.all([finishing, committing]);
-    else committing.catch(() => {});
+    if (finishing) {
+      const committing = runWhileOpen(deadlineMs ? buildCommitStatement(deadlineMs - begunMs) : 'COMMIT');
+      isOpen = false;
+      await Promise.all([finishing, committing]);
+    } else {
+      isOpen = false;
+      // A read's result does not depend on its commit. The connection's next statements are pipelined behind it.
+      run('COMMIT', undefined, { isDeferrable: true }).catch(() => {});
+    }
     // After a failed statement that the work ignored, COMMIT rolls back and reports success.
     if (firstError) throw firstError;
     return value;

@@ -2,7 +2,7 @@ import type { SealedEntry } from '@compliance/domain/audit-log/chain';
 import { type Filter, nothing } from '@compliance/domain/records/filter';
 import type { BaseRecord, Collection, Register, Row, Table } from '@compliance/domain/records/register';
 import type { Instant } from '@compliance/domain/time/dates';
-import type { Transaction, Version } from '../../src/ports/store';
+import type { Query, Transaction, Version } from '../../src/ports/store';
 import { conditionOf, Values } from './conditions';
 import { addToBacklog, backlogBatchSize } from './log-backlog';
 import { namesOf } from './names';
@@ -15,8 +15,8 @@ import { encodeLogEntries, getWriteStatements, insertLogStatement } from './writ
 export class PostgresTransaction extends PostgresReader implements Transaction {
   /** Whether `linkBacklog` must follow the commit. */
   hasBacklog = false;
-  /** False while the transaction has used only `PostgresReader`'s methods. */
-  private mayHaveWritten = false;
+  /** False while the transaction has only read, and without `lock`. */
+  private mayHoldLocks = false;
   private isFinished = false;
   private readonly unlinked = { ids: [] as string[], digests: [] as string[] };
 
@@ -26,6 +26,15 @@ export class PostgresTransaction extends PostgresReader implements Transaction {
     readonly reserveReferences: Transaction['reserveReferences'],
   ) {
     super(orgId, buffer.run);
+  }
+
+  override find<R extends Row>(collection: Collection<R>, query?: Query): Promise<R[]> {
+    if (query?.lock) this.mayHoldLocks = true;
+    return super.find(collection, query);
+  }
+
+  insert<R extends Row>(table: Table<R>, rows: readonly R[]): Promise<void> {
+    return this.writeRows('insert', table, rows);
   }
 
   put<R extends Row>(table: Table<R>, rows: readonly R[]): Promise<void> {
@@ -83,20 +92,20 @@ export class PostgresTransaction extends PostgresReader implements Transaction {
    */
   finishWrites(): Promise<unknown> | undefined {
     this.isFinished = true;
-    if (!this.mayHaveWritten) return undefined;
+    if (!this.mayHoldLocks) return undefined;
     const { ids, digests } = this.unlinked;
     if (ids.length === 0) return this.buffer.flush();
     return this.hasBacklog ? this.moveToBacklog() : this.run('SELECT link_log($1, $2)', [ids, digests]);
   }
 
   private readonly run: Run = (text, values) => {
-    this.mayHaveWritten = true;
+    this.mayHoldLocks = true;
     return this.buffer.run(text, values);
   };
 
   private async write(text: string, values: readonly unknown[]): Promise<void> {
     if (this.isFinished) throw new Error('The transaction is over');
-    this.mayHaveWritten = true;
+    this.mayHoldLocks = true;
     return this.buffer.add(text, values);
   }
 

@@ -97,7 +97,7 @@ async function queue(
   { sealed = null, once = false }: Partial<Pick<Mail, 'sealed'>> & { once?: boolean },
 ): Promise<void> {
   const row = { id, orgId: tx.orgId, ...letter, sealed, queuedAt: now, failedAt: null, sentAt: null };
-  if (!once) await Promise.all([tx.put(mail, [row]), enqueue(tx, sendMail, { mailId: id })]);
+  if (!once) await Promise.all([tx.insert(mail, [row]), enqueue(tx, sendMail, { mailId: id })]);
   else if (await tx.putIfAbsent(mail, row)) await enqueue(tx, sendMail, { mailId: id });
 }
 

@@ -92,6 +92,8 @@ export interface Version<R extends BaseRecord = BaseRecord> {
  * nothing may be buffered, in which case its error comes from a later call or from the transaction itself.
  */
 export interface Transaction extends Reader {
+  /** Adds the rows, and fails if an id is taken. It costs less than `put`. */
+  insert<R extends Row>(table: Table<R>, rows: readonly R[]): Promise<void>;
   /** Adds the rows, or replaces those with the same id. */
   put<R extends Row>(table: Table<R>, rows: readonly R[]): Promise<void>;
   /** Adds the row unless its id is taken, and says whether it did. */

@@ -1,3 +1,4 @@
+import { sameValue } from '@compliance/domain/audit-log/canonical';
 import { actionOf, diffOf } from '@compliance/domain/audit-log/diff';
 import type { Particulars } from '@compliance/domain/audit-log/entry';
 import { type Fields, limits, type NewValuesOf, withBlanks } from '@compliance/domain/records/fields';
@@ -70,20 +71,16 @@ function checkChildRowLimits({ own }: Register, record: BaseRecord, changedField
   }
 }
 
+/** Replaces the derived rows of each record whose change affects them. */
 function keepDerived<R extends BaseRecord>({ tx }: Work, { derived = [] }: Register<R>, versions: Version<R>[]) {
-  return derived.flatMap(({ table, rowsOf }) => [
-    tx.remove(
-      table,
-      oneOf(
-        'recordId',
-        versions.flatMap(({ before }) => before?.id ?? []),
-      ),
-    ),
-    tx.put(
-      table,
-      versions.flatMap(({ after }) => rowsOf(after)),
-    ),
-  ]);
+  return derived.flatMap(({ table, rowsOf }) => {
+    const affected = versions
+      .map(({ before, after }) => ({ before, rows: rowsOf(after) }))
+      .filter(({ before, rows }) => !before || !sameValue(rowsOf(before), rows));
+    const staleRecordIds = affected.flatMap(({ before }) => before?.id ?? []);
+    const newRows = affected.flatMap(({ rows }) => rows);
+    return [tx.remove(table, oneOf('recordId', staleRecordIds)), tx.insert(table, newRows)];
+  });
 }
 
 /** V8 copies a prebuilt object much faster than it adds as many properties one at a time. */

@@ -25,6 +25,13 @@ export class MemoryTransaction extends MemoryReader {
     this.own(collection).set(row.id, copy(pick(row, Object.keys(collection.fields))));
   }
 
+  async insert(table, rows) {
+    for (const row of rows) {
+      if (this.table(table).has(row.id)) throw new Error(`${table.name} already has the id ${row.id}`);
+      this.store(table, row);
+    }
+  }
+
   async put(table, rows) {
     for (const row of rows) this.store(table, row);
   }
