@@ -13,12 +13,15 @@ import type {
 import { Values } from './conditions';
 import { buildCountStatement, buildGroupCountStatement, buildNamedCountsStatement } from './counts';
 import { namedQueries } from './queries';
-import { type EncodedRow, getRowDecoder, unencodedCollections } from './rows';
+import { getRowDecoder, unencodedCollections } from './rows';
 import type { Run } from './session';
 import { buildFindStatement, hasConflictingChoices } from './statements';
 
 /** Up to this many fields, ordinary columns cost PostgreSQL and pg less than a JSON array does. */
 const maxPlainFieldCount = 4;
+
+/** A page of up to this many rows is read as one JSON value. For a longer value, pg reallocates its buffer repeatedly. */
+const maxAggregatedRowCount = 101;
 
 /** Reads one organisation's rows. No statement names the organisation: row-level security adds it. */
 export class PostgresReader implements Reader {
@@ -35,9 +38,20 @@ export class PostgresReader implements Reader {
     const buildStatement = (values: Values) => buildFindStatement(collection, query, values);
     const isNarrow = query.fields !== undefined && query.fields.length <= maxPlainFieldCount;
     if (isNarrow || unencodedCollections.has(collection)) return this.select(collection, query, buildStatement);
-    const { wrapStatement, decodeRow } = getRowDecoder(collection, query.fields);
-    const rows = await this.select<EncodedRow>(collection, query, (values) => wrapStatement(buildStatement(values)));
-    return rows.map(decodeRow<R>);
+    const { rowExpression, decodeRow } = getRowDecoder(collection, query.fields);
+    // A subquery is sorted and limited before any encoding.
+    const selectJson = <T>(expression: string) =>
+      this.select<{ json: T }>(
+        collection,
+        query,
+        (values) => `SELECT ${expression} AS json FROM (${buildStatement(values)}) found`,
+      );
+    if (query.limit !== undefined && query.limit <= maxAggregatedRowCount) {
+      const [page] = await selectJson<unknown[][] | null>(`json_agg(${rowExpression})`);
+      return (page?.json ?? []).map((cells) => decodeRow<R>(cells));
+    }
+    const rows = await selectJson<unknown[]>(rowExpression);
+    return rows.map(({ json }) => decodeRow<R>(json));
   }
 
   async count(collection: Collection, query: CountQuery = {}): Promise<number> {

@@ -27,10 +27,6 @@ export const encodeRows = (collection: Collection, rows: readonly Row[]) =>
 /** These have few columns and long values. Escaping them as JSON would more than double the time to read the log. */
 export const unencodedCollections = new Set<Collection>([sealedLog, logChain]);
 
-export interface EncodedRow {
-  cells: unknown[];
-}
-
 /** The connection's time zone is UTC. */
 const instantFormat = 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"';
 
@@ -42,12 +38,10 @@ function createRowDecoder({ fields }: Collection, fieldNames: readonly string[])
   const cells = fieldNames.map((name) =>
     fields[name]?.kind === 'instant' ? buildInstantCell(`"${name}"`) : `"${name}"`,
   );
-  const selectClause = `SELECT json_build_array(${cells}) AS cells`;
-  const buildRow = compileObjectBuilder(fieldNames);
   return {
-    /** `select` must name its columns after the fields. As a subquery it is sorted and limited before any encoding. */
-    wrapStatement: (select: string) => `${selectClause} FROM (${select}) found`,
-    decodeRow: <R>({ cells }: EncodedRow) => buildRow<R>(cells),
+    /** An expression over columns that are named after the fields. */
+    rowExpression: `json_build_array(${cells})`,
+    decodeRow: compileObjectBuilder(fieldNames),
   };
 }
 
