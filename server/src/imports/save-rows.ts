@@ -22,10 +22,13 @@ import type { Import } from './tables';
 type ChangeBatches = AsyncGenerator<Change<BaseRecord>[]>;
 
 /** The number of records in one `saveAll`, and so the longest that a commit occupies the main thread. */
-const saveBatchSize = 25;
+const saveBatchSize = 100;
+
+/** With its credentials and checklist, a worker takes about three times as long as another record. */
+const workerBatchSize = 34;
 
 /** Several queued batches keep the database busy while the main thread answers other requests. */
-const maxPendingSaveCount = 8;
+const maxPendingSaveCount = 4;
 
 const buildParticulars = ({ fileName }: Import, [line = 0, ...otherLines]: readonly number[]): Particulars => ({
   file: fileName,
@@ -97,7 +100,7 @@ async function* mergeWorkers(work: Work, stored: Import, previewBytes: Uint8Arra
     const entries = merger.drainChangedEntries();
     while (entries.length > 0) {
       await setImmediate();
-      yield entries.splice(0, saveBatchSize).map(({ before, getAfter, lines }) => ({
+      yield entries.splice(0, workerBatchSize).map(({ before, getAfter, lines }) => ({
         before,
         after: getAfter(),
         particulars: buildParticulars(stored, lines),
