@@ -5,7 +5,7 @@ import type { Collection } from '@compliance/domain/records/register';
 import type { Role } from '@compliance/domain/users/roles';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import { asSignedIn, requireClaims } from '../accounts/authenticate';
-import { readAsSignedIn } from '../accounts/optimistic-read';
+import { runOptimistically } from '../accounts/optimistic-sign-in';
 import type { Context } from '../context';
 import type { Services } from '../services';
 import { addJsonParser, requireStorable } from './guards';
@@ -49,7 +49,7 @@ export interface Exchange<Path = string, Body = unknown> extends Asked<Path> {
   /** One transaction as the signed-in user, once their sign-in and role are checked. */
   asUser<T>(work: (ctx: Context) => Promise<T>): Promise<T>;
   /** The same for `work` that has no effect outside its transaction, and so may be run twice or discarded. */
-  readAsUser<T>(work: (ctx: Context) => Promise<T>): Promise<T>;
+  asUserOptimistically<T>(work: (ctx: Context) => Promise<T>): Promise<T>;
 }
 
 export interface Route<Path extends string = string, Body = unknown> extends Description<Path, Body> {
@@ -63,13 +63,12 @@ export interface Route<Path extends string = string, Body = unknown> extends Des
 export const rawRoute = <Path extends string, Body = undefined>(definition: Route<Path, Body>) =>
   definition as unknown as Route;
 
-/**
- * The usual route, in one transaction. A failed sign-in takes precedence over a wrong role, and that over a bad body.
- * A GET runs through `readAsUser`, so its `handle` must have no effect outside the transaction.
- */
+/** The usual route, in one transaction. A failed sign-in takes precedence over a wrong role, and that over a bad body. */
 export const route = <Path extends string, Body = undefined>(
   definition: Description<Path, Body> & {
     roles: readonly Role[];
+    /** Runs through `asUserOptimistically`, as a GET always does. `handle` must have no effect outside the transaction. */
+    isOptimistic?: boolean;
     /** Rewrites the JSON body before it is validated. */
     prepareBody?(ctx: Context, rawBody: unknown, params: Asked<Path>['params']): Promise<unknown>;
     handle(ctx: Context, asked: Asked<Path> & { body: Body; request: FastifyRequest }): Promise<unknown>;
@@ -77,8 +76,8 @@ export const route = <Path extends string, Body = undefined>(
 ) =>
   rawRoute<Path, Body>({
     ...definition,
-    handle: ({ asUser, readAsUser, readBody, request, params, query, services }) => {
-      const runAsUser = definition.method === 'GET' ? readAsUser : asUser;
+    handle: ({ asUser, asUserOptimistically, readBody, request, params, query, services }) => {
+      const runAsUser = definition.method === 'GET' || definition.isOptimistic ? asUserOptimistically : asUser;
       return runAsUser(async (ctx) => {
         const rawBody = definition.prepareBody ? await definition.prepareBody(ctx, request.body, params) : request.body;
         return definition.handle(ctx, { request, params, query, services, body: readBody(rawBody) });
@@ -118,7 +117,7 @@ function add(http: FastifyInstance, services: Services, definition: Route): void
         bytes: request.raw,
         readBody: (rawBody = request.body) => readBody(definition, rawBody),
         asUser: (work) => asSignedIn(services, requireClaims(request), guardByRole(work)),
-        readAsUser: (work) => readAsSignedIn(services, requireClaims(request), guardByRole(work)),
+        asUserOptimistically: (work) => runOptimistically(services, requireClaims(request), guardByRole(work)),
       });
     },
   });

@@ -13,6 +13,7 @@ import { runOnce } from './idempotency';
 import { describeListParams, listPage, readFlag } from './list';
 import { asAtParam, load, readingAsAt } from './load';
 
+/** A `command` may be rolled back and run again, so it must have no effect outside its transaction. */
 interface Options<R, New, Changes> {
   create?: { body: Input<New>; command(ctx: Context, body: New, services: Services): Promise<R> };
   update?: {
@@ -124,6 +125,7 @@ export function registerRoutes<R extends BaseRecord, New, Changes>(
         body: create.body,
         serverKept: Object.keys(register.fields).filter((field) => !(field in create.body.fields)),
         status: 201,
+        isOptimistic: true,
         answers,
         handle(ctx, { body, request, services }) {
           const created = runOnce(ctx, request, register, () => create.command(ctx, body, services));
@@ -141,6 +143,7 @@ export function registerRoutes<R extends BaseRecord, New, Changes>(
         roles: update.roles ?? permissions.update,
         body: update.body,
         serverKept: update.ignoredFields,
+        isOptimistic: true,
         prepareBody: (ctx, rawBody, { id }) =>
           extractChanges(ctx.viewer, rawBody, {
             register,

@@ -17,7 +17,7 @@ export const trendsFeature: Feature = {
       summary: `Monthly statistics of ${topic} in a date range, with the totals of the preceding range`,
       roles: overseers,
       query: dateRangeParams,
-      handle: ({ asUser, query }) => loadTrends(asUser, topic, query),
+      handle: ({ asUserOptimistically, query }) => loadTrends(asUserOptimistically, topic, query),
     }),
   ),
 };

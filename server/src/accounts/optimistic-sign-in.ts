@@ -5,7 +5,7 @@ import { asSignedIn, type Claims, createContext, type Identity, verifySignIn } f
 
 const maxIdentityCount = 10_000;
 
-/** The identity that each sign-in had at its last read on this server. It is only a prediction, and grants nothing. */
+/** The identity that each sign-in had at its last request to this server. It is only a prediction, and grants nothing. */
 const getLastIdentities = memoiseByIdentity((_: Services) => new Map<string, Identity>());
 
 const identityChangedError = new Error('The stored identity differs from the expected one');
@@ -17,7 +17,7 @@ const isSameIdentity = (a: Identity, b: Identity) => a.id === b.id && a.role ===
  * sign-in's last identity while the sign-in is being verified. Its result or error is used only if the sign-in is valid
  * and the identity unchanged. Otherwise its transaction is rolled back.
  */
-export async function readAsSignedIn<T>(
+export async function runOptimistically<T>(
   services: Services,
   claims: Claims,
   work: (ctx: Context) => Promise<T>,
@@ -26,13 +26,13 @@ export async function readAsSignedIn<T>(
   const lastIdentities = getLastIdentities(services);
   const expected = lastIdentities.get(claims.sid);
 
-  const readAfterVerifying = () =>
+  const runAfterVerifying = () =>
     asSignedIn(services, claims, (ctx) => {
       if (lastIdentities.size >= maxIdentityCount) lastIdentities.clear();
       lastIdentities.set(claims.sid, { ...ctx.viewer, timeZone: ctx.timeZone });
       return work(ctx);
     });
-  if (!expected) return readAfterVerifying();
+  if (!expected) return runAfterVerifying();
 
   try {
     return await store.transaction(claims.org, async (tx) => {
@@ -51,6 +51,6 @@ export async function readAsSignedIn<T>(
     });
   } catch (error) {
     if (error !== identityChangedError) throw error;
-    return readAfterVerifying();
+    return runAfterVerifying();
   }
 }
