@@ -9,6 +9,7 @@ import { runOptimistically } from '../accounts/optimistic-sign-in';
 import type { Context } from '../context';
 import type { Services } from '../services';
 import { addJsonParser, requireStorable } from './guards';
+import { narrowInput } from './narrow-input';
 
 export type QueryParams = Readonly<Record<string, string | string[] | undefined>>;
 
@@ -87,10 +88,9 @@ export const route = <Path extends string, Body = undefined>(
 
 function readBody({ body: schema, serverKept = [] }: Route, sent: unknown): unknown {
   if (!schema) return undefined;
-  if (sent && typeof sent === 'object') {
-    for (const name of serverKept) if (name in sent) Reflect.deleteProperty(sent, name);
-  }
-  return check(schema, sent ?? {});
+  if (!sent || typeof sent !== 'object') return check(schema, sent ?? {});
+  for (const name of serverKept) if (name in sent) Reflect.deleteProperty(sent, name);
+  return check(narrowInput(schema, sent), sent);
 }
 
 function add(http: FastifyInstance, services: Services, definition: Route): void {
