@@ -45,6 +45,12 @@ describeApi('every store', (t) => {
     expect(await read(sealedLog, { where })).toHaveLength(expectedCount);
   });
 
+  test('pages live records by id when they are sorted by deletedAt', async () => {
+    const expectedIds = (await read(users)).map(({ id }) => id).sort();
+    const query = { where: filter.notDeleted, sort: { field: 'deletedAt' }, after: [null, expectedIds[0]], limit: 2 };
+    expect((await read(users, query)).map(({ id }) => id)).toEqual(expectedIds.slice(1, 3));
+  });
+
   test('stops counting at a limit', async () => {
     await Promise.all([addTask(), addTask(), addTask()]);
     expect(await work(({ tx }) => tx.count(tasks, { sort: { field: 'dueDate' }, limit: 2 }))).toBe(2);

@@ -39,7 +39,7 @@ export class PostgresReader implements Reader {
     const isNarrow = query.fields !== undefined && query.fields.length <= maxPlainFieldCount;
     if (isNarrow || unencodedCollections.has(collection)) return this.select(collection, query, buildStatement);
     const { rowExpression, decodeRow } = getRowDecoder(collection, query.fields);
-    // A subquery is sorted and limited before any encoding.
+    // A subquery is sorted and limited before any encoding, and an aggregate directly over it keeps its order.
     const selectJson = <T>(expression: string) =>
       this.select<{ json: T }>(
         collection,

@@ -1,4 +1,4 @@
-import { and, atMost, everything, type Filter } from '@compliance/domain/records/filter';
+import { and, atMost, everything, type Filter, notDeleted } from '@compliance/domain/records/filter';
 import type { Collection } from '@compliance/domain/records/register';
 import type { Query } from '../../src/ports/store';
 import { buildPastSource, type Values } from './conditions';
@@ -28,10 +28,17 @@ export function hasConflictingChoices(collection: Collection, where: Filter): bo
 export const buildSelectItems = (collection: Collection, fields: readonly string[]) =>
   fields.map((field) => `t.${columnOf(collection, field)} AS "${field}"`);
 
+/** No live record has a `deletedAt`, so that sort is by id alone, which has an index. */
+function simplifySort(query: Query): Query {
+  const { where, sort, after } = query;
+  if (sort?.field !== 'deletedAt' || after?.[0] || !listConjuncts(where).includes(notDeleted)) return query;
+  return { ...query, sort: { ...sort, field: 'id' }, after: after && [after[1], after[1]] };
+}
+
 function buildCurrentRowScan(collection: Collection, query: Query, values: Values): string {
   const indexedFilters = listIndexedFilters(collection, query);
   if (indexedFilters.length > 0) return buildSearchScan(collection, query, indexedFilters, values);
-  return buildDeferredJoinScan(collection, query, values) ?? buildScan(collection, query, values);
+  return buildDeferredJoinScan(collection, query, values) ?? buildScan(collection, simplifySort(query), values);
 }
 
 /** Returns the clauses from FROM onwards that select `fields` of the rows of `query`, under the alias `t`. */
