@@ -1,5 +1,6 @@
 import type { ColumnMatch } from '@compliance/domain/imports/import';
 import { encodings } from '@compliance/domain/imports/settings';
+import { getColumnLetter } from '@compliance/domain/imports/text';
 import {
   Badge,
   Button,
@@ -62,8 +63,8 @@ function ColumnControl({ editor, column }: { editor: ImportEditor; column: Colum
   );
 }
 
-export function ColumnMatches({ editor }: { editor: ImportEditor }) {
-  const { preview, isUpdating, tryUpdateSettings } = editor;
+/** Selecting no row restores automatic detection, which is the only way to read a sheet transposed. */
+function HeaderControl({ editor: { preview, isUpdating, tryUpdateSettings } }: { editor: ImportEditor }) {
   const headerOptions = Array.from(
     { length: Math.max(selectableHeaderLineCount, Math.min(500, preview.headerLine)) },
     (_, index) => ({
@@ -71,6 +72,20 @@ export function ColumnMatches({ editor }: { editor: ImportEditor }) {
       label: `Row ${index + 1}`,
     }),
   );
+  return (
+    <SelectControl
+      label="Headings are in"
+      noneLabel={preview.isTransposed ? `Column ${getColumnLetter(preview.headerLine - 1)}` : 'Find them for me'}
+      options={headerOptions}
+      value={preview.isTransposed ? null : preview.headerLine}
+      onChange={(headerLine) => tryUpdateSettings({ headerLine, columns: [] })}
+      disabled={isUpdating}
+    />
+  );
+}
+
+export function ColumnMatches({ editor }: { editor: ImportEditor }) {
+  const { preview, isUpdating, tryUpdateSettings } = editor;
   return (
     <>
       <Text colour="quiet">
@@ -83,13 +98,7 @@ export function ColumnMatches({ editor }: { editor: ImportEditor }) {
       </RuledList>
       <Section title="How the file is read">
         <Grid min={280} gap={24}>
-          <SelectControl
-            label="Headings are in"
-            options={headerOptions}
-            value={preview.headerLine}
-            onChange={(headerLine) => tryUpdateSettings({ headerLine, columns: [] })}
-            disabled={isUpdating}
-          />
+          <HeaderControl editor={editor} />
           {preview.encoding !== null && (
             <SelectControl
               label="Saved by"

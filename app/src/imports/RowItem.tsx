@@ -1,4 +1,5 @@
 import { type PreviewRow, type RowStatus, rowStatuses, wholeRowTarget } from '@compliance/domain/imports/import';
+import { formatRowTitle } from '@compliance/domain/imports/locations';
 import type { ImportSettings, SettingsChanges } from '@compliance/domain/imports/settings';
 import { StyleSheet } from 'react-native';
 import { Badge, Button, Row, Stack, sizes, Text, type Tone } from '../ui';
@@ -36,10 +37,11 @@ function listRowActions(
 export function RowItem({ editor, row, onOpen }: { editor: ImportEditor; row: PreviewRow; onOpen(): void }) {
   const { preview, isUpdating, updateSettings } = editor;
   const facts = useRowFacts(editor, row).filter(({ name }) => !secondaryFields.includes(name));
-  const title = `Row ${row.line}`;
+  const title = formatRowTitle(row);
   const hasRecord = row.status !== 'ignored';
   const isEditable = hasRecord && row.status !== 'duplicate';
-  const actions = row.line < preview.headerLine ? [] : listRowActions(row, preview.settings);
+  const isAboveTable = row.line < preview.headerLine || (preview.isTransposed && !row.columnLetter);
+  const actions = isAboveTable ? [] : listRowActions(row, preview.settings);
   return (
     <Stack gap={4} style={styles.item}>
       <Row wrap justify="space-between" gap={0}>

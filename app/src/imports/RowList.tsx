@@ -1,4 +1,5 @@
 import type { PreviewRow, RowPage, RowView } from '@compliance/domain/imports/import';
+import { formatRowTitle } from '@compliance/domain/imports/locations';
 import { formatCount } from '@compliance/domain/records/wording';
 import { useState } from 'react';
 import { useRoute, useRouter } from '../navigation';
@@ -67,13 +68,13 @@ export function RowList({ editor }: { editor: ImportEditor }) {
         {({ rows }) => (
           <RuledList label="Rows">
             {rows.map((row) => (
-              <RowItem key={row.line} editor={editor} row={row} onOpen={() => setSelectedRow(row)} />
+              <RowItem key={formatRowTitle(row)} editor={editor} row={row} onOpen={() => setSelectedRow(row)} />
             ))}
           </RuledList>
         )}
       </Loaded>
       <Sheet
-        title={`Row ${selectedRow?.line ?? ''}`}
+        title={selectedRow ? formatRowTitle(selectedRow) : ''}
         open={selectedRow !== undefined}
         onClose={() => setSelectedRow(undefined)}
       >

@@ -22,8 +22,8 @@ export const updatingMessage = 'Wait for the preview to update.';
 
 export const rowNoun = { one: 'row', many: 'rows' };
 
-/** For a message that is shown under a heading with the row's number. */
-export const removeRowPrefix = (message: string) => message.replace(/^Row \d+[,:] /, '');
+/** For a message that is shown under the row's title. */
+export const removeRowPrefix = (message: string) => message.replace(/^(Row \d+|Column [A-Z]+)[,:] /, '');
 
 export function useImportEditor(preview: ImportResponse): ImportEditor {
   const send = useSend();

@@ -1,4 +1,6 @@
+import { capitalised } from '../records/wording';
 import { type RowMessage, type SheetRow, wholeRowTarget } from './import';
+import { formatLine } from './locations';
 import type { Mapping } from './mapping';
 import type { Draft, UnmappedCell } from './profile';
 import { statusKeys } from './status-dates';
@@ -93,6 +95,10 @@ export class RowDraft implements Draft {
     this.keptKeys.add(key);
   }
 
+  formatLine(line: number): string {
+    return formatLine(this.mapping.sheet, line);
+  }
+
   /** The text of `otherColumns`: each unmapped cell, and each whose value was not stored verbatim. */
   formatOtherColumns(): string {
     const { keysByColumn, columnNames } = this.mapping;
@@ -123,7 +129,8 @@ export class RowDraft implements Draft {
 
   private createMessage(key: string, sentence: string, index = this.getColumnIndexes(key)[0] ?? -1): RowMessage {
     const column = this.mapping.columnNames.get(index) ?? null;
-    const location = [`Row ${this.row.line}`, column ?? this.mapping.bindings.get(key)?.target.label].filter(Boolean);
+    const rowTitle = capitalised(this.formatLine(this.row.line));
+    const location = [rowTitle, column ?? this.mapping.bindings.get(key)?.target.label].filter(Boolean);
     return { field: getFieldName(key), target: key, column, message: `${location.join(', ')}: ${sentence}` };
   }
 }

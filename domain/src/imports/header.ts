@@ -1,9 +1,11 @@
+import { capitalised } from '../records/wording';
 import { type ColumnMatcher, getMaxProposalScore, proposeColumns } from './columns';
 import { isDateText, isEmptyFormulaDate } from './dates';
 import { maxHeadingLength } from './heading-tokens';
-import type { SheetRow } from './import';
+import type { Sheet, SheetRow } from './import';
+import { formatColumnIndexes } from './locations';
 import type { Column } from './profile';
-import { getColumnLetter, isBlank, truncate } from './text';
+import { isBlank, truncate } from './text';
 
 const maxHeaderSearchRows = 40;
 const maxTitleRows = 3;
@@ -131,6 +133,6 @@ export function findHeader(rows: readonly SheetRow[], matcher: ColumnMatcher, he
   return { rows: headerRows, columns: columns.flat() };
 }
 
-/** A column's heading on one line, or its letter if it has none. */
-export const getColumnName = ({ heading, index }: Column) =>
-  heading.replace(/\s+/g, ' ') || `Column ${getColumnLetter(index)}`;
+/** A column's heading on one line, or its location if it has none. */
+export const getColumnName = (sheet: Sheet, { heading, index }: Column) =>
+  heading.replace(/\s+/g, ' ') || capitalised(formatColumnIndexes(sheet, [index]));

@@ -31,8 +31,13 @@ export interface SheetRow {
 export interface Sheet {
   name: string;
   isHidden: boolean;
-  /** Each of `rows` is a column of the file, and its `line` is that column's number. */
-  isTransposed?: boolean;
+  /** Set if each of `rows` is a column of the file. Its `line` is then that column's number. */
+  transposition?: {
+    /** The file's row number for each cell index. */
+    sourceLines: number[];
+    /** The file's rows above the table, which are not transposed. */
+    titleRows: SheetRow[];
+  };
   rows: SheetRow[];
 }
 
@@ -61,6 +66,8 @@ export const wholeRowTarget = 'cells';
 
 export interface PreviewRow {
   line: number;
+  /** Set if the row is a column of a transposed sheet. */
+  columnLetter?: string;
   status: RowStatus;
   record: Record<string, unknown>;
   /** Each blocks the commit until it is corrected or the row is excluded. */
@@ -123,6 +130,8 @@ export interface PreviewSummary {
   /** Null for a workbook. */
   encoding: Encoding | null;
   headerLine: number;
+  /** The sheet has a column for each record, and `headerLine` is a column's number. */
+  isTransposed: boolean;
   /** Set if the rows are appended to this field of existing records. */
   childField?: string;
   columns: ColumnMatch[];
@@ -162,5 +171,5 @@ export interface ImportResponse extends ImportState, PreviewSummary, Omit<RowPag
   settings: ImportSettings;
   viewCounts: Record<RowView, number>;
   /** The first page of the view `leftOut`. */
-  leftOut: Pick<PreviewRow, 'line' | 'reason' | 'cells'>[];
+  leftOut: Pick<PreviewRow, 'line' | 'columnLetter' | 'reason' | 'cells'>[];
 }

@@ -1,6 +1,7 @@
 import { findAppendixLines } from './appendices';
 import { isDateText, isEmptyFormulaDate, resemblesDate } from './dates';
 import type { SheetRow } from './import';
+import { formatLine } from './locations';
 import type { Mapping } from './mapping';
 import { isOtherHeader, matchClosedSection, otherTableReason } from './sections';
 import { isDateTarget } from './targets';
@@ -248,7 +249,10 @@ export function classifyRows(mapping: Mapping): ClassifiedRow[] {
     if (lastRecord && isAdjacent && !isIncluded && isContinuation(source)) {
       lastRecord.row = joinRows(lastRecord.row, source);
       lastRecordEnd = source.line;
-      return { row: source, reason: `It continues row ${lastRecord.row.line}, and is joined to it.` };
+      return {
+        row: source,
+        reason: `It continues ${formatLine(mapping.sheet, lastRecord.row.line)}, and is joined to it.`,
+      };
     }
     const row = fillRow(source, lastRecord?.row);
     const reason = isIncluded ? undefined : (classifyOtherTable(row, isAdjacent) ?? classifyLine(row));

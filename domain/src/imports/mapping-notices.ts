@@ -1,12 +1,14 @@
+import { capitalised } from '../records/wording';
 import type { SheetRow } from './import';
 import { isLeadingBlank, listGroupIndexes } from './lines';
+import { formatColumnIndexes } from './locations';
 import type { Mapping } from './mapping';
 import type { Column } from './profile';
 import { formatValue, getFallback } from './record';
 import { findOtherRange } from './scales';
 import { formatOtherTableNotice, isOtherHeader } from './sections';
 import { type Encoding, encodings } from './settings';
-import { getColumnLetter, quoteCell } from './text';
+import { quoteCell } from './text';
 
 /** Whether the column has a match that the importer is unsure of, and that the user has not set. */
 export function isUncertainMatch(
@@ -25,8 +27,8 @@ export function isUncertainMatch(
 }
 
 function listUncertainMatchNotices(mapping: Mapping): string[] {
-  const { header, proposal, bindings, columnNames, keysByColumn } = mapping;
-  const describeColumn = (index: number) => `"${columnNames.get(index)}" (column ${getColumnLetter(index)})`;
+  const { sheet, header, proposal, bindings, columnNames, keysByColumn } = mapping;
+  const describeColumn = (index: number) => `"${columnNames.get(index)}" (${formatColumnIndexes(sheet, [index])})`;
   const notices: string[] = [];
   const closestFits: string[] = [];
   for (const { index } of header.columns.filter((column) => isUncertainMatch(mapping, column))) {
@@ -55,10 +57,12 @@ function listGroupNotices(mapping: Mapping): string[] {
     .map((index) => `A blank "${mapping.columnNames.get(index)}" takes the value from the row above.`);
 }
 
-function listJoinedColumnNotices({ header, columnNames }: Mapping): string[] {
+function listJoinedColumnNotices({ sheet, header, columnNames, keysByColumn, bindings }: Mapping): string[] {
   return header.columns.flatMap(({ index, parts = [] }) => {
-    const letters = parts.map((part) => getColumnLetter(part.index));
-    return letters.length > 1 ? `Columns ${letters.join(', ')} are read together as "${columnNames.get(index)}".` : [];
+    if (parts.length < 2) return [];
+    const partIndexes = parts.map((part) => part.index);
+    const label = bindings.get(keysByColumn.get(index) ?? '')?.target.label ?? `"${columnNames.get(index)}"`;
+    return `${capitalised(formatColumnIndexes(sheet, partIndexes))} are read together as ${label}.`;
   });
 }
 
@@ -71,16 +75,14 @@ function listSharedColumnNotices({ header, bindings, columnNames }: Mapping): st
 }
 
 function listTransposedNotices({ sheet, register }: Mapping): string[] {
-  if (!sheet.isTransposed) return [];
-  return [
-    `This sheet has its ${register.noun.many} across the top, so each column is read as a row: row 2 is column B.`,
-  ];
+  if (!sheet.transposition) return [];
+  return [`This sheet has its ${register.noun.many} across the top, so each of its columns is listed under Rows.`];
 }
 
 function listEarlierTableNotices({ sheet, header }: Mapping): string[] {
   const rowsAbove = sheet.rows.slice(0, sheet.rows.indexOf(header.rows[0] as SheetRow));
   const otherHeader = rowsAbove.find(({ cells }) => isOtherHeader(cells, header.rows));
-  return otherHeader ? [formatOtherTableNotice(otherHeader)] : [];
+  return otherHeader ? [formatOtherTableNotice(sheet, otherHeader)] : [];
 }
 
 function listScaleNotices({ bindings, columnNames }: Mapping): string[] {

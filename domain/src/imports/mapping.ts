@@ -191,7 +191,7 @@ export function createMapping(
   const sheetDates = [...dateColumns].flatMap(({ samples }) => samples);
   const bindingInputs = { listColumns, dataRows, sheets, sheetDates, settings, context };
   const bindings = new Map(targets.map((target) => [target.key, createBinding(target, bindingInputs)]));
-  const columnNames = new Map(header.columns.map((column) => [column.index, getColumnName(column)]));
+  const columnNames = new Map(header.columns.map((column) => [column.index, getColumnName(sheet, column)]));
   const { sectionKey } = profile;
   const needsSections = sectionKey && ![...keysByColumn.values()].includes(sectionKey);
   return {

@@ -6,6 +6,7 @@ import type { Deduplicator } from './duplicates';
 import { getColumnName } from './header';
 import { createRowCounts, type PreviewRow, type PreviewSummary, type SheetRow, type ValueMatch } from './import';
 import { classifyRows } from './lines';
+import { getSourceColumnLetter } from './locations';
 import { hasMonthFirstSamples, type Mapping } from './mapping';
 import { isUncertainMatch, listMappingNotices } from './mapping-notices';
 import { isOpenReportable } from './profiles/incidents';
@@ -75,11 +76,12 @@ function describeMapping(mapping: Mapping, recordRows: readonly SheetRow[]) {
     sheet: sheet.name,
     childField: mapping.profile.childField,
     headerLine: header.rows[0]?.line ?? 1,
+    isTransposed: sheet.transposition !== undefined,
     columns: header.columns
       .flatMap((column) =>
         (column.parts ?? [column]).map((part) => ({
           index: part.index,
-          heading: getColumnName(part),
+          heading: getColumnName(sheet, part),
           field: keysByColumn.get(column.index) ?? null,
           isUncertain: part.index === column.index && isUncertainMatch(mapping, column),
           samples: [...new Set(part.samples)].slice(0, 3).map((text) => truncate(text, 60)),
@@ -161,20 +163,28 @@ export function buildPreview(
     emitRow(row);
   }
 
+  function emitTableRow(row: PreviewRow): void {
+    countAndEmit(sheet.transposition ? { ...row, columnLetter: getSourceColumnLetter(sheet, row.line) } : row);
+  }
+
+  for (const row of sheet.transposition?.titleRows ?? []) countAndEmit(createIgnoredRow(row, 'It is above the names.'));
   for (const row of sheet.rows.slice(0, sheet.rows.indexOf(header.rows[0] as SheetRow))) {
-    countAndEmit(createIgnoredRow(row, 'It is above the headings.'));
+    emitTableRow(createIgnoredRow(row, 'It is above the headings.'));
   }
   let otherHeader: SheetRow | undefined;
   for (const { row, reason } of classifyRows(mapping)) {
     if (!reason) recordRows.push(row);
     else if (reason === otherTableReason) otherHeader ??= row;
-    countAndEmit(reason ? createIgnoredRow(row, reason) : previewRecord(row));
+    emitTableRow(reason ? createIgnoredRow(row, reason) : previewRecord(row));
   }
   return {
     ...describeMapping(mapping, recordRows),
     ...totals,
     encoding,
-    notices: [...(otherHeader ? [formatOtherTableNotice(otherHeader)] : []), ...listMappingNotices(mapping, encoding)],
+    notices: [
+      ...(otherHeader ? [formatOtherTableNotice(sheet, otherHeader)] : []),
+      ...listMappingNotices(mapping, encoding),
+    ],
     rowCount: recordRows.length,
     recordCount: deduplicator.countRecords(),
   };

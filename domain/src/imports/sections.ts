@@ -1,5 +1,7 @@
+import { capitalised } from '../records/wording';
 import { resemblesDate } from './dates';
-import type { SheetRow } from './import';
+import type { Sheet, SheetRow } from './import';
+import { formatLine } from './locations';
 import { normaliseText } from './text';
 
 /** A field that has no column, and that each row takes from the heading of its section. */
@@ -76,5 +78,5 @@ export function isOtherHeader(cells: readonly string[], headerRows: readonly She
 
 export const otherTableReason = 'It is in another table, whose columns are in a different order.';
 
-export const formatOtherTableNotice = ({ line }: SheetRow) =>
-  `Row ${line} starts another table, which is left out. Copy it to a sheet of its own to import it.`;
+export const formatOtherTableNotice = (sheet: Sheet, { line }: SheetRow) =>
+  `${capitalised(formatLine(sheet, line))} starts another table, which is left out. Copy it to a sheet of its own to import it.`;

@@ -13,7 +13,7 @@ function transposeRows(rows: readonly (readonly string[])[]): SheetRow[] {
   return Array.from({ length: columnCount }, (_, index) => getColumn(index)).filter(({ cells }) => cells.some(Boolean));
 }
 
-/** Transposes `sheet` if its first column holds headings and its top row does not. Titles above that row are dropped. */
+/** Transposes `sheet` if its first column holds headings and its top row does not. */
 export function orientSheet(
   sheet: Sheet,
   { isHeadingColumn, identity }: ImportProfile,
@@ -45,5 +45,9 @@ export function orientSheet(
   const cornerTargets = [...matchHeading({ heading: topCells[headingIndex] ?? '' }).keys()];
   const isCornerHeading = cornerTargets.some(({ key }) => identity.includes(key));
   const nameCells = topCells.map((text, index) => (index === headingIndex && !isCornerHeading ? 'Name' : text));
-  return { ...sheet, isTransposed: true, rows: transposeRows([nameCells, ...lowerRows]) };
+  const transposition = {
+    sourceLines: sheet.rows.slice(topIndex).map(({ line }) => line),
+    titleRows: sheet.rows.slice(0, topIndex),
+  };
+  return { ...sheet, transposition, rows: transposeRows([nameCells, ...lowerRows]) };
 }

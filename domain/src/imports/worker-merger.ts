@@ -169,7 +169,7 @@ export function createWorkerDeduplicator(merger: WorkerMerger): Deduplicator {
       if (lines.at(-1) !== line) return false;
       if (before) draft.addNotice('name', `This adds to the record that ${after.name} already has.`);
       else if (!draft.hasColumn('credentials.kind'))
-        draft.addNotice('name', `This is taken to be the same worker as in row ${lines[0]}.`);
+        draft.addNotice('name', `This is taken to be the same worker as in ${draft.formatLine(lines[0] ?? line)}.`);
       return true;
     },
     countRecords: () => merger.drainChangedEntries().length,

@@ -141,6 +141,14 @@ describeApi(
         ]);
       });
 
+      test('logs the column of a worker from a transposed sheet', async () => {
+        const csv = 'Name,Lee Voss,Kim Ng\nRole,Driver,Nurse\nFirst Aid,1/3/28,2/4/28\nPolice Check,N/A,N/A';
+        await importFile(t.compliance, 'workers', csv, 'Matrix.csv');
+        const { id } = await readRecord('workers', { q: 'Kim Ng' });
+        const [entry] = await listRecords('audit-log', { entityId: id });
+        expect(entry.particulars).toEqual({ file: 'Matrix.csv', column: 'C' });
+      });
+
       test('removes the uploaded file', async () => {
         await importFile(t.compliance, 'risks', buildRisksCsv(1));
         await t.settle();

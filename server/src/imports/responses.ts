@@ -39,6 +39,6 @@ export async function presentImport(reading: Reading, files: FileStore, stored: 
     settings: stored.settings,
     viewCounts: sumViewCounts(batches),
     ...pick(presentRows(stored, readFirstPage('records')), ['rows', 'nextCursor']),
-    leftOut: readFirstPage('leftOut').rows.map((row) => pick(row, ['line', 'reason', 'cells'])),
+    leftOut: readFirstPage('leftOut').rows.map((row) => pick(row, ['line', 'columnLetter', 'reason', 'cells'])),
   };
 }

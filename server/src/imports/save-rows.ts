@@ -1,6 +1,8 @@
 import { setImmediate } from 'node:timers/promises';
 import type { Particulars } from '@compliance/domain/audit-log/entry';
 import type { PreviewRow } from '@compliance/domain/imports/import';
+import { formatRowTitle } from '@compliance/domain/imports/locations';
+import { getColumnLetter } from '@compliance/domain/imports/text';
 import { workerIdentityFields } from '@compliance/domain/imports/worker-index';
 import { WorkerMerger, type WorkerRecord } from '@compliance/domain/imports/worker-merger';
 import type { Concerns } from '@compliance/domain/records/concerns';
@@ -30,11 +32,12 @@ const workerBatchSize = 34;
 /** Several queued batches keep the database busy while the main thread answers other requests. */
 const maxPendingSaveCount = 4;
 
-const buildParticulars = ({ fileName }: Import, [line = 0, ...otherLines]: readonly number[]): Particulars => ({
-  file: fileName,
-  line,
-  ...(otherLines.length > 0 && { otherLines: otherLines.map(String) }),
-});
+function buildParticulars({ fileName, summary }: Import, lines: readonly number[]): Particulars {
+  if (summary.isTransposed)
+    return { file: fileName, column: lines.map((line) => getColumnLetter(line - 1)).join(', ') };
+  const [line = 0, ...otherLines] = lines;
+  return { file: fileName, line, ...(otherLines.length > 0 && { otherLines: otherLines.map(String) }) };
+}
 
 async function* readReadyRows({ batches }: Import, previewBytes: Uint8Array): AsyncGenerator<PreviewRow[]> {
   for (const batch of batches) {
@@ -74,11 +77,11 @@ async function* createRecords(work: Work, register: Register, stored: Import, pr
 }
 
 /** Returns false if the row belongs to a stored worker that `merger` does not hold. */
-function mergeRow(merger: WorkerMerger, { record, line }: PreviewRow): boolean {
+function mergeRow(merger: WorkerMerger, row: PreviewRow): boolean {
   try {
-    return merger.mergeRow(record as WorkerRecord, line) !== undefined;
+    return merger.mergeRow(row.record as WorkerRecord, row.line) !== undefined;
   } catch (error) {
-    throw error instanceof Problem ? new Problem(409, `Row ${line}: ${error.message}`) : error;
+    throw error instanceof Problem ? new Problem(409, `${formatRowTitle(row)}: ${error.message}`) : error;
   }
 }
 

@@ -1,3 +1,4 @@
+import { formatRowTitle } from '@compliance/domain/imports/locations';
 import { previewFile, previewRow } from '../../test/imports';
 
 const formatCredentials = ({ record }) =>
@@ -124,9 +125,22 @@ describe('a sheet with workers across the top', () => {
     },
   );
 
-  test('gets a notice that explains its row numbers', async () => {
-    const { notices } = await previewFile('workers', buildCsv(''));
-    expect(notices).toContainEqual(expect.stringContaining('row 2 is column B'));
+  test("names a problem by the worker's column", async () => {
+    const { rows } = await previewFile('workers', buildCsv(''));
+    expect(rows[1]).toMatchObject({
+      columnLetter: 'C',
+      problems: [{ message: 'Column C, Police Check: "TBC" is not a date.' }],
+    });
+  });
+
+  test('lists its title as left out', async () => {
+    const { ignored } = await previewFile('workers', buildCsv(''));
+    expect(ignored.map((row) => [formatRowTitle(row), row.cells[0]])).toEqual([['Row 1', 'Training matrix']]);
+  });
+
+  test('names a cell without a heading by its row in the file', async () => {
+    const { rows } = await previewFile('workers', `${buildCsv('')}\n\n,Blue team,Red team`);
+    expect(rows[0].record.otherColumns).toBe('Row 7: Blue team');
   });
 
   test('is refused with its cause if each worker has several columns', async () => {
@@ -142,4 +156,9 @@ describe('a sheet with workers across the top', () => {
     );
     expect(rows.map(({ record }) => record.name)).toEqual(['Lee Voss', 'Kim Ng']);
   });
+});
+
+test('joined columns are named by the field that they fill', async () => {
+  const { notices } = await previewFile('workers', 'Name,Role,Street,Suburb\nLee Voss,Driver,1 High St,Preston');
+  expect(notices).toContain('Columns C, D are read together as Address.');
 });
