@@ -71,7 +71,7 @@ function Item({ path, row, editable }: { path: string; row: Worker['checklist'][
       <Stack gap={0} grow>
         <Text>{row.item}</Text>
         <Text size="small" colour="quiet">
-          {when ?? 'Not done'}
+          {when ?? (row.done ? 'Done, date not recorded' : 'Not done')}
         </Text>
       </Stack>
     </Row>

@@ -76,11 +76,10 @@ export class WorkerMerger {
   private readonly entries = new Map<string, WorkerEntry>();
   /** Each new worker starts as a copy, which is several times faster than adding the base fields to its values. */
   private readonly blankWorker: Worker;
+  private readonly occasion: Occasion;
 
-  constructor(
-    orgId: string,
-    private readonly occasion: Occasion,
-  ) {
+  constructor(orgId: string, occasion: Occasion) {
+    this.occasion = { ...occasion, isImport: true };
     const { now } = occasion;
     const values = newWorker({ name: '' }, [], occasion);
     this.blankWorker = { id: '', orgId, createdAt: now, updatedAt: now, deletedAt: null, ...values };

@@ -5,6 +5,8 @@ import type { Moment } from '../time/dates';
 /** What a rule needs in order to add child rows. */
 export interface Occasion extends Moment {
   newId(): string;
+  /** The change records past events, so `now` is not their time. */
+  isImport?: boolean;
 }
 
 type Sent<F extends Fields> = NewValuesOf<F> & { id?: string | null };

@@ -61,13 +61,16 @@ function withChanges<W extends EnteredWorker>(before: W, changes: Partial<Worker
     credentials = before.credentials,
     earlierPositions = before.earlierPositions,
   } = changes;
+  // An item that was imported as done, with no date, never gains one by default.
+  const getDefaultDoneAt = (itemId: string) =>
+    occasion.isImport || before.checklist.some(({ id, done }) => id === itemId && done) ? null : occasion.now;
   const after = {
     ...before,
     ...changes,
     notRequired: distinctKinds(changes.notRequired ?? before.notRequired),
     checklist: withStableIds(checklistFields, before.checklist, checklist, [({ item }) => keyOf(item)], occasion).map(
       (row) => {
-        const doneAt = row.done ? (row.doneAt ?? occasion.now) : null;
+        const doneAt = row.done ? (row.doneAt ?? getDefaultDoneAt(row.id)) : null;
         return doneAt === row.doneAt ? row : { ...row, doneAt };
       },
     ),

@@ -149,6 +149,24 @@ describeApi(
         expect(entry.particulars).toEqual({ file: 'Matrix.csv', column: 'C' });
       });
 
+      describe('a checklist item that is done, with no date', () => {
+        async function importWorker() {
+          await importFile(t.compliance, 'workers', 'Name,Role,Contract signed\nLee Voss,Driver,Yes');
+          return readRecord('workers', { q: 'Lee Voss' });
+        }
+        const listDoneItems = ({ checklist }) => checklist.filter(({ done }) => done);
+
+        test('is not dated with the time of the import', async () => {
+          expect(listDoneItems(await importWorker())).toMatchObject([{ item: 'Contract signed', doneAt: null }]);
+        });
+
+        test('is not dated by a later change to the worker', async () => {
+          const { id } = await importWorker();
+          const changed = await t.compliance.change(`/workers/${id}`, { phone: '0491 570 156' });
+          expect(listDoneItems(changed)).toMatchObject([{ doneAt: null }]);
+        });
+      });
+
       test('removes the uploaded file', async () => {
         await importFile(t.compliance, 'risks', buildRisksCsv(1));
         await t.settle();
