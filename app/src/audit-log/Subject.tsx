@@ -1,4 +1,5 @@
 import type { LogEntry } from '@compliance/domain/audit-log/entry';
+import { auditExports } from '@compliance/domain/exports/export';
 import { organisations } from '@compliance/domain/organisation/organisation';
 import { type Acknowledgement, acknowledgements } from '@compliance/domain/policies/acknowledgement';
 import { policies } from '@compliance/domain/policies/policy';
@@ -9,7 +10,7 @@ import { users } from '@compliance/domain/users/user';
 import { useHasScreen } from '../navigation';
 import { RecordLink, useRecordsById } from '../records';
 import { useNameOf } from '../records/PeopleProvider';
-import { useGet } from '../sync';
+import { useGet, useSignedIn } from '../sync';
 import { InlineLink, Text } from '../ui';
 
 const namedTogether = 50;
@@ -18,6 +19,7 @@ const namedTogether = 50;
 export function Subject({ entry, entries }: { entry: LogEntry; entries: readonly LogEntry[] }) {
   const { entity, entityId } = entry;
   const nameOf = useNameOf();
+  const { organisation } = useSignedIn();
   const register = registerNamed(entity);
   const path = `/${entity}/${entityId}`;
   const linked = useHasScreen(path);
@@ -31,6 +33,12 @@ export function Subject({ entry, entries }: { entry: LogEntry; entries: readonly
   const neighbours = useRecordsById(titled ? register : undefined, ids).data?.items;
   const listed = neighbours?.find(({ id }) => id === entityId);
   const record = useGet<BaseRecord>(neighbours && !listed ? path : null).data ?? listed;
+
+  if (entity === auditExports.name) {
+    // A list's CSV and a board report are not stored, so their entries have the organisation's id.
+    if (entityId === organisation.id) return <Text colour="quiet">A list or report</Text>;
+    return <Text>{linked ? <InlineLink label="Audit pack" to={path} /> : 'Audit pack'}</Text>;
+  }
 
   if (record && entity === acknowledgements.name) {
     const { policyId, version } = record as Acknowledgement;

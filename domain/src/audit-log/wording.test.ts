@@ -49,6 +49,14 @@ test('an entry says what happened, who did it and why', () => {
   ]);
 });
 
+test('a record that an import created is worded as imported', () => {
+  expect(wordAction({ action: 'create', diff: {}, source: 'import' })).toBe('Imported');
+});
+
+test("an import's lines are worded as rows", () => {
+  expect(wordParticulars({ particulars: { line: 2, otherLines: ['3', '5'] } })).toEqual(['Row: 2', 'Other rows: 3, 5']);
+});
+
 test('a diff names the ids on both of its sides, also inside child rows', () => {
   const diff = {
     documentIds: { from: ['d1'], to: ['d2'] },

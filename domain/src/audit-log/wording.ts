@@ -8,7 +8,8 @@ import { auditLog, changeActions, eventActions, type LogEntry, sources } from '.
 const actions = { ...changeActions, ...eventActions };
 
 /** What happened, in a word or two. */
-export function wordAction({ action, diff }: Pick<LogEntry, 'action' | 'diff'>): string {
+export function wordAction({ action, diff, source }: Pick<LogEntry, 'action' | 'diff' | 'source'>): string {
+  if (source === 'import' && action === 'create') return 'Imported';
   return action !== 'delete' && 'deletedAt' in diff ? 'Restored' : actions[action];
 }
 
@@ -16,11 +17,17 @@ export function wordAction({ action, diff }: Pick<LogEntry, 'action' | 'diff'>):
 export const wordActor = ({ userId, source }: Pick<LogEntry, 'userId' | 'source'>, wording: Wording) =>
   wordValue(auditLog.fields.userId as PointingField, userId, wording) || sources[source];
 
+/** An import's `line` is a spreadsheet row, and its preview calls it that. */
+const particularLabels: Readonly<Record<string, string>> = { line: 'Row', otherLines: 'Other rows' };
+
+const getParticularLabel = (name: string) =>
+  particularLabels[name] ?? capitalised(name.replace(/[A-Z]/g, (letter) => ` ${letter.toLowerCase()}`));
+
 /** `Reason: Entered against the wrong day`, one line for each particular. */
 export const wordParticulars = ({ particulars }: Pick<LogEntry, 'particulars'>): string[] =>
   Object.entries(particulars).flatMap(([name, value]) => {
     const words = typeof value === 'boolean' ? (value ? 'Yes' : 'No') : [value].flat().join(', ');
-    return words ? `${capitalised(name.replace(/[A-Z]/g, (letter) => ` ${letter.toLowerCase()}`))}: ${words}` : [];
+    return words ? `${getParticularLabel(name)}: ${words}` : [];
   });
 
 function wordMove(field: Field, from: unknown, to: unknown, wording: Wording): string[] {
