@@ -105,7 +105,16 @@ export function scopeFrom(given: ExportInput): Scope {
   };
 }
 
-export const packFileName = ({ from, to }: Pick<Scope, 'from' | 'to'>) => `audit-pack-${from}-to-${to}.zip`;
+/** Differs between packs of one period, so that a sample is not mistaken for the whole. An id's end is its random part. */
+export function packFileName({ id, from, to, standardIds, recordIds }: Scope & { id: string }): string {
+  const parts = [
+    `audit-pack-${from}-to-${to}`,
+    standardIds.length > 0 && 'standards',
+    recordIds.length > 0 && 'sample',
+    id.slice(-6),
+  ];
+  return `${parts.filter(Boolean).join('-')}.zip`;
+}
 
 export const wordPeriod = ({ from, to }: Pick<Scope, 'from' | 'to'>) =>
   from === to ? formatDay(from) : `${formatDay(from)} to ${formatDay(to)}`;
