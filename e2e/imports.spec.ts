@@ -23,6 +23,9 @@ test('a manager corrects one row, leaves out another, and imports the rest', asy
   await button(page, 'Leave out: Row 15').click();
   await expect(page.getByText('9 rows ready')).toBeVisible();
 
+  await page.getByRole('radio', { name: 'Reportable and open (2)' }).click();
+  await expect(page.getByRole('list', { name: 'Rows' }).getByRole('listitem')).toHaveCount(2);
+
   await button(page, 'Import 9 incidents').click();
   await button(dialog(page, 'Import 9 incidents?'), 'Import').click();
   await expect(page.getByText('9 incidents imported.')).toBeVisible();

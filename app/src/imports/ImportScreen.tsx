@@ -23,7 +23,7 @@ function ImportResult({ result }: { result: ImportResponse }) {
       <Notice urgent tone="success" title={`${counted(result.savedCount ?? 0, noun)} imported.`}>
         {remarks.filter(Boolean).join(' ')}
       </Notice>
-      <OpenReportableNotice count={result.openReportableCount} />
+      <OpenReportableNotice count={result.openReportableCount} isSaved />
       <Row wrap>
         <Button label={`View ${noun.many}`} kind="primary" to={`/${name}`} />
         <Button label="Import another file" to={hrefOf('/imports/new', { register: name })} />

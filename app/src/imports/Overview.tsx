@@ -4,11 +4,15 @@ import { useSend } from '../sync';
 import { Button, CheckboxControl, ConfirmButton, Notice, Row, Stack, Text } from '../ui';
 import { type ImportEditor, rowNoun, updatingMessage } from './editor';
 
-export function OpenReportableNotice({ count }: { count: number }) {
+export function OpenReportableNotice({ count, isSaved = false }: { count: number; isSaved?: boolean }) {
   if (count === 0) return null;
   const subject = counted(count, { one: 'reportable incident is', many: 'reportable incidents are' });
   return (
-    <Notice tone="warning" title={`${subject} still open`}>
+    <Notice
+      tone="warning"
+      title={`${subject} still open`}
+      actions={isSaved && <Button label="Show incidents to review" to="/incidents?view=toReview" />}
+    >
       Importing raises no task or e-mail. If a notice is still owed, begin the incident's review to count its deadlines.
     </Notice>
   );
@@ -21,7 +25,7 @@ function StatusNotice({ editor: { preview } }: { editor: ImportEditor }) {
   if (invalid > 0) {
     return (
       <Notice tone="danger" title={`${counted(invalid, { one: 'row needs', many: 'rows need' })} attention`}>
-        Correct or leave out each one below. To fix many at once, change a match under Columns or Values.
+        {`Correct or leave out each one below. To fix many at once, change a match under Columns or Values. ${duplicateRemark}`}
       </Notice>
     );
   }

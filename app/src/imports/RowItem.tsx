@@ -50,7 +50,7 @@ export function RowItem({ editor, row, onOpen }: { editor: ImportEditor; row: Pr
           {typeof row.record.oldReference === 'string' && <Text colour="quiet">{row.record.oldReference}</Text>}
           <Badge label={rowStatuses[row.status]} tone={statusTones[row.status]} />
         </Row>
-        <Row wrap gap={0}>
+        <Row wrap gap={0} style={styles.actions}>
           {isEditable && (
             <Button
               label={row.problems.some(({ target }) => target !== wholeRowTarget) ? 'Correct' : 'Details'}
@@ -110,6 +110,7 @@ export function RowItem({ editor, row, onOpen }: { editor: ImportEditor; row: Pr
 const styles = StyleSheet.create({
   item: { paddingTop: 4, paddingBottom: 12 },
   title: { minHeight: sizes.target, alignContent: 'center', flexShrink: 1 },
+  actions: { marginLeft: 'auto' },
   facts: { columnGap: 24 },
   fact: { flexShrink: 1 },
 });

@@ -15,6 +15,7 @@ const viewLabels: Record<RowView, string> = {
   problems: 'Need attention',
   records: 'All rows',
   notices: 'With notes',
+  openReportable: 'Reportable and open',
   leftOut: 'Left out',
 };
 

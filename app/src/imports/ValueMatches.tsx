@@ -1,5 +1,6 @@
 import type { TargetSummary, ValueMatch } from '@compliance/domain/imports/import';
 import { counted } from '@compliance/domain/records/wording';
+import { useState } from 'react';
 import { RuledList, Section, SelectControl, Text } from '../ui';
 import { type ImportEditor, rowNoun } from './editor';
 import { MatchRow } from './MatchRow';
@@ -41,28 +42,36 @@ function ValueControl({ editor, target, match }: { editor: ImportEditor; target:
   );
 }
 
+const getMatchKey = ({ field, text }: ValueMatch) => `${field}:${text}`;
+
+/** Lists first the values that were unmatched on mount, so that a row does not move when the user matches it. */
+function useUnmatchedFirst(values: readonly ValueMatch[]): ValueMatch[] {
+  const [unmatchedKeys] = useState(() => new Set(values.filter(({ isResolved }) => !isResolved).map(getMatchKey)));
+  const wasUnmatched = (match: ValueMatch) => unmatchedKeys.has(getMatchKey(match));
+  return [...values.filter(wasUnmatched), ...values.filter((match) => !wasUnmatched(match))];
+}
+
 export function ValueMatches({ editor }: { editor: ImportEditor }) {
-  const { targets, values } = editor.preview;
+  const values = useUnmatchedFirst(editor.preview.values);
+  const fields = [...new Set(values.map(({ field }) => field))];
+  const targets = fields.flatMap((field) => editor.preview.targets.find(({ key }) => key === field) ?? []);
   if (values.length === 0) return <Text colour="quiet">No column of this file holds a choice.</Text>;
   return (
     <>
       <Text colour="quiet">
         Each value in your file, and what it is saved as. A change applies to every row that has the value.
       </Text>
-      {targets.map((target) => {
-        const matches = values.filter(({ field }) => field === target.key);
-        return (
-          matches.length > 0 && (
-            <Section key={target.key} title={target.label}>
-              <RuledList label={target.label}>
-                {matches.map((match) => (
-                  <ValueControl key={match.text} editor={editor} target={target} match={match} />
-                ))}
-              </RuledList>
-            </Section>
-          )
-        );
-      })}
+      {targets.map((target) => (
+        <Section key={target.key} title={target.label}>
+          <RuledList label={target.label}>
+            {values
+              .filter(({ field }) => field === target.key)
+              .map((match) => (
+                <ValueControl key={match.text} editor={editor} target={target} match={match} />
+              ))}
+          </RuledList>
+        </Section>
+      ))}
     </>
   );
 }

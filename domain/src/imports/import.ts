@@ -79,11 +79,18 @@ export interface PreviewRow {
   reason?: string;
 }
 
+/** Whether a row will be saved, once any problem is corrected. */
+export const isPending = (status: RowStatus) => status === 'ready' || status === 'invalid';
+
+export const isOpenReportable = ({ reportable, status }: Record<string, unknown>) =>
+  reportable === true && status !== 'closed';
+
 /** The filters of `GET /imports/:id/rows?view=`. */
 export const rowViews = {
   records: ({ status }) => status !== 'ignored',
   problems: ({ status }) => status === 'invalid',
-  notices: ({ status, notices }) => (status === 'ready' || status === 'invalid') && notices.length > 0,
+  notices: ({ status, notices }) => isPending(status) && notices.length > 0,
+  openReportable: ({ status, record }) => isPending(status) && isOpenReportable(record),
   leftOut: ({ status }) => status === 'ignored' || status === 'excluded' || status === 'duplicate',
 } satisfies Record<string, (row: PreviewRow) => boolean>;
 

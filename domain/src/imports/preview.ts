@@ -4,12 +4,19 @@ import type { Binding } from './bindings';
 import { getDateOrder, isMonthFirstDate } from './dates';
 import type { Deduplicator } from './duplicates';
 import { getColumnName } from './header';
-import { createRowCounts, type PreviewRow, type PreviewSummary, type SheetRow, type ValueMatch } from './import';
+import {
+  createRowCounts,
+  isOpenReportable,
+  isPending,
+  type PreviewRow,
+  type PreviewSummary,
+  type SheetRow,
+  type ValueMatch,
+} from './import';
 import { classifyRows } from './lines';
 import { getSourceColumnLetter } from './locations';
 import { hasMonthFirstSamples, type Mapping } from './mapping';
 import { isUncertainMatch, listMappingNotices } from './mapping-notices';
-import { isOpenReportable } from './profiles/incidents';
 import { createRowParser, getFallback, type ParsedRow } from './record';
 import { formatOtherTableNotice, otherTableReason } from './sections';
 import type { Encoding, ImportSettings } from './settings';
@@ -144,9 +151,8 @@ export function buildPreview(
     const importKey = deduplicator.createKey(source, row.line);
     record.importKey = importKey;
     const outcome = getOutcome(parsed, row.line, importKey);
-    const isPending = outcome.status === 'ready' || outcome.status === 'invalid';
-    if (isPending) totals.clearableCount += draft.clearableCount;
-    if (isPending && isOpenReportable(record)) totals.openReportableCount += 1;
+    if (isPending(outcome.status)) totals.clearableCount += draft.clearableCount;
+    if (isPending(outcome.status) && isOpenReportable(record)) totals.openReportableCount += 1;
     return {
       line: row.line,
       cells: row.cells,

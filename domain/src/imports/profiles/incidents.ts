@@ -1,6 +1,7 @@
 import { incidentStatuses, incidents } from '../../incidents/incident';
 import * as field from '../../records/fields';
 import { parseTime } from '../dates';
+import { isOpenReportable } from '../import';
 import type { Draft, ImportProfile } from '../profile';
 import { hasFraction, truncate } from '../text';
 import { concernColumnFields, concernColumnHints, deriveConcerns } from './concerns';
@@ -20,9 +21,6 @@ import {
   statusKeywords,
   waitingPattern,
 } from './status';
-
-export const isOpenReportable = ({ reportable, status }: Record<string, unknown>) =>
-  reportable === true && status !== 'closed';
 
 const externalParties =
   'commission, ndis, ndia, nqsc, police, family, guardian, nominee, worksafe, safework, regulator, insurer';
