@@ -140,7 +140,7 @@ function DraftRow({ draft: { id, title } }: { draft: Policy }) {
       {ticked && (
         <Stack gap={12} style={{ paddingBottom: 16 }}>
           <TextField name={`${id}.title`} label="Title" />
-          <Grid min={160} gap={12}>
+          <Grid min={176} gap={12}>
             <DateField name={`${id}.inForceFrom`} label="In force from" />
             <DateField name={`${id}.nextReviewDate`} label="Next review date" />
             <NumberField name={`${id}.version`} label="Version" />

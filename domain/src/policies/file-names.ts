@@ -5,6 +5,8 @@ import { capitalised } from '../records/wording';
 const extension = /\.(pdf|docx|jpe?g|png)$/i;
 const versionMark = /(?<=^|[\s([-])(?:v|ver|version|rev)\.? ?(\d{1,3})((?:\.\d+)*)(?=$|[\s)\]-])/i;
 const copyMark = /[\s-]+(?:\(\d{1,2}\)|[([]?(?:final|draft|copy|approved|signed)[)\]]?)$/i;
+/** A number that orders files, and the suffix that a browser or file manager gives a duplicate. */
+const fileManagerAffixes = /^[\d.]+ | - copy| \(\d{1,2}\)/gi;
 
 const tidy = (text: string) =>
   text
@@ -17,7 +19,8 @@ const tidy = (text: string) =>
 export function readFileName(fileName: string): { title: string; version: number } {
   const stem = fileName.replace(extension, '').replaceAll('%20', ' ');
   // Hyphens stand for spaces only in a name that has nothing else between its words.
-  let title = stem.replace(/[\s_]/.test(stem) ? /_/g : /-/g, ' ');
+  const hasWordSeparator = /[\s_]/.test(stem.replace(fileManagerAffixes, ''));
+  let title = stem.replace(hasWordSeparator ? /_/g : /-/g, ' ');
   const [, whole, fraction = ''] = versionMark.exec(title) ?? [];
   if (!/[1-9]/.test(fraction)) title = title.replace(versionMark, '');
   title = tidy(title);
