@@ -41,7 +41,7 @@ export function IncidentList() {
         { key: 'reference', width: 120 },
         { key: 'type' },
         { key: 'location' },
-        { key: 'occurredAt' },
+        { key: 'occurredAt', width: 184 },
         {
           key: 'reportable',
           flex: 1.1,
