@@ -111,6 +111,22 @@ function listFallbackNotices(mapping: Mapping): string[] {
   });
 }
 
+/** Names the column that stands in for each target that has none, with one notice for each such column. */
+function listDefaultNotices({ bindings, columnNames }: Mapping): string[] {
+  function findSourceIndex(key: string | undefined): number | undefined {
+    const source = bindings.get(key ?? '');
+    return source && (source.columnIndexes[0] ?? findSourceIndex(source.target.hints.defaultsTo));
+  }
+  const labelsByIndex = new Map<number, string[]>();
+  for (const { target, columnIndexes } of bindings.values()) {
+    const index = columnIndexes.length === 0 ? findSourceIndex(target.hints.defaultsTo) : undefined;
+    if (index !== undefined) labelsByIndex.set(index, [...(labelsByIndex.get(index) ?? []), `"${target.label}"`]);
+  }
+  return [...labelsByIndex].map(
+    ([index, labels]) => `No column gives ${labels.join(' or ')}, so "${columnNames.get(index)}" is used.`,
+  );
+}
+
 /** A file with few accented letters gives too little evidence to tell Windows from Mac, so one is shown. */
 function listEncodingNotices({ sheet, settings }: Mapping, encoding: Encoding | null): string[] {
   if (!encoding || encoding.startsWith('utf') || settings.encoding) return [];
@@ -135,4 +151,5 @@ export const listMappingNotices = (mapping: Mapping, encoding: Encoding | null):
   ...listScaleNotices(mapping),
   ...listGroupNotices(mapping),
   ...listFallbackNotices(mapping),
+  ...listDefaultNotices(mapping),
 ];

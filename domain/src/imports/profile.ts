@@ -80,6 +80,8 @@ export interface FieldHints {
   isPast?: boolean;
   /** The key of a date that this one cannot precede. */
   notBefore?: string;
+  /** The key whose value `deriveValues` copies if this one is missing. The preview names it if there is no column. */
+  defaultsTo?: string;
   /** A yes-or-no column in which a date means yes. */
   acceptsDate?: boolean;
   /** Every column that matches is mapped to it, and their cells are concatenated. */

@@ -138,3 +138,16 @@ describe('a former worker with no end date', () => {
     expect(rows[0]).toMatchObject({ status: 'ready', record: { endDate: '2025-02-01' } });
   });
 });
+
+describe('the preview names the column that stands in for when the provider became aware', () => {
+  test("as the incident's date", async () => {
+    const { notices } = await previewFile('incidents', 'Date,Description,Reportable\n5/3/2026,A fall,No');
+    expect(notices).toContain('No column gives "Provider became aware" or "Reported", so "Date" is used.');
+  });
+
+  test('as the date reported, if the sheet has one', async () => {
+    const csv = 'Date,Date reported,Description,Reportable\n5/3/2026,6/3/2026,A fall,No';
+    const { notices } = await previewFile('incidents', csv);
+    expect(notices).toContain('No column gives "Provider became aware", so "Date reported" is used.');
+  });
+});

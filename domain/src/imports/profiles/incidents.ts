@@ -176,6 +176,7 @@ export const incidentProfile: ImportProfile = {
         =created date, =date received, =entry date, date form received, =submission date, =date raised, =lodged,
         =entered, =recorded, =date added, =date registered, =date opened, =todays date, =date form completed,
         =date report completed, date report received, =report completed`,
+      defaultsTo: 'occurredAt',
       excludedWords: `${externalParties}, final, day, hr, hour, due`,
       isPast: true,
       notBefore: 'occurredAt',
@@ -184,6 +185,7 @@ export const incidentProfile: ImportProfile = {
     awareAt: {
       headings: 'became aware, date aware, made aware, =aware, awareness date, ~date identified, ~date discovered',
       keywords: 'aware',
+      defaultsTo: 'reportedAt',
       excludedWords: externalParties,
       isPast: true,
       notBefore: 'occurredAt',
