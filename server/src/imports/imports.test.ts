@@ -146,7 +146,7 @@ describeApi(
         await importFile(t.compliance, 'workers', csv, 'Matrix.csv');
         const { id } = await readRecord('workers', { q: 'Kim Ng' });
         const [entry] = await listRecords('audit-log', { entityId: id });
-        expect(entry.particulars).toEqual({ file: 'Matrix.csv', column: 'C' });
+        expect(entry.particulars).toEqual({ file: 'Matrix.csv', sourceColumn: 'C' });
       });
 
       describe('a checklist item that is done, with no date', () => {

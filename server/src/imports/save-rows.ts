@@ -34,7 +34,7 @@ const maxPendingSaveCount = 4;
 
 function buildParticulars({ fileName, summary }: Import, lines: readonly number[]): Particulars {
   if (summary.isTransposed)
-    return { file: fileName, column: lines.map((line) => getColumnLetter(line - 1)).join(', ') };
+    return { file: fileName, sourceColumn: lines.map((line) => getColumnLetter(line - 1)).join(', ') };
   const [line = 0, ...otherLines] = lines;
   return { file: fileName, line, ...(otherLines.length > 0 && { otherLines: otherLines.map(String) }) };
 }
