@@ -12,6 +12,8 @@ export interface Work extends Moment {
   /** Null when the system or a member of the public acts. */
   viewer: Viewer | null;
   source: Source;
+  /** Set if the work started before its sign-in was verified. Await it before any effect that a rollback does not undo. */
+  signInCheck?: Promise<void>;
 }
 
 /** The work of a signed-in user. Every command takes one. */

@@ -87,8 +87,8 @@ export class PostgresTransaction extends PostgresReader implements Transaction {
   }
 
   /**
-   * Sends the buffered writes and links the log, or returns undefined if the transaction has only read. Linking locks
-   * the chain's head, so the commit must follow in the same round trip.
+   * Sends the buffered writes and links the log, or returns undefined if the transaction has neither written nor locked.
+   * Linking locks the chain's head, so the commit must follow in the same round trip.
    */
   finishWrites(): Promise<unknown> | undefined {
     this.isFinished = true;

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { describeApi } from '../../test/describe-api';
 import { anIncident } from '../../test/samples';
 import { alarms } from '../deadlines/alarms';
-import { runOptimistically } from './optimistic-sign-in';
+import { runOptimisticTransaction } from './optimistic-sign-in';
 
 describeApi('a request that starts with the last identity', (t) => {
   const demoteManager = () => t.admin.change(`/users/${t.compliance.id}`, { role: 'staff' });
@@ -32,6 +32,13 @@ describeApi('a request that starts with the last identity', (t) => {
     expect((await t.admin.read('/incidents')).items).toEqual([]);
   });
 
+  test('reserves no reference for a user who has been disabled', async () => {
+    await t.compliance.get('/incidents').expect(200);
+    await t.admin.change(`/users/${t.compliance.id}`, { active: false });
+    await t.compliance.post('/incidents', anIncident({ clientId: undefined })).expect(401);
+    expect(await t.staff.create('/incidents', anIncident())).toMatchObject({ reference: 'INC-0001' });
+  });
+
   test('changes no record after the role has lost that permission', async () => {
     const { id, updatedAt, location } = await t.compliance.create('/incidents', anIncident());
     await demoteManager();
@@ -50,7 +57,7 @@ describeApi('a request that starts with the last identity', (t) => {
     const claims = t.services.signer.verify('access', t.compliance.token());
     await t.compliance.get('/risks').expect(200);
     await demoteManager();
-    const rows = await runOptimistically(t.services, claims, async ({ tx, viewer, now }) => {
+    const rows = await runOptimisticTransaction(t.services, claims, async ({ tx, viewer, now }) => {
       await tx.put(alarms, [{ id: randomUUID(), orgId: tx.orgId, register: viewer.role, at: now }]);
       return tx.find(alarms);
     });

@@ -17,7 +17,7 @@ const isSameIdentity = (a: Identity, b: Identity) => a.id === b.id && a.role ===
  * sign-in's last identity while the sign-in is being verified. Its result or error is used only if the sign-in is valid
  * and the identity unchanged. Otherwise its transaction is rolled back.
  */
-export async function runOptimistically<T>(
+export async function runOptimisticTransaction<T>(
   services: Services,
   claims: Claims,
   work: (ctx: Context) => Promise<T>,
@@ -26,31 +26,31 @@ export async function runOptimistically<T>(
   const lastIdentities = getLastIdentities(services);
   const expected = lastIdentities.get(claims.sid);
 
-  const runAfterVerifying = () =>
+  const runVerifiedTransaction = () =>
     asSignedIn(services, claims, (ctx) => {
       if (lastIdentities.size >= maxIdentityCount) lastIdentities.clear();
       lastIdentities.set(claims.sid, { ...ctx.viewer, timeZone: ctx.timeZone });
       return work(ctx);
     });
-  if (!expected) return runAfterVerifying();
+  if (!expected) return runVerifiedTransaction();
 
   try {
     return await store.transaction(claims.org, async (tx) => {
       const now = clock.now();
-      const [verification, outcome] = await Promise.allSettled([
-        verifySignIn(tx, claims, now),
-        work(createContext(tx, claims.sid, expected, now)),
-      ]);
-      if (verification.status === 'rejected') {
+      const signInCheck = verifySignIn(tx, claims, now).then((identity) => {
+        if (!isSameIdentity(identity, expected)) throw identityChangedError;
+      });
+      const result = work({ ...createContext(tx, claims.sid, expected, now), signInCheck });
+      // If the check fails, the transaction ends without awaiting `result`, and refuses its further statements.
+      result.catch(() => {});
+      await signInCheck.catch((error: unknown) => {
         lastIdentities.delete(claims.sid);
-        throw verification.reason;
-      }
-      if (!isSameIdentity(verification.value, expected)) throw identityChangedError;
-      if (outcome.status === 'rejected') throw outcome.reason;
-      return outcome.value;
+        throw error;
+      });
+      return result;
     });
   } catch (error) {
     if (error !== identityChangedError) throw error;
-    return runAfterVerifying();
+    return runVerifiedTransaction();
   }
 }

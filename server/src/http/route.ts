@@ -5,7 +5,7 @@ import type { Collection } from '@compliance/domain/records/register';
 import type { Role } from '@compliance/domain/users/roles';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import { asSignedIn, requireClaims } from '../accounts/authenticate';
-import { runOptimistically } from '../accounts/optimistic-sign-in';
+import { runOptimisticTransaction } from '../accounts/optimistic-sign-in';
 import type { Context } from '../context';
 import type { Services } from '../services';
 import { addJsonParser, requireStorable } from './guards';
@@ -86,11 +86,11 @@ export const route = <Path extends string, Body = undefined>(
     },
   });
 
-function readBody({ body: schema, serverKept = [] }: Route, sent: unknown): unknown {
+function readBody({ body: schema, serverKept = [] }: Route, rawBody: unknown): unknown {
   if (!schema) return undefined;
-  if (!sent || typeof sent !== 'object') return check(schema, sent ?? {});
-  for (const name of serverKept) if (name in sent) Reflect.deleteProperty(sent, name);
-  return check(narrowInput(schema, sent), sent);
+  if (!rawBody || typeof rawBody !== 'object') return check(schema, rawBody ?? {});
+  for (const name of serverKept) if (name in rawBody) Reflect.deleteProperty(rawBody, name);
+  return check(narrowInput(schema, rawBody), rawBody);
 }
 
 function add(http: FastifyInstance, services: Services, definition: Route): void {
@@ -117,7 +117,7 @@ function add(http: FastifyInstance, services: Services, definition: Route): void
         bytes: request.raw,
         readBody: (rawBody = request.body) => readBody(definition, rawBody),
         asUser: (work) => asSignedIn(services, requireClaims(request), guardByRole(work)),
-        asUserOptimistically: (work) => runOptimistically(services, requireClaims(request), guardByRole(work)),
+        asUserOptimistically: (work) => runOptimisticTransaction(services, requireClaims(request), guardByRole(work)),
       });
     },
   });

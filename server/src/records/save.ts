@@ -52,7 +52,7 @@ export async function saveAll<R extends BaseRecord>(
     work.tx.writeVersions(register, versions),
     appendToLog(work, happenings),
     keepHolders(work.tx, register, versions),
-    ...keepDerived(work, register, versions),
+    ...replaceDerivedRows(work, register, versions),
   ]);
   return saved;
 }
@@ -72,7 +72,7 @@ function checkChildRowLimits({ own }: Register, record: BaseRecord, changedField
 }
 
 /** Replaces the derived rows of each record whose change affects them. */
-function keepDerived<R extends BaseRecord>({ tx }: Work, { derived = [] }: Register<R>, versions: Version<R>[]) {
+function replaceDerivedRows<R extends BaseRecord>({ tx }: Work, { derived = [] }: Register<R>, versions: Version<R>[]) {
   return derived.flatMap(({ table, rowsOf }) => {
     const affected = versions
       .map(({ before, after }) => ({ before, rows: rowsOf(after) }))
@@ -133,7 +133,8 @@ export const create = <R extends BaseRecord, F extends Fields>(
 ): Promise<R> => save<R>(work, register, null, newRecord(work, register, values), particulars);
 
 /** The next `INC-0042`. Numbers are reserved outside the transaction, so they can have gaps. */
-export async function nextReference({ tx }: Work, register: Register): Promise<string> {
+export async function nextReference({ tx, signInCheck }: Work, register: Register): Promise<string> {
+  await signInCheck;
   return formatReference(register.referencePrefix ?? '', await tx.reserveReferences(register, 1));
 }
 
