@@ -1,5 +1,5 @@
+import { Worker } from 'node:worker_threads';
 import type { Bag } from '../../ports/bag';
-import { startWorker } from '../start-worker';
 import { connectToWorker } from '../worker-calls';
 
 export interface BagWorkerData {
@@ -10,12 +10,9 @@ export interface BagWorkerData {
 /** How far the main thread may run ahead of the worker. */
 const maxUnwrittenBytes = 8 * 1024 * 1024;
 
-/** The worker allocates few objects, and frequent collections free its buffers sooner. */
-const resourceLimits = { maxYoungGenerationSizeMb: 3 };
-
 /** Returns a bag that a new worker thread writes. The module at `workerUrl` must pass a `Bag` to `serveCalls`. */
 export function startBagThread(workerUrl: URL, workerData: BagWorkerData): Bag {
-  const worker = startWorker(workerUrl, { workerData, resourceLimits });
+  const worker = new Worker(workerUrl, { workerData });
   const callWorker = connectToWorker<Bag>(worker);
   let allWrites = Promise.resolve();
   let unwrittenBytes = 0;
