@@ -1,7 +1,8 @@
 import { type Complaint, complaintStatuses, complaints } from '@compliance/domain/complaints/complaint';
 import { resolutionInput } from '@compliance/domain/complaints/inputs';
 import { SaveAsPdf } from '../exports/downloads';
-import { DraftForm, RecordFacts, RecordLayout, useCan, useChange, WithRecord } from '../records';
+import { useRouteId } from '../navigation';
+import { DraftForm, RecordFacts, RecordLayout, useCan, useChange, WithRecordDetail } from '../records';
 import {
   Closing,
   ConcernsButton,
@@ -16,10 +17,12 @@ import {
 } from '../records/report';
 import { DeferredOnPhone, LongTextField, SheetButton, useAnnouncer } from '../ui';
 import { LateBadge } from './LateBadge';
-import { LinkedIncidents } from './LinkedIncidents';
+import { LinkedIncidents, useLinkedIncidentsRead } from './LinkedIncidents';
 
 export const ComplaintDetail = () => (
-  <WithRecord register={complaints}>{(complaint) => <Detail complaint={complaint} />}</WithRecord>
+  <WithRecordDetail register={complaints} lists={[useLinkedIncidentsRead(useRouteId())]}>
+    {(complaint) => <Detail complaint={complaint} />}
+  </WithRecordDetail>
 );
 
 function Detail({ complaint }: { complaint: Complaint }) {

@@ -3,17 +3,18 @@ import { type Incident, incidents } from '@compliance/domain/incidents/incident'
 import { seesRestricted } from '@compliance/domain/users/roles';
 import { useAsAt, useCan, useRecordPath } from '../records';
 import { StatusBadge } from '../records/report';
-import { useList, useSignedIn } from '../sync';
+import { type ReadArguments, useList, useSignedIn } from '../sync';
 import { Button, ListItem, Row, RuledList, Section, Text } from '../ui';
 
+export function useLinkedIncidentsRead(complaintId: string): ReadArguments {
+  const isAllowed = seesRestricted(useSignedIn().user);
+  return [isAllowed ? '/incidents' : null, { complaintId, asAt: useAsAt() }];
+}
+
 export function LinkedIncidents({ complaint }: { complaint: Complaint }) {
-  const { user } = useSignedIn();
   const canRaise = useCan(complaints, complaint)('update');
   const getPath = useRecordPath();
-  const { items } = useList<Incident>(seesRestricted(user) ? '/incidents' : null, {
-    complaintId: complaint.id,
-    asAt: useAsAt(),
-  });
+  const { items } = useList<Incident>(...useLinkedIncidentsRead(complaint.id));
   if (items.length === 0 && !canRaise) return null;
   return (
     <Section title="Linked incidents">

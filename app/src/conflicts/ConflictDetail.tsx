@@ -1,14 +1,14 @@
 import { conflicts } from '@compliance/domain/conflicts/conflict';
 import { SaveAsPdf } from '../exports/downloads';
 import { ReviewDueNotice } from '../obligations/ReviewDueNotice';
-import { RecordFacts, RecordLayout, useCan, useMoment, WithRecord } from '../records';
+import { RecordFacts, RecordLayout, useCan, useMoment, WithRecordDetail } from '../records';
 import { ConflictBadges } from './badges';
 
 export function ConflictDetail() {
   const { today } = useMoment();
   const can = useCan(conflicts);
   return (
-    <WithRecord register={conflicts}>
+    <WithRecordDetail register={conflicts}>
       {(conflict) => (
         <RecordLayout
           register={conflicts}
@@ -31,6 +31,6 @@ export function ConflictDetail() {
           />
         </RecordLayout>
       )}
-    </WithRecord>
+    </WithRecordDetail>
   );
 }

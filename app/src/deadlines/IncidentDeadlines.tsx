@@ -2,8 +2,9 @@ import { isExemptFromDeadlines } from '@compliance/domain/incidents/duties';
 import type { Incident } from '@compliance/domain/incidents/incident';
 import { type Task, tasks } from '@compliance/domain/tasks/task';
 import { formatNearInstant } from '@compliance/domain/time/format';
+import { seesRestricted } from '@compliance/domain/users/roles';
 import { useAsAt, useCan, useMoment, useWords } from '../records';
-import { useList } from '../sync';
+import { type ReadArguments, useList, useSignedIn } from '../sync';
 import { Failed, Heading, Loading, Notice, Row, RuledList, Section, Stack, Text } from '../ui';
 import { Countdown } from './Countdown';
 import { DutyActions } from './DutyActions';
@@ -23,8 +24,13 @@ function notYetCounted(incident: Incident, duties: Task[]): string | false {
   );
 }
 
+export function useDeadlinesRead(incidentId: string): ReadArguments {
+  const isAllowed = seesRestricted(useSignedIn().user);
+  return [isAllowed ? '/tasks' : null, { linkedId: incidentId, view: 'regulator', asAt: useAsAt() }];
+}
+
 export function IncidentDeadlines({ incident }: { incident: Incident }) {
-  const list = useList<Task>('/tasks', { linkedId: incident.id, view: 'regulator', asAt: useAsAt() });
+  const list = useList<Task>(...useDeadlinesRead(incident.id));
   if (!incident.reportable && list.items.length === 0) return null;
   const pending = incident.reportable && !list.loading && !list.error && notYetCounted(incident, list.items);
   return (

@@ -1,13 +1,13 @@
 import { type Improvement, improvements, origins } from '@compliance/domain/improvements/improvement';
 import { RecordDocuments } from '../documents';
 import { SaveAsPdf } from '../exports/downloads';
-import { RecordFacts, RecordLayout, useCan, useMoment, WithRecord } from '../records';
+import { RecordFacts, RecordLayout, useCan, useMoment, WithRecordDetail } from '../records';
 import { Section } from '../ui';
 import { FindingBadge, ProgressBadge } from './badges';
 import { NextStep } from './steps';
 
 export const ImprovementDetail = () => (
-  <WithRecord register={improvements}>{(improvement) => <Detail improvement={improvement} />}</WithRecord>
+  <WithRecordDetail register={improvements}>{(improvement) => <Detail improvement={improvement} />}</WithRecordDetail>
 );
 
 function Detail({ improvement }: { improvement: Improvement }) {

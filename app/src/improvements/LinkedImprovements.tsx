@@ -5,25 +5,32 @@ import Sprout from 'lucide-react-native/icons/sprout';
 import { hrefOf } from '../navigation';
 import { useCan } from '../records/changing';
 import { useAsAt, useMoment, useRecordPath } from '../records/moment';
-import { useList, useSignedIn } from '../sync';
+import { type ReadArguments, useList, useSignedIn } from '../sync';
 import { Button, Failed, ListItem, Loading, Row, RuledList, Section, Text } from '../ui';
 import { FindingBadge, ProgressBadge } from './badges';
 
-/** Lists the improvements linked to `record`. Renders nothing if `register` is not among `origins`. */
-export function LinkedImprovements({ register, record }: { register: { name: string }; record: BaseRecord }) {
+/** Returns the field by which an improvement links to `register`, if there is one and the user may read improvements. */
+function useLinkField(register: { name: string }): string | undefined {
   const { user } = useSignedIn();
-  const origin = origins.find((candidate) => candidate.register === register.name);
-  return origin && may(user, 'read', improvements) ? (
-    <ImprovementsSection field={origin.field} record={record} />
-  ) : null;
+  if (!may(user, 'read', improvements)) return undefined;
+  return origins.find((origin) => origin.register === register.name)?.field;
 }
 
-function ImprovementsSection({ field, record }: { field: string; record: BaseRecord }) {
+export function useLinkedImprovementsRead(register: { name: string }, recordId: string): ReadArguments {
+  const field = useLinkField(register);
+  const asAt = useAsAt();
+  return field ? ['/improvements', { [field]: recordId, limit: 10, asAt }] : [null, {}];
+}
+
+/** Lists the improvements linked to `record`. Renders nothing if `register` is not among `origins`. */
+export function LinkedImprovements({ register, record }: { register: { name: string }; record: BaseRecord }) {
+  const field = useLinkField(register);
   const { today } = useMoment();
   const getRecordPath = useRecordPath();
   const can = useCan(improvements, record);
+  const list = useList<Improvement>(...useLinkedImprovementsRead(register, record.id));
+  if (!field) return null;
   const link = { [field]: record.id };
-  const list = useList<Improvement>('/improvements', { ...link, limit: 10, asAt: useAsAt() });
   return (
     <Section title="Improvements">
       {list.loading && <Loading />}

@@ -3,9 +3,10 @@ import { isExemptFromDeadlines } from '@compliance/domain/incidents/duties';
 import { type Incident, incidentStatuses, incidents } from '@compliance/domain/incidents/incident';
 import { needsNote } from '@compliance/domain/incidents/rules';
 import { seesRestricted } from '@compliance/domain/users/roles';
-import { IncidentDeadlines } from '../deadlines/IncidentDeadlines';
+import { IncidentDeadlines, useDeadlinesRead } from '../deadlines/IncidentDeadlines';
 import { SaveAsPdf } from '../exports/downloads';
-import { RecordFacts, RecordLayout, useCan, WithRecord } from '../records';
+import { useRouteId } from '../navigation';
+import { RecordFacts, RecordLayout, useCan, WithRecordDetail } from '../records';
 import {
   Closing,
   ConcernsButton,
@@ -25,7 +26,9 @@ import { ReportableBadge } from './ReportableBadge';
 import { Review, wordBlanks } from './Review';
 
 export const IncidentDetail = () => (
-  <WithRecord register={incidents}>{(incident) => <Detail incident={incident} />}</WithRecord>
+  <WithRecordDetail register={incidents} lists={[useDeadlinesRead(useRouteId())]}>
+    {(incident) => <Detail incident={incident} />}
+  </WithRecordDetail>
 );
 
 function Detail({ incident }: { incident: Incident }) {

@@ -2,21 +2,26 @@ import { type Obligation, obligationStatuses, obligations } from '@compliance/do
 import type { ObligationReadiness } from '@compliance/domain/readiness/readiness';
 import { input, pick } from '@compliance/domain/records/input';
 import { RecordDocuments } from '../documents';
+import { useRouteId } from '../navigation';
 import { GapList } from '../readiness/GapList';
-import { RecordFacts, RecordLayout, useAsAt, useCan, useChange, WithRecord } from '../records';
+import { RecordFacts, RecordLayout, useAsAt, useCan, useChange, WithRecordDetail } from '../records';
 import { AboutStandard } from '../standards/AboutStandard';
-import { useGet } from '../sync';
+import { type ReadArguments, useGet } from '../sync';
 import { Form, Loaded, optionsOf, RadiosField, Section, SheetButton, useAnnouncer, useInputForm } from '../ui';
 import { LinkedPolicies, LinkedRisks } from './links';
 import { ObligationStatus } from './ObligationStatus';
 
+const useReadinessRead = (id: string): ReadArguments => [`/obligations/${id}/readiness`, { asAt: useAsAt() }];
+
 export const ObligationDetail = () => (
-  <WithRecord register={obligations}>{(obligation) => <Detail obligation={obligation} />}</WithRecord>
+  <WithRecordDetail register={obligations} gets={[useReadinessRead(useRouteId())]}>
+    {(obligation) => <Detail obligation={obligation} />}
+  </WithRecordDetail>
 );
 
 function Detail({ obligation }: { obligation: Obligation }) {
   const can = useCan(obligations, obligation);
-  const readiness = useGet<ObligationReadiness>(`/obligations/${obligation.id}/readiness`, { asAt: useAsAt() });
+  const readiness = useGet<ObligationReadiness>(...useReadinessRead(obligation.id));
   const { gaps = [], flagged = false } = (!obligation.deletedAt && readiness.data) || {};
   return (
     <RecordLayout

@@ -9,14 +9,16 @@ import { DocumentList } from '../documents';
 import { LinkedObligations } from '../obligations/links';
 import { OverdueBadge } from '../obligations/ReviewDate';
 import { ReviewDueNotice } from '../obligations/ReviewDueNotice';
-import { RecordFacts, RecordLayout, useAsAt, useCan, useMoment, useRecordPath, WithRecord } from '../records';
+import { RecordFacts, RecordLayout, useAsAt, useCan, useMoment, useRecordPath, WithRecordDetail } from '../records';
 import { useGet, useSignedIn } from '../sync';
 import { Button, ListItem, Loaded, Notice, RuledList, Section } from '../ui';
 import { OwnReading, PolicyStatus } from './badges';
 import { Readers } from './Readers';
 import { Acknowledge, Approve, Retire, SendBack, Submit } from './steps';
 
-export const PolicyDetail = () => <WithRecord register={policies}>{(policy) => <Detail policy={policy} />}</WithRecord>;
+export const PolicyDetail = () => (
+  <WithRecordDetail register={policies}>{(policy) => <Detail policy={policy} />}</WithRecordDetail>
+);
 
 function Detail({ policy }: { policy: Policy & Partial<PolicyForViewer> }) {
   const [can, { today, timeZone }, asAt] = [useCan(policies, policy), useMoment(), useAsAt()];

@@ -3,12 +3,12 @@ import { counted } from '@compliance/domain/records/wording';
 import { clearanceKind, distinctKinds } from '@compliance/domain/workers/kinds';
 import { workers } from '@compliance/domain/workers/worker';
 import { hrefOf } from '../navigation';
-import { RecordFacts, RecordLayout, useAsAt, WithRecord } from '../records';
+import { RecordFacts, RecordLayout, useAsAt, WithRecordDetail } from '../records';
 import { InlineLink, Notice, Text } from '../ui';
 import { RoleBadge } from './RoleBadge';
 
 export const PositionDetail = () => (
-  <WithRecord register={positions}>{(position) => <Detail position={position} />}</WithRecord>
+  <WithRecordDetail register={positions}>{(position) => <Detail position={position} />}</WithRecordDetail>
 );
 
 function Detail({ position }: { position: ShownPosition }) {

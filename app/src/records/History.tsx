@@ -11,7 +11,7 @@ import { registerNamed } from '@compliance/domain/registers';
 import { formatInstant } from '@compliance/domain/time/format';
 import { seesRestricted } from '@compliance/domain/users/roles';
 import { useState } from 'react';
-import { useList, useSignedIn } from '../sync';
+import { type ReadArguments, useList, useSignedIn } from '../sync';
 import { Button, Failed, Loading, Section, Stack, Text, Timeline, Touch } from '../ui';
 import { useAsAt } from './moment';
 import { useWording, WithNames } from './wording';
@@ -56,12 +56,17 @@ export function EntryDetails({ entry, wording }: { entry: LogEntry; wording: Wor
   );
 }
 
+export function useHistoryRead(recordId: string): ReadArguments {
+  const isAllowed = seesRestricted(useSignedIn().user);
+  return [isAllowed ? '/audit-log' : null, { entityId: recordId, atTo: useAsAt(), limit: 10 }];
+}
+
 /** Every change to a record, newest first. Staff are shown nothing. */
 export function History({ recordId }: { recordId: string }) {
-  const allowed = seesRestricted(useSignedIn().user);
+  const [path, params] = useHistoryRead(recordId);
   const wording = useWording();
-  const log = useList<LogEntry>(allowed ? '/audit-log' : null, { entityId: recordId, atTo: useAsAt(), limit: 10 });
-  if (!allowed) return null;
+  const log = useList<LogEntry>(path, params);
+  if (path === null) return null;
   return (
     <Section title="History">
       {log.loading && <Loading />}

@@ -7,14 +7,13 @@ import { Failed, Loading, Screen, ScreenPlaceholder, Text } from '../ui';
 import { useAsAt } from './moment';
 import { PastDayNotice } from './PastDay';
 
-/** Loads the record that the path's `:id` names, and is the whole screen until it has. */
-export function WithRecord<R extends BaseRecord>({
-  register,
-  children,
-}: {
+export interface WithRecordProps<R extends BaseRecord> {
   register: Register<R>;
   children(record: R): ReactNode;
-}) {
+}
+
+/** Loads the record that the path's `:id` names, and is the whole screen until it has. */
+export function WithRecord<R extends BaseRecord>({ register, children }: WithRecordProps<R>) {
   const asAt = useAsAt();
   const { data, error, refetch } = useGet<R>(`/${register.name}/${useRouteId()}`, { asAt });
   if (data) return children(data);

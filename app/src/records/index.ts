@@ -13,4 +13,5 @@ export { RecordFacts } from './RecordFacts';
 export { RecordForm } from './RecordForm';
 export { RecordLayout } from './RecordLayout';
 export { WithRecord } from './WithRecord';
+export { WithRecordDetail } from './WithRecordDetail';
 export { useRecordsById, useWording, useWords } from './wording';

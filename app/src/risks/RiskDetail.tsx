@@ -3,12 +3,14 @@ import { RecordDocuments } from '../documents';
 import { LinkedObligations } from '../obligations/links';
 import { OverdueBadge } from '../obligations/ReviewDate';
 import { ReviewDueNotice } from '../obligations/ReviewDueNotice';
-import { RecordFacts, RecordLayout, useCan, useChange, useMoment, WithRecord } from '../records';
+import { RecordFacts, RecordLayout, useCan, useChange, useMoment, WithRecordDetail } from '../records';
 import { Button, DeferredOnPhone, useAnnouncer } from '../ui';
 import { RatingBadge, RiskStatus } from './badges';
 import { consequenceSteps, likelihoodSteps } from './scales';
 
-export const RiskDetail = () => <WithRecord register={risks}>{(risk) => <Detail risk={risk} />}</WithRecord>;
+export const RiskDetail = () => (
+  <WithRecordDetail register={risks}>{(risk) => <Detail risk={risk} />}</WithRecordDetail>
+);
 
 function Detail({ risk }: { risk: Risk }) {
   const [can, change, { today }, { toast }] = [

@@ -13,6 +13,7 @@ export {
 } from './outbox/report';
 export type { Author } from './outbox/state';
 export { useDelay, useOutbox, useProgress } from './outbox/useOutbox';
+export { Prefetch, type PrefetchedReads, type ReadArguments } from './Prefetch';
 export { type Got, type Listed, type Reading, useGet, useList } from './reads';
 export { SyncProvider, useSync } from './SyncProvider';
 export { useSavedManagers } from './saved/useSavedManagers';

@@ -7,10 +7,12 @@ import { useCallback, useMemo, useRef } from 'react';
 import { api, type Failure, firstPageUrl } from './api';
 import { useOnline, useSession } from './hooks';
 import { type Params, urlOf } from './http';
+import { useIsPrefetched } from './Prefetch';
 import { useSync } from './SyncProvider';
 import { isPage, listFromSaved, notSaved } from './saved/lists';
 import { type Answer, isSearchUrl, sectionOf } from './saved/state';
 import { useBatchedSelector } from './useBatchedSelector';
+import { useQuestion } from './useQuestion';
 
 export interface Reading {
   /** There is nothing to show yet. */
@@ -34,15 +36,6 @@ export interface Listed<T> extends Reading {
   saved: boolean;
   loadingMore: boolean;
   loadMore(): void;
-}
-
-function useQuestion(url: string | null, save: boolean) {
-  const { status, user } = useSession();
-  const [userId, role] = [user?.id ?? null, user?.role ?? null];
-  return useMemo(
-    () => (url === null || status === 'starting' ? skipToken : { url, userId, role, save }),
-    [url, status, userId, role, save],
-  );
 }
 
 type QueryError = Failure | SerializedError | undefined;
@@ -78,7 +71,10 @@ export function useGet<T>(
 ): Got<T> {
   const url = path === null ? null : urlOf(path, params);
   const question = useQuestion(url, save);
-  const subscription = api.endpoints.get.useQuerySubscription(question, { pollingInterval: pollMs });
+  const subscription = api.endpoints.get.useQuerySubscription(question, {
+    pollingInterval: pollMs,
+    refetchOnMountOrArgChange: !useIsPrefetched(url),
+  });
   const selectEntry = useMemo(() => api.endpoints.get.select(question), [question]);
   const { data, queryError } = useBatchedSelector(
     (state) => {
@@ -121,7 +117,9 @@ export function useList<T>(path: string | null, params: Params = {}): Listed<T> 
   const { online } = useOnline();
   const url = path === null ? null : urlOf(path, params);
   const question = useQuestion(url, true);
-  const subscription = api.endpoints.list.useInfiniteQuerySubscription(question);
+  const subscription = api.endpoints.list.useInfiniteQuerySubscription(question, {
+    refetchOnMountOrArgChange: !useIsPrefetched(url),
+  });
   const selectEntry = useMemo(() => api.endpoints.list.select(question), [question]);
   const { currentData, answers, queryError, hasNextPage, isFetching, isFetchingNextPage } = useBatchedSelector(
     (state) => {

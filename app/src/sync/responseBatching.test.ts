@@ -3,7 +3,9 @@ import { batchWindowMs, createBatchedSubscribe } from './responseBatching';
 
 const saved = {};
 
-const buildState = (statuses) => ({ saved, api: { queries: { ...statuses.map((status) => ({ status })) } } });
+const buildQuery = (status) => (status === 'refreshing' ? { status: 'pending', data: {} } : { status });
+
+const buildState = (statuses) => ({ saved, api: { queries: { ...statuses.map(buildQuery) } } });
 
 function subscribeToReads(initialStatuses) {
   const store = createStore(
@@ -47,6 +49,18 @@ test('a later response does not extend the batch window', () => {
   setStatuses(['fulfilled', 'fulfilled', 'pending']);
   jest.advanceTimersByTime(1);
   expect(listener).toHaveBeenCalledTimes(1);
+});
+
+test('a first response does not wait for a refresh', () => {
+  const { listener, setStatuses } = subscribeToReads(['pending', 'refreshing']);
+  setStatuses(['fulfilled', 'refreshing']);
+  expect(listener).toHaveBeenCalledTimes(1);
+});
+
+test('a refreshed response waits for another refresh', () => {
+  const { listener, setStatuses } = subscribeToReads(['refreshing', 'refreshing']);
+  setStatuses(['fulfilled', 'refreshing']);
+  expect(listener).not.toHaveBeenCalled();
 });
 
 test('the start of a read is reported at once while another is pending', () => {

@@ -7,22 +7,22 @@ import { hrefOf } from '../navigation';
 import { useCan } from '../records/changing';
 import { useAsAt, useMoment, useRecordPath } from '../records/moment';
 import { usePeople } from '../records/people';
-import { useList, useSignedIn } from '../sync';
+import { type ReadArguments, useList, useSignedIn } from '../sync';
 import { Button, Failed, ListItem, Loading, RuledList, Section, Text } from '../ui';
 import { DueBadge } from './DueBadge';
+
+export function useLinkedTasksRead(register: { name: string }, recordId: string): ReadArguments {
+  const isLinkable = register.name in subjectNames;
+  return [isLinkable ? '/tasks' : null, { linkedId: recordId, sort: '-dueDate', limit: 10, asAt: useAsAt() }];
+}
 
 /** The tasks that point at a record. Staff see only their own, so they are never told that there are none. */
 export function LinkedTasks({ register, record }: { register: { name: string }; record: BaseRecord }) {
   const [moment, pathOf, can] = [useMoment(), useRecordPath(), useCan(tasks, record)];
   const [{ user }, { nameOf }] = [useSignedIn(), usePeople()];
-  const linkable = register.name in subjectNames;
-  const list = useList<Task>(linkable ? '/tasks' : null, {
-    linkedId: record.id,
-    sort: '-dueDate',
-    limit: 10,
-    asAt: useAsAt(),
-  });
-  if (!linkable || (list.items.length === 0 && !seesRestricted(user))) return null;
+  const [path, params] = useLinkedTasksRead(register, record.id);
+  const list = useList<Task>(path, params);
+  if (path === null || (list.items.length === 0 && !seesRestricted(user))) return null;
   const newTask = hrefOf('/tasks/new', { linkedType: register.name, linkedId: record.id });
   return (
     <Section

@@ -7,11 +7,13 @@ import { type Task, tasks } from '@compliance/domain/tasks/task';
 import { Countdown } from '../deadlines/Countdown';
 import { DutyActions } from '../deadlines/DutyActions';
 import { useDutyIncident } from '../deadlines/useDutyIncident';
-import { RecordFacts, RecordLayout, RecordLink, useMoment, WithRecord } from '../records';
+import { RecordFacts, RecordLayout, RecordLink, useMoment, WithRecordDetail } from '../records';
 import { DueBadge } from './DueBadge';
 import { MarkDone } from './MarkDone';
 
-export const TaskDetail = () => <WithRecord register={tasks}>{(task) => <Detail task={task} />}</WithRecord>;
+export const TaskDetail = () => (
+  <WithRecordDetail register={tasks}>{(task) => <Detail task={task} />}</WithRecordDetail>
+);
 
 const wordReminder = (days: number) =>
   `9:00 am, ${days === 0 ? 'on' : `${counted(days, { one: 'day', many: 'days' })} before`} the due date`;

@@ -19,7 +19,7 @@ export { useExplain } from './host';
 export { Icon, type IconShape } from './Icon';
 export { InlineLink, Link } from './Link';
 export { ListItem, type ListItemProps } from './ListItem';
-export { Columns, Grid, Row, Rule, RuledList, Section, Stack } from './layout';
+export { Columns, Grid, Row, Rule, RuledList, Section, Stack, useHasSideColumn } from './layout';
 export { Notice } from './Notice';
 export { type Option, optionsOf, toggled, yesOrNo } from './options';
 export { Progress } from './Progress';

@@ -133,10 +133,13 @@ export function Grid({ min, gap = 16, children }: { min: number; gap?: Space; ch
 
 const roomForTwoColumns = 1120;
 
+/** Whether `Columns` puts its `side` beside the main content. */
+export const useHasSideColumn = () => useRoom() >= roomForTwoColumns;
+
 /** Main content with a narrower column beside it, or under it where there is no room. */
 export function Columns({ side, children }: { side: ReactNode; children: ReactNode }) {
   const styles = useStyles();
-  const beside = useRoom() >= roomForTwoColumns;
+  const beside = useHasSideColumn();
   return (
     <Stack gap={32} style={beside && flexStyles.row}>
       <Stack gap={32} grow={beside}>

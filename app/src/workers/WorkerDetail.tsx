@@ -2,7 +2,7 @@ import type { ShownWorker } from '@compliance/domain/screening/standing';
 import { formatDay } from '@compliance/domain/time/format';
 import { workers } from '@compliance/domain/workers/worker';
 import { SaveAsPdf } from '../exports/downloads';
-import { RecordFacts, RecordLayout, WithRecord } from '../records';
+import { RecordFacts, RecordLayout, WithRecordDetail } from '../records';
 import { Bars } from '../screening/Bars';
 import { ScreeningSection } from '../screening/ScreeningSection';
 import { useSignedIn } from '../sync';
@@ -15,7 +15,7 @@ import { WorkerBadges } from './WorkerBadges';
 export function WorkerDetail() {
   const { user } = useSignedIn();
   return (
-    <WithRecord register={workers}>
+    <WithRecordDetail register={workers}>
       {(worker) => (
         <RecordLayout
           register={workers}
@@ -29,7 +29,7 @@ export function WorkerDetail() {
           <WorkerSections worker={worker} />
         </RecordLayout>
       )}
-    </WithRecord>
+    </WithRecordDetail>
   );
 }
 
