@@ -11,7 +11,8 @@
     <meta name="theme-color" content="#141318" media="(prefers-color-scheme: dark)" />
     <meta name="robots" content="noindex" />
     <title>Provider Compliance</title>
-    <link rel="icon" href="/icon.svg" type="image/svg+xml" />
+    <!-- Not an SVG, which Chromium would parse and render again on each navigation. -->
+    <link rel="icon" href="/icon-48.png" type="image/png" />
     <link rel="apple-touch-icon" href="/icon-square.png" />
     <link rel="stylesheet" href="/device/browser/page.css" />
     <script type="module" src="/browser.tsx"></script>
