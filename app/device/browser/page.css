@@ -71,6 +71,11 @@ body {
   content-visibility: hidden;
 }
 
+/* A list's unchanged rows are not painted again when others are added. Containment would clip a focus ring. */
+[data-row-index]:not(:focus-within) {
+  contain: layout paint;
+}
+
 .date-picker {
   box-sizing: border-box;
   max-width: 100%;

@@ -19,6 +19,7 @@ import {
   useRoom,
   useScreenPadding,
   useStableCallback,
+  useTheme,
 } from '../../ui';
 import { GroupHeading } from './groups';
 import { type EstimatedHeights, getScrollState } from './scrollState';
@@ -111,6 +112,7 @@ export function EndlessList<T extends { id: string }>({
   onEndReached,
 }: EndlessListProps<T>) {
   const [routeKey, isDesk, padding] = [useRoute().key, useDesk(), useScreenPadding()];
+  const theme = useTheme();
   const [scrollState] = useState(() => getScrollState(routeKey, isDesk, estimatedHeights));
   const [initialOffset] = useState({ x: 0, y: scrollState.offset });
   const scrollView = useRef<ComponentRef<typeof ScrollView>>(null);
@@ -178,6 +180,8 @@ export function EndlessList<T extends { id: string }>({
       contentContainerStyle={[
         padding,
         styles.end,
+        // On a transparent background, Chromium gives each row a compositor layer of its own.
+        browserProps({ backgroundColor: theme.page }),
         heldOffset > 0 && { minHeight: heldOffset + rowWindow.viewportHeight },
       ]}
       contentOffset={initialOffset}
