@@ -283,3 +283,12 @@ test('on a shared phone, a report written while signed out waits for its own aut
   await page.goto('/app/incidents/new');
   await expect(box(page, 'What happened')).toHaveValue('Begun while signed out.');
 });
+
+test('a report form that was only looked at leaves no draft', async ({ page, provider }) => {
+  await signIn(page, provider.staff, '/incidents/new');
+  await expect(page.getByLabel('People involved')).toBeVisible();
+  await link(page, 'Back').click();
+  await link(page, 'New').click();
+  await expect(page.getByLabel('People involved')).toBeVisible();
+  await expect(page.getByText('This is your unsent draft')).toBeHidden();
+});

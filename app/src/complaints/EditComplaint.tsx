@@ -8,9 +8,10 @@ export const EditComplaint = () => (
   <WithRecord register={complaints}>
     {(complaint) => (
       <RecordForm register={complaints} input={complaintEdit} record={complaint} start={{ reason: '' }}>
-        <ComplaintQuestions />
-        {complaint.resolution !== null && <LongTextField name="resolution" label="Resolution" />}
-        <TextField name="reason" label="Reason for the change" hint="It is kept in the history." optional />
+        <ComplaintQuestions>
+          {complaint.resolution !== null && <LongTextField name="resolution" label="Resolution" />}
+          <TextField name="reason" label="Reason for the change" hint="It is kept in the history." optional />
+        </ComplaintQuestions>
       </RecordForm>
     )}
   </WithRecord>

@@ -2,13 +2,14 @@ import type { KeyDates, OverdueList } from '@compliance/domain/dashboard/dashboa
 import { disclaimer } from '@compliance/domain/disclaimer';
 import { incidents } from '@compliance/domain/incidents/incident';
 import { may } from '@compliance/domain/records/access';
+import type { Task } from '@compliance/domain/tasks/task';
 import { formatWeekday } from '@compliance/domain/time/format';
 import MessageSquare from 'lucide-react-native/icons/message-square';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { FirstSteps, useUnfinishedFirstSteps } from '../readiness/FirstSteps';
 import { useMoment } from '../records/moment';
 import { UnsentReports } from '../reports/UnsentReports';
-import { useGet, useSignedIn } from '../sync';
+import { type Got, useGet, useSignedIn } from '../sync';
 import { Button, Deferred, Grid, Notice, Screen, sizes, Text, useDesk, useRoom } from '../ui';
 import { Counts } from './Counts';
 import { Deadlines, useDeadlines } from './Deadlines';
@@ -24,15 +25,10 @@ export function Dashboard() {
   const large = !isDesk || isStaff;
   const canPinDisclaimer = useRoom() >= sizes.desk;
   const deadlines = useDeadlines();
-  const queues = useQueues();
   const firstStepsDone = useUnfinishedFirstSteps();
   const areQueuesInViewport = isStaff || (isDesk && !firstStepsDone);
   // A response that release 0.1.0 saved on the device has no `overdue`.
   const keyDates = useGet<KeyDates & { overdue?: OverdueList[] }>('/dashboard/key-dates');
-  const shownTaskPaths = [
-    ...deadlines.items.map(({ id }) => `/tasks/${id}`),
-    ...queues.flatMap(({ rows }) => rows.map(({ to }) => to)).filter((path) => path.startsWith('/tasks/')),
-  ];
   const reporting = [
     <Button
       key="incident"
@@ -62,10 +58,7 @@ export function Dashboard() {
         {!isStaff && <Counts />}
         <Overdue lists={keyDates.data?.overdue ?? []} />
         <Deferred isUrgent={areQueuesInViewport}>
-          <Grid min={340} gap={32}>
-            {worksHere && <Waiting queues={queues} />}
-            <KeyDateList query={keyDates} omittedPaths={shownTaskPaths} />
-          </Grid>
+          <QueuesAndKeyDates hasQueues={worksHere} keyDates={keyDates} deadlines={deadlines.items} />
         </Deferred>
         {isStaff && <Counts />}
         {!canPinDisclaimer && (
@@ -76,5 +69,27 @@ export function Dashboard() {
       </Screen>
       {canPinDisclaimer && <PinnedDisclaimer />}
     </>
+  );
+}
+
+interface QueuesAndKeyDatesProps {
+  hasQueues: boolean;
+  keyDates: Got<KeyDates>;
+  /** The tasks that are already shown above. */
+  deadlines: readonly Task[];
+}
+
+/** A separate component, so that the queues' many reads neither delay the top of the dashboard nor render it again. */
+function QueuesAndKeyDates({ hasQueues, keyDates, deadlines }: QueuesAndKeyDatesProps) {
+  const queues = useQueues();
+  const shownTaskPaths = [
+    ...deadlines.map(({ id }) => `/tasks/${id}`),
+    ...queues.flatMap(({ rows }) => rows.map(({ to }) => to)).filter((path) => path.startsWith('/tasks/')),
+  ];
+  return (
+    <Grid min={340} gap={32}>
+      {hasQueues && <Waiting queues={queues} />}
+      <KeyDateList query={keyDates} omittedPaths={shownTaskPaths} />
+    </Grid>
   );
 }

@@ -11,8 +11,9 @@ export function EditIncident() {
     <WithRecord register={incidents}>
       {(incident) => (
         <RecordForm register={incidents} input={incidentEdit} record={incident} start={{ reason: '' }}>
-          <IncidentQuestions lists={organisation} />
-          <ReasonField incident={incident} />
+          <IncidentQuestions lists={organisation}>
+            <ReasonField incident={incident} />
+          </IncidentQuestions>
         </RecordForm>
       )}
     </WithRecord>

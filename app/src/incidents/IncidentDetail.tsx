@@ -21,7 +21,7 @@ import {
   StepButton,
 } from '../records/report';
 import { useSignedIn } from '../sync';
-import { Button, Notice, Section, SheetButton } from '../ui';
+import { Button, DeferredOnPhone, Notice, Section, SheetButton } from '../ui';
 import { ReportableBadge } from './ReportableBadge';
 import { Review, wordBlanks } from './Review';
 
@@ -77,8 +77,10 @@ function Detail({ incident }: { incident: Incident }) {
         />
       </Section>
       <FollowUps {...shown} />
-      {oversees && <Review incident={incident} />}
-      <Notes {...shown} />
+      <DeferredOnPhone>
+        {oversees && <Review incident={incident} />}
+        <Notes {...shown} />
+      </DeferredOnPhone>
     </RecordLayout>
   );
 }

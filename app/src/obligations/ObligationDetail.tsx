@@ -7,7 +7,17 @@ import { GapList } from '../readiness/GapList';
 import { RecordFacts, RecordLayout, useAsAt, useCan, useChange, WithRecordDetail } from '../records';
 import { AboutStandard } from '../standards/AboutStandard';
 import { type ReadArguments, useGet } from '../sync';
-import { Form, Loaded, optionsOf, RadiosField, Section, SheetButton, useAnnouncer, useInputForm } from '../ui';
+import {
+  DeferredOnPhone,
+  Form,
+  Loaded,
+  optionsOf,
+  RadiosField,
+  Section,
+  SheetButton,
+  useAnnouncer,
+  useInputForm,
+} from '../ui';
 import { LinkedPolicies, LinkedRisks } from './links';
 import { ObligationStatus } from './ObligationStatus';
 
@@ -44,11 +54,13 @@ function Detail({ obligation }: { obligation: Obligation }) {
         </Section>
       )}
       <RecordDocuments register={obligations} record={obligation} field="evidenceIds" existing expiry />
-      <Loaded query={readiness}>
-        {({ policies }) => <LinkedPolicies obligation={obligation} versions={policies} />}
-      </Loaded>
-      <LinkedRisks obligation={obligation} />
-      <AboutStandard id={obligation.standardId} />
+      <DeferredOnPhone>
+        <Loaded query={readiness}>
+          {({ policies }) => <LinkedPolicies obligation={obligation} versions={policies} />}
+        </Loaded>
+        <LinkedRisks obligation={obligation} />
+        <AboutStandard id={obligation.standardId} />
+      </DeferredOnPhone>
     </RecordLayout>
   );
 }

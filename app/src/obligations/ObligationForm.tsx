@@ -4,7 +4,7 @@ import { standardModules } from '@compliance/domain/standards/standards';
 import { AttachmentsField } from '../documents';
 import { RecordForm, WithRecord } from '../records';
 import { useSignedIn } from '../sync';
-import { LongTextField, optionsOf, RadiosField, SuggestField, TextField } from '../ui';
+import { Deferred, LongTextField, optionsOf, RadiosField, SuggestField, TextField } from '../ui';
 import { useModules } from './modules';
 import { OwnerFields } from './OwnerFields';
 
@@ -34,8 +34,10 @@ function ObligationForm({ obligation }: { obligation?: Obligation }) {
       <LongTextField name="requirement" label="Requirement" />
       <TextField name="title" label="Title" optional hint="Lists show this in place of the start of the requirement." />
       <RadiosField name="status" label="Status" options={optionsOf(obligationStatuses)} />
-      <OwnerFields />
-      <AttachmentsField name="evidenceIds" label="Evidence" optional existing expiry />
+      <Deferred>
+        <OwnerFields />
+        <AttachmentsField name="evidenceIds" label="Evidence" optional existing expiry />
+      </Deferred>
     </RecordForm>
   );
 }

@@ -11,7 +11,7 @@ import { OverdueBadge } from '../obligations/ReviewDate';
 import { ReviewDueNotice } from '../obligations/ReviewDueNotice';
 import { RecordFacts, RecordLayout, useAsAt, useCan, useMoment, useRecordPath, WithRecordDetail } from '../records';
 import { useGet, useSignedIn } from '../sync';
-import { Button, ListItem, Loaded, Notice, RuledList, Section } from '../ui';
+import { Button, DeferredOnPhone, ListItem, Loaded, Notice, RuledList, Section } from '../ui';
 import { OwnReading, PolicyStatus } from './badges';
 import { Readers } from './Readers';
 import { Acknowledge, Approve, Retire, SendBack, Submit } from './steps';
@@ -106,8 +106,10 @@ function Detail({ policy }: { policy: Policy & Partial<PolicyForViewer> }) {
           ]}
         />
       </Section>
-      {oversees && !unapproved && <Readers policy={policy} />}
-      {oversees && <LinkedObligations from={policy} field="policyIds" id={policy.seriesId} />}
+      <DeferredOnPhone>
+        {oversees && !unapproved && <Readers policy={policy} />}
+        {oversees && <LinkedObligations from={policy} field="policyIds" id={policy.seriesId} />}
+      </DeferredOnPhone>
     </RecordLayout>
   );
 }

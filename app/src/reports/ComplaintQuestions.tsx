@@ -1,8 +1,8 @@
 import { channels, complainantKinds } from '@compliance/domain/complaints/complaint';
-import type { ReactNode } from 'react';
-import { DateTimeField, LongTextField, optionsOf, RadiosField, SuggestField, TextField } from '../ui';
+import { DateTimeField, Deferred, LongTextField, optionsOf, RadiosField, SuggestField, TextField } from '../ui';
+import type { QuestionsProps } from './IncidentQuestions';
 
-export function ComplaintQuestions({ attachments }: { attachments?: ReactNode }) {
+export function ComplaintQuestions({ attachments, children }: Omit<QuestionsProps, 'lists'>) {
   return (
     <>
       <LongTextField name="summary" label="Summary" hint="What the complaint is about, in their words where you can." />
@@ -22,9 +22,12 @@ export function ComplaintQuestions({ attachments }: { attachments?: ReactNode })
         autoComplete="off"
         optional
       />
-      <TextField name="complainantContact" label="Complainant's contact details" autoComplete="off" optional />
-      <DateTimeField name="receivedAt" label="Received" />
-      {attachments}
+      <Deferred>
+        <TextField name="complainantContact" label="Complainant's contact details" autoComplete="off" optional />
+        <DateTimeField name="receivedAt" label="Received" />
+        {attachments}
+        {children}
+      </Deferred>
     </>
   );
 }

@@ -7,6 +7,7 @@ import {
   browserProps,
   type ControlProps,
   DateTimeField,
+  Deferred,
   LongTextField,
   optionsOf,
   RadiosControl,
@@ -19,7 +20,14 @@ import {
 
 export type OwnLists = Pick<Organisation, 'sites' | 'incidentTypes'>;
 
-export function IncidentQuestions({ lists, attachments }: { lists: OwnLists; attachments?: ReactNode }) {
+export interface QuestionsProps {
+  lists: OwnLists;
+  attachments?: ReactNode;
+  /** Further fields, after the last question. */
+  children?: ReactNode;
+}
+
+export function IncidentQuestions({ lists, attachments, children }: QuestionsProps) {
   return (
     <>
       <LongTextField name="description" label="What happened" />
@@ -32,10 +40,13 @@ export function IncidentQuestions({ lists, attachments }: { lists: OwnLists; att
         optional
       />
       {attachments}
-      <SuggestField name="type" label="Type" suggestions={lists.incidentTypes} />
-      <ReportableField name="reportable" />
-      <DateTimeField name="occurredAt" label="Date and time" />
-      <TextField name="peopleInvolved" label="People involved" hint="Use initials only, such as R.V." optional />
+      <Deferred>
+        <SuggestField name="type" label="Type" suggestions={lists.incidentTypes} />
+        <ReportableField name="reportable" />
+        <DateTimeField name="occurredAt" label="Date and time" />
+        <TextField name="peopleInvolved" label="People involved" hint="Use initials only, such as R.V." optional />
+        {children}
+      </Deferred>
     </>
   );
 }

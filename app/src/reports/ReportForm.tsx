@@ -148,8 +148,9 @@ function OpenForm({
           }
         />
       )}
-      <Fields lists={lists} attachments={attachments} />
-      <ConcernsQuestion people={people} />
+      <Fields lists={lists} attachments={attachments}>
+        <ConcernsQuestion people={people} />
+      </Fields>
       {failed && (
         <Notice urgent tone="warning" title="This draft is not saved">
           The device has no room. Free some space before you leave this screen.

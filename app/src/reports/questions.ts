@@ -1,11 +1,11 @@
 import { complaintInput } from '@compliance/domain/complaints/inputs';
 import { incidentInput } from '@compliance/domain/incidents/inputs';
 import type { Instant } from '@compliance/domain/time/dates';
-import type { ComponentType, ReactNode } from 'react';
+import type { ComponentType } from 'react';
 import type { Schema } from 'yup';
 import type { ReportRegister } from '../sync';
 import { ComplaintQuestions } from './ComplaintQuestions';
-import { IncidentQuestions, type OwnLists } from './IncidentQuestions';
+import { IncidentQuestions, type QuestionsProps } from './IncidentQuestions';
 
 type Values = Record<string, unknown>;
 
@@ -15,7 +15,7 @@ interface Questions {
   blank(now: Instant): Values;
   /** The message for each required field that is left blank. */
   blankMessages: Record<string, string>;
-  Fields: ComponentType<{ lists: OwnLists; attachments: ReactNode }>;
+  Fields: ComponentType<QuestionsProps>;
 }
 
 export const questionsFor: Readonly<Record<ReportRegister, Questions>> = {

@@ -7,7 +7,7 @@ import { useWatch } from 'react-hook-form';
 import { OwnerFields } from '../obligations/OwnerFields';
 import { RecordForm, WithRecord } from '../records';
 import { useSignedIn } from '../sync';
-import { Grid, LongTextField, Notice, RadiosField, SuggestField, TextField, useAnnouncer } from '../ui';
+import { Deferred, Grid, LongTextField, Notice, RadiosField, SuggestField, TextField, useAnnouncer } from '../ui';
 import { levelTones } from './badges';
 import { consequenceSteps, likelihoodSteps } from './scales';
 
@@ -31,13 +31,15 @@ function RiskForm({ risk }: { risk?: Risk }) {
         <RadiosField name="consequence" label="Consequence" options={consequenceSteps} />
       </Grid>
       <LiveRating />
-      <LongTextField
-        name="controls"
-        label="Controls"
-        optional
-        hint="What is in place to prevent it or limit the harm."
-      />
-      <OwnerFields />
+      <Deferred>
+        <LongTextField
+          name="controls"
+          label="Controls"
+          optional
+          hint="What is in place to prevent it or limit the harm."
+        />
+        <OwnerFields />
+      </Deferred>
     </RecordForm>
   );
 }

@@ -1,5 +1,5 @@
 import { type ReactNode, useDeferredValue, useEffect, useState } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useDesk } from './theme';
 
 /** Returns `value` as it was in the last painted frame, or `initialValue` before the first. */
@@ -23,12 +23,17 @@ export function AfterPaint({ placeholder, children }: { placeholder: ReactNode; 
   return usePaintedValue(true, false) ? children : placeholder;
 }
 
+/** As tall as the window, so that what follows it does not show for a frame and then move. */
+function DeferredPlaceholder() {
+  return <View aria-busy style={{ height: useWindowDimensions().height }} />;
+}
+
 /**
  * For content that starts outside the viewport. Unless `isUrgent`, it is rendered as a transition, after whatever mounts
  * with it has been painted.
  */
 export function Deferred({ isUrgent = false, children }: { isUrgent?: boolean; children: ReactNode }) {
-  return useDeferredPaintedValue(true, isUrgent) ? children : <View aria-busy />;
+  return useDeferredPaintedValue(true, isUrgent) ? children : <DeferredPlaceholder />;
 }
 
 /** For content that is in a desk's viewport, but starts below a phone's. */

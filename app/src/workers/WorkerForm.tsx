@@ -4,7 +4,7 @@ import { personnel } from '@compliance/domain/users/roles';
 import { detailFields, workers } from '@compliance/domain/workers/worker';
 import { usePositionTitles } from '../positions/titles';
 import { PersonField, RecordForm, WithRecord } from '../records';
-import { DateField, EmailField, Heading, SuggestField, TextField } from '../ui';
+import { DateField, Deferred, EmailField, Heading, SuggestField, TextField } from '../ui';
 import { KindsField } from './KindsField';
 
 const detailsInput = input({ ...detailFields, ...pick(workers.own, ['notRequired']) });
@@ -60,16 +60,18 @@ const WorkerFields = ({ worker }: { worker?: ShownWorker }) => (
       />
     )}
     <Heading>Personal details</Heading>
-    <DateField name="dateOfBirth" label="Date of birth" optional />
-    <TextField name="address" label="Address" optional autoComplete="off" />
-    <TextField name="phone" label="Phone" optional inputMode="tel" autoComplete="off" />
-    <EmailField name="email" label="E-mail address" optional autoComplete="off" />
-    <TextField
-      name="suppliedBy"
-      label="Supplied by"
-      optional
-      hint="The agency or other business, if you do not engage them directly."
-    />
-    <TextField name="secondaryEmployment" label="Secondary employment" optional />
+    <Deferred>
+      <DateField name="dateOfBirth" label="Date of birth" optional />
+      <TextField name="address" label="Address" optional autoComplete="off" />
+      <TextField name="phone" label="Phone" optional inputMode="tel" autoComplete="off" />
+      <EmailField name="email" label="E-mail address" optional autoComplete="off" />
+      <TextField
+        name="suppliedBy"
+        label="Supplied by"
+        optional
+        hint="The agency or other business, if you do not engage them directly."
+      />
+      <TextField name="secondaryEmployment" label="Secondary employment" optional />
+    </Deferred>
   </>
 );
