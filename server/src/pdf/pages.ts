@@ -24,6 +24,8 @@ export interface RowLook {
   /** Runs at the top of each new page that the row goes on to. */
   onNewPage?(): void;
   within?: Element;
+  /** Replaces `keptTogether` for this row. */
+  maxUnsplitHeight?: number;
 }
 
 const leading = 1.45;
@@ -99,9 +101,12 @@ export class Pages {
     return { x, width, tag, lines };
   }
 
-  row(columns: readonly Column[], { padding = 0, behind, onNewPage, within }: RowLook = {}): void {
+  row(
+    columns: readonly Column[],
+    { padding = 0, behind, onNewPage, within, maxUnsplitHeight = keptTogether }: RowLook = {},
+  ): void {
     const [lineHeight, count, whole] = [lineHeightOf(columns), lineCountOf(columns), heightOf(columns, padding)];
-    if (this.need(whole > keptTogether ? lineHeight * 3 + padding * 2 : whole)) onNewPage?.();
+    if (this.need(whole > maxUnsplitHeight ? lineHeight * 3 + padding * 2 : whole)) onNewPage?.();
     const elements = columns.map(({ tag }) => this.element(tag, within));
     for (let done = 0; done < count;) {
       if (done > 0) {

@@ -82,3 +82,10 @@ test('a drawing is made once, in a box of its own, and is described for screen r
   expect(draw.mock.calls).toMatchObject([[{}, { height: 200 }]]);
   expect(pdf.toString('latin1')).toContain('/Alt (A chart)');
 });
+
+test('a table row of ten lines is not split between pages', async () => {
+  const cell = ['Start', ...Array(8).fill('Middle'), 'End'];
+  const pages = await pagesOf(await renderPdf(about, [table(['Credentials'], Array(12).fill([cell]))]));
+  const countWord = (word) => pages.map((page) => page.split(word).length - 1);
+  expect(countWord('End')).toEqual(countWord('Start'));
+});

@@ -1,5 +1,6 @@
-import type { Block, Box, Cell, TextStyle } from './blocks';
+import { type Block, type Box, type Cell, phrasesOf, type TextStyle } from './blocks';
 import { colours } from './colours';
+import { allocateColumnWidths } from './column-widths';
 import { body, heightOf, keptTogether, type Pages } from './pages';
 
 const cellStyle: TextStyle = { size: 8.5 };
@@ -7,6 +8,9 @@ const headStyle: TextStyle = { size: 8, bold: true, colour: 'quiet' };
 const inset = 5;
 const padding = 4;
 const labelWidth = 135;
+
+/** Twelve lines, enough for a worker's credentials. */
+const maxUnsplitRowHeight = 160;
 
 const ruleBelow = (doc: PDFKit.PDFDocument, { x, y, width, height }: Box) =>
   doc.rect(x, y + height - 0.25, width, 0.5).fill(colours.rule);
@@ -31,18 +35,10 @@ function layOutRow(
   });
 }
 
-/** Narrow columns get all that they want, and the wide ones share what is left. */
-function shareOut(wanted: readonly number[]): number[] {
-  const widths = [...wanted];
-  let left = body.width;
-  const narrowestFirst = [...wanted.entries()].sort(([, a], [, b]) => a - b);
-  for (const [place, [index, want]] of narrowestFirst.entries()) {
-    const width = Math.min(want, left / (wanted.length - place));
-    widths[index] = width;
-    left -= width;
-  }
-  return widths.map((width) => width + (left * width) / (body.width - left));
-}
+const findLongestWord = (cell: Cell, initialWord: string) =>
+  phrasesOf(cell)
+    .flatMap(({ text }) => text.split(/\s/))
+    .reduce((longest, word) => (word.length > longest.length ? word : longest), initialWord);
 
 type TableBlock = Block & { kind: 'table' };
 
@@ -54,16 +50,24 @@ function* measureColumnWidths(pages: Pages, { head, rows, columns }: TableBlock)
   }
   const measureCell = (cell: Cell, style: TextStyle) =>
     pages.column(cell, style).lines.reduce((max, line) => Math.max(max, line.width), 0) + inset * 2 + 1;
-  const preferredWidths = head.map((label) =>
-    Math.max(measureCell(label.split(' '), headStyle), measureCell(label, headStyle) * 0.7),
-  );
+  const cellWidths = head.map((): number[] => []);
+  const longestWords = head.map(() => '');
   for (const row of rows) {
     for (const [index, cell] of row.entries()) {
-      preferredWidths[index] = Math.max(preferredWidths[index] ?? 0, measureCell(cell, cellStyle));
+      cellWidths[index]?.push(phrasesOf(cell).some(({ text }) => text) ? measureCell(cell, cellStyle) : 0);
+      longestWords[index] = findLongestWord(cell, longestWords[index] ?? '');
     }
     yield;
   }
-  return shareOut(preferredWidths);
+  const measurements = head.map((label, index) => ({
+    minWidth: Math.max(
+      measureCell(label.split(' '), headStyle),
+      measureCell(label, headStyle) * 0.7,
+      measureCell(longestWords[index] ?? '', cellStyle),
+    ),
+    cellWidths: cellWidths[index] ?? [],
+  }));
+  return allocateColumnWidths(measurements, body.width);
 }
 
 export function* drawTable(pages: Pages, block: TableBlock): Generator<void> {
@@ -81,12 +85,14 @@ export function* drawTable(pages: Pages, block: TableBlock): Generator<void> {
     within?.end();
   };
   drawHead();
-  for (const row of rows) {
+  for (const [index, row] of rows.entries()) {
     const within = pages.element('TR', table);
     pages.row(layOutRow(pages, layout, row, cellStyle, ['TD']), {
       padding,
       behind: ruleBelow,
       onNewPage: drawHead,
+      // The first row stays with the head, below which only `keptTogether` is reserved.
+      maxUnsplitHeight: index === 0 ? keptTogether : maxUnsplitRowHeight,
       within,
     });
     within?.end();
