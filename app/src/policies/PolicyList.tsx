@@ -55,12 +55,17 @@ export function PolicyList() {
         oversees && 'nextReviewDate',
       ]}
       columns={[
-        { key: 'title', flex: 3 },
+        { key: 'title', flex: 2.6 },
         { key: 'version', width: 100 },
-        oversees && { key: 'status', flex: 1.4, cell: (policy) => <PolicyStatus policy={policy} /> },
+        oversees && { key: 'status', width: 148, cell: (policy) => <PolicyStatus policy={policy} /> },
         { key: 'nextReviewDate', flex: 1.6, cell: (policy) => <ReviewDate {...review(policy)} /> },
-        oversees && { key: 'readership', title: 'Acknowledged by', flex: 1.4, cell: acknowledgedBy },
-        can('acknowledge') && { key: 'own', title: 'You', flex: 1.4, cell: (policy) => <OwnReading policy={policy} /> },
+        oversees && { key: 'readership', title: 'Acknowledged by', flex: 1.6, cell: acknowledgedBy },
+        can('acknowledge') && {
+          key: 'own',
+          title: 'You',
+          width: 156,
+          cell: (policy) => <OwnReading policy={policy} />,
+        },
       ]}
       item={(policy) => ({
         title: policy.title,
