@@ -164,7 +164,7 @@ export interface ImportProfile {
   /** Fields that a column can be mapped to, but that only `deriveValues` reads. They replace fields of the same name. */
   virtualFields?: Fields;
   omittedFields?: readonly string[];
-  /** Link fields to resolve. Other links are stored as text. */
+  /** The registers that `ImportContext.links` must hold. Links to any other are stored as text. */
   linkedRegisters?: readonly string[];
   /** The registers whose records `idsByExportedId` must hold. */
   restoredLinkRegisters?: readonly string[];

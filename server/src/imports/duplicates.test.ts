@@ -28,3 +28,13 @@ describe('a record that was imported without a reference', () => {
     expect(await listStatusesOnReimport(['R1,Fire,1,2', 'R2,Fire,1,2'])).toEqual(['duplicate', 'ready']);
   });
 });
+
+test.each([
+  ['Risk Management', 1],
+  ['2.2 Risk management', 1],
+  ['Fire safety', 0],
+])('an obligation titled "%s" has %i notice of a loaded standard', async (title, expectedCount) => {
+  const { rows } = await previewFile('obligations', `Module,Title,Requirement\nCore,${title},Keep a register`);
+  const notices = rows[0].notices.filter(({ message }) => message.includes('"2.2 Risk management" is already here'));
+  expect(notices).toHaveLength(expectedCount);
+});

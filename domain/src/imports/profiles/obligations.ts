@@ -1,6 +1,8 @@
 import { obligationStatuses } from '../../obligations/obligation';
+import { memoiseByIdentity } from '../../records/memoise';
 import { standardModules } from '../../standards/standards';
-import type { ImportProfile } from '../profile';
+import type { Draft, ImportContext, ImportProfile } from '../profile';
+import { normaliseText, quoteCell } from '../text';
 import { copyIfMissing, isProseColumn, ownerHints, reviewDateHints } from './shared';
 import {
   closedFlagHints,
@@ -12,11 +14,32 @@ import {
   statusHeadings,
 } from './status';
 
+/** Maps each normalised alias of a stored obligation to its label. */
+const getLabelIndex = memoiseByIdentity(({ links }: ImportContext) => {
+  const index = new Map<string, string>();
+  for (const { label, aliases } of links.obligations ?? []) {
+    for (const alias of [label, ...aliases]) index.set(normaliseText(alias), label);
+  }
+  return index;
+});
+
+/** A provider's own sheet often lists the Practice Standards that it has already loaded. */
+function noteExistingTitle(draft: Draft, context: ImportContext): void {
+  const title = normaliseText(draft.getText('title'));
+  const label = title && getLabelIndex(context).get(title);
+  if (label)
+    draft.addNotice(
+      'title',
+      `${quoteCell(label)} is already here. This row is saved beside it, unless you leave it out.`,
+    );
+}
+
 export const obligationProfile: ImportProfile = {
   subjectWords: 'obligation, compliance, ndis',
   identity: ['oldReference', 'number', 'title', 'requirement'],
   groupKeys: ['module', 'number', 'title'],
   sectionKey: 'module',
+  linkedRegisters: ['obligations'],
   virtualFields: statusFlagFields,
   hints: {
     module: {
@@ -65,10 +88,11 @@ export const obligationProfile: ImportProfile = {
     ownerId: ownerHints,
     reviewDate: reviewDateHints,
   },
-  deriveValues(draft) {
+  deriveValues(draft, context) {
     // The evidence is not `isClosed`, because a section such as "Archived" does not show that an obligation is met.
     draft.values.isMet = readClosedFlag(draft);
     deriveStatus(draft, obligationStatuses, 'not_started', { isMet: 'met' });
     copyIfMissing(draft, 'requirement', 'title');
+    noteExistingTitle(draft, context);
   },
 };
