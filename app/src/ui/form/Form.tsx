@@ -154,8 +154,10 @@ function ErrorSummary({ fieldNames }: { fieldNames: ReadonlySet<string> }) {
   useEffect(() => {
     if (submitCount > 0) moveFocus(summary.current);
   }, [submitCount, moveFocus]);
-  const fieldOrder = [...fieldNames];
-  const problems = problemsIn(errors).sort((a, b) => fieldOrder.indexOf(a.field) - fieldOrder.indexOf(b.field));
+  const problems = problemsIn(errors);
+  // A deferred field that has not mounted yet is not in `fieldNames`, and belongs after those that are.
+  const fieldOrder = ['root', ...fieldNames, ...problems.map(({ field }) => field)];
+  problems.sort((a, b) => fieldOrder.indexOf(a.field) - fieldOrder.indexOf(b.field));
   if (problems.length === 0) return null;
   return (
     <View ref={summary} collapsable={false} {...browserProps({ tabIndex: -1 })}>
