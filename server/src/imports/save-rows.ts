@@ -24,13 +24,13 @@ import type { Import } from './tables';
 type ChangeBatches = AsyncGenerator<Change<BaseRecord>[]>;
 
 /** The number of records in one `saveAll`, and so the longest that a commit occupies the main thread. */
-const saveBatchSize = 100;
+const saveBatchSize = 50;
 
 /** With its credentials and checklist, a worker takes about three times as long as another record. */
-const workerBatchSize = 34;
+const workerBatchSize = 20;
 
 /** Several queued batches keep the database busy while the main thread answers other requests. */
-const maxPendingSaveCount = 4;
+const maxPendingSaveCount = 6;
 
 function buildParticulars({ fileName, summary }: Import, lines: readonly number[]): Particulars {
   if (summary.isTransposed)
