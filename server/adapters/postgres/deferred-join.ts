@@ -9,6 +9,7 @@ import {
   buildScan,
   buildTidSource,
   buildValueCursorCondition,
+  getIdPaging,
   isLongRegister,
   listConjuncts,
   omitConjuncts,
@@ -77,12 +78,7 @@ function buildNonNullPage(register: Register, query: PageQuery, values: Values):
 /** Returns an expression for the ctids of a page of the rows that have no sort value, which are in the order of their ids. */
 function buildNullPage(register: Register, { where = everything, sort, after, limit }: PageQuery, values: Values) {
   const isNull = is(sort.field, null);
-  const query: PageQuery = {
-    where: and(where, isNull),
-    sort: { ...sort, field: 'id' },
-    after: after && [after[1], after[1]],
-    limit,
-  };
+  const query: PageQuery = { where: and(where, isNull), ...getIdPaging(sort, after), limit };
   return buildClusteredPage(register, query, [isNull, ...listRanges(query)], values);
 }
 

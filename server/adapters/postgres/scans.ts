@@ -15,6 +15,12 @@ export const omitConjuncts = <Q extends Query>(query: Q, omitted: readonly Filte
   where: and(...listConjuncts(query.where).filter((filter) => !omitted.includes(filter))),
 });
 
+/** Returns the sort and cursor by id that equal these among rows whose sort value is null. */
+export const getIdPaging = (sort: Sort, after: Position | undefined): { sort: Sort; after?: Position } => ({
+  sort: { ...sort, field: 'id' },
+  after: after && [after[1], after[1]],
+});
+
 /** Returns the condition for the rows that have a sort value and follow a position that has one. */
 export const buildValueCursorCondition = (collection: Collection, sort: Sort, [value, id]: Position, values: Values) =>
   `(${buildSortKey(collection, sort.field)}, t.id) ${sort.descending ? '<' : '>'} (${values.add(value)}, ${values.add(id)})`;

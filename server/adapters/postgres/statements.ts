@@ -4,7 +4,7 @@ import type { Query } from '../../src/ports/store';
 import { buildPastSource, type Values } from './conditions';
 import { buildDeferredJoinScan } from './deferred-join';
 import { columnOf } from './names';
-import { buildPaging, buildScan, listConjuncts } from './scans';
+import { buildPaging, buildScan, getIdPaging, listConjuncts } from './scans';
 import { buildSearchScan } from './search-scan';
 import { listIndexedFilters } from './word-index';
 
@@ -32,7 +32,7 @@ export const buildSelectItems = (collection: Collection, fields: readonly string
 function simplifySort(query: Query): Query {
   const { where, sort, after } = query;
   if (sort?.field !== 'deletedAt' || after?.[0] || !listConjuncts(where).includes(notDeleted)) return query;
-  return { ...query, sort: { ...sort, field: 'id' }, after: after && [after[1], after[1]] };
+  return { ...query, ...getIdPaging(sort, after) };
 }
 
 function buildCurrentRowScan(collection: Collection, query: Query, values: Values): string {
