@@ -12,7 +12,14 @@ import { getProfile } from './profiles';
 import { importableRegisters } from './registers';
 import { findSections, type Sections } from './sections';
 import type { ImportSettings } from './settings';
-import { joinSplitColumns, listSplitColumns, regroupParts, type SplitColumn, type Table } from './split-columns';
+import {
+  joinSplitColumns,
+  listSourceColumns,
+  listSplitColumns,
+  regroupParts,
+  type SplitColumn,
+  type Table,
+} from './split-columns';
 import { createTarget, isDateTarget, listTargets, type Target } from './targets';
 import { hasFraction } from './text';
 import { orientSheet } from './transposed';
@@ -122,7 +129,7 @@ function requireRegister(match: SheetMatch, register: Register, matcher: ColumnM
   if (match.dataRows.length === 0) throw new Problem(422, `This file has headings, but no ${many} below them.`);
 }
 
-const listSourceIndexes = (column: Column) => (column.parts ?? [column]).map(({ index }) => index);
+const listSourceIndexes = (column: Column) => listSourceColumns(column).map(({ index }) => index);
 
 /** Returns target keys by column index. Each part of a joined column has its own entry. */
 function applyColumnOverrides({ header, proposal }: SheetMatch, targets: readonly Target[], settings: ImportSettings) {

@@ -20,6 +20,7 @@ import { isUncertainMatch, listMappingNotices } from './mapping-notices';
 import { createRowParser, getFallback, type ParsedRow } from './record';
 import { formatOtherTableNotice, otherTableReason } from './sections';
 import type { Encoding, ImportSettings } from './settings';
+import { listSourceColumns } from './split-columns';
 import { isDateTarget } from './targets';
 import { truncate } from './text';
 
@@ -86,7 +87,7 @@ function describeMapping(mapping: Mapping, recordRows: readonly SheetRow[]) {
     isTransposed: sheet.transposition !== undefined,
     columns: header.columns
       .flatMap((column) =>
-        (column.parts ?? [column]).map((part) => ({
+        listSourceColumns(column).map((part) => ({
           index: part.index,
           heading: getColumnName(sheet, part),
           field: keysByColumn.get(column.index) ?? null,

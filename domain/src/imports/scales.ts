@@ -44,11 +44,12 @@ const getLegendText = (sheets: readonly Sheet[]) =>
  * code and name can be adjacent by chance.
  */
 export function findScale(ends: ScaleEnds, { heading, samples }: Column, sheets: readonly Sheet[]): Scale | undefined {
-  const legendText = getLegendText(sheets);
   // In a column of names, the number beside "Severe" is a record's likelihood and not a code.
   const candidates = scales.filter(({ codePattern }) =>
     hasFraction(samples, 0.3, (text) => text.search(codePattern) >= 0),
   );
+  if (candidates.length === 0) return undefined;
+  const legendText = getLegendText(sheets);
   const scale =
     candidates.find((candidate) => countDefinedEnds(heading, candidate, ends) > 0) ??
     candidates.find((candidate) => countDefinedEnds(legendText, candidate, ends) === 2);

@@ -16,6 +16,9 @@ export interface SplitColumn {
   formatPart?(part: Column, text: string): string;
 }
 
+/** The sheet's own columns behind `column`: its parts if it is joined, or else itself. */
+export const listSourceColumns = (column: Column) => column.parts ?? [column];
+
 /** A sheet's columns from one of them onwards. */
 type RemainingColumns = readonly [Column, ...Column[]];
 
