@@ -66,6 +66,19 @@ function weightByValues(target: Target, { heading, samples }: Column, { score, i
   return score * (0.55 + 0.45 * Math.min(1, fit / 0.8)) * specificity;
 }
 
+/** Prose such as "Quiet room opened" can contain a status word, but seldom starts with one. */
+function isDistinctiveChoice(target: Target, text: string): boolean {
+  if (isYesOrNo(text) || /^(\d+|low|medium|high)$/i.test(text) || !fitsTarget(target, text)) return false;
+  const words = text.split(' ', 3);
+  return target.key !== 'status' || words.length < 3 || fitsTarget(target, words.slice(0, 2).join(' '));
+}
+
+/** A heading that names a user who is not responsible for the record: "Raised by", "Approver". */
+const otherRolePattern =
+  /\b(by|from|author|creator|originator|reporter|request[eo]r|approv|review|verif|audit|assess|sign|witness|consult|inform|cc|support|backup|deputy|escalat|attend|present|mov|second|affect|harm|source|contact|participant|client|resident)/i;
+
+const isUserName = ({ matchOption }: Target, text: string) => text.length > 2 && Boolean(matchOption?.(text).length);
+
 /** Recognises a column by its values alone, such as a choice with distinctive values or the date that every record needs. */
 function isRecognisedByValues(target: Target, column: Column): boolean {
   const { key, type, isRequired, definition, hints, spellings } = target;
@@ -81,12 +94,11 @@ function isRecognisedByValues(target: Target, column: Column): boolean {
   if (hints.recogniseColumn) return hints.recogniseColumn(column);
   if (isRequired && (type === 'instant' || type === 'date'))
     return isMostly((text) => /\D/.test(text) && isDateText(text));
+  if (hints.isResponsibleUser)
+    return !otherRolePattern.test(column.heading) && isMostly((text) => isUserName(target, text));
   const hasNamedValues =
     key === 'status' || (isRequired && (definition.kind === 'choice' || definition.kind === 'integer'));
-  return (
-    hasNamedValues &&
-    isMostly((text) => !isYesOrNo(text) && !/^(\d+|low|medium|high)$/i.test(text) && fitsTarget(target, text))
-  );
+  return hasNamedValues && isMostly((text) => isDistinctiveChoice(target, text));
 }
 
 export interface ColumnMatcher {
@@ -120,10 +132,10 @@ function listCandidates(column: Column, { targets, matchHeading }: ColumnMatcher
       : []),
     ...targets
       .filter((target) => isRecognisedByValues(target, column))
-      .map(({ key, type }) => ({
+      .map(({ key, type, hints }) => ({
         index,
         key,
-        score: type === 'option' ? choiceValuesScore : valuesOnlyScore,
+        score: type === 'option' && !hints.isResponsibleUser ? choiceValuesScore : valuesOnlyScore,
         isInferred: true,
       })),
   ];
@@ -188,7 +200,7 @@ export interface ColumnProposal {
   weakIndexes: number[];
   /** For a column that gives a required target, the index of an unused column that fits it almost as well. */
   alternativeIndexes?: Map<number, number>;
-  /** For an unused column, the key of the unused date or time target that its heading names but its values do not fit. */
+  /** For an unused column, the key of the unused date, time or choice target that its heading names but its values do not fit. */
   unreadableKeys?: Map<number, string>;
   score: number;
 }
@@ -235,13 +247,16 @@ function findAlternatives(candidates: readonly Candidate[], { keys }: ColumnProp
   return alternativeIndexes;
 }
 
+const isTypedTarget = ({ type, definition }: Target) =>
+  ['date', 'instant', 'time'].includes(type) || definition.kind === 'choice';
+
 function findUnreadableKeys(columns: readonly Column[], { keys }: ColumnProposal, { matchHeading }: ColumnMatcher) {
   const usedKeys = new Set(keys.values());
   const unreadableKeys = new Map<number, string>();
   for (const column of columns) {
     if (keys.has(column.index) || column.samples.every(isYesOrNo)) continue;
     for (const [target, match] of matchHeading(column)) {
-      const isNamed = ['date', 'instant', 'time'].includes(target.type) && match.score > wholeHeadingScore;
+      const isNamed = isTypedTarget(target) && match.score > wholeHeadingScore;
       if (isNamed && !usedKeys.has(target.key) && weightByValues(target, column, match) === 0)
         unreadableKeys.set(column.index, target.key);
     }

@@ -1,4 +1,5 @@
 import { capitalised } from '../records/wording';
+import { isDateText } from './dates';
 import type { SheetRow } from './import';
 import { isLeadingBlank, listGroupIndexes } from './lines';
 import { formatColumnIndexes } from './locations';
@@ -8,7 +9,7 @@ import { formatValue, getFallback } from './record';
 import { findOtherRange } from './scales';
 import { formatOtherTableNotice, isOtherHeader } from './sections';
 import { type Encoding, encodings } from './settings';
-import { quoteCell } from './text';
+import { hasFraction, isPlaceholder, quoteCell } from './text';
 
 /** Whether the column has a match that the importer is unsure of, and that the user has not set. */
 export function isUncertainMatch(
@@ -49,6 +50,26 @@ function listUnreadableColumnNotices({ proposal, keysByColumn, columnNames, bind
       ([index, key]) =>
         `The values in "${columnNames.get(index)}" cannot be read as ${bindings.get(key)?.target.label}, so they are kept under Other columns.`,
     );
+}
+
+function hasMostlyDates(samples: readonly string[]): boolean {
+  const values = samples.filter((text) => !isPlaceholder(text));
+  return values.length > 0 && hasFraction(values, 0.5, (text) => /\D/.test(text) && isDateText(text));
+}
+
+/** A date under an unknown heading may be one that closes the record or ends a credential. */
+function listUnmappedDateNotices({ header, proposal, keysByColumn, columnNames, settings }: Mapping): string[] {
+  // An export's unmapped columns are known, and are not imported by design.
+  if ([...keysByColumn.values()].includes('sourceId')) return [];
+  const isUnreviewed = (index: number) =>
+    !keysByColumn.has(index) &&
+    !proposal.unreadableKeys?.has(index) &&
+    !settings.columns.some((override) => override.index === index);
+  const names = header.columns
+    .filter(({ index, samples }) => isUnreviewed(index) && hasMostlyDates(samples))
+    .map(({ index }) => `"${columnNames.get(index)}"`);
+  if (names.length === 0) return [];
+  return [`Dates in ${names.join(', ')} fill no field, and are kept as text. If one should, match it under Columns.`];
 }
 
 function listGroupNotices(mapping: Mapping): string[] {
@@ -145,6 +166,7 @@ export const listMappingNotices = (mapping: Mapping, encoding: Encoding | null):
   ...listTransposedNotices(mapping),
   ...listUncertainMatchNotices(mapping),
   ...listUnreadableColumnNotices(mapping),
+  ...listUnmappedDateNotices(mapping),
   ...listEarlierTableNotices(mapping),
   ...listJoinedColumnNotices(mapping),
   ...listSharedColumnNotices(mapping),

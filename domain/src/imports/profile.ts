@@ -66,6 +66,8 @@ export interface FieldHints {
   requiresPattern?: boolean;
   /** Whether a column whose heading matches nothing holds this field, judging by its values. */
   recogniseColumn?(column: Column): boolean;
+  /** The record's owner or assignee, which a column of users' names gives if no heading does. */
+  isResponsibleUser?: boolean;
   /** Values that mean "no value" in this field only. */
   blankPattern?: RegExp;
   /** The value of a required field that the row does not give. */

@@ -19,15 +19,16 @@ export const stepDatePrefix = /^(yes|y|sent|done|closed|completed?|resolved|ackn
 
 export const ownerHints: FieldHints = {
   headings: `owner, responsible person, responsible officer, responsible manager, responsible, responsibility,
-    assigned to, assignee, allocated to, accountable, accountability, by whom, by who, =assigned, =who, =lead,
+    assigned to, assignee, allocated to, given to, delegated to, accountable, accountability, by whom, by who, =assigned, =who, =lead,
     =manager, =officer, managed by, owned by, action by, =person, =staff, =staff member, =delegate, person in charge,
     custodian, =allocated, who doing, monitored by, =executive`,
   keywords: 'owns, in charge, who manage, who look after, sponsor',
+  isResponsibleUser: true,
 };
 
 export const reviewDateHints: FieldHints = {
   headings: `next review date, next review, review due, review date, review by, to be reviewed, next due, next check,
-    next assessment, reassessment date, =review, =due date, =due, ~target date, ~follow up date, ~monitoring date`,
+    next assessment, reassessment date, =review, =due date, =due, ~target date, ~follow up date, ~monitoring date, ~by when`,
   keywords: 'review, next, reassess, revisit, recheck, check again, look again',
   excludedWords: 'last, previous, prior, completed, frequency, recent',
 };
@@ -38,6 +39,7 @@ export const dueDateHints: FieldHints = {
     =target, =when, =end date, =finish date`,
   keywords: 'target, finish, expected',
   excludedWords: 'check, review, last, actual',
+  datePrefix: /^((by|due) )?(by|due|cob|eod) (?=\d)/i,
 };
 
 export const notesField = field.optional(field.longText('Investigation notes'));
