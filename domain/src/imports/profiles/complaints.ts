@@ -114,14 +114,14 @@ export const complaintProfile: ImportProfile = {
       headings: `complainant name, =complainant, person making, person complaining, =who complained, =raised by,
         =made by, =lodged by, =submitted by, =received from, =from, =name, =full name, =contact name, ~who,
         =who raised, =who made, person raised, person lodged, ~participant name, ~participant, person providing,
-        person giving, =from whom, =who from, =provided by, =given by, =caller, =originator, ~reported by, ~person`,
+        person giving, =from whom, =who from, =provided by, =given by, =caller, =who told, =originator, ~reported by, ~person`,
       keywords: 'complainant, name person, who complaining, who gave',
       excludedWords:
         'staff, about, against, responsible, received, handling, satisfied, satisfaction, advised, informed, form',
     },
     complainantContact: {
       headings:
-        'contact details, complainant contact, =contact, =contact number, =phone, phone number, =email, =email address, =phone email, contact info, contact information',
+        'contact details, complainant contact, =contact, =contact number, =phone, phone number, =email, =mobile, =email address, =phone email, contact info, contact information',
       keywords: 'phone, mobile, email, how contact, reach',
       excludedWords: 'staff, agent, manager, method',
       pattern: /@|\d{3}/,
@@ -147,13 +147,14 @@ export const complaintProfile: ImportProfile = {
     },
     acknowledgedAt: {
       headings: '=acknowledged, acknowledged sent, date acknowledged, first response date, initial response date',
-      keywords: 'acknowledged, replied, reply, responded, first response, complainant contacted, initial contact',
+      keywords:
+        'acknowledged, got back, replied, reply, responded, first response, complainant contacted, initial contact',
       excludedWords: 'due, by, target, deadline, final, outcome',
       sharedColumn: createStatusDateHint('acknowledged, ack'),
       ...afterReceipt,
     },
     resolution: {
-      headings: `resolution, outcome, outcome resolution, final outcome, how resolved, =result, =decision, ~response,
+      headings: `resolution, outcome, outcome resolution, final outcome, how resolved, how fixed, how sorted, =result, =decision, ~response,
         resolution action taken, outcome action taken, =final response, =response given, remedy provided, =conclusion,
         =fix, =solution`,
       keywords: 'resolved, fixed, solution, result, how ended',

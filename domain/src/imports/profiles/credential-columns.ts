@@ -83,7 +83,7 @@ function getCredentialPart(column: Column, kind: string | undefined, today: stri
 }
 
 const partWords =
-  /\b(expiry|expires?|expiration|exp|due|renewal|refresher|valid (to|until)|date( of)?|issued?|completed|completion|obtained|attained|granted|next|number|no)\b\.?|\(.*?\)|[#:?*]/gi;
+  /\b(expiry|expires?|expiration|exp|lapses?|due|renewal|refresher|valid (to|until)|date( of)?|issued?|completed|completion|obtained|attained|granted|next|number|no)\b\.?|\(.*?\)|[#:?*]/gi;
 const nonCredentialWords =
   /^(next|item|card|certificate|cert|document|check|credential|training|qualification|course|days?( \w+)?)$|\b(probation|anniversary|shift|meeting|contract|review|appraisal|supervision|leave|start|end|birth|employment|status|reminder|alert|earliest|soonest|pay|salary|increment|lsl|pdr|follow|action)\b/i;
 

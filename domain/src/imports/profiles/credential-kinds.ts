@@ -20,10 +20,10 @@ const credentialKinds: Vocabulary = [
   ['Working with Vulnerable People registration', /\b(r?wwvp|rwvp|vulnerable (people|person))\b/],
   [
     clearanceKind,
-    /\b((ndis|worker|disability) (worker )?(screening|screen|check|clearance|card|endorsement)|screening (check|clearance)|ndis ?w(s|c|sc)|n?wsc|nwsd|yellow card)\b|^(date )?(screening|clearance|ndis( worker)?)( (expiry|number|id|reference|date|status|outcome|result|granted|issued?|renewal|due|valid|until|to))+$|^screening$/,
+    /\b((ndis|worker|disability) (worker )?(screening|screen|check|clearance|card|endorsement)|screening (check|clearance)|ndis ?w(s|c|sc)|n?wsc|nwsd|yellow card)\b|^(date )?(screening|clearance|ndis( worker)?)( (expiry|number|id|reference|date|status|outcome|result|granted|cleared|issued?|renewal|due|valid|until|to))+$|^screening$/,
   ],
   ['International police check', /\b(international|overseas) (police|criminal)\b/],
-  ['Police check', /\b(police|criminal (history|record)|npc|ncchc|afp check|crim check|crim ?trac)\b/],
+  ['Police check', /\b(police|crim(inal)? (history|record|check)|npc|ncchc|afp check|crim ?trac)\b/],
   ['Mental health first aid', /\b(mental health first aid|mhfa)\b/],
   ['First aid', /\b(first ?aid|1 st aid|hltaid (3|11|12))\b|^fa\b/],
   ['CPR', /\b(cpr|resuscitation|hltaid (1|9))\b/],
@@ -32,7 +32,10 @@ const credentialKinds: Vocabulary = [
     /\b(driver|driving|car) licence\b|^((nsw|vic|qld|sa|wa|tas|nt|act|australian|current) )?(licence|m?dl)( (expiry|number|date|renewal|due|valid|until|to|sighted))*$/,
   ],
   ['Vehicle insurance', /\b(car|vehicle|motor|comprehensive) (insurance|ins)\b/],
-  ['Vehicle registration', /\b((car|vehicle) (registration|reg)|rego)\b/],
+  [
+    'Vehicle registration',
+    /\b((car|vehicle) (registration|reg)|(?<!(ahpra|nurse|nursing|teacher|professional|ndis) )rego)\b/,
+  ],
   ['AHPRA registration', /\bahpra\b/],
   ['Manual handling', /\bmanual (handling|task)\b/],
   [

@@ -3,7 +3,7 @@ import * as field from '../../records/fields';
 import { parseTime } from '../dates';
 import { isOpenReportable } from '../import';
 import type { Draft, ImportProfile } from '../profile';
-import { hasFraction, truncate } from '../text';
+import { hasFraction, splitList, truncate } from '../text';
 import { concernColumnFields, concernColumnHints, deriveConcerns } from './concerns';
 import { createNamePartHints, deriveFullName, namePartFields } from './names';
 import { copyIfMissing, createPatternHints, deriveNotes, isProseColumn, notesField } from './shared';
@@ -25,6 +25,11 @@ import {
 const externalParties =
   'commission, ndis, ndia, nqsc, police, family, guardian, nominee, worksafe, safework, regulator, insurer';
 const laterEvents = `${externalParties}, reported, report, notified, notification, closed, review, aware, due, birth, entered, logged, completed, investigation, action, dob, modified, updated, created, submitted, informed, told, called, arrived`;
+
+/** A provider is aware of an incident once its management has been told. */
+const managementInformedHeadings = splitList('management, manager, key personnel, provider')
+  .flatMap((person) => splitList('informed, notified, advised, told').map((verb) => `~date ${person} ${verb}`))
+  .join();
 
 const notReportablePattern = /^(no|(not|non)[- ]?reportable)$/i;
 
@@ -75,7 +80,7 @@ export const incidentProfile: ImportProfile = {
     location: {
       headings: `location, where, place, site, venue, =address, =house, =home, =setting, =facility, =premises,
         =property, =residence, =outlet, =service location, =sil house, ~area, =room, ~branch, ~service, ~program,
-        =centre, =sil home, =group home, =office, =worksite, =workplace, =sil, =accommodation, =dwelling, =cottage, =hub, =campus, ~unit`,
+        =centre, =sil home, =group home, =office, =worksite, =workplace, =sil, =accommodation, =dwelling, =cottage, =hub, =campus, =clinic, ~unit`,
       keywords: 'house, address, suburb, area, program',
       excludedWords: 'injury, body, file, document, evidence, manager',
       getSpellings: ({ sites }) => sites,
@@ -152,7 +157,8 @@ export const incidentProfile: ImportProfile = {
         'abuse-or-neglect': 'abuse, neglect',
         'unlawful-contact-or-assault': 'assault, unlawful contact, unlawful physical contact, unlawful sexual contact',
         'sexual-misconduct': 'sexual misconduct, grooming',
-        'unauthorised-restrictive-practice': 'restrictive practice, unauthorised restrictive practice, urp',
+        'unauthorised-restrictive-practice':
+          'restrictive practice, unauthorised restrictive practice, unauthorised rp, urp',
       },
     },
     status: {
@@ -183,7 +189,7 @@ export const incidentProfile: ImportProfile = {
     },
     'reportedAt.time': { headings: '=time reported, =report time, =time logged' },
     awareAt: {
-      headings: 'became aware, date aware, made aware, =aware, awareness date, ~date identified, ~date discovered',
+      headings: `became aware, date aware, made aware, =aware, awareness date, ~date identified, ~date discovered, ${managementInformedHeadings}`,
       keywords: 'aware',
       defaultsTo: 'reportedAt',
       excludedWords: externalParties,

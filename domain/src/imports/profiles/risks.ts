@@ -132,7 +132,7 @@ export const riskProfile: ImportProfile = {
     controls: {
       headings: `existing controls, current controls, controls, controls in place, control measures, mitigation,
         mitigation strategy, key controls, key mitigation, safeguards, management strategy, how managed, =what place,
-        treatment, =strategy, =management, ~action, already doing, what doing, currently doing, preventative measures,
+        current strategy, existing strategy, treatment, =strategy, =management, ~action, already doing, what doing, currently doing, preventative measures,
         preventive measures, management plan, =prevention, ~response`,
       keywords: 'managed, reduce, minimise, prevent, precaution, measure, safe',
       excludedWords: 'further, additional, proposed, else, owner, before, after, adequacy, type',
@@ -152,7 +152,10 @@ export const riskProfile: ImportProfile = {
           no longer relevant`,
       },
     },
-    closedAt: { ...closedAtHints, headings: 'date closed, closure date, date retired, =closed' },
+    closedAt: {
+      ...closedAtHints,
+      headings: 'date closed, closure date, date retired, date removed, date archived, =closed',
+    },
     isClosed: { ...closedFlagHints, headings: '=closed, =closed out, =closed off, =retired, =archived' },
     isCurrent: { ...openFlagHints, headings: '=open, =remains open, =active, =current, =live' },
   },

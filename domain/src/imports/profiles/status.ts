@@ -47,7 +47,7 @@ const openValues = `open, still open, outstanding, ${inProgressValues}`;
 
 export const closedFlagHints: FieldHints = {
   headings:
-    '=closed, =closed out, =closed off, =complete, =completed, =done, =finalised, =finished, =resolved, =actioned, =sorted, =signed off, =matter closed, =file closed',
+    '=closed, =closed out, =closed off, =complete, =completed, =done, =finalised, =finished, =resolved, =actioned, =sorted, =signed off, =ticked off, =matter closed, =file closed',
   values: { true: closedValues, false: `not yet, ${openValues}` },
 };
 

@@ -70,7 +70,7 @@ export const taskProfile: ImportProfile = {
       valuePatterns: { open: /^\d\d?$|^(awaiting|waiting|pending|not (yet )?(done|started|finished|completed?))\b/ },
       values: {
         open: `${inProgressValues}, to do, todo, not started, not yet started, not done, not complete, not completed,
-          incomplete, pending, outstanding, overdue, due, due soon, new, active, scheduled, planned, upcoming, waiting,
+          incomplete, pending, outstanding, overdue, due, due soon, not due, not yet due, new, active, scheduled, planned, upcoming, waiting,
           on hold, on track, blocked, deferred, booked, carried over, carried forward, no, n, stuck,
           doing, backlog, behind, delayed, at risk, partially complete, partly done`,
         done: `${closedValues}, actioned, resolved, submitted, lodged, 100, yes, y, achieved, implemented`,
@@ -102,7 +102,7 @@ export const taskProfile: ImportProfile = {
     doneAt: {
       ...closedAtHints,
       headings: `date done, date actioned, date finished, ${closedAtHints.headings}, =done, =finished, actual completion,
-        date achieved, ~date lodged`,
+        date achieved, =ticked off, =signed off, ~date lodged`,
       excludedWords: `${closedAtHints.excludedWords}, last`,
     },
     doneBy: { headings: '=completed by, =closed by' },

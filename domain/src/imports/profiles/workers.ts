@@ -92,7 +92,7 @@ export const workerProfile: ImportProfile = {
     startDate: {
       headings: `start date, employment start date, commencement date, date commenced, date started, hire date,
         date hired, date joined, joining date, date employed, employment date, engagement date, employed since,
-        first day, =commenced, =commencement, =started, =start, =hired, =joined, date engaged, employed from, =doh, =doj, ~doe,
+        first day, =commenced, =commencement, =started, =start, =hired, =joined, date engaged, employed from, =doh, =doj, ~doe, ~doc,
         employment commenced, employment start, =commence date, =first shift`,
       keywords:
         'start, started, began, since, commenced, commencement, joined, hired, engaged, appointed, appointment, onboarded',
@@ -182,7 +182,7 @@ export const workerProfile: ImportProfile = {
       ...credentialParts.expiresAt.hints,
       headings:
         'expiry date, expiry, valid until, valid to, renewal date, renewal due, renew by, refresher due, next due, =due date, =due, =renewal, =compliant until, =current until, =current to, =good until',
-      keywords: 'until, renewal, renew, refresher, refresh, redo, lapse',
+      keywords: 'until, renewal, renew, refresher, refresh, redo',
       notBefore: 'credentials.issuedAt',
       requiresOneOf: ['credentials.kind'],
     },
