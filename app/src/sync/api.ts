@@ -34,6 +34,8 @@ function buildPageUrl(url: string, cursor: string, pageIndex: number): string {
 export const api = createApi({
   baseQuery,
   tagTypes: ['shown'],
+  // By default an invalidation waits until no request is pending, so one slow read would keep every list stale.
+  invalidationBehavior: 'immediately',
   refetchOnMountOrArgChange: true,
   endpoints: (build) => ({
     get: build.query<unknown, Question>({ query: (question) => question, providesTags: ['shown'] }),

@@ -88,7 +88,7 @@ export function createSync(device: Device, surroundings: Surroundings = realSurr
   function showWrite(path: string) {
     const reads = () => Promise.all(dispatch(api.util.getRunningQueriesThunk()));
     dispatch(refreshShown());
-    // Reads already under way finish first, and only then start again.
+    // A read that was already pending starts again only once it has finished.
     const shown = Promise.all([reads().then(reads), changesIdentity.test(path) && contact.run()]);
     return waitAtMost(surroundings, longestRefreshMs, shown);
   }

@@ -23,11 +23,25 @@ const mostRetries = 3;
 
 /** Reads from the server, waits out a busy one, and keeps saved data in step with what it says. */
 export function createReader({ shelf, surroundings }: Context, session: Session, saved: SavedData): Reader {
+  /** Responses can arrive out of order, so only the latest request for a URL may replace its saved response. */
+  const latestRequestsByUrl = new Map<string, Promise<unknown>>();
+
+  async function requestAndSave(userId: string, url: string): Promise<unknown> {
+    const request = session.request(userId, 'GET', url);
+    latestRequestsByUrl.set(url, request);
+    const isLatest = () => latestRequestsByUrl.get(url) === request;
+    try {
+      const response = await request;
+      return isLatest() ? saved.remember(userId, url, response) : response;
+    } finally {
+      if (isLatest()) latestRequestsByUrl.delete(url);
+    }
+  }
+
   return async ({ url, userId, save }) => {
     for (let retries = 0; ; retries++) {
       try {
-        const response = await session.request(userId, 'GET', url);
-        const body = userId && save ? saved.remember(userId, url, response) : response;
+        const body = await (userId && save ? requestAndSave(userId, url) : session.request(userId, 'GET', url));
         if (userId && url === '/people') void succeeds(saveManagers(shelf, userId, body as Page<Person>));
         return body;
       } catch (error) {
