@@ -1,4 +1,5 @@
 import { positions, type ShownPosition } from '@compliance/domain/positions/position';
+import { wordRole } from '@compliance/domain/positions/wording';
 import { counted, formatCount } from '@compliance/domain/records/wording';
 import { workers } from '@compliance/domain/workers/worker';
 import Briefcase from 'lucide-react-native/icons/briefcase';
@@ -7,7 +8,7 @@ import { RegisterList, useCan } from '../records';
 import { Button, Notice } from '../ui';
 import { WorkforceTabs } from '../workers/WorkforceTabs';
 import { dotted } from '../workers/words';
-import { RoleBadge, wordRole } from './RoleBadge';
+import { RoleBadge } from './RoleBadge';
 import { useUnlistedPositions } from './titles';
 
 const roleFilter = {

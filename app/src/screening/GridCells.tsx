@@ -1,13 +1,14 @@
+import { wordRole } from '@compliance/domain/positions/wording';
 import { type Cell, cellStates, type Standing } from '@compliance/domain/screening/standing';
 import type { ScreeningRow } from '@compliance/domain/screening/views';
+import { describeStanding } from '@compliance/domain/screening/wording';
 import { formatDay } from '@compliance/domain/time/format';
 import { kindKeyOf } from '@compliance/domain/workers/kinds';
 import { hrefOf } from '../navigation';
-import { wordRole } from '../positions/RoleBadge';
 import { Badge, type ListItemProps, Stack, Text, Touch, Unseen } from '../ui';
 import { WaitingBadge } from '../workers/WorkerBadges';
 import { dotted } from '../workers/words';
-import { describeStanding, StandingBadge, StateBadge } from './badges';
+import { StandingBadge, StateBadge } from './badges';
 
 const wordPosition = ({ position, positionAssessed, riskAssessed }: Standing) =>
   dotted(position || 'No position', wordRole(positionAssessed ? riskAssessed : null));

@@ -1,17 +1,14 @@
 import { barKinds } from '@compliance/domain/screening/particulars';
-import type { ShownWorker, Standing } from '@compliance/domain/screening/standing';
+import type { ShownWorker } from '@compliance/domain/screening/standing';
+import { obstaclesTitle, wordStandingRole } from '@compliance/domain/screening/wording';
 import { formatDay } from '@compliance/domain/time/format';
 import { workers } from '@compliance/domain/workers/worker';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { DocumentList } from '../documents';
-import { wordRole } from '../positions/RoleBadge';
 import { RecordFacts, useCan } from '../records';
 import { Button, Notice, Row, Section, Stack, Text } from '../ui';
 import { RecordBarButton } from './Bars';
 import { StandingBadge } from './badges';
-
-const wordRoleOf = ({ positionAssessed, riskAssessed }: Standing) =>
-  positionAssessed ? wordRole(riskAssessed) : 'Not yet assessed, so it counts as risk-assessed';
 
 const applicationFacts = ['applicationNumber', 'appliedOn', 'applicationOutcome', 'outcomeOn'] as const;
 const exceptionFacts = ['exception', 'exceptionStart', 'exceptionEnd', 'supervisorId', 'stateLawPermits'] as const;
@@ -49,7 +46,7 @@ export function ScreeningSection({ worker }: { worker: ShownWorker }) {
       }
     >
       {screening.obstacles.length > 0 && (
-        <Notice tone="danger" title="The records do not support the exception">
+        <Notice tone="danger" title={obstaclesTitle}>
           {screening.obstacles.join('\n')}
         </Notice>
       )}
@@ -58,7 +55,7 @@ export function ScreeningSection({ worker }: { worker: ShownWorker }) {
         record={worker}
         items={[
           { label: 'Status', value: <StandingBadge standing={screening} /> },
-          { label: 'Role', value: wordRoleOf(screening) },
+          { label: 'Role', value: wordStandingRole(screening) },
           ...[...applicationFacts, ...(exception ? exceptionFacts : [])].filter((name) => worker[name]),
           filesFact(workers.own.riskPlanId.label, exception && riskPlanId ? [riskPlanId] : []),
           lifted.length > 0 && { label: 'Lifted bars', value: lifted },

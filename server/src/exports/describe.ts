@@ -8,6 +8,7 @@ import { formatInstant } from '@compliance/domain/time/format';
 import { type Cell, type Content, facts, heading, notice, type Phrase, phrasesOf, table } from '../pdf/blocks';
 import type { Dossier, HistoryItem } from './dossiers';
 import { fullTitleOf } from './names';
+import { listScreeningCells, listScreeningFacts, listScreeningHeadings } from './screening-status';
 
 // A record as people read it, from its register's declaration. The pack's pages and the PDFs both show this.
 
@@ -73,7 +74,7 @@ function buildTimelineRow({ entry, changeLines }: HistoryItem, naming: Naming): 
 
 /** All of a record but its title. `fields` are those that the reader may see. */
 export function describeRecord(fields: Fields, { record, history, parts }: Dossier, linking: Linking): Content[] {
-  const factRows: [string, Cell][] = [];
+  const factRows = listScreeningFacts(record);
   const childTables: Content[] = [];
   for (const [name, field] of listReadableFields(fields)) {
     const value = valueAt(record, name);
@@ -113,6 +114,7 @@ export const listSummaryColumns = memoiseByIdentity(({ own, summary }: Register)
 
 export const summaryHead = (register: Register) => [
   capitalised(register.noun.one),
+  ...listScreeningHeadings(register),
   ...listSummaryColumns(register).map(([, { label }]) => label),
 ];
 
@@ -121,6 +123,7 @@ export function buildSummaryRow(register: Register, record: BaseRecord, linking:
   const title: Phrase = { text: fullTitleOf(register, record), href: linking.hrefOf?.(record.id) };
   return [
     record.deletedAt ? [title, { text: 'Deleted', colour: 'danger' }] : title,
+    ...listScreeningCells(record),
     ...cellsOf(listSummaryColumns(register), record, linking),
   ];
 }

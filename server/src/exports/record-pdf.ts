@@ -14,14 +14,15 @@ import { describeRecord } from './describe';
 import { buildDossier } from './dossiers';
 import { createNamer, fullTitleOf } from './names';
 import { offerPdf } from './pdf-offers';
-import { loadRelatedRows } from './related-rows';
+import { addScreening, loadRelatedRows } from './related-rows';
 
 async function compose(ctx: Context, reading: Reading, register: Register, record: BaseRecord) {
   const [{ name }, namer] = await Promise.all([loadOrganisation(ctx), createNamer(reading)]);
   const { naming, getEntries, getParts } = await loadRelatedRows(reading, namer, register, [record], (ids) =>
     findEntries(reading.tx, ids),
   );
-  const source = { record, entries: getEntries(record.id), partsByRegister: getParts(record.id) };
+  const [screenedRecord = record] = await addScreening(reading, register, [record]);
+  const source = { record: screenedRecord, entries: getEntries(record.id), partsByRegister: getParts(record.id) };
   const dossier = buildDossier(register, source, naming);
   const title = fullTitleOf(register, record);
   const saved = `Saved by ${naming.nameOf(ctx.viewer.id)} on ${formatInstant(ctx.now, ctx.timeZone)}`;

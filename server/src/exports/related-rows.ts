@@ -4,9 +4,11 @@ import { visible } from '@compliance/domain/records/access';
 import { and, everything, oneOf } from '@compliance/domain/records/filter';
 import { type BaseRecord, type Register, valueAt } from '@compliance/domain/records/register';
 import { seesRestricted } from '@compliance/domain/users/roles';
+import { type Worker, workers } from '@compliance/domain/workers/worker';
 import { groupHistories, type HistoryEntry } from '../audit-log/histories';
 import type { Reading } from '../context';
 import { groupRows } from '../records/group-rows';
+import { withScreening } from '../screening/circumstances';
 import { type PartRegister, partRegistersOf } from './dossiers';
 import { getLinkKeyPattern, type Namer } from './names';
 
@@ -17,6 +19,13 @@ function listChangedValues({ own }: Register, entries: readonly HistoryEntry[]):
   return entries
     .filter(({ action, body }) => action !== 'create' && linkKeyPattern.test(body))
     .flatMap((sealed) => listDiffSides(unseal(sealed).diff));
+}
+
+/** Adds `screening` to each of `records` if they are workers, with at most two queries for all of them. */
+export async function addScreening<R extends BaseRecord>(reading: Reading, { name }: Register, records: R[]) {
+  if (name !== workers.name) return records;
+  const screenedWorkers: BaseRecord[] = await withScreening(reading, records as BaseRecord[] as Worker[]);
+  return screenedWorkers as R[];
 }
 
 /** Loads the history, parts and names of `records`, which the viewer must be able to see. Staff get no history. */

@@ -3,7 +3,7 @@ import type { BaseRecord, Register } from '@compliance/domain/records/register';
 import type { BatchInput, FormattedBatch } from '../../ports/pack-formatter';
 import { loadAhead } from '../../records/prefetch';
 import { inSlices } from '../../records/slices';
-import { loadRelatedRows } from '../related-rows';
+import { addScreening, loadRelatedRows } from '../related-rows';
 import { type Pack, recordsWithIds } from './pack';
 
 /** While one batch is written, the formatter and the database work on the next ones. */
@@ -24,7 +24,7 @@ export interface RecordBatch<R extends BaseRecord = BaseRecord> extends Formatte
 /** Starts formatting without awaiting it, so that the entries' bodies are garbage in the meantime. */
 async function loadBatch<R extends BaseRecord>(pack: Pack, register: Register<R>, { ids, page }: BatchRequest) {
   const { reading, namer, formatter } = pack;
-  const records = await recordsWithIds(pack, register, ids);
+  const records = await addScreening(reading, register, await recordsWithIds(pack, register, ids));
   const { findNumberedEntries } = reading.tx.queries;
   const { naming, getEntries, getParts } = await loadRelatedRows(
     reading,
