@@ -1,4 +1,4 @@
-import { buildWorkbook, readFixture } from '../server/test/imports';
+import { buildWorkbook, importFile, readFixture } from '../server/test/imports';
 import { attach, button, checkScreen, choose, dialog, expect, heading, link, signIn, test } from './support';
 
 const createCsvFile = (fileName, bytes = readFixture(fileName)) => ({ fileName, mimeType: 'text/csv', bytes });
@@ -74,4 +74,14 @@ test('an auditor is not offered an import', async ({ page, provider }) => {
   await signIn(page, provider.auditor, '/risks');
   await expect(page.getByText('No risks yet')).toBeVisible();
   await expect(page.getByRole('link', { name: 'Import' })).toHaveCount(0);
+});
+
+test('an imported date that had no time is shown without one', async ({ page, provider: { compliance } }) => {
+  await importFile(compliance, 'incidents', 'Date,Description,Reportable\n5/3/2026,A fall,No');
+  await signIn(page, compliance, '/incidents');
+  await expect(page.getByRole('cell', { name: '5 Mar 2026', exact: true })).toBeVisible();
+  await page.getByRole('link', { name: 'INC-0001' }).click();
+  await page.getByRole('button', { name: 'Show details' }).click();
+  await expect(page.getByText('Date and time: 5 Mar 2026', { exact: true })).toBeVisible();
+  await expect(page.getByText('5 Mar 2026, 12:00 am')).toHaveCount(0);
 });

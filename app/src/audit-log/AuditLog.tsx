@@ -17,7 +17,9 @@ const registerFilter = {
 
 export function AuditLog() {
   const [wording, { people }] = [useWording(), usePeople()];
-  const details = (entry: LogEntry) => <EntryDetails key={entry.id} entry={entry} wording={wording} />;
+  const details = (entry: LogEntry) => (
+    <EntryDetails key={entry.id} entry={entry} wording={{ ...wording, isImported: entry.source === 'import' }} />
+  );
   return (
     <ListScreen<LogEntry>
       register={log}

@@ -1,7 +1,6 @@
 import type { PreviewRow } from '@compliance/domain/imports/import';
 import type { Field } from '@compliance/domain/records/fields';
 import { type Wording, wordValue } from '@compliance/domain/records/wording';
-import { clockTimeOf, dayOf } from '@compliance/domain/time/dates';
 import { formatDay } from '@compliance/domain/time/format';
 import type { Credential } from '@compliance/domain/workers/credentials';
 import { useWording } from '../records';
@@ -25,8 +24,7 @@ function formatField(name: string, field: Field, value: unknown, wording: Wordin
   if (name === 'checklist')
     return (value as { item: string; done: boolean }[]).flatMap(({ item, done }) => (done ? item : [])).join('\n');
   if (field.kind === 'integer' && field.names) return `${value} ${field.names[value as number]}`;
-  const isMidnight = field.kind === 'instant' && clockTimeOf(value as string, wording.timeZone) === '00:00';
-  return isMidnight ? formatDay(dayOf(value as string, wording.timeZone)) : wordValue(field, value, wording);
+  return wordValue(field, value, wording);
 }
 
 /** The non-blank fields of a row's record, in the register's order. */
@@ -39,7 +37,7 @@ export function useRowFacts({ register, preview }: ImportEditor, { record }: Pre
     const value =
       record[name] === false && field.blank === false
         ? ''
-        : formatField(name, field, record[name], { timeZone, nameOf });
+        : formatField(name, field, record[name], { timeZone, nameOf, isImported: true });
     return value ? { name, label: field.label, value } : [];
   });
 }

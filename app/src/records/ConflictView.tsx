@@ -1,7 +1,7 @@
 import { sameValue } from '@compliance/domain/audit-log/canonical';
 import { referencesIn } from '@compliance/domain/records/references';
 import { type BaseRecord, type Register, valueAt } from '@compliance/domain/records/register';
-import { wordValue } from '@compliance/domain/records/wording';
+import { getRecordWording, wordValue } from '@compliance/domain/records/wording';
 import { formatInstant } from '@compliance/domain/time/format';
 import { Badge, Button, Row, RuledList, Stack, Text } from '../ui';
 import { useWording, WithNames } from './wording';
@@ -42,7 +42,7 @@ export function ConflictView({ register: { fields, noun }, base, current, change
                         {title}
                       </Text>
                       <Text selectable>
-                        {wordValue(field, valueAt(version, name), named) ||
+                        {wordValue(field, valueAt(version, name), getRecordWording(named, current)) ||
                           (field.kind === 'id' && valueAt(version, name) ? 'A different one' : 'Blank')}
                       </Text>
                     </Stack>

@@ -6,7 +6,7 @@ import {
   wordChanges,
   wordParticulars,
 } from '@compliance/domain/audit-log/wording';
-import type { Wording } from '@compliance/domain/records/wording';
+import { getRecordWording, type Wording } from '@compliance/domain/records/wording';
 import { registerNamed } from '@compliance/domain/registers';
 import { formatInstant } from '@compliance/domain/time/format';
 import { seesRestricted } from '@compliance/domain/users/roles';
@@ -62,9 +62,9 @@ export function useHistoryRead(recordId: string): ReadArguments {
 }
 
 /** Every change to a record, newest first. Staff are shown nothing. */
-export function History({ recordId }: { recordId: string }) {
-  const [path, params] = useHistoryRead(recordId);
-  const wording = useWording();
+export function History({ record }: { record: { id: string } }) {
+  const [path, params] = useHistoryRead(record.id);
+  const wording = getRecordWording(useWording(), record);
   const log = useList<LogEntry>(path, params);
   if (path === null) return null;
   return (

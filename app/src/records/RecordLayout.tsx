@@ -61,7 +61,7 @@ export function RecordLayout<R extends BaseRecord>({
       {parts.documents && <RecordDocuments register={register} record={record} field={parts.documents} />}
       <LinkedTasks register={register} record={record} />
       <LinkedImprovements register={register} record={record} />
-      <History recordId={record.id} />
+      <History record={record} />
     </>
   );
   return (

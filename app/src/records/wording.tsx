@@ -8,7 +8,7 @@ import {
   type Row,
   valueAt,
 } from '@compliance/domain/records/register';
-import { type Wording, wordValue } from '@compliance/domain/records/wording';
+import { getRecordWording, type Wording, wordValue } from '@compliance/domain/records/wording';
 import { registerNamed } from '@compliance/domain/registers';
 import { type ReactNode, useCallback, useMemo } from 'react';
 import { useGet, useSignedIn } from '../sync';
@@ -31,7 +31,7 @@ export function useWords<R extends Row>({ fields }: Collection<R>) {
   return useCallback(
     (record: R, name: keyof R & string) => {
       const field = fields[name];
-      return field ? wordValue(field, valueAt(record, name), wording) : '';
+      return field ? wordValue(field, valueAt(record, name), getRecordWording(wording, record)) : '';
     },
     [fields, wording],
   );

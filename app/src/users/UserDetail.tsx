@@ -19,7 +19,7 @@ export const UserDetail = () => (
         back="/users"
         actions={!user.anonymisedAt && <Actions user={user} />}
       >
-        <Columns side={<History recordId={user.id} />}>
+        <Columns side={<History record={user} />}>
           {user.active && !user.joinedAt && <InvitationNotice user={user} />}
           {user.pendingEmail ? <PendingEmailNotice email={user.pendingEmail} /> : null}
           <RecordFacts

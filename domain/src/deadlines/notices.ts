@@ -1,7 +1,7 @@
 import { type Incident, incidents } from '../incidents/incident';
 import { parts } from '../incidents/review';
 import type { Organisation } from '../organisation/organisation';
-import { type Wording, wordValue } from '../records/wording';
+import { getRecordWording, type Wording, wordValue } from '../records/wording';
 import type { User } from '../users/user';
 import { needsOneNoticeOnly } from './deadlines';
 
@@ -40,7 +40,7 @@ export function noticeContents(
   const recorded = (...names: (keyof typeof incidents.own)[]) =>
     names.map((name) => ({
       label: incidents.own[name].label,
-      text: wordValue(incidents.own[name], incident[name], wording),
+      text: wordValue(incidents.own[name], incident[name], getRecordWording(wording, incident)),
     }));
   const people = (witnesses: boolean) =>
     incident.contacts

@@ -1,3 +1,4 @@
+import { dayOf, type Instant, wallClockOf } from '../time/dates';
 import { formatDay, formatInstant } from '../time/format';
 import { type Field, type Fields, listReadableFields } from './fields';
 import type { PointingField } from './references';
@@ -8,6 +9,20 @@ export interface Wording {
   timeZone: string;
   /** The name of a user, document or linked record, where the reader may know it. */
   nameOf(id: string, field: PointingField): string | undefined;
+  /** Whether the values are those of an imported record. `getRecordWording` sets it. */
+  isImported?: boolean;
+}
+
+/** Returns the wording for the values of `record`. Staff get no `importKey`, but they get a report's `source`. */
+export function getRecordWording<W extends Wording>(wording: W, record: object): W {
+  const isImported = Boolean(valueAt(record, 'importKey')) || valueAt(record, 'source') === 'import';
+  return isImported ? { ...wording, isImported } : wording;
+}
+
+/** An import stores a date without a time as local midnight, so that instant of an imported record is only a date. */
+export function wordInstant(at: Instant, { timeZone, isImported }: Wording): string {
+  const isDateOnly = isImported && wallClockOf(at, timeZone).endsWith('T00:00:00');
+  return isDateOnly ? formatDay(dayOf(at, timeZone)) : formatInstant(at, timeZone);
 }
 
 export const capitalised = (text: string) => text.charAt(0).toUpperCase() + text.slice(1);
@@ -38,7 +53,7 @@ export function wordValue(field: Field, value: unknown, wording: Wording): strin
     case 'date':
       return formatDay(String(value));
     case 'instant':
-      return formatInstant(String(value), wording.timeZone);
+      return wordInstant(String(value), wording);
     case 'boolean':
       return value ? 'Yes' : 'No';
     case 'integer':

@@ -3,7 +3,7 @@ import { holdsIds, type Naming } from '@compliance/domain/exports/columns';
 import { type Field, type FieldEntries, type Fields, listReadableFields } from '@compliance/domain/records/fields';
 import { memoiseByIdentity } from '@compliance/domain/records/memoise';
 import { type BaseRecord, type Register, valueAt } from '@compliance/domain/records/register';
-import { capitalised, wordValue } from '@compliance/domain/records/wording';
+import { capitalised, getRecordWording, wordValue } from '@compliance/domain/records/wording';
 import { formatInstant } from '@compliance/domain/time/format';
 import { type Cell, type Content, facts, heading, notice, type Phrase, phrasesOf, table } from '../pdf/blocks';
 import type { Dossier, HistoryItem } from './dossiers';
@@ -50,7 +50,7 @@ function cellOf(field: Field, value: unknown, linking: Linking): Cell {
 }
 
 const cellsOf = (columns: FieldEntries, row: object, linking: Linking) =>
-  columns.map(([name, field]) => cellOf(field, valueAt(row, name), linking));
+  columns.map(([name, field]) => cellOf(field, valueAt(row, name), getRecordWording(linking, row)));
 
 const pickFieldEntries = (fields: Fields, names: readonly string[]): FieldEntries =>
   names.filter((name) => name in fields).map((name) => [name, fields[name] as Field]);
@@ -76,14 +76,17 @@ function buildTimelineRow({ entry, changeLines }: HistoryItem, naming: Naming): 
 export function describeRecord(fields: Fields, { record, history, parts }: Dossier, linking: Linking): Content[] {
   const factRows = listScreeningFacts(record);
   const childTables: Content[] = [];
+  const recordLinking = getRecordWording(linking, record);
   for (const [name, field] of listReadableFields(fields)) {
     const value = valueAt(record, name);
     const isUnsetFlag = value === false && field.blank === false;
     if (value === null || value === '' || isUnsetFlag) continue;
     if (field.kind === 'rows') {
-      childTables.push(...describeRows(field.label, listReadableFields(field.fields), value as object[], linking));
+      childTables.push(
+        ...describeRows(field.label, listReadableFields(field.fields), value as object[], recordLinking),
+      );
     } else {
-      const cell = cellOf(field, value, linking);
+      const cell = cellOf(field, value, recordLinking);
       if (cell !== '') factRows.push([field.label, cell]);
     }
   }

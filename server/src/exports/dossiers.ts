@@ -4,6 +4,7 @@ import { wordChanges } from '@compliance/domain/audit-log/wording';
 import type { Naming } from '@compliance/domain/exports/columns';
 import { memoiseByIdentity } from '@compliance/domain/records/memoise';
 import type { BaseRecord, PartOf, Register } from '@compliance/domain/records/register';
+import { getRecordWording } from '@compliance/domain/records/wording';
 import { registers } from '@compliance/domain/registers';
 
 export interface PartRegister extends PartOf {
@@ -36,9 +37,10 @@ export function buildDossier<E extends Pick<SealedEntry, 'body'>>(
   { record, entries, partsByRegister }: { record: BaseRecord; entries: E[]; partsByRegister: BaseRecord[][] },
   naming: Naming,
 ): Dossier<E> {
+  const wording = getRecordWording(naming, record);
   const history = entries.map((sealed) => {
     const entry = unseal(sealed);
-    return { sealed, entry, changeLines: wordChanges(register.own, entry.diff, naming) };
+    return { sealed, entry, changeLines: wordChanges(register.own, entry.diff, wording) };
   });
   const parts = partRegistersOf(register).map((part, index) => ({ part, records: partsByRegister[index] ?? [] }));
   return { record, history, parts };

@@ -1,11 +1,12 @@
 import type { Report } from '@compliance/domain/records/report';
 import type { Steps } from '@compliance/domain/records/states';
+import { getRecordWording, wordInstant } from '@compliance/domain/records/wording';
 import type { Instant } from '@compliance/domain/time/dates';
-import { formatInstant } from '@compliance/domain/time/format';
 import { seesRestricted } from '@compliance/domain/users/roles';
 import { useSignedIn } from '../../sync';
 import { Section, Timeline, type TimelineItem } from '../../ui';
 import { usePeople } from '../people';
+import { useWording } from '../wording';
 
 const senders: Partial<Record<Report['source'], string>> = { import: 'Imported', public: 'From the public page' };
 
@@ -18,7 +19,8 @@ interface StatusTimelineProps {
 
 /** Where a report has got to. Staff see the steps without who took them or when. */
 export function StatusTimeline({ report, statuses, times }: StatusTimelineProps) {
-  const [{ user, organisation }, { nameOf }] = [useSignedIn(), usePeople()];
+  const [{ user }, { nameOf }] = [useSignedIn(), usePeople()];
+  const wording = getRecordWording(useWording(), report);
   const order = Object.keys(statuses);
   const reached = report.status === 'closed' ? order.length : order.indexOf(report.status);
 
@@ -26,7 +28,7 @@ export function StatusTimeline({ report, statuses, times }: StatusTimelineProps)
     const step = status === order[0] ? undefined : report.steps.filter((taken) => taken.status === status).at(-1);
     const who = status === order[0] ? (senders[report.source] ?? nameOf(report.reporterId)) : nameOf(step?.userId);
     const at = step?.at ?? times[status];
-    return [who, at && formatInstant(at, organisation.timeZone)].filter(Boolean).join(' · ');
+    return [who, at && wordInstant(at, wording)].filter(Boolean).join(' · ');
   }
 
   const items = Object.entries(statuses).map(

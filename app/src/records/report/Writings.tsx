@@ -1,5 +1,5 @@
 import { followUpInput, noteInput, type Report, type Reports } from '@compliance/domain/records/report';
-import { formatInstant } from '@compliance/domain/time/format';
+import { getRecordWording, wordInstant } from '@compliance/domain/records/wording';
 import { seesRestricted } from '@compliance/domain/users/roles';
 import Plus from 'lucide-react-native/icons/plus';
 import { AttachmentsField, DocumentList } from '../../documents';
@@ -8,6 +8,7 @@ import { LongTextField, Section, SheetButton, Text, Timeline, useAnnouncer } fro
 import { useCan } from '../changing';
 import { DraftForm } from '../DraftForm';
 import { usePeople } from '../people';
+import { useWording } from '../wording';
 
 interface Shown {
   register: Reports;
@@ -16,17 +17,20 @@ interface Shown {
 
 function Written({
   label,
+  report,
   entries,
 }: {
   label: string;
+  report: Report;
   entries: (Report['notes'][number] & { documentIds?: string[] })[];
 }) {
-  const [{ timeZone }, { nameOf }] = [useSignedIn().organisation, usePeople()];
+  const { nameOf } = usePeople();
+  const wording = getRecordWording(useWording(), report);
   if (entries.length === 0) return <Text colour="quiet">{`No ${label.toLowerCase()}.`}</Text>;
   const items = entries.map(({ id, userId, at, text, documentIds = [] }) => ({
     key: id,
     title: nameOf(userId),
-    detail: formatInstant(at, timeZone),
+    detail: wordInstant(at, wording),
     body: (
       <>
         <Text selectable>{text}</Text>
@@ -65,7 +69,7 @@ export function Notes({ register, report }: Shown) {
   if (!seesRestricted(user)) return null;
   return (
     <Section title="Investigation notes">
-      <Written label="Notes" entries={report.notes} />
+      <Written label="Notes" report={report} entries={report.notes} />
       {can('update') && <NoteForm register={register} report={report} />}
     </Section>
   );
@@ -106,7 +110,7 @@ export function FollowUps({ register, report }: Shown) {
         )
       }
     >
-      <Written label="Follow-ups" entries={report.followUps} />
+      <Written label="Follow-ups" report={report} entries={report.followUps} />
     </Section>
   );
 }
