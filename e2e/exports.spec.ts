@@ -10,6 +10,7 @@ import {
   button,
   checkScreen,
   choose,
+  desk,
   downloaded,
   expect,
   heading,
@@ -114,3 +115,13 @@ test('a manager saves a filtered list as CSV, and one of its records as a PDF', 
   await page.getByRole('link', { name: incident.reference }).click();
   expect(await textOf(await downloaded(button(page, 'Save as PDF')))).toContain(incident.description);
 });
+
+for (const [layout, size] of Object.entries({ phone, desk })) {
+  test(`Save as PDF needs no scrolling at ${layout} width`, async ({ page, provider: { compliance } }) => {
+    const incident = await compliance.create('/incidents', anIncident({ reportable: true }));
+    await page.setViewportSize(size);
+    await signIn(page, compliance, `/incidents/${incident.id}`);
+    await expect(heading(page, 'The report')).toBeVisible();
+    await expect(button(page, 'Save as PDF')).toBeInViewport({ ratio: 1 });
+  });
+}

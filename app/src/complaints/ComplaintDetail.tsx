@@ -1,6 +1,5 @@
 import { type Complaint, complaintStatuses, complaints } from '@compliance/domain/complaints/complaint';
 import { resolutionInput } from '@compliance/domain/complaints/inputs';
-import { SaveAsPdf } from '../exports/downloads';
 import { useRouteId } from '../navigation';
 import { DraftForm, RecordFacts, RecordLayout, useCan, useChange, WithRecordDetail } from '../records';
 import {
@@ -33,9 +32,9 @@ function Detail({ complaint }: { complaint: Complaint }) {
     <RecordLayout
       register={complaints}
       record={complaint}
+      hasPdf
       tools={
         <>
-          <SaveAsPdf register={complaints} record={complaint} />
           <ConcernsButton {...shown} />
           <Exceptions {...shown} />
         </>

@@ -1,5 +1,4 @@
 import { conflicts } from '@compliance/domain/conflicts/conflict';
-import { SaveAsPdf } from '../exports/downloads';
 import { ReviewDueNotice } from '../obligations/ReviewDueNotice';
 import { RecordFacts, RecordLayout, useCan, useMoment, WithRecordDetail } from '../records';
 import { ConflictBadges } from './badges';
@@ -17,7 +16,7 @@ export function ConflictDetail() {
           subtitle={conflict.reference}
           badges={<ConflictBadges conflict={conflict} today={today} />}
           documents="documentIds"
-          tools={<SaveAsPdf register={conflicts} record={conflict} />}
+          hasPdf
         >
           {can('update') && !conflict.endedOn && !conflict.deletedAt && (
             <ReviewDueNotice day={conflict.reviewDate}>

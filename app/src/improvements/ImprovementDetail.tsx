@@ -1,6 +1,5 @@
 import { type Improvement, improvements, origins } from '@compliance/domain/improvements/improvement';
 import { RecordDocuments } from '../documents';
-import { SaveAsPdf } from '../exports/downloads';
 import { RecordFacts, RecordLayout, useCan, useMoment, WithRecordDetail } from '../records';
 import { Section } from '../ui';
 import { FindingBadge, ProgressBadge } from './badges';
@@ -28,7 +27,7 @@ function Detail({ improvement }: { improvement: Improvement }) {
         </>
       }
       actions={can('update') && <NextStep improvement={improvement} />}
-      tools={<SaveAsPdf {...recordProps} />}
+      hasPdf
     >
       <RecordFacts
         {...recordProps}

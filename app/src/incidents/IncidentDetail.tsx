@@ -4,7 +4,6 @@ import { type Incident, incidentStatuses, incidents } from '@compliance/domain/i
 import { needsNote } from '@compliance/domain/incidents/rules';
 import { seesRestricted } from '@compliance/domain/users/roles';
 import { IncidentDeadlines, useDeadlinesRead } from '../deadlines/IncidentDeadlines';
-import { SaveAsPdf } from '../exports/downloads';
 import { useRouteId } from '../navigation';
 import { RecordFacts, RecordLayout, useCan, WithRecordDetail } from '../records';
 import {
@@ -39,9 +38,9 @@ function Detail({ incident }: { incident: Incident }) {
     <RecordLayout
       register={incidents}
       record={incident}
+      hasPdf
       tools={
         <>
-          <SaveAsPdf register={incidents} record={incident} />
           <ConcernsButton {...shown} />
           <Exceptions {...shown} />
         </>

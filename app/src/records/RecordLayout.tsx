@@ -6,6 +6,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactNode } from 'react';
 import { RecordDocuments } from '../documents/RecordDocuments';
+import { SaveAsPdf } from '../exports/downloads';
 import { ImportedDetails } from '../imports/ImportedDetails';
 import { LinkedImprovements } from '../improvements/LinkedImprovements';
 import { hrefOf } from '../navigation';
@@ -29,7 +30,9 @@ interface RecordLayoutProps<R extends BaseRecord> extends Shown<R> {
   badges?: ReactNode;
   /** The next steps. They are left out on a past day and for a deleted record. */
   actions?: ReactNode;
-  /** Lesser actions that change nothing, under the content: "Save as PDF". */
+  /** Offers "Save as PDF" after the next steps, also on a past day and for a deleted record. */
+  hasPdf?: boolean;
+  /** Lesser actions, under the content: "Who it concerns". */
   tools?: ReactNode;
   /** False where this record cannot be edited, or deleted and restored, though the role could. */
   editable?: boolean;
@@ -55,6 +58,7 @@ export function RecordLayout<R extends BaseRecord>({
     <Button label="Edit" icon={Pencil} to={`/${register.name}/${record.id}/edit`} needsConnection />
   );
   const steps = !asAt && !record.deletedAt && parts.actions;
+  const saveAsPdf = parts.hasPdf && <SaveAsPdf register={register} record={record} />;
   const side = (
     <>
       {parts.side}
@@ -71,10 +75,11 @@ export function RecordLayout<R extends BaseRecord>({
       badges={parts.badges}
       back={hrefOf(`/${register.name}`, { asAt })}
       actions={
-        (steps || edit) && (
+        (steps || edit || saveAsPdf) && (
           <>
             {steps}
             {edit}
+            {saveAsPdf}
           </>
         )
       }

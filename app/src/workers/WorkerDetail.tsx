@@ -1,7 +1,6 @@
 import type { ShownWorker } from '@compliance/domain/screening/standing';
 import { formatDay } from '@compliance/domain/time/format';
 import { workers } from '@compliance/domain/workers/worker';
-import { SaveAsPdf } from '../exports/downloads';
 import { RecordFacts, RecordLayout, WithRecordDetail } from '../records';
 import { Bars } from '../screening/Bars';
 import { ScreeningSection } from '../screening/ScreeningSection';
@@ -20,7 +19,7 @@ export function WorkerDetail() {
         <RecordLayout
           register={workers}
           record={worker}
-          tools={<SaveAsPdf register={workers} record={worker} />}
+          hasPdf
           subtitle={worker.position}
           badges={<WorkerBadges worker={worker} />}
           actions={worker.userId === user.id && <HandInButton worker={worker} />}
