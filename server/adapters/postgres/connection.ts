@@ -18,7 +18,7 @@ export function connectionConfig(databaseUrl: string): pg.ClientConfig {
   return { ...config, host, user, ssl: config.ssl ?? !isLocalHost(host), keepAlive: true };
 }
 
-const { builtins, getTypeParser } = pg.types;
+const { builtins } = pg.types;
 
 /** `2027-01-31 04:15:00.5+00` becomes `2027-01-31T04:15:00.500Z`, with no Date made on the way. */
 const readInstant = (text: string) =>
@@ -31,15 +31,18 @@ const parsers = new Map<number, (text: string) => unknown>([
   [builtins.TIMESTAMPTZ, readInstant],
   [builtins.DATE, String],
   [builtins.INT8, Number],
-  [dateArray, getTypeParser(textArray as never)],
+  [dateArray, pg.types.getTypeParser(textArray as never)],
 ]);
+
+export const getTypeParser = (type: number): ((text: string) => unknown) =>
+  parsers.get(type) ?? pg.types.getTypeParser(type);
 
 export function createPool(config: pg.PoolConfig, settings: Readonly<Record<string, string>> = {}): pg.Pool {
   const all = { TimeZone: 'UTC', DateStyle: 'ISO', jit: 'off', ...settings };
   const pool = new pg.Pool({
     ...config,
     options: [config.options ?? '', ...Object.entries(all).map(([name, value]) => `-c ${name}=${value}`)].join(' '),
-    types: { getTypeParser: (type: number) => parsers.get(type) ?? getTypeParser(type) } as pg.CustomTypesConfig,
+    types: { getTypeParser } as pg.CustomTypesConfig,
   });
   // A lost connection fails the queries on it, and the pool replaces it. Unheard, its event would end the process.
   pool.on('error', () => {});

@@ -1,20 +1,14 @@
-import { memoise, memoiseByIdentity } from '@compliance/domain/records/memoise';
+import { memoiseByIdentity } from '@compliance/domain/records/memoise';
 import { createVersionConflict, unavailable } from '@compliance/domain/records/problem';
 import pg from 'pg';
-import { compileObjectBuilder } from './object-builder';
-import { getPreparedName } from './prepared';
+import { StatementQueue } from './statement-queue';
 
-/**
- * Runs one statement and returns its rows. The statements of one tick are sent with one system call. One that
- * `isDeferrable` waits up to `maxDeferralMs` for the connection's next statement.
- */
+/** Runs one statement through its connection's `StatementQueue`, and returns its rows. */
 export type Run = <R = Record<string, unknown>>(
   text: string,
   values?: readonly unknown[],
   options?: { isDeferrable: boolean },
 ) => Promise<R[]>;
-
-const maxDeferralMs = 20;
 
 /** Classes of SQLSTATE that say nothing against the request: lost connection, deadlock, no resources, shutdown, a standby. */
 const transientCodes = /^(08|40|53|57|58|55P03|25006|25P03)/;
@@ -29,35 +23,16 @@ function translateError(error: unknown): unknown {
   return error.code === versionConflictCode ? createVersionConflict() : error;
 }
 
-/** Returns a function that buffers the writes to the client's socket, until the next tick or for `maxDeferralMs`. */
-const getSocketCorker = memoiseByIdentity(({ connection: { stream } }: pg.Client) => {
-  const uncorkSocket = () => stream.uncork();
-  const deferralTimer = setTimeout(uncorkSocket, maxDeferralMs);
-  return (isDeferrable = false) => {
-    if (!stream.writableCorked) stream.cork();
-    if (isDeferrable) deferralTimer.refresh();
-    else process.nextTick(uncorkSocket);
-  };
-});
-
-const maxRowBuilderCount = 1000;
-
-/** The key is the column names, joined by NUL. */
-const getRowBuilder = memoise((key) => compileObjectBuilder(key.split('\0')), maxRowBuilderCount);
+const getStatementQueue = memoiseByIdentity((client: pg.Client) => new StatementQueue(client));
 
 const runOn =
   (client: pg.PoolClient): Run =>
-  async (text, values, options) => {
-    try {
-      getSocketCorker(client)(options?.isDeferrable);
-      if (!values) return (await client.query(text)).rows;
-      const statement = { name: getPreparedName(text), text, rowMode: 'array' } as const;
-      const { rows, fields } = await client.query(statement, values as unknown[]);
-      return rows.length > 0 ? rows.map(getRowBuilder(fields.map(({ name }) => name).join('\0'))) : [];
-    } catch (error) {
-      throw translateError(error);
-    }
-  };
+  <R>(...statement: Parameters<Run>) =>
+    getStatementQueue(client)
+      .run(...statement)
+      .catch((error: unknown) => {
+        throw translateError(error);
+      }) as Promise<R[]>;
 
 /**
  * Lends `work` a connection. Past the limit, which includes the wait for one, it fails with a 503 and the
@@ -96,9 +71,6 @@ interface TransactionOptions {
   deadlineMs?: number;
 }
 
-const buildCommitStatement = (maxDurationMs: number) =>
-  `SELECT limit_transaction_duration(${Math.floor(maxDurationMs)}); COMMIT`;
-
 interface StartedWork<T> {
   result: Promise<T>;
   /** Sends the work's last statements, which travel with the commit. Returns undefined if the work has neither written nor locked. */
@@ -124,7 +96,10 @@ export async function inOrganisation<T>(
     isOpen ? run<R>(text, values).catch(throwFirstError) : Promise.reject(new Error('The transaction is over'));
   try {
     let begunMs = performance.now();
-    runWhileOpen(`BEGIN ISOLATION LEVEL ${mode}; SET LOCAL compliance.org_id = ${pg.escapeLiteral(orgId)}`)
+    Promise.all([
+      runWhileOpen(`BEGIN ISOLATION LEVEL ${mode}`),
+      runWhileOpen(`SELECT set_config('compliance.org_id', $1, true)`, [orgId]),
+    ])
       .then(() => {
         // PostgreSQL's own start time is no later than this, so it reaches the deadline first.
         begunMs = performance.now();
@@ -135,12 +110,14 @@ export async function inOrganisation<T>(
     if (firstError) throw firstError;
     const finishing = finishWrites();
     if (finishing) {
-      const committing = runWhileOpen(deadlineMs ? buildCommitStatement(deadlineMs - begunMs) : 'COMMIT');
+      const limiting =
+        deadlineMs && runWhileOpen('SELECT limit_transaction_duration($1)', [Math.floor(deadlineMs - begunMs)]);
+      const committing = runWhileOpen('COMMIT');
       isOpen = false;
-      await Promise.all([finishing, committing]);
+      await Promise.all([finishing, limiting, committing]);
     } else {
       isOpen = false;
-      // A read's result does not depend on its commit. The connection's next statements are pipelined behind it.
+      // A read's result does not depend on its commit. The connection's next statements join its batch.
       run('COMMIT', undefined, { isDeferrable: true }).catch(() => {});
     }
     // After a failed statement that the work ignored, COMMIT rolls back and reports success.

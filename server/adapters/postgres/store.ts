@@ -36,7 +36,7 @@ export async function openPostgresStore(
 
   const poolAsRequestRole = (max: number, settings: Record<string, string> = {}) =>
     createPool(
-      { ...poolConfig, max, pipeline: true, connectionTimeoutMillis: limitMs, idleTimeoutMillis } as pg.PoolConfig,
+      { ...poolConfig, max, connectionTimeoutMillis: limitMs, idleTimeoutMillis },
       {
         role: requestRole,
         ...plannerSettings,

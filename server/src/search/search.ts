@@ -23,7 +23,7 @@ const findNewest = ({ tx, viewer }: Reading, register: Register, filter: Filter)
     limit: maxHitsPerRegister + 1,
   });
 
-/** Queries every register concurrently, so that the statements are pipelined. */
+/** Queries every register concurrently, so that the statements share a batch. */
 export async function searchRecords(reading: Reading, query: string): Promise<SearchResults> {
   const { viewer } = reading;
   const wordFilter = searchFor(query, seesRestricted(viewer));
