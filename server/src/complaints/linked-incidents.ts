@@ -10,6 +10,7 @@ import type { Context } from '../context';
 import { receiveIncident } from '../incidents/commands';
 import { keepDutyTasks } from '../incidents/duties';
 import { loadToChange } from '../records/load';
+import { loadReceivingOffice } from '../records/receive';
 import { save, withReason } from '../records/save';
 
 /** Creates an incident whose `awareAt` is the complaint's `receivedAt`, and that concerns the same users. */
@@ -19,7 +20,9 @@ export async function raiseLinkedIncident(ctx: Context, complaintId: string, inp
   const sentIncident = await findSentReport(ctx, incidents, input.clientId);
   if (sentIncident) return sentIncident;
   const concernsUserIds = [...complaint.concernsUserIds, ...(input.concernsUserIds ?? [])];
-  return receiveIncident(ctx, { ...input, concernsUserIds }, { complaintId, awareAt: getAwareAt(complaint) });
+  const report = { ...input, concernsUserIds };
+  const office = await loadReceivingOffice(ctx, report);
+  return receiveIncident(ctx, office, report, { complaintId, awareAt: getAwareAt(complaint) });
 }
 
 /** Linked incidents repeat the complaint's content, so users added to it are added to them. Needs `lockHandlers`. */

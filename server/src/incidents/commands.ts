@@ -9,9 +9,10 @@ import { findSentReport, hasExclusion } from '../concerns/exclusions';
 import { lockHandlers } from '../concerns/handlers';
 import type { Context, Work } from '../context';
 import { lockDeadlines } from '../deadlines/duty-tasks';
+import type { Office } from '../deadlines/handlers';
 import { placeOf } from '../deadlines/place';
 import { loadToChange } from '../records/load';
-import { announce, receive } from '../records/receive';
+import { announce, loadReceivingOffice, receive } from '../records/receive';
 import { authorOf, saveAsManager } from '../records/reports';
 import { newRecord } from '../records/save';
 import { dutyTasksOf, keepDutyTasks, raiseDutyTask } from './duties';
@@ -29,11 +30,12 @@ function confirmed(incident: Incident, dutyTasks: Task[]): Confirmed {
  */
 export async function receiveIncident(
   work: Work,
+  office: Office,
   input: IncidentInput,
   origin?: Pick<Incident, 'complaintId' | 'awareAt'>,
 ): Promise<Confirmed> {
   const reportable = input.reportable || input.reportableUnsure === true;
-  const { report: incident, office } = await receive(work, incidents, input, (receipt) =>
+  const incident = await receive(work, office, incidents, input, (receipt) =>
     newRecord(work, incidents, { ...input, ...receipt, reportable, awareAt: receipt.reportedAt, ...origin }),
   );
   const [firstNotice] = deadlinesOf(incident, [], placeOf(office.organisation));
@@ -44,8 +46,11 @@ export async function receiveIncident(
 
 export async function reportIncident(ctx: Context, input: IncidentInput): Promise<Confirmed> {
   requirePermission(ctx.viewer, 'create', incidents);
-  const earlier = await findSentReport(ctx, incidents, input.clientId);
-  if (!earlier) return receiveIncident(ctx, input);
+  const [earlier, office] = await Promise.all([
+    findSentReport(ctx, incidents, input.clientId),
+    loadReceivingOffice(ctx, input),
+  ]);
+  if (!earlier) return receiveIncident(ctx, office, input);
   const isHidden = await hasExclusion(ctx.tx, earlier.id, ctx.viewer.id);
   return confirmed(earlier, isHidden ? [] : await dutyTasksOf(ctx, earlier));
 }

@@ -1,5 +1,4 @@
 import { escalationHours } from '@compliance/domain/deadlines/countdown';
-import type { Organisation } from '@compliance/domain/organisation/organisation';
 import type { Register } from '@compliance/domain/records/register';
 import { correctedReportedAt, type Report, type Sending } from '@compliance/domain/records/report';
 import { addHours } from '@compliance/domain/time/dates';
@@ -13,30 +12,37 @@ import { nextReference, save } from './save';
 
 type Receipt = Pick<Report, 'reference' | 'source' | 'reporterId' | 'reportedAt'>;
 
+type ReportInput = Sending & Partial<Pick<Report, 'concernsUserIds'>>;
+
+/** Returns the office for `receive`. If the report concerns users, its managers stay locked until the commit. */
+export async function loadReceivingOffice(work: Work, { concernsUserIds }: ReportInput): Promise<Office> {
+  if (concernsUserIds?.length) await lockHandlers(work);
+  return loadOffice(work);
+}
+
 /**
  * Numbers, dates and saves a new report, and sets its escalation alarm. Imported records use `saveAll` instead, so
  * they trigger nothing.
  */
 export async function receive<R extends Report>(
   work: Work,
+  office: Office,
   register: Register<R>,
-  input: Sending & Partial<Pick<Report, 'concernsUserIds'>>,
-  buildRecord: (receipt: Receipt, organisation: Organisation) => R,
-): Promise<{ report: R; office: Office }> {
-  if (input.concernsUserIds?.length) await lockHandlers(work);
-  const [reference, office] = await Promise.all([nextReference(work, register), loadOffice(work)]);
+  input: ReportInput,
+  buildRecord: (receipt: Receipt) => R,
+): Promise<R> {
   const receipt = {
-    reference,
+    reference: await nextReference(work, register),
     source: work.source,
     reporterId: work.viewer?.id ?? null,
     reportedAt: correctedReportedAt(input, work.now),
   };
-  const record = normaliseConcerns(buildRecord(receipt, office.organisation), office);
+  const record = normaliseConcerns(buildRecord(receipt), office);
   const [report] = await Promise.all([
     save<R>(work, register, null, record),
     setAlarm(work, register, record.id, addHours(work.now, escalationHours.unattended)),
   ]);
-  return { report, office };
+  return report;
 }
 
 export const announce = (work: Work, office: Office, { name, noun }: Register, report: Report) =>
