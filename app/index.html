@@ -15,6 +15,7 @@
     <link rel="icon" href="/icon-48.png" type="image/png" />
     <link rel="apple-touch-icon" href="/icon-square.png" />
     <link rel="stylesheet" href="/device/browser/page.css" />
+    <script async src="/warm-up.js"></script>
     <script type="module" src="/browser.tsx"></script>
   </head>
   <body>
