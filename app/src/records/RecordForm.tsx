@@ -11,7 +11,6 @@ import {
   Button,
   Confirmation,
   Form,
-  Loading,
   Notice,
   Screen,
   Sheet,
@@ -21,6 +20,7 @@ import {
 } from '../ui';
 import { ConflictView } from './ConflictView';
 import { DraftTrouble, useOnTyped } from './DraftForm';
+import { LoadingScreen } from './LoadingScreen';
 
 interface RecordFormProps<R extends BaseRecord, T extends FieldValues> {
   register: Register<R>;
@@ -55,19 +55,15 @@ interface Unsaved<R> {
 export function RecordForm<R extends BaseRecord, T extends FieldValues>(props: RecordFormProps<R, T>) {
   const { register, record, title = `${record ? 'Edit' : 'New'} ${register.noun.one}` } = props;
   const back = props.back ?? `/${register.name}${record ? `/${record.id}` : ''}`;
-  return (
-    <Screen title={title} subtitle={record && register.titleOf(record)} back={back} width="form">
-      <DraftLoader {...props} back={back} />
-    </Screen>
-  );
-}
-
-/** A separate component, so that reading the draft does not render the screen's header again. */
-function DraftLoader<R extends BaseRecord, T extends FieldValues>(props: RecordFormProps<R, T> & { back: string }) {
   const { path, query } = useRoute();
   const draftKey = hrefOf(path, query);
   const draft = useDraft<Unsaved<R>>(draftKey);
-  return draft.ready ? <Editor key={draftKey} {...props} draft={draft} /> : <Loading />;
+  if (!draft.ready) return <LoadingScreen title={title} />;
+  return (
+    <Screen title={title} subtitle={record && register.titleOf(record)} back={back} width="form">
+      <Editor key={draftKey} {...props} back={back} draft={draft} />
+    </Screen>
+  );
 }
 
 function Editor<R extends BaseRecord, T extends FieldValues>({

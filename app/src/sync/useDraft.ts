@@ -1,4 +1,4 @@
-import { useEffect, useMemo, useState } from 'react';
+import { useLayoutEffect, useMemo, useState } from 'react';
 import { draftKey } from './drafts';
 import { useSession } from './hooks';
 import { useSync } from './SyncProvider';
@@ -27,7 +27,8 @@ export function useDraft<T>(key: string | null, author?: string): Draft<T> {
   const [opened, setOpened] = useState<{ place: string | null; draft?: T }>({ place: null });
   const [failed, setFailed] = useState(false);
 
-  useEffect(() => {
+  // A layout effect, so that storage is read while the loading state is painted.
+  useLayoutEffect(() => {
     if (!owner || !key) return;
     let wanted = true;
     void shelf
