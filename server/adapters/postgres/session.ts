@@ -95,23 +95,16 @@ export async function inOrganisation<T>(
   const runWhileOpen: Run = <R>(text: string, values?: readonly unknown[]) =>
     isOpen ? run<R>(text, values).catch(throwFirstError) : Promise.reject(new Error('The transaction is over'));
   try {
-    let begunMs = performance.now();
-    Promise.all([
-      runWhileOpen(`BEGIN ISOLATION LEVEL ${mode}`),
-      runWhileOpen(`SELECT set_config('compliance.org_id', $1, true)`, [orgId]),
-    ])
-      .then(() => {
-        // PostgreSQL's own start time is no later than this, so it reaches the deadline first.
-        begunMs = performance.now();
-      })
-      .catch(() => {});
+    const maxDurationMs = deadlineMs && Math.floor(deadlineMs - performance.now());
+    runWhileOpen(`BEGIN ISOLATION LEVEL ${mode}`).catch(() => {});
+    runWhileOpen(`SELECT set_config('compliance.org_id', $1, true)`, [orgId]).catch(() => {});
     const { result, finishWrites = async () => {} } = startWork(runWhileOpen);
     const value = await result;
     if (firstError) throw firstError;
     const finishing = finishWrites();
     if (finishing) {
       const limiting =
-        deadlineMs && runWhileOpen('SELECT limit_transaction_duration($1)', [Math.floor(deadlineMs - begunMs)]);
+        maxDurationMs !== undefined && runWhileOpen('SELECT limit_transaction_duration($1)', [maxDurationMs]);
       const committing = runWhileOpen('COMMIT');
       isOpen = false;
       await Promise.all([finishing, limiting, committing]);

@@ -21,6 +21,8 @@ export type PreparedStatements = Map<string, RowParser | undefined>;
 /** PostgreSQL's name for a statement that lasts only until the next one is parsed. */
 const unnamed = '';
 
+const isTransactionEnd = (text: string) => text === 'COMMIT' || text === 'ROLLBACK';
+
 const maxRowBuilderCount = 1000;
 
 /** The key is the column names, each followed by NUL. */
@@ -44,11 +46,11 @@ export class StatementBatch implements pg.Submittable {
   private rows: unknown[] = [];
   private parseRow: RowParser | undefined;
 
-  /** `onEnd` gets the statements that PostgreSQL skipped after an error. They are not yet settled. */
+  /** An error fails the rest of its transaction's statements. `onEnd` gets those from that transaction's end onwards. */
   constructor(
     private readonly statements: readonly Statement[],
     private readonly prepared: PreparedStatements,
-    private readonly onEnd: (skipped: readonly Statement[]) => void,
+    private readonly onEnd: (unsettled: readonly Statement[]) => void,
   ) {
     this.names = statements.map(({ text }) => getPreparedName(text) ?? unnamed);
   }
@@ -96,10 +98,15 @@ export class StatementBatch implements pg.Submittable {
     const failedIndex = Math.min(this.results.length, this.statements.length - 1);
     this.prepared.delete(this.getName(failedIndex));
     this.resolveStatements(failedIndex);
-    // After any error but PostgreSQL's own, it is unknown whether the later statements ran.
-    const skippedIndex = error instanceof pg.DatabaseError ? failedIndex + 1 : this.statements.length;
-    for (const statement of this.statements.slice(failedIndex, skippedIndex)) statement.reject(error);
-    this.onEnd(this.statements.slice(skippedIndex));
+    // PostgreSQL skips the rest of the batch. After any other error, it is unknown whether the rest ran.
+    const resumeIndex =
+      error instanceof pg.DatabaseError
+        ? this.statements.findIndex(({ text }, index) => index > failedIndex && isTransactionEnd(text))
+        : -1;
+    const unsettled = resumeIndex === -1 ? [] : this.statements.slice(resumeIndex);
+    for (const { reject } of this.statements.slice(failedIndex, this.statements.length - unsettled.length))
+      reject(error);
+    this.onEnd(unsettled);
   }
 
   private getName(index: number): string {

@@ -36,9 +36,8 @@ export class StatementQueue {
     });
   }
 
-  /** A skipped statement is sent again, because it may be the ROLLBACK that the connection needs. */
-  private readonly endBatch = (skipped: readonly Statement[]) => {
-    this.statements.unshift(...skipped);
+  private readonly endBatch = (unsettled: readonly Statement[]) => {
+    this.statements.unshift(...unsettled);
     this.hasActiveBatch = false;
     this.scheduleBatch();
   };

@@ -36,7 +36,8 @@ export async function openPostgresStore(
 
   const poolAsRequestRole = (max: number, settings: Record<string, string> = {}) =>
     createPool(
-      { ...poolConfig, max, connectionTimeoutMillis: limitMs, idleTimeoutMillis },
+      // `withConnection` has the timeout. A `query_timeout` from the URL would also fail batches that have finished.
+      { ...poolConfig, max, connectionTimeoutMillis: limitMs, idleTimeoutMillis, query_timeout: 0 },
       {
         role: requestRole,
         ...plannerSettings,
