@@ -16,6 +16,11 @@ describeApi("a worker's screening status", (t) => {
     expect(await readPdf(t.auditor, worker)).toContain('Screening status Clearance expired');
   });
 
+  test('is qualified if they have left', async () => {
+    const worker = await createWorker({ startDate: '2026-01-05', endDate: '2026-12-18' });
+    expect(await readPdf(t.auditor, worker)).toContain('No clearance (not a current worker)');
+  });
+
   test("is that of the PDF's past day", async () => {
     const worker = await createWorker({ credentials: [aClearance({ expiresAt: '2027-01-07' })] });
     t.clock.advance({ days: 2 });

@@ -14,7 +14,7 @@ export const listScreeningHeadings = ({ name }: Register): string[] => (name ===
 
 function buildStatusCell(standing: Standing): Cell {
   const { label, tone } = describeStanding(standing);
-  return { text: label, colour: tone };
+  return standing.employed ? { text: label, colour: tone } : `${label} (not a current worker)`;
 }
 
 /** Returns the cells under `listScreeningHeadings`. */
