@@ -7,7 +7,7 @@ import { lockHandlers } from '../concerns/handlers';
 import { type Context, loadOrganisation, type Work } from '../context';
 import { lockDeadlines } from '../deadlines/duty-tasks';
 import { loadToChange } from '../records/load';
-import { announce, loadReceivingOffice, receive } from '../records/receive';
+import { announce, receive } from '../records/receive';
 import { authorOf, saveAsManager, type Transition } from '../records/reports';
 import { newRecord } from '../records/save';
 import { copyAddedConcerns, correctLinkedAwareAt } from './linked-incidents';
@@ -15,9 +15,8 @@ import { setTargetDates } from './targets';
 
 /** Takes in a new complaint, from a user or from the public. */
 export async function receiveComplaint(work: Work, input: ComplaintInput): Promise<Complaint> {
-  const office = await loadReceivingOffice(work, input);
-  const report = await receive(work, office, complaints, input, (receipt) =>
-    setTargetDates(newRecord(work, complaints, { ...input, ...receipt }), office.organisation),
+  const { report, office } = await receive(work, complaints, input, (receipt, organisation) =>
+    setTargetDates(newRecord(work, complaints, { ...input, ...receipt }), organisation),
   );
   await announce(work, office, complaints, report);
   return report;

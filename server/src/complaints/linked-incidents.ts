@@ -10,7 +10,6 @@ import type { Context } from '../context';
 import { receiveIncident } from '../incidents/commands';
 import { keepDutyTasks } from '../incidents/duties';
 import { loadToChange } from '../records/load';
-import { loadReceivingOffice } from '../records/receive';
 import { save, withReason } from '../records/save';
 
 /** Creates an incident whose `awareAt` is the complaint's `receivedAt`, and that concerns the same users. */
@@ -20,9 +19,8 @@ export async function raiseLinkedIncident(ctx: Context, complaintId: string, inp
   const sentIncident = await findSentReport(ctx, incidents, input.clientId);
   if (sentIncident) return sentIncident;
   const concernsUserIds = [...complaint.concernsUserIds, ...(input.concernsUserIds ?? [])];
-  const report = { ...input, concernsUserIds };
-  const office = await loadReceivingOffice(ctx, report);
-  return receiveIncident(ctx, office, report, { complaintId, awareAt: getAwareAt(complaint) });
+  const origin = { complaintId, awareAt: getAwareAt(complaint) };
+  return receiveIncident(ctx, { ...input, concernsUserIds }, { origin });
 }
 
 /** Linked incidents repeat the complaint's content, so users added to it are added to them. Needs `lockHandlers`. */

@@ -9,10 +9,10 @@ import { findSentReport, hasExclusion } from '../concerns/exclusions';
 import { lockHandlers } from '../concerns/handlers';
 import type { Context, Work } from '../context';
 import { lockDeadlines } from '../deadlines/duty-tasks';
-import type { Office } from '../deadlines/handlers';
+import { loadOffice, type Office } from '../deadlines/handlers';
 import { placeOf } from '../deadlines/place';
 import { loadToChange } from '../records/load';
-import { announce, loadReceivingOffice, receive } from '../records/receive';
+import { announce, receive } from '../records/receive';
 import { authorOf, saveAsManager } from '../records/reports';
 import { newRecord } from '../records/save';
 import { dutyTasksOf, keepDutyTasks, raiseDutyTask } from './duties';
@@ -24,19 +24,26 @@ function confirmed(incident: Incident, dutyTasks: Task[]): Confirmed {
   return { ...incident, notifyTask: task ? pick(task, ['title', 'dueAt', 'dueDate']) : null };
 }
 
-/**
- * Takes in a new incident, with its task and the one e-mail to its handler. `origin` is set for one that is raised
- * from a complaint.
- */
+interface ReceiveOptions {
+  /** Set for an incident that is raised from a complaint. */
+  origin?: Pick<Incident, 'complaintId' | 'awareAt'>;
+  preloadedOffice?: Office;
+}
+
+/** Takes in a new incident, with its task and the one e-mail to its handler. */
 export async function receiveIncident(
   work: Work,
-  office: Office,
   input: IncidentInput,
-  origin?: Pick<Incident, 'complaintId' | 'awareAt'>,
+  { origin, preloadedOffice }: ReceiveOptions,
 ): Promise<Confirmed> {
   const reportable = input.reportable || input.reportableUnsure === true;
-  const incident = await receive(work, office, incidents, input, (receipt) =>
-    newRecord(work, incidents, { ...input, ...receipt, reportable, awareAt: receipt.reportedAt, ...origin }),
+  const { report: incident, office } = await receive(
+    work,
+    incidents,
+    input,
+    (receipt) =>
+      newRecord(work, incidents, { ...input, ...receipt, reportable, awareAt: receipt.reportedAt, ...origin }),
+    preloadedOffice,
   );
   const [firstNotice] = deadlinesOf(incident, [], placeOf(office.organisation));
   if (firstNotice) return confirmed(incident, [await raiseDutyTask(work, office, incident, firstNotice)]);
@@ -46,11 +53,11 @@ export async function receiveIncident(
 
 export async function reportIncident(ctx: Context, input: IncidentInput): Promise<Confirmed> {
   requirePermission(ctx.viewer, 'create', incidents);
-  const [earlier, office] = await Promise.all([
+  const [earlier, preloadedOffice] = await Promise.all([
     findSentReport(ctx, incidents, input.clientId),
-    loadReceivingOffice(ctx, input),
+    loadOffice(ctx),
   ]);
-  if (!earlier) return receiveIncident(ctx, office, input);
+  if (!earlier) return receiveIncident(ctx, input, { preloadedOffice });
   const isHidden = await hasExclusion(ctx.tx, earlier.id, ctx.viewer.id);
   return confirmed(earlier, isHidden ? [] : await dutyTasksOf(ctx, earlier));
 }

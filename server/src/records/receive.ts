@@ -1,4 +1,5 @@
 import { escalationHours } from '@compliance/domain/deadlines/countdown';
+import type { Organisation } from '@compliance/domain/organisation/organisation';
 import type { Register } from '@compliance/domain/records/register';
 import { correctedReportedAt, type Report, type Sending } from '@compliance/domain/records/report';
 import { addHours } from '@compliance/domain/time/dates';
@@ -12,37 +13,35 @@ import { nextReference, save } from './save';
 
 type Receipt = Pick<Report, 'reference' | 'source' | 'reporterId' | 'reportedAt'>;
 
-type ReportInput = Sending & Partial<Pick<Report, 'concernsUserIds'>>;
-
-/** Returns the office for `receive`. If the report concerns users, its managers stay locked until the commit. */
-export async function loadReceivingOffice(work: Work, { concernsUserIds }: ReportInput): Promise<Office> {
-  if (concernsUserIds?.length) await lockHandlers(work);
-  return loadOffice(work);
-}
-
 /**
  * Numbers, dates and saves a new report, and sets its escalation alarm. Imported records use `saveAll` instead, so
- * they trigger nothing.
+ * they trigger nothing. `preloadedOffice` saves a round trip, unless the office must be read under `lockHandlers`.
  */
 export async function receive<R extends Report>(
   work: Work,
-  office: Office,
   register: Register<R>,
-  input: ReportInput,
-  buildRecord: (receipt: Receipt) => R,
-): Promise<R> {
+  input: Sending & Partial<Pick<Report, 'concernsUserIds'>>,
+  buildRecord: (receipt: Receipt, organisation: Organisation) => R,
+  preloadedOffice?: Office,
+): Promise<{ report: R; office: Office }> {
+  const hasConcerns = Boolean(input.concernsUserIds?.length);
+  if (hasConcerns) await lockHandlers(work);
+  const [reference, office] = await Promise.all([
+    nextReference(work, register),
+    preloadedOffice && !hasConcerns ? preloadedOffice : loadOffice(work),
+  ]);
   const receipt = {
-    reference: await nextReference(work, register),
+    reference,
     source: work.source,
     reporterId: work.viewer?.id ?? null,
     reportedAt: correctedReportedAt(input, work.now),
   };
-  const record = normaliseConcerns(buildRecord(receipt), office);
+  const record = normaliseConcerns(buildRecord(receipt, office.organisation), office);
   const [report] = await Promise.all([
     save<R>(work, register, null, record),
     setAlarm(work, register, record.id, addHours(work.now, escalationHours.unattended)),
   ]);
-  return report;
+  return { report, office };
 }
 
 export const announce = (work: Work, office: Office, { name, noun }: Register, report: Report) =>
