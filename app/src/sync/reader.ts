@@ -23,18 +23,20 @@ const mostRetries = 3;
 
 /** Reads from the server, waits out a busy one, and keeps saved data in step with what it says. */
 export function createReader({ shelf, surroundings }: Context, session: Session, saved: SavedData): Reader {
-  /** Responses can arrive out of order, so only the latest request for a URL may replace its saved response. */
-  const latestRequestsByUrl = new Map<string, Promise<unknown>>();
+  /** Responses can arrive out of order, so saving one removes the earlier pending requests for its URL from this list. */
+  let savableRequests: { url: string }[] = [];
 
   async function requestAndSave(userId: string, url: string): Promise<unknown> {
-    const request = session.request(userId, 'GET', url);
-    latestRequestsByUrl.set(url, request);
-    const isLatest = () => latestRequestsByUrl.get(url) === request;
+    const request = { url };
+    savableRequests.push(request);
     try {
-      const response = await request;
-      return isLatest() ? saved.remember(userId, url, response) : response;
+      const response = await session.request(userId, 'GET', url);
+      const requestIndex = savableRequests.indexOf(request);
+      if (requestIndex === -1) return response;
+      savableRequests = savableRequests.filter((other, index) => index > requestIndex || other.url !== url);
+      return saved.remember(userId, url, response);
     } finally {
-      if (isLatest()) latestRequestsByUrl.delete(url);
+      savableRequests = savableRequests.filter((other) => other !== request);
     }
   }
 

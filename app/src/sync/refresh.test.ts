@@ -70,4 +70,18 @@ describeLab('a delayed response', (t) => {
     const savedPage = t.lab.state.saved.sections.incidents.find((answer) => answer.url === url);
     expect(savedPage.body.items).toMatchObject([{ id }]);
   });
+
+  test('is saved if a later request has not been answered', async () => {
+    const url = firstPageUrl('/incidents');
+    const { id } = await t.staff.create('/incidents', anIncident());
+    const releaseFirstResponse = delayNextResponse('/incidents');
+    await subscribe(api.endpoints.get, url);
+    delayNextResponse('/incidents');
+    await subscribe(api.endpoints.list, '/incidents');
+
+    await releaseFirstResponse();
+
+    const savedPage = t.lab.state.saved.sections.incidents.find((answer) => answer.url === url);
+    expect(savedPage.body.items).toMatchObject([{ id }]);
+  });
 });
