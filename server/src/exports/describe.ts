@@ -4,7 +4,9 @@ import { type Field, type FieldEntries, type Fields, listReadableFields } from '
 import { memoiseByIdentity } from '@compliance/domain/records/memoise';
 import { type BaseRecord, type Register, valueAt } from '@compliance/domain/records/register';
 import { capitalised, getRecordWording, wordValue } from '@compliance/domain/records/wording';
-import { formatInstant } from '@compliance/domain/time/format';
+import { dayOf } from '@compliance/domain/time/dates';
+import { formatDay, formatInstant } from '@compliance/domain/time/format';
+import { checklistFields } from '@compliance/domain/workers/onboarding';
 import { type Cell, type Content, facts, heading, notice, type Phrase, phrasesOf, table } from '../pdf/blocks';
 import type { Dossier, HistoryItem } from './dossiers';
 import { fullTitleOf } from './names';
@@ -45,6 +47,8 @@ function cellOf(field: Field, value: unknown, linking: Linking): Cell {
     if (!text) return { text: 'Not shown', colour: 'quiet' };
     return { text, href: field.kind === 'user' ? undefined : linking.hrefOf?.(String(value)) };
   }
+  // The checklist on screen also shows only the day. An imported item has no time, and is stored as midnight.
+  if (field === checklistFields.doneAt) return formatDay(dayOf(String(value), linking.timeZone));
   const stepName = field.kind === 'integer' && field.names?.[Number(value)];
   return stepName ? `${value} (${stepName})` : wordValue(field, value, linking);
 }

@@ -38,3 +38,18 @@ describeApi("an incident's date in a PDF", (t) => {
     expect(await readPdf(incident)).toContain('Date and time 5 Jan 2027, 12:00 am');
   });
 });
+
+describeApi("a checklist item's date in a worker's PDF", (t) => {
+  test('has no time', async () => {
+    await importFile(
+      t.admin,
+      'workers',
+      'Name,Position,Orientation Module Completed\nIsolde Karavan,Driver,11/04/2023',
+    );
+    const [worker] = (await t.admin.read('/workers?q=Isolde')).items;
+    const { url } = await t.admin.read(`/workers/${worker.id}/pdf/url`);
+    const text = await textOf(await download(url));
+    expect(text).toContain('Orientation Module completed Yes 11 Apr 2023');
+    expect(text).not.toContain('12:00 am');
+  });
+});
