@@ -36,6 +36,11 @@ function parseCell(draft: RowDraft, { target: { key }, parseCell, parseCorrectio
 /** A choice such as "Yes - notified 3/7" holds more than its value. */
 const hasRemark = (text: string) => /[,;:(\n]|\s[-–]\s|[a-z] \d|\S\s+\S+\s+\S+\s/i.test(text.slice(0, 200));
 
+function keepRemark(draft: RowDraft, key: string): void {
+  const text = draft.getText(key);
+  if (text !== draft.values[key] && hasRemark(text)) draft.keepSource(key);
+}
+
 const getDay = ({ values }: RowDraft, key: string) => (values[key] as DateTimeParts | null | undefined)?.day;
 
 function rejectFutureDate(draft: RowDraft, key: string, today: Day): void {
@@ -166,7 +171,7 @@ export function createRowParser(mapping: Mapping, { isDelimited }: { isDelimited
       );
     }
     for (const binding of bindings) parseCell(draft, binding);
-    for (const key of optionKeys) if (hasRemark(draft.getText(key))) draft.keepSource(key);
+    for (const key of optionKeys) keepRemark(draft, key);
     for (const key of pastDateKeys) rejectFutureDate(draft, key, context.today);
     for (const constraint of dateConstraints) rejectEarlyDate(draft, constraint);
     for (const convertDate of dateConverters) convertDate(draft);

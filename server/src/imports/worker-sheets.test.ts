@@ -162,3 +162,9 @@ test('joined columns are named by the field that they fill', async () => {
   const { notices } = await previewFile('workers', 'Name,Role,Street,Suburb\nLee Voss,Driver,1 High St,Preston');
   expect(notices).toContain('Columns C, D are read together as Address.');
 });
+
+test('a credential name that is stored verbatim is not repeated in otherColumns', async () => {
+  const csv = 'Name,Qualification Name,Expiry Date\nIsolde Karavan,NDIS Worker Screening Check,6/4/2028';
+  const { rows } = await previewFile('workers', csv);
+  expect(rows[0].record).toMatchObject({ credentials: [{ kind: 'NDIS Worker Screening Check' }], otherColumns: null });
+});
