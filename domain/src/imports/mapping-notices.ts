@@ -69,7 +69,7 @@ function listUnmappedDateNotices({ header, proposal, keysByColumn, columnNames, 
     .filter(({ index, samples }) => isUnreviewed(index) && hasMostlyDates(samples))
     .map(({ index }) => `"${columnNames.get(index)}"`);
   if (names.length === 0) return [];
-  return [`Dates in ${names.join(', ')} fill no field, and are kept as text. If one should, match it under Columns.`];
+  return [`Dates in ${names.join(', ')} are kept as text. If they belong in a field, match them under Columns.`];
 }
 
 function listGroupNotices(mapping: Mapping): string[] {

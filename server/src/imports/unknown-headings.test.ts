@@ -26,7 +26,7 @@ describe('an unmapped column', () => {
   const csv = 'Risk,Likelihood,Consequence,Struck out\nFire,1,2,5/8/2026';
 
   test('of dates is named in a notice', async () => {
-    expect(await getNotices('risks', csv)).toContain('Dates in "Struck out" fill no field');
+    expect(await getNotices('risks', csv)).toContain('Dates in "Struck out" are kept as text');
   });
 
   test('of dates has no notice once the user has set it to no field', async () => {
