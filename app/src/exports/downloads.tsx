@@ -27,7 +27,7 @@ export function SaveAsPdf<R extends BaseRecord>({ register, record }: { register
   const [download, asAt] = [useDownload(), useAsAt()];
   const file = { fileName: getRecordPdfFileName(register, record), mimeType: 'application/pdf' };
   const save = () => download(`/${register.name}/${record.id}/pdf`, { asAt }, file);
-  return <Button label="Save as PDF" kind="plain" icon={FileDown} compact needsConnection onPress={save} />;
+  return <Button label="Save as PDF" icon={FileDown} compact needsConnection onPress={save} />;
 }
 
 /** The whole of a list, under the search, filters and sort that it was asked with. */
