@@ -82,10 +82,13 @@ test('a list is searched, filtered, sorted and paged through its address, and Ba
   await expect(page.getByText('400 tasks', { exact: true })).toBeVisible();
   const scrollTo = (number) =>
     expect(async () => {
-      await titles(page)
-        .last()
-        .evaluate((row) => row.scrollIntoView());
-      expect(await link(page, titleOf(number)).count()).toBe(1);
+      // The first rendered row at or after the target, so that a step past it is followed by one back.
+      await titles(page).evaluateAll(
+        (rows, title) =>
+          (rows.find((row) => row.textContent >= title) ?? rows.at(-1)).scrollIntoView({ block: 'center' }),
+        titleOf(number),
+      );
+      await expect(link(page, titleOf(number))).toBeInViewport({ timeout: 50 });
     }).toPass({ intervals: [50] });
 
   await scrollTo(350);
