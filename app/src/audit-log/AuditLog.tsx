@@ -1,6 +1,6 @@
 import { auditLog, type LogEntry } from '@compliance/domain/audit-log/entry';
 import { wordAction, wordActor } from '@compliance/domain/audit-log/wording';
-import { capitalised } from '@compliance/domain/records/wording';
+import { capitalised, getRecordWording } from '@compliance/domain/records/wording';
 import { registers } from '@compliance/domain/registers';
 import ScrollText from 'lucide-react-native/icons/scroll-text';
 import { EntryDetails, ListScreen, usePeople, useWording } from '../records';
@@ -18,7 +18,7 @@ const registerFilter = {
 export function AuditLog() {
   const [wording, { people }] = [useWording(), usePeople()];
   const details = (entry: LogEntry) => (
-    <EntryDetails key={entry.id} entry={entry} wording={{ ...wording, isImported: entry.source === 'import' }} />
+    <EntryDetails key={entry.id} entry={entry} wording={getRecordWording(wording, entry)} />
   );
   return (
     <ListScreen<LogEntry>

@@ -1,5 +1,5 @@
 import { extractDateText, parseInteger, parseTimeCell } from './cells';
-import { isDateText, parseDefaultDateTime, resemblesDate } from './dates';
+import { isDateText, isFormattedDate, parseDefaultDateTime, resemblesDate } from './dates';
 import { type HeadingMatch, type HeadingMatcher, hasExcludedWord, maxHeadingScore } from './headings';
 import type { Column } from './profile';
 import type { Target } from './targets';
@@ -92,8 +92,7 @@ function isRecognisedByValues(target: Target, column: Column): boolean {
   )
     return true;
   if (hints.recogniseColumn) return hints.recogniseColumn(column);
-  if (isRequired && (type === 'instant' || type === 'date'))
-    return isMostly((text) => /\D/.test(text) && isDateText(text));
+  if (isRequired && (type === 'instant' || type === 'date')) return isMostly(isFormattedDate);
   if (hints.isResponsibleUser)
     return !otherRolePattern.test(column.heading) && isMostly((text) => isUserName(target, text));
   const hasNamedValues =

@@ -229,3 +229,6 @@ export function createInstantConverter(timeZone: string): (parts: DateTimeParts)
     return new Date(dayStartMs + getTimeMs(time)).toISOString();
   };
 }
+
+/** Unlike `isDateText`, this is false for digits alone, which may be any number. */
+export const isFormattedDate = (text: string) => /\D/.test(text) && isDateText(text);

@@ -1,5 +1,5 @@
 import { capitalised } from '../records/wording';
-import { isDateText } from './dates';
+import { isFormattedDate } from './dates';
 import type { SheetRow } from './import';
 import { isLeadingBlank, listGroupIndexes } from './lines';
 import { formatColumnIndexes } from './locations';
@@ -54,7 +54,7 @@ function listUnreadableColumnNotices({ proposal, keysByColumn, columnNames, bind
 
 function hasMostlyDates(samples: readonly string[]): boolean {
   const values = samples.filter((text) => !isPlaceholder(text));
-  return values.length > 0 && hasFraction(values, 0.5, (text) => /\D/.test(text) && isDateText(text));
+  return values.length > 0 && hasFraction(values, 0.5, isFormattedDate);
 }
 
 /** A date under an unknown heading may be one that closes the record or ends a credential. */

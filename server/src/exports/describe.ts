@@ -53,8 +53,10 @@ function cellOf(field: Field, value: unknown, linking: Linking): Cell {
   return stepName ? `${value} (${stepName})` : wordValue(field, value, linking);
 }
 
-const cellsOf = (columns: FieldEntries, row: object, linking: Linking) =>
-  columns.map(([name, field]) => cellOf(field, valueAt(row, name), getRecordWording(linking, row)));
+function cellsOf(columns: FieldEntries, row: object, linking: Linking): Cell[] {
+  const rowLinking = getRecordWording(linking, row);
+  return columns.map(([name, field]) => cellOf(field, valueAt(row, name), rowLinking));
+}
 
 const pickFieldEntries = (fields: Fields, names: readonly string[]): FieldEntries =>
   names.filter((name) => name in fields).map((name) => [name, fields[name] as Field]);
